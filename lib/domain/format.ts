@@ -1,0 +1,136 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { format as formatDate } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ru } from 'date-fns/locale/ru';
+import type { TFunction } from 'i18next';
+import { type CarbScale, shownCarbs } from './carbs';
+import { failureCause } from './failure';
+import { GLUCOSE_DECIMALS, type GlucoseRange, type GlucoseUnit, rangeOf, shownGlucose } from './glucose';
+import type { Share } from './statistics';
+import type { Target } from './targets';
+import { type Day, DAY_MS, dayOf, MINUTE_MS, minuteOfDay, type Moment, startOfMinute } from './time';
+
+const DATE_LOCALES = { en: enUS, ru };
+export type Language = keyof typeof DATE_LOCALES;
+
+export interface Conventions {
+  language: Language;
+  decimalMark: string;
+  uses24Hours: boolean;
+}
+
+export interface Units extends CarbScale {
+  glucoseUnit: GlucoseUnit;
+}
+
+export type DateStyle = 'dayMonth' | 'dayMonthYear' | 'weekdayDayMonth' | 'full' | 'monthYear' | 'weekday';
+
+/** The one owner of decimals, units, dates and times, for screens and the report alike. */
+export interface Formatter extends Conventions, Units {
+  /** With exactly `decimals` places, or else with as many as it has: 4, 0.5, 2.35. */
+  number(value: number, decimals?: number): string;
+  /** A whole number with its thousands grouped. */
+  count(value: number): string;
+  share(share: Share): string;
+  glucose(mgdl: number): string;
+  glucoseWithUnit(mgdl: number): string;
+  glucoseUnitName: string;
+  range(mgdl: number): GlucoseRange;
+  rangeName(range: GlucoseRange): string;
+  target(target: Target | undefined): string;
+  carbs(grams: number): string;
+  carbsWithUnit(grams: number): string;
+  carbUnitName: string;
+  /** "4 units", never "4U" or "4.0". */
+  dose(units: number): string;
+  timeOfDay(minuteOfDay: number): string;
+  time(moment: Moment): string;
+  date(day: Day, style: DateStyle): string;
+  /** "Today", "Yesterday", or the date, with its year unless it is this year's. */
+  dayName(day: Day, today: Day): string;
+  /** "12 min ago", "4 h 48 min ago", "3 days ago". */
+  age(atMs: number, nowMs: number): string;
+  /** The cause of a failed read or write, and what to do about it. */
+  failure(error: unknown): string;
+}
+
+const NO_BREAK = '\u00a0';
+
+export function createFormatter(t: TFunction, conventions: Conventions, units: Units): Formatter {
+  const { language, decimalMark, uses24Hours } = conventions;
+  const { glucoseUnit, carbUnit, gramsPerBU } = units;
+  const glucoseUnitName = t(`common.glucoseUnit.${glucoseUnit}`);
+  const carbUnitName = t(`common.carbUnit.${carbUnit}`);
+
+  // Twelve digits keep every logged value as it is and shed the floating-point dust of sums.
+  const number = (value: number, decimals?: number): string =>
+    (decimals === undefined ? String(Number(value.toPrecision(12))) : value.toFixed(decimals)).replace(
+      '.',
+      decimalMark,
+    );
+  const glucose = (mgdl: number): string =>
+    number(shownGlucose(mgdl, glucoseUnit), GLUCOSE_DECIMALS[glucoseUnit]);
+  const carbs = (grams: number): string =>
+    number(shownCarbs(grams, units), carbUnit === 'bu' ? 1 : undefined);
+  const date = (day: Day, style: DateStyle): string =>
+    formatDate(new UTCDateMini(day * DAY_MS), t(`common.datePattern.${style}`), {
+      locale: DATE_LOCALES[language],
+    });
+  const yearOf = (day: Day): number => new Date(day * DAY_MS).getUTCFullYear();
+
+  function timeOfDay(minutes: number): string {
+    const hour = Math.floor(minutes / 60) % 24;
+    const minute = String(minutes % 60).padStart(2, '0');
+    if (uses24Hours) return `${String(hour).padStart(2, '0')}:${minute}`;
+    return `${hour % 12 || 12}:${minute}${NO_BREAK}${hour < 12 ? 'AM' : 'PM'}`;
+  }
+
+  return {
+    language,
+    decimalMark,
+    uses24Hours,
+    glucoseUnit,
+    carbUnit,
+    gramsPerBU,
+    glucoseUnitName,
+    carbUnitName,
+    number,
+    glucose,
+    carbs,
+    date,
+    timeOfDay,
+    // A comma would read as a decimal mark wherever it is one.
+    count: (value) => String(value).replace(/\B(?=(\d{3})+$)/g, decimalMark === ',' ? NO_BREAK : ','),
+    share: ({ count, percent }) => (count > 0 && percent === 0 ? '<1%' : `${percent}%`),
+    glucoseWithUnit: (mgdl) => `${glucose(mgdl)}${NO_BREAK}${glucoseUnitName}`,
+    range: (mgdl) => rangeOf(mgdl, glucoseUnit),
+    rangeName: (range) => t(`common.range.${range}`),
+    target(target) {
+      if (!target) return t('common.target.none');
+      const high = glucose(target.highMgdl);
+      return target.isUnder ? t('common.target.under', { high }) : `${glucose(target.lowMgdl)}–${high}`;
+    },
+    carbsWithUnit: (grams) => `${carbs(grams)}${NO_BREAK}${carbUnitName}`,
+    dose: (count) => `${number(count)}${NO_BREAK}${t('common.insulinUnits', { count })}`,
+    time: (moment) => timeOfDay(minuteOfDay(moment)),
+    dayName(day, today) {
+      if (day === today) return t('common.today');
+      if (day === today - 1) return t('common.yesterday');
+      return date(day, yearOf(day) === yearOf(today) ? 'weekdayDayMonth' : 'full');
+    },
+    age(atMs, nowMs) {
+      const elapsed = (startOfMinute(nowMs) - startOfMinute(atMs)) / MINUTE_MS;
+      const [hours, minutes] = [Math.floor(elapsed / 60), elapsed % 60];
+      if (elapsed < 1) return t('common.age.now');
+      if (hours < 1) return t('common.age.minutes', { minutes });
+      if (hours >= 48) return t('common.age.days', { count: Math.floor(hours / 24) });
+      return t(minutes === 0 ? 'common.age.hours' : 'common.age.hoursMinutes', { hours, minutes });
+    },
+    failure: (error) => t(`common.failure.${failureCause(error)}`),
+  };
+}
+
+/** "Today, 12:29". */
+export function dayAndTime(format: Formatter, moment: Moment, today: Day): string {
+  return `${format.dayName(dayOf(moment), today)}, ${format.time(moment)}`;
+}

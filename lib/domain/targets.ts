@@ -1,0 +1,59 @@
+import type { Context } from './entry';
+import { glucoseSteps, type GlucoseUnit, RANGE_LIMITS_MGDL, toMgdl } from './glucose';
+
+export const TARGET_SETS = ['ada', 'ru', 'older', 'custom'] as const;
+export type TargetSet = (typeof TARGET_SETS)[number];
+
+export const A1C_TARGETS = [6.5, 7, 7.5, 8, 8.5] as const;
+
+export interface TargetChoice {
+  targetSet: TargetSet;
+  individualA1c: number | null;
+}
+
+export interface Target {
+  lowMgdl: number;
+  highMgdl: number;
+  /** Written as "under 180": the high limit itself is outside. */
+  isUnder?: boolean;
+  /** The app's own default, found in no guideline. */
+  isAppDefault?: boolean;
+}
+
+export type Targets = Partial<Record<Context, Target>>;
+
+function under(highMgdl: number): Target {
+  return { lowMgdl: RANGE_LIMITS_MGDL.low, highMgdl, isUnder: true };
+}
+
+const ADA: Targets = {
+  fasting: { lowMgdl: 80, highMgdl: 130 },
+  beforeMeal: { lowMgdl: 80, highMgdl: 130 },
+  afterMeal: under(180),
+  bedtime: { lowMgdl: 90, highMgdl: 150, isAppDefault: true },
+};
+
+const OLDER: Targets = {
+  fasting: { lowMgdl: 90, highMgdl: 150 },
+  beforeMeal: { lowMgdl: 90, highMgdl: 150 },
+  bedtime: { lowMgdl: 100, highMgdl: 180 },
+};
+
+function russian(a1cTarget: number): Targets {
+  // In mmol/L the fasting limit equals the A1c target, and the after-meal limit rises twice as fast from 8.
+  const atRest = under(toMgdl(a1cTarget, 'mmol'));
+  const afterMeal = under(toMgdl(8 + 2 * (a1cTarget - 6.5), 'mmol'));
+  return { fasting: atRest, beforeMeal: atRest, afterMeal, bedtime: atRest, night: atRest };
+}
+
+export function targetsFor({ targetSet, individualA1c }: TargetChoice, custom: Targets): Targets {
+  if (targetSet === 'ru') return individualA1c === null ? {} : russian(individualA1c);
+  return { ada: ADA, older: OLDER, custom }[targetSet];
+}
+
+/** Compares the numbers on screen, so 4.4 mmol/L meets a floor of 80 mg/dL. */
+export function placeAgainst(target: Target, mgdl: number, unit: GlucoseUnit): 'below' | 'within' | 'above' {
+  const steps = glucoseSteps(mgdl, unit);
+  if (steps < glucoseSteps(target.lowMgdl, unit)) return 'below';
+  return steps > glucoseSteps(target.highMgdl, unit) - (target.isUnder ? 1 : 0) ? 'above' : 'within';
+}
