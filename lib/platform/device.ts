@@ -1,0 +1,27 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import type { Conventions, Language } from '../domain/format';
+
+export interface Device extends Conventions {
+  timeZone: string;
+  regionCode: string | null;
+}
+
+function isLanguage(code: string | null): code is Language {
+  return code === 'en' || code === 'ru';
+}
+
+/** The phone's settings as they are now. */
+export function readDevice(): Device {
+  const locales = getLocales();
+  const [{ languageTag, decimalSeparator, regionCode }] = locales;
+  const [{ timeZone, uses24hourClock }] = getCalendars();
+  return {
+    language: locales.map(({ languageCode }) => languageCode).find(isLanguage) ?? 'en',
+    decimalMark: decimalSeparator === ',' ? ',' : '.',
+    // A browser has no 12/24-hour setting to report, so its language decides.
+    uses24Hours:
+      uses24hourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
+    timeZone: timeZone ?? 'UTC',
+    regionCode,
+  };
+}

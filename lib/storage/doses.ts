@@ -1,0 +1,25 @@
+import type { Dose } from '../domain/doses';
+import type { InstantSpan } from '../domain/time';
+import type { Sql } from './database';
+
+const DOSE_COLUMNS = `entries.id AS entryId, at_ms AS atMs, offset_min AS offsetMin, insulin_units AS units,
+  medication_id AS medicationId, name, kind`;
+
+/** The newest dose of each medication, newest first. */
+export function newestDoses(sql: Sql): Promise<Dose[]> {
+  return sql.all(
+    `SELECT ${DOSE_COLUMNS} FROM medications CROSS JOIN entries ON entries.seq = (
+       SELECT seq FROM entries WHERE medication_id = medications.id AND deleted_at IS NULL
+       ORDER BY at_ms DESC, seq DESC LIMIT 1
+     ) ORDER BY at_ms DESC, seq DESC`,
+  );
+}
+
+/** Oldest first. */
+export function dosesOf(sql: Sql, medicationId: string, { fromMs, toMs }: InstantSpan): Promise<Dose[]> {
+  return sql.all(
+    `SELECT ${DOSE_COLUMNS} FROM entries JOIN medications ON medications.id = medication_id
+     WHERE medication_id = ? AND at_ms BETWEEN ? AND ? AND deleted_at IS NULL ORDER BY at_ms`,
+    [medicationId, fromMs, toMs],
+  );
+}

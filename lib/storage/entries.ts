@@ -1,0 +1,98 @@
+import type { Entry, EntrySource, EntryValues } from '../domain/entry';
+import { foldText } from '../domain/folding';
+import { tagsIn } from '../domain/note';
+import type { SqlValue } from '../platform/sqlConnection';
+import type { Sql } from './database';
+
+/** Selects a row of `entries` in the shape of an `Entry`. */
+export const ENTRY_COLUMNS = `entries.id, at_ms AS atMs, offset_min AS offsetMin, glucose_mgdl AS glucoseMgdl,
+  context, carbs_g AS carbsGrams, insulin_units AS insulinUnits, medication_id AS medicationId, note, source,
+  created_at AS createdAt, updated_at AS updatedAt`;
+
+const VALUE_COLUMNS = [
+  'at_ms',
+  'offset_min',
+  'glucose_mgdl',
+  'context',
+  'carbs_g',
+  'insulin_units',
+  'medication_id',
+  'note',
+  'note_folded',
+  'note_tags',
+];
+
+function valueCells(values: EntryValues): SqlValue[] {
+  const { atMs, offsetMin, glucoseMgdl, context, carbsGrams, insulinUnits, medicationId, note } = values;
+  const folded = note && foldText(note);
+  const tags = tagsIn(folded).map(({ tag }) => tag);
+  const tagList = tags.length > 0 ? ` ${tags.join(' ')} ` : '';
+  return [
+    atMs,
+    offsetMin,
+    glucoseMgdl,
+    context,
+    carbsGrams,
+    insulinUnits,
+    medicationId,
+    note,
+    folded,
+    tagList,
+  ];
+}
+
+export interface EntryToInsert extends EntryValues {
+  id: string;
+  externalId?: string;
+}
+
+const INSERTED_COLUMNS = ['id', 'external_id', ...VALUE_COLUMNS];
+
+/** One statement for any number of entries: crossing to SQLite costs far more than a row does. */
+export async function insertEntries(
+  sql: Sql,
+  entries: EntryToInsert[],
+  source: EntrySource,
+  nowMs: number,
+): Promise<void> {
+  const rows = entries.map((entry) => [entry.id, entry.externalId ?? null, ...valueCells(entry)]);
+  await sql.run(
+    `INSERT INTO entries (${INSERTED_COLUMNS.join()}, source, created_at, updated_at)
+     SELECT ${INSERTED_COLUMNS.map((_, index) => `value ->> ${index}`).join()}, ?2, ?3, ?3 FROM json_each(?1)`,
+    [JSON.stringify(rows), source, nowMs],
+  );
+}
+
+/** Resolves to false if the entry is gone or deleted. `updatedAt` always rises, even if the clock fell. */
+export async function updateEntry(
+  sql: Sql,
+  id: string,
+  values: EntryValues,
+  nowMs: number,
+): Promise<boolean> {
+  const changed = await sql.run(
+    `UPDATE entries SET ${VALUE_COLUMNS.map((column) => `${column} = ?`).join()},
+       updated_at = max(?, updated_at + 1)
+     WHERE id = ? AND deleted_at IS NULL`,
+    [...valueCells(values), nowMs, id],
+  );
+  return changed > 0;
+}
+
+export async function entryById(sql: Sql, id: string): Promise<Entry | null> {
+  const [entry] = await sql.all<Entry>(
+    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = ? AND deleted_at IS NULL`,
+    [id],
+  );
+  return entry ?? null;
+}
+
+/** A time soft-deletes the entry, and null brings it back. Resolves to false if it has been purged. */
+export async function setDeletedAt(sql: Sql, id: string, deletedAt: number | null): Promise<boolean> {
+  return (await sql.run('UPDATE entries SET deleted_at = ? WHERE id = ?', [deletedAt, id])) > 0;
+}
+
+/** Removes one soft-deleted entry for good, or all of them. */
+export async function purgeDeleted(sql: Sql, id: string | null): Promise<void> {
+  await sql.run('DELETE FROM entries WHERE deleted_at IS NOT NULL AND id = coalesce(?, id)', [id]);
+}

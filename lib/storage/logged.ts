@@ -1,0 +1,27 @@
+import type { Entry } from '../domain/entry';
+import type { DayTotals } from '../domain/totals';
+import type { Sql } from './database';
+import { ENTRY_COLUMNS } from './entries';
+import { IN_SPAN, type Span, spanParams } from './span';
+
+/** Every entry but the bare imported readings, oldest first. A sensor adds nothing to its cost. */
+export function loggedEntries(sql: Sql, span: Span): Promise<Entry[]> {
+  return sql.all(
+    `SELECT ${ENTRY_COLUMNS} FROM entries INDEXED BY logged_by_time
+     WHERE is_bare = 0 AND ${IN_SPAN} ORDER BY at_ms, seq`,
+    spanParams(span),
+  );
+}
+
+/** Only the days with carbs or insulin, oldest first. */
+export function dailyTotals(sql: Sql, span: Span): Promise<DayTotals[]> {
+  return sql.all(
+    `SELECT local_day AS day, sum(carbs_g) AS carbsGrams,
+       sum(insulin_units) FILTER (WHERE kind = 'rapid') AS rapidUnits,
+       sum(insulin_units) FILTER (WHERE kind = 'basal') AS basalUnits
+     FROM entries INDEXED BY logged_by_time LEFT JOIN medications ON medications.id = medication_id
+     WHERE is_bare = 0 AND ${IN_SPAN} AND coalesce(carbs_g, insulin_units) IS NOT NULL
+     GROUP BY local_day ORDER BY local_day`,
+    spanParams(span),
+  );
+}

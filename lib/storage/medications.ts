@@ -1,0 +1,21 @@
+import type { Medication } from '../domain/medication';
+import type { Sql } from './database';
+
+/** Archived ones too, since entries name them. Rapid first, then in the order they were added. */
+export async function allMedications(sql: Sql): Promise<Medication[]> {
+  const rows = await sql.all<Omit<Medication, 'archived'> & { archived: number }>(
+    "SELECT id, name, kind, rxcui, archived FROM medications ORDER BY kind = 'basal', rowid",
+  );
+  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+}
+
+export async function putMedication(
+  sql: Sql,
+  { id, name, kind, rxcui, archived }: Medication,
+): Promise<void> {
+  await sql.run(
+    `INSERT INTO medications (id, name, kind, rxcui, archived) VALUES (?1, ?2, ?3, ?4, ?5)
+     ON CONFLICT (id) DO UPDATE SET name = ?2, kind = ?3, rxcui = ?4, archived = ?5`,
+    [id, name, kind, rxcui, Number(archived)],
+  );
+}

@@ -1,0 +1,36 @@
+import type { Settings } from '../domain/settings';
+import type { Sql } from './database';
+
+const COLUMNS: Record<keyof Settings, string> = {
+  glucoseUnit: 'glucose_unit',
+  carbUnit: 'carb_unit',
+  gramsPerBU: 'grams_per_bu',
+  diabetesType: 'diabetes_type',
+  targetSet: 'target_set',
+  individualA1c: 'individual_a1c',
+  disclaimerAccepted: 'disclaimer_accepted',
+  onboarded: 'onboarded',
+  healthWrite: 'health_write',
+  healthRead: 'health_read',
+  analyticsOn: 'analytics_on',
+  lastHealthImport: 'last_health_import',
+  lastExport: 'last_export',
+  chartPeriod: 'chart_period',
+};
+
+const SWITCHES = ['disclaimerAccepted', 'onboarded', 'healthWrite', 'healthRead', 'analyticsOn'] as const;
+
+export async function readSettings(sql: Sql): Promise<Settings> {
+  const columns = Object.entries(COLUMNS).map(([name, column]) => `${column} AS ${name}`);
+  const [row] = await sql.all<Settings>(`SELECT ${columns.join()} FROM settings`);
+  if (!row) throw new Error('The diary is corrupt: its settings are missing');
+  return { ...row, ...Object.fromEntries(SWITCHES.map((name) => [name, Boolean(row[name])])) };
+}
+
+export async function writeSettings(sql: Sql, changes: Partial<Settings>): Promise<void> {
+  const entries = Object.entries(changes);
+  await sql.run(
+    `UPDATE settings SET ${entries.map(([name]) => `${COLUMNS[name as keyof Settings]} = ?`).join()}`,
+    entries.map(([, value]) => (typeof value === 'boolean' ? Number(value) : value)),
+  );
+}

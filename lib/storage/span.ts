@@ -1,0 +1,17 @@
+import { type DaySpan, type InstantSpan, instantsAround } from '../domain/time';
+
+/** Whole local days, or a stretch between two instants. */
+export type Span = DaySpan | InstantSpan;
+
+/**
+ * A condition on `entries` that the indexes by time can serve. It takes `spanParams` as ?1 to ?4.
+ * The day is worked out afresh because `readings_by_time` then answers without touching the table.
+ */
+export const IN_SPAN = `deleted_at IS NULL AND at_ms BETWEEN ?1 AND ?2
+  AND (at_ms + offset_min * 60000) / 86400000 BETWEEN ?3 AND ?4`;
+
+export function spanParams(span: Span): number[] {
+  if ('fromMs' in span) return [span.fromMs, span.toMs, 0, Number.MAX_SAFE_INTEGER];
+  const { fromMs, toMs } = instantsAround(span);
+  return [fromMs, toMs, span.firstDay, span.lastDay];
+}
