@@ -1,0 +1,31 @@
+import '../theme.css';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { HealthSync } from '@/components/profile/HealthSync';
+import { ReminderHost } from '@/components/reminders/ReminderHost';
+import { Routes } from '@/components/shell/Routes';
+import { Startup } from '@/components/shell/Startup';
+import { NoticeHost } from '@/components/ui/NoticeHost';
+import { QuestionHost } from '@/components/ui/QuestionHost';
+import { translator } from '@/lib/hooks/device';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function Root(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={translator}>
+        <StatusBar style="auto" />
+        <Startup>
+          <Routes />
+          <ReminderHost />
+          <HealthSync />
+          <NoticeHost />
+          <QuestionHost />
+        </Startup>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

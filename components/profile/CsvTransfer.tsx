@@ -1,0 +1,3 @@
+export function CsvTransfer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthSwitches(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthSync(): null {
+  return null;
+}

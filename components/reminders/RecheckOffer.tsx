@@ -1,0 +1,3 @@
+export function RecheckOffer(): null {
+  return null;
+}

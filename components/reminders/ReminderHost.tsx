@@ -1,0 +1,3 @@
+export function ReminderHost(): null {
+  return null;
+}

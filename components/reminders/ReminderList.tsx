@@ -1,0 +1,3 @@
+export function ReminderList(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { usePalette } from './palette';
+import { Problem } from './Problem';
+import { Text, type Tone } from './Text';
+import { type Type, useTypeStyle } from './typeScale';
+
+interface InputProps extends TextInputProps, Type {
+  label: string;
+  tone?: Tone;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare text field in the app's type. Its label is for a screen reader. */
+export function Input(props: InputProps): ReactElement {
+  const { label, size, bold, figures, maxScale, tone = 'ink', style, ...rest } = props;
+  const palette = usePalette();
+  const typeStyle = useTypeStyle({ size, bold, figures, maxScale });
+  return (
+    <TextInput
+      aria-label={label}
+      // What is typed here is health data, which has no place in an autofill store.
+      autoComplete="off"
+      placeholderTextColor={palette.muted}
+      maxFontSizeMultiplier={maxScale}
+      {...rest}
+      style={[typeStyle, { color: palette[tone] }, style]}
+    />
+  );
+}
+
+/** A boxed field with its label above and its error beneath. */
+export function LabelledInput({ problem, ...props }: InputProps & { problem?: string | null }): ReactElement {
+  return (
+    <View className="gap-1">
+      <Text bold>{props.label}</Text>
+      <Input
+        {...props}
+        className={`min-h-control rounded-md border px-3 ${problem ? 'border-low' : 'border-edge'}`}
+      />
+      {problem ? <Problem text={problem} /> : null}
+    </View>
+  );
+}

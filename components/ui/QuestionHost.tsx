@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useQuestions } from '@/lib/hooks/questions';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** Shows what `ask` asks. iOS presents one dialog at a time, so never ask from inside an open Sheet. */
+export function QuestionHost(): ReactElement | null {
+  const question = useQuestions(({ waiting }) => waiting[0]);
+  if (!question) return null;
+  return (
+    <Sheet title={question.title} onClose={() => question.settle(null)}>
+      {question.message ? <Text>{question.message}</Text> : null}
+      {question.choices.map(({ answer, label, look }) => (
+        <Button key={answer} label={label} look={look ?? 'outline'} onPress={() => question.settle(answer)} />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { GlucoseRange } from '@/lib/domain/glucose';
+import { useFormat } from '@/lib/hooks/contexts';
+import { usePalette } from './palette';
+import { Text } from './Text';
+
+export function RangePill({ range }: { range: GlucoseRange }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      className="max-w-full flex-row items-center gap-1 rounded-md px-2 py-[5px]"
+      style={{ backgroundColor: palette.tint[range] }}
+    >
+      <View className="size-[10px] rounded-full" style={{ backgroundColor: palette[range] }} />
+      <Text size="small" bold tone={range} className="shrink">
+        {useFormat().rangeName(range)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { RadioGroupProps } from './Chip';
+import { Text } from './Text';
+import type { TextSize } from './typeScale';
+
+interface Props<Value> extends RadioGroupProps<Value> {
+  size?: TextSize;
+  /** Sets each word on its own line, so that more choices fit in a row. */
+  stacked?: boolean;
+}
+
+/** One choice in a bar. It wraps rather than clips when the text is large. */
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  size,
+  stacked,
+}: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-sm bg-well">
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            className={`min-h-tap min-w-tap grow items-center justify-center rounded-sm px-0.5 active:opacity-70 ${isChosen ? 'bg-accent' : ''}`}
+          >
+            <Text size={size} bold={isChosen} tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
+              {stacked ? option.label.replace(' ', '\n') : option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { type Dose, lastDoseOfEachKind } from '../domain/doses';
+import { newestDoses } from '../storage/doses';
+import { type Live, useLiveQuery } from './live';
+
+export function useLastDoses(): Live<Dose[]> {
+  return useLiveQuery({
+    key: ['lastDoses'],
+    topics: ['entries', 'medications'],
+    read: async (sql) => lastDoseOfEachKind(await newestDoses(sql)),
+  });
+}

@@ -1,0 +1,40 @@
+import { QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { Database, Sql, Topic } from '../storage/database';
+import { useDiary } from './contexts';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** A query runs again after each write on one of its topics. */
+    queryMeta: { topics: Topic[] };
+  }
+}
+
+export function createLiveQueries(): QueryClient {
+  return new QueryClient({
+    // Writes are the only thing that makes an answer old, and nothing here needs a network.
+    defaultOptions: { queries: { staleTime: Infinity, gcTime: 10_000, retry: false, networkMode: 'always' } },
+  });
+}
+
+/** Returns how to stop. */
+export function refreshOnWrites(queries: QueryClient, db: Database): () => void {
+  return db.onChange((topics) => {
+    void queries.invalidateQueries({
+      predicate: ({ meta }) => meta?.topics.some((topic) => topics.includes(topic)) ?? false,
+    });
+  });
+}
+
+interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'meta'> {
+  /** A name, then everything that `read` depends on. */
+  key: [string, ...unknown[]];
+  topics: Topic[];
+  read(sql: Sql): Promise<Data>;
+}
+
+export type Live<Data> = UseQueryResult<Data>;
+
+export function useLiveQuery<Data>({ key, topics, read, ...options }: LiveQuery<Data>): Live<Data> {
+  const { db } = useDiary();
+  return useQuery({ ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) });
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  message?: string;
+  /** Shown in this order. */
+  choices: { answer: Answer; label: string; look?: 'primary' | 'danger' }[];
+}
+
+interface OpenQuestion extends Question {
+  settle(answer: string | null): void;
+}
+
+/** Oldest first; the first is on screen. */
+export const useQuestions = create<{ waiting: OpenQuestion[] }>(() => ({ waiting: [] }));
+
+/** Resolves to null when the dialog is closed without an answer. */
+export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
+  return new Promise((resolve) => {
+    const open: OpenQuestion = {
+      ...question,
+      settle(answer) {
+        useQuestions.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== open) }));
+        resolve(answer as Answer | null);
+      },
+    };
+    useQuestions.setState(({ waiting }) => ({ waiting: [...waiting, open] }));
+  });
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import type { Diary } from '../actions/diary';
+import type { Medication } from '../domain/medication';
+import type { Settings } from '../domain/settings';
+import { holdDiaryLock } from '../platform/diaryLock';
+import { loadFonts } from '../platform/fonts';
+import { openSqlite } from '../platform/sqlite';
+import { allMedications } from '../storage/medications';
+import { openDiaryDatabase } from '../storage/open';
+import { readSettings } from '../storage/settings';
+import { deviceClock } from './device';
+
+export interface OpenedDiary {
+  diary: Diary;
+  settings: Settings;
+  medications: Medication[];
+}
+
+type Startup =
+  | { phase: 'opening' | 'waitingForOtherTab' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'ready'; opened: OpenedDiary };
+
+async function openDiary(onWaiting: () => void): Promise<OpenedDiary> {
+  await holdDiaryLock(onWaiting);
+  const db = await openDiaryDatabase(await openSqlite());
+  const [settings, medications] = await Promise.all([db.read(readSettings), db.read(allMedications)]);
+  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
+}
+
+export function useStartup(): Startup {
+  const [startup, setStartup] = useState<Startup>({ phase: 'opening' });
+  useEffect(() => {
+    Promise.all([openDiary(() => setStartup({ phase: 'waitingForOtherTab' })), loadFonts()]).then(
+      ([opened]) => setStartup({ phase: 'ready', opened }),
+      (error: unknown) => setStartup({ phase: 'failed', error }),
+    );
+  }, []);
+  return startup;
+}
