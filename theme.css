@@ -2,7 +2,6 @@
 @import 'uniwind';
 
 @theme {
-  --color-*: initial;
   --text-*: initial;
   --radius-*: initial;
   --shadow-*: initial;
