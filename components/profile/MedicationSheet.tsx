@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { INSULIN_KINDS, type Medication, MEDICATION_NAME_MAX } from '@/lib/domain/medication';
+import { type MedicationForm, nameProblem } from '@/lib/domain/profile/medicationForm';
+import type { KnownInsulin } from '@/lib/domain/profile/medicationNames';
+import { useFormat, useMedications } from '@/lib/hooks/contexts';
+import { useSaveMedication } from '@/lib/hooks/profile/medications';
+import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/Chip';
+import { LabelledInput } from '../ui/Input';
+import { Problem } from '../ui/Problem';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { InsulinMatches } from './InsulinMatches';
+
+interface Props {
+  /** The one to change. Without it, the sheet adds one. */
+  medication?: Medication;
+  onSaved(medication: Medication): void;
+  onClose(): void;
+}
+
+export function MedicationSheet({ medication, onSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const medications = useMedications();
+  const saving = useSaveMedication();
+  const [form, setForm] = useState<MedicationForm>(medication ?? { name: '', kind: null, rxcui: null });
+  const [lookUp, setLookUp] = useState('');
+  const [isPremixed, setIsPremixed] = useState(false);
+  const [wasRefused, setWasRefused] = useState(false);
+  const problem = nameProblem(form, medications);
+
+  function type(name: string): void {
+    setForm({ ...form, name, rxcui: null });
+    setLookUp(name);
+    setIsPremixed(false);
+  }
+
+  function pick(insulin: KnownInsulin): void {
+    setForm({ ...form, ...insulin });
+    setLookUp('');
+    setIsPremixed(insulin.kind === null);
+    Keyboard.dismiss();
+  }
+
+  function save(): void {
+    if (saving.isPending) return;
+    const { kind } = form;
+    setWasRefused(problem !== null || kind === null);
+    if (problem === null && kind !== null)
+      saving.mutate({ ...form, kind }, { onSuccess: (saved) => onSaved(saved) });
+  }
+
+  return (
+    <Sheet title={t(`profile.medications.${medication ? 'edit' : 'add'}`)} onClose={onClose}>
+      <LabelledInput
+        label={t('profile.medications.name')}
+        value={form.name}
+        onChangeText={type}
+        autoFocus={!medication}
+        autoCorrect={false}
+        autoCapitalize="words"
+        returnKeyType="done"
+        problem={
+          wasRefused && problem ? t(`profile.medications.${problem}`, { max: MEDICATION_NAME_MAX }) : null
+        }
+      />
+      <InsulinMatches typed={lookUp} onPick={pick} />
+      <ChipGroup
+        label={t('profile.medications.kind')}
+        options={INSULIN_KINDS.map((kind) => ({ value: kind, label: t(`common.kind.${kind}`) }))}
+        value={form.kind}
+        onChange={(kind) => setForm({ ...form, kind })}
+      />
+      {wasRefused && form.kind === null && <Problem text={t('profile.medications.kindMissing')} />}
+      <Text size="small" tone="muted">
+        {t(`profile.medications.${isPremixed ? 'premixedHelp' : medication ? 'editHelp' : 'kindHelp'}`)}
+      </Text>
+      {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}
+      <Button label={t('profile.medications.save')} onPress={save} />
+    </Sheet>
+  );
+}
