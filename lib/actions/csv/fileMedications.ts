@@ -1,0 +1,50 @@
+import type { EntryValues } from '../../domain/entry';
+import type { InsulinKind, Medication } from '../../domain/medication';
+import type { Sql } from '../../storage/database';
+import { allMedications, putMedication } from '../../storage/medications';
+
+export interface FileMedications {
+  idOf(name: string, kind: InsulinKind | null): string | null;
+  /** Null for a medication that the diary had before the import. */
+  kindIfNew(id: string): InsulinKind | null;
+  /** Adds to the diary the new medications that these entries use. */
+  saveUsedBy(entries: EntryValues[]): Promise<void>;
+}
+
+/** Matches a file's medication names, in any case, with the diary's, and makes up the rest. */
+export async function fileMedications(sql: Sql, newId: () => string): Promise<FileMedications> {
+  const byName = new Map<string, Medication[]>();
+  const added = new Map<string, Medication>();
+  const saved = new Set<string>();
+
+  function namesakes(name: string): Medication[] {
+    const key = name.toLowerCase();
+    if (!byName.has(key)) byName.set(key, []);
+    return byName.get(key)!;
+  }
+  for (const medication of await allMedications(sql)) {
+    namesakes(medication.name)[medication.archived ? 'push' : 'unshift'](medication);
+  }
+
+  return {
+    idOf(name, kind) {
+      const known = namesakes(name);
+      if (kind === null) return new Set(known.map((other) => other.kind)).size === 1 ? known[0]!.id : null;
+      const match = known.find((other) => other.kind === kind);
+      if (match) return match.id;
+      const medication = { id: newId(), name, kind, rxcui: null, archived: false };
+      known.push(medication);
+      added.set(medication.id, medication);
+      return medication.id;
+    },
+    kindIfNew: (id) => added.get(id)?.kind ?? null,
+    async saveUsedBy(entries) {
+      for (const { medicationId } of entries) {
+        const medication = medicationId !== null && added.get(medicationId);
+        if (!medication || saved.has(medication.id)) continue;
+        saved.add(medication.id);
+        await putMedication(sql, medication);
+      }
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { readEntries } from '../../domain/csv/entries';
+import type { ImportReport } from '../../domain/csv/report';
+import type { ByteSource } from '../../domain/csv/table';
+import type { EntryValues } from '../../domain/entry';
+import { newestSeq, placesAlreadyHeld } from '../../storage/csv';
+import { insertEntries } from '../../storage/entries';
+import type { Diary } from '../diary';
+import { countUse } from '../sideEffects';
+import { fileMedications } from './fileMedications';
+
+/** All or nothing. A file that cannot be trusted as a whole rejects with a `CsvRefusal`. */
+export async function importCsv(
+  diary: Diary,
+  file: ByteSource,
+  onProgress: (progress: number) => void = () => {},
+): Promise<ImportReport> {
+  const { db, clock, newId } = diary;
+  const report = await db.write(['entries', 'medications'], async (sql) => {
+    const medications = await fileMedications(sql, newId);
+    // Only what was there before counts as present, so identical rows of one file all come in.
+    const seqBefore = await newestSeq(sql);
+    const idPrefix = newId();
+    let [imported, alreadyPresent] = [0, 0];
+
+    async function withoutPresent(entries: EntryValues[]): Promise<EntryValues[]> {
+      if (seqBefore === 0) return entries;
+      // A name that the diary lacks may be the old name of one that it has: its doses must not double.
+      const held = await placesAlreadyHeld(sql, entries, seqBefore, medications.kindIfNew);
+      alreadyPresent += held.size;
+      return entries.filter((_, place) => !held.has(place));
+    }
+
+    const rules = { clock, medicationId: medications.idOf };
+    const leftovers = await readEntries(file, rules, async (entries, progress) => {
+      const fresh = await withoutPresent(entries);
+      await medications.saveUsedBy(fresh);
+      // Ids that ascend are added at the end of their index, which keeps a long import linear.
+      const rows = fresh.map((values) =>
+        Object.assign(values, { id: `${idPrefix}.${(imported++).toString(36).padStart(5, '0')}` }),
+      );
+      await insertEntries(sql, rows, 'csv', clock.nowMs());
+      onProgress(progress);
+    });
+    return { imported, alreadyPresent, ...leftovers };
+  });
+  countUse(diary, 'csvImported');
+  return report;
+}

@@ -1,0 +1,23 @@
+import Papa from 'papaparse';
+import { CSV_COLUMNS } from './columns';
+import { NEEDS_ESCAPE } from './formulas';
+
+/** One entry's cells, in the order of `CSV_COLUMNS`. */
+export type CsvCells = (string | number | null)[];
+
+const NEWLINE = '\r\n';
+const MEDICATION = CSV_COLUMNS.indexOf('medication');
+const NOTE = CSV_COLUMNS.indexOf('note');
+
+/** The byte order mark is what makes Excel read the file as UTF-8. */
+export const CSV_OPENING = Papa.BYTE_ORDER_MARK + CSV_COLUMNS.join() + NEWLINE;
+
+function line(cells: CsvCells): string {
+  // Most rows hold no text of the user's, and so nothing to quote.
+  if (!cells[MEDICATION] && !cells[NOTE]) return cells.join();
+  return Papa.unparse([cells], { escapeFormulae: NEEDS_ESCAPE });
+}
+
+export function csvLines(rows: CsvCells[]): string {
+  return rows.map((cells) => line(cells) + NEWLINE).join('');
+}
