@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { useTranslation } from 'react-i18next';
 import { purgeEntries } from '../actions/deleteEntry';
 import { createFormatter } from '../domain/format';
+import { clearSharedFiles } from '../platform/files/sharing';
 import { allMedications } from '../storage/medications';
 import { readSettings } from '../storage/settings';
 import { DiaryContext, FormatContext, MedicationsContext, SettingsContext } from './contexts';
@@ -23,8 +24,9 @@ export function DiaryProvider({ opened, children }: Props): ReactElement {
   useEffect(() => diary.db.onChange(refreshNow), [diary]);
   useEffect(() => refreshOnWrites(queries, diary.db), [queries, diary]);
   useEffect(() => {
-    // Deleted entries are hidden either way, and the next start tries again.
+    // Nothing on screen depends on these, and the next start tries again.
     purgeEntries(diary).catch(() => {});
+    clearSharedFiles().catch(() => {});
   }, [diary]);
 
   return (
