@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { Setup } from '@/components/profile/onboarding/Setup';
+import { Welcome } from '@/components/profile/onboarding/Welcome';
+import { useSettings } from '@/lib/hooks/contexts';
 
 export default function OnboardingRoute(): ReactElement {
-  return <Screen title={useTranslation().t('common.appName')}>{null}</Screen>;
+  return useSettings().disclaimerAccepted ? <Setup /> : <Welcome />;
 }

@@ -20,6 +20,7 @@ export function Routes(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry" options={EDITOR_OPTIONS} />
         <Stack.Screen name="search" />
+        <Stack.Screen name="sources" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="onboarding" />

@@ -46,6 +46,11 @@ function russian(a1cTarget: number): Targets {
   return { fasting: atRest, beforeMeal: atRest, afterMeal, bedtime: atRest, night: atRest };
 }
 
+/** The Russian set has no figures, and cannot be saved, until the doctor's A1c target is known. */
+export function lacksA1c({ targetSet, individualA1c }: TargetChoice): boolean {
+  return targetSet === 'ru' && individualA1c === null;
+}
+
 export function targetsFor({ targetSet, individualA1c }: TargetChoice, custom: Targets): Targets {
   if (targetSet === 'ru') return individualA1c === null ? {} : russian(individualA1c);
   return { ada: ADA, older: OLDER, custom }[targetSet];

@@ -8,3 +8,8 @@ export const USAGE_EVENTS = [
   'csvExported',
 ] as const;
 export type UsageEvent = (typeof USAGE_EVENTS)[number];
+
+export interface UsageCounter {
+  name: UsageEvent;
+  count: number;
+}

@@ -19,3 +19,12 @@ export async function putMedication(
     [id, name, kind, rxcui, Number(archived)],
   );
 }
+
+/** Archives one that entries name, counting deleted entries that Undo could still bring back. */
+export async function dropOrArchiveMedication(sql: Sql, id: string): Promise<void> {
+  await sql.run(
+    'DELETE FROM medications WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM entries WHERE medication_id = ?1)',
+    [id],
+  );
+  await sql.run('UPDATE medications SET archived = 1 WHERE id = ?', [id]);
+}

@@ -1,4 +1,4 @@
-import type { UsageEvent } from '../domain/usage';
+import type { UsageCounter, UsageEvent } from '../domain/usage';
 import type { Sql } from './database';
 
 /** Counts nothing while the analytics switch is off. */
@@ -8,4 +8,8 @@ export async function incrementCounter(sql: Sql, event: UsageEvent): Promise<voi
      ON CONFLICT (name) DO UPDATE SET count = count + 1`,
     [event],
   );
+}
+
+export function readCounters(sql: Sql): Promise<UsageCounter[]> {
+  return sql.all('SELECT name, count FROM usage_counters ORDER BY count DESC, name');
 }

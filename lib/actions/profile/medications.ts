@@ -1,6 +1,6 @@
 import type { InsulinKind, Medication } from '../../domain/medication';
 import { type MedicationForm, tidyName, twinsOf } from '../../domain/profile/medicationForm';
-import { allMedications, putMedication } from '../../storage/medications';
+import { allMedications, dropOrArchiveMedication, putMedication } from '../../storage/medications';
 import type { Diary } from '../diary';
 
 /** Adding one that is there already reuses it, so an archived insulin comes back with its history. */
@@ -14,4 +14,8 @@ export function saveMedication(
     await putMedication(sql, medication);
     return medication;
   });
+}
+
+export function removeMedication({ db }: Diary, id: string): Promise<void> {
+  return db.write(['medications', 'reminders'], (sql) => dropOrArchiveMedication(sql, id));
 }

@@ -1,7 +1,8 @@
 import { keepPreviousData, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { saveMedication } from '../../actions/profile/medications';
+import { removeMedication, saveMedication } from '../../actions/profile/medications';
 import type { Medication } from '../../domain/medication';
 import { type KnownInsulin, MedicationNames } from '../../domain/profile/medicationNames';
+import { attempt } from '../attempt';
 import { useDiary } from '../contexts';
 
 /** A slow or failed look-up offers nothing, and so never holds up a save. */
@@ -19,4 +20,9 @@ type ValidForm = Parameters<typeof saveMedication>[1];
 export function useSaveMedication(): UseMutationResult<Medication, Error, ValidForm> {
   const diary = useDiary();
   return useMutation({ networkMode: 'always', mutationFn: (form) => saveMedication(diary, form) });
+}
+
+export function useRemoveMedication(): (id: string) => Promise<boolean> {
+  const diary = useDiary();
+  return (id) => attempt(removeMedication(diary, id), 'notDeleted');
 }

@@ -1,0 +1,3 @@
+export { ProfileColumns as default } from '@/components/profile/ProfileColumns';
+
+export const unstable_settings = { anchor: 'index' };

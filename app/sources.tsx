@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SourceList } from '@/components/profile/SourceList';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/lib/hooks/navigation';
+
+export default function SourcesRoute(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.sources')} onBack={goBack}>
+      <SourceList />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Medication } from '@/lib/domain/medication';
+import { useMedications } from '@/lib/hooks/contexts';
+import { useRemoveMedication } from '@/lib/hooks/profile/medications';
+import { ask } from '@/lib/hooks/questions';
+import { Button, IconButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { MedicationSheet } from './MedicationSheet';
+import { RowCard } from './RowCard';
+
+export function MedicationList(): ReactElement {
+  const { t } = useTranslation();
+  const medications = useMedications().filter(({ archived }) => !archived);
+  const remove = useRemoveMedication();
+  const [sheet, setSheet] = useState<{ medication?: Medication } | null>(null);
+  const close = (): void => setSheet(null);
+
+  async function confirmRemoval({ id, name }: Medication): Promise<void> {
+    const answer = await ask({
+      title: t('profile.medications.deleteQuestion', { name }),
+      message: t('profile.medications.deleteHelp'),
+      choices: [
+        { answer: 'delete', label: t('common.delete'), look: 'danger' },
+        { answer: 'cancel', label: t('common.cancel') },
+      ],
+    });
+    if (answer === 'delete') await remove(id);
+  }
+
+  return (
+    <>
+      {medications.length === 0 ? (
+        <Card title={t('profile.medications.none')}>
+          <Text tone="muted">{t('profile.medications.noneHelp')}</Text>
+        </Card>
+      ) : (
+        <RowCard role="list">
+          {medications.map((medication) => (
+            <View
+              key={medication.id}
+              role="listitem"
+              className="flex-row flex-wrap items-center justify-end py-1.5 pr-1 pl-3"
+            >
+              <View accessible className="max-w-full grow">
+                <Text bold>{medication.name}</Text>
+                <Text size="small" tone="muted">
+                  {t(`common.kind.${medication.kind}`)}
+                </Text>
+              </View>
+              <View className="flex-row">
+                <IconButton
+                  icon="create-outline"
+                  label={t('profile.medications.editOne', { name: medication.name })}
+                  onPress={() => setSheet({ medication })}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  tone="muted"
+                  label={t('profile.medications.deleteOne', { name: medication.name })}
+                  onPress={() => confirmRemoval(medication)}
+                />
+              </View>
+            </View>
+          ))}
+        </RowCard>
+      )}
+      <Button icon="add" label={t('profile.medications.add')} onPress={() => setSheet({})} />
+      {sheet && <MedicationSheet medication={sheet.medication} onSaved={close} onClose={close} />}
+    </>
+  );
+}

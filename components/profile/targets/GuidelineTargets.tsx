@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CONTEXTS } from '@/lib/domain/entry';
+import type { Targets } from '@/lib/domain/targets';
+import { useFormat } from '@/lib/hooks/contexts';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { FactRow } from '../FactRow';
+
+export function GuidelineTargets({ targets }: { targets: Targets }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const without = CONTEXTS.filter((context) => !targets[context]);
+  return (
+    <Card testID="targets" title={t('profile.targets.inUnit', { unit: format.glucoseUnitName })}>
+      {CONTEXTS.filter((context) => targets[context]).map((context) => (
+        <View key={context}>
+          <FactRow label={t(`common.context.${context}`)} value={format.target(targets[context])} />
+          {targets[context]?.isAppDefault && (
+            <Text size="small" tone="muted">
+              {t('profile.targets.appDefault')}
+            </Text>
+          )}
+        </View>
+      ))}
+      <Text size="small" tone="muted">
+        {`${t('common.target.none')}: ${without.map((context) => t(`common.context.${context}`)).join(', ')}`}
+      </Text>
+    </Card>
+  );
+}
