@@ -1,0 +1,26 @@
+// Stands in for the native code that jest-expo leaves out.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('uniwind', () => ({
+  Uniwind: { getCSSVariable: () => '#808080' },
+  useUniwind: () => ({ theme: 'light' }),
+}));
+jest.mock('@/lib/platform/sqlite', () => ({ openSqlite: jest.fn() }));
+jest.mock('@/lib/platform/device', () => ({
+  readDevice: () => ({
+    language: 'en',
+    decimalMark: '.',
+    uses24Hours: true,
+    timeZone: 'Europe/Berlin',
+    regionCode: 'GB',
+  }),
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});

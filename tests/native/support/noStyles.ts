@@ -1,0 +1,2 @@
+// Only Metro compiles the theme, so these tests see no classes.
+export {};
