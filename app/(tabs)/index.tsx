@@ -1,7 +1,10 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { DiaryScreen } from '@/components/diary/DiaryScreen';
+import { dayParam } from '@/lib/domain/diary/params';
 
 export default function DiaryRoute(): ReactElement {
-  return <Screen title={useTranslation().t('common.tabs.index')}>{null}</Screen>;
+  const { day } = useLocalSearchParams();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
+  return <DiaryScreen askedDay={dayParam(day)} onAnswered={() => navigation.setParams({ day: undefined })} />;
 }

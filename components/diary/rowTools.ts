@@ -1,0 +1,50 @@
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Wording } from '@/lib/domain/diary/words';
+import type { Entry } from '@/lib/domain/entry';
+import { useFormat, useMedications } from '@/lib/hooks/contexts';
+import { useDeleteEntry } from '@/lib/hooks/deleteEntry';
+import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
+import { useTextScale } from '@/lib/platform/textScale';
+
+/** The least that margins and an entry’s details need beside the two columns, at normal text size. */
+const DETAILS_WIDTH = 190;
+
+/** What every row needs, gathered once for the list so that a row costs one context and no subscriptions. */
+export interface RowTools extends Wording {
+  /** Of the list. */
+  width: number;
+  /** Of the time and glucose columns. */
+  columns: { time: number; glucose: number };
+  /** The details go beneath the time and glucose, not beside them. */
+  isStacked: boolean;
+  edit(entry: Entry): void;
+  remove(entry: Entry): Promise<boolean>;
+}
+
+export const RowToolsContext = createContext<RowTools | null>(null);
+
+export function useRowTools(): RowTools {
+  return use(RowToolsContext)!;
+}
+
+export function useNewRowTools(width: number): RowTools {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const medications = useMedications();
+  const scale = useTextScale();
+  const openEditor = useOpenEditor();
+  const remove = useDeleteEntry();
+  const time = (format.uses24Hours ? 42 : 66) * scale;
+  const glucose = (format.language === 'ru' ? 90 : 66) * scale;
+  return {
+    t,
+    format,
+    medications,
+    width,
+    columns: { time, glucose },
+    isStacked: width - time - glucose < DETAILS_WIDTH * scale,
+    edit: ({ id }) => openEditor({ entryId: id }),
+    remove,
+  };
+}

@@ -1,0 +1,18 @@
+import type { Day, DaySpan, InstantSpan } from '../time';
+
+// A link can carry anything, so only as many digits as a date can have are read.
+function wholeNumber(param: unknown, digits: number): number | null {
+  const text = String(param);
+  return /^\d+$/.test(text) && text.length <= digits ? Number(text) : null;
+}
+
+export function dayParam(param: unknown): Day | null {
+  return wholeNumber(param, 5);
+}
+
+export function spanParam(params: Record<string, unknown>): DaySpan | InstantSpan | null {
+  const [firstDay, lastDay] = [dayParam(params.firstDay), dayParam(params.lastDay)];
+  if (firstDay !== null && lastDay !== null) return { firstDay, lastDay };
+  const [fromMs, toMs] = [wholeNumber(params.fromMs, 13), wholeNumber(params.toMs, 13)];
+  return fromMs !== null && toMs !== null ? { fromMs, toMs } : null;
+}

@@ -1,0 +1,44 @@
+import type { Day } from '../time';
+import type { DiaryDay } from './day';
+import type { ListItem, Stretch } from './items';
+
+/** What the list asks for: whole days from `topDay` down, until they fill `rows`. Headers count as rows. */
+export interface Reach {
+  topDay: Day | null;
+  rows: number;
+}
+
+/** Little, since every save reads it again. */
+export const FIRST_ROWS = 30;
+/** The stretch grows or shrinks by at least this much at a time. */
+export const STEP_ROWS = 40;
+/** It grows when fewer rows than this are left beyond the screen. */
+const NEAR_ROWS = 18;
+/** It keeps this many beyond the screen when it shrinks. */
+const KEPT_ROWS = 40;
+
+function rowsOf(days: DiaryDay[]): number {
+  return days.reduce((sum, { entries, sensor }) => sum + 1 + entries.length + (sensor ? 1 : 0), 0);
+}
+
+/**
+ * The reach that follows the items on screen, or null if this one will do. One end moves at a time:
+ * FlashList keeps its place only across a change that alters the number of items.
+ */
+export function nextReach(
+  { topDay, days, hasOlder, above }: Stretch,
+  items: ListItem[],
+  { startIndex, endIndex }: { startIndex: number; endIndex: number },
+): Reach | null {
+  const rows = rowsOf(days);
+  const newestKept = items[startIndex - KEPT_ROWS]?.day ?? Infinity;
+  const rowsToNewest = rowsOf(days.filter(({ day }) => day <= newestKept));
+  if (rows - rowsToNewest >= STEP_ROWS) return { topDay: newestKept, rows: rowsToNewest };
+
+  const oldestKept = items[endIndex + KEPT_ROWS]?.day ?? -Infinity;
+  const rowsToOldest = rowsOf(days.filter(({ day }) => day >= oldestKept));
+  if (rows - rowsToOldest >= STEP_ROWS) return { topDay, rows: rowsToOldest };
+
+  if (above && startIndex < NEAR_ROWS) return { topDay: above.topDay, rows: rows + above.rows };
+  return hasOlder && items.length - endIndex < NEAR_ROWS ? { topDay, rows: rows + STEP_ROWS } : null;
+}
