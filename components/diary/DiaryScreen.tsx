@@ -1,5 +1,5 @@
 import { router, useScrollToTop } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
@@ -29,6 +29,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
   const openEditor = useOpenEditor();
   const isSummaryPending = useIsSummaryPending();
   const [visit, setVisit] = useState({ number: 0, day: null as Day | null });
+  const [lastAskedDay, setLastAskedDay] = useState<Day | null>(null);
   const [isAway, setIsAway] = useState(false);
   const [calendarDay, setCalendarDay] = useState<Day | null>(null);
   const dayOnScreen = useRef<Day | null>(null);
@@ -42,15 +43,15 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
     const soughtDay = day === today ? null : day;
     setVisit(({ number }) => ({ number: number + 1, day: soughtDay }));
     setCalendarDay(null);
-    wander(soughtDay);
+    setIsAway(soughtDay !== null);
   }
-  const answer = useEffectEvent((day: Day) => {
-    goTo(day);
-    onAnswered();
-  });
+  if (askedDay !== lastAskedDay) {
+    setLastAskedDay(askedDay);
+    if (askedDay !== null) goTo(askedDay);
+  }
   useEffect(() => {
-    if (askedDay !== null) answer(askedDay);
-  }, [askedDay]);
+    if (askedDay !== null) onAnswered();
+  }, [askedDay, onAnswered]);
   useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
 
   const actions = (
