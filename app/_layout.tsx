@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DraftKeeper } from '@/components/editor/DraftKeeper';
 import { HealthSync } from '@/components/profile/HealthSync';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { Routes } from '@/components/shell/Routes';
@@ -20,6 +21,7 @@ export default function Root(): ReactElement {
         <StatusBar style="auto" />
         <Startup>
           <Routes />
+          <DraftKeeper />
           <ReminderHost />
           <HealthSync />
           <NoticeHost />

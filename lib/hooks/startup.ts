@@ -6,10 +6,12 @@ import type { Settings } from '../domain/settings';
 import { holdDiaryLock } from '../platform/diaryLock';
 import { loadFonts } from '../platform/fonts';
 import { openSqlite } from '../platform/sqlite';
+import { readDraft } from '../storage/draft';
 import { allMedications } from '../storage/medications';
 import { openDiaryDatabase } from '../storage/open';
 import { readSettings } from '../storage/settings';
 import { deviceClock } from './device';
+import { beginSession } from './editor/session';
 
 export interface OpenedDiary {
   diary: Diary;
@@ -25,7 +27,12 @@ type Startup =
 async function openDiary(onWaiting: () => void): Promise<OpenedDiary> {
   await holdDiaryLock(onWaiting);
   const db = await openDiaryDatabase(await openSqlite());
-  const [settings, medications] = await Promise.all([db.read(readSettings), db.read(allMedications)]);
+  const [settings, medications, kept] = await Promise.all([
+    db.read(readSettings),
+    db.read(allMedications),
+    db.read(readDraft),
+  ]);
+  if (kept) beginSession(kept.draft, { changedAtMs: kept.changedAtMs });
   return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
 }
 

@@ -1,9 +1,52 @@
-import { router } from 'expo-router';
-import type { Context } from '../../domain/entry';
+import { DRAFT_FRESH_MS, isChanged, startDraft } from '../../domain/editor/draft';
+import { entryById } from '../../storage/entries';
+import { useDiary, useFormat } from '../contexts';
+import { translator } from '../device';
+import { showNotice } from '../notices';
+import { mayDropDraft } from './closeEditor';
+import { showEditor } from './placement';
+import { beginNewEntry, beginSession, type NewEntryRequest, useEditor } from './session';
 
-export type EditorRequest = { entryId: string } | { context?: Context; startAt?: 'insulin' };
+export type EditorRequest = { entryId: string } | NewEntryRequest;
 
-/** Opens an entry, or a new one. A draft that is already open is never destroyed. */
+/** Opens an entry, or a new one. A draft that is already open is never dropped without a question. */
 export function useOpenEditor(): (request?: EditorRequest) => void {
-  return (request) => router.push({ pathname: '/entry', params: { ...request } });
+  const diary = useDiary();
+  const format = useFormat();
+
+  function openNew(request: NewEntryRequest): void {
+    const { status, draft, changedAtMs, activeField } = useEditor.getState();
+    if (status === 'closed' || !draft || !isChanged(draft))
+      return beginNewEntry(startDraft(null, format), request);
+    const isAboutNow = draft.moment === null && diary.clock.nowMs() - changedAtMs <= DRAFT_FRESH_MS;
+    if (!isAboutNow) return useEditor.setState({ waitingRequest: request });
+    useEditor.setState({
+      draft: { ...draft, reminderContext: request.context ?? draft.reminderContext },
+      activeField: request.startAt ?? activeField,
+    });
+  }
+
+  async function openStored(entryId: string): Promise<void> {
+    const { status, draft } = useEditor.getState();
+    if (status === 'open' && draft?.original?.id === entryId) return showEditor();
+    const entry = await diary.db.read((sql) => entryById(sql, entryId));
+    if (!entry) return;
+    if (await mayDropDraft()) beginSession(startDraft(entry, format));
+    showEditor();
+  }
+
+  return (request = {}) => {
+    if (useEditor.getState().status === 'saving') return;
+    if ('entryId' in request) {
+      openStored(request.entryId).catch((error: unknown) =>
+        showNotice({
+          text: `${translator.t('common.notLoaded')}. ${format.failure(error)}`,
+          isFailure: true,
+        }),
+      );
+    } else {
+      openNew(request);
+      showEditor();
+    }
+  };
 }

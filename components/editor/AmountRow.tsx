@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { AmountField } from '@/lib/domain/editor/draft';
+import { fieldAfter } from '@/lib/domain/editor/keypad';
+import { activateField, editAmount, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { useTextScale } from '@/lib/platform/textScale';
+import { Input } from '../ui/Input';
+import { Text, type Tone } from '../ui/Text';
+import { TYPE_SCALE } from '../ui/typeScale';
+import { useFieldFocus } from './fieldFocus';
+
+/** Inter's bold tabular digit, in ems. */
+const DIGIT_WIDTH = 0.66;
+
+interface Props {
+  field: AmountField;
+  label: string;
+  unit: string;
+  tone?: Tone;
+  /** Stands at the row's end. */
+  children?: ReactNode;
+}
+
+/** A real text field that the app's keypad, a hardware keyboard and paste all write to. */
+export function AmountRow({ field, label, unit, tone, children }: Props): ReactElement {
+  const text = useDraft((draft) => draft[field].text);
+  const input = useFieldFocus(field);
+  const digitWidth = TYPE_SCALE.headline.fontSize * useTextScale() * DIGIT_WIDTH;
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => activateField(field)}
+        className="max-w-full grow flex-row flex-wrap items-center gap-x-1"
+      >
+        <Text aria-hidden bold className="min-w-[74px]">
+          {label}
+        </Text>
+        <Input
+          ref={input}
+          label={label}
+          accessibilityHint={unit}
+          value={text}
+          placeholder="–"
+          size="headline"
+          bold
+          figures
+          tone={tone}
+          inputMode="none"
+          autoCorrect={false}
+          submitBehavior="submit"
+          onFocus={() => activateField(field)}
+          onChangeText={(typed) => editAmount(field, () => ({ text: typed, exact: null }))}
+          onSubmitEditing={() => activateField(fieldAfter(field, useEditor.getState().draft!))}
+          className="min-h-tap max-w-full p-0 web:outline-none"
+          style={{ width: Math.max(text.length, 1) * digitWidth + 4 }}
+        />
+        <Text size="small" tone="muted">
+          {unit}
+        </Text>
+      </Pressable>
+      {children}
+    </View>
+  );
+}

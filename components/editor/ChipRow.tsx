@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+/** Chips on one line that scrolls sideways, so that the cards keep their height. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      className="-mx-2"
+    >
+      <View className="flex-row gap-1 px-2 pb-0.5">{children}</View>
+    </ScrollView>
+  );
+}

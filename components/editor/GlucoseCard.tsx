@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { valueOf } from '@/lib/domain/editor/draft';
+import { CONTEXTS } from '@/lib/domain/entry';
+import { VALID_MGDL } from '@/lib/domain/glucose';
+import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
+import { useSuggestedContext } from '@/lib/hooks/editor/hints';
+import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { RangePill } from '../ui/RangePill';
+import { Segments } from '../ui/Segments';
+import { AmountRow } from './AmountRow';
+import { FieldCard } from './FieldCard';
+import { FieldProblem } from './FieldProblem';
+import { Ruler } from './Ruler';
+
+function Reading(): ReactElement {
+  const { t } = useTranslation();
+  const format = useDraftFormat();
+  const value = useDraft((draft) => valueOf(draft, 'glucose'));
+  const mgdl = value !== null && value >= VALID_MGDL.min && value <= VALID_MGDL.max ? value : null;
+  const range = mgdl === null ? undefined : format.range(mgdl);
+  return (
+    <>
+      <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName} tone={range}>
+        {range && <RangePill range={range} />}
+      </AmountRow>
+      <FieldProblem place="glucose" />
+      <Ruler mgdl={mgdl} />
+    </>
+  );
+}
+
+function ContextChoice(): ReactElement {
+  const { t } = useTranslation();
+  const suggestion = useSuggestedContext();
+  const picked = useDraft((draft) => draft.pickedContext);
+  return (
+    <Segments
+      label={t('editor.context')}
+      size="small"
+      stacked
+      options={CONTEXTS.map((value) => ({ value, label: t(`common.context.${value}`) }))}
+      value={picked ?? suggestion}
+      onChange={(pickedContext) => editDraft([], (draft) => ({ ...draft, pickedContext }))}
+    />
+  );
+}
+
+export function GlucoseCard(): ReactElement {
+  return (
+    <FieldCard isActive={useEditor(({ activeField }) => activeField === 'glucose')}>
+      <Reading />
+      <ContextChoice />
+    </FieldCard>
+  );
+}

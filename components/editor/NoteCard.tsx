@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { withTag } from '@/lib/domain/editor/shortcuts';
+import { characterCount, NOTE_MAX } from '@/lib/domain/note';
+import { useOfferedTags } from '@/lib/hooks/editor/hints';
+import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { Chip } from '../ui/Chip';
+import { Input } from '../ui/Input';
+import { Text } from '../ui/Text';
+import { ChipRow } from './ChipRow';
+import { FieldCard } from './FieldCard';
+import { useFieldFocus } from './fieldFocus';
+import { FieldProblem } from './FieldProblem';
+
+const COUNTER_FROM = 400;
+
+function writeNote(note: string): void {
+  editDraft(['note'], (draft) => ({ ...draft, note }));
+}
+
+function OfferedTags({ note, onAdded }: { note: string; onAdded(): void }): ReactElement | null {
+  const tags = useOfferedTags(note);
+  if (tags.length === 0) return null;
+
+  function add(tag: string): void {
+    writeNote(withTag(note, tag));
+    onAdded();
+  }
+
+  return (
+    <ChipRow>
+      {tags.map((tag) => (
+        <Chip key={tag} label={tag} onPress={() => add(tag)} />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** The field has no maximum length: a long paste is kept whole, and Save says what is too much. */
+export function NoteCard(): ReactElement {
+  const { t } = useTranslation();
+  const note = useDraft((draft) => draft.note);
+  const isActive = useEditor(({ activeField }) => activeField === 'note');
+  const input = useFieldFocus('note');
+  const length = characterCount(note);
+
+  return (
+    <FieldCard isActive={isActive}>
+      <View className="flex-row flex-wrap gap-x-1">
+        <Text aria-hidden bold className="min-w-[74px] py-[9px]">
+          {t('common.note')}
+        </Text>
+        <Input
+          ref={input}
+          label={t('common.note')}
+          placeholder={t('editor.notePlaceholder')}
+          value={note}
+          multiline
+          scrollEnabled={false}
+          onFocus={() => activateField('note')}
+          onChangeText={writeNote}
+          className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:outline-none"
+        />
+      </View>
+      {length >= COUNTER_FROM && (
+        <Text size="small" figures tone={length > NOTE_MAX ? 'low' : 'muted'} className="text-right">
+          {length} / {NOTE_MAX}
+        </Text>
+      )}
+      <FieldProblem place="note" />
+      {isActive && <OfferedTags note={note} onAdded={() => input.current?.focus()} />}
+    </FieldCard>
+  );
+}

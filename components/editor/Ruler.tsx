@@ -1,0 +1,76 @@
+import type { KeyboardEvent, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
+import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
+import { useHints } from '@/lib/hooks/editor/hints';
+import { editAmount, useDraft } from '@/lib/hooks/editor/session';
+import { haptics } from '@/lib/platform/haptics';
+import { useRulerMotion } from './rulerMotion';
+import { RulerScale } from './RulerScale';
+
+const RESTING_MGDL = 120;
+const STEP_BY: Record<string, number> = {
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
+
+/** Rests at the last reading, and holds no value until it is moved. */
+export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
+  const { t } = useTranslation();
+  const format = useDraftFormat();
+  const { lastMgdl } = useHints();
+  const text = useDraft((draft) => draft.glucose.text);
+  const unit = format.glucoseUnit;
+  const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
+  const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];
+
+  function choose(chosen: number): string {
+    const exact = toMgdl(glucoseOfSteps(Math.min(Math.max(chosen, first), last), unit), unit);
+    haptics.tick();
+    editAmount('glucose', () => ({ text: format.glucose(exact), exact }));
+    return format.glucose(exact);
+  }
+
+  function stepBy(command: string): void {
+    const by = STEP_BY[command];
+    if (by) choose(step + by);
+  }
+
+  const { position, drag } = useRulerMotion({ step, text, first, last, onStep: choose });
+  const spoken =
+    mgdl === null
+      ? t('editor.ruler.unset')
+      : `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+
+  return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={t('editor.ruler.name')}
+        aria-valuemin={first}
+        aria-valuemax={last}
+        aria-valuenow={step}
+        aria-valuetext={spoken}
+        accessibilityActions={[
+          { name: 'increment', label: t('editor.ruler.higher') },
+          { name: 'decrement', label: t('editor.ruler.lower') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
+        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
+        className="h-[48px] overflow-hidden"
+      >
+        <RulerScale position={position} nearestTen={Math.round(step / 10) * 10} format={format} />
+        <View
+          className={`h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { withWallTime } from '@/lib/domain/editor/draft';
+import { MINUTE_MS, wallMsOf } from '@/lib/domain/time';
+import { momentIn } from '@/lib/domain/zone';
+import { deviceClock } from '@/lib/hooks/device';
+import { useDraftMoment } from '@/lib/hooks/editor/hints';
+import { editDraft } from '@/lib/hooks/editor/session';
+import { useNow } from '@/lib/hooks/now';
+import { Chip } from '../ui/Chip';
+import { WallTimePicker } from '../ui/WallTimePicker';
+import { FieldCard } from './FieldCard';
+import { FieldProblem } from './FieldProblem';
+
+const MINUTES_AGO = [0, 15, 30, 60];
+
+export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const wallMs = wallMsOf(useDraftMoment());
+
+  function goBackBy(minutes: number): void {
+    const moment =
+      minutes === 0 ? null : momentIn(deviceClock.timeZone(), deviceClock.nowMs() - minutes * MINUTE_MS);
+    editDraft(['time'], (draft) => ({ ...draft, moment }));
+    onDone();
+  }
+
+  return (
+    <FieldCard isActive>
+      <View className="flex-row flex-wrap gap-1 py-1">
+        {MINUTES_AGO.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={minutes === 0 ? t('editor.time.now') : t('common.age.minutes', { minutes })}
+            onPress={() => goBackBy(minutes)}
+          />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-1 pb-1">
+        {(['date', 'time'] as const).map((part) => (
+          <WallTimePicker
+            key={part}
+            part={part}
+            label={t(`editor.time.${part}`)}
+            wallMs={wallMs}
+            latestWallMs={Math.max(wallMsOf(now), wallMs)}
+            onChange={(picked) =>
+              editDraft(['time'], (draft) => withWallTime(draft, picked, deviceClock.timeZone()))
+            }
+          />
+        ))}
+      </View>
+      <FieldProblem place="time" />
+    </FieldCard>
+  );
+}

@@ -1,0 +1,17 @@
+import { type RefObject, useEffect, useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import type { EditorField } from '@/lib/domain/editor/draft';
+import { useEditor } from '@/lib/hooks/editor/session';
+
+/** Gives the active field the caret, so that a hardware keyboard types where the keypad does. */
+export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
+  const input = useRef<TextInput>(null);
+  const wantsFocus = useEditor(({ activeField, status }) => activeField === field && status === 'open');
+  useEffect(() => {
+    if (!wantsFocus) return;
+    // Android leaves the note's keyboard up when focus moves to a field that has none.
+    if (field !== 'note' && Keyboard.isVisible()) Keyboard.dismiss();
+    input.current?.focus();
+  }, [wantsFocus, field]);
+  return input;
+}

@@ -1,0 +1,61 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { MEALS_MATTER_MS, suggestedContext } from '../../domain/editor/context';
+import { tagsToOffer, type UsualMeal } from '../../domain/editor/shortcuts';
+import type { Context } from '../../domain/entry';
+import { HOUR_MS, minuteOfDay, type Moment } from '../../domain/time';
+import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
+import { newestReadings } from '../../storage/readings';
+import { useLiveQuery } from '../live';
+import { useNow } from '../now';
+import { useDraft, useEditor } from './session';
+
+// These only save taps. Where one fails to load, the editor works without it.
+
+/** The time that the editor shows. */
+export function useDraftMoment(): Moment {
+  const now = useNow();
+  return useDraft((draft) => draft.moment) ?? now;
+}
+
+interface Hints {
+  meals: UsualMeal[];
+  mealTimes: number[];
+  lastMgdl: number | null;
+}
+
+const NO_HINTS: Hints = { meals: [], mealTimes: [], lastMgdl: null };
+
+export function useHints(): Hints {
+  const moment = useDraftMoment();
+  const editedId = useDraft((draft) => draft.original?.id ?? null);
+  // Keyed by the hour, so that the chips hold still while the minutes pass.
+  const hourMs = moment.atMs - (moment.atMs % HOUR_MS);
+  const midHour = minuteOfDay({ ...moment, atMs: hourMs + HOUR_MS / 2 });
+  const { data } = useLiveQuery<Hints>({
+    key: ['editorHints', hourMs, midHour, editedId],
+    topics: ['entries'],
+    placeholderData: keepPreviousData,
+    // An editor that is saving is about to go, and must not hold up the Diary's own queries.
+    enabled: () => useEditor.getState().status !== 'saving',
+    async read(sql) {
+      const [meals, times, [last]] = await Promise.all([
+        usualMeals(sql, midHour),
+        mealTimes(sql, { fromMs: hourMs - MEALS_MATTER_MS, toMs: hourMs + HOUR_MS }, editedId),
+        newestReadings(sql, 1),
+      ]);
+      return { meals, mealTimes: times, lastMgdl: last?.glucoseMgdl ?? null };
+    },
+  });
+  return data ?? NO_HINTS;
+}
+
+export function useSuggestedContext(): Context | null {
+  const moment = useDraftMoment();
+  const hints = useHints();
+  return useDraft((draft) => suggestedContext(draft, moment, hints.mealTimes));
+}
+
+export function useOfferedTags(note: string): string[] {
+  const { data = [] } = useLiveQuery({ key: ['taggedNotes'], topics: ['entries'], read: recentTaggedNotes });
+  return tagsToOffer(note, data);
+}

@@ -1,0 +1,74 @@
+import { create } from 'zustand';
+import type { Amount, AmountField, Draft, EditorField } from '../../domain/editor/draft';
+import type { DraftProblems, ProblemPlace } from '../../domain/editor/resolve';
+import type { Context } from '../../domain/entry';
+import { deviceClock } from '../device';
+
+export interface NewEntryRequest {
+  context?: Context;
+  startAt?: 'insulin';
+}
+
+interface Session {
+  /**
+   * `resting` is the blank form beside the Diary on a wide screen, until it is touched.
+   * `closed` keeps its draft on screen while the editor slides away, but takes no more input.
+   */
+  status: 'resting' | 'open' | 'saving' | 'closed';
+  draft: Draft | null;
+  changedAtMs: number;
+  activeField: EditorField;
+  problems: DraftProblems;
+  /** Why the last Save failed. */
+  failure: string | null;
+  isAskingAboutAge: boolean;
+  /** What a reminder asked for while an older draft was in the way. */
+  waitingRequest: NewEntryRequest;
+}
+
+const FRESH = {
+  activeField: 'glucose',
+  problems: {},
+  failure: null,
+  isAskingAboutAge: false,
+  waitingRequest: {},
+} as const;
+
+/** It lives above the screens, so folding and rotating never touch it. */
+export const useEditor = create<Session>(() => ({ ...FRESH, status: 'closed', draft: null, changedAtMs: 0 }));
+
+/** For the editor's own parts, which render only once there is a draft. */
+export function useDraft<Part>(select: (draft: Draft) => Part): Part {
+  return useEditor(({ draft }) => select(draft!));
+}
+
+export function beginSession(draft: Draft, changes: Partial<Session> = {}): void {
+  useEditor.setState({ ...FRESH, status: 'open', draft, changedAtMs: deviceClock.nowMs(), ...changes });
+}
+
+export function beginNewEntry(blank: Draft, { context, startAt }: NewEntryRequest): void {
+  beginSession({ ...blank, reminderContext: context ?? null }, { activeField: startAt ?? 'glucose' });
+}
+
+/** Changes the draft, and takes down the messages at the places that were changed. */
+export function editDraft(places: ProblemPlace[], change: (draft: Draft) => Draft): void {
+  const { status, draft, problems } = useEditor.getState();
+  if (!draft || status === 'saving' || status === 'closed') return;
+  const remaining = Object.entries(problems).filter(
+    ([place]) => place !== 'entry' && !places.includes(place as ProblemPlace),
+  );
+  useEditor.setState({
+    status: 'open',
+    draft: change(draft),
+    changedAtMs: deviceClock.nowMs(),
+    problems: Object.fromEntries(remaining),
+  });
+}
+
+export function editAmount(field: AmountField, change: (amount: Amount) => Amount): void {
+  editDraft([field], (draft) => ({ ...draft, [field]: change(draft[field]) }));
+}
+
+export function activateField(activeField: EditorField): void {
+  useEditor.setState({ activeField });
+}
