@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTextScale } from '@/lib/platform/textScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -31,6 +32,8 @@ interface LinkRowProps extends RowProps {
 
 /** A row in a flush Card that leads somewhere. */
 export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProps): ReactElement {
+  // Large text needs the icons' room, or its words would break.
+  const hasIcons = useTextScale() < 1.5;
   return (
     <Pressable
       role="button"
@@ -39,9 +42,9 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
       onPress={() => onPress()}
       className={`${ROW} ${selected ? 'bg-well' : ''}`}
     >
-      {icon && <Icon name={icon} />}
+      {hasIcons && icon && <Icon name={icon} />}
       <RowText label={label} caption={caption} />
-      <Icon name="chevron-forward" tone="muted" size={20} />
+      {hasIcons && <Icon name="chevron-forward" tone="muted" size={20} />}
     </Pressable>
   );
 }

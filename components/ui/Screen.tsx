@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ interface HeaderProps {
 export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-control flex-row flex-wrap items-center px-2">
+    <View className="min-h-control flex-row flex-wrap content-center items-center px-2">
       <View className="max-w-full grow flex-row items-center">
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
         <Text heading={1} size={onBack ? 'title' : 'headline'} bold maxScale={1.3} className="shrink px-1">
@@ -40,10 +40,10 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Cards in a column that scrolls. */
-export function Column({ children }: { children: ReactNode }): ReactElement {
+export function Column({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView className="flex-1" keyboardShouldPersistTaps="handled">
+    <ScrollView ref={ref} className="flex-1" keyboardShouldPersistTaps="handled">
       <View
         className="w-full max-w-[720px] gap-2 self-center px-2 pt-0.5"
         style={{ paddingBottom: bottom + 24 }}
