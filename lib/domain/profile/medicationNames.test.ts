@@ -35,6 +35,10 @@ test.each([
   expect(names).not.toMatch(lookAlike);
 });
 
+test('an insulin is offered under one spelling only', async () => {
+  expect(await namesLike('humalog')).toEqual(['Humalog', 'Humalog Mix 25', 'Humalog Mix 50']);
+});
+
 test('a premixed insulin has no kind', async () => {
   expect(await MedicationNames.search('novomix')).toEqual([{ name: 'NovoMix 30', kind: null, rxcui: null }]);
 });
