@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CARB_UNITS } from '@/lib/domain/carbs';
 import { GLUCOSE_UNITS } from '@/lib/domain/glucose';
 import { DIABETES_TYPES } from '@/lib/domain/settings';
@@ -8,12 +7,11 @@ import { useChangeSettings } from '@/lib/hooks/changeSettings';
 import { useSettings } from '@/lib/hooks/contexts';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
-import { Segments } from '../ui/Segments';
-import { Text } from '../ui/Text';
+import { LabelledSegments } from './LabelledSegments';
 
 const BREAD_UNIT_GRAMS = [10, 11, 12, 13, 14, 15];
 
-/** Diabetes type and units. Each choice is saved as it is made. */
+/** Type and units, each saved as it is chosen. When brief, a bread unit's size is asked only if it is used. */
 export function Preferences({ isBrief }: { isBrief?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { diabetesType, glucoseUnit, carbUnit, gramsPerBU } = useSettings();
@@ -39,19 +37,15 @@ export function Preferences({ isBrief }: { isBrief?: boolean }): ReactElement {
         onChange={(value) => change({ carbUnit: value })}
       />
       {(!isBrief || carbUnit === 'bu') && (
-        <View className="gap-1">
-          <Text bold>{t('profile.gramsPerBU')}</Text>
-          <Segments
-            size="small"
-            label={t('profile.gramsPerBU')}
-            options={BREAD_UNIT_GRAMS.map((value) => ({
-              value,
-              label: `${value} ${t('common.carbUnit.g')}`,
-            }))}
-            value={gramsPerBU}
-            onChange={(value) => change({ gramsPerBU: value })}
-          />
-        </View>
+        <LabelledSegments
+          label={t('profile.gramsPerBU')}
+          options={BREAD_UNIT_GRAMS.map((value) => ({
+            value,
+            label: `${value} ${t('common.carbUnit.g')}`,
+          }))}
+          value={gramsPerBU}
+          onChange={(value) => change({ gramsPerBU: value })}
+        />
       )}
     </Card>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSettings } from '@/lib/hooks/contexts';
 import { usePalette } from '../ui/palette';
+import { CrashScreen } from './CrashScreen';
 
 // On iOS a native modal would cover the snackbar and block dialogs, so a card slides up in its place.
 // In a browser only a transparent modal leaves the Diary laid out beneath.
@@ -15,7 +16,10 @@ export function Routes(): ReactElement {
   const { onboarded } = useSettings();
   const { page } = usePalette();
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
+    <Stack
+      unstable_screenErrorBoundary={CrashScreen}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+    >
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry" options={EDITOR_OPTIONS} />

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { usualTargetSetIn } from '@/lib/domain/profile/region';
 import { lacksA1c } from '@/lib/domain/targets';
 import { useChangeSettings } from '@/lib/hooks/changeSettings';
@@ -17,13 +17,17 @@ export function Setup(): ReactElement {
   const change = useChangeSettings();
   const chooser = useTargetChooser(usualTargetSetIn(useDevice().regionCode));
   const [wasRefused, setWasRefused] = useState(false);
-  const isBlocked = lacksA1c(chooser.choice);
+  const column = useRef<ScrollView>(null);
+
+  function start(): void {
+    if (!lacksA1c(chooser.choice)) return void change({ ...chooser.choice, onboarded: true });
+    setWasRefused(true);
+    // The question is the last thing on the page, once its message has been laid out.
+    requestAnimationFrame(() => column.current?.scrollToEnd({ animated: false }));
+  }
+
   return (
-    <Step
-      action={t('profile.onboarding.start')}
-      onAction={() => (isBlocked ? setWasRefused(true) : change({ ...chooser.choice, onboarded: true }))}
-      problem={wasRefused && isBlocked ? t('profile.onboarding.a1cMissing') : undefined}
-    >
+    <Step ref={column} action={t('profile.onboarding.start')} onAction={start}>
       <View className="gap-0.5 px-1 pt-2">
         <Text heading={1} size="headline" bold maxScale={1.3}>
           {t('profile.onboarding.setUp')}
@@ -32,7 +36,7 @@ export function Setup(): ReactElement {
       </View>
       <Preferences isBrief />
       <SectionLabel>{t('profile.pages.targets')}</SectionLabel>
-      <TargetPicker {...chooser} />
+      <TargetPicker {...chooser} a1cProblem={wasRefused ? t('profile.onboarding.a1cMissing') : undefined} />
     </Step>
   );
 }

@@ -5,10 +5,10 @@ import { useFormat } from '@/lib/hooks/contexts';
 import type { TargetChooser } from '@/lib/hooks/profile/targets';
 import { useCustomTargets } from '@/lib/hooks/targets';
 import { Card } from '../../ui/Card';
-import { ChipGroup } from '../../ui/Chip';
 import { Loaded } from '../../ui/Loaded';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
+import { LabelledSegments } from '../LabelledSegments';
 import { CustomTargets } from './CustomTargets';
 import { GuidelineTargets } from './GuidelineTargets';
 import { TargetSets } from './TargetSets';
@@ -29,7 +29,7 @@ export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElemen
       <TargetSets value={choice.targetSet} onChange={(targetSet) => choose({ targetSet })} />
       {choice.targetSet === 'ru' && (
         <Card>
-          <ChipGroup
+          <LabelledSegments
             label={t('profile.targets.a1c')}
             options={A1C_TARGETS.map((value) => ({ value, label: `<${format.number(value, 1)}%` }))}
             value={choice.individualA1c}
@@ -43,9 +43,11 @@ export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElemen
       ) : (
         !isBlocked && <GuidelineTargets targets={targetsFor(choice, {})} />
       )}
-      <Text size="small" tone="muted" className="px-1">
-        {t('profile.targets.scope')}
-      </Text>
+      {!isBlocked && (
+        <Text size="small" tone="muted" className="px-1">
+          {t('profile.targets.scope')}
+        </Text>
+      )}
     </>
   );
 }

@@ -17,12 +17,15 @@ const THRESHOLD = 0.2;
 /** Less than one slip costs in the longest name. */
 const SCORE_TIE = 0.01;
 
-let index: Fuse<KnownInsulin> | undefined;
+interface Spelling {
+  name: string;
+  insulin: (typeof insulins)[number];
+}
 
-function buildIndex(): Fuse<KnownInsulin> {
-  const known = insulins.flatMap(({ spellings, kind, rxcui }) =>
-    spellings.map((name) => ({ name, kind: kind as InsulinKind | null, rxcui })),
-  );
+let index: Fuse<Spelling> | undefined;
+
+function buildIndex(): Fuse<Spelling> {
+  const known = insulins.flatMap((insulin) => insulin.spellings.map((name) => ({ name, insulin })));
   return new Fuse(known, {
     keys: [{ name: 'name', getFn: ({ name }) => foldText(name) }],
     threshold: THRESHOLD,
@@ -40,7 +43,11 @@ export const MedicationNames = {
     const matches = (index ??= buildIndex()).search(typed);
     const best = matches[0]?.score ?? 0;
     const closest = matches.filter(({ score = 0 }) => score <= best + SCORE_TIE).map(({ item }) => item);
-    const isStart = ({ name }: KnownInsulin): number => Number(foldText(name).startsWith(typed));
-    return closest.sort((a, b) => isStart(b) - isStart(a)).slice(0, MAX_MATCHES);
+    const isStart = ({ name }: Spelling): number => Number(foldText(name).startsWith(typed));
+    return closest
+      .sort((a, b) => isStart(b) - isStart(a))
+      .filter(({ insulin }, place, all) => all.findIndex((other) => other.insulin === insulin) === place)
+      .slice(0, MAX_MATCHES)
+      .map(({ name, insulin: { kind, rxcui } }) => ({ name, kind: kind as InsulinKind | null, rxcui }));
   },
 };
