@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
-
-export default function ChartsRoute(): ReactElement {
-  return <Screen title={useTranslation().t('common.tabs.charts')}>{null}</Screen>;
-}
+export { ChartsScreen as default } from '@/components/charts/ChartsScreen';

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Chart, Destination } from '@/lib/domain/charts/drawing';
+import { stopText } from '@/lib/domain/charts/touch';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const PAGE_ROWS = 31;
+/** With less than this many ems to a column, each row becomes a line of text that wraps. */
+const MIN_COLUMN_EMS = 4.6;
+
+interface Props {
+  chart: Chart;
+  onOpen(destination: Destination): void;
+}
+
+function Cells({ cells, isHead }: { cells: string[]; isHead?: boolean }): ReactElement[] {
+  return cells.map((cell, index) => (
+    <Text
+      key={index}
+      size="small"
+      bold={index === 0 && !isHead}
+      tone={isHead ? 'muted' : 'ink'}
+      className="flex-1"
+    >
+      {cell}
+    </Text>
+  ));
+}
+
+/** A chart's values as text. A row opens whatever its mark would. */
+export function ChartTable({ chart, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { columns, stops, width, fontSize } = chart;
+  const [shown, setShown] = useState(PAGE_ROWS);
+  const hasColumns = width / columns.length >= MIN_COLUMN_EMS * fontSize;
+  return (
+    <View>
+      {hasColumns && (
+        <View aria-hidden className="flex-row gap-0.5 pb-1">
+          <Cells cells={columns} isHead />
+        </View>
+      )}
+      {stops.slice(0, shown).map((stop, index) => {
+        const { opens } = stop;
+        const Row = opens ? Pressable : View;
+        const text = stopText(chart, stop);
+        return (
+          <Row
+            key={index}
+            accessible
+            role={opens ? 'button' : 'group'}
+            aria-label={text}
+            onPress={opens && (() => onOpen(opens))}
+            className={`flex-row items-center gap-0.5 border-t border-divider py-1 ${opens ? 'min-h-tap active:bg-well' : ''}`}
+          >
+            {hasColumns ? (
+              <Cells cells={stop.cells()} />
+            ) : (
+              <Text size="small" className="flex-1">
+                {text}
+              </Text>
+            )}
+          </Row>
+        );
+      })}
+      {shown < stops.length && (
+        <Button look="quiet" label={t('charts.moreRows')} onPress={() => setShown(shown + PAGE_ROWS)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  type ContextAverage,
+  contextAverages,
+  targetName,
+  withoutContextNote,
+} from '@/lib/domain/charts/contexts';
+import { across, type Scale } from '@/lib/domain/charts/plot';
+import type { Review } from '@/lib/domain/charts/review';
+import { readingCount } from '@/lib/domain/charts/wording';
+import { targetsFor } from '@/lib/domain/targets';
+import { useWording } from '@/lib/hooks/charts/wording';
+import { useSettings } from '@/lib/hooks/contexts';
+import { useCustomTargets } from '@/lib/hooks/targets';
+import { Card } from '../ui/Card';
+import { Loaded } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+
+const ARROWS = { below: ' ↓', within: '', above: ' ↑' };
+/** A track in percent of its own width. */
+const TRACK = { left: 0, top: 0, width: 100, height: 0 };
+const TRACK_MARGIN_MGDL = 25;
+
+/** One scale for all rows, so that they can be compared. */
+function trackScale(averages: ContextAverage[]): Scale {
+  const values = averages.flatMap(({ meanMgdl, against }) =>
+    against ? [meanMgdl, against.target.lowMgdl, against.target.highMgdl] : meanMgdl,
+  );
+  return across(TRACK, Math.min(...values) - TRACK_MARGIN_MGDL, Math.max(...values) + TRACK_MARGIN_MGDL);
+}
+
+function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { context, count, meanMgdl, against } = average;
+  const name = t(`common.context.${context}`);
+  const target = targetName(average, wording);
+  const details = [
+    against ? t('charts.contexts.shareWithin', { share: format.share(against.within), target }) : target,
+    readingCount(wording, count),
+  ].join(' · ');
+  const place = against && t(`charts.contexts.${against.place}`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[name, format.glucoseWithUnit(meanMgdl), place, details].filter(Boolean).join(', ')}
+      className="gap-0.5"
+    >
+      <View className="flex-row items-baseline gap-1">
+        <Text className="flex-1">{name}</Text>
+        <Text bold figures>
+          {format.glucose(meanMgdl) + (against ? ARROWS[against.place] : '')}
+        </Text>
+      </View>
+      <View className="h-[16px] justify-center">
+        <View className="h-[4px] rounded-full bg-divider" />
+        {against && (
+          <View
+            className="absolute h-[12px] rounded-full border border-in-range-mark bg-in-range-tint"
+            style={{ left: `${x(against.target.lowMgdl)}%`, right: `${100 - x(against.target.highMgdl)}%` }}
+          />
+        )}
+        <View
+          className="absolute -ml-[8px] size-[16px] rounded-full border-2 border-card bg-ink"
+          style={{ left: `${x(meanMgdl)}%` }}
+        />
+      </View>
+      <Text size="small" tone="muted">
+        {details}
+      </Text>
+    </View>
+  );
+}
+
+function Rows({ averages }: { averages: ContextAverage[] }): ReactElement[] {
+  const x = trackScale(averages);
+  return averages.map((average) => <Row key={average.context} average={average} x={x} />);
+}
+
+/** Each row gives all its values in words, so the chart is its own table. */
+export function ContextAverages({ review }: { review: Review }): ReactElement | null {
+  const wording = useWording();
+  const { targetSet, individualA1c, glucoseUnit } = useSettings();
+  const custom = useCustomTargets();
+  if (!review.statistics) return null;
+  const note = withoutContextNote(review, wording);
+  return (
+    <Card testID="context-averages" title={wording.t('charts.contexts.title')}>
+      <Loaded query={custom}>
+        {(own) => (
+          <Rows
+            averages={contextAverages(review, targetsFor({ targetSet, individualA1c }, own), glucoseUnit)}
+          />
+        )}
+      </Loaded>
+      {note && (
+        <Text size="small" tone="muted">
+          {note}
+        </Text>
+      )}
+    </Card>
+  );
+}

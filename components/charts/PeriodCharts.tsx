@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dailyBarsChart } from '@/lib/domain/charts/dailyBars';
+import type { Canvas, Destination } from '@/lib/domain/charts/drawing';
+import type { Review } from '@/lib/domain/charts/review';
+import { timelineChart } from '@/lib/domain/charts/timeline';
+import { trendChart } from '@/lib/domain/charts/trend';
+import { typicalDayChart } from '@/lib/domain/charts/typicalDay';
+import { useWording } from '@/lib/hooks/charts/wording';
+import { useMedications } from '@/lib/hooks/contexts';
+import { showDiaryDay } from '@/lib/hooks/navigation';
+import { useTextScale } from '@/lib/platform/textScale';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { TYPE_SCALE } from '../ui/typeScale';
+import { ChartCard } from './ChartCard';
+
+export interface ChartProps {
+  review: Review;
+  /** Inside a card's padding. */
+  width: number;
+  onOpen(destination: Destination): void;
+}
+
+function useCanvas(width: number): Canvas {
+  const fontSize = TYPE_SCALE.small.fontSize * useTextScale();
+  // Larger text needs a taller plot to keep the labels of the limits apart.
+  const plotHeight = Math.round(Math.min(width * 0.5, 200) + (fontSize - TYPE_SCALE.small.fontSize) * 6);
+  return { ...useWording(), width, plotHeight, fontSize };
+}
+
+export function Timeline({ review, width, onOpen }: ChartProps): ReactElement {
+  const { t } = useTranslation();
+  const chart = timelineChart(review, useMedications(), useCanvas(width));
+  const { span } = review;
+  return (
+    <ChartCard testID="timeline" chart={chart} onOpen={onOpen}>
+      {'firstDay' in span && (
+        <Button
+          look="quiet"
+          label={t('charts.timeline.inDiary')}
+          onPress={() => showDiaryDay(span.firstDay)}
+        />
+      )}
+    </ChartCard>
+  );
+}
+
+export function TypicalDay({ review, width, onOpen }: ChartProps): ReactElement {
+  return <ChartCard testID="typical-day" chart={typicalDayChart(review, useCanvas(width))} onOpen={onOpen} />;
+}
+
+export function Trend({ review, width, onOpen }: ChartProps): ReactElement {
+  return <ChartCard testID="trend" chart={trendChart(review, useCanvas(width))} onOpen={onOpen} />;
+}
+
+export function DailyBars({ review, width, onOpen }: ChartProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChartCard testID="daily-bars" chart={dailyBarsChart(review, useCanvas(width))} onOpen={onOpen}>
+      <Text size="small" tone="muted">
+        {t('charts.daily.loggedDays')}
+      </Text>
+    </ChartCard>
+  );
+}

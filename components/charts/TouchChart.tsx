@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type Chart, type Destination, type KeyItem, type Stop, SWATCH } from '@/lib/domain/charts/drawing';
+import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
+import { Text } from '../ui/Text';
+import { Picture } from './Picture';
+import { Readout } from './Readout';
+
+/** How far a finger moves before it is clear whether it reads the chart or scrolls the page. */
+const SLOP = 8;
+
+interface Props {
+  chart: Chart;
+  onOpen(destination: Destination): void;
+}
+
+function Key({ items }: { items: KeyItem[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
+      {items.map(({ text, shape }) => (
+        <View key={text} className="max-w-full flex-row items-center gap-0.5">
+          <Picture drawing={{ ...SWATCH, fontSize: 0, shapes: [shape], labels: [] }} />
+          <Text size="small" tone="muted" className="shrink">
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A sideways drag reads the chart, a tap opens what it lands on, and an upright drag still scrolls. */
+export function TouchChart({ chart, onOpen }: Props): ReactElement {
+  const { stops } = chart;
+  const [held, setHeld] = useState<Stop>();
+  // A readout goes when the chart is drawn afresh, so it never shows another period's values.
+  const stop = held && stops.includes(held) ? held : undefined;
+  const read = (finger: Point): void => setHeld(stopUnder(stops, finger));
+
+  function tap(finger: Point): void {
+    const destination = stopTapped(stops, finger)?.opens;
+    if (destination) onOpen(destination);
+    else read(finger);
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
+      .onStart(read)
+      .onUpdate(read),
+    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(tap),
+  );
+
+  return (
+    <View className="gap-1">
+      <View className="z-10">
+        <Key items={chart.key} />
+        {stop && (
+          <Readout
+            text={stopText(chart, stop)}
+            onOpen={stop.opens && (() => onOpen(stop.opens!))}
+            onClose={() => setHeld(undefined)}
+          />
+        )}
+      </View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View accessible role="img" aria-label={chart.summary} collapsable={false}>
+          <Picture drawing={chart} />
+          {stop && <View className="absolute -top-1 bottom-3 w-px bg-ink" style={{ left: stop.x - 0.5 }} />}
+          {stop?.markYs && (
+            <View
+              className="absolute size-[16px] rounded-full border-2 border-ink"
+              style={{ left: stop.x - 8, top: stop.markYs[0]! - 8 }}
+            />
+          )}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

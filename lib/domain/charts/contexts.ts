@@ -1,0 +1,50 @@
+import { mean, sum } from 'd3-array';
+import { type Context, CONTEXTS } from '../entry';
+import type { GlucoseUnit } from '../glucose';
+import type { Share } from '../statistics';
+import { placeAgainst, type Target, type Targets } from '../targets';
+import type { Review } from './review';
+import { readingCount, type Wording } from './wording';
+
+export interface ContextAverage {
+  context: Context;
+  count: number;
+  meanMgdl: number;
+  /** Null where the user's set has no target for this context. */
+  against: { target: Target; place: ReturnType<typeof placeAgainst>; within: Share } | null;
+}
+
+function compared(readings: number[], target: Target, unit: GlucoseUnit): ContextAverage['against'] {
+  const count = readings.filter((mgdl) => placeAgainst(target, mgdl, unit) === 'within').length;
+  // "100%" would hide the one reading in hundreds that was outside.
+  const percent = count === readings.length ? 100 : Math.min(99, Math.round((count * 100) / readings.length));
+  return { target, place: placeAgainst(target, mean(readings)!, unit), within: { count, percent } };
+}
+
+/** Only the contexts that have readings. */
+export function contextAverages(
+  { byContext }: Review,
+  targets: Targets,
+  unit: GlucoseUnit,
+): ContextAverage[] {
+  return CONTEXTS.flatMap((context) => {
+    const [readings, target] = [byContext[context], targets[context]];
+    if (!readings) return [];
+    const against = target ? compared(readings, target, unit) : null;
+    return { context, count: readings.length, meanMgdl: mean(readings)!, against };
+  });
+}
+
+export function targetName({ against }: ContextAverage, { t, format }: Wording): string {
+  const target = format.target(against?.target);
+  return against?.target.isAppDefault ? t('charts.contexts.appDefault', { target }) : target;
+}
+
+/** Says how many readings the averages leave out, if any. */
+export function withoutContextNote({ series, byContext }: Review, wording: Wording): string | null {
+  const count = series.mgdl.length - sum(Object.values(byContext), (readings) => readings.length);
+  if (count === 0) return null;
+  return count === series.mgdl.length
+    ? wording.t('charts.contexts.noneHave')
+    : wording.t('charts.contexts.leftOut', { readings: readingCount(wording, count) });
+}

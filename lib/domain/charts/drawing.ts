@@ -1,0 +1,105 @@
+import type { GlucoseRange } from '../glucose';
+import type { InsulinKind } from '../medication';
+import type { Day } from '../time';
+import type { Wording } from './wording';
+
+/** A colour by its job. The screen and the report each have their own. */
+export type Ink = GlucoseRange | InsulinKind | 'carbs' | 'band' | 'grid' | 'line' | 'median' | 'text';
+
+export interface Shape {
+  path: string;
+  ink: Ink;
+  /** The width of its stroke. A shape without one is filled. */
+  stroke?: number;
+  /** The lengths of a dash and of the space after it. */
+  dashes?: [number, number];
+  opacity?: number;
+}
+
+export interface Label {
+  text: string;
+  x: number;
+  /** Of its baseline. */
+  y: number;
+  /** Without one it is centred on `x`. */
+  anchor?: 'start' | 'end';
+  ink?: Ink;
+  bold?: boolean;
+}
+
+export interface Drawing {
+  width: number;
+  height: number;
+  fontSize: number;
+  /** Back to front. */
+  shapes: Shape[];
+  labels: Label[];
+}
+
+/** The room that a chart is given. */
+export interface Canvas extends Wording {
+  width: number;
+  plotHeight: number;
+  fontSize: number;
+}
+
+export type Destination = { day: Day } | { entryId: string };
+
+/** A place where the finger rests, and a row of the chart's table. Its texts are made only when asked for. */
+export interface Stop {
+  x: number;
+  cells(): string[];
+  /** Replaces the line that is otherwise made from its cells. */
+  text?(): string;
+  opens?: Destination;
+  /** Where its marks are. Without them, the whole height of the chart belongs to it. */
+  markYs?: number[];
+  /** Wins over the close neighbours that would otherwise make it impossible to land on. */
+  isMagnet?: boolean;
+}
+
+export const SWATCH = { width: 16, height: 12 } as const;
+
+export interface KeyItem {
+  text: string;
+  /** Within `SWATCH`. */
+  shape: Shape;
+}
+
+export interface Chart extends Drawing {
+  title: string;
+  /** What a screen reader says in place of the picture. */
+  summary: string;
+  key: KeyItem[];
+  columns: string[];
+  stops: Stop[];
+}
+
+export function rectangle(left: number, top: number, width: number, height: number): string {
+  return `M${left} ${top}h${width}v${height}h${-width}z`;
+}
+
+/** Paths for a key's swatches. */
+export const SWATCH_PATHS = {
+  block: rectangle(1, 0, 14, 12),
+  line: 'M2 6h12',
+  bar: 'M8 12V0',
+  dot: 'M8 6h.01',
+} as const;
+
+/** The SVG attributes that paint a shape. */
+export function paintOf(
+  { stroke, dashes, opacity }: Shape,
+  colour: string,
+): Record<string, string | number | undefined> {
+  if (stroke === undefined) return { fill: colour, fillOpacity: opacity };
+  return {
+    fill: 'none',
+    stroke: colour,
+    strokeWidth: stroke,
+    strokeOpacity: opacity,
+    strokeDasharray: dashes?.join(),
+    strokeLinecap: dashes ? 'butt' : 'round',
+    strokeLinejoin: 'round',
+  };
+}

@@ -1,0 +1,73 @@
+import type { Entry } from '../entry';
+import type { Medication } from '../medication';
+import { amountName, AMOUNTS } from './amounts';
+import { type Axis, rowHeight } from './axes';
+import type { Canvas, Ink, Label } from './drawing';
+import { keptBetween, overlap, textWidth } from './labels';
+import { type Box, dot, type Scale } from './plot';
+
+/** Numbers that would touch go on further rows. Past these, a mark keeps its place but not its number. */
+const MAX_ROWS = 3;
+const MARK_SIZE = 6;
+
+export interface Lane {
+  name: string;
+  ink: Ink;
+  /** A note's mark has no text. */
+  marks: { entry: Entry; text: string }[];
+}
+
+/** Only the lanes that have something in them. */
+export function lanesOf(entries: Entry[], medications: Medication[], canvas: Canvas): Lane[] {
+  const { t, format } = canvas;
+  const amountLanes = AMOUNTS.map((amount): Lane => {
+    const marks = entries.flatMap((entry) => {
+      const { carbsGrams, insulinUnits, medicationId } = entry;
+      if (amount === 'carbs') return carbsGrams === null ? [] : { entry, text: format.carbs(carbsGrams) };
+      const isOfKind =
+        insulinUnits !== null && medications.find(({ id }) => id === medicationId)?.kind === amount;
+      return isOfKind ? { entry, text: format.number(insulinUnits) } : [];
+    });
+    return { name: amountName(canvas, amount), ink: amount, marks };
+  });
+  const notes = entries.filter(({ note }) => note !== '').map((entry) => ({ entry, text: '' }));
+  const noteLane: Lane = { name: t('charts.timeline.notes'), ink: 'line', marks: notes };
+  return [...amountLanes, noteLane].filter(({ marks }) => marks.length > 0);
+}
+
+export interface DrawnLanes extends Axis {
+  bottom: number;
+  /** Where each entry has marks, by its id. */
+  markYs: Map<string, number[]>;
+}
+
+/** Beneath the plot. A lane's name is in the gutter if it fits there, and otherwise on a row above it. */
+export function drawLanes(lanes: Lane[], box: Box, x: Scale, canvas: Canvas): DrawnLanes {
+  const { width, fontSize } = canvas;
+  const row = rowHeight(canvas);
+  const isNameAbove = lanes.some(({ name }) => textWidth(name, fontSize) > box.left);
+  const drawn: DrawnLanes = { shapes: [], labels: [], bottom: box.top + box.height + 4, markYs: new Map() };
+
+  for (const { name, ink, marks } of lanes) {
+    const y = drawn.bottom + (isNameAbove ? row + MARK_SIZE : row / 2);
+    const numbers: Label[] = [];
+    for (const { entry, text } of marks) {
+      drawn.markYs.set(entry.id, [...(drawn.markYs.get(entry.id) ?? []), y]);
+      if (!text) continue;
+      const places = Array.from({ length: MAX_ROWS }, (_, index) => {
+        const label = { text, ink, bold: true, x: x(entry.atMs), y: y + row * (index + 1) };
+        return keptBetween(isNameAbove ? 0 : box.left - MARK_SIZE, width, label, fontSize);
+      });
+      const free = places.find((place) => !numbers.some((other) => overlap(place, other, fontSize)));
+      if (free) numbers.push(free);
+    }
+    drawn.shapes.push(
+      { path: `M${box.left} ${y}h${box.width}`, ink: 'grid', stroke: 1 },
+      { path: marks.map(({ entry }) => dot(x(entry.atMs), y)).join(''), ink, stroke: MARK_SIZE },
+    );
+    const nameY = isNameAbove ? y - MARK_SIZE - 2 : y + fontSize * 0.36;
+    drawn.labels.push({ text: name, x: 0, y: nameY, anchor: 'start' }, ...numbers);
+    drawn.bottom = Math.max(y + MARK_SIZE, ...numbers.map((label) => label.y + 2));
+  }
+  return drawn;
+}

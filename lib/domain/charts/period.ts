@@ -1,0 +1,40 @@
+import { FUTURE_ALLOWANCE_MS } from '../entry';
+import type { PeriodLength } from '../settings';
+import { type Day, DAY_MS, dayOf, type DaySpan, type InstantSpan, MINUTE_MS, type Moment } from '../time';
+
+export interface Period {
+  length: PeriodLength;
+  /** Null for the period that ends now, and moves on with the clock. */
+  lastDay: Day | null;
+}
+
+export type PeriodSpan = DaySpan | InstantSpan;
+
+/** `now` is the start of the current minute. */
+export function spanOf({ length, lastDay }: Period, now: Moment): PeriodSpan {
+  // An entry may be timed a little ahead of the clock, and must not be missing until then.
+  if (length === 1 && lastDay === null) {
+    return { fromMs: now.atMs - DAY_MS, toMs: now.atMs + MINUTE_MS + FUTURE_ALLOWANCE_MS };
+  }
+  const last = lastDay ?? dayOf(now);
+  return { firstDay: last - length + 1, lastDay: last };
+}
+
+export function spanBefore(span: PeriodSpan): PeriodSpan {
+  if ('fromMs' in span) return { fromMs: span.fromMs - DAY_MS, toMs: span.fromMs - 1 };
+  return { firstDay: span.firstDay - dayCount(span), lastDay: span.firstDay - 1 };
+}
+
+export function dayCount({ firstDay, lastDay }: DaySpan): number {
+  return lastDay - firstDay + 1;
+}
+
+export function periodEndingOn(length: PeriodLength, day: Day, today: Day): Period {
+  return { length, lastDay: day === today ? null : day };
+}
+
+/** The period before (-1) or after (1). None lies beyond the one that ends now. */
+export function stepped({ length, lastDay }: Period, direction: -1 | 1, today: Day): Period {
+  const day = (lastDay ?? today) + direction * length;
+  return periodEndingOn(length, Math.min(day, today), today);
+}
