@@ -1,3 +1,10 @@
+import { useSettings } from '@/lib/hooks/contexts';
+import { useHealthSync } from '@/lib/hooks/health';
+
+/** Keeps the diary and the phone's health store in step for as long as the app is open. */
 export function HealthSync(): null {
+  const { healthWrite, healthRead } = useSettings();
+  useHealthSync('write', healthWrite);
+  useHealthSync('read', healthRead);
   return null;
 }

@@ -5,6 +5,7 @@ import type { EntryValues } from '../../domain/entry';
 import { newestSeq, placesAlreadyHeld } from '../../storage/csv';
 import { insertEntries } from '../../storage/entries';
 import type { Diary } from '../diary';
+import { importedIds } from '../importedIds';
 import { countUse } from '../sideEffects';
 import { fileMedications } from './fileMedications';
 
@@ -19,7 +20,7 @@ export async function importCsv(
     const medications = await fileMedications(sql, newId);
     // Only what was there before counts as present, so identical rows of one file all come in.
     const seqBefore = await newestSeq(sql);
-    const idPrefix = newId();
+    const withIds = importedIds(newId);
     let [imported, alreadyPresent] = [0, 0];
 
     async function withoutPresent(entries: EntryValues[]): Promise<EntryValues[]> {
@@ -34,11 +35,8 @@ export async function importCsv(
     const leftovers = await readEntries(file, rules, async (entries, progress) => {
       const fresh = await withoutPresent(entries);
       await medications.saveUsedBy(fresh);
-      // Ids that ascend are added at the end of their index, which keeps a long import linear.
-      const rows = fresh.map((values) =>
-        Object.assign(values, { id: `${idPrefix}.${(imported++).toString(36).padStart(5, '0')}` }),
-      );
-      await insertEntries(sql, rows, 'csv', clock.nowMs());
+      await insertEntries(sql, withIds(fresh), 'csv', clock.nowMs());
+      imported += fresh.length;
       onProgress(progress);
     });
     return { imported, alreadyPresent, ...leftovers };

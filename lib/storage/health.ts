@@ -1,0 +1,62 @@
+import type { HealthEntry, HealthSample, SampleKind } from '../domain/health';
+import type { Sql } from './database';
+
+/** `value` is null once the entry has lost it, or has been purged. */
+export interface PendingSample extends Omit<HealthSample, 'value'> {
+  value: number | null;
+  pending: number;
+  isWritten: 0 | 1;
+}
+
+/** Those that have failed least come first. An entry that can still be undeleted waits. */
+export function pendingSamples(sql: Sql): Promise<PendingSample[]> {
+  return sql.all(
+    `SELECT entry_id AS entryId, health_samples.kind, pending, is_written AS isWritten, at_ms AS atMs, context,
+       medications.kind AS insulinKind, updated_at AS updatedAt,
+       CASE health_samples.kind WHEN 'glucose' THEN glucose_mgdl WHEN 'carbs' THEN carbs_g ELSE insulin_units END
+         AS value
+     FROM health_samples INDEXED BY pending_samples
+       LEFT JOIN entries ON entries.id = entry_id LEFT JOIN medications ON medications.id = medication_id
+     WHERE pending > 0 AND deleted_at IS NULL ORDER BY failures`,
+  );
+}
+
+const THE_SAMPLE = 'entry_id = ?1 AND kind = ?2';
+const keyOf = ({ entryId, kind }: PendingSample): [string, SampleKind] => [entryId, kind];
+
+/** A change made since the sample was read stays pending. */
+export async function settleSample(sql: Sql, sample: PendingSample, isWritten: boolean): Promise<void> {
+  await sql.run(
+    `UPDATE health_samples SET pending = pending - ?3, failures = 0, is_written = ?4 WHERE ${THE_SAMPLE}`,
+    [...keyOf(sample), sample.pending, Number(isWritten)],
+  );
+  await sql.run(
+    `DELETE FROM health_samples WHERE ${THE_SAMPLE} AND pending = 0 AND is_written = 0`,
+    keyOf(sample),
+  );
+}
+
+export async function countFailure(sql: Sql, sample: PendingSample): Promise<void> {
+  await sql.run(`UPDATE health_samples SET failures = failures + 1 WHERE ${THE_SAMPLE}`, keyOf(sample));
+}
+
+/** Leaves out readings that the diary has, by id or by time and value, and those that the user dismissed. */
+export async function unseenReadings(sql: Sql, entries: HealthEntry[]): Promise<HealthEntry[]> {
+  const rows = entries.map(({ externalId, atMs, glucoseMgdl }) => [
+    externalId,
+    Math.floor(atMs / 1000),
+    glucoseMgdl,
+  ]);
+  const unseen = await sql.all<{ place: number }>(
+    `SELECT key AS place FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM entries WHERE external_id = value ->> 0)
+       AND NOT EXISTS (SELECT 1 FROM dismissed_readings WHERE at_second = value ->> 1)
+       AND NOT EXISTS (
+         SELECT 1 FROM entries INDEXED BY readings_by_time
+         WHERE deleted_at IS NULL AND glucose_mgdl = value ->> 2
+           AND at_ms BETWEEN (value ->> 1) * 1000 AND (value ->> 1) * 1000 + 999
+       )`,
+    [JSON.stringify(rows)],
+  );
+  return unseen.map(({ place }) => entries[place]!);
+}
