@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
 import type { Entry } from '@/lib/domain/entry';
 import { haptics } from '@/lib/platform/haptics';
@@ -18,24 +18,19 @@ interface Swipe {
 
 export const SwipeContext = createContext<(Swipe & { swipedId: string | null }) | null>(null);
 
-function createSwipe(
-  setSwipedId: (id: string | null) => void,
-): Swipe & { gestureFor(tools: RowTools): PanGesture } {
+interface Drag extends Swipe {
+  start(): void;
+  move(event: { translationX: number; changeX: number }): void;
+  end(distance: number, tools: RowTools): void;
+}
+
+// Kept apart from the gesture's own callbacks, which the worklet compiler gives copies of outer variables.
+function createDrag(setSwipedId: (id: string | null) => void): Drag {
   const offset = makeMutable(0);
   let touched: Entry | null = null;
-  let swiped: Entry | null = null;
+  let dragged: Entry | null = null;
   const commits = (distance: number): boolean => Math.abs(distance) >= COMMIT_DISTANCE;
-
-  function finish(entry: Entry, distance: number, { width, edit, remove }: RowTools): void {
-    const deletes = commits(distance) && distance < 0;
-    offset.set(withTiming(deletes ? -width : 0, { duration: SLIDE_MS }));
-    if (commits(distance) && !deletes) edit(entry);
-    const removal = deletes ? remove(entry) : null;
-    // A deleted row stays covered until the list has had time to drop it.
-    void Promise.resolve(removal).then(() =>
-      setTimeout(() => swiped || setSwipedId(null), deletes ? 3 * SLIDE_MS : SLIDE_MS),
-    );
-  }
+  const uncoverAfter = (ms: number): unknown => setTimeout(() => dragged || setSwipedId(null), ms);
 
   return {
     offset,
@@ -43,24 +38,26 @@ function createSwipe(
       touched = entry;
       return false;
     },
-    gestureFor: (tools) =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-16, 16])
-        .failOffsetY([-12, 12])
-        .onStart(() => {
-          swiped = touched;
-          offset.set(0);
-          setSwipedId(swiped?.id ?? null);
-        })
-        .onChange(({ translationX, changeX }) => {
-          if (swiped && commits(translationX) !== commits(translationX - changeX)) haptics.tick();
-          offset.set(translationX);
-        })
-        .onEnd(({ translationX }, wasReleased) => {
-          if (swiped) finish(swiped, wasReleased ? translationX : 0, tools);
-          swiped = null;
-        }),
+    start() {
+      dragged = touched;
+      offset.set(0);
+      setSwipedId(dragged?.id ?? null);
+    },
+    move({ translationX, changeX }) {
+      if (dragged && commits(translationX) !== commits(translationX - changeX)) haptics.tick();
+      offset.set(translationX);
+    },
+    end(distance, { width, edit, remove }) {
+      const entry = dragged;
+      dragged = null;
+      if (!entry) return;
+      const deletes = commits(distance) && distance < 0;
+      offset.set(withTiming(deletes ? -width : 0, { duration: SLIDE_MS }));
+      // A deleted row stays covered until the list has had time to drop it.
+      if (deletes) return void remove(entry).then(() => uncoverAfter(3 * SLIDE_MS));
+      if (commits(distance)) edit(entry);
+      uncoverAfter(SLIDE_MS);
+    },
   };
 }
 
@@ -68,10 +65,17 @@ function createSwipe(
 export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
   const tools = useRowTools();
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  const [{ offset, touch, gestureFor }] = useState(() => createSwipe(setSwipedId));
+  const [{ offset, touch, start, move, end }] = useState(() => createDrag(setSwipedId));
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-16, 16])
+    .failOffsetY([-12, 12])
+    .onStart(start)
+    .onChange(move)
+    .onEnd(({ translationX }, wasReleased) => end(wasReleased ? translationX : 0, tools));
   return (
     <SwipeContext value={{ swipedId, offset, touch }}>
-      <GestureDetector gesture={gestureFor(tools)} touchAction="pan-y">
+      <GestureDetector gesture={pan} touchAction="pan-y">
         <View collapsable={false} className="flex-1" onStartShouldSetResponderCapture={() => touch(null)}>
           {children}
         </View>
