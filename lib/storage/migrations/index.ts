@@ -2,8 +2,9 @@ import { ENTRY_TABLES } from './v1/entries';
 import { HEALTH_TABLES } from './v1/health';
 import { PROFILE_TABLES } from './v1/profile';
 import { REMINDER_TABLES } from './v1/reminders';
+import { SEARCH_INDEXES } from './v1/search';
 
 /** The script at index N takes a file from version N to N + 1. A released script never changes: add one. */
 export const MIGRATIONS: string[] = [
-  [PROFILE_TABLES, ENTRY_TABLES, REMINDER_TABLES, HEALTH_TABLES].join('\n'),
+  [PROFILE_TABLES, ENTRY_TABLES, REMINDER_TABLES, HEALTH_TABLES, SEARCH_INDEXES].join('\n'),
 ];
