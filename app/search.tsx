@@ -1,7 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { SearchScreen } from '@/components/search/SearchScreen';
+import { spanParam } from '@/lib/domain/diary/params';
 
 export default function SearchRoute(): ReactElement {
-  return <Screen title={useTranslation().t('common.note')}>{null}</Screen>;
+  const params = useLocalSearchParams();
+  return (
+    <SearchScreen start={{ level: params.filter === 'lows' ? 'lows' : null, span: spanParam(params) }} />
+  );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { Pressable, View } from 'react-native';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
@@ -7,7 +7,7 @@ import { useRowTools } from './rowTools';
 import { SwipeContext } from './SwipeArea';
 import { SwipeCover } from './SwipeCover';
 
-const CELLS = 'min-h-control flex-row flex-wrap content-center items-center gap-x-2 px-3 py-[9px]';
+const CELLS = 'min-h-control flex-1 flex-row flex-wrap content-center items-center gap-x-2 px-3 py-[9px]';
 
 interface Props {
   entry: Entry;
@@ -15,9 +15,11 @@ interface Props {
   terms?: string[];
   /** Names the insulin without its amount. */
   hidesDose?: boolean;
+  /** A button at the row's end. */
+  children?: ReactNode;
 }
 
-export function EntryRow({ entry, terms, hidesDose }: Props): ReactElement {
+export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactElement {
   const tools = useRowTools();
   const { t, format, edit, remove } = tools;
   const { swipedId, offset, touch } = use(SwipeContext)!;
@@ -28,7 +30,7 @@ export function EntryRow({ entry, terms, hidesDose }: Props): ReactElement {
   const cells = <EntryCells entry={entry} words={words} terms={terms} />;
 
   return (
-    <View className="web:touch-pan-y" onStartShouldSetResponderCapture={() => touch(entry)}>
+    <View className="flex-row web:touch-pan-y" onStartShouldSetResponderCapture={() => touch(entry)}>
       <Pressable
         role="button"
         testID="entry"
@@ -49,9 +51,10 @@ export function EntryRow({ entry, terms, hidesDose }: Props): ReactElement {
       >
         {cells}
       </Pressable>
+      {children}
       {isSwiped && (
         <SwipeCover offset={offset}>
-          <View className={`${CELLS} flex-1 bg-card`}>{cells}</View>
+          <View className={`${CELLS} bg-card`}>{cells}</View>
         </SwipeCover>
       )}
     </View>

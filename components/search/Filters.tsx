@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { CONTEXTS } from '@/lib/domain/entry';
+import type { Formatter } from '@/lib/domain/format';
+import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
+import { dayOf } from '@/lib/domain/time';
+import { momentIn } from '@/lib/domain/zone';
+import { useFormat } from '@/lib/hooks/contexts';
+import { useDevice } from '@/lib/hooks/device';
+import { useOfferedTags } from '@/lib/hooks/editor/hints';
+import { Chip } from '../ui/Chip';
+
+function spanName(span: NonNullable<Search['span']>, format: Formatter, timeZone: string): string {
+  if ('firstDay' in span) {
+    const last = format.date(span.lastDay, 'dayMonthYear');
+    return span.firstDay === span.lastDay ? last : `${format.date(span.firstDay, 'dayMonth')} – ${last}`;
+  }
+  return [span.fromMs, span.toMs]
+    .map((atMs) => momentIn(timeZone, atMs))
+    .map((moment) => `${format.date(dayOf(moment), 'dayMonth')} ${format.time(moment)}`)
+    .join(' – ');
+}
+
+function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-1 px-2"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface Props {
+  filters: Omit<Search, 'text'>;
+  onChange(change: Partial<Search>): void;
+}
+
+export function Filters({ filters, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timeZone = useDevice((device) => device.timeZone);
+  const usualTags = useOfferedTags('');
+  // The chosen tag keeps its chip after its last entry is deleted, or it could never be taken off.
+  const tags =
+    filters.tag === null || usualTags.includes(filters.tag) ? usualTags : [filters.tag, ...usualTags];
+
+  function chip<Name extends keyof Props['filters']>(
+    label: string,
+    name: Name,
+    value: Search[Name],
+  ): ReactElement {
+    const isOn = filters[name] === value;
+    return (
+      <Chip
+        key={label}
+        role="checkbox"
+        label={label}
+        selected={isOn}
+        onPress={() => onChange({ [name]: isOn ? BLANK_SEARCH[name] : value })}
+      />
+    );
+  }
+
+  return (
+    <View role="group" aria-label={t('search.filters')} className="gap-1 pb-1">
+      <ChipRow>
+        {filters.span && chip(spanName(filters.span, format, timeZone), 'span', filters.span)}
+        {(['lows', 'highs'] as const).map((level) => chip(t(`search.filter.${level}`), 'level', level))}
+        {(['hasCarbs', 'hasInsulin', 'hasNote'] as const).map((name) =>
+          chip(t(`search.filter.${name}`), name, true),
+        )}
+        {CONTEXTS.map((context) => chip(t(`common.context.${context}`), 'context', context))}
+      </ChipRow>
+      {tags.length > 0 && <ChipRow>{tags.map((tag) => chip(tag, 'tag', tag))}</ChipRow>}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  type Found,
+  MOST_COUNTED,
+  type ResultItem,
+  resultItems,
+  type Search,
+  termsOf,
+} from '@/lib/domain/search/search';
+import { useFound } from '@/lib/hooks/search';
+import { useRowTools } from '../diary/rowTools';
+import { Card } from '../ui/Card';
+import { LoadFailed, Loading } from '../ui/Loaded';
+import { Column } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Result } from './Result';
+
+const FIRST_LIMIT = 25;
+/** A new search starts from its top, not from a result that it shares with the last one. */
+const NO_ANCHOR = { disabled: true };
+
+function ResultList({ found, onNearEnd }: { found: Found; onNearEnd(): void }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<ResultItem>>(null);
+  const { text, tag } = found.search;
+  const terms = termsOf(`${text} ${tag ?? ''}`);
+  const searchKey = JSON.stringify(found.search);
+  useEffect(() => list.current?.scrollToTop(), [searchKey]);
+  return (
+    <FlashList
+      ref={list}
+      testID="results"
+      data={resultItems(found)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => <Result item={item} terms={terms} />}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      drawDistance={100}
+      contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onNearEnd}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+export function Results({ search }: { search: Search }): ReactElement {
+  const { t, format } = useRowTools();
+  const [extended, setExtended] = useState<{ search: Search; limit: number } | null>(null);
+  const limit = extended?.search === search ? extended.limit : FIRST_LIMIT;
+  const { data: found, error, isPlaceholderData, refetch } = useFound(search, limit);
+
+  if (error) {
+    return (
+      <Column>
+        <LoadFailed error={error} onRetry={() => void refetch()} />
+      </Column>
+    );
+  }
+  if (!found) return <Loading />;
+  if (found.count === 0) {
+    return (
+      <Column>
+        <Card role="status" title={t('search.none')}>
+          <Text tone="muted">{t('search.noneHelp')}</Text>
+        </Card>
+      </Column>
+    );
+  }
+
+  const count = Math.min(found.count, MOST_COUNTED);
+  const shown = format.count(count) + (found.count > count ? '+' : '');
+  const hasMore = !isPlaceholderData && found.count > found.entries.length;
+  return (
+    <>
+      <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5} className="px-3 pt-1">
+        {t('search.count', { count, shown })}
+      </Text>
+      <ResultList found={found} onNearEnd={() => hasMore && setExtended({ search, limit: limit * 2 })} />
+    </>
+  );
+}

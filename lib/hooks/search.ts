@@ -1,0 +1,28 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReadingSeries } from '../domain/readings';
+import { mealSpan } from '../domain/search/meal';
+import type { Found, Search } from '../domain/search/search';
+import { readingSeries } from '../storage/readings';
+import { findEntries } from '../storage/search';
+import { useFormat, useMedications } from './contexts';
+import { type Live, useLiveQuery } from './live';
+
+/** The last results stay on screen until the next arrive. */
+export function useFound(search: Search, limit: number): Live<Found> {
+  const scope = { medications: useMedications(), unit: useFormat().glucoseUnit, limit };
+  return useLiveQuery({
+    key: ['found', search, scope],
+    topics: ['entries'],
+    read: (sql) => findEntries(sql, search, scope),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useMealReadings(mealMs: number): Live<ReadingSeries> {
+  return useLiveQuery({
+    key: ['mealReadings', mealMs],
+    topics: ['entries'],
+    read: (sql) => readingSeries(sql, mealSpan(mealMs)),
+  });
+}

@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { fillDiary } from '@/tests/support/generatedDiary';
+import { entryScans } from '@/tests/support/queryPlans';
+import { listItems } from '../domain/diary/items';
+import { FIRST_ROWS, nextReach } from '../domain/diary/reach';
+import { DAY_MS, dayOf, MINUTE_MS } from '../domain/time';
+import { daysWithEntries } from './diaryDays';
+import { readStretch } from './stretch';
+
+const TODAY = dayOf(valuesAt(NOW));
+const TOP = { topDay: null, rows: FIRST_ROWS };
+const ON_SCREEN = 12;
+
+const readingsEvery = (stepMs, count) =>
+  Array.from({ length: count }, (_, index) =>
+    valuesAt(Date.parse(NOW) - index * stepMs, { glucoseMgdl: 100 }),
+  );
+
+const DIARIES = {
+  'four entries a day': [(diary) => fillDiary(diary, { count: 1500 }), 200],
+  'a sensor': [(diary) => fillDiary(diary, { count: 15_000, sensor: true }), 200],
+  'one entry a month': [(diary) => addEntries(diary, readingsEvery(30 * DAY_MS, 200)), 200],
+  '288 entries a day by hand': [(diary) => addEntries(diary, readingsEvery(5 * MINUTE_MS, 3000)), 3 * 289],
+};
+
+async function diaryOf(fill) {
+  const diary = await openTestDiary({ medications: [RAPID, BASAL] });
+  await fill(diary);
+  return diary;
+}
+
+/** Scrolls as the list does, an item at a time, holding its place by key as the stretch changes. */
+async function openList(sql, soughtDay = null) {
+  const list = { items: [], index: 0, mostItems: 0 };
+  let stretch;
+  async function load(reach) {
+    const { key } = list.items[list.index] ?? {};
+    const lengthBefore = list.items.length;
+    stretch = await readStretch(sql, reach, null);
+    list.items = listItems(stretch, soughtDay);
+    expect(list.items.length).not.toBe(lengthBefore);
+    list.index = key ? list.items.findIndex((item) => item.key === key) : 0;
+    list.mostItems = Math.max(list.mostItems, list.items.length);
+  }
+  async function settle() {
+    for (let loads = 0; ; loads++) {
+      const endIndex = Math.min(list.index + ON_SCREEN, list.items.length - 1);
+      const reach = nextReach(stretch, list.items, { startIndex: list.index, endIndex });
+      if (!reach) return;
+      expect(loads).toBeLessThan(3);
+      await load(reach);
+    }
+  }
+  list.keysPassed = async (step) => {
+    const keys = [];
+    for (; list.items[list.index]; list.index += step) {
+      await settle();
+      keys.push(list.items[list.index].key);
+    }
+    list.index -= step;
+    return keys;
+  };
+  await load({ topDay: soughtDay, rows: FIRST_ROWS });
+  return list;
+}
+
+test.each(Object.entries(DIARIES))(
+  'scrolling to the end of %s and back passes every row once, and holds few',
+  async (_, [fill, mostItems]) => {
+    const { sql } = await diaryOf(fill);
+    const whole = listItems(await readStretch(sql, { topDay: null, rows: 1e6 }, null), null).map(
+      ({ key }) => key,
+    );
+    const list = await openList(sql);
+    expect(await list.keysPassed(1)).toEqual(whole);
+    expect(await list.keysPassed(-1)).toEqual(whole.reverse());
+    expect(list.mostItems).toBeLessThanOrEqual(mostItems);
+  },
+);
+
+test.each([
+  ['a day with entries', TODAY - 90, 'entry'],
+  ['an empty day', TODAY - 100, 'nothing'],
+  ['a day before the diary began', TODAY - 9000, 'nothing'],
+])('going to %s starts there, and scrolls up to the hero', async (_, day, kind) => {
+  const { sql } = await diaryOf(DIARIES['one entry a month'][0]);
+  const list = await openList(sql, day);
+  expect(list.items.slice(0, 2)).toMatchObject([
+    { kind: 'day', day },
+    { kind, day },
+  ]);
+  expect((await list.keysPassed(-1)).at(-1)).toBe('summary');
+});
+
+test('an open sensor row lists its readings after the day’s own entries', async () => {
+  const { sql } = await diaryOf((diary) => fillDiary(diary, { count: 2000, sensor: true }));
+  const kinds = async (openDay) =>
+    listItems(await readStretch(sql, TOP, openDay), null)
+      .filter(({ day }) => day === TODAY - 1)
+      .map(({ kind }) => kind);
+  const closed = ['day', 'entry', 'entry', 'entry', 'entry', 'sensor'];
+  expect(await kinds(null)).toEqual(closed);
+  expect(await kinds(TODAY - 1)).toEqual([...closed, ...Array(288).fill('entry')]);
+});
+
+test('the list and the calendar scan no entries', async () => {
+  const diary = await diaryOf(DIARIES['four entries a day'][0]);
+  const scans = await entryScans(diary.sql, async (sql) => {
+    await readStretch(sql, TOP, null);
+    await readStretch(sql, { ...TOP, topDay: TODAY - 50 }, TODAY - 50);
+    await daysWithEntries(sql, { firstDay: TODAY - 30, lastDay: TODAY });
+  });
+  expect(scans).toEqual([]);
+});
