@@ -1,0 +1,56 @@
+import { expect, test } from '@playwright/test';
+import { button, radio, tab } from './support/app';
+
+test('the disclaimer comes first at any address, and the choices outlive a restart', async ({ page }) => {
+  await page.goto('/profile/targets');
+  await expect(page.getByText('Consult your doctor before')).toBeVisible();
+  await expect(page.getByText('lives only on this phone')).toBeVisible();
+  await expect(page.getByText('export a CSV file')).toBeVisible();
+  await expect(tab(page, 'Profile')).toBeHidden();
+
+  await button(page, 'I understand').click();
+  const choices = ['Type 2', 'mg/dL', 'Bread units', '10 g'];
+  for (const name of [...choices, 'Older adults']) await radio(page, name).click();
+  await button(page, 'Start diary').click();
+  await expect(page.getByTestId('hero')).toContainText('No readings yet');
+
+  await page.reload();
+  await tab(page, 'Profile').click();
+  for (const name of choices) await expect(radio(page, name)).toBeChecked();
+  await expect(button(page, 'Targets')).toContainText('Older adults');
+});
+
+for (const [locale, unit] of Object.entries({ 'en-US': 'mg/dL', 'en-GB': 'mmol/L' })) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test(`starts at once, in ${unit}`, async ({ page }) => {
+      await page.goto('/');
+      await button(page, 'I understand').click();
+      for (const name of [unit, 'Grams', 'ADA']) await expect(radio(page, name)).toBeChecked();
+      await button(page, 'Start diary').click();
+      await expect(tab(page, 'Diary')).toBeVisible();
+    });
+  });
+}
+
+test.describe('on a Russian phone', () => {
+  test.use({ locale: 'ru-RU' });
+
+  test('the app is in Russian, and asks for the A1c target before it starts', async ({ page }) => {
+    await page.goto('/');
+    await button(page, 'Я понимаю').click();
+    for (const name of ['ммоль/л', 'Хлебные единицы', 'Российские']) {
+      await expect(radio(page, name)).toBeChecked();
+    }
+    await button(page, 'Начать дневник').click();
+    await expect(page.getByRole('alert')).toContainText('Выберите целевой HbA1c');
+    await expect(radio(page, '<7,0%')).toBeInViewport();
+
+    await radio(page, '<7,0%').click();
+    await button(page, 'Начать дневник').click();
+    await tab(page, 'Профиль').click();
+    await button(page, 'Цели').click();
+    await expect(page.getByTestId('targets')).toContainText('После едыниже 9,0');
+  });
+});
