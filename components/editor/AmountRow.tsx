@@ -12,6 +12,11 @@ import { useFieldFocus } from './fieldFocus';
 /** Inter's bold tabular digit, in ems. */
 const DIGIT_WIDTH = 0.66;
 
+function widthInDigits(text: string): number {
+  const marks = text.length - text.replace(/[.,]/g, '').length;
+  return Math.max(text.length - marks / 2, 1);
+}
+
 interface Props {
   field: AmountField;
   label: string;
@@ -55,7 +60,7 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
           onChangeText={(typed) => editAmount(field, () => ({ text: typed, exact: null }))}
           onSubmitEditing={() => activateField(fieldAfter(field, useEditor.getState().draft!))}
           className="min-h-tap max-w-full p-0 web:outline-none"
-          style={{ width: Math.max(text.length, 1) * digitWidth + 4 }}
+          style={{ width: widthInDigits(text) * digitWidth + 4 }}
         />
         <Text size="small" tone="muted">
           {unit}

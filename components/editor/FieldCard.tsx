@@ -1,19 +1,18 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-
-/** Scrolls a card to the top of the editor, which matters on a small phone or with large text. */
-export const RevealContext = createContext<(card: View) => void>(() => {});
+import { RevealContext } from './CardScroller';
 
 export function FieldCard({ isActive, children }: { isActive: boolean; children: ReactNode }): ReactElement {
   const reveal = use(RevealContext);
   const card = useRef<View>(null);
   useEffect(() => {
-    if (isActive && card.current) reveal(card.current);
+    if (isActive) reveal(card.current);
   }, [isActive, reveal]);
 
   return (
     <View
       ref={card}
+      onLayout={() => isActive && reveal(card.current)}
       className={`gap-0.5 rounded-lg border-2 bg-card px-2 py-1 shadow-card ${isActive ? 'border-accent' : 'border-card'}`}
     >
       {children}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { valueOf } from '@/lib/domain/editor/draft';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { useTextScale } from '@/lib/platform/textScale';
 import { RangePill } from '../ui/RangePill';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
@@ -13,16 +15,25 @@ import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
 import { Ruler } from './Ruler';
 
+const PILL_WIDTH = 84;
+
 function Reading(): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
+  const scale = useTextScale();
   const value = useDraft((draft) => valueOf(draft, 'glucose'));
   const mgdl = value !== null && value >= VALID_MGDL.min && value <= VALID_MGDL.max ? value : null;
   const range = mgdl === null ? undefined : format.range(mgdl);
   return (
     <>
       <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName} tone={range}>
-        {range && <RangePill range={range} />}
+        {/* The slot is always there, so that the ruler never jumps under the finger. */}
+        <View
+          className="min-h-[28px] max-w-full shrink grow-[100] items-end justify-center"
+          style={{ flexBasis: PILL_WIDTH * scale }}
+        >
+          {range && <RangePill range={range} compact />}
+        </View>
       </AmountRow>
       <FieldProblem place="glucose" />
       <Ruler mgdl={mgdl} />

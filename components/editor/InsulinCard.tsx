@@ -5,7 +5,7 @@ import { type DoseField, valueOf, withoutDose } from '@/lib/domain/editor/draft'
 import { useMedications } from '@/lib/hooks/contexts';
 import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { MedicationSheet } from '../profile/MedicationSheet';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { LastDoses } from '../ui/LastDoses';
 import { AmountRow } from './AmountRow';
@@ -105,9 +105,13 @@ export function InsulinCard(): ReactElement {
         <Dose field="insulin" />
         <LastDoses />
         {canAddSecond && (
-          <View className="flex-row">
-            <Chip icon="add" label={t('editor.addSecondInsulin')} onPress={addSecond} />
-          </View>
+          <Button
+            look="quiet"
+            icon="add"
+            label={t('editor.addSecondInsulin')}
+            onPress={addSecond}
+            className="-my-0.5 -ml-1 self-start"
+          />
         )}
       </FieldCard>
       {hasSecond && (

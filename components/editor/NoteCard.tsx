@@ -60,7 +60,7 @@ export function NoteCard(): ReactElement {
           scrollEnabled={false}
           onFocus={() => activateField('note')}
           onChangeText={writeNote}
-          className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:outline-none"
+          className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:resize-none web:outline-none"
         />
       </View>
       {length >= COUNTER_FROM && (

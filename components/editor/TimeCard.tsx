@@ -6,9 +6,9 @@ import { MINUTE_MS, wallMsOf } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { deviceClock } from '@/lib/hooks/device';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
-import { editDraft } from '@/lib/hooks/editor/session';
+import { editDraft, useDraft } from '@/lib/hooks/editor/session';
 import { useNow } from '@/lib/hooks/now';
-import { Chip } from '../ui/Chip';
+import { Segments } from '../ui/Segments';
 import { WallTimePicker } from '../ui/WallTimePicker';
 import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
@@ -18,6 +18,7 @@ const MINUTES_AGO = [0, 15, 30, 60];
 export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isNow = useDraft((draft) => draft.moment === null);
   const wallMs = wallMsOf(useDraftMoment());
 
   function goBackBy(minutes: number): void {
@@ -29,14 +30,17 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
 
   return (
     <FieldCard isActive>
-      <View className="flex-row flex-wrap gap-1 py-1">
-        {MINUTES_AGO.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={minutes === 0 ? t('editor.time.now') : t('common.age.minutes', { minutes })}
-            onPress={() => goBackBy(minutes)}
-          />
-        ))}
+      <View className="py-1">
+        <Segments
+          label={t('editor.time.shortcuts')}
+          size="small"
+          options={MINUTES_AGO.map((minutes) => ({
+            value: minutes,
+            label: minutes === 0 ? t('editor.time.now') : t('common.age.minutes', { minutes }),
+          }))}
+          value={isNow ? 0 : null}
+          onChange={goBackBy}
+        />
       </View>
       <View className="flex-row flex-wrap items-center gap-1 pb-1">
         {(['date', 'time'] as const).map((part) => (

@@ -5,14 +5,14 @@ import { useFormat } from '@/lib/hooks/contexts';
 import { usePalette } from './palette';
 import { Text } from './Text';
 
-export function RangePill({ range }: { range: GlucoseRange }): ReactElement {
+export function RangePill({ range, compact }: { range: GlucoseRange; compact?: boolean }): ReactElement {
   const palette = usePalette();
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-md px-2 py-[5px]"
+      className={`max-w-full flex-row items-center gap-1 rounded-md py-[4px] ${compact ? 'px-1.5' : 'px-2'}`}
       style={{ backgroundColor: palette.tint[range] }}
     >
-      <View className="size-[10px] rounded-full" style={{ backgroundColor: palette[range] }} />
+      {!compact && <View className="size-[10px] rounded-full" style={{ backgroundColor: palette[range] }} />}
       <Text size="small" bold tone={range} className="shrink">
         {useFormat().rangeName(range)}
       </Text>
