@@ -23,7 +23,7 @@ export function withMeal(draft: Draft, meal: UsualMeal, offered: UsualMeal[], fo
   };
 }
 
-/** The user's own tags that fit what is being typed, the most used first. `pastNotes` is newest first. */
+/** The user's own tags that fit what is being typed, the most used first, as last spelled in `pastNotes`, which is newest first. */
 export function tagsToOffer(note: string, pastNotes: string[]): string[] {
   const typing = tagBeingTyped(note);
   const start = foldText(typing?.tag ?? '#');

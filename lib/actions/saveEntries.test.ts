@@ -1,0 +1,122 @@
+import { describe, expect, test } from 'vitest';
+import { importPublicDiary } from '@/tests/support/csv';
+import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { typedDraft } from '@/tests/support/editor';
+import { hasPublicData } from '@/tests/support/publicData';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
+import { readDraft } from '../storage/draft';
+import { entryById } from '../storage/entries';
+import { allMedications } from '../storage/medications';
+import { deleteEntry, purgeEntries } from './deleteEntry';
+import { findSlips, keepDraft, saveEntries } from './saveEntries';
+
+const medications = [RAPID, BASAL];
+const dose = (medicationId, insulinUnits, agoMs = 0) =>
+  valuesAt(Date.parse(NOW) - agoMs, { medicationId, insulinUnits });
+const live = ({ sql }) =>
+  sql.all('SELECT insulin_units AS units FROM entries WHERE deleted_at IS NULL ORDER BY seq');
+
+describe('slips', () => {
+  async function slipsOf(entries, history = [], editsLast = false) {
+    const diary = await openTestDiary({ medications });
+    const ids = await addEntries(diary, history);
+    const original = editsLast ? await entryById(diary.sql, ids.at(-1)) : null;
+    return (await findSlips(diary, entries, original, medications)).map(({ kind }) => kind);
+  }
+  const habit = (count, firstDay = 1) =>
+    Array.from({ length: count }, (_, day) => dose('rapid', 5, (firstDay + day) * DAY_MS));
+  const reading = (glucoseMgdl) => valuesAt(NOW, { glucoseMgdl });
+
+  test.each([
+    ['39', [reading(39)], [], ['glucoseLow']],
+    ['40 and 400', [reading(40), reading(400)], [], []],
+    ['401', [reading(401)], [], ['glucoseHigh']],
+    ['rapid again in 15 min', [dose('rapid', 4)], [dose('rapid', 6, 15 * MINUTE_MS)], ['repeatedDose']],
+    ['rapid again in 16 min', [dose('rapid', 4)], [dose('rapid', 6, 16 * MINUTE_MS)], []],
+    ['basal again in 6 h', [dose('basal', 14)], [dose('basal', 14, 6 * HOUR_MS)], ['repeatedDose']],
+    ['basal again in over 6 h', [dose('basal', 14)], [dose('basal', 14, 6 * HOUR_MS + 1)], []],
+    [
+      'basal filed just before a logged one',
+      [dose('basal', 14, HOUR_MS)],
+      [dose('basal', 14)],
+      ['repeatedDose'],
+    ],
+    ['another insulin at once', [dose('basal', 14)], [dose('rapid', 6)], []],
+    ['one insulin twice in an entry', [dose('rapid', 4), dose('rapid', 14)], [], ['repeatedDose']],
+    ['over twice the usual', [dose('rapid', 10.5)], habit(20), ['largeDose']],
+    ['twice the usual', [dose('rapid', 10)], habit(20), []],
+    ['too few doses to compare', [dose('rapid', 50)], habit(19), []],
+    ['a habit older than 90 days', [dose('rapid', 50)], habit(20, 72), []],
+  ])('%s', async (_, entries, history, kinds) => {
+    expect(await slipsOf(entries, history)).toEqual(kinds);
+  });
+
+  test('an edit is asked only about what it changes', async () => {
+    const odd = { ...dose('rapid', 50), glucoseMgdl: 500 };
+    const history = [...habit(20), dose('rapid', 5, MINUTE_MS), odd];
+    expect(await slipsOf([{ ...odd, note: 'new' }], history, true)).toEqual([]);
+    expect(await slipsOf([{ ...odd, insulinUnits: 51, glucoseMgdl: 501 }], history, true)).toEqual([
+      'glucoseHigh',
+      'largeDose',
+    ]);
+  });
+
+  test.skipIf(!hasPublicData)(
+    'the sensor diary’s 68 units filed as rapid would have been questioned',
+    async () => {
+      const diary = await openTestDiary();
+      await importPublicDiary(diary, 't1d-sensor.csv');
+      const known = await allMedications(diary.sql);
+      const rapid = known.find(({ kind }) => kind === 'rapid');
+      const [{ id }] = await diary.sql.all(
+        'SELECT id FROM entries WHERE insulin_units = 68 AND medication_id = ?',
+        [rapid.id],
+      );
+      const slip = await entryById(diary.sql, id);
+      await deleteEntry(diary, id);
+      expect(await findSlips(diary, [slip], null, known)).toContainEqual({
+        kind: 'largeDose',
+        name: rapid.name,
+        units: 68,
+      });
+    },
+  );
+});
+
+test('whichever statement of a save fails, no entry is stored and the draft is kept', async () => {
+  const diary = await openTestDiary({ medications });
+  const kept = { draft: typedDraft({ insulin: '4' }), changedAtMs: 1 };
+  await keepDraft(diary, kept);
+  let callsLeft;
+  for (const name of ['all', 'run', 'exec']) {
+    const send = diary.sql[name];
+    diary.sql[name] = (...args) =>
+      callsLeft-- === 0 ? Promise.reject(new Error('disk I/O error')) : send(...args);
+  }
+
+  let failures = 0;
+  const trySave = () =>
+    saveEntries(diary, [dose('rapid', 4), dose('basal', 14)], null).then(
+      () => true,
+      () => false,
+    );
+  for (callsLeft = 0; !(await trySave()); callsLeft = ++failures) {
+    expect([await live(diary), await readDraft(diary.sql)]).toEqual([[], kept]);
+  }
+  callsLeft = -1;
+  expect(failures).toBeGreaterThanOrEqual(4);
+  expect([await live(diary), await readDraft(diary.sql)]).toEqual([[{ units: 4 }, { units: 14 }], null]);
+});
+
+test.each([false, true])(
+  'saving an edit of an entry deleted meanwhile (purged: %s) keeps it once',
+  async (isPurged) => {
+    const diary = await openTestDiary({ medications });
+    const [id] = await addEntries(diary, [dose('rapid', 4)]);
+    const original = await entryById(diary.sql, id);
+    await deleteEntry(diary, id);
+    if (isPurged) await purgeEntries(diary, id);
+    await saveEntries(diary, [dose('rapid', 5)], original);
+    expect(await live(diary)).toEqual([{ units: 5 }]);
+  },
+);

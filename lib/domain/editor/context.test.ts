@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { valuesAt } from '@/tests/support/diary';
+import { typedDraft } from '@/tests/support/editor';
+import { contextByTime, suggestedContext } from './context';
+
+const at = (time) => valuesAt(`2027-01-06T${time}:00+01:00`);
+
+test.each([
+  ['00:00', [], 'night'],
+  ['03:59', [], 'night'],
+  ['04:00', [], 'fasting'],
+  ['09:59', ['03:59'], 'fasting'],
+  ['09:59', ['04:00'], 'beforeMeal'],
+  ['07:29', ['07:00'], 'beforeMeal'],
+  ['07:30', ['07:00'], 'afterMeal'],
+  ['07:00', ['08:00'], 'fasting'],
+  ['10:00', [], 'beforeMeal'],
+  ['15:00', ['12:00'], 'afterMeal'],
+  ['15:01', ['12:00'], 'beforeMeal'],
+  ['21:29', [], 'beforeMeal'],
+  ['21:30', [], 'bedtime'],
+  ['22:00', ['20:00'], 'afterMeal'],
+])('at %s with meals at %j it is %s', (time, meals, context) => {
+  expect(
+    contextByTime(
+      at(time),
+      meals.map((meal) => at(meal).atMs),
+    ),
+  ).toBe(context);
+});
+
+test('a reminder’s context comes first, and a stored reading gets no suggestion', () => {
+  const suggest = (fields) => suggestedContext(typedDraft(fields), at('07:00'), []);
+  expect(suggest({ reminderContext: 'afterMeal' })).toBe('afterMeal');
+  expect(suggest({ original: { ...at('07:00'), glucoseMgdl: 100 } })).toBeNull();
+});
