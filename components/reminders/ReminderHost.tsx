@@ -1,3 +1,12 @@
-export function ReminderHost(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useDelivery, useReplanning } from '@/lib/hooks/reminders/replanning';
+import { useRingListener } from '@/lib/hooks/reminders/rings';
+import { RingBanner } from './RingBanner';
+
+/** Keeps the system's notifications up to date, answers taps on them, and shows what rings in the app. */
+export function ReminderHost(): ReactElement | null {
+  useReplanning();
+  useRingListener();
+  const ring = useDelivery(({ ringing }) => ringing.at(-1));
+  return ring ? <RingBanner key={`${ring.requestId} ${ring.atMs}`} ring={ring} /> : null;
 }

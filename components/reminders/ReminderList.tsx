@@ -1,3 +1,104 @@
-export function ReminderList(): null {
-  return null;
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { draftOf, type ReminderDraft } from '@/lib/domain/reminders/draft';
+import { outlookOf } from '@/lib/domain/reminders/outlook';
+import { planReminders } from '@/lib/domain/reminders/plan';
+import { type Records, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
+import { useDevice } from '@/lib/hooks/device';
+import { useNow } from '@/lib/hooks/now';
+import { useReminderEditing, useReminderRecords } from '@/lib/hooks/reminders/list';
+import { openSystemPage } from '@/lib/hooks/reminders/permission';
+import { scheduler } from '@/lib/platform/reminders/scheduler';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Loaded } from '../ui/Loaded';
+import { Divider, LinkRow } from '../ui/Rows';
+import { Text } from '../ui/Text';
+import { DeliveryWarning } from './DeliveryWarning';
+import { KindBadge } from './KindBadge';
+import { ReminderRow } from './ReminderRow';
+import { ReminderSheet } from './ReminderSheet';
+
+function Introduction(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('reminders.empty')}>
+      {REMINDER_TYPES.map((type) => (
+        <View key={type} className="flex-row items-center gap-2">
+          <KindBadge kind={type} />
+          <Text size="small" tone="muted" className="flex-1">
+            {t(`reminders.purpose.${type}`)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function Rows({ records, onEdit }: { records: Records; onEdit(reminder: Reminder): void }): ReactElement {
+  const situation = { ...records, nowMs: useNow().atMs, timeZone: useDevice().timeZone };
+  const plan = planReminders(situation);
+  return (
+    <>
+      {records.reminders.some(({ enabled }) => enabled) && <DeliveryWarning />}
+      <Card flush>
+        {records.reminders.map((reminder, index) => (
+          <Fragment key={reminder.id}>
+            {index > 0 && <Divider />}
+            <ReminderRow
+              reminder={reminder}
+              outlook={outlookOf(reminder, plan, situation)}
+              onEdit={() => onEdit(reminder)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function ReminderList(): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useDevice();
+  const query = useReminderRecords();
+  const { newDraft } = useReminderEditing();
+  const [form, setForm] = useState<{ initial: ReminderDraft; saved?: Reminder } | null>(null);
+  const { openExactAlarmSettings, outlivesApp } = scheduler;
+
+  return (
+    <>
+      <Loaded query={query}>
+        {(records) =>
+          records.reminders.length === 0 ? (
+            <Introduction />
+          ) : (
+            <Rows records={records} onEdit={(saved) => setForm({ initial: draftOf(saved), saved })} />
+          )
+        }
+      </Loaded>
+      <Button icon="add" label={t('reminders.add')} onPress={() => setForm({ initial: newDraft() })} />
+      {openExactAlarmSettings && (
+        <Card flush>
+          <LinkRow
+            icon="alarm-outline"
+            label={t('reminders.exact.title')}
+            caption={t('reminders.exact.why')}
+            onPress={() => void openSystemPage(openExactAlarmSettings)}
+          />
+        </Card>
+      )}
+      <View className="gap-1 px-1">
+        {!outlivesApp && (
+          <Text size="small" bold>
+            {t('reminders.onlyWhileOpen')}
+          </Text>
+        )}
+        <Text size="small" tone="muted">
+          {t('reminders.clock', { zone: timeZone.replaceAll('_', ' ') })}
+        </Text>
+      </View>
+      {form && <ReminderSheet {...form} onClose={() => setForm(null)} />}
+    </>
+  );
 }

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Outlook } from '@/lib/domain/reminders/outlook';
+import type { Reminder } from '@/lib/domain/reminders/reminder';
+import { describeOutlook, describeReminder } from '@/lib/domain/reminders/wording';
+import { useFormat, useMedications } from '@/lib/hooks/contexts';
+import { useToday } from '@/lib/hooks/now';
+import { useReminderEditing } from '@/lib/hooks/reminders/list';
+import { useTextScale } from '@/lib/platform/textScale';
+import { SwitchTrack } from '../ui/Rows';
+import { Text } from '../ui/Text';
+import { KindBadge } from './KindBadge';
+
+interface Props {
+  reminder: Reminder;
+  outlook: Outlook;
+  onEdit(): void;
+}
+
+export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { change } = useReminderEditing();
+  const { name, when, details } = describeReminder(reminder, useMedications(), t, format);
+  const { enabled } = reminder;
+  const status = enabled ? describeOutlook(outlook, today, t, format) : [t('reminders.off')];
+  const isStacked = useTextScale() > 1.5;
+
+  return (
+    <View testID="reminder" className={isStacked ? '' : 'flex-row'}>
+      <Pressable
+        role="button"
+        aria-label={[name, when, details, ...status].join(', ')}
+        accessibilityHint={t('reminders.edit')}
+        onPress={onEdit}
+        className="shrink grow flex-row items-center gap-2 py-2 pl-3 active:bg-well"
+      >
+        <KindBadge kind={reminder.type} />
+        <View className="flex-1">
+          <Text size="title" bold figures maxScale={1.6} tone={enabled ? 'ink' : 'muted'}>
+            {when}
+          </Text>
+          <Text tone={enabled ? 'ink' : 'muted'}>{name}</Text>
+          <Text size="small" tone="muted">
+            {details}
+          </Text>
+          <Text size="small" bold tone={enabled ? 'accent' : 'muted'} className="pt-0.5">
+            {status.join('\n')}
+          </Text>
+        </View>
+      </Pressable>
+      <Pressable
+        role="switch"
+        aria-label={`${name}, ${when}`}
+        aria-checked={enabled}
+        onPress={() => change({ ...reminder, enabled: !enabled })}
+        className={`min-h-control justify-center pr-3 active:opacity-60 ${isStacked ? 'self-start pl-3' : 'pl-1'}`}
+      >
+        <SwitchTrack isOn={enabled} />
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CONTEXTS } from '@/lib/domain/entry';
+import { type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
+import { basalInsulins } from '@/lib/domain/reminders/quiet';
+import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
+import { describeQuietRule } from '@/lib/domain/reminders/wording';
+import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';
+import { useMedications } from '@/lib/hooks/contexts';
+import { useReminderEditing } from '@/lib/hooks/reminders/list';
+import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/Chip';
+import { Problem } from '../ui/Problem';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { WallTimePicker } from '../ui/WallTimePicker';
+import { WeekdayPicker } from './WeekdayPicker';
+
+interface Props {
+  initial: ReminderDraft;
+  /** The reminder as it is stored, unless it is new. */
+  saved?: Reminder;
+  onClose(): void;
+}
+
+export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const medications = useMedications();
+  const { save, remove } = useReminderEditing();
+  const [draft, setDraft] = useState(initial);
+  const [problem, setProblem] = useState<string | null>(null);
+  const reminder = reminderOf(draft, medications);
+  const insulins = basalInsulins(medications);
+
+  function update(changes: Partial<ReminderDraft>): void {
+    setDraft({ ...draft, ...changes });
+    setProblem(null);
+  }
+  const finish = (failure: string | null): void => (failure ? setProblem(failure) : onClose());
+
+  return (
+    <Sheet title={t(saved ? 'reminders.edit' : 'reminders.new')} onClose={onClose}>
+      <ChipGroup
+        label={t('reminders.form.type')}
+        options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.kind.${value}`) }))}
+        value={draft.type}
+        onChange={(type) => update({ type })}
+      />
+      {isTimed(reminder) ? (
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <Text bold>{t('reminders.form.time')}</Text>
+          <WallTimePicker
+            label={t('reminders.form.time')}
+            part="time"
+            wallMs={DAY_MS + reminder.minuteOfDay * MINUTE_MS}
+            onChange={(wallMs) => update({ minuteOfDay: minuteOfDay({ atMs: wallMs, offsetMin: 0 }) })}
+          />
+        </View>
+      ) : (
+        <ChipGroup<number>
+          label={t('reminders.form.offset')}
+          options={MEAL_OFFSETS.map((value) => ({
+            value,
+            label: t('reminders.minutes', { minutes: value }),
+          }))}
+          value={draft.offsetMinutes}
+          onChange={(offsetMinutes) => update({ offsetMinutes })}
+        />
+      )}
+      <WeekdayPicker weekdays={draft.weekdays} onChange={(weekdays) => update({ weekdays })} />
+      {reminder.type === 'basal' && insulins.length > 1 && (
+        <ChipGroup
+          label={t('reminders.form.insulin')}
+          options={[
+            ...insulins.map(({ id, name }) => ({ value: id, label: name })),
+            { value: null, label: t('reminders.form.alwaysRing') },
+          ]}
+          value={reminder.medicationId}
+          onChange={(medicationId) => update({ medicationId })}
+        />
+      )}
+      {isTimed(reminder) && (
+        <ChipGroup
+          label={t('reminders.form.context')}
+          options={CONTEXTS.map((value) => ({ value, label: t(`common.context.${value}`) }))}
+          value={reminder.context}
+          onChange={(context) => update({ context })}
+        />
+      )}
+      <Text size="small" tone="muted">
+        {describeQuietRule(reminder, medications, t)}
+      </Text>
+      {problem ? <Problem text={problem} /> : null}
+      <View className="flex-row flex-wrap gap-1">
+        {saved && (
+          <Button
+            look="danger"
+            label={t('common.delete')}
+            className="grow"
+            onPress={() => void remove(saved).then(finish)}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          className="grow-[3]"
+          onPress={() => void save(reminder).then(finish)}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { dayOf, type Moment, weekdayOf } from '../time';
+import { followUpId, isStillWanted } from './followUps';
+import { postMealTimes } from './meals';
+import { LATE_MS, silencerOf } from './quiet';
+import { isDaily, isTimed, type Prompt, promptOf, type Situation, type TimedReminder } from './reminder';
+import { shareRoom } from './room';
+import { occurrenceAfter, ringAfter, type Trigger } from './triggers';
+
+export interface PlannedRequest {
+  /** The same for as long as the request is, so that asking again replaces it. */
+  id: string;
+  prompt: Prompt;
+  trigger: Trigger;
+}
+
+export interface Plan {
+  /** What should be pending. */
+  requests: PlannedRequest[];
+  /** Requests that have just fallen due. Android may be about to deliver them, and touching one loses it. */
+  lateIds: string[];
+}
+
+function dated(reminder: TimedReminder, moment: Moment): PlannedRequest {
+  const trigger = { kind: 'once', atMs: moment.atMs } as const;
+  return { id: `${reminder.id}/on/${dayOf(moment)}`, prompt: promptOf(reminder), trigger };
+}
+
+function weekly(reminder: TimedReminder, weekday: number): PlannedRequest {
+  const trigger = { kind: 'weekly', weekday, minuteOfDay: reminder.minuteOfDay } as const;
+  return { id: `${reminder.id}/weekly/${weekday}`, prompt: promptOf(reminder), trigger };
+}
+
+function steady(reminder: TimedReminder): PlannedRequest[] {
+  if (!isDaily(reminder)) return reminder.weekdays.map((weekday) => weekly(reminder, weekday));
+  const trigger = { kind: 'daily', minuteOfDay: reminder.minuteOfDay } as const;
+  return [{ id: `${reminder.id}/daily`, prompt: promptOf(reminder), trigger }];
+}
+
+/** Skips the next ring: its weekday gets dated requests for the following weeks, and the others repeat. */
+function bridged(reminder: TimedReminder, weeks: number, { nowMs, timeZone }: Situation): PlannedRequest[] {
+  let moment = occurrenceAfter(reminder, nowMs, timeZone);
+  const skipped = weekdayOf(dayOf(moment));
+  const requests = reminder.weekdays.filter((day) => day !== skipped).map((day) => weekly(reminder, day));
+  for (let week = 0; week < weeks; week++) {
+    moment = occurrenceAfter({ ...reminder, weekdays: [skipped] }, moment.atMs, timeZone);
+    requests.push(dated(reminder, moment));
+  }
+  return requests;
+}
+
+/** Post-meal checks, snoozes and the recheck, whether their time has passed or not. */
+function oneOffs(situation: Situation): PlannedRequest[] {
+  const once = (id: string, prompt: Prompt, atMs: number): PlannedRequest => ({
+    id,
+    prompt,
+    trigger: { kind: 'once', atMs },
+  });
+  const afterMeals = situation.reminders.flatMap((reminder) =>
+    reminder.enabled && reminder.type === 'postMeal'
+      ? postMealTimes(reminder, situation)
+          .filter((dueMs) => !silencerOf(reminder, dueMs, situation))
+          .map((dueMs) => once(`${reminder.id}/meal/${dueMs}`, promptOf(reminder), dueMs))
+      : [],
+  );
+  const followUps = situation.followUps
+    .filter((followUp) => isStillWanted(followUp, situation))
+    .map(({ prompt, dueMs }) => once(followUpId(prompt), prompt, dueMs));
+  return [...afterMeals, ...followUps];
+}
+
+/** From the reminders, the recent diary and the clock: the notifications that should be pending. */
+export function planReminders(situation: Situation): Plan {
+  const { nowMs, timeZone } = situation;
+  const timed = situation.reminders.filter(isTimed).filter(({ enabled }) => enabled);
+  const allOneOffs = oneOffs(situation);
+  const upcoming = allOneOffs.filter(({ trigger }) => ringAfter(trigger, nowMs, timeZone) < Infinity);
+  const silenced = timed.filter((reminder) =>
+    silencerOf(reminder, occurrenceAfter(reminder, nowMs, timeZone).atMs, situation),
+  );
+  const bridgeWeeks = shareRoom(timed, silenced, upcoming.length);
+  const repeating = timed.flatMap((reminder) => {
+    const weeks = bridgeWeeks.get(reminder);
+    return weeks ? bridged(reminder, weeks, situation) : steady(reminder);
+  });
+
+  const justDue = timed.flatMap((reminder) => {
+    const moment = occurrenceAfter(reminder, nowMs - LATE_MS, timeZone);
+    if (moment.atMs > nowMs || silencerOf(reminder, moment.atMs, situation)) return [];
+    return [dated(reminder, moment), ...repeating.filter(({ prompt }) => prompt.sourceId === reminder.id)];
+  });
+  const late = [...allOneOffs, ...justDue].filter(
+    ({ trigger }) => ringAfter(trigger, nowMs - LATE_MS, timeZone) <= nowMs,
+  );
+  return { requests: [...upcoming, ...repeating], lateIds: late.map(({ id }) => id) };
+}

@@ -1,0 +1,120 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { Prompt, Ring } from '../../domain/reminders/reminder';
+import type { Trigger } from '../../domain/reminders/triggers';
+import type { Permission, Scheduler } from './contract';
+
+const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes: Types } = Notifications;
+
+const CHANNEL = 'reminders';
+const CATEGORY = 'reminder';
+const SNOOZE = 'snooze';
+const ANDROID_12 = 31;
+
+const isAndroid = Platform.OS === 'android';
+
+// With no handler, a notification that falls due while the app is open is thrown away.
+// The app shows a banner of its own, and the copy in the tray waits for a user who looks away.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
+  if (trigger.kind === 'once') return { type: Types.DATE, date: trigger.atMs, channelId: CHANNEL };
+  const time = {
+    hour: Math.floor(trigger.minuteOfDay / 60),
+    minute: trigger.minuteOfDay % 60,
+    channelId: CHANNEL,
+  };
+  if (trigger.kind === 'daily') return { type: Types.DAILY, ...time };
+  // The library's week starts on Sunday.
+  return { type: Types.WEEKLY, weekday: (trigger.weekday % 7) + 1, ...time };
+}
+
+/** Empty for a notification that is not a reminder, such as the summary that Android puts over a group. */
+function ringsOf({ request, date }: Notifications.Notification): Ring[] {
+  const prompt = request.content.data?.prompt as Prompt | undefined;
+  // iOS gives seconds, where Android and later versions of the library give milliseconds.
+  const atMs = Math.round(date < 1e11 ? date * 1000 : date);
+  return prompt ? [{ requestId: request.identifier, prompt, atMs }] : [];
+}
+
+async function permissionOf({ status }: Notifications.NotificationPermissionsStatus): Promise<Permission> {
+  if (status === PermissionStatus.UNDETERMINED) return 'unasked';
+  // Android lets the user switch off the channel alone.
+  const channel = isAndroid ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
+  const isAllowed = status === PermissionStatus.GRANTED && channel?.importance !== AndroidImportance.NONE;
+  return isAllowed ? 'granted' : 'denied';
+}
+
+async function openExactAlarmSettings(): Promise<void> {
+  const data = `package:${Constants.expoConfig?.android?.package}`;
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+}
+
+export const scheduler: Scheduler = {
+  outlivesApp: true,
+  needsRearming: isAndroid,
+  openExactAlarmSettings: isAndroid && Number(Platform.Version) >= ANDROID_12 ? openExactAlarmSettings : null,
+  openSettings: () => Linking.openSettings(),
+
+  async prepare({ channel, snooze }) {
+    if (isAndroid) {
+      await Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: channel,
+        importance: AndroidImportance.HIGH,
+      });
+    }
+    // An app that has been killed hears of an action only if the action opens it.
+    await Notifications.setNotificationCategoryAsync(CATEGORY, [
+      { identifier: SNOOZE, buttonTitle: snooze, options: { opensAppToForeground: true } },
+    ]);
+  },
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  askPermission: async () =>
+    permissionOf(
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    ),
+
+  async pending() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier, content }) => ({
+      id: identifier,
+      fingerprint: String(content.data?.fingerprint),
+    }));
+  },
+  async add({ id, title, body, prompt, fingerprint, trigger }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, categoryIdentifier: CATEGORY, data: { prompt, fingerprint } },
+      trigger: nativeTrigger(trigger),
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  shown: async () => (await Notifications.getPresentedNotificationsAsync()).flatMap(ringsOf),
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+
+  listen({ onRing, onResponse }) {
+    function respond({ notification, actionIdentifier }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      const action = actionIdentifier === SNOOZE ? 'snooze' : 'open';
+      for (const ring of ringsOf(notification)) onResponse({ ring, action });
+    }
+    const subscriptions = [
+      Notifications.addNotificationReceivedListener((notification) =>
+        ringsOf(notification).forEach((ring) => onRing(ring)),
+      ),
+      Notifications.addNotificationResponseReceivedListener(respond),
+    ];
+    const atLaunch = Notifications.getLastNotificationResponse();
+    if (atLaunch) respond(atLaunch);
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+};
