@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import { entryById, updateEntry } from '@/lib/storage/entries';
+import { afterMeals, checkAt, phoneWith } from '@/tests/support/reminders';
+import { deleteEntry, restoreEntry } from '../deleteEntry';
+
+const AFTER_90 = afterMeals(90);
+const CARBS = { carbsGrams: 45 };
+const BEFORE_MEAL = { glucoseMgdl: 110, context: 'beforeMeal' };
+const READING = { glucoseMgdl: 120 };
+
+async function ringsAfter(reminder, entries) {
+  const phone = await phoneWith([reminder]);
+  for (const entry of entries) await phone.log(...entry);
+  return phone.waitUntil('23:59').map((time) => time.slice(6));
+}
+
+// prettier-ignore
+test.each([
+  ['carbs start it', [['13:00', CARBS]], ['14:30']],
+  ['a before-meal reading starts it', [['13:00', BEFORE_MEAL]], ['14:30']],
+  ['one meal in two entries rings once, from the carbs', [['13:00', BEFORE_MEAL], ['13:10', CARBS]], ['14:40']],
+  ['a dessert within 30 min shares it', [['13:00', CARBS], ['13:30', CARBS]], ['14:30']],
+  ['the 30 min count from the first entry', [['13:00', CARBS], ['13:20', CARBS], ['13:31', CARBS]], ['14:30', '15:01']],
+  ['0 g starts nothing', [['13:00', { carbsGrams: 0 }]], []],
+  ['a plain reading starts nothing', [['13:00', READING]], []],
+  ['an import starts nothing', [['13:00', CARBS, 'csv']], []],
+  ['a meal logged too late starts nothing', [['10:30', CARBS]], []],
+  ['a meal logged afterwards rings from its own time', [['12:00', CARBS]], ['13:30']],
+  ['a reading 20 min before keeps it quiet', [['13:00', CARBS], ['14:10', READING]], []],
+  ['a reading 21 min before does not', [['13:00', CARBS], ['14:09', READING]], ['14:30']],
+])('post-meal check: %s', async (_, entries, rings) => {
+  expect(await ringsAfter(AFTER_90, entries)).toEqual(rings);
+});
+
+test('a post-meal check does not ring on a weekday that is off, or when it is off itself', async () => {
+  expect(await ringsAfter(afterMeals(90, { weekdays: [1, 2, 4] }), [['13:00', CARBS]])).toEqual([]);
+  expect(await ringsAfter(afterMeals(90, { enabled: false }), [['13:00', CARBS]])).toEqual([]);
+});
+
+test('editing, deleting and restoring a meal move its check', async () => {
+  const phone = await phoneWith([AFTER_90]);
+  const id = await phone.log('13:00', CARBS);
+  await phone.act(({ db }) =>
+    db.write(['entries'], async (sql) =>
+      updateEntry(sql, id, { ...(await entryById(sql, id)), ...phone.momentAt('12:40') }, 0),
+    ),
+  );
+  expect(await phone.status(AFTER_90)).toEqual(['Next: today, 14:10']);
+  await phone.act(deleteEntry, id);
+  expect(await phone.status(AFTER_90)).toEqual(['Starts with your next meal']);
+  expect(phone.scheduler.requests()).toEqual([]);
+  await phone.act(restoreEntry, id);
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 14:10']);
+});
+
+test.each([
+  ['a reading 20 min before keeps it quiet', ['17:40', READING], []],
+  ['a reading 21 min before does not', ['17:39', READING], ['18:00']],
+  ['a sensor reading does not', ['17:55', READING, 'health'], ['18:00']],
+  ['an imported reading with a context does not', ['17:55', BEFORE_MEAL, 'csv'], ['18:00']],
+  ['carbs alone do not', ['17:55', CARBS], ['18:00']],
+])('scheduled check: %s', async (_, entry, rings) => {
+  expect(await ringsAfter(checkAt('18:00'), [entry])).toEqual(rings);
+});
+
+test('a check on some days rings on those only, and again a week after it was silenced', async () => {
+  const reminder = checkAt('18:00', { weekdays: [3, 7] });
+  const phone = await phoneWith([reminder]);
+  await phone.log('17:50', READING);
+  expect(await phone.status(reminder)).toEqual(['Logged at 17:50', 'Next: Sun 10 Jan, 18:00']);
+  expect(phone.waitUntil('01-18 00:00')).toEqual(['01-10 18:00', '01-13 18:00', '01-17 18:00']);
+});

@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
+import { saveReminder } from './edit';
+import { snoozeRing, startRecheck } from './followUps';
+
+const SIX_DAYS = { weekdays: [1, 2, 3, 4, 5, 6] };
+const morningChecks = (count) =>
+  Array.from({ length: count }, (_, index) => checkAt(`0${index}:00`, SIX_DAYS));
+const datedFor = ({ scheduler }, { id }) =>
+  scheduler.requests().filter(({ prompt, trigger }) => prompt.sourceId === id && trigger.kind === 'once')
+    .length;
+
+test('a reminder that would not fit is refused, new or switched on, and the others are untouched', async () => {
+  const phone = await phoneWith(morningChecks(8));
+  const ninth = checkAt('18:00', SIX_DAYS);
+  expect(await phone.act(saveReminder, ninth)).toBe('noRoom');
+  expect(await phone.act(saveReminder, { ...ninth, enabled: false })).toBeNull();
+  expect(await phone.act(saveReminder, ninth)).toBe('noRoom');
+  expect(phone.scheduler.requests()).toHaveLength(48);
+  expect(await phone.act(saveReminder, checkAt('18:00'))).toBeNull();
+});
+
+test('a reminder needs a day', async () => {
+  const phone = await phoneWith([]);
+  expect(await phone.act(saveReminder, checkAt('18:00', { weekdays: [] }))).toBe('noDays');
+});
+
+test('basal gets the room first, and the check that is left without any rings', async () => {
+  const [check, basal] = [checkAt('21:50'), basalAt('22:00')];
+  const phone = await phoneWith([...morningChecks(6), check, basal]);
+  await phone.log('21:40', { glucoseMgdl: 120, ...BASAL_DOSE });
+  expect(datedFor(phone, basal)).toBe(13);
+  expect((await phone.status(check))[0]).toMatch(/^Logged at 21:40, but there are too many/);
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 21:50']);
+});
+
+test('bridges shrink to share the room, but never under 4 weeks', async () => {
+  const twins = ['one', 'two', 'three'].map((id) => basalAt('22:00', { id }));
+  const phone = await phoneWith([...morningChecks(6), ...twins]);
+  await phone.log('21:40', BASAL_DOSE);
+  expect(twins.map((twin) => datedFor(phone, twin)).sort()).toEqual([0, 5, 6]);
+  expect(phone.scheduler.mostPending).toBe(60);
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 22:00']);
+});
+
+test('the fullest list still holds every meal, a snooze of each reminder and a recheck', async () => {
+  const phone = await phoneWith([afterMeals(120)]);
+  let minute = 0;
+  while (!(await phone.act(saveReminder, checkAt(`13:${minute++}`))));
+  for (const time of ['13:00', '13:31', '14:02', '14:33', '15:04']) {
+    phone.waitUntil(time);
+    await phone.log(time, { carbsGrams: 10 });
+  }
+  const rings = await phone.scheduler.shown();
+  for (const ring of rings) await phone.act(snoozeRing, ring);
+  await phone.act(startRecheck, { id: 'low', ...phone.momentAt('15:04') });
+  expect(rings).toHaveLength(27);
+  expect(phone.scheduler.mostPending).toBeLessThanOrEqual(60);
+  expect(phone.waitUntil('23:59')).toHaveLength(rings.length + 1 + 4);
+});
