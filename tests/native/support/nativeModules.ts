@@ -1,6 +1,7 @@
 // Stands in for the native code that jest-expo leaves out.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-notifications', () => jest.requireActual('@/tests/fakes/expoNotifications'));
 jest.mock('uniwind', () => ({
   Uniwind: { getCSSVariable: () => '#808080' },
   useUniwind: () => ({ theme: 'light' }),
