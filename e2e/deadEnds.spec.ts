@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { button, openApp } from './support/app';
@@ -12,6 +13,9 @@ test('a screen that crashes leaves a way to export and a way out', async ({ page
   await openApp(page, { path: '/profile', fill: breakTargets });
   await button(page, 'Targets').click();
   await expect(page.getByRole('alert')).toContainText('What you saved is still in your diary');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(',123,');
 
   await button(page, 'Try again').click();
   await button(page, 'Go to Diary').click();
