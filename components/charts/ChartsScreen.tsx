@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { Destination } from '@/lib/domain/charts/drawing';
 import { isEmpty, type Review } from '@/lib/domain/charts/review';
 import { usePeriodChoice } from '@/lib/hooks/charts/period';
+import { useReport } from '@/lib/hooks/charts/report';
 import { useReview } from '@/lib/hooks/charts/review';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { showSources } from '@/lib/hooks/navigation';
 import { useCountVisit } from '@/lib/hooks/usage';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Header, Page } from '../ui/Screen';
@@ -25,6 +26,7 @@ export function ChartsScreen(): ReactElement {
   const choice = usePeriodChoice();
   const { period, origin, show, openDay } = choice;
   const query = useReview(period);
+  const report = useReport(period);
   const openEditor = useOpenEditor();
   useCountVisit('chartsOpened');
 
@@ -45,6 +47,15 @@ export function ChartsScreen(): ReactElement {
         {hasCharts && <Trend {...props} />}
         {hasFigures && <ContextAverages review={review} />}
         {hasCharts && <DailyBars {...props} />}
+        {hasCharts && (
+          <Button
+            look="outline"
+            icon="print-outline"
+            label={t('report.print')}
+            disabled={report.isBusy}
+            onPress={() => report.send('print')}
+          />
+        )}
       </>
     );
   }
@@ -54,7 +65,17 @@ export function ChartsScreen(): ReactElement {
       <Header
         title={t('common.tabs.charts')}
         onBack={origin && (() => show(origin))}
-        actions={<Button look="quiet" label={t('common.sources')} maxScale={1.3} onPress={showSources} />}
+        actions={
+          <>
+            <Button look="quiet" label={t('common.sources')} maxScale={1.3} onPress={showSources} />
+            <IconButton
+              icon="share-outline"
+              label={t('report.share')}
+              disabled={report.isBusy}
+              onPress={() => report.send('share')}
+            />
+          </>
+        }
       />
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import {
   type ContextAverage,
   contextAverages,
+  meanWithArrow,
   targetName,
   withoutContextNote,
 } from '@/lib/domain/charts/contexts';
 import { across, type Scale } from '@/lib/domain/charts/plot';
 import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
+import { joinWords } from '@/lib/domain/diary/words';
 import { targetsFor } from '@/lib/domain/targets';
 import { useWording } from '@/lib/hooks/charts/wording';
 import { useSettings } from '@/lib/hooks/contexts';
@@ -17,7 +19,6 @@ import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 
-const ARROWS = { below: ' ↓', within: '', above: ' ↑' };
 /** A track in percent of its own width. */
 const TRACK = { left: 0, top: 0, width: 100, height: 0 };
 const TRACK_MARGIN_MGDL = 25;
@@ -36,22 +37,27 @@ function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElemen
   const { context, count, meanMgdl, against } = average;
   const name = t(`common.context.${context}`);
   const target = targetName(average, wording);
-  const details = [
-    against ? t('charts.contexts.shareWithin', { share: format.share(against.within), target }) : target,
+  const details = joinWords([
+    against && t('charts.contexts.shareWithin', { share: format.share(against.within) }),
     readingCount(wording, count),
-  ].join(' · ');
+  ]);
   const place = against && t(`charts.contexts.${against.place}`);
   return (
     <View
       accessible
       role="group"
-      aria-label={[name, format.glucoseWithUnit(meanMgdl), place, details].filter(Boolean).join(', ')}
+      aria-label={joinWords([name, format.glucoseWithUnit(meanMgdl), place, target, details], ', ')}
       className="gap-0.5"
     >
       <View className="flex-row items-baseline gap-1">
-        <Text className="flex-1">{name}</Text>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
+          <Text className="shrink">{name}</Text>
+          <Text size="small" tone="muted" className="shrink">
+            {target}
+          </Text>
+        </View>
         <Text bold figures>
-          {format.glucose(meanMgdl) + (against ? ARROWS[against.place] : '')}
+          {meanWithArrow(average, wording)}
         </Text>
       </View>
       <View className="h-[16px] justify-center">

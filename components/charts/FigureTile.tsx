@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { KeyFigure } from '@/lib/domain/charts/figures';
 import { BLANK } from '@/lib/domain/charts/wording';
 import { Text } from '../ui/Text';
@@ -29,16 +29,18 @@ export function FigureTile({ figure, isLink, hint, onPress }: Props): ReactEleme
       <Text size="small" bold tone={isLink ? 'accent' : 'muted'}>
         {isLink ? `${label} ›` : label}
       </Text>
-      <Text size="title" bold maxScale={1.6}>
-        {value}
-      </Text>
-      {remark && (
-        <Text size="small" bold={isFlagged} tone={isFlagged ? 'veryHigh' : 'muted'}>
-          {remark}
+      <View className="flex-row flex-wrap items-baseline gap-x-0.5">
+        <Text size="lead" bold>
+          {value}
         </Text>
-      )}
+        {remark && (
+          <Text size="small" bold={isFlagged} tone={isFlagged ? 'veryHigh' : 'muted'} className="shrink">
+            {remark}
+          </Text>
+        )}
+      </View>
       {before && (
-        <Text size="small" tone="muted">
+        <Text size="small" tone="muted" className="mt-auto">
           {before}
         </Text>
       )}

@@ -25,7 +25,7 @@ export interface ChartProps {
 function useCanvas(width: number): Canvas {
   const fontSize = TYPE_SCALE.small.fontSize * useTextScale();
   // Larger text needs a taller plot to keep the labels of the limits apart.
-  const plotHeight = Math.round(Math.min(width * 0.5, 200) + (fontSize - TYPE_SCALE.small.fontSize) * 6);
+  const plotHeight = Math.round(Math.min(width * 0.56, 220) + (fontSize - TYPE_SCALE.small.fontSize) * 6);
   return { ...useWording(), width, plotHeight, fontSize };
 }
 

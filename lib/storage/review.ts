@@ -1,4 +1,4 @@
-import { spanBefore } from '../domain/charts/period';
+import { isSeveralDays, spanBefore } from '../domain/charts/period';
 import type { ContextReadings, Review } from '../domain/charts/review';
 import { spreadsOf } from '../domain/charts/spread';
 import type { Context, Entry } from '../domain/entry';
@@ -37,7 +37,6 @@ async function latestDay(sql: Sql): Promise<Day | null> {
 }
 
 export async function readReview(sql: Sql, span: Span, unit: GlucoseUnit): Promise<Review> {
-  const isOneDay = 'fromMs' in span || span.firstDay === span.lastDay;
   // Each series is summed up as it arrives, while SQLite works on the next query.
   const [glucose, previous, byContext, totals, entries, latest] = await Promise.all([
     readingSeries(sql, span).then((series) => ({
@@ -48,7 +47,7 @@ export async function readReview(sql: Sql, span: Span, unit: GlucoseUnit): Promi
     readingSeries(sql, spanBefore(span)).then((series) => glucoseStatistics(series, unit)),
     readingsByContext(sql, span),
     dailyTotals(sql, span),
-    isOneDay ? everyEntry(sql, span) : null,
+    isSeveralDays(span) ? null : everyEntry(sql, span),
     latestDay(sql),
   ]);
   return { span, ...glucose, previous, byContext, totals, entries, latestDay: latest };

@@ -6,6 +6,8 @@ import { placeAgainst, type Target, type Targets } from '../targets';
 import type { Review } from './review';
 import { readingCount, type Wording } from './wording';
 
+const ARROWS = { below: ' ↓', within: '', above: ' ↑' };
+
 export interface ContextAverage {
   context: Context;
   count: number;
@@ -33,6 +35,10 @@ export function contextAverages(
     const against = target ? compared(readings, target, unit) : null;
     return { context, count: readings.length, meanMgdl: mean(readings)!, against };
   });
+}
+
+export function meanWithArrow({ meanMgdl, against }: ContextAverage, { format }: Wording): string {
+  return format.glucose(meanMgdl) + ARROWS[against?.place ?? 'within'];
 }
 
 export function targetName({ against }: ContextAverage, { t, format }: Wording): string {

@@ -2,12 +2,12 @@ import { max, nice } from 'd3-array';
 import { shownCarbs } from '../carbs';
 import type { DaySpan } from '../time';
 import type { DayTotals } from '../totals';
-import { type Amount, amountIn, amountName, AMOUNTS, amountText, dailyAverage } from './amounts';
+import { type Amount, amountCell, amountIn, amountName, averageText, loggedAmounts } from './amounts';
 import { type Axis, daySlots, dayTicks, footAxis, plotBox, rowHeight, valueAxis } from './axes';
 import { type Canvas, type Chart, type KeyItem, type Shape, SWATCH_PATHS } from './drawing';
+import { isSeveralDays } from './period';
 import { type Box, tenth, upwards } from './plot';
 import type { Review } from './review';
-import { BLANK } from './wording';
 
 /** Stripes tell basal from rapid without colour, however thin the bars. */
 const STRIPES: Shape['dashes'] = [3, 1.5];
@@ -85,9 +85,9 @@ function panelIn(
 
 /** Null for a single day, or where no carbs or insulin were logged. */
 export function dailyBarsChart({ span, totals }: Review, canvas: Canvas): Chart | null {
-  if (totals.length === 0 || !('firstDay' in span) || span.firstDay === span.lastDay) return null;
+  if (totals.length === 0 || !isSeveralDays(span)) return null;
   const { t, format, width, fontSize } = canvas;
-  const logged = AMOUNTS.filter((amount) => dailyAverage(totals, amount) !== null);
+  const logged = loggedAmounts(totals);
   const panels = (
     [
       { name: t('charts.daily.insulinAxis'), amounts: ['basal', 'rapid'] },
@@ -105,10 +105,7 @@ export function dailyBarsChart({ span, totals }: Review, canvas: Canvas): Chart 
   const parts = panels.map((panel, index) => panelIn(boxes[index]!, panel, totals, span, canvas));
   const foot = footAxis(canvas, boxes.at(-1)!.top + height, dayTicks(canvas, plot, span));
   const key = logged.map((amount): KeyItem => ({
-    text: t('charts.daily.average', {
-      name: amountName(canvas, amount),
-      amount: amountText(canvas, amount, dailyAverage(totals, amount)!),
-    }),
+    text: averageText(canvas, totals, amount),
     shape: { path: amount === 'basal' ? SWATCH_PATHS.bar : SWATCH_PATHS.block, ...look(amount, 14) },
   }));
   const { x } = daySlots(plot, span);
@@ -128,10 +125,7 @@ export function dailyBarsChart({ span, totals }: Review, canvas: Canvas): Chart 
       opens: { day: day.day },
       cells: () => [
         format.date(day.day, 'weekdayDayMonth'),
-        ...logged.map((amount) => {
-          const value = amountIn(day, amount);
-          return value === null ? BLANK : amountText(canvas, amount, value);
-        }),
+        ...logged.map((amount) => amountCell(canvas, day, amount)),
       ],
     })),
   };

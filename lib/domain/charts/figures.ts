@@ -7,7 +7,7 @@ import {
   RANGE_LIMITS_MGDL,
 } from '../glucose';
 import { type GlucoseStatistics, rangeShares, type Share } from '../statistics';
-import { dayCount } from './period';
+import { dayCount, isSeveralDays } from './period';
 import { tenth } from './plot';
 import type { Review } from './review';
 import { BLANK, type Wording } from './wording';
@@ -92,8 +92,9 @@ export function keyFigures({ span, statistics, previous }: Review, wording: Word
   });
   // The number on screen is judged, so that it and its flag never disagree.
   const isUnstable = tenth(statistics.cvPercent!) > STABLE_CV_PERCENT;
-  const days = 'firstDay' in span ? dayCount(span) : 1;
-  const coverage = t('charts.daysWithReadings', { days: statistics.daysWithReadings, count: days });
+  const coverage = isSeveralDays(span)
+    ? t('charts.daysWithReadings', { days: statistics.daysWithReadings, count: dayCount(span) })
+    : undefined;
   const [shares, limits] = [rangeShares(statistics), rangeLimits(wording)];
 
   return {
@@ -103,7 +104,7 @@ export function keyFigures({ span, statistics, previous }: Review, wording: Word
       ea1c: figure('ea1c', t(values.ea1c === BLANK ? 'charts.needsDays' : 'charts.estimate')),
       cv: { ...figure('cv', t(isUnstable ? 'charts.unstable' : 'charts.steady')), isFlagged: isUnstable },
       lows: figure('lows', t('common.target.under', { high: format.glucose(RANGE_LIMITS_MGDL.low) })),
-      readings: figure('readings', days > 1 ? coverage : undefined),
+      readings: figure('readings', coverage),
     },
     ranges: GLUCOSE_RANGES.map((range) => ({ range, limits: limits[range], ...shares[range] })),
   };

@@ -38,3 +38,7 @@ export function stepped({ length, lastDay }: Period, direction: -1 | 1, today: D
   const day = (lastDay ?? today) + direction * length;
   return periodEndingOn(length, Math.min(day, today), today);
 }
+
+export function isSeveralDays(span: PeriodSpan): span is DaySpan {
+  return 'firstDay' in span && span.lastDay > span.firstDay;
+}

@@ -2,7 +2,7 @@ import { entryWords, joinWords } from '../diary/words';
 import type { Entry } from '../entry';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Medication } from '../medication';
-import { amountName, AMOUNTS, amountText, amountTotal } from './amounts';
+import { loggedAmounts, totalText } from './amounts';
 import { footAxis, glucoseAxis, labelledHours, plotBox } from './axes';
 import { instantsOf, wallHoursWithin } from './dayAxis';
 import { type Canvas, type Chart, type KeyItem, type Stop, SWATCH_PATHS } from './drawing';
@@ -25,12 +25,10 @@ function cellsOf(entry: Entry, medications: Medication[], { t, format }: Canvas)
 
 /** The day's totals, which also give each lane's unit. */
 function keyOf({ totals }: Review, canvas: Canvas): KeyItem[] {
-  return AMOUNTS.flatMap((amount) => {
-    const total = amountTotal(totals, amount);
-    if (total === null) return [];
-    const text = `${amountName(canvas, amount)} ${amountText(canvas, amount, total)}`;
-    return { text, shape: { path: SWATCH_PATHS.dot, ink: amount, stroke: 8 } };
-  });
+  return loggedAmounts(totals).map((amount) => ({
+    text: totalText(canvas, totals, amount),
+    shape: { path: SWATCH_PATHS.dot, ink: amount, stroke: 8 },
+  }));
 }
 
 function summaryOf({ statistics }: Review, key: KeyItem[], canvas: Canvas): string {

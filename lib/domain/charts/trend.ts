@@ -2,6 +2,7 @@ import { extent } from 'd3-array';
 import { type GlucoseRange, isLow } from '../glucose';
 import { daySlots, dayTicks, footAxis, glucoseAxis, plotBox } from './axes';
 import { type Canvas, type Chart, SWATCH_PATHS } from './drawing';
+import { isSeveralDays } from './period';
 import { dot, marksByRange, tenth } from './plot';
 import type { Review } from './review';
 import { BLANK, glucoseSpan } from './wording';
@@ -16,7 +17,7 @@ function downTriangle(x: number, top: number, width: number): string {
 
 /** Each day's median and span. Null for a single day, or without readings. */
 export function trendChart({ span, statistics, days }: Review, canvas: Canvas): Chart | null {
-  if (!statistics || !('firstDay' in span) || span.firstDay === span.lastDay) return null;
+  if (!statistics || !isSeveralDays(span)) return null;
   const { t, format, width, fontSize } = canvas;
   const box = plotBox(canvas);
   const { x, slot } = daySlots(box, span);

@@ -10,8 +10,13 @@ import type { HourSpread, Spread } from './spread';
 import { BLANK, glucoseSpan, readingCount } from './wording';
 
 const MIN_BIN_READINGS = 2;
-/** Beyond this many readings, dots become a faint texture under the bands. */
-const CROWD = 600;
+/** The more readings, the finer their dots, until they are only a texture around the bands. */
+const DOT_LOOKS = [
+  { upTo: 40, cell: 1, stroke: 6, opacity: 0.9 },
+  { upTo: 150, cell: 1, stroke: 4, opacity: 0.75 },
+  { upTo: 600, cell: 1, stroke: 3, opacity: 0.55 },
+  { upTo: Infinity, cell: 3.5, stroke: 1.6, opacity: 0.5 },
+];
 
 const OUTER = { ink: 'median', opacity: 0.14 } as const;
 const INNER = { ink: 'median', opacity: 0.28 } as const;
@@ -19,8 +24,7 @@ const MEDIAN = { ink: 'median', stroke: 2.5 } as const;
 
 /** One path per range. Readings of a range that share a cell of the plot share a dot. */
 function dots({ atMs, offsetMin, mgdl }: ReadingSeries, { format }: Canvas, box: Box, y: Scale): Shape[] {
-  const isCrowd = mgdl.length > CROWD;
-  const cell = isCrowd ? 3.5 : 1;
+  const { cell, stroke, opacity } = DOT_LOOKS.find(({ upTo }) => mgdl.length <= upTo)!;
   const x = across(box, 0, DAY_MS);
   const columns = Math.ceil(box.width / cell);
   const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));
@@ -41,8 +45,7 @@ function dots({ atMs, offsetMin, mgdl }: ReadingSeries, { format }: Canvas, box:
     taken[at]! |= place.bit;
     paths[place.range] = (paths[place.range] ?? '') + dot(x(timeOfDay), place.top);
   }
-  const look = isCrowd ? { stroke: 1.6, opacity: 0.45 } : { stroke: mgdl.length > 40 ? 4 : 6, opacity: 0.85 };
-  return marksByRange(paths).map(({ range, path }) => ({ path, ink: range, ...look }));
+  return marksByRange(paths).map(({ range, path }) => ({ path, ink: range, stroke, opacity }));
 }
 
 /** Unbroken stretches of hours that each have enough readings. */
