@@ -7,12 +7,14 @@ import { exportCsv } from '../lib/actions/csv/exportCsv';
 import { importCsv } from '../lib/actions/csv/importCsv';
 import type { Diary } from '../lib/actions/diary';
 import { CsvRefusal } from '../lib/domain/csv/refusal';
-import { describeRefusal } from '../lib/domain/csv/report';
+import { describeImport, describeRefusal } from '../lib/domain/csv/report';
 import { openDiaryDatabase } from '../lib/storage/open';
 import { createTranslator } from '../locales';
 import { bytesAsFile } from './bytesAsFile';
 import { diaryFigures } from './diaryFigures';
 import { openMemorySqlite } from './memorySqlite';
+
+const { t } = createTranslator('en');
 
 async function inspect(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -31,13 +33,13 @@ async function inspect(): Promise<void> {
   };
   const report = await importCsv(diary, bytesAsFile(bytes));
   if (!values.export) return console.log(JSON.stringify(await diaryFigures(diary, report), null, 2));
+  if (report.skipped.length > 0)
+    console.error(describeImport(t, { count: String }, report).details.join('\n'));
   const output = { append: async (text: string) => void process.stdout.write(text), share: async () => {} };
   await exportCsv(diary, { create: async () => output });
 }
 
 inspect().catch((error: Error) => {
-  console.error(
-    error instanceof CsvRefusal ? describeRefusal(createTranslator('en').t, error) : error.message,
-  );
+  console.error(error instanceof CsvRefusal ? describeRefusal(t, error) : error.message);
   process.exitCode = 1;
 });

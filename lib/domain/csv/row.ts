@@ -1,10 +1,10 @@
-import { parseDecimal } from '../decimal';
 import { CONTEXTS, type EntryProblem, entryProblems, type EntryValues } from '../entry';
 import { shownGlucose, VALID_MGDL } from '../glucose';
 import { INSULIN_KINDS, type InsulinKind, MEDICATION_NAME_MAX } from '../medication';
 import { characterCount } from '../note';
 import type { Moment } from '../time';
-import { bareName, type Header } from './columns';
+import { choiceIn, numberIn, UNITS } from './cells';
+import type { Header } from './columns';
 import { unescapeFormula } from './formulas';
 import type { TableRow } from './table';
 
@@ -28,36 +28,6 @@ export interface RowRules {
   medicationId(name: string, kind: InsulinKind | null): string | null;
 }
 
-/** What spreadsheets and statistics programs write in place of nothing. */
-const NO_VALUE = /^(?:[-–—]|#?n\/?a|nan|null|none)$/i;
-const EXPONENT = /^([\d.,]+)e([-+]?\d\d?)$/i;
-
-function valueText(cell = ''): string {
-  const text = cell.trim();
-  return text && NO_VALUE.test(text) ? '' : text;
-}
-
-/** Null for an empty cell, and NaN for one that holds no number. */
-function numberIn(cell: string | undefined): number | null {
-  const text = valueText(cell);
-  if (!text) return null;
-  const plain = parseDecimal(text);
-  if (plain !== null) return plain;
-  const [, digits = '', exponent] = EXPONENT.exec(text) ?? [];
-  return Number(`${parseDecimal(digits)}e${exponent}`);
-}
-
-/** Null for an empty cell, and undefined for one that holds none of the choices. */
-function choiceIn<Choice extends string>(
-  cell: string | undefined,
-  choices: readonly Choice[],
-): Choice | null | undefined {
-  const text = valueText(cell);
-  if (!text) return null;
-  const name = bareName(text);
-  return choices.find((choice) => choice.toLowerCase() === name);
-}
-
 /** One bad cell skips the whole row. `moment` is null if its timestamp could not be read. */
 export function readRow(row: TableRow, moment: Moment | null, rules: RowRules): EntryValues | SkipReason {
   const { cells, isCutShort } = row;
@@ -66,9 +36,9 @@ export function readRow(row: TableRow, moment: Moment | null, rules: RowRules): 
   if (cells.length > width && cells.slice(width).some((cell) => cell.trim())) return 'extraCells';
   if (!moment) return 'badTime';
 
-  const glucose = numberIn(cells[places.glucose_mgdl]);
-  const carbsGrams = numberIn(cells[places.carbs_g]);
-  const insulinUnits = numberIn(cells[places.insulin_units]);
+  const glucose = numberIn(cells[places.glucose_mgdl], UNITS.glucose);
+  const carbsGrams = numberIn(cells[places.carbs_g], UNITS.carbs);
+  const insulinUnits = numberIn(cells[places.insulin_units], UNITS.insulin);
   if (Number.isNaN(glucose) || Number.isNaN(carbsGrams) || Number.isNaN(insulinUnits)) return 'badNumber';
   // 22.2 is a very high reading in mmol/L, and would be stored as a very low one.
   if (glucose !== null && glucose <= HIGHEST_MMOL && !Number.isInteger(glucose)) return 'glucoseInMmol';

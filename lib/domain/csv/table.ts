@@ -38,6 +38,7 @@ interface Layout {
 }
 
 function findLayout(start: string): Layout {
+  if (/^.*\0/.test(start)) throw new CsvRefusal('notUtf8');
   const newline = /^[^\n\r]*\r+[^\n\r]/.test(start) ? '\r' : '\n';
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(start, { delimiter, newline, preview: HEADER_WITHIN_ROWS });
@@ -46,7 +47,6 @@ function findLayout(start: string): Layout {
       if (header) return { header, headerRow: index + 1, delimiter, newline };
     }
   }
-  if (start.includes('\0')) throw new CsvRefusal('notUtf8');
   throw new CsvRefusal(start.trim() ? 'noHeader' : 'empty');
 }
 

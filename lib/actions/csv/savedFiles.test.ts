@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { CsvRefusal } from '@/lib/domain/csv/refusal';
+import { describeRefusal } from '@/lib/domain/csv/report';
+import { CSV_HEADER, exportText, importText } from '@/tests/support/csv';
+import { openTestDiary } from '@/tests/support/diary';
+import { testFormat } from '@/tests/support/format';
+import { importCsv } from './importCsv';
+
+const ROWS = [
+  '2024-02-01T08:30:00+01:00,112,beforeMeal,7.5,2.35,Fiasp,rapid,Café',
+  '2024-02-13T22:00:00+01:00,,,,14,Tresiba,basal,',
+];
+const CLEAN = `${CSV_HEADER}\n${ROWS.join('\n')}\n`;
+const EXPORTED = `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`;
+const withTimes = (first, second) =>
+  CLEAN.replace(/2024-02-01[^,]*/, first).replace(/2024-02-13[^,]*/, second);
+const manyRows = (row) => `${row}\n`.repeat(12_000);
+
+describe('a file reads like a clean one with', () => {
+  test.each(
+    Object.entries({
+      'a BOM and Windows line ends': EXPORTED,
+      'old Mac line ends': CLEAN.replaceAll('\n', '\r'),
+      'mixed line ends, and none at the end': `${CSV_HEADER}\n${ROWS.join('\r\n')}`,
+      'semicolons and decimal commas': CLEAN.replaceAll(',', ';').replaceAll('.', ','),
+      'quoted decimal commas': CLEAN.replace('7.5,2.35', '"7,5","2,35"'),
+      tabs: CLEAN.replaceAll(',', '\t'),
+      'spaces after its commas': CLEAN.replaceAll(',', ', '),
+      'every cell quoted': CLEAN.replace(/^.+$/gm, (line) => `"${line.replaceAll(',', '","')}"`),
+      'a title, and empty rows': `sep=,\nMy diary; February\n\n${CLEAN.replaceAll('\n', '\n,,,\n\n')}`,
+      'its columns reversed': CLEAN.replace(/^.+$/gm, (line) => line.split(',').reverse().join()),
+      'headers and keywords as people write them': CLEAN.replace('glucose_mgdl', ' Glucose (mg/dL)')
+        .replace('medication_kind', 'MEDICATION KIND')
+        .replace('beforeMeal', 'Before meal')
+        .replace('rapid', 'Rapid'),
+      'units, exponents and dashes in its cells': CLEAN.replace('112', '1.12E+02')
+        .replace('7.5', '7.5 g')
+        .replace(',,,,14', ',-,,n/a,14 units'),
+      'day-first dates': withTimes('01.02.2024 08:30', '13.02.2024 22:00'),
+      'month-first dates': withTimes('2/1/24 8:30 AM', '2/13/24 10:00 PM'),
+    }),
+  )('%s', async (_, text) => {
+    const diary = await openTestDiary();
+    expect(await importText(diary, text)).toMatchObject({ imported: 2, skipped: [], unreadColumns: [] });
+    expect(await exportText(diary)).toBe(EXPORTED);
+  });
+});
+
+test('the last row of a long file settles the order of day and month in its first', async () => {
+  const diary = await openTestDiary();
+  await importText(
+    diary,
+    `timestamp,glucose_mgdl\n${manyRows('02/01/2024 08:30,100')}02/13/2024 08:30,100\n`,
+  );
+  expect((await exportText(diary)).split('\r\n')[1]).toBe('2024-02-01T08:30:00+01:00,100,,,,,,');
+});
+
+test('a column of no use to the diary is named in the report', async () => {
+  const report = await importText(
+    await openTestDiary(),
+    'timestamp,meter,glucose_mgdl\n2024-01-31 08:30,A,99\n',
+  );
+  expect(report).toMatchObject({ imported: 1, unreadColumns: ['meter'] });
+});
+
+describe('nothing is imported, and the message names the cause, for', () => {
+  const long = CLEAN + manyRows(ROWS[1]);
+  test.each([
+    ['an empty file', '', /is empty/],
+    ['a workbook', 'PK\x03\x04rest', /workbook/],
+    ['UTF-16', Buffer.from(CLEAN, 'utf16le').subarray(0, 150), /not UTF-8/],
+    [
+      'Latin-1 far down the file',
+      Buffer.concat([Buffer.from(long), Buffer.from(ROWS[0], 'latin1')]),
+      /not UTF-8/,
+    ],
+    ['another app’s file', 'Date,Sugar\n2024-01-31,5.5\n', /no header row/],
+    [
+      'a column in another unit',
+      CLEAN.replace('glucose_mgdl', 'glucose_mmol'),
+      /“glucose_mmol” but none named glucose_mgdl/,
+    ],
+    ['a column given twice', CLEAN.replace('note', 'Carbs g'), /two columns named carbs_g/],
+    [
+      'readings in mmol/L',
+      'timestamp,glucose_mgdl\n2024-01-31 08:30,22\n2024-01-31 12:30,5.6\n',
+      /mmol\/L, as in row 3/,
+    ],
+    ['an open quote', CLEAN.replace('Café', '"Café'), /quotation mark in row 2/],
+    ['an open quote above many rows', long.replace('Café', '"Café'), /quotation mark in row 2/],
+    [
+      'dates that read both ways',
+      withTimes('01/02/2024 08:30', '03/02/2024 22:00'),
+      /“01\/02\/2024 08:30” \(row 2\).*year first/,
+    ],
+    [
+      'dates in both orders',
+      withTimes('13/02/2024 08:30', '02/14/2024 22:00'),
+      /Row 2 has the day first, but row 3/,
+    ],
+  ])('%s', async (_, content, message) => {
+    const diary = await openTestDiary();
+    const refusal = await importText(diary, content).catch((error) => error);
+    expect(describeRefusal(testFormat().t, refusal)).toMatch(message);
+    expect(await diary.sql.all('SELECT id FROM entries UNION SELECT id FROM medications')).toEqual([]);
+  });
+
+  test('a file over the limit, which is not read at all', async () => {
+    const file = { size: 100 * 2 ** 20 + 1, read: () => expect.unreachable() };
+    await expect(importCsv(await openTestDiary(), file)).rejects.toMatchObject({ reason: 'tooLarge' });
+  });
+});
+
+test('a mangled file gets a report or a message', async () => {
+  const diary = await openTestDiary();
+  const piece = fc.oneof(
+    fc.uint8Array({ maxLength: 4 }),
+    fc
+      .constantFrom('"', '""', ',', ';', '\n', '\r', '\0', "'", '-', 'e9', '99999', '😀')
+      .map((text) => Buffer.from(text)),
+  );
+  const edits = fc.array(fc.tuple(fc.nat(CLEAN.length), fc.nat(6), piece), { minLength: 1, maxLength: 5 });
+  await fc.assert(
+    fc.asyncProperty(edits, async (changes) => {
+      const bytes = changes.reduce(
+        (file, [place, cut, inserted]) =>
+          Buffer.concat([file.subarray(0, place), inserted, file.subarray(place + cut)]),
+        Buffer.from(CLEAN),
+      );
+      const outcome = await importText(diary, bytes).catch((error) => error);
+      if (outcome instanceof CsvRefusal)
+        expect(describeRefusal(testFormat().t, outcome)).not.toMatch(/{{|csv\./);
+      else expect(outcome).toHaveProperty('imported');
+    }),
+    { numRuns: 1500 },
+  );
+});
