@@ -1,0 +1,235 @@
+import { expect, test } from '@playwright/test';
+import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { button, field, openApp, radio } from './support/app';
+import { readDiaryFile } from './support/diaryFile';
+import { entryRow, swipe, textsInView } from './support/list';
+
+const [GREEN, RED, GREY] = ['rgb(27, 115, 64)', 'rgb(198, 40, 40)', 'rgb(83, 100, 95)'];
+const EMPTY = 'No readings yet — tap + to log';
+
+const today = (time, values) => valuesAt(`2027-01-06T${time}:00+01:00`, values);
+const seeded = (...entries) => ({ fill: (diary) => addEntries(diary, entries) });
+const MORNING = [
+  today('07:00', { glucoseMgdl: 150, context: 'beforeMeal' }),
+  today('09:29', {
+    glucoseMgdl: 62,
+    context: 'fasting',
+    carbsGrams: 15,
+    insulinUnits: 0.5,
+    medicationId: RAPID.id,
+    note: 'Juice #run',
+  }),
+];
+
+const hero = (page) => page.getByTestId('hero');
+const inHero = (page, text) => hero(page).getByText(text, { exact: true });
+
+async function logReading(page, digits, context) {
+  await button(page, 'Add entry').click();
+  for (const digit of digits) await button(page, digit).click();
+  await radio(page, context).click();
+  await button(page, 'Save').click();
+}
+
+async function storedEntries(page) {
+  const { sql } = await openTestDiary({ file: await readDiaryFile(page) });
+  return sql.all('SELECT * FROM entries ORDER BY seq');
+}
+
+test('a fresh install starts empty, and the hero follows 150 and then 62', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'I understand').click();
+  await radio(page, 'Type 1').click();
+  await radio(page, 'mg/dL').click();
+  await button(page, 'Start diary').click();
+  await expect(inHero(page, EMPTY)).toBeVisible();
+  await expect(page.getByTestId('entry')).toHaveCount(0);
+
+  await logReading(page, '150', 'Before meal');
+  await expect(inHero(page, '150')).toHaveCSS('color', GREEN);
+  await expect(inHero(page, '—')).toBeVisible();
+
+  await logReading(page, '62', 'Fasting');
+  await expect(inHero(page, '62')).toHaveCSS('color', RED);
+  await expect(inHero(page, 'Low')).toHaveCSS('color', RED);
+  await expect(inHero(page, '−88')).toBeVisible();
+  await expect(page.getByTestId('entry')).toHaveCount(2);
+});
+
+test('a swiped entry leaves every figure at once, and Undo brings it back unchanged', async ({ page }) => {
+  let before;
+  await openApp(page, {
+    async fill(diary) {
+      await addEntries(diary, MORNING);
+      before = await diary.sql.all('SELECT * FROM entries ORDER BY seq');
+    },
+  });
+  await swipe(page, entryRow(page, 'Juice'), -200);
+  await expect(inHero(page, '150')).toBeVisible();
+  await expect(page.getByTestId('today')).toHaveText('150Average100%In range—Carbs—Rapid—Basal');
+  await button(page, 'Undo').click();
+  await expect(inHero(page, '62')).toBeVisible();
+  await expect(entryRow(page, 'Juice')).toBeVisible();
+
+  await page.clock.runFor(20_000);
+  expect(await storedEntries(page)).toEqual(before);
+});
+
+test('Undo goes after 5 s, and the entry is purged after 10', async ({ page }) => {
+  await openApp(page, seeded(...MORNING));
+  await swipe(page, entryRow(page, 'Juice'), -200);
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.clock.runFor(5000);
+  await expect(button(page, 'Undo')).toBeHidden();
+  await page.clock.runFor(5000);
+  // Reads wait behind writes, so once a search has answered, the purge is done.
+  await button(page, 'Search').click();
+  await field(page, 'Search notes').fill('juice');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  expect(await storedEntries(page)).toMatchObject([{ glucose_mgdl: 150 }]);
+});
+
+test('an entry deleted just before the app closed is purged at the next start', async ({ page }) => {
+  await openApp(page, {
+    async fill(diary) {
+      await addEntries(diary, MORNING);
+      await diary.sql.run('UPDATE entries SET deleted_at = 1 WHERE glucose_mgdl = 62');
+    },
+  });
+  await expect(inHero(page, '150')).toBeVisible();
+  await logReading(page, '99', 'Other');
+  await expect(inHero(page, '99')).toBeVisible();
+  expect(await storedEntries(page)).toMatchObject([{ glucose_mgdl: 150 }, { glucose_mgdl: 99 }]);
+});
+
+test('two quick deletes can each be undone', async ({ page }) => {
+  await openApp(page, seeded(...MORNING));
+  await swipe(page, entryRow(page, '07:00'), -200);
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+  await swipe(page, entryRow(page, 'Juice'), -200);
+  await expect(inHero(page, EMPTY)).toBeVisible();
+  for (const count of [1, 2]) {
+    await button(page, 'Undo').click();
+    await expect(page.getByTestId('entry')).toHaveCount(count);
+  }
+});
+
+test('a swipe right, a tap and the hero each open their entry, and a short swipe does nothing', async ({
+  page,
+}) => {
+  await openApp(page, seeded(...MORNING));
+  const row = entryRow(page, '07:00');
+  const opens = [
+    [() => swipe(page, row, 200), '150'],
+    [() => swipe(page, row, -60).then(() => hero(page).click()), '62'],
+    [() => row.click(), '150'],
+  ];
+  for (const [open, glucose] of opens) {
+    await open();
+    await expect(field(page, 'Glucose')).toHaveValue(glucose);
+    await button(page, 'Close').click();
+    await expect(field(page, 'Glucose')).toBeHidden();
+  }
+  await expect(page.getByTestId('entry')).toHaveCount(2);
+});
+
+test('a swipe with a mouse deletes, and does not also open the editor', async ({ page }) => {
+  await openApp(page, seeded(...MORNING));
+  await entryRow(page, 'Juice').dragTo(entryRow(page, 'Juice'), {
+    sourcePosition: { x: 300, y: 20 },
+    targetPosition: { x: 60, y: 20 },
+    steps: 10,
+  });
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(page).not.toHaveURL(/entry/);
+});
+
+test('an entry can be deleted and restored with no swipe', async ({ page }) => {
+  await openApp(page, seeded(...MORNING));
+  await entryRow(page, 'Juice').press('Enter');
+  await page.getByRole('button', { name: /^Delete/ }).press('Enter');
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+  await button(page, 'Undo').press('Enter');
+  await expect(page.getByTestId('entry')).toHaveCount(2);
+});
+
+test('a row, its day and today say what was logged, in the chosen units', async ({ page }) => {
+  const basal = today('10:00', { insulinUnits: 14, medicationId: BASAL.id });
+  await openApp(page, { ...seeded(...MORNING, basal), settings: { glucoseUnit: 'mmol', carbUnit: 'bu' } });
+  await expect
+    .poll(() => textsInView(page))
+    .toEqual([
+      'Today',
+      '10:00, Tresiba 14 units',
+      '09:29, 3.4 mmol/L, Low, Fasting, 1.3 BU, Fiasp 0.5 units, Juice #run',
+      '07:00, 8.3 mmol/L, In range, Before meal',
+    ]);
+  await expect(page.getByTestId('tag')).toHaveText('#run');
+  await expect(page.getByTestId('day')).toContainText('Average 5.9 · 1.3 BU · 14.5 units');
+  await expect(page.getByTestId('today')).toContainText('5.9Average50%In range1.3 BUCarbs0.5Rapid14Basal');
+  await expect(inHero(page, '−4.9')).toBeVisible();
+});
+
+for (const [glucoseMgdl, lines] of [
+  [53, 1],
+  [54, 0],
+]) {
+  test(`${glucoseMgdl} mg/dL ${lines ? 'brings' : 'does not bring'} the line about lows`, async ({
+    page,
+  }) => {
+    await openApp(page, seeded(today('12:20', { glucoseMgdl })));
+    await expect(inHero(page, String(glucoseMgdl))).toBeVisible();
+    await expect(hero(page).getByText('Follow your plan for lows')).toHaveCount(lines);
+  });
+}
+
+test('as a day passes with the screen open, the age, the strip and the groups move on', async ({ page }) => {
+  await openApp(page, seeded(today('09:29', { glucoseMgdl: 110, carbsGrams: 40 })));
+  await expect(inHero(page, '3 h ago')).toBeVisible();
+  await expect(hero(page)).toHaveAccessibleName(/110\smg\/dL, In range, 3 h ago/);
+  await expect(page.getByTestId('today')).toContainText('110Average');
+
+  await page.clock.fastForward('24:00:00');
+  await expect(hero(page)).toHaveAccessibleName(/Not recent, 27 h/);
+  await expect(inHero(page, '110')).toHaveCSS('color', GREY);
+  await expect(page.getByText('No readings in the last 24 hours')).toBeVisible();
+  await expect(page.getByTestId('today')).toHaveText('—Average—In range—Carbs—Rapid—Basal');
+  await expect(page.getByTestId('day')).toContainText('Yesterday');
+});
+
+test('an entry from Auckland keeps its day and time in Berlin', async ({ page }) => {
+  const entry = valuesAt('2026-06-10T07:00:00+12:00', { glucoseMgdl: 101 });
+  await openApp(page, { ...seeded(entry), now: '2026-06-14T12:00:00+02:00' });
+  await expect.poll(() => textsInView(page)).toEqual(['Wed 10 Jun', '07:00, 101 mg/dL, In range']);
+});
+
+test('the hour that a clock change repeats is listed in the order it was lived', async ({ page }) => {
+  const entries = [
+    valuesAt('2026-10-25T02:40:00+02:00', { glucoseMgdl: 100 }),
+    valuesAt('2026-10-25T02:10:00+01:00', { glucoseMgdl: 120 }),
+  ];
+  await openApp(page, { ...seeded(...entries), now: '2026-10-25T03:10:00+01:00' });
+  await expect(hero(page)).toHaveAccessibleName(/120\smg\/dL, In range, 1 h ago, up 20/);
+  expect(await textsInView(page)).toEqual([
+    'Today',
+    '02:10, 120 mg/dL, In range',
+    '02:40, 100 mg/dL, In range',
+  ]);
+});
+
+for (const [part, index] of [
+  ['hero', 'readings_by_time'],
+  ['list', 'entries_by_day'],
+]) {
+  test(`a ${part} that cannot be read says so, and never looks like an empty diary`, async ({ page }) => {
+    await openApp(page, {
+      async fill(diary) {
+        await addEntries(diary, MORNING);
+        await diary.sql.exec(`DROP INDEX ${index}`);
+      },
+    });
+    await expect(page.getByRole('heading', { name: 'could not be read' }).first()).toBeVisible();
+    await expect(button(page, 'Try again').first()).toBeVisible();
+    await expect(page.getByText(EMPTY)).toHaveCount(0);
+  });
+}

@@ -1,0 +1,111 @@
+import { expect, test } from '@playwright/test';
+import { importPublicDiary } from '@/tests/support/csv';
+import { fillDiary } from '@/tests/support/generatedDiary';
+import { hasPublicData } from '@/tests/support/publicData';
+import { button, field, openApp, tab } from './support/app';
+import { entryRow, goToDate, rowsInView, scrollTo, swipe, textsInView } from './support/list';
+
+const A_YEAR = { fill: (diary) => fillDiary(diary, { count: 1500 }) };
+const topText = async (page) => (await textsInView(page))[0];
+const countNodes = (page) => page.evaluate(() => document.querySelectorAll('*').length);
+const heldHeight = (page) => page.getByTestId('diary-list').evaluate((list) => list.scrollHeight);
+
+/** Resolves once the days above the one gone to have been read in. */
+const settled = (page) =>
+  expect.poll(() => page.getByTestId('diary-list').evaluate((list) => list.scrollTop)).toBeGreaterThan(0);
+
+test('goes to a date, scrolls both ways from there, and returns to today in one tap', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await goToDate(page, '15 Oct 2026');
+  await settled(page);
+  await expect.poll(() => topText(page)).toBe('Thu 15 Oct 2026');
+
+  await scrollTo(page, 'Sun 15 Nov 2026', -1);
+  await scrollTo(page, 'Thu 1 Oct 2026');
+  await expect(page.getByTestId('stuck-day')).toContainText(/Oct 2026Average \d+ · \d+\sg · [\d.]+\sunits/);
+  await button(page, 'Today').click();
+  await expect(page.getByTestId('hero')).toBeInViewport();
+  await expect(button(page, 'Today')).toBeHidden();
+});
+
+test('scrolls up from a date to the hero, and a second tap on the tab goes there too', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await goToDate(page, '28 Dec 2026');
+  await scrollTo(page, 'Today', -1);
+  await page.getByTestId('diary-list').evaluate((list) => (list.scrollTop = 0));
+  await expect(page.getByTestId('hero')).toBeInViewport();
+
+  await goToDate(page, '1 Dec 2026');
+  await expect.poll(() => topText(page)).toBe('Tue 1 Dec 2026');
+  await tab(page, 'Diary').click();
+  await expect(page.getByTestId('hero')).toBeInViewport();
+});
+
+test('keeps its place through a delete, an undo and an edit', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await goToDate(page, '15 Oct 2026');
+  await settled(page);
+  await expect.poll(() => topText(page)).toBe('Thu 15 Oct 2026');
+  const before = await rowsInView(page);
+  // FlashList ignores a change of one pixel in a row's height.
+  const unmoved = before.map(({ text, top }) => ({ text, top: expect.closeTo(top, -1) }));
+  const row = entryRow(page, new RegExp(before[3].text.replaceAll(' ', '\\s')));
+
+  await swipe(page, row, -200);
+  await expect(row).toBeHidden();
+  expect((await rowsInView(page)).slice(0, 3)).toEqual(unmoved.slice(0, 3));
+  await button(page, 'Undo').click();
+  await expect.poll(() => rowsInView(page)).toEqual(unmoved);
+
+  await row.click();
+  await field(page, 'Note').fill('Edited');
+  await button(page, 'Save').click();
+  await expect(entryRow(page, 'Edited')).toBeInViewport();
+  expect((await rowsInView(page)).slice(0, 3)).toEqual(unmoved.slice(0, 3));
+});
+
+test('holds no more after 100 days of scrolling than after 40', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await scrollTo(page, 'Fri 27 Nov 2026');
+  const nodes = await countNodes(page);
+  await scrollTo(page, 'Mon 28 Sep 2026');
+  expect(await countNodes(page)).toBeLessThan(nodes * 1.5);
+  // All 100 days would be about 30,000 px tall.
+  expect(await heldHeight(page)).toBeLessThan(13_000);
+});
+
+test('a day with nothing logged says so', async ({ page }) => {
+  await openApp(page, { fill: (diary) => fillDiary(diary, { count: 40 }) });
+  await goToDate(page, '2 Nov 2026');
+  await expect(page.getByText('Nothing was logged on this day')).toBeInViewport();
+});
+
+test('in the sensor diary, Christmas Day shows its meal and doses, and one row of readings', async ({
+  page,
+}) => {
+  test.skip(!hasPublicData);
+  await openApp(page, {
+    now: '2024-02-20T14:00:00Z',
+    fill: (diary) => importPublicDiary(diary, 't1d-sensor.csv'),
+  });
+  await goToDate(page, '25 Dec 2023');
+  await settled(page);
+  await expect
+    .poll(async () => (await textsInView(page)).slice(0, 8))
+    .toEqual([
+      'Mon 25 Dec 2023',
+      '18:00, Long-acting insulin 64 units',
+      '16:38, Rapid-acting insulin 14 units',
+      '15:00, 269 g, Lunch: XMasDinner',
+      '13:23, Rapid-acting insulin 12 units',
+      '07:01, Rapid-acting insulin 4 units',
+      expect.stringMatching(/^308 sensor readings, 00:0\d–23:5\d/),
+      'Sun 24 Dec 2023',
+    ]);
+
+  const sensor = page.getByRole('button', { name: (await textsInView(page))[6] });
+  await sensor.click();
+  await expect.poll(async () => (await textsInView(page))[7]).toMatch(/^23:5\d, \d+ mg\/dL/);
+  await sensor.click();
+  await expect.poll(async () => (await textsInView(page))[7]).toBe('Sun 24 Dec 2023');
+});
