@@ -1,36 +1,35 @@
-import { useTranslation } from 'react-i18next';
 import { deleteEntry, PURGE_AFTER_MS, purgeEntries, restoreEntry } from '../actions/deleteEntry';
+import type { Diary } from '../actions/diary';
 import type { Entry } from '../domain/entry';
 import { haptics } from '../platform/haptics';
 import { attempt } from './attempt';
 import { useDiary, useFormat } from './contexts';
+import { translator } from './device';
 import { showNotice } from './notices';
+
+function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): void {
+  async function undo(): Promise<void> {
+    const isRestored = await attempt(restoreEntry(diary, id), 'notRestored');
+    if (!isRestored) offerUndo(diary, id, translator.t('common.notRestored', { cause: text }), purgeAtMs);
+  }
+  // If the purge fails, the entry stays hidden and the next start tries again.
+  const purge = (): void => void purgeEntries(diary, id).catch(() => {});
+  showNotice({
+    text,
+    action: { label: translator.t('common.undo'), run: undo },
+    onLapse: () => setTimeout(purge, purgeAtMs - diary.clock.nowMs()),
+  });
+}
 
 /** Deletes with an offer to undo. The purge waits for that offer to go. Resolves to whether it worked. */
 export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
-  const { t } = useTranslation();
   const diary = useDiary();
   const format = useFormat();
-
-  function offerUndo(id: string, text: string, purgeAtMs: number): void {
-    async function undo(): Promise<void> {
-      const isRestored = await attempt(restoreEntry(diary, id), 'notRestored');
-      if (!isRestored) offerUndo(id, t('common.notRestored', { cause: text }), purgeAtMs);
-    }
-    // If the purge fails, the entry stays hidden and the next start tries again.
-    const purge = (): void => void purgeEntries(diary, id).catch(() => {});
-    showNotice({
-      text,
-      action: { label: t('common.undo'), run: undo },
-      onLapse: () => setTimeout(purge, purgeAtMs - diary.clock.nowMs()),
-    });
-  }
-
   return async (entry) => {
     if (!(await attempt(deleteEntry(diary, entry.id), 'notDeleted'))) return false;
     haptics.deleted();
-    const text = t('common.entryDeleted', { time: format.time(entry) });
-    offerUndo(entry.id, text, diary.clock.nowMs() + PURGE_AFTER_MS);
+    const text = translator.t('common.entryDeleted', { time: format.time(entry) });
+    offerUndo(diary, entry.id, text, diary.clock.nowMs() + PURGE_AFTER_MS);
     return true;
   };
 }
