@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { KeyFigure } from '@/lib/domain/charts/figures';
 import { BLANK } from '@/lib/domain/charts/wording';
 import { Text } from '../ui/Text';
@@ -24,21 +24,21 @@ export function FigureTile({ figure, isLink, hint, onPress }: Props): ReactEleme
       aria-label={spokenFigure(figure)}
       accessibilityHint={hint}
       onPress={onPress}
-      className="grow rounded-sm bg-well px-1.5 py-1 active:opacity-60"
+      className="grow rounded-sm bg-well px-[7px] py-1 active:opacity-60"
     >
       <Text size="small" bold tone={isLink ? 'accent' : 'muted'}>
         {isLink ? `${label} ›` : label}
       </Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-0.5">
-        <Text size="lead" bold>
-          {value}
+
+      <Text size="lead" bold>
+        {value}
+      </Text>
+      {remark && (
+        <Text size="small" bold={isFlagged} tone={isFlagged ? 'veryHigh' : 'muted'}>
+          {remark}
         </Text>
-        {remark && (
-          <Text size="small" bold={isFlagged} tone={isFlagged ? 'veryHigh' : 'muted'} className="shrink">
-            {remark}
-          </Text>
-        )}
-      </View>
+      )}
+
       {before && (
         <Text size="small" tone="muted" className="mt-auto">
           {before}

@@ -39,7 +39,7 @@ export function PeriodPicker({ choice, span }: Props): ReactElement {
           label={t('charts.period.earlier')}
           onPress={() => step(stepped(period, -1, today))}
         />
-        <Text testID="period-name" aria-live="polite" bold maxScale={1.5} className="flex-1 text-center">
+        <Text testID="period-name" aria-live="polite" bold maxScale={1.5} className="flex-1 py-1 text-center">
           {span && ('fromMs' in span ? t('charts.period.last24') : daysName(format, span))}
         </Text>
         {!isCurrent && (

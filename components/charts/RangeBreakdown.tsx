@@ -38,14 +38,14 @@ export function RangeBreakdown({ rows, ems }: { rows: RangeRow[]; ems: number })
             accessible
             role="group"
             aria-label={`${name}, ${limits} ${format.glucoseUnitName}: ${share}, ${readings}`}
-            className="flex-row items-center gap-1"
+            className="flex-row flex-wrap items-center gap-x-1"
           >
             <View className="size-[10px] rounded-full" style={{ backgroundColor: mark[range] }} />
-            {isOneLine ? (
+            <Text size="small" className={isOneLine ? 'w-[36%]' : 'flex-1'}>
+              {name}
+            </Text>
+            {isOneLine && (
               <>
-                <Text size="small" className="w-[36%]">
-                  {name}
-                </Text>
                 <Text size="small" tone="muted" className="flex-1">
                   {limits}
                 </Text>
@@ -53,15 +53,13 @@ export function RangeBreakdown({ rows, ems }: { rows: RangeRow[]; ems: number })
                   {format.count(count)}
                 </Text>
               </>
-            ) : (
-              <Text size="small" className="flex-1">
-                {`${name}\n`}
-                <Text size="small" tone="muted">{`${limits} · ${readings}`}</Text>
-              </Text>
             )}
             <Text size="small" bold figures className="min-w-[14%] text-right">
               {share}
             </Text>
+            {!isOneLine && (
+              <Text size="small" tone="muted" className="w-full pb-0.5">{`${limits} · ${readings}`}</Text>
+            )}
           </View>
         );
       })}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { type Chart, type Destination, type KeyItem, type Stop, SWATCH } from '@/lib/domain/charts/drawing';
+import { type Chart, type Destination, type KeyItem, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
 import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
 import { Text } from '../ui/Text';
 import { Picture } from './Picture';
@@ -20,7 +20,9 @@ function Key({ items }: { items: KeyItem[] }): ReactElement {
     <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
       {items.map(({ text, shape }) => (
         <View key={text} className="max-w-full flex-row items-center gap-0.5">
-          <Picture drawing={{ ...SWATCH, fontSize: 0, shapes: [shape], labels: [] }} />
+          <View>
+            <Picture drawing={swatchOf(shape)} />
+          </View>
           <Text size="small" tone="muted" className="shrink">
             {text}
           </Text>

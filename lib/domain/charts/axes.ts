@@ -81,10 +81,14 @@ export function footAxis(
   };
 }
 
-/** The hours of the day that there is room to label. */
-export function labelledHours({ format, fontSize }: Canvas, box: Box): number[] {
-  const room = textWidth(format.timeOfDay(0), fontSize) + fontSize / 2;
-  return range(0, 24, [3, 6].find((hours) => (box.width * hours) / 24 >= room) ?? 12);
+/** The hours of the day that there is room to label, by hour: "06:00", or "06" when cramped, or "6 AM". */
+export function hourLabels({ format, fontSize }: Canvas, box: Box): Map<number, string> {
+  const long = (hour: number): string => format.timeOfDay(hour * 60);
+  const short = (hour: number): string => long(hour).replace(':00', '');
+  const stepFor = (name: typeof long): number | undefined =>
+    [3, 6, 12].find((hours) => (box.width * hours) / 24 >= textWidth(name(0), fontSize) + fontSize / 2);
+  const name = format.uses24Hours && (stepFor(long) ?? 24) <= 6 ? long : short;
+  return new Map(range(0, 24, stepFor(name) ?? 18).map((hour) => [hour, name(hour)]));
 }
 
 /** Gives each day a slot of equal width. The scale gives a slot's middle. */

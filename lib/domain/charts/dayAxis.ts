@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { least, range } from 'd3-array';
 import { DAY_MS, HOUR_MS, type InstantSpan, MINUTE_MS, type Moment } from '../time';
 import type { PeriodSpan } from './period';
 
@@ -14,17 +14,21 @@ export function instantsOf(span: PeriodSpan, moments: Moment[]): InstantSpan {
   };
 }
 
-/** When the wall clock showed these hours, going by the offset of the nearest entry. */
-export function wallHoursWithin({ fromMs, toMs }: InstantSpan, hours: number[], moments: Moment[]): Moment[] {
+/** When the wall clock showed each labelled hour, going by the offset of the nearest entry. */
+export function hourTicks(
+  span: InstantSpan,
+  labels: Map<number, string>,
+  moments: Moment[],
+): { atMs: number; text: string }[] {
   const offsetAt = (atMs: number): number =>
     least(moments, (moment) => Math.abs(moment.atMs - atMs))!.offsetMin;
-  const found: Moment[] = [];
-  for (const offsetMin of new Set(moments.map((moment) => moment.offsetMin))) {
+  return [...new Set(moments.map(({ offsetMin }) => offsetMin))].flatMap((offsetMin) => {
     const offsetMs = offsetMin * MINUTE_MS;
-    for (let hour = Math.ceil((fromMs + offsetMs) / HOUR_MS); hour * HOUR_MS - offsetMs < toMs; hour++) {
-      const atMs = hour * HOUR_MS - offsetMs;
-      if (hours.includes(hour % 24) && offsetAt(atMs) === offsetMin) found.push({ atMs, offsetMin });
-    }
-  }
-  return found;
+    return range(Math.ceil((span.fromMs + offsetMs) / HOUR_MS), (span.toMs + offsetMs) / HOUR_MS).flatMap(
+      (hour) => {
+        const [atMs, text] = [hour * HOUR_MS - offsetMs, labels.get(hour % 24)];
+        return text && offsetAt(atMs) === offsetMin ? { atMs, text } : [];
+      },
+    );
+  });
 }

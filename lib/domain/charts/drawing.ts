@@ -58,11 +58,8 @@ export interface Stop {
   isMagnet?: boolean;
 }
 
-export const SWATCH = { width: 16, height: 12 } as const;
-
 export interface KeyItem {
   text: string;
-  /** Within `SWATCH`. */
   shape: Shape;
 }
 
@@ -79,7 +76,11 @@ export function rectangle(left: number, top: number, width: number, height: numb
   return `M${left} ${top}h${width}v${height}h${-width}z`;
 }
 
-/** Paths for a key's swatches. */
+export function swatchOf(shape: Shape): Drawing {
+  return { width: 16, height: 12, fontSize: 0, shapes: [shape], labels: [] };
+}
+
+/** Paths that fit a swatch. */
 export const SWATCH_PATHS = {
   block: rectangle(1, 0, 14, 12),
   line: 'M2 6h12',

@@ -83,6 +83,8 @@ export function keyFigures({ span, statistics, previous }: Review, wording: Word
   const { t, format } = wording;
   const values = valuesOf(statistics, wording);
   const earlier = hasEnough(previous) ? valuesOf(previous, wording) : null;
+  // A count of lows from far fewer days would make this period look worse than it is.
+  if (earlier && previous!.daysWithReadings * 2 < statistics.daysWithReadings) earlier.lows = BLANK;
   const figure = (name: FigureName, remark?: string): KeyFigure => ({
     name,
     label: t(`charts.figure.${name}.label`),

@@ -3,8 +3,8 @@ import type { Entry } from '../entry';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Medication } from '../medication';
 import { loggedAmounts, totalText } from './amounts';
-import { footAxis, glucoseAxis, labelledHours, plotBox } from './axes';
-import { instantsOf, wallHoursWithin } from './dayAxis';
+import { footAxis, glucoseAxis, hourLabels, plotBox } from './axes';
+import { hourTicks, instantsOf } from './dayAxis';
 import { type Canvas, type Chart, type KeyItem, type Stop, SWATCH_PATHS } from './drawing';
 import { drawLanes, lanesOf } from './lanes';
 import type { Review } from './review';
@@ -59,12 +59,11 @@ export function timelineChart(review: Review, medications: Medication[], canvas:
   const { y, ...axis } = glucoseAxis(canvas, box, minMgdl, maxMgdl);
   const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const drawn = drawLanes(lanes, box, x, canvas);
-  const hours = wallHoursWithin(span, labelledHours(canvas, box), entries);
-  const foot = footAxis(
-    canvas,
-    drawn.bottom,
-    hours.map((hour) => ({ x: x(hour.atMs), text: format.time(hour) })),
-  );
+  const ticks = hourTicks(span, hourLabels(canvas, box), entries).map(({ atMs, text }) => ({
+    x: x(atMs),
+    text,
+  }));
+  const foot = footAxis(canvas, drawn.bottom, ticks);
   const key = keyOf(review, canvas);
 
   const stopOf = (entry: Entry): Stop => {

@@ -61,7 +61,7 @@ export function trendChart({ span, statistics, days }: Review, canvas: Canvas): 
       ...foot.shapes,
       { path: spans, ...SPAN, stroke: thickness },
       { path: line, ink: 'median', stroke: 1.2 },
-      ...marksByRange(medians).map(({ range, path }) => ({ path, ink: range, stroke: thickness + 2 })),
+      ...marksByRange(medians).map(({ range, path }) => ({ path, ink: range, stroke: thickness + 2.5 })),
       { path: lows, ink: 'low' },
     ],
     labels: [...axis.labels, ...foot.labels],

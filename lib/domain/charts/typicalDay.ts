@@ -1,52 +1,17 @@
 import { greatest, least } from 'd3-array';
-import { GLUCOSE_RANGES, type GlucoseRange, rangeOf, VALID_MGDL } from '../glucose';
-import type { ReadingSeries } from '../readings';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import { footAxis, glucoseAxis, labelledHours, plotBox } from './axes';
+import { RANGE_LIMITS_MGDL } from '../glucose';
+import { footAxis, glucoseAxis, hourLabels, plotBox } from './axes';
 import { type Canvas, type Chart, type Shape, SWATCH_PATHS } from './drawing';
-import { across, type Box, dot, marksByRange, type Scale } from './plot';
+import { across, type Scale } from './plot';
 import type { Review } from './review';
+import { scatter } from './scatter';
 import type { HourSpread, Spread } from './spread';
 import { BLANK, glucoseSpan, readingCount } from './wording';
 
 const MIN_BIN_READINGS = 2;
-/** The more readings, the finer their dots, until they are only a texture around the bands. */
-const DOT_LOOKS = [
-  { upTo: 40, cell: 1, stroke: 6, opacity: 0.9 },
-  { upTo: 150, cell: 1, stroke: 4, opacity: 0.75 },
-  { upTo: 600, cell: 1, stroke: 3, opacity: 0.55 },
-  { upTo: Infinity, cell: 3.5, stroke: 1.6, opacity: 0.5 },
-];
-
 const OUTER = { ink: 'median', opacity: 0.14 } as const;
 const INNER = { ink: 'median', opacity: 0.28 } as const;
 const MEDIAN = { ink: 'median', stroke: 2.5 } as const;
-
-/** One path per range. Readings of a range that share a cell of the plot share a dot. */
-function dots({ atMs, offsetMin, mgdl }: ReadingSeries, { format }: Canvas, box: Box, y: Scale): Shape[] {
-  const { cell, stroke, opacity } = DOT_LOOKS.find(({ upTo }) => mgdl.length <= upTo)!;
-  const x = across(box, 0, DAY_MS);
-  const columns = Math.ceil(box.width / cell);
-  const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));
-  const places = new Array<{ range: GlucoseRange; bit: number; top: number; row: number }>(
-    VALID_MGDL.max + 1,
-  );
-  const placeOf = (value: number): (typeof places)[number] => {
-    const [range, top] = [rangeOf(value, format.glucoseUnit), y(value)];
-    return { range, top, bit: 1 << GLUCOSE_RANGES.indexOf(range), row: Math.floor((top - box.top) / cell) };
-  };
-
-  const paths: Partial<Record<GlucoseRange, string>> = {};
-  for (let index = 0; index < mgdl.length; index++) {
-    const place = (places[mgdl[index]!] ??= placeOf(mgdl[index]!));
-    const timeOfDay = (atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS;
-    const at = place.row * columns + Math.floor((timeOfDay / DAY_MS) * columns);
-    if (taken[at]! & place.bit) continue;
-    taken[at]! |= place.bit;
-    paths[place.range] = (paths[place.range] ?? '') + dot(x(timeOfDay), place.top);
-  }
-  return marksByRange(paths).map(({ range, path }) => ({ path, ink: range, stroke, opacity }));
-}
 
 /** Unbroken stretches of hours that each have enough readings. */
 function runsOf(hours: HourSpread[]): HourSpread[][] {
@@ -93,12 +58,17 @@ export function typicalDayChart({ series, statistics, hours }: Review, canvas: C
   if (!statistics) return null;
   const { t, format, width, fontSize } = canvas;
   const box = plotBox(canvas);
-  const x = across(box, 0, DAY_MS / HOUR_MS);
+  const x = across(box, 0, 24);
   const axis = glucoseAxis(canvas, box, statistics.minMgdl, statistics.maxMgdl);
-  const ticks = labelledHours(canvas, box).map((hour) => ({ x: x(hour), text: format.timeOfDay(hour * 60) }));
+  const ticks = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ x: x(hour), text }));
   const foot = footAxis(canvas, box.top + box.height, ticks);
   const runs = runsOf(hours);
   const { outer, inner, median } = bands(runs, x, axis.y);
+  // The bands hide the in-range strip, so its edges are drawn again over them.
+  const edges = [RANGE_LIMITS_MGDL.low, RANGE_LIMITS_MGDL.high].map(
+    (mgdl) => `M${box.left} ${axis.y(mgdl)}h${box.width}`,
+  );
+  const limits: Shape = { path: edges.join(''), ink: 'text', stroke: 1, dashes: [3, 3], opacity: 0.55 };
   const [middle, wide] = ['25–75%', '5–95%'];
   const bandKey = [
     { text: t('charts.median'), shape: { path: SWATCH_PATHS.line, ...MEDIAN } },
@@ -117,7 +87,15 @@ export function typicalDayChart({ series, statistics, hours }: Review, canvas: C
     width,
     fontSize,
     height: foot.bottom,
-    shapes: [...axis.shapes, ...foot.shapes, outer, inner, ...dots(series, canvas, box, axis.y), median],
+    shapes: [
+      ...axis.shapes,
+      ...foot.shapes,
+      outer,
+      inner,
+      ...scatter(series, canvas, box, axis.y),
+      limits,
+      median,
+    ],
     labels: [...axis.labels, ...foot.labels],
     columns: [t('charts.hour'), t('charts.median'), middle, wide, t('charts.count')],
     stops: hours.map((bin) => ({

@@ -1,4 +1,3 @@
-import { daysName } from '../charts/wording';
 import { joinWords } from '../diary/words';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import { SOURCES } from '../sources';
@@ -15,10 +14,12 @@ function stamp({ format }: Report, moment: Moment): string {
 }
 
 function periodName(report: Report): string {
-  const { t, format, review, madeAt } = report;
-  return 'fromMs' in review.span
-    ? t('report.hoursTo', { time: stamp(report, madeAt) })
-    : daysName(format, review.span);
+  const { t, format, madeAt } = report;
+  const { span } = report.review;
+  if ('fromMs' in span) return t('report.hoursTo', { time: stamp(report, madeAt) });
+  return [...new Set([span.firstDay, span.lastDay])]
+    .map((day) => format.date(day, 'dayMonthYear'))
+    .join(' – ');
 }
 
 function heading(report: Report): Html {
@@ -31,6 +32,7 @@ function heading(report: Report): Html {
     t('report.made', { time: stamp(report, madeAt) }),
   ]);
   return markup`<header>
+    <p class="name">${t('report.name')}</p>
     <h1>${t('report.title')}</h1>
     <p><b>${periodName(report)}</b></p>
     <p>${facts}</p>
@@ -52,9 +54,6 @@ function sources({ t, format }: Report): Html {
 
 /** The whole report as one static page, with nothing to fetch. */
 export function reportHtml(report: Report): string {
-  const pages = [dayByDay, logbook, sources].map(
-    (part) => markup`<section class="page">${part(report)}</section>`,
-  );
   return markup`<!doctype html>
     <html lang="${report.format.language}">
       <head>
@@ -64,7 +63,9 @@ export function reportHtml(report: Report): string {
         ${STYLES}
       </head>
       <body>
-        ${heading(report)} ${overview(report)} ${pages}
+        <section>${heading(report)}${overview(report)}</section>
+        <section class="page">${dayByDay(report)}${logbook(report)}</section>
+        <section class="page">${sources(report)}</section>
       </body>
     </html>`.source;
 }

@@ -1,4 +1,4 @@
-import { type Canvas, type Chart, type Drawing, type Ink, paintOf, SWATCH } from '../charts/drawing';
+import { type Canvas, type Chart, type Drawing, type Ink, paintOf, swatchOf } from '../charts/drawing';
 import type { Wording } from '../charts/wording';
 import { markup, type Html } from './html';
 
@@ -39,10 +39,7 @@ function svg({ width, height, fontSize, shapes, labels }: Drawing): Html {
 
 export function chartFigure(chart: Chart | null): Html | null {
   if (!chart) return null;
-  const key = chart.key.map(
-    ({ text, shape }) =>
-      markup`<span>${svg({ ...SWATCH, fontSize: 0, shapes: [shape], labels: [] })} ${text}</span>`,
-  );
+  const key = chart.key.map(({ text, shape }) => markup`<span>${svg(swatchOf(shape))} ${text}</span>`);
   return markup`<figure>
     <h2>${chart.title}</h2>
     <p class="key">${key}</p>

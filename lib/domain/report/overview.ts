@@ -80,6 +80,6 @@ function amounts(report: Report): Html | null {
 /** Page one, which must be enough for a doctor who reads no further. */
 export function overview(report: Report): Html {
   return markup`<h2>${report.t('report.keyNumbers')}</h2>
-    ${keyNumbers(report)} ${chartFigure(typicalDayChart(report.review, pageCanvas(report, 180)))}
+    ${keyNumbers(report)} ${chartFigure(typicalDayChart(report.review, pageCanvas(report, 210)))}
     ${contexts(report)} ${amounts(report)}`;
 }

@@ -11,6 +11,7 @@ export const STYLES: Html = markup`<style>
   p, figure { margin: 3px 0; }
   a { color: inherit; }
   header { padding-bottom: 6px; border-bottom: 2px solid #000; }
+  .name { float: right; width: 35%; padding-top: 12px; border-bottom: 1px solid #999; color: #444; }
   header b { font-size: 15px; }
   figure, table, tr, .together { break-inside: avoid; }
   .page { break-before: page; }
