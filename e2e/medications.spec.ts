@@ -21,6 +21,15 @@ test('the look-up shows each kind and chooses nothing by itself', async ({ page 
   await expect(page.getByRole('listitem')).toContainText(['LantusBasal']);
 });
 
+test('typing over a picked name drops its kind', async ({ page }) => {
+  await openApp(page, { path });
+  await startAdding(page, 'lant');
+  await button(page, 'Lantus · Basal').click();
+  await expect(radio(page, 'Basal')).toBeChecked();
+  await field(page, 'Medication name').fill('Apidra');
+  await expect(radio(page, 'Basal')).not.toBeChecked();
+});
+
 test('a premixed insulin leaves the kind to the user', async ({ page }) => {
   await openApp(page, { path });
   await startAdding(page, 'novomix');

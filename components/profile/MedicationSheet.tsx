@@ -28,20 +28,22 @@ export function MedicationSheet({ medication, onSaved, onClose }: Props): ReactE
   const saving = useSaveMedication();
   const [form, setForm] = useState<MedicationForm>(medication ?? { name: '', kind: null, rxcui: null });
   const [lookUp, setLookUp] = useState('');
-  const [isPremixed, setIsPremixed] = useState(false);
+  const [picked, setPicked] = useState<KnownInsulin | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
   const problem = nameProblem(form, medications);
+  const isPremixed = picked?.kind === null;
 
   function type(name: string): void {
-    setForm({ ...form, name, rxcui: null });
+    // A kind that came with a picked name must not pass to another insulin.
+    setForm({ ...form, name, kind: form.kind === picked?.kind ? null : form.kind, rxcui: null });
     setLookUp(name);
-    setIsPremixed(false);
+    setPicked(null);
   }
 
   function pick(insulin: KnownInsulin): void {
     setForm({ ...form, ...insulin });
     setLookUp('');
-    setIsPremixed(insulin.kind === null);
+    setPicked(insulin);
     Keyboard.dismiss();
   }
 
