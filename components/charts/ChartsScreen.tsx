@@ -8,17 +8,16 @@ import { useReport } from '@/lib/hooks/charts/report';
 import { useReview } from '@/lib/hooks/charts/review';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { showSources } from '@/lib/hooks/navigation';
+import { useCustomTargets } from '@/lib/hooks/targets';
 import { useCountVisit } from '@/lib/hooks/usage';
 import { Button, IconButton } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Header, Page } from '../ui/Screen';
-import { ContextAverages } from './ContextAverages';
 import { EmptyPeriod } from './EmptyPeriod';
 import { Pane } from './Pane';
-import { DailyBars, Timeline, Trend, TypicalDay } from './PeriodCharts';
+import { PeriodCards, type Side } from './PeriodCards';
 import { PeriodPicker } from './PeriodPicker';
-import { Statistics } from './Statistics';
 
 export function ChartsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +25,7 @@ export function ChartsScreen(): ReactElement {
   const choice = usePeriodChoice();
   const { period, origin, show, openDay } = choice;
   const query = useReview(period);
+  const customTargets = useCustomTargets();
   const report = useReport(period);
   const openEditor = useOpenEditor();
   useCountVisit('chartsOpened');
@@ -33,30 +33,10 @@ export function ChartsScreen(): ReactElement {
   const onOpen = (to: Destination): void => ('day' in to ? openDay(to.day) : openEditor(to));
   const subject = period.length === 1 ? period.lastDay : 'days';
 
-  function cards(review: Review, width: number, side: 'figures' | 'charts' | 'both'): ReactNode {
-    const [hasFigures, hasCharts] = [side !== 'charts', side !== 'figures'];
-    if (isEmpty(review)) {
-      return hasFigures && <EmptyPeriod length={period.length} latestDay={review.latestDay} onShow={show} />;
-    }
-    const props = { review, width, onOpen };
+  function cards(review: Review, width: number, side: Side): ReactNode {
+    if (!isEmpty(review)) return <PeriodCards {...{ review, width, side, onOpen, customTargets, report }} />;
     return (
-      <>
-        {hasCharts && <Timeline {...props} />}
-        {hasFigures && <Statistics review={review} width={width} />}
-        {hasCharts && <TypicalDay {...props} />}
-        {hasCharts && <Trend {...props} />}
-        {hasFigures && <ContextAverages review={review} />}
-        {hasCharts && <DailyBars {...props} />}
-        {hasCharts && (
-          <Button
-            look="outline"
-            icon="print-outline"
-            label={t('report.print')}
-            disabled={report.isBusy}
-            onPress={() => report.send('print')}
-          />
-        )}
-      </>
+      side !== 'charts' && <EmptyPeriod length={period.length} latestDay={review.latestDay} onShow={show} />
     );
   }
 

@@ -11,10 +11,10 @@ import { across, type Scale } from '@/lib/domain/charts/plot';
 import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
-import { targetsFor } from '@/lib/domain/targets';
+import { type Targets, targetsFor } from '@/lib/domain/targets';
 import { useWording } from '@/lib/hooks/charts/wording';
 import { useSettings } from '@/lib/hooks/contexts';
-import { useCustomTargets } from '@/lib/hooks/targets';
+import type { Live } from '@/lib/hooks/live';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -86,10 +86,15 @@ function Rows({ averages }: { averages: ContextAverage[] }): ReactElement[] {
 }
 
 /** Each row gives all its values in words, so the chart is its own table. */
-export function ContextAverages({ review }: { review: Review }): ReactElement | null {
+export function ContextAverages({
+  review,
+  custom,
+}: {
+  review: Review;
+  custom: Live<Targets>;
+}): ReactElement | null {
   const wording = useWording();
   const { targetSet, individualA1c, glucoseUnit } = useSettings();
-  const custom = useCustomTargets();
   if (!review.statistics) return null;
   const note = withoutContextNote(review, wording);
   return (
