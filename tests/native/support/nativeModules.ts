@@ -2,6 +2,9 @@
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-notifications', () => jest.requireActual('@/tests/fakes/expoNotifications'));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  startActivity: jest.fn(async () => ({})),
+}));
 jest.mock('uniwind', () => ({
   Uniwind: { getCSSVariable: () => '#808080' },
   useUniwind: () => ({ theme: 'light' }),
