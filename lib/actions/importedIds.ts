@@ -1,12 +1,15 @@
 import type { EntryValues } from '../domain/entry';
 import type { EntryToInsert } from '../storage/entries';
 
+/** The last group of a UUID. Each id is stored twice, so a whole one would be over half of a reading's size. */
+const PREFIX_LENGTH = 12;
+
 /**
  * Gives one import's entries their ids, in place. One random id and a counter cost far less than a random
  * id each, and ids that ascend sit side by side in their index, which keeps a long import linear.
  */
 export function importedIds(newId: () => string): (entries: EntryValues[]) => EntryToInsert[] {
-  const prefix = newId();
+  const prefix = newId().slice(-PREFIX_LENGTH);
   let count = 0;
   return (entries) =>
     entries.map((entry) =>

@@ -48,6 +48,23 @@ export interface EntryToInsert extends EntryValues {
 
 const INSERTED_COLUMNS = ['id', 'external_id', ...VALUE_COLUMNS];
 
+/** Most imported rows end at their glucose, and each cell that SQLite need not pick out of JSON is time saved. */
+const READING_CELLS = INSERTED_COLUMNS.indexOf('glucose_mgdl') + 1;
+
+const INSERTED_VALUES = INSERTED_COLUMNS.map((column, index) => {
+  const cell = `cells ->> ${index}`;
+  return index < READING_CELLS
+    ? cell
+    : `iif(isReading, ${column.startsWith('note') ? "''" : 'NULL'}, ${cell})`;
+});
+
+function insertedCells(entry: EntryToInsert): SqlValue[] {
+  const { id, externalId = null, context, carbsGrams, insulinUnits, medicationId, note } = entry;
+  const isReading = (context ?? carbsGrams ?? insulinUnits ?? medicationId ?? note) === '';
+  if (isReading) return [id, externalId, entry.atMs, entry.offsetMin, entry.glucoseMgdl];
+  return [id, externalId, ...valueCells(entry)];
+}
+
 /** One statement for any number of entries: crossing to SQLite costs far more than a row does. */
 export async function insertEntries(
   sql: Sql,
@@ -55,11 +72,13 @@ export async function insertEntries(
   source: EntrySource,
   nowMs: number,
 ): Promise<void> {
-  const rows = entries.map((entry) => [entry.id, entry.externalId ?? null, ...valueCells(entry)]);
   await sql.run(
-    `INSERT INTO entries (${INSERTED_COLUMNS.join()}, source, created_at, updated_at)
-     SELECT ${INSERTED_COLUMNS.map((_, index) => `value ->> ${index}`).join()}, ?2, ?3, ?3 FROM json_each(?1)`,
-    [JSON.stringify(rows), source, nowMs],
+    `WITH incoming (cells, isReading) AS MATERIALIZED (
+       SELECT value, json_array_length(value) = ${READING_CELLS} FROM json_each(?1)
+     )
+     INSERT INTO entries (${INSERTED_COLUMNS.join()}, source, created_at, updated_at)
+     SELECT ${INSERTED_VALUES.join()}, ?2, ?3, ?3 FROM incoming`,
+    [JSON.stringify(entries.map(insertedCells)), source, nowMs],
   );
 }
 

@@ -114,7 +114,7 @@ test('doses do not double when their insulin was renamed after the export', asyn
 
 test('a disk that fills up midway leaves the diary as it was', async () => {
   const diary = await openTestDiary();
-  await diary.sql.exec('PRAGMA max_page_count = 400');
+  await diary.sql.exec('PRAGMA max_page_count = 120');
   const progress = [];
   const file = bytesAsFile(Buffer.from(fileOf(`${AT},,,,4,Fiasp,rapid,\n`.repeat(20_000))));
   await expect(importCsv(diary, file, (done) => progress.push(done))).rejects.toThrow(/full/);
