@@ -1,6 +1,5 @@
+import type { HeldValues } from '../domain/csv/duplicates';
 import type { CsvCells } from '../domain/csv/lines';
-import type { EntryValues } from '../domain/entry';
-import type { InsulinKind } from '../domain/medication';
 import type { Sql } from './database';
 
 /** Entries inserted from now on have a higher `seq`. It is 0 for an empty diary. */
@@ -9,44 +8,22 @@ export async function newestSeq(sql: Sql): Promise<number> {
   return row?.seq ?? 0;
 }
 
-// To the second and to six places, because spreadsheets drop what is finer.
-const SAME_ENTRY = `deleted_at IS NULL AND at_ms BETWEEN second AND second + 999 AND seq <= ?2
-  AND glucose_mgdl IS glucose AND round(carbs_g, 6) IS round(carbs, 6)
-  AND round(insulin_units, 6) IS round(units, 6)
-  AND (medication_id IS medication OR anyOfKind = (SELECT kind FROM medications WHERE id = medication_id))`;
+const HELD_IN_SECOND = `deleted_at IS NULL AND at_ms BETWEEN value * 1000 AND value * 1000 + 999 AND seq <= ?2`;
 
-/**
- * The places in `entries` of those whose time and values the diary held at `upToSeq`. A dose matches one
- * of another medication only where `kindToMatch` gives its kind.
- */
-export async function placesAlreadyHeld(
-  sql: Sql,
-  entries: EntryValues[],
-  upToSeq: number,
-  kindToMatch: (medicationId: string) => InsulinKind | null,
-): Promise<Set<number>> {
-  const rows = entries.map(({ atMs, glucoseMgdl, carbsGrams, insulinUnits, medicationId }) => [
-    atMs - (atMs % 1000),
-    glucoseMgdl,
-    carbsGrams,
-    insulinUnits,
-    medicationId,
-    medicationId && kindToMatch(medicationId),
-  ]);
-  const [row] = await sql.all<{ places: string }>(
-    `WITH incoming (place, second, glucose, carbs, units, medication, anyOfKind) AS (
-       SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
-       FROM json_each(?1)
-     )
-     SELECT json_group_array(place) AS places FROM incoming WHERE CASE WHEN glucose IS NULL
-       THEN EXISTS (SELECT 1 FROM entries INDEXED BY logged_by_time WHERE is_bare = 0 AND ${SAME_ENTRY})
-       ELSE EXISTS (
-         SELECT 1 FROM entries INDEXED BY readings_by_time WHERE glucose_mgdl IS NOT NULL AND ${SAME_ENTRY}
-       )
-     END`,
-    [JSON.stringify(rows), upToSeq],
+/** What the diary held at `upToSeq` in these seconds. Between them, the two indexes cover every entry. */
+export async function valuesHeldIn(sql: Sql, seconds: number[], upToSeq: number): Promise<HeldValues[]> {
+  const columns = 'value, glucose_mgdl, carbs_g, insulin_units, medication_id';
+  const [row] = await sql.all<{ held: string }>(
+    `SELECT json_group_array(json_array(${columns})) AS held FROM (
+       SELECT ${columns} FROM json_each(?1) CROSS JOIN entries INDEXED BY readings_by_time
+       WHERE glucose_mgdl IS NOT NULL AND ${HELD_IN_SECOND}
+       UNION ALL
+       SELECT ${columns} FROM json_each(?1) CROSS JOIN entries INDEXED BY logged_by_time
+       WHERE glucose_mgdl IS NULL AND is_bare = 0 AND ${HELD_IN_SECOND}
+     )`,
+    [JSON.stringify(seconds), upToSeq],
   );
-  return new Set(JSON.parse(row!.places));
+  return JSON.parse(row!.held);
 }
 
 const ISO_TIME = `strftime('%Y-%m-%dT%H:%M:%S', at_ms / 1000 + offset_min * 60, 'unixepoch')

@@ -5,8 +5,8 @@ import { allMedications, putMedication } from '../../storage/medications';
 
 export interface FileMedications {
   idOf(name: string, kind: InsulinKind | null): string | null;
-  /** Null for a medication that the diary had before the import. */
-  kindIfNew(id: string): InsulinKind | null;
+  /** A name that the diary lacks may be the old name of any insulin of its kind, whose doses must not double. */
+  mayBeSame(fileId: string, heldId: string): boolean;
   /** Adds to the diary the new medications that these entries use. */
   saveUsedBy(entries: EntryValues[]): Promise<void>;
 }
@@ -22,7 +22,8 @@ export async function fileMedications(sql: Sql, newId: () => string): Promise<Fi
     if (!byName.has(key)) byName.set(key, []);
     return byName.get(key)!;
   }
-  for (const medication of await allMedications(sql)) {
+  const held = await allMedications(sql);
+  for (const medication of held) {
     namesakes(medication.name)[medication.archived ? 'push' : 'unshift'](medication);
   }
 
@@ -37,7 +38,8 @@ export async function fileMedications(sql: Sql, newId: () => string): Promise<Fi
       added.set(medication.id, medication);
       return medication.id;
     },
-    kindIfNew: (id) => added.get(id)?.kind ?? null,
+    mayBeSame: (fileId, heldId) =>
+      fileId === heldId || held.some(({ id, kind }) => id === heldId && kind === added.get(fileId)?.kind),
     async saveUsedBy(entries) {
       for (const { medicationId } of entries) {
         const medication = medicationId !== null && added.get(medicationId);

@@ -1,8 +1,8 @@
+import { secondOf, withoutHeld } from '../../domain/csv/duplicates';
 import { readEntries } from '../../domain/csv/entries';
 import type { ImportReport } from '../../domain/csv/report';
 import type { ByteSource } from '../../domain/csv/table';
-import type { EntryValues } from '../../domain/entry';
-import { newestSeq, placesAlreadyHeld } from '../../storage/csv';
+import { newestSeq, valuesHeldIn } from '../../storage/csv';
 import { insertEntries } from '../../storage/entries';
 import type { Diary } from '../diary';
 import { importedIds } from '../importedIds';
@@ -23,20 +23,15 @@ export async function importCsv(
     const withIds = importedIds(newId);
     let [imported, alreadyPresent] = [0, 0];
 
-    async function withoutPresent(entries: EntryValues[]): Promise<EntryValues[]> {
-      if (seqBefore === 0) return entries;
-      // A name that the diary lacks may be the old name of one that it has: its doses must not double.
-      const held = await placesAlreadyHeld(sql, entries, seqBefore, medications.kindIfNew);
-      alreadyPresent += held.size;
-      return entries.filter((_, place) => !held.has(place));
-    }
-
     const rules = { clock, medicationId: medications.idOf };
     const leftovers = await readEntries(file, rules, async (entries, progress) => {
-      const fresh = await withoutPresent(entries);
+      const held =
+        seqBefore > 0 ? await valuesHeldIn(sql, [...new Set(entries.map(secondOf))], seqBefore) : [];
+      const fresh = withoutHeld(entries, held, medications.mayBeSame);
       await medications.saveUsedBy(fresh);
       await insertEntries(sql, withIds(fresh), 'csv', clock.nowMs());
       imported += fresh.length;
+      alreadyPresent += entries.length - fresh.length;
       onProgress(progress);
     });
     return { imported, alreadyPresent, ...leftovers };

@@ -67,6 +67,7 @@ test('a column of no use to the diary is named in the report', async () => {
 describe('nothing is imported, and the message names the cause, for', () => {
   const long = CLEAN + manyRows(ROWS[1]);
   test.each([
+    ['over 100,000 bad rows', CLEAN + '2024-01-31,100\n'.repeat(100_001), /row 4\. Not a real date and time/],
     ['an empty file', '', /is empty/],
     ['a workbook', 'PK\x03\x04rest', /workbook/],
     ['UTF-16', Buffer.from(CLEAN, 'utf16le').subarray(0, 150), /not UTF-8/],

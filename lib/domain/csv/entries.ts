@@ -7,6 +7,9 @@ import { HIGHEST_MMOL, readRow, type RowRules, type SkipReason } from './row';
 import { type ByteSource, readTable } from './table';
 import { momentOn } from './timestamp';
 
+/** Nobody corrects this many by hand, and a phone has to hold the list. */
+const MOST_SKIPPED = 100_000;
+
 export interface SkippedRow {
   row: number;
   reason: SkipReason;
@@ -47,6 +50,8 @@ export async function readEntries(
         highestMgdl = Math.max(highestMgdl, values.glucoseMgdl ?? 0);
       }
     });
+    if (leftovers.skipped.length > MOST_SKIPPED)
+      throw new CsvRefusal('tooManySkipped', { ...leftovers.skipped[0] });
     leftovers.unreadColumns = header.unreadColumns;
     await take(entries, progress);
   });

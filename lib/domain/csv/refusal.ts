@@ -9,7 +9,8 @@ export type RefusalCause =
   | 'brokenQuote'
   | 'ambiguousDates'
   | 'mixedDates'
-  | 'glucoseInMmol';
+  | 'glucoseInMmol'
+  | 'tooManySkipped';
 
 /** A fault of the whole file, so nothing is imported. `details` fill in the user's message. */
 export class CsvRefusal extends Error {
