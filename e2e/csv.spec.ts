@@ -55,7 +55,7 @@ test('skipped rows are reported, a refused file says why, and the Diary shows wh
 
   await importFile(page, 'timestamp;glucose_mgdl\n2027-01-06 12:00;142\n2027-01-06 12:05;900\n');
   await expect(report(page)).toContainText('1 imported, 1 skipped (row 3)');
-  await expect(report(page)).toContainText('Glucose is outside 20–600 mg/dL: row 3');
+  await expect(report(page)).toContainText('Row 3: Glucose is outside 20–600 mg/dL');
   const { violations } = await new AxeBuilder({ page }).include('[data-testid=csv-report]').analyze();
   expect(violations).toEqual([]);
   await tab(page, 'Diary').click();

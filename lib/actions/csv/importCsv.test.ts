@@ -72,8 +72,8 @@ test('the report numbers rows as a spreadsheet does, with reasons, and counts pr
     summary: '1 imported, 4 skipped (rows 5, 6, 7, 9)',
     details: [
       '1 already in your diary',
-      'Glucose is outside 20–600 mg/dL: rows 5–7',
-      'Not a real date and time, such as 2024-01-31 08:30: row 9',
+      'Rows 5–7: Glucose is outside 20–600 mg/dL',
+      'Row 9: Not a real date and time, such as 2024-01-31 08:30',
     ],
   });
 });

@@ -12,6 +12,8 @@ export interface ImportReport extends Leftovers {
 const ROWS_IN_SUMMARY = 10;
 const RUNS_PER_REASON = 100;
 
+const rowOrRows = (rows: number[]): 'row' | 'rows' => (rows.length === 1 ? 'row' : 'rows');
+
 /** "4, 7, 8, 10–14", ending in "…" if there are more than `limit` such parts. */
 function rowList(rows: number[], limit: number, shortestRun: number): string {
   const parts: string[] = [];
@@ -32,16 +34,16 @@ export function describeImport(
   format: Pick<Formatter, 'count'>,
   { imported, alreadyPresent, skipped, unreadColumns }: ImportReport,
 ): { summary: string; details: string[] } {
-  const named = (rows: number[], limit: number, shortestRun: number): string =>
-    t(rows.length === 1 ? 'csv.report.row' : 'csv.report.rows', { rows: rowList(rows, limit, shortestRun) });
-
   const byReason = new Map<SkipReason, number[]>();
   for (const { row, reason } of skipped) {
     if (!byReason.has(reason)) byReason.set(reason, []);
     byReason.get(reason)!.push(row);
   }
   const details = Array.from(byReason, ([reason, rows]) =>
-    t('csv.report.reason', { reason: t(`csv.skipped.${reason}`), rows: named(rows, RUNS_PER_REASON, 3) }),
+    t(`csv.report.${rowOrRows(rows)}Reason`, {
+      rows: rowList(rows, RUNS_PER_REASON, 3),
+      reason: t(`csv.skipped.${reason}`),
+    }),
   );
   if (alreadyPresent > 0) details.unshift(t('csv.report.present', { number: format.count(alreadyPresent) }));
   if (unreadColumns.length > 0) details.push(t('csv.report.unread', { columns: unreadColumns.join(', ') }));
@@ -51,8 +53,8 @@ export function describeImport(
     skipped: format.count(skipped.length),
   });
   const rows = skipped.map(({ row }) => row);
-  const where = rows.length > 0 ? ` (${named(rows, ROWS_IN_SUMMARY, ROWS_IN_SUMMARY)})` : '';
-  return { summary: counts + where, details };
+  const where = t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, ROWS_IN_SUMMARY) });
+  return { summary: rows.length > 0 ? `${counts} (${where})` : counts, details };
 }
 
 export function describeRefusal(t: TFunction, { reason, details }: CsvRefusal): string {
