@@ -33,7 +33,7 @@ export function fakeHealthConnectModule() {
     records: [],
     status: 3,
     isRefusing: false,
-    addReading(atMs, value, zoneOffset = null) {
+    sensorWrites(atMs, value, zoneOffset = null) {
       add(
         { recordType: 'BloodGlucose', time: new Date(atMs).toISOString(), level: { value }, zoneOffset },
         'sensor.app',

@@ -34,7 +34,7 @@ export function fakeHealthKitModule() {
   const kit = {
     samples: [],
     isRefusing: false,
-    addReading: (atMs, mgdl) =>
+    sensorWrites: (atMs, mgdl) =>
       add('HKQuantityTypeIdentifierBloodGlucose', mgdl, new Date(atMs), {}, 'sensor.app'),
 
     isHealthDataAvailable: () => true,

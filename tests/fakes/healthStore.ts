@@ -27,7 +27,7 @@ export function fakeHealthStore({ kinds = ['glucose', 'carbs', 'insulin'] } = {}
     allowed: { read: true, write: kinds },
     fails: () => false,
 
-    addReading(time, mgdl, offsetMin = null) {
+    sensorWrites(time, mgdl, offsetMin = null) {
       const atMs = typeof time === 'number' ? time : Date.parse(time);
       store.readings.push({ externalId: `reading-${store.readings.length}`, atMs, offsetMin, mgdl });
     },

@@ -88,7 +88,7 @@ test('every page of other apps’ readings comes in, and nothing that this app w
   const { diary: earlierInstall, sync: syncEarlier } = await openSyncedDiary(healthStore);
   await addEntries(earlierInstall, [valuesAt(NOW, { glucoseMgdl: 200 })]);
   await syncEarlier();
-  for (let count = 1; count <= 2100; count++) native.addReading(NOW_MS - count * 5 * MINUTE_MS, 99.6);
+  for (let count = 1; count <= 2100; count++) native.sensorWrites(NOW_MS - count * 5 * MINUTE_MS, 99.6);
 
   const { diary, sync } = await openSyncedDiary(healthStore);
   await sync();

@@ -15,7 +15,7 @@ const values = async (diary) => (await readings(diary)).map(({ glucoseMgdl }) =>
 
 test('another app’s reading and a logged one make two entries and two samples', async () => {
   const { diary, store, sync } = await openSyncedDiary();
-  store.addReading(today('11:00'), 110.4);
+  store.sensorWrites(today('11:00'), 110.4);
   await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
   await sync();
   await sync();
@@ -28,10 +28,10 @@ test('another app’s reading and a logged one make two entries and two samples'
 
 test('a reading that arrives hours late comes in once, behind newer ones', async () => {
   const { diary, store, sync } = await openSyncedDiary();
-  store.addReading(today('11:30'), 130);
+  store.sensorWrites(today('11:30'), 130);
   await sync();
   diary.clock.now += 5 * MINUTE_MS;
-  store.addReading(today('09:05'), 95, -300);
+  store.sensorWrites(today('09:05'), 95, -300);
   await sync();
   await sync();
   expect(await readings(diary)).toMatchObject([{ glucoseMgdl: 130 }, { glucoseMgdl: 95, offsetMin: -300 }]);
@@ -39,9 +39,9 @@ test('a reading that arrives hours late comes in once, behind newer ones', async
 
 test('readings that the diary would refuse are skipped', async () => {
   const { diary, store, sync } = await openSyncedDiary();
-  store.addReading(today('11:00'), 110);
-  for (const mgdl of [0, 601, NaN]) store.addReading(today('11:05'), mgdl);
-  store.addReading(today('13:00'), 100);
+  store.sensorWrites(today('11:00'), 110);
+  for (const mgdl of [0, 601, NaN]) store.sensorWrites(today('11:05'), mgdl);
+  store.sensorWrites(today('13:00'), 100);
   expect((await sync()).read).toBeNull();
   expect(await values(diary)).toEqual([110]);
 });
@@ -53,9 +53,9 @@ test('a time and value that the diary has, or that two apps hold, is not doubled
     [valuesAt('2027-01-06T10:00:00.400+01:00', { glucoseMgdl: 100, carbsGrams: 20 })],
     'csv',
   );
-  store.addReading(today('10:00'), 100);
-  store.addReading(today('11:00'), 110);
-  store.addReading(today('11:00'), 110);
+  store.sensorWrites(today('10:00'), 100);
+  store.sensorWrites(today('11:00'), 110);
+  store.sensorWrites(today('11:00'), 110);
   await sync();
   await sync();
   expect(await values(diary)).toEqual([110, 100]);
@@ -64,8 +64,8 @@ test('a time and value that the diary has, or that two apps hold, is not doubled
 test('a deleted or corrected reading does not come back, even from a second app', async () => {
   const { diary, store, sync } = await openSyncedDiary();
   for (let copy = 0; copy < 2; copy++) {
-    store.addReading(today('11:00'), 45);
-    store.addReading(today('10:00'), 300);
+    store.sensorWrites(today('11:00'), 45);
+    store.sensorWrites(today('10:00'), 300);
   }
   await sync();
   const [deleted, corrected] = await readings(diary);
@@ -80,7 +80,7 @@ test('a deleted or corrected reading does not come back, even from a second app'
 test('the first import takes 30 days in pages, and one that breaks off is finished by the next', async () => {
   const { diary, store, sync } = await openSyncedDiary();
   const nowMs = Date.parse(NOW);
-  for (let atMs = nowMs - 31 * DAY_MS; atMs < nowMs; atMs += 15 * MINUTE_MS) store.addReading(atMs, 120);
+  for (let atMs = nowMs - 31 * DAY_MS; atMs < nowMs; atMs += 15 * MINUTE_MS) store.sensorWrites(atMs, 120);
   store.fails = (_, page) => page === '2000';
   expect((await sync()).read).toBe('failed');
   expect(await readings(diary)).toHaveLength(2000);
@@ -91,7 +91,7 @@ test('the first import takes 30 days in pages, and one that breaks off is finish
 
 test('an import with nothing new refreshes no list, and no sync scans the entries', async () => {
   const { diary, store, sync } = await openSyncedDiary();
-  store.addReading(today('11:00'), 110);
+  store.sensorWrites(today('11:00'), 110);
   await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
   const scans = await entryScans(diary.sql, async (sql) => {
     for (const access of ['write', 'read'])

@@ -98,7 +98,7 @@ test('a store with no place for insulin gets the rest, and nothing stays pending
 
 test('imported readings, CSV rows and what was logged with the switch off are not written', async () => {
   const { diary, store, sync } = await openSyncedDiary();
-  store.addReading(NOW, 110);
+  store.sensorWrites(NOW, 110);
   await addEntries(diary, [valuesAt(NOW, MEAL)], 'csv');
   await switchHealth(diary, store, 'write', false);
   await log(diary, MEAL);
