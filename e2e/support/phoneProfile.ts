@@ -1,0 +1,9 @@
+import { chromium } from '@playwright/test';
+import config from '@/playwright.config';
+
+/** A browser whose storage is on disk in `folder`, as a phone's is. Resolves to its page. */
+export async function launchOnDisk(folder) {
+  const { launchOptions, ...contextOptions } = config.use;
+  const context = await chromium.launchPersistentContext(folder, { ...launchOptions, ...contextOptions });
+  return context.pages()[0];
+}
