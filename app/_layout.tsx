@@ -16,7 +16,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function Root(): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView role="main">
       <I18nextProvider i18n={translator}>
         <StatusBar style="auto" />
         <Startup>

@@ -1,7 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { Coverable } from '@/components/shell/Coverable';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabRoutes(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  return (
+    <Coverable>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+        tabBar={(props) => <TabBar {...props} />}
+      />
+    </Coverable>
+  );
 }

@@ -5,6 +5,9 @@ jest.mock('expo-notifications', () => jest.requireActual('@/tests/fakes/expoNoti
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
   startActivity: jest.fn(async () => ({})),
 }));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+}
 jest.mock('uniwind', () => ({
   Uniwind: { getCSSVariable: () => '#808080' },
   useUniwind: () => ({ theme: 'light' }),
