@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiary } from '@/lib/hooks/contexts';
+import { useDelivery } from '@/lib/hooks/reminders/delivery';
 import { openSystemPage, useAskToRing } from '@/lib/hooks/reminders/permission';
-import { replan, useDelivery } from '@/lib/hooks/reminders/replanning';
+import { replan } from '@/lib/hooks/reminders/replanning';
 import { scheduler } from '@/lib/platform/reminders/scheduler';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useDelivery, useReplanning } from '@/lib/hooks/reminders/replanning';
+import { useDelivery } from '@/lib/hooks/reminders/delivery';
+import { useReplanning } from '@/lib/hooks/reminders/replanning';
 import { useRingListener } from '@/lib/hooks/reminders/rings';
 import { RingBanner } from './RingBanner';
 

@@ -35,7 +35,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
         aria-label={[name, when, details, ...status].join(', ')}
         accessibilityHint={t('reminders.edit')}
         onPress={onEdit}
-        className="shrink grow flex-row items-center gap-2 py-2 pl-3 active:bg-well"
+        className="shrink grow flex-row items-center gap-2 py-2 pr-1 pl-3 active:bg-well"
       >
         <KindBadge kind={reminder.type} />
         <View className="flex-1">
@@ -56,7 +56,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
         aria-label={`${name}, ${when}`}
         aria-checked={enabled}
         onPress={() => change({ ...reminder, enabled: !enabled })}
-        className={`min-h-control justify-center pr-3 active:opacity-60 ${isStacked ? 'self-start pl-3' : 'pl-1'}`}
+        className={`min-h-control justify-center pr-3 active:opacity-60 ${isStacked ? 'self-start pl-3' : ''}`}
       >
         <SwitchTrack isOn={enabled} />
       </Pressable>

@@ -12,6 +12,7 @@ import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
 import { Problem } from '../ui/Problem';
+import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { WallTimePicker } from '../ui/WallTimePicker';
@@ -41,7 +42,9 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
 
   return (
     <Sheet title={t(saved ? 'reminders.edit' : 'reminders.new')} onClose={onClose}>
-      <ChipGroup
+      <Segments
+        stacked
+        size="small"
         label={t('reminders.form.type')}
         options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.kind.${value}`) }))}
         value={draft.type}

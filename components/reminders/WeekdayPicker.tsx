@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { WEEKDAYS } from '@/lib/domain/reminders/reminder';
 import { shortWeekday } from '@/lib/domain/reminders/wording';
 import { useFormat } from '@/lib/hooks/contexts';
+import { useTextScale } from '@/lib/platform/textScale';
 import { Text } from '../ui/Text';
+
+/** The narrowest window with room for seven thumb-sized days side by side. */
+const ONE_ROW_WIDTH = 360;
 
 interface Props {
   weekdays: number[];
@@ -14,13 +18,15 @@ interface Props {
 export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const textScale = useTextScale();
+  const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH && textScale <= 1.1;
   const toggle = (toggled: number): void =>
     onChange(WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)));
 
   return (
     <View className="gap-1">
       <Text bold>{t('reminders.form.days')}</Text>
-      <View role="group" aria-label={t('reminders.form.days')} className="flex-row flex-wrap gap-0.5">
+      <View role="group" aria-label={t('reminders.form.days')} className="flex-row flex-wrap gap-[2px]">
         {WEEKDAYS.map((day) => {
           const isOn = weekdays.includes(day);
           return (
@@ -30,7 +36,7 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
               aria-label={t(`reminders.weekday.${day}`)}
               aria-checked={isOn}
               onPress={() => toggle(day)}
-              className={`min-h-tap min-w-tap grow items-center justify-center rounded-lg border px-0.5 active:opacity-70 ${isOn ? 'border-accent bg-accent' : 'border-edge'}`}
+              className={`min-h-tap items-center justify-center rounded-lg border px-0.5 active:opacity-70 ${isOneRow ? 'flex-1' : 'min-w-[24%]'} ${isOn ? 'border-accent bg-accent' : 'border-edge'}`}
             >
               <Text size="small" bold={isOn} tone={isOn ? 'onAccent' : 'ink'}>
                 {shortWeekday(day, format)}

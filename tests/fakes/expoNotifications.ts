@@ -87,7 +87,9 @@ export function addNotificationResponseReceivedListener(listener) {
 }
 
 export const setNotificationHandler = (next) => void (handler = next);
-export const setNotificationChannelAsync = async (id, channel) => void phone.channels.set(id, channel);
+// Android keeps the importance of a channel that exists.
+export const setNotificationChannelAsync = async (id, channel) =>
+  void phone.channels.set(id, { ...channel, ...phone.channels.get(id) });
 export const getNotificationChannelAsync = async (id) => phone.channels.get(id) ?? null;
 export const setNotificationCategoryAsync = async (id, actions) => void phone.categories.set(id, actions);
 export const cancelScheduledNotificationAsync = (id) => phone.scheduler.cancel(id);

@@ -1,5 +1,7 @@
+import { contextByTime } from '../editor/context';
 import type { Context } from '../entry';
 import type { Medication } from '../medication';
+import { MINUTE_MS } from '../time';
 import { insulinOf } from './quiet';
 import { isTimed, type Reminder, type ReminderType, WEEKDAYS } from './reminder';
 
@@ -25,19 +27,13 @@ export function draftOf(reminder: Reminder): ReminderDraft {
   return isTimed(reminder) ? draft : { ...draft, context: undefined };
 }
 
-function contextAt(minuteOfDay: number): Context {
-  if (minuteOfDay < 4 * 60) return 'night';
-  if (minuteOfDay < 10 * 60) return 'fasting';
-  return minuteOfDay < 21.5 * 60 ? 'beforeMeal' : 'bedtime';
-}
-
 /** Saving a reminder switches it on. */
 export function reminderOf(draft: ReminderDraft, medications: Medication[]): Reminder {
   const { id, type, weekdays, offsetMinutes } = draft;
   if (type === 'postMeal') return { id, type, weekdays, offsetMinutes, context: 'afterMeal', enabled: true };
   const isBasal = type === 'basal';
   const minuteOfDay = draft.minuteOfDay ?? (isBasal ? USUAL_MINUTE.basal : USUAL_MINUTE.check);
-  const context = draft.context ?? contextAt(minuteOfDay);
+  const context = draft.context ?? contextByTime({ atMs: minuteOfDay * MINUTE_MS, offsetMin: 0 }, []);
   const insulin = isBasal ? insulinOf(draft.medicationId, medications) : undefined;
   return { id, type, weekdays, minuteOfDay, context, medicationId: insulin?.id ?? null, enabled: true };
 }

@@ -2,7 +2,15 @@ import { dayOf, type Moment, weekdayOf } from '../time';
 import { followUpId, isStillWanted } from './followUps';
 import { postMealTimes } from './meals';
 import { LATE_MS, silencerOf } from './quiet';
-import { isDaily, isTimed, type Prompt, promptOf, type Situation, type TimedReminder } from './reminder';
+import {
+  isDaily,
+  isTimed,
+  type Prompt,
+  promptOf,
+  type Ring,
+  type Situation,
+  type TimedReminder,
+} from './reminder';
 import { shareRoom } from './room';
 import { occurrenceAfter, ringAfter, type Trigger } from './triggers';
 
@@ -92,4 +100,15 @@ export function planReminders(situation: Situation): Plan {
     ({ trigger }) => ringAfter(trigger, nowMs - LATE_MS, timeZone) <= nowMs,
   );
   return { requests: [...upcoming, ...repeating], lateIds: late.map(({ id }) => id) };
+}
+
+/** What a plan made at `sinceMs` would have rung by now. */
+export function ringsSince(sinceMs: number, situation: Situation): Ring[] {
+  return planReminders({ ...situation, nowMs: sinceMs })
+    .requests.map(({ id, prompt, trigger }) => ({
+      requestId: id,
+      prompt,
+      atMs: ringAfter(trigger, sinceMs, situation.timeZone),
+    }))
+    .filter(({ atMs }) => atMs <= situation.nowMs);
 }

@@ -9,13 +9,11 @@ import { attempt } from '../attempt';
 import { useDiary, useFormat } from '../contexts';
 import { useOpenEditor } from '../editor/openEditor';
 import { showNotice } from '../notices';
-import { replan, useDelivery } from './replanning';
-
-const apartFrom = ({ prompt }: Ring, rings: Ring[]): Ring[] =>
-  rings.filter((other) => other.prompt.sourceId !== prompt.sourceId);
+import { hideRing, showRing } from './delivery';
+import { replan } from './replanning';
 
 function close(ring: Ring): void {
-  useDelivery.setState(({ ringing }) => ({ ringing: apartFrom(ring, ringing) }));
+  hideRing(ring);
   // If it stays in the tray, it goes when what it asks for is logged.
   scheduler.dismiss(ring.requestId).catch(() => {});
 }
@@ -58,7 +56,7 @@ export function useRingListener(): void {
     () =>
       scheduler.listen({
         onRing(ring) {
-          useDelivery.setState(({ ringing }) => ({ ringing: [...apartFrom(ring, ringing), ring] }));
+          showRing(ring);
           void replan(diary);
         },
         onResponse: (response) => void claimResponse(diary, response).then((isNew) => isNew && act(response)),

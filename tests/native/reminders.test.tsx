@@ -1,0 +1,183 @@
+import { beforeEach, expect, test } from '@jest/globals';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, Linking, Platform } from 'react-native';
+import { useEditor } from '@/lib/hooks/editor/session';
+import { useDelivery } from '@/lib/hooks/reminders/delivery';
+import { putReminder } from '@/lib/storage/reminders';
+import { AndroidImportance, phone } from '@/tests/fakes/expoNotifications';
+import { addEntries, valuesAt } from '@/tests/support/diary';
+import { BASAL_DOSE, basalAt, checkAt } from '@/tests/support/reminders';
+import { renderApp } from './support/app';
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: jest.requireActual('@/app.json').expo },
+}));
+
+const { startActivity } = jest.requireMock('expo-intent-launcher/build/ExpoIntentLauncher');
+const isAndroid = Platform.OS === 'android';
+const EVENING = '2027-01-06T21:50:00+01:00';
+const PAGE = '/profile/reminders';
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  phone.reset();
+  useDelivery.setState(useDelivery.getInitialState());
+  useEditor.setState(useEditor.getInitialState());
+  startActivity.mockClear();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isAndroid ? 34 : '18.0');
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+const setAppState = (state) => act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+const control = (role, name) => screen.getByRole(role, { name });
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function openWith(reminders, options) {
+  phone.scheduler.status = 'granted';
+  const fill = ({ sql }) => Promise.all(reminders.map((reminder) => putReminder(sql, reminder)));
+  const diary = await renderApp({ now: EVENING, fill, ...options });
+  await settle();
+  return diary;
+}
+
+/** Moves the clock on, and resolves to what rang. */
+async function passMinutes(minutes) {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+  let rings;
+  await act(async () => void (rings = phone.scheduler.deliverUntil(Date.now())));
+  return rings;
+}
+
+async function tap(ring, action) {
+  phone.tap(ring, action);
+  await settle();
+}
+
+test('a post-meal reminder fires 90 minutes after carbs, and a tap opens the editor at After meal', async () => {
+  await renderApp({ path: PAGE });
+  await settle();
+  expect(phone.scheduler.status).toBe('unasked');
+  await press('button', 'Add reminder');
+  await press('radio', 'Post-meal check');
+  await press('radio', '90 min');
+  await press('button', 'Save');
+  expect(phone.scheduler.status).toBe('granted');
+  if (isAndroid) await press('button', 'Not now');
+
+  await press('tab', 'Diary');
+  await press('button', 'Add entry');
+  await press('button', 'Next');
+  await press('button', '9');
+  await press('button', 'Save');
+  expect(await passMinutes(89)).toEqual([]);
+  const [ring] = await passMinutes(1);
+  expect(control('button', 'Log now')).toBeTruthy();
+  await tap(ring);
+  expect(control('radio', 'After meal')).toBeChecked();
+  expect(screen.queryByRole('button', { name: 'Log now' })).toBeNull();
+});
+
+test('a tap that starts the app opens the editor once, at Insulin with no dose', async () => {
+  await openWith([basalAt('22:00')]);
+  screen.unmount();
+  const [ring] = phone.scheduler.deliverUntil(Date.parse(EVENING) + 600_000);
+  phone.tap(ring);
+  const navigate = jest.spyOn(router, 'navigate');
+
+  await openWith([basalAt('22:00')], { now: '2027-01-06T22:01:00+01:00' });
+  expect(navigate.mock.calls).toEqual([['/entry']]);
+  expect(screen.getByLabelText('Insulin')).toHaveDisplayValue('');
+  await press('button', '8');
+  expect(screen.getByLabelText('Insulin')).toHaveDisplayValue('8');
+  expect(phone.lastResponse).toBeNull();
+});
+
+test('Snooze on the notification rings again in 15 minutes, and opens no editor', async () => {
+  await openWith([basalAt('22:00')]);
+  const [ring] = await passMinutes(10);
+  const [snooze] = phone.actionsOf(ring);
+  expect(snooze).toMatchObject({ buttonTitle: 'Snooze 15 min', options: { opensAppToForeground: true } });
+  await tap(ring, snooze.identifier);
+  expect(screen.getByText('Snoozed until 22:15')).toBeTruthy();
+  expect(screen).toHavePathname('/');
+  expect(await phone.scheduler.shown()).toEqual([]);
+  expect(await passMinutes(14)).toEqual([]);
+  expect(await passMinutes(1)).toHaveLength(1);
+});
+
+test('a dose saved just before leaving the app is acted on without waiting for a timer', async () => {
+  const diary = await openWith([basalAt('22:00')]);
+  const before = phone.scheduler.changes;
+  await act(() => addEntries(diary, [valuesAt(Date.now(), BASAL_DOSE)]));
+  expect(phone.scheduler.changes).toBe(before);
+  await setAppState('background');
+  expect(await passMinutes(20)).toEqual([]);
+  expect(await passMinutes(24 * 60)).toHaveLength(1);
+});
+
+test('Sunday is the first day of the library’s week', async () => {
+  await openWith([checkAt('07:30', { weekdays: [1, 7] })]);
+  expect([...phone.inputs.values()].map(({ trigger }) => trigger)).toEqual([
+    { type: 'weekly', weekday: 2, hour: 7, minute: 30, channelId: 'reminders' },
+    { type: 'weekly', weekday: 1, hour: 7, minute: 30, channelId: 'reminders' },
+  ]);
+});
+
+test('a refusal shows a banner that opens the settings, and it goes on return with permission', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  phone.scheduler.answer = 'denied';
+  await renderApp({ path: PAGE, now: EVENING });
+  await press('button', 'Add reminder');
+  await press('radio', 'Basal insulin');
+  await press('button', 'Save');
+  await press('button', 'Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  phone.scheduler.status = 'granted';
+  await setAppState('active');
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  expect(await passMinutes(10)).toHaveLength(1);
+});
+
+test('a recheck asks for permission, and on Android offers exact alarms, once', async () => {
+  await renderApp({ fill: (diary) => addEntries(diary, [valuesAt(diary.clock.now, { glucoseMgdl: 62 })]) });
+  await press('button', 'Remind me to recheck in 15 min');
+  expect(phone.scheduler.status).toBe('granted');
+  if (isAndroid) await press('button', 'Open settings');
+  const exactAlarms = ['android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data: 'package:app.glucosediary' }];
+  expect(startActivity.mock.calls).toEqual(isAndroid ? [exactAlarms] : []);
+
+  await press('button', 'Cancel');
+  await press('button', 'Remind me to recheck in 15 min');
+  expect(screen.queryByText('Ring on time')).toBeNull();
+  expect(await passMinutes(15)).toHaveLength(1);
+});
+
+test('a scheduler that fails is reported, and Try again mends it', async () => {
+  jest.spyOn(phone.scheduler, 'add').mockRejectedValueOnce(new Error('Refused'));
+  await openWith([basalAt('22:00')], { path: PAGE });
+  expect(screen.getAllByText(/could not be updated/)).toHaveLength(2);
+  await press('button', 'Try again');
+  expect(await passMinutes(10)).toHaveLength(1);
+});
+
+if (isAndroid) {
+  test('a channel that the user has switched off counts as a refusal', async () => {
+    await openWith([basalAt('22:00')], { path: PAGE });
+    expect(phone.channels.get('reminders').importance).toBe(AndroidImportance.HIGH);
+    phone.channels.set('reminders', { importance: AndroidImportance.NONE });
+    await setAppState('active');
+    expect(screen.getByText(/Notifications are off/)).toBeTruthy();
+  });
+}
