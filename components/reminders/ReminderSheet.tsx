@@ -9,6 +9,7 @@ import { describeQuietRule } from '@/lib/domain/reminders/wording';
 import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';
 import { useMedications } from '@/lib/hooks/contexts';
 import { useReminderEditing } from '@/lib/hooks/reminders/list';
+import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
 import { Problem } from '../ui/Problem';
@@ -27,6 +28,7 @@ interface Props {
 
 export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const medications = useMedications();
   const { save, remove } = useReminderEditing();
   const [draft, setDraft] = useState(initial);
@@ -43,7 +45,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
   return (
     <Sheet title={t(saved ? 'reminders.edit' : 'reminders.new')} onClose={onClose}>
       <Segments
-        stacked
+        stacked={textScale <= 1.2}
         size="small"
         label={t('reminders.form.type')}
         options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.kind.${value}`) }))}

@@ -26,7 +26,11 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
   return (
     <View className="gap-1">
       <Text bold>{t('reminders.form.days')}</Text>
-      <View role="group" aria-label={t('reminders.form.days')} className="flex-row flex-wrap gap-[2px]">
+      <View
+        role="group"
+        aria-label={t('reminders.form.days')}
+        className={`flex-row flex-wrap ${isOneRow ? 'gap-[2px]' : 'gap-1'}`}
+      >
         {WEEKDAYS.map((day) => {
           const isOn = weekdays.includes(day);
           return (
@@ -36,7 +40,7 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
               aria-label={t(`reminders.weekday.${day}`)}
               aria-checked={isOn}
               onPress={() => toggle(day)}
-              className={`min-h-tap items-center justify-center rounded-lg border px-0.5 active:opacity-70 ${isOneRow ? 'flex-1' : 'min-w-[24%]'} ${isOn ? 'border-accent bg-accent' : 'border-edge'}`}
+              className={`min-h-tap items-center justify-center rounded-lg border px-0.5 active:opacity-70 ${isOneRow ? 'flex-1' : 'min-w-[22%]'} ${isOn ? 'border-accent bg-accent' : 'border-edge'}`}
             >
               <Text size="small" bold={isOn} tone={isOn ? 'onAccent' : 'ink'}>
                 {shortWeekday(day, format)}

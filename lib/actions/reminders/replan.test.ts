@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { ringsSince } from '@/lib/domain/reminders/plan';
 import { MINUTE_MS } from '@/lib/domain/time';
 import { reminderRecords } from '@/lib/storage/reminders';
 import { testFormat } from '@/tests/support/format';
@@ -110,6 +111,14 @@ test('notifications hold no reading, dose or medication name, and follow the lan
   await replanReminders(phone.diary, phone.scheduler, testFormat({ language: 'ru' }).t);
   expect(texts()).toHaveLength(4);
   expect(texts().join()).not.toMatch(/[a-z\d]/i);
+});
+
+test('what fell due while a replan waited is found, and nothing from before', async () => {
+  const phone = await phoneWith([checkAt('12:00'), checkAt('13:00'), NIGHTLY]);
+  const sinceMs = phone.diary.clock.now;
+  phone.waitUntil('14:00');
+  const rings = ringsSince(sinceMs, (await phone.replan()).situation);
+  expect(rings.map(({ atMs }) => atMs)).toEqual([phone.momentAt('13:00').atMs]);
 });
 
 test('a replan scans no entries', async () => {

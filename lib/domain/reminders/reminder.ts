@@ -7,7 +7,6 @@ export type ReminderType = (typeof REMINDER_TYPES)[number];
 
 /** 1 is Monday and 7 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
 
 export const MEAL_OFFSETS = [60, 75, 90, 105, 120] as const;
 
