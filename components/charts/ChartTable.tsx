@@ -9,20 +9,37 @@ import { Text } from '../ui/Text';
 const PAGE_ROWS = 31;
 /** With less than this many ems to a column, each row becomes a line of text that wraps. */
 const MIN_COLUMN_EMS = 4.6;
+/** A long note wraps rather than squeezing the other columns. */
+const MAX_SHARE = 20;
 
 interface Props {
   chart: Chart;
   onOpen(destination: Destination): void;
 }
 
-function Cells({ cells, isHead }: { cells: string[]; isHead?: boolean }): ReactElement[] {
+/** Each column's share of the width, by its longest text. */
+function columnShares(rows: string[][]): number[] {
+  return rows[0]!.map(
+    (_, column) => Math.min(MAX_SHARE, Math.max(...rows.map((row) => row[column]!.length))) + 2,
+  );
+}
+
+function Cells({
+  cells,
+  shares,
+  isHead,
+}: {
+  cells: string[];
+  shares: number[];
+  isHead?: boolean;
+}): ReactElement[] {
   return cells.map((cell, index) => (
     <Text
       key={index}
       size="small"
       bold={index === 0 && !isHead}
       tone={isHead ? 'muted' : 'ink'}
-      className="flex-1"
+      style={{ flex: shares[index] }}
     >
       {cell}
     </Text>
@@ -35,14 +52,16 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
   const { columns, stops, width, fontSize } = chart;
   const [shown, setShown] = useState(PAGE_ROWS);
   const hasColumns = width / columns.length >= MIN_COLUMN_EMS * fontSize;
+  const rows = stops.slice(0, shown).map((stop) => ({ stop, cells: stop.cells() }));
+  const shares = columnShares([columns, ...rows.map(({ cells }) => cells)]);
   return (
     <View>
       {hasColumns && (
         <View aria-hidden className="flex-row gap-0.5 pb-1">
-          <Cells cells={columns} isHead />
+          <Cells cells={columns} shares={shares} isHead />
         </View>
       )}
-      {stops.slice(0, shown).map((stop, index) => {
+      {rows.map(({ stop, cells }, index) => {
         const { opens } = stop;
         const Row = opens ? Pressable : View;
         const text = stopText(chart, stop);
@@ -56,7 +75,7 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
             className={`flex-row items-center gap-0.5 border-t border-divider py-1 ${opens ? 'min-h-tap active:bg-well' : ''}`}
           >
             {hasColumns ? (
-              <Cells cells={stop.cells()} />
+              <Cells cells={cells} shares={shares} />
             ) : (
               <Text size="small" className="flex-1">
                 {text}

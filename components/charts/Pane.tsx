@@ -21,6 +21,7 @@ export function Pane({ subject, head, children }: Props): ReactElement {
     <Column ref={scroller}>
       {/* A browser gives a hidden tab no width. */}
       <View
+        testID="pane"
         className="gap-2"
         onLayout={({ nativeEvent: { layout } }) => setWidth((last) => layout.width || last)}
       >

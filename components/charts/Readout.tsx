@@ -16,18 +16,21 @@ export function Readout({ text, onOpen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const Body = onOpen ? Pressable : View;
   return (
-    <View testID="readout" className="absolute -inset-x-1 bottom-0 flex-row items-center rounded-md bg-ink">
-      <Body
-        role={onOpen && 'button'}
-        onPress={onOpen}
-        className={`min-h-control flex-1 flex-row items-center py-1 pl-2 ${onOpen ? 'active:opacity-70' : ''}`}
-      >
-        <Text size="small" bold tone="page" numberOfLines={4} className="flex-1">
-          {text}
-        </Text>
-        {onOpen && <Icon name="chevron-forward" tone="page" size={20} />}
-      </Body>
-      <IconButton icon="close" tone="page" label={t('common.close')} onPress={onClose} />
+    <View className="absolute -inset-x-1 -top-[42px] bottom-0 justify-end">
+      <View testID="readout" className="grow flex-row items-center rounded-md bg-ink">
+        <Body
+          role={onOpen && 'button'}
+          onPress={onOpen}
+          className={`min-h-control flex-1 flex-row items-center py-1 pl-2 ${onOpen ? 'active:opacity-70' : ''}`}
+        >
+          <Text size="small" bold tone="page" maxScale={1.4} numberOfLines={5} className="flex-1">
+            {/* A word joiner keeps 25–75 on one line. */}
+            {text.replaceAll('–', '–\u2060')}
+          </Text>
+          {onOpen && <Icon name="chevron-forward" tone="page" size={20} />}
+        </Body>
+        <IconButton icon="close" tone="page" label={t('common.close')} onPress={onClose} />
+      </View>
     </View>
   );
 }

@@ -71,7 +71,12 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View accessible role="img" aria-label={chart.summary} collapsable={false}>
           <Picture drawing={chart} />
-          {stop && <View className="absolute -top-1 bottom-3 w-px bg-ink" style={{ left: stop.x - 0.5 }} />}
+          {stop && (
+            <View
+              className="absolute top-0 w-px bg-ink"
+              style={{ left: stop.x - 0.5, height: chart.plotBottom }}
+            />
+          )}
           {stop?.markYs && (
             <View
               className="absolute size-[16px] rounded-full border-2 border-ink"

@@ -21,10 +21,10 @@ export function rowHeight({ fontSize }: Canvas): number {
   return Math.round(fontSize * 1.35);
 }
 
-/** Leaves a gutter that holds the widest number of a value axis, or these names. */
-export function plotBox(canvas: Canvas, names: string[] = []): Box {
+/** Leaves a gutter that holds any glucose value, and these texts. */
+export function plotBox(canvas: Canvas, others: string[] = []): Box {
   const { width, plotHeight, fontSize, format } = canvas;
-  const texts = [format.glucose(RANGE_LIMITS_MGDL.veryHigh), ...names];
+  const texts = [format.glucose(RANGE_LIMITS_MGDL.veryHigh), ...others];
   const left = Math.max(...texts.map((text) => textWidth(text, fontSize))) + LABEL_GAP;
   return { left, top: Math.ceil(fontSize * 0.6), width: width - left - MARGIN, height: plotHeight };
 }

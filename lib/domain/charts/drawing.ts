@@ -68,6 +68,8 @@ export interface Chart extends Drawing {
   /** What a screen reader says in place of the picture. */
   summary: string;
   key: KeyItem[];
+  /** Where the line under the finger ends, so that it strikes through no number. */
+  plotBottom: number;
   columns: string[];
   stops: Stop[];
 }

@@ -86,6 +86,7 @@ export function timelineChart(review: Review, medications: Medication[], canvas:
     width,
     fontSize,
     height: foot.bottom,
+    plotBottom: box.top + box.height,
     shapes: [
       ...axis.shapes,
       ...drawn.shapes,

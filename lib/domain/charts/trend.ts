@@ -56,6 +56,7 @@ export function trendChart({ span, statistics, days }: Review, canvas: Canvas): 
     width,
     fontSize,
     height: foot.bottom,
+    plotBottom: bottom,
     shapes: [
       ...axis.shapes,
       ...foot.shapes,

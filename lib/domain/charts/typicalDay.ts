@@ -87,6 +87,7 @@ export function typicalDayChart({ series, statistics, hours }: Review, canvas: C
     width,
     fontSize,
     height: foot.bottom,
+    plotBottom: box.top + box.height,
     shapes: [
       ...axis.shapes,
       ...foot.shapes,

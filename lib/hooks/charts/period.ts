@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { Period } from '../../domain/charts/period';
+import { dayParam } from '../../domain/diary/params';
 import type { PeriodLength } from '../../domain/settings';
 import type { Day } from '../../domain/time';
 import { useChangeSettings } from '../changeSettings';
@@ -33,7 +34,8 @@ export function usePeriodChoice(): PeriodChoice {
   const [takenDay, setTakenDay] = useState<string>();
   if (sentDay !== takenDay) {
     setTakenDay(sentDay);
-    if (sentDay && /^\d{1,5}$/.test(sentDay)) setChoice({ period: { length: 1, lastDay: Number(sentDay) } });
+    const lastDay = dayParam(sentDay);
+    if (lastDay !== null) setChoice({ period: { length: 1, lastDay } });
   }
   useEffect(() => {
     // Cleared once taken, so that the same day can be sent again.

@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { dayNumber, hoursAgo, MEDICATIONS, reading, reviewOf, testCanvas } from '@/tests/support/charts';
+import { valuesAt } from '@/tests/support/diary';
+import { dailyBarsChart } from './dailyBars';
+import { textWidth } from './labels';
+import { timelineChart } from './timeline';
+import { stopTapped, stopText, stopUnder } from './touch';
+import { trendChart } from './trend';
+import { typicalDayChart } from './typicalDay';
+
+const canvas = testCanvas();
+const at = (date, time) => `2027-01-0${date}T${time}:00+01:00`;
+const dose = (time, medicationId, insulinUnits) => valuesAt(time, { medicationId, insulinUnits });
+const pieces = (shape) => shape.path.match(/M/g)?.length ?? 0;
+const inked = (chart, ink) => chart.shapes.filter((shape) => shape.ink === ink);
+const texts = (chart) => chart.stops.map((stop) => stopText(chart, stop).replaceAll('\u00a0', ' '));
+
+describe('the typical day', () => {
+  test('draws only dots for an hour with one reading, and no band crosses it', async () => {
+    const times = [
+      at(4, '07:10'),
+      at(5, '07:50'),
+      at(5, '08:30'),
+      at(4, '09:00'),
+      at(5, '09:59'),
+      at(4, '10:00'),
+      at(5, '10:00'),
+    ];
+    const chart = typicalDayChart(
+      await reviewOf(times.map((time, index) => reading(time, 100 + index * 10))),
+      canvas,
+    );
+    expect(inked(chart, 'median').map(pieces)).toEqual([2, 2, 2]);
+    expect(inked(chart, 'inRange').map(pieces)).toEqual([7]);
+    expect(texts(chart).slice(0, 2)).toEqual([
+      '07:00 · Median 105 · 25–75% 103–108 · 5–95% 101–110 · Readings 2',
+      '08:00 · Median 120 · Readings 1',
+    ]);
+    expect(chart.summary).toMatch(
+      /lowest in the hour from 07:00, at 105.*highest in the hour from 10:00, at 155/,
+    );
+  });
+
+  test('takes a few paths for 90 days of sensor readings, and keeps a lone low', async () => {
+    const entries = Array.from({ length: 25_000 }, (_, index) =>
+      reading(hoursAgo(index / 12), index === 9000 ? 69 : 70 + ((index * 7) % 230)),
+    );
+    const chart = typicalDayChart(await reviewOf(entries, { length: 90 }), canvas);
+    expect(chart.shapes.length).toBeLessThan(15);
+    expect(chart.shapes.reduce((sum, shape) => sum + pieces(shape), 0)).toBeLessThan(5000);
+    expect(inked(chart, 'low').map(pieces)).toEqual([1]);
+  });
+});
+
+test('the trend’s line stops at a day without readings, and days with a low are marked', async () => {
+  const entries = [
+    reading(at(1, '08:00'), 100),
+    reading(at(2, '08:00'), 60),
+    reading(at(2, '09:00'), 200),
+    reading(at(4, '08:00'), 120),
+  ];
+  const chart = trendChart(await reviewOf(entries), canvas);
+  expect(inked(chart, 'median').map(pieces)).toEqual([2]);
+  expect(inked(chart, 'low').map(pieces)).toEqual([1]);
+  expect(texts(chart)[1]).toBe('Sat 2 Jan · Median 130 · Span 60–200, low · Readings 2');
+});
+
+test('daily bars leave gaps, average the logged days only, and show a logged 0 g', async () => {
+  const entries = [
+    valuesAt(at(1, '08:00'), { carbsGrams: 120 }),
+    valuesAt(at(3, '08:00'), { carbsGrams: 0 }),
+    dose(at(3, '08:00'), 'rapid', 2.35),
+    dose(at(3, '12:00'), 'rapid', 4),
+    dose(at(5, '22:00'), 'basal', 14),
+  ];
+  const chart = dailyBarsChart(await reviewOf(entries), testCanvas({ carbUnit: 'bu' }));
+  expect(inked(chart, 'carbs').map(pieces)).toEqual([2]);
+  expect(chart.summary).toMatch(/Carbs 5\.0\sBU a day; Rapid 6\.4\sunits a day; Basal 14\sunits a day/);
+  expect(texts(chart)).toEqual([
+    'Fri 1 Jan · Carbs 10.0 BU',
+    'Sun 3 Jan · Carbs 0.0 BU · Rapid 6.35 units',
+    'Tue 5 Jan · Basal 14 units',
+  ]);
+  expect([inked(chart, 'rapid')[0].dashes, inked(chart, 'basal')[0].dashes]).toEqual([
+    undefined,
+    expect.any(Array),
+  ]);
+  expect(stopTapped(chart.stops, { x: chart.stops[1].x + 5, y: 0 }).opens).toEqual({
+    day: dayNumber('2027-01-03'),
+  });
+});
+
+describe('the timeline', () => {
+  const timelineOf = async (entries, last) =>
+    timelineChart(await reviewOf(entries, { length: 1, last }), MEDICATIONS, canvas);
+
+  test.each([
+    ['2026-03-29', '+01:00', '+02:00', 5],
+    ['2026-10-25', '+02:00', '+01:00', 7],
+  ])('keeps true time over the clock change of %s', async (date, before, after, hoursToSix) => {
+    const times = [`00:00:00${before}`, `06:00:00${after}`, `12:00:00${after}`];
+    const chart = await timelineOf(
+      times.map((time) => reading(`${date}T${time}`, 100)),
+      date,
+    );
+    const [midnight, six, noon] = chart.stops.map(({ x }) => x);
+    expect((six - midnight) / (noon - six)).toBeCloseTo(hoursToSix / 6, 2);
+    expect(chart.labels.find(({ text }) => text === '06:00').x).toBe(six);
+  });
+
+  test('has a lane for each kind logged, and tells apart two insulins of one moment', async () => {
+    const meal = valuesAt(at(5, '12:00'), { glucoseMgdl: 196, carbsGrams: 70, note: '#pizza' });
+    const chart = await timelineOf(
+      [meal, dose(at(5, '22:00'), 'rapid', 0.5), dose(at(5, '22:00'), 'basal', 14)],
+      '2027-01-05',
+    );
+    expect(chart.labels.map(({ text }) => text)).toEqual(
+      expect.arrayContaining(['Carbs', '70', 'Rapid', '0.5', 'Basal', '14', 'Notes']),
+    );
+    expect(texts(chart)).toEqual([
+      '12:00 · 196 High · 70 g · #pizza',
+      '22:00 · Fiasp 0.5 units',
+      '22:00 · Tresiba 14 units',
+    ]);
+    for (const stop of chart.stops) {
+      const finger = { x: stop.x + 2, y: stop.markYs[0] + 3 };
+      expect([stopTapped(chart.stops, finger), stopUnder(chart.stops, finger)]).toEqual([stop, stop]);
+    }
+    expect(stopTapped(chart.stops, { x: 60, y: 20 })).toBeUndefined();
+  });
+});
+
+test('labels never overlap or leave the chart, at any size and in either language', async () => {
+  const entry = fc.record({
+    hours: fc.oneof(fc.double({ min: 0, max: 23, noNaN: true }), fc.integer({ min: 0, max: 2000 })),
+    glucoseMgdl: fc.integer({ min: 20, max: 600 }),
+    carbsGrams: fc.integer({ min: 0, max: 500 }),
+    insulinUnits: fc.integer({ min: 1, max: 200 }).map((halves) => halves / 2),
+    medicationId: fc.constantFrom('rapid', 'basal'),
+  });
+  const setting = fc.record({
+    width: fc.integer({ min: 240, max: 680 }),
+    fontSize: fc.constantFrom(14, 18, 28),
+    language: fc.constantFrom('en', 'ru'),
+    glucoseUnit: fc.constantFrom('mgdl', 'mmol'),
+    uses24Hours: fc.boolean(),
+  });
+  const property = fc.asyncProperty(
+    fc.array(entry, { minLength: 1, maxLength: 60, size: 'max' }),
+    fc.constantFrom(1, 7, 90),
+    setting,
+    async (drawn, length, options) => {
+      const review = await reviewOf(
+        drawn.map(({ hours, ...values }) => valuesAt(Math.round(hoursAgo(hours)), values)),
+        { length },
+      );
+      const room = testCanvas(options);
+      const charts = [
+        timelineChart(review, MEDICATIONS, room),
+        ...[typicalDayChart, trendChart, dailyBarsChart].map((draw) => draw(review, room)),
+      ];
+      for (const { labels, shapes, width, height, fontSize } of charts.filter(Boolean)) {
+        const boxes = labels.map(({ text, x, y, anchor }) => {
+          const length = textWidth(text, fontSize);
+          const left = x - length * ({ start: 0, end: 1 }[anchor] ?? 0.5);
+          return { text, left, right: left + length, top: y - fontSize * 0.8, bottom: y + fontSize * 0.1 };
+        });
+        const touches = (a, b) =>
+          a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+        expect(boxes.filter((box) => boxes.some((other) => touches(box, other)))).toEqual([]);
+        expect(
+          boxes.filter(
+            (box) => box.left < -0.1 || box.right > width + 0.1 || box.top < 0 || box.bottom > height,
+          ),
+        ).toEqual([]);
+        expect(shapes.map(({ path }) => path).join()).not.toMatch(/NaN|Infinity|undefined/);
+      }
+    },
+  );
+  await fc.assert(property, { numRuns: 80 });
+});
