@@ -30,7 +30,7 @@ export function Segments<Value>({
             aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-tap min-w-tap grow items-center justify-center rounded-sm px-0.5 active:opacity-70 ${isChosen ? 'bg-accent' : ''}`}
+            className={`min-h-tap max-w-full min-w-tap grow items-center justify-center rounded-sm px-0.5 active:opacity-70 ${isChosen ? 'bg-accent' : ''}`}
           >
             <Text size={size} bold={isChosen} tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
               {stacked ? option.label.replace(' ', '\n') : option.label}
