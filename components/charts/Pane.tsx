@@ -16,7 +16,12 @@ interface Props {
 export function Pane({ subject, head, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [subject]);
+  const shownSubject = useRef(subject);
+  useEffect(() => {
+    // Not at the start too, where it would force a browser to lay out the page early.
+    if (shownSubject.current !== subject) scroller.current?.scrollTo({ y: 0, animated: false });
+    shownSubject.current = subject;
+  }, [subject]);
   return (
     <Column ref={scroller}>
       {/* A browser gives a hidden tab no width. */}

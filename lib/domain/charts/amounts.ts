@@ -22,7 +22,7 @@ function amountText({ format }: Wording, amount: Amount, value: number): string 
 }
 
 /** Over the days on which that amount was logged, since any other day is a gap. Null if there are none. */
-export function dailyAverage(totals: DayTotals[], amount: Amount): number | null {
+function dailyAverage(totals: DayTotals[], amount: Amount): number | null {
   const average = mean(totals, (day) => amountIn(day, amount));
   if (average === undefined) return null;
   return amount === 'carbs' ? Math.round(average) : tenth(average);

@@ -40,7 +40,7 @@ export interface KeyFigures {
   ranges: RangeRow[];
 }
 
-export function estimatedA1c({ meanMgdl, daysWithReadings }: GlucoseStatistics): number | null {
+function estimatedA1c({ meanMgdl, daysWithReadings }: GlucoseStatistics): number | null {
   return daysWithReadings >= EA1C_MIN_DAYS ? (meanMgdl + 46.7) / 28.7 : null;
 }
 
