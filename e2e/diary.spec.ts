@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp, radio } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
+import { pressKeys, saveAndClose } from './support/editor';
 import { entryRow, swipe, textsInView } from './support/list';
 
 const [GREEN, RED, GREY] = ['rgb(27, 115, 64)', 'rgb(198, 40, 40)', 'rgb(83, 100, 95)'];
@@ -26,12 +27,13 @@ const inHero = (page, text) => hero(page).getByText(text, { exact: true });
 
 async function logReading(page, digits, context) {
   await button(page, 'Add entry').click();
-  for (const digit of digits) await button(page, digit).click();
+  await pressKeys(page, digits);
   await radio(page, context).click();
-  await button(page, 'Save').click();
+  await saveAndClose(page);
 }
 
-async function storedEntries(page) {
+/** Deleted ones too. */
+async function rowsInFile(page) {
   const { sql } = await openTestDiary({ file: await readDiaryFile(page) });
   return sql.all('SELECT * FROM entries ORDER BY seq');
 }
@@ -72,7 +74,7 @@ test('a swiped entry leaves every figure at once, and Undo brings it back unchan
   await expect(entryRow(page, 'Juice')).toBeVisible();
 
   await page.clock.runFor(20_000);
-  expect(await storedEntries(page)).toEqual(before);
+  expect(await rowsInFile(page)).toEqual(before);
 });
 
 test('Undo goes after 5 s, and the entry is purged after 10', async ({ page }) => {
@@ -86,7 +88,7 @@ test('Undo goes after 5 s, and the entry is purged after 10', async ({ page }) =
   await button(page, 'Search').click();
   await field(page, 'Search notes').fill('juice');
   await expect(page.getByText('Nothing found')).toBeVisible();
-  expect(await storedEntries(page)).toMatchObject([{ glucose_mgdl: 150 }]);
+  expect(await rowsInFile(page)).toMatchObject([{ glucose_mgdl: 150 }]);
 });
 
 test('an entry deleted just before the app closed is purged at the next start', async ({ page }) => {
@@ -99,7 +101,7 @@ test('an entry deleted just before the app closed is purged at the next start', 
   await expect(inHero(page, '150')).toBeVisible();
   await logReading(page, '99', 'Other');
   await expect(inHero(page, '99')).toBeVisible();
-  expect(await storedEntries(page)).toMatchObject([{ glucose_mgdl: 150 }, { glucose_mgdl: 99 }]);
+  expect(await rowsInFile(page)).toMatchObject([{ glucose_mgdl: 150 }, { glucose_mgdl: 99 }]);
 });
 
 test('two quick deletes can each be undone', async ({ page }) => {

@@ -109,3 +109,28 @@ test('in the sensor diary, Christmas Day shows its meal and doses, and one row o
   await sensor.click();
   await expect.poll(async () => (await textsInView(page))[7]).toBe('Sun 24 Dec 2023');
 });
+
+test('keeps its place while Search and Charts are in front', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await scrollTo(page, 'Tue 1 Dec 2026');
+  const day = page.getByTestId('day').filter({ hasText: 'Tue 1 Dec' });
+  await day.evaluate((header) => header.scrollIntoView({ block: 'center' }));
+
+  await button(page, 'Search').click();
+  await field(page, 'Search notes').fill('porridge');
+  await page.getByRole('button', { name: 'Delete the entry' }).first().click();
+  await button(page, 'Back').click();
+  await expect(day).toBeInViewport();
+  await tab(page, 'Charts').click();
+  await expect(page.getByTestId('statistics')).toBeVisible();
+  await tab(page, 'Diary').click();
+  await expect(day).toBeInViewport();
+});
+
+test('a reading saved from far down the list brings the hero into view', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await goToDate(page, '1 Dec 2026');
+  await button(page, 'Add entry').click();
+  for (const key of ['5', '0', 'Save']) await button(page, key).click();
+  await expect(page.getByText('Follow your plan for lows')).toBeInViewport();
+});

@@ -26,10 +26,10 @@ function Summary(): ReactElement {
 interface Props {
   item: ListItem;
   isStuck: boolean;
-  onOpenSensor(day: Day | null): void;
+  onToggleSensor(day: Day): void;
 }
 
-export function DiaryItem({ item, isStuck, onOpenSensor }: Props): ReactElement {
+export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElement {
   const tools = useRowTools();
   switch (item.kind) {
     case 'summary':
@@ -51,11 +51,7 @@ export function DiaryItem({ item, isStuck, onOpenSensor }: Props): ReactElement 
     case 'sensor':
       return (
         <CardSlice isFirst={item.isFirst} isLast={!item.isOpen}>
-          <SensorRow
-            series={item.series}
-            isOpen={item.isOpen}
-            onPress={() => onOpenSensor(item.isOpen ? null : item.day)}
-          />
+          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor(item.day)} />
         </CardSlice>
       );
     case 'nothing':

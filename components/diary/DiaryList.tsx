@@ -1,48 +1,67 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { FIRST_ROWS, nextReach, type Reach } from '@/lib/domain/diary/reach';
 import type { Day } from '@/lib/domain/time';
 import { useStretch } from '@/lib/hooks/diary/stretch';
+import type { Visit } from '@/lib/hooks/diary/visit';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
 import { DiaryItem } from './DiaryItem';
 import { Hero } from './Hero';
+import { FEW_FIRST_PASSES } from './listTuning';
+import { useResume } from './resume';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT = { paddingBottom: 96 };
 const DRAW_DISTANCE = 200;
-/** With this many items above the screen, the way back to today is offered. */
-const AWAY_ITEMS = 12;
-
 /** New items are painted, and the list has found its place among them, before more are read. */
 const SETTLE_MS = 120;
 
 const keyOf = ({ key }: ListItem): string => key;
 const kindOf = ({ kind }: ListItem): string => kind;
 
+function startOf(visit: Visit): { visit: Visit; reach: Reach; openDays: Day[] } {
+  return { visit, reach: { topDay: visit.day, rows: FIRST_ROWS }, openDays: [] };
+}
+
 interface Props {
-  /** Where the list starts, or null for the top. To go elsewhere, mount it anew. */
-  soughtDay: Day | null;
+  visit: Visit;
   isSummaryPending: boolean;
-  /** Reports the day at the top of the screen once that is far from today, and null when it is near. */
+  /** Reports the day at the top of the screen, or null while the hero is there. */
   onWander(day: Day | null): void;
 }
 
-export function DiaryList({ soughtDay, isSummaryPending, onWander }: Props): ReactElement {
+export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
-  const [reach, setReach] = useState<Reach>({ topDay: soughtDay, rows: FIRST_ROWS });
-  const [openDay, setOpenDay] = useState<Day | null>(null);
-  const { data: stretch, isPlaceholderData, error, refetch } = useStretch(reach, openDay);
-  const items = stretch ? listItems(stretch, soughtDay) : [];
+  const [wanted, setWanted] = useState(startOf(visit));
+  if (wanted.visit !== visit) setWanted(startOf(visit));
+  const { reach, openDays } = wanted;
+  const { data: stretch, isPlaceholderData, error, refetch } = useStretch(reach, openDays);
+  // The old place stays on screen until the new one is read, and the list is then mounted afresh at its top.
+  const [shown, setShown] = useState(visit);
+  if (shown !== wanted.visit && !isPlaceholderData) setShown(wanted.visit);
+  const items = stretch ? listItems(stretch, shown.day) : [];
+
+  const resume = useResume(items, shown);
+
+  function toggleSensor(day: Day): void {
+    setWanted(({ openDays: open, ...rest }) => ({
+      ...rest,
+      openDays: open.includes(day) ? open.filter((other) => other !== day) : [...open, day],
+    }));
+  }
 
   function follow(): void {
-    const visible = list.current?.computeVisibleIndices();
+    const visible = list.current?.getWindowSize().height ? list.current.computeVisibleIndices() : null;
     const first = visible && items[visible.startIndex];
     if (!stretch || !first || isPlaceholderData) return;
-    onWander(stretch.topDay !== null || visible.startIndex > AWAY_ITEMS ? first.day : null);
+    resume.remember(first);
+    onWander(first.kind === 'summary' ? null : first.day);
     const next = nextReach(stretch, items, visible);
-    if (next && (next.topDay !== reach.topDay || next.rows !== reach.rows)) setReach(next);
+    const isNew = next && (next.topDay !== reach.topDay || next.rows !== reach.rows);
+    if (isNew) setWanted((before) => (before === wanted ? { ...before, reach: next } : before));
   }
   useEffect(() => {
     const timer = setTimeout(follow, SETTLE_MS);
@@ -59,19 +78,26 @@ export function DiaryList({ soughtDay, isSummaryPending, onWander }: Props): Rea
   }
   if (!stretch || isSummaryPending) return <Loading />;
   return (
-    <FlashList
-      ref={list}
-      testID="diary-list"
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item, target }) => (
-        <DiaryItem item={item} isStuck={target === 'StickyHeader'} onOpenSensor={setOpenDay} />
+    <View className="flex-1" onLayout={resume.onLayout}>
+      {!resume.isHidden && (
+        <FlashList
+          key={shown.number}
+          ref={list}
+          testID="diary-list"
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={({ item, target }) => (
+            <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
+          )}
+          stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
+          drawDistance={DRAW_DISTANCE}
+          overrideProps={FEW_FIRST_PASSES}
+          contentContainerStyle={CONTENT}
+          initialScrollIndex={resume.index}
+          onScroll={follow}
+        />
       )}
-      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-      drawDistance={DRAW_DISTANCE}
-      contentContainerStyle={CONTENT}
-      onScroll={follow}
-    />
+    </View>
   );
 }

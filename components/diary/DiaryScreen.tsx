@@ -1,9 +1,10 @@
 import { router, useScrollToTop } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
 import { useIsSummaryPending } from '@/lib/hooks/diary/summary';
+import { useVisit } from '@/lib/hooks/diary/visit';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useToday } from '@/lib/hooks/now';
 import { BesideEditor } from '../editor/BesideEditor';
@@ -28,39 +29,27 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
   const today = useToday();
   const openEditor = useOpenEditor();
   const isSummaryPending = useIsSummaryPending();
-  const [visit, setVisit] = useState({ number: 0, day: null as Day | null });
-  const [lastAskedDay, setLastAskedDay] = useState<Day | null>(null);
-  const [isAway, setIsAway] = useState(false);
-  const [calendarDay, setCalendarDay] = useState<Day | null>(null);
-  const dayOnScreen = useRef<Day | null>(null);
+  const { visit, goTo, dayOnScreen, setDayOnScreen } = useVisit(askedDay);
+  const [isChoosing, setIsChoosing] = useState(false);
   useNoticeClearance(FLOATING_BUTTON_HEIGHT);
-
-  function wander(day: Day | null): void {
-    dayOnScreen.current = day;
-    setIsAway(day !== null);
-  }
-  function goTo(day: Day | null): void {
-    const soughtDay = day === today ? null : day;
-    setVisit(({ number }) => ({ number: number + 1, day: soughtDay }));
-    setCalendarDay(null);
-    setIsAway(soughtDay !== null);
-  }
-  if (askedDay !== lastAskedDay) {
-    setLastAskedDay(askedDay);
-    if (askedDay !== null) goTo(askedDay);
-  }
+  useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
   useEffect(() => {
     if (askedDay !== null) onAnswered();
   }, [askedDay, onAnswered]);
-  useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
 
+  function choose(day: Day): void {
+    setIsChoosing(false);
+    goTo(day);
+  }
+
+  const isAway = dayOnScreen !== null;
   const actions = (
     <View className="flex-row items-center">
       {isAway && <Button look="quiet" maxScale={1.3} label={t('common.today')} onPress={() => goTo(null)} />}
       <IconButton
         icon="calendar-outline"
         label={t('diary.calendar.title')}
-        onPress={() => setCalendarDay(dayOnScreen.current ?? today)}
+        onPress={() => setIsChoosing(true)}
       />
       <IconButton icon="search" label={t('search.title')} onPress={() => router.push('/search')} />
     </View>
@@ -71,12 +60,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
       <Page>
         <Header title={t('common.tabs.index')} actions={actions} />
         <RowsArea>
-          <DiaryList
-            key={visit.number}
-            soughtDay={visit.day}
-            isSummaryPending={isSummaryPending}
-            onWander={wander}
-          />
+          <DiaryList visit={visit} isSummaryPending={isSummaryPending} onWander={setDayOnScreen} />
         </RowsArea>
         <Button
           icon="add"
@@ -85,8 +69,8 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
           onPress={() => openEditor()}
           className="absolute right-2 bottom-2 shadow-float"
         />
-        {calendarDay !== null && (
-          <Calendar startDay={calendarDay} onChoose={goTo} onClose={() => setCalendarDay(null)} />
+        {isChoosing && (
+          <Calendar startDay={dayOnScreen ?? today} onChoose={choose} onClose={() => setIsChoosing(false)} />
         )}
       </Page>
     </BesideEditor>

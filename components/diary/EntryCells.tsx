@@ -8,6 +8,7 @@ import { useRowTools } from './rowTools';
 
 const NO_TERMS: string[] = [];
 const NOTE_LINES = 3;
+const RESULT_BUTTON_WIDTH = 32;
 
 interface Props {
   entry: Entry;
@@ -18,7 +19,8 @@ interface Props {
 
 /** The time, the glucose with its range, and the details. */
 export function EntryCells({ entry, words, terms }: Props): ReactElement {
-  const { format, columns, isStacked } = useRowTools();
+  const { format, columns, spareWidth } = useRowTools();
+  const isStacked = spareWidth < (terms ? RESULT_BUTTON_WIDTH : 0);
   const { glucoseMgdl, note } = entry;
   const range = glucoseMgdl === null ? undefined : format.range(glucoseMgdl);
   const amounts = joinWords([words.carbs, words.insulin]);
@@ -30,7 +32,10 @@ export function EntryCells({ entry, words, terms }: Props): ReactElement {
         {format.time(entry)}
       </Text>
       {glucoseMgdl !== null && (
-        <View style={isStacked ? undefined : { width: columns.glucose }}>
+        <View
+          className={isStacked ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : ''}
+          style={isStacked ? undefined : { width: columns.glucose }}
+        >
           <Text size="lead" bold figures tone={range}>
             {format.glucose(glucoseMgdl)}
           </Text>

@@ -19,6 +19,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
   const tools = useRowTools();
   const { count, span, lows } = sensorWords(series, tools);
   const { atMs } = series;
+  const isStacked = tools.spareWidth < 0;
   return (
     <Pressable
       role="button"
@@ -28,7 +29,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
       onPress={onPress}
       className="min-h-control flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-[9px] pr-2 pl-3 active:opacity-60"
     >
-      <View className={tools.isStacked ? 'w-full' : 'flex-1'}>
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         <Text>{count}</Text>
         <Text size="small" tone="muted" figures>
           {span}
@@ -43,7 +44,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
         <SmallTrace
           series={series}
           span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
-          width={tools.isStacked ? tools.width - 84 : tools.width / 4}
+          width={isStacked ? tools.width - 84 : tools.width / 4}
           height={36}
         />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />

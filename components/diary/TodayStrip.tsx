@@ -30,9 +30,10 @@ function figuresOf({ series, totals }: Today, { t, format }: RowTools): Figure[]
       t('diary.today.shareOfReadings', { share: format.share(share) }),
     ),
     figure(t('common.carbs'), totals?.carbsGrams, format.carbsWithUnit),
-    ...INSULIN_KINDS.map((kind) =>
-      figure(t(`common.kind.${kind}`), totals?.[`${kind}Units`], format.number, format.dose),
-    ),
+    ...INSULIN_KINDS.map((kind) => ({
+      ...figure(t(`common.kind.${kind}`), totals?.[`${kind}Units`], format.number, format.dose),
+      label: t(`diary.today.${kind}Short`),
+    })),
   ];
 }
 
@@ -42,9 +43,9 @@ export function TodayStrip(): ReactElement {
   return (
     <Loaded query={useTodaySoFar()}>
       {(today) => (
-        <Card flush testID="today" className="px-1 py-2">
+        <Card flush testID="today" className="px-0.5 py-2">
           <Figures figures={figuresOf(today, tools)} />
-          <View className={hasDoses ? 'mx-2 mt-1 border-t border-divider pt-1' : 'mx-2'}>
+          <View className={hasDoses ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
             <LastDoses />
           </View>
         </Card>

@@ -8,7 +8,7 @@ import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useTextScale } from '@/lib/platform/textScale';
 
 /** The least that margins and an entry’s details need beside the two columns, at normal text size. */
-const DETAILS_WIDTH = 190;
+const DETAILS_WIDTH = 205;
 
 /** What every row needs, gathered once for the list so that a row costs one context and no subscriptions. */
 export interface RowTools extends Wording {
@@ -16,8 +16,8 @@ export interface RowTools extends Wording {
   width: number;
   /** Of the time and glucose columns. */
   columns: { time: number; glucose: number };
-  /** The details go beneath the time and glucose, not beside them. */
-  isStacked: boolean;
+  /** What the details have to spare beside those columns. Under zero, they go beneath them. */
+  spareWidth: number;
   edit(entry: Entry): void;
   remove(entry: Entry): Promise<boolean>;
 }
@@ -43,7 +43,7 @@ export function useNewRowTools(width: number): RowTools {
     medications,
     width,
     columns: { time, glucose },
-    isStacked: width - time - glucose < DETAILS_WIDTH * scale,
+    spareWidth: width - time - glucose - DETAILS_WIDTH * scale,
     edit: ({ id }) => openEditor({ entryId: id }),
     remove,
   };

@@ -10,6 +10,7 @@ import {
   termsOf,
 } from '@/lib/domain/search/search';
 import { useFound } from '@/lib/hooks/search';
+import { FEW_FIRST_PASSES } from '../diary/listTuning';
 import { useRowTools } from '../diary/rowTools';
 import { Card } from '../ui/Card';
 import { LoadFailed, Loading } from '../ui/Loaded';
@@ -38,6 +39,7 @@ function ResultList({ found, onNearEnd }: { found: Found; onNearEnd(): void }): 
       renderItem={({ item }) => <Result item={item} terms={terms} />}
       maintainVisibleContentPosition={NO_ANCHOR}
       drawDistance={100}
+      overrideProps={FEW_FIRST_PASSES}
       contentContainerStyle={{ paddingBottom: bottom + 24 }}
       keyboardShouldPersistTaps="handled"
       onEndReached={onNearEnd}

@@ -37,7 +37,7 @@ async function openList(sql, soughtDay = null) {
   async function load(reach) {
     const { key } = list.items[list.index] ?? {};
     const lengthBefore = list.items.length;
-    stretch = await readStretch(sql, reach, null);
+    stretch = await readStretch(sql, reach, []);
     list.items = listItems(stretch, soughtDay);
     expect(list.items.length).not.toBe(lengthBefore);
     list.index = key ? list.items.findIndex((item) => item.key === key) : 0;
@@ -69,7 +69,7 @@ test.each(Object.entries(DIARIES))(
   'scrolling to the end of %s and back passes every row once, and holds few',
   async (_, [fill, mostItems]) => {
     const { sql } = await diaryOf(fill);
-    const whole = listItems(await readStretch(sql, { topDay: null, rows: 1e6 }, null), null).map(
+    const whole = listItems(await readStretch(sql, { topDay: null, rows: 1e6 }, []), null).map(
       ({ key }) => key,
     );
     const list = await openList(sql);
@@ -95,20 +95,20 @@ test.each([
 
 test('an open sensor row lists its readings after the day’s own entries', async () => {
   const { sql } = await diaryOf((diary) => fillDiary(diary, { count: 2000, sensor: true }));
-  const kinds = async (openDay) =>
-    listItems(await readStretch(sql, TOP, openDay), null)
+  const kinds = async (openDays) =>
+    listItems(await readStretch(sql, TOP, openDays), null)
       .filter(({ day }) => day === TODAY - 1)
       .map(({ kind }) => kind);
   const closed = ['day', 'entry', 'entry', 'entry', 'entry', 'sensor'];
-  expect(await kinds(null)).toEqual(closed);
-  expect(await kinds(TODAY - 1)).toEqual([...closed, ...Array(288).fill('entry')]);
+  expect(await kinds([])).toEqual(closed);
+  expect(await kinds([TODAY - 1])).toEqual([...closed, ...Array(288).fill('entry')]);
 });
 
 test('the list and the calendar scan no entries', async () => {
   const diary = await diaryOf(DIARIES['four entries a day'][0]);
   const scans = await entryScans(diary.sql, async (sql) => {
-    await readStretch(sql, TOP, null);
-    await readStretch(sql, { ...TOP, topDay: TODAY - 50 }, TODAY - 50);
+    await readStretch(sql, TOP, []);
+    await readStretch(sql, { ...TOP, topDay: TODAY - 50 }, [TODAY - 50]);
     await daysWithEntries(sql, { firstDay: TODAY - 30, lastDay: TODAY });
   });
   expect(scans).toEqual([]);

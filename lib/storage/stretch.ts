@@ -35,18 +35,19 @@ async function walk(sql: Sql, towards: 'older' | 'newer', start: Day, rows: numb
 }
 
 /** Costs what its own days hold, wherever they lie in however long a diary. */
-export async function readStretch(sql: Sql, { topDay, rows }: Reach, openDay: Day | null): Promise<Stretch> {
+export async function readStretch(sql: Sql, { topDay, rows }: Reach, openDays: Day[]): Promise<Stretch> {
   const lastDay = topDay ?? BEYOND_EVERY_DAY;
-  const [older, newer, openEntries] = await Promise.all([
+  const [older, newer] = await Promise.all([
     walk(sql, 'older', lastDay + 1, rows),
     topDay === null ? null : walk(sql, 'newer', topDay, STEP_ROWS),
-    openDay === null ? [] : sensorEntries(sql, openDay),
   ]);
+  const days = await diaryDays(sql, { firstDay: older.day, lastDay });
+  const open = days.filter(({ day, sensor }) => sensor && openDays.includes(day));
   return {
     topDay,
-    days: await diaryDays(sql, { firstDay: older.day, lastDay }),
+    days,
     hasOlder: older.hasMore === 1,
     above: newer && { topDay: newer.hasMore ? newer.day : null, rows: newer.rows },
-    opened: openDay === null ? null : { day: openDay, entries: openEntries },
+    opened: await Promise.all(open.map(async ({ day }) => ({ day, entries: await sensorEntries(sql, day) }))),
   };
 }

@@ -12,8 +12,8 @@ export interface Stretch {
   hasOlder: boolean;
   /** The next step towards the top, and the rows that it adds. */
   above: { topDay: Day | null; rows: number } | null;
-  /** The readings of the sensor row that is open, oldest first. */
-  opened: { day: Day; entries: Entry[] } | null;
+  /** The readings of each sensor row that is open, oldest first. */
+  opened: { day: Day; entries: Entry[] }[];
 }
 
 export type ListItem = { key: string; day: Day } & (
@@ -37,7 +37,8 @@ function dayItems(diaryDay: DiaryDay, opened: Stretch['opened']): ListItem[] {
   addNewestFirst(entries, sensor === null);
   // The sensor comes last, so that opening it never pushes a meal or a dose out of sight.
   if (sensor) {
-    const isOpen = opened?.day === day;
+    const readings = opened.find((open) => open.day === day)?.entries;
+    const isOpen = readings !== undefined;
     items.push({
       kind: 'sensor',
       key: `sensor ${day}`,
@@ -46,7 +47,7 @@ function dayItems(diaryDay: DiaryDay, opened: Stretch['opened']): ListItem[] {
       isOpen,
       isFirst: items.length === 1,
     });
-    if (isOpen) addNewestFirst(opened.entries, true);
+    if (isOpen) addNewestFirst(readings, true);
   }
   return items;
 }

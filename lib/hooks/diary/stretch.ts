@@ -7,11 +7,11 @@ import { readStretch } from '../../storage/stretch';
 import { type Live, useLiveQuery } from '../live';
 
 /** The last stretch stays on screen until the next is read, and is then forgotten. */
-export function useStretch(reach: Reach, openDay: Day | null): Live<Stretch> {
+export function useStretch(reach: Reach, openDays: Day[]): Live<Stretch> {
   return useLiveQuery({
-    key: ['stretch', reach, openDay],
+    key: ['stretch', reach, openDays],
     topics: ['entries', 'medications'],
-    read: (sql) => readStretch(sql, reach, openDay),
+    read: (sql) => readStretch(sql, reach, openDays),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

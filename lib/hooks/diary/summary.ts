@@ -50,5 +50,6 @@ export function useTodaySoFar(): Live<Today> {
 /** Asks for all of the above, the hero first, so that it is also the first to be read again after a save. */
 export function useIsSummaryPending(): boolean {
   const queries = [useLatestReadings(), useRecentReadings(), useTodaySoFar(), useLastDoses()];
-  return queries.some(({ isPending }) => isPending);
+  // A query that has failed is pending again while it retries, which must not take the screen away.
+  return queries.some(({ isPending, isFetched }) => isPending && !isFetched);
 }

@@ -1,0 +1,2 @@
+/** FlashList fills its first screen two rows at a time unless told otherwise, with a layout after each pair. */
+export const FEW_FIRST_PASSES = { initialDrawBatchSize: 12 };
