@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import type { EditorField } from '@/lib/domain/editor/draft';
@@ -6,7 +7,8 @@ import { useEditor } from '@/lib/hooks/editor/session';
 /** Gives the active field the caret, so that a hardware keyboard types where the keypad does. */
 export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
   const input = useRef<TextInput>(null);
-  const wantsFocus = useEditor(({ activeField, status }) => activeField === field && status === 'open');
+  const isActive = useEditor(({ activeField, status }) => activeField === field && status === 'open');
+  const wantsFocus = useIsFocused() && isActive;
   useEffect(() => {
     if (!wantsFocus) return;
     // Android leaves the note's keyboard up when focus moves to a field that has none.

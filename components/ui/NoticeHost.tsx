@@ -43,17 +43,17 @@ export function NoticeHost(): ReactElement | null {
   return (
     <View
       role="alert"
-      className="absolute w-[94%] max-w-[520px] flex-row flex-wrap items-center justify-end self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
+      className="absolute w-[94%] max-w-[520px] flex-row items-center self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
       style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
     >
-      <Text tone="page" maxScale={1.5} className="min-w-[140px] flex-1">
+      <Text tone="page" maxScale={1.5} className="flex-1">
         {notice.text}
       </Text>
       {notice.action && (
         <Pressable
           role="button"
           onPress={() => takeNoticeAction(notice)}
-          className="min-h-tap justify-center px-2 active:opacity-60"
+          className="min-h-tap justify-center px-1 active:opacity-60"
         >
           <Text bold tone="page" maxScale={1.5} className="underline">
             {notice.action.label}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTextScale } from '@/lib/platform/textScale';
 import type { RadioGroupProps } from './Chip';
 import { Text } from './Text';
 import type { TextSize } from './typeScale';
@@ -19,6 +20,7 @@ export function Segments<Value>({
   size,
   stacked,
 }: Props<Value>): ReactElement {
+  const isLarge = useTextScale() > 1.3;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-sm bg-well">
       {options.map((option) => {
@@ -30,7 +32,7 @@ export function Segments<Value>({
             aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-tap max-w-full min-w-tap grow items-center justify-center rounded-sm px-0.5 active:opacity-70 ${isChosen ? 'bg-accent' : ''}`}
+            className={`min-h-tap max-w-full min-w-tap grow items-center justify-center rounded-sm active:opacity-70 ${isLarge ? 'px-2' : 'px-0.5'} ${isChosen ? 'bg-accent' : ''}`}
           >
             <Text size={size} bold={isChosen} tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
               {stacked ? option.label.replace(' ', '\n') : option.label}

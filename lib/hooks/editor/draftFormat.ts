@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { createFormatter, type Formatter, type Units } from '../../domain/format';
 import { useFormat } from '../contexts';
 import { useDraft } from './session';
@@ -12,6 +13,6 @@ export function useFormatIn(): (units: Units) => Formatter {
 /** The formatter for the units that the draft was typed in. */
 export function useDraftFormat(): Formatter {
   const formatIn = useFormatIn();
-  const units = useDraft((draft) => draft.units);
+  const units = useDraft(useShallow((draft) => draft.units));
   return formatIn(units);
 }

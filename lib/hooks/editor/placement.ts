@@ -1,30 +1,53 @@
 import { router } from 'expo-router';
+import { useEditor } from './session';
 
 /** What the screen in front offers the editor: a column now, a column once unfolded, or neither. */
-export type EditorRoom = 'column' | 'folded' | 'none';
+type Room = 'column' | 'folded' | 'none';
 
-let roomInFront: EditorRoom = 'none';
+/** The screen in front is painted and at rest by then. */
+const PREPARE_AFTER_MS = 250;
 
-/** Returns how to withdraw the offer. */
-export function offerRoom(room: EditorRoom): () => void {
-  roomInFront = room;
-  return () => (roomInFront = 'none');
-}
-
-let roomBeneath: EditorRoom = 'none';
-let isCovering = false;
+let roomInFront: Room = 'none';
+let roomBeneath: Room = 'none';
+let isScreenMounted = false;
+let isScreenInFront = false;
 
 /** Brings the editor into view: in its column if there is one, or else over the screen. */
 export function showEditor(): void {
-  if (roomInFront === 'column' || isCovering) return;
+  if (roomInFront === 'column' || isScreenInFront) return;
   roomBeneath = roomInFront;
   router.navigate('/entry');
 }
 
-/** For the editor's own screen, while it is in front. Returns how to end it. */
-export function coverScreen(): () => void {
-  isCovering = true;
-  return () => (isCovering = false);
+/**
+ * For a screen that leads to the editor, while it is in front. An open draft comes into view. Otherwise the
+ * editor's screen is built out of sight, so that a tap has only to show it. Returns how to withdraw.
+ */
+export function offerRoom(room: Room): () => void {
+  roomInFront = room;
+  if (useEditor.getState().status === 'open') showEditor();
+  const timer = setTimeout(() => {
+    if (room === 'folded' && !isScreenMounted && useEditor.getState().status !== 'open')
+      router.prefetch('/entry');
+  }, PREPARE_AFTER_MS);
+  return () => {
+    clearTimeout(timer);
+    roomInFront = 'none';
+  };
+}
+
+/** An effect for the editor's own screen, while it is mounted. */
+export function noteScreenMounted(): () => void {
+  isScreenMounted = true;
+  return () => (isScreenMounted = false);
+}
+
+/** An effect for the editor's own screen, while it is in front. */
+export function noteScreenInFront(): () => void {
+  isScreenInFront = true;
+  // A link can reach the screen with nothing in hand.
+  if (useEditor.getState().status === 'resting') useEditor.setState({ status: 'open' });
+  return () => (isScreenInFront = false);
 }
 
 export function hasColumnWhenUnfolded(): boolean {

@@ -11,7 +11,7 @@ export interface NewEntryRequest {
 
 interface Session {
   /**
-   * `resting` is the blank form beside the Diary on a wide screen, until it is touched.
+   * `resting` is a blank form that nobody has touched: beside the Diary, or built out of sight.
    * `closed` keeps its draft on screen while the editor slides away, but takes no more input.
    */
   status: 'resting' | 'open' | 'saving' | 'closed';
