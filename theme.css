@@ -1,4 +1,7 @@
-@import 'tailwindcss';
+/* Without Tailwind's reset: React Native has its own, and a second slows every restyle in a browser. */
+@layer theme, base, components, utilities;
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/utilities.css' layer(utilities);
 @import 'uniwind';
 
 @theme {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import type { Amount } from '@/lib/domain/editor/draft';
 import { fieldAfter, withBackspace, withKey } from '@/lib/domain/editor/keypad';
 import { useFormat } from '@/lib/hooks/contexts';
@@ -10,6 +10,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const DIGIT_ROWS = ['123', '456', '789'];
+
+/** A browser would move the caret from the field to the key. */
+const KEEPS_CARET = Platform.OS === 'web' && { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
 function type(change: (amount: Amount) => Amount): void {
   const { activeField } = useEditor.getState();
@@ -57,7 +60,7 @@ export function Keypad({ keyHeight, onSave }: { keyHeight: number; onSave(): voi
   const { t } = useTranslation();
   const { decimalMark } = useFormat();
   return (
-    <View className="flex-row gap-1" style={{ height: 4 * keyHeight + 18 }}>
+    <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height: 4 * keyHeight + 18 }}>
       <View className="flex-1 gap-1">
         {DIGIT_ROWS.map((digits) => (
           <View key={digits} className="flex-1 flex-row gap-1">

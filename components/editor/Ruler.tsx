@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import { type KeyboardEvent, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -43,6 +43,8 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
   }
 
   const { position, drag } = useRulerMotion({ step, text, first, last, onStep: choose });
+  // A typed digit shows first, and the ruler's labels follow it.
+  const nearestTen = useDeferredValue(Math.round(step / 10) * 10);
   const spoken =
     mgdl === null
       ? t('editor.ruler.unset')
@@ -66,7 +68,7 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
         {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
         className="h-[48px] overflow-hidden"
       >
-        <RulerScale position={position} nearestTen={Math.round(step / 10) * 10} format={format} />
+        <RulerScale position={position} nearestTen={nearestTen} format={format} />
         <View
           className={`h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
         />

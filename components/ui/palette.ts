@@ -1,5 +1,6 @@
-import { Uniwind, useUniwind } from 'uniwind';
+import { useUniwind } from 'uniwind';
 import type { GlucoseRange } from '@/lib/domain/glucose';
+import { themeColour } from '@/lib/platform/themeColour';
 
 const RANGE_TOKENS = {
   veryLow: 'very-low',
@@ -35,7 +36,7 @@ export interface Palette extends Record<keyof typeof TOKENS, string> {
 function colours<Name extends string>(tokens: Record<Name, string>, suffix = ''): Record<Name, string> {
   const pairs = Object.entries(tokens).map(([name, token]) => [
     name,
-    Uniwind.getCSSVariable(`--color-${token}${suffix}`),
+    themeColour(`--color-${token}${suffix}`),
   ]);
   return Object.fromEntries(pairs);
 }

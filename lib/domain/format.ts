@@ -10,7 +10,8 @@ import type { Share } from './statistics';
 import type { Target } from './targets';
 import { type Day, DAY_MS, dayOf, MINUTE_MS, minuteOfDay, type Moment, startOfMinute } from './time';
 
-const DATE_LOCALES = { en: enUS, ru };
+// Functions, so that only the language in use is loaded.
+const DATE_LOCALES = { en: () => enUS, ru: () => ru };
 export type Language = keyof typeof DATE_LOCALES;
 
 export interface Conventions {
@@ -74,7 +75,7 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     number(shownCarbs(grams, units), carbUnit === 'bu' ? 1 : undefined);
   const date = (day: Day, style: DateStyle): string =>
     formatDate(new UTCDateMini(day * DAY_MS), t(`common.datePattern.${style}`), {
-      locale: DATE_LOCALES[language],
+      locale: DATE_LOCALES[language](),
     });
   const yearOf = (day: Day): number => new Date(day * DAY_MS).getUTCFullYear();
 
