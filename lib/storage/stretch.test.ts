@@ -113,3 +113,21 @@ test('the list and the calendar scan no entries', async () => {
   });
   expect(scans).toEqual([]);
 });
+
+test('opening three years of sensor readings reads the same as opening one week', async () => {
+  async function opened(days) {
+    const diary = await diaryOf((empty) =>
+      addEntries(empty, readingsEvery(5 * MINUTE_MS, days * 288), 'csv'),
+    );
+    await fillDiary(diary, { count: 28 });
+    const sizes = [];
+    const all = async (query, params) => {
+      const rows = await diary.sql.all(query, params);
+      sizes.push(rows.length);
+      return rows;
+    };
+    const { days: read } = await readStretch({ all }, TOP, []);
+    return { sizes, readings: read.map(({ sensor }) => sensor.mgdl.length) };
+  }
+  expect(await opened(3 * 365)).toEqual(await opened(7));
+});
