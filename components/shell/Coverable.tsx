@@ -1,14 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
-import { Platform, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-/** A browser would let the Tab key wander into a screen that another one covers. */
+/** A browser would go on painting a screen that another covers, and let the Tab key wander into it. */
 export function Coverable({ children }: { children: ReactNode }): ReactElement {
-  // Deferred, because the browser restyles the whole screen for it.
-  const isCovered = !useDeferredValue(useIsFocused());
   return (
-    <View className="flex-1" {...(Platform.OS === 'web' && { inert: isCovered })}>
-      {children}
-    </View>
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>{children}</View>
   );
 }

@@ -1,4 +1,10 @@
-import { QueryClient, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Database, Sql, Topic } from '../storage/database';
 import { useDiary } from './contexts';
 
@@ -10,6 +16,8 @@ declare module '@tanstack/react-query' {
 }
 
 export function createLiveQueries(): QueryClient {
+  // An answer is shown at once, not after a timer that lets a frame slip by.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     // Writes are the only thing that makes an answer old, and nothing here needs a network.
     defaultOptions: { queries: { staleTime: Infinity, gcTime: 10_000, retry: false, networkMode: 'always' } },
