@@ -1,11 +1,10 @@
 import type { Diary } from '../lib/actions/diary';
 import type { ImportReport } from '../lib/domain/csv/report';
 import { glucoseStatistics } from '../lib/domain/statistics';
+import { ALL_TIME } from '../lib/domain/time';
 import { dailyTotals } from '../lib/storage/logged';
 import { readingSeries } from '../lib/storage/readings';
 import { createTranslator } from '../locales';
-
-const ALL_TIME = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
 
 /** What `npm run inspect` prints, worked out by the queries and rules behind the Charts tab. */
 export async function diaryFigures({ db }: Diary, { imported, skipped }: ImportReport): Promise<object> {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type PeriodSpan, stepped } from '@/lib/domain/charts/period';
+import { stepped } from '@/lib/domain/charts/period';
 import { daysName } from '@/lib/domain/charts/wording';
+import type { Span } from '@/lib/domain/time';
 import { PERIOD_LENGTHS } from '@/lib/domain/settings';
 import type { PeriodChoice } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/charts/wording';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text';
 interface Props {
   choice: PeriodChoice;
   /** Of the figures on screen, so that they never stand under another period's name. */
-  span: PeriodSpan | undefined;
+  span: Span | undefined;
 }
 
 export function PeriodPicker({ choice, span }: Props): ReactElement {

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Wording } from '@/lib/domain/diary/words';
+import type { EntryWording } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
 import { useFormat, useMedications } from '@/lib/hooks/contexts';
 import { useDeleteEntry } from '@/lib/hooks/deleteEntry';
@@ -11,7 +11,7 @@ import { useTextScale } from '@/lib/platform/textScale';
 const DETAILS_WIDTH = 205;
 
 /** What every row needs, gathered once for the list so that a row costs one context and no subscriptions. */
-export interface RowTools extends Wording {
+export interface RowTools extends EntryWording {
   /** Of the list. */
   width: number;
   /** Of the time and glucose columns. */

@@ -1,21 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { daysName } from '@/lib/domain/charts/wording';
 import { CONTEXTS } from '@/lib/domain/entry';
 import type { Formatter } from '@/lib/domain/format';
 import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
-import { dayOf } from '@/lib/domain/time';
+import { dayOf, type Span } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { useFormat } from '@/lib/hooks/contexts';
 import { useDevice } from '@/lib/hooks/device';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { Chip } from '../ui/Chip';
 
-function spanName(span: NonNullable<Search['span']>, format: Formatter, timeZone: string): string {
-  if ('firstDay' in span) {
-    const last = format.date(span.lastDay, 'dayMonthYear');
-    return span.firstDay === span.lastDay ? last : `${format.date(span.firstDay, 'dayMonth')} – ${last}`;
-  }
+function spanName(span: Span, format: Formatter, timeZone: string): string {
+  if ('firstDay' in span) return daysName(format, span);
   return [span.fromMs, span.toMs]
     .map((atMs) => momentIn(timeZone, atMs))
     .map((moment) => `${format.date(dayOf(moment), 'dayMonth')} ${format.time(moment)}`)

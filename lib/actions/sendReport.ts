@@ -1,13 +1,13 @@
 import { extent } from 'd3-array';
 import { type Period, spanOf } from '../domain/charts/period';
 import type { Review } from '../domain/charts/review';
-import type { Wording } from '../domain/charts/wording';
 import type { DiaryDay } from '../domain/diary/day';
+import type { Wording } from '../domain/format';
 import { reportHtml } from '../domain/report/document';
 import { daysWithin } from '../domain/report/logbook';
 import type { Report } from '../domain/report/report';
 import { targetsFor } from '../domain/targets';
-import { type Day, DAY_MS, dayOf, type Moment, startOfMinute } from '../domain/time';
+import { dayOf, isoDate, type Moment, startOfMinute } from '../domain/time';
 import { momentIn } from '../domain/zone';
 import type { Printer } from '../platform/print/printer.types';
 import type { Sql } from '../storage/database';
@@ -41,15 +41,12 @@ async function readReport(sql: Sql, { t, format, period }: ReportRequest, madeAt
   return { t, format, review, logbook, settings, medications, targets: targetsFor(settings, custom), madeAt };
 }
 
-function fileName({ length }: Period, lastDay: Day): string {
-  return `glucose-report-${new Date(lastDay * DAY_MS).toISOString().slice(0, 10)}-${length}d.pdf`;
-}
-
 /** Builds the report from the diary as it stands at one moment, then shares or prints it. */
 export async function sendReport(diary: Diary, printer: Printer, request: ReportRequest): Promise<void> {
   const { period, delivery } = request;
   const now = momentIn(diary.clock.timeZone(), startOfMinute(diary.clock.nowMs()));
   const report = await diary.db.read((sql) => readReport(sql, request, now));
-  await printer[delivery](reportHtml(report), fileName(period, period.lastDay ?? dayOf(now)));
+  const fileName = `glucose-report-${isoDate(period.lastDay ?? dayOf(now))}-${period.length}d.pdf`;
+  await printer[delivery](reportHtml(report), fileName);
   countUse(diary, 'reportShared');
 }

@@ -55,6 +55,12 @@ export interface Formatter extends Conventions, Units {
   failure(error: unknown): string;
 }
 
+/** What it takes to put a value into words. */
+export interface Wording {
+  t: TFunction;
+  format: Formatter;
+}
+
 const NO_BREAK = '\u00a0';
 
 export function createFormatter(t: TFunction, conventions: Conventions, units: Units): Formatter {

@@ -1,4 +1,5 @@
-import type { Moment } from './time';
+import { bisectLeft, bisectRight } from 'd3-array';
+import type { InstantSpan, Moment } from './time';
 
 export interface Reading extends Moment {
   mgdl: number;
@@ -13,4 +14,11 @@ export interface ReadingSeries {
 
 export function readingAt(series: ReadingSeries, index: number): Reading {
   return { atMs: series.atMs[index]!, offsetMin: series.offsetMin[index]!, mgdl: series.mgdl[index]! };
+}
+
+export function seriesWithin(series: ReadingSeries, { fromMs, toMs }: InstantSpan): ReadingSeries {
+  const start = bisectLeft(series.atMs, fromMs);
+  const end = bisectRight(series.atMs, toMs);
+  const cut = (column: number[]): number[] => column.slice(start, end);
+  return { atMs: cut(series.atMs), offsetMin: cut(series.offsetMin), mgdl: cut(series.mgdl) };
 }

@@ -23,6 +23,11 @@ export interface InstantSpan {
   toMs: number;
 }
 
+/** Whole local days, or a stretch between two instants. */
+export type Span = DaySpan | InstantSpan;
+
+export const ALL_TIME: InstantSpan = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
+
 export interface Clock {
   nowMs(): number;
   /** The phone's IANA zone, such as Europe/Berlin. */
@@ -40,6 +45,11 @@ export function dayOf(moment: Moment): Day {
 
 export function minuteOfDay(moment: Moment): number {
   return Math.floor((wallMsOf(moment) % DAY_MS) / MINUTE_MS);
+}
+
+/** As in 2027-01-31. */
+export function isoDate(day: Day): string {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** 1 is Monday and 7 is Sunday. */

@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import type { Day, DaySpan, InstantSpan } from '../domain/time';
+import type { Day, Span } from '../domain/time';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -20,7 +20,7 @@ export function showTimeline(day: Day): void {
   showTab({ pathname: '/charts', params: { day } });
 }
 
-export function showLows(span: DaySpan | InstantSpan): void {
+export function showLows(span: Span): void {
   router.push({ pathname: '/search', params: { filter: 'lows', ...span } });
 }
 

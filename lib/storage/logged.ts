@@ -1,8 +1,9 @@
 import type { Entry } from '../domain/entry';
+import type { Span } from '../domain/time';
 import type { DayTotals } from '../domain/totals';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
-import { IN_SPAN, type Span, spanParams } from './span';
+import { IN_SPAN, spanParams } from './span';
 
 /** Every entry but the bare imported readings, oldest first. A sensor adds nothing to its cost. */
 export function loggedEntries(sql: Sql, span: Span): Promise<Entry[]> {

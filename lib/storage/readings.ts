@@ -1,8 +1,9 @@
 import type { Entry } from '../domain/entry';
 import type { ReadingSeries } from '../domain/readings';
+import type { Span } from '../domain/time';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
-import { IN_SPAN, type Span, spanParams } from './span';
+import { IN_SPAN, spanParams } from './span';
 
 /** Three JSON arrays in one row cross from SQLite many times faster than a row per reading. */
 export async function readingSeries(sql: Sql, span: Span): Promise<ReadingSeries> {

@@ -4,12 +4,12 @@ import { spreadsOf } from '../domain/charts/spread';
 import type { Context, Entry } from '../domain/entry';
 import type { GlucoseUnit } from '../domain/glucose';
 import { glucoseStatistics } from '../domain/statistics';
-import type { Day } from '../domain/time';
+import type { Day, Span } from '../domain/time';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
 import { dailyTotals } from './logged';
 import { readingSeries } from './readings';
-import { IN_SPAN, type Span, spanParams } from './span';
+import { IN_SPAN, spanParams } from './span';
 
 async function readingsByContext(sql: Sql, span: Span): Promise<ContextReadings> {
   const rows = await sql.all<{ context: Context; mgdl: string }>(

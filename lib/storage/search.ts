@@ -3,12 +3,11 @@ import { foldText } from '../domain/folding';
 import { type GlucoseUnit, RANGE_LIMITS_MGDL, rangeOf } from '../domain/glucose';
 import type { Medication } from '../domain/medication';
 import { asksForLogged, type Found, MOST_COUNTED, type Search, termsOf } from '../domain/search/search';
+import { ALL_TIME } from '../domain/time';
 import type { SqlValue } from '../platform/sqlConnection';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
 import { IN_SPAN, spanParams } from './span';
-
-const ALL_TIME = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
 
 export interface SearchScope {
   medications: Medication[];

@@ -1,7 +1,4 @@
-import { type DaySpan, type InstantSpan, instantsAround } from '../domain/time';
-
-/** Whole local days, or a stretch between two instants. */
-export type Span = DaySpan | InstantSpan;
+import { instantsAround, type Span } from '../domain/time';
 
 /**
  * A condition on `entries` that the indexes by time can serve. It takes `spanParams` as ?1 to ?4.

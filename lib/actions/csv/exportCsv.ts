@@ -1,5 +1,5 @@
 import { CSV_OPENING, csvLines } from '../../domain/csv/lines';
-import { wallMsOf } from '../../domain/time';
+import { dayOf, isoDate } from '../../domain/time';
 import { momentNow } from '../../domain/zone';
 import type { CsvFiles } from '../../platform/files/csvFiles.types';
 import { entryCount, forEachCsvPage } from '../../storage/csv';
@@ -14,7 +14,7 @@ export async function exportCsv(
   onProgress: (progress: number) => void = () => {},
 ): Promise<number> {
   const now = momentNow(diary.clock);
-  const file = await files.create(`glucose-diary-${new Date(wallMsOf(now)).toISOString().slice(0, 10)}.csv`);
+  const file = await files.create(`glucose-diary-${isoDate(dayOf(now))}.csv`);
   let written = 0;
   await diary.db.read(async (sql) => {
     const total = await entryCount(sql);

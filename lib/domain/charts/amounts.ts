@@ -1,7 +1,8 @@
 import { mean, sum } from 'd3-array';
+import type { Wording } from '../format';
 import type { DayTotals } from '../totals';
 import { tenth } from './plot';
-import { BLANK, type Wording } from './wording';
+import { BLANK } from './wording';
 
 /** What is logged beside glucose, in the order it is shown. */
 export const AMOUNTS = ['carbs', 'rapid', 'basal'] as const;

@@ -1,10 +1,11 @@
 import { mean, sum } from 'd3-array';
 import { type Context, CONTEXTS } from '../entry';
+import type { Wording } from '../format';
 import type { GlucoseUnit } from '../glucose';
 import type { Share } from '../statistics';
 import { placeAgainst, type Target, type Targets } from '../targets';
 import type { Review } from './review';
-import { readingCount, type Wording } from './wording';
+import { readingCount } from './wording';
 
 const ARROWS = { below: ' ↓', within: '', above: ' ↑' };
 

@@ -1,12 +1,11 @@
 import { least, range } from 'd3-array';
-import { DAY_MS, HOUR_MS, type InstantSpan, MINUTE_MS, type Moment } from '../time';
-import type { PeriodSpan } from './period';
+import { DAY_MS, HOUR_MS, type InstantSpan, MINUTE_MS, type Moment, type Span } from '../time';
 
 /**
  * The instants of a one-day period. A calendar day starts at its first entry's offset and ends at its last's,
  * so a day with a clock change is 23 or 25 hours long.
  */
-export function instantsOf(span: PeriodSpan, moments: Moment[]): InstantSpan {
+export function instantsOf(span: Span, moments: Moment[]): InstantSpan {
   if ('fromMs' in span) return span;
   return {
     fromMs: span.firstDay * DAY_MS - moments[0]!.offsetMin * MINUTE_MS,

@@ -1,7 +1,7 @@
+import type { Wording } from '../format';
 import type { GlucoseRange } from '../glucose';
 import type { InsulinKind } from '../medication';
 import type { Day } from '../time';
-import type { Wording } from './wording';
 
 /** A colour by its job. The screen and the report each have their own. */
 export type Ink = GlucoseRange | InsulinKind | 'carbs' | 'band' | 'grid' | 'line' | 'median' | 'text';

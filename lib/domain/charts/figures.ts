@@ -1,3 +1,4 @@
+import type { Wording } from '../format';
 import {
   GLUCOSE_RANGES,
   GLUCOSE_DECIMALS,
@@ -10,7 +11,7 @@ import { type GlucoseStatistics, rangeShares, type Share } from '../statistics';
 import { dayCount, isSeveralDays } from './period';
 import { tenth } from './plot';
 import type { Review } from './review';
-import { BLANK, type Wording } from './wording';
+import { BLANK } from './wording';
 
 const MIN_READINGS = 3;
 const EA1C_MIN_DAYS = 14;

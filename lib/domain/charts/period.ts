@@ -1,6 +1,15 @@
 import { FUTURE_ALLOWANCE_MS } from '../entry';
 import type { PeriodLength } from '../settings';
-import { type Day, DAY_MS, dayOf, type DaySpan, type InstantSpan, MINUTE_MS, type Moment } from '../time';
+import {
+  type Day,
+  DAY_MS,
+  dayOf,
+  type DaySpan,
+  type InstantSpan,
+  MINUTE_MS,
+  type Moment,
+  type Span,
+} from '../time';
 
 export interface Period {
   length: PeriodLength;
@@ -8,19 +17,19 @@ export interface Period {
   lastDay: Day | null;
 }
 
-export type PeriodSpan = DaySpan | InstantSpan;
+/** From the start of the current minute. It runs on a little, since an entry may be timed ahead of the clock. */
+export function last24Hours(minuteMs: number): InstantSpan {
+  return { fromMs: minuteMs - DAY_MS, toMs: minuteMs + MINUTE_MS + FUTURE_ALLOWANCE_MS };
+}
 
 /** `now` is the start of the current minute. */
-export function spanOf({ length, lastDay }: Period, now: Moment): PeriodSpan {
-  // An entry may be timed a little ahead of the clock, and must not be missing until then.
-  if (length === 1 && lastDay === null) {
-    return { fromMs: now.atMs - DAY_MS, toMs: now.atMs + MINUTE_MS + FUTURE_ALLOWANCE_MS };
-  }
+export function spanOf({ length, lastDay }: Period, now: Moment): Span {
+  if (length === 1 && lastDay === null) return last24Hours(now.atMs);
   const last = lastDay ?? dayOf(now);
   return { firstDay: last - length + 1, lastDay: last };
 }
 
-export function spanBefore(span: PeriodSpan): PeriodSpan {
+export function spanBefore(span: Span): Span {
   if ('fromMs' in span) return { fromMs: span.fromMs - DAY_MS, toMs: span.fromMs - 1 };
   return { firstDay: span.firstDay - dayCount(span), lastDay: span.firstDay - 1 };
 }
@@ -39,6 +48,6 @@ export function stepped({ length, lastDay }: Period, direction: -1 | 1, today: D
   return periodEndingOn(length, Math.min(day, today), today);
 }
 
-export function isSeveralDays(span: PeriodSpan): span is DaySpan {
+export function isSeveralDays(span: Span): span is DaySpan {
   return 'firstDay' in span && span.lastDay > span.firstDay;
 }

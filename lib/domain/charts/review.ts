@@ -1,16 +1,15 @@
 import type { Context, Entry } from '../entry';
 import type { ReadingSeries } from '../readings';
 import type { GlucoseStatistics } from '../statistics';
-import type { Day } from '../time';
+import type { Day, Span } from '../time';
 import type { DayTotals } from '../totals';
-import type { PeriodSpan } from './period';
 import type { DaySpread, HourSpread } from './spread';
 
 export type ContextReadings = Partial<Record<Context, number[]>>;
 
 /** All that Charts and the report show of one period. */
 export interface Review {
-  span: PeriodSpan;
+  span: Span;
   series: ReadingSeries;
   /** Null without readings. */
   statistics: GlucoseStatistics | null;

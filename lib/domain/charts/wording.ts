@@ -1,11 +1,5 @@
-import type { TFunction } from 'i18next';
-import type { Formatter } from '../format';
+import type { Formatter, Wording } from '../format';
 import type { DaySpan } from '../time';
-
-export interface Wording {
-  t: TFunction;
-  format: Formatter;
-}
 
 /** "24 Dec – 6 Jan 2027", or one day with its weekday. */
 export function daysName(format: Formatter, { firstDay, lastDay }: DaySpan): string {

@@ -1,4 +1,4 @@
-import type { Day, DaySpan, InstantSpan } from '../time';
+import type { Day, Span } from '../time';
 
 // A link can carry anything, so only as many digits as a date can have are read.
 function wholeNumber(param: unknown, digits: number): number | null {
@@ -10,7 +10,7 @@ export function dayParam(param: unknown): Day | null {
   return wholeNumber(param, 5);
 }
 
-export function spanParam(params: Record<string, unknown>): DaySpan | InstantSpan | null {
+export function spanParam(params: Record<string, unknown>): Span | null {
   const [firstDay, lastDay] = [dayParam(params.firstDay), dayParam(params.lastDay)];
   if (firstDay !== null && lastDay !== null) return { firstDay, lastDay };
   const [fromMs, toMs] = [wholeNumber(params.fromMs, 13), wholeNumber(params.toMs, 13)];

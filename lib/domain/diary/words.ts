@@ -1,13 +1,10 @@
-import type { TFunction } from 'i18next';
 import type { EntryValues } from '../entry';
-import type { Formatter } from '../format';
+import type { Wording } from '../format';
 import type { Medication } from '../medication';
 import { readingAt, type ReadingSeries } from '../readings';
 import { type DiaryDay, lowestOfEachLow } from './day';
 
-export interface Wording {
-  t: TFunction;
-  format: Formatter;
+export interface EntryWording extends Wording {
   medications: Medication[];
 }
 
@@ -26,7 +23,7 @@ export interface EntryWords {
   insulin: string;
 }
 
-export function entryWords(entry: EntryValues, { t, format, medications }: Wording): EntryWords {
+export function entryWords(entry: EntryValues, { t, format, medications }: EntryWording): EntryWords {
   const { glucoseMgdl, context, carbsGrams, insulinUnits, medicationId } = entry;
   const medication = medications.find(({ id }) => id === medicationId)?.name ?? '';
   return {
@@ -44,7 +41,7 @@ export function joinWords(words: (string | false | null)[], separator = ' · '):
 }
 
 /** "Average 128 · 105 g · 24 units". */
-export function dayWords(day: DiaryDay, { t, format }: Omit<Wording, 'medications'>): string {
+export function dayWords(day: DiaryDay, { t, format }: Wording): string {
   const units = (day.rapidUnits ?? 0) + (day.basalUnits ?? 0);
   return joinWords([
     day.meanMgdl !== null && t('diary.dayAverage', { glucose: format.glucose(day.meanMgdl) }),
@@ -62,7 +59,7 @@ export interface SensorWords {
   lows: string;
 }
 
-export function sensorWords(series: ReadingSeries, { t, format }: Omit<Wording, 'medications'>): SensorWords {
+export function sensorWords(series: ReadingSeries, { t, format }: Wording): SensorWords {
   const count = series.mgdl.length;
   const lows = lowestOfEachLow(series).map(({ mgdl }) => mgdl);
   return {

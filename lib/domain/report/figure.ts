@@ -1,5 +1,5 @@
 import { type Canvas, type Chart, type Drawing, type Ink, paintOf, swatchOf } from '../charts/drawing';
-import type { Wording } from '../charts/wording';
+import type { Wording } from '../format';
 import { markup, type Html } from './html';
 
 /** Greys, so that the report is the same from any printer. Darker is further from the range. */

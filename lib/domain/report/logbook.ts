@@ -3,23 +3,18 @@ import { type DiaryDay, lowestOfEachLow } from '../diary/day';
 import { entryWords, joinWords, sensorWords } from '../diary/words';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
-import type { ReadingSeries } from '../readings';
+import { type ReadingSeries, seriesWithin } from '../readings';
 import { glucoseStatistics, rangeShares } from '../statistics';
 import type { InstantSpan } from '../time';
 import { markup, type Html, row } from './html';
 import type { Report } from './report';
 
 /** Whole days cut down to a period that starts and ends within them. */
-export function daysWithin(days: DiaryDay[], { fromMs, toMs }: InstantSpan): DiaryDay[] {
-  const isWithin = (atMs: number): boolean => atMs >= fromMs && atMs <= toMs;
-  return days.flatMap(({ entries: all, sensor: whole, ...day }) => {
-    const cut = (column: keyof ReadingSeries): number[] =>
-      whole?.[column].filter((_, index) => isWithin(whole.atMs[index]!)) ?? [];
-    const series = { atMs: cut('atMs'), offsetMin: cut('offsetMin'), mgdl: cut('mgdl') };
-    const [entries, sensor] = [
-      all.filter(({ atMs }) => isWithin(atMs)),
-      series.atMs.length > 0 ? series : null,
-    ];
+export function daysWithin(days: DiaryDay[], span: InstantSpan): DiaryDay[] {
+  return days.flatMap((day) => {
+    const entries = day.entries.filter(({ atMs }) => atMs >= span.fromMs && atMs <= span.toMs);
+    const series = day.sensor && seriesWithin(day.sensor, span);
+    const sensor = series?.atMs.length ? series : null;
     return entries.length > 0 || sensor ? { ...day, entries, sensor } : [];
   });
 }

@@ -1,6 +1,6 @@
 import type { Context, Entry } from '../entry';
 import { foldText } from '../folding';
-import { type Day, dayOf, type DaySpan, type InstantSpan } from '../time';
+import { type Day, dayOf, type Span } from '../time';
 
 /** An entry must meet all of it. */
 export interface Search {
@@ -12,7 +12,7 @@ export interface Search {
   hasCarbs: boolean;
   hasInsulin: boolean;
   hasNote: boolean;
-  span: DaySpan | InstantSpan | null;
+  span: Span | null;
 }
 
 export const BLANK_SEARCH: Search = {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Wording } from '../../domain/charts/wording';
+import type { Wording } from '../../domain/format';
 import { useFormat } from '../contexts';
 
 export function useWording(): Wording {
