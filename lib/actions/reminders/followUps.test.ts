@@ -44,6 +44,14 @@ test.each([
   expect(phone.waitUntil('23:59')).toEqual(rings);
 });
 
+test('a ring that comes over an hour late, at any millisecond, can be snoozed', async () => {
+  const phone = await phoneWith([NIGHTLY]);
+  phone.waitUntil('23:10');
+  const [ring] = await phone.scheduler.shown();
+  await phone.act(snoozeRing, { ...ring, atMs: phone.diary.clock.now - 1 });
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 23:25']);
+});
+
 test('snoozing what is logged already says so, and stays quiet', async () => {
   const phone = await phoneWith([NIGHTLY]);
   phone.waitUntil('22:01');

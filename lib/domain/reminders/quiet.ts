@@ -32,7 +32,7 @@ export function quietFrom(kind: Prompt['kind'], dueMs: number, { reminders, time
     const { atMs } = occurrenceAfter(other, previousMs, timeZone);
     if (atMs < dueMs) previousMs = atMs;
   }
-  return (previousMs + dueMs) / 2;
+  return Math.ceil((previousMs + dueMs) / 2);
 }
 
 /** The first entry from `sinceMs` on that holds what the prompt asks for. */
