@@ -8,20 +8,29 @@ export async function newestSeq(sql: Sql): Promise<number> {
   return row?.seq ?? 0;
 }
 
-const HELD_IN_SECOND = `deleted_at IS NULL AND at_ms BETWEEN value * 1000 AND value * 1000 + 999 AND seq <= ?2`;
+const heldIn = (atMs: string): string =>
+  `deleted_at IS NULL AND ${atMs} BETWEEN value * 60000 AND value * 60000 + 59999 AND seq <= ?2`;
 
-/** What the diary held at `upToSeq` in these seconds. Between them, the two indexes cover every entry. */
-export async function valuesHeldIn(sql: Sql, seconds: number[], upToSeq: number): Promise<HeldValues[]> {
-  const columns = 'value, glucose_mgdl, carbs_g, insulin_units, medication_id';
+/**
+ * What the diary held at `upToSeq` in these minutes, before edits too. Between them, the two indexes cover
+ * every entry. An insulin that has been deleted since the edit is left out.
+ */
+export async function valuesHeldIn(sql: Sql, minutes: number[], upToSeq: number): Promise<HeldValues[]> {
+  const values = 'at_ms, glucose_mgdl, carbs_g, insulin_units, medication_id';
   const [row] = await sql.all<{ held: string }>(
-    `SELECT json_group_array(json_array(${columns})) AS held FROM (
-       SELECT ${columns} FROM json_each(?1) CROSS JOIN entries INDEXED BY readings_by_time
-       WHERE glucose_mgdl IS NOT NULL AND ${HELD_IN_SECOND}
+    `SELECT json_group_array(json_array(${values}, id, context, note)) AS held FROM (
+       SELECT ${values}, entries.id, context, note FROM json_each(?1) CROSS JOIN entries INDEXED BY readings_by_time
+       WHERE glucose_mgdl IS NOT NULL AND ${heldIn('at_ms')}
        UNION ALL
-       SELECT ${columns} FROM json_each(?1) CROSS JOIN entries INDEXED BY logged_by_time
-       WHERE glucose_mgdl IS NULL AND is_bare = 0 AND ${HELD_IN_SECOND}
+       SELECT ${values}, entries.id, context, note FROM json_each(?1) CROSS JOIN entries INDEXED BY logged_by_time
+       WHERE glucose_mgdl IS NULL AND is_bare = 0 AND ${heldIn('at_ms')}
+       UNION ALL
+       SELECT was.at_ms, was.glucose_mgdl, was.carbs_g, was.insulin_units,
+         (SELECT id FROM medications WHERE medications.id = was.medication_id), entries.id, context, note
+       FROM json_each(?1) CROSS JOIN earlier_values AS was CROSS JOIN entries ON seq = entry_seq
+       WHERE ${heldIn('was.at_ms')}
      )`,
-    [JSON.stringify(seconds), upToSeq],
+    [JSON.stringify(minutes), upToSeq],
   );
   return JSON.parse(row!.held);
 }

@@ -82,20 +82,14 @@ export async function insertEntries(
   );
 }
 
-/** Resolves to false if the entry is gone or deleted. `updatedAt` always rises, even if the clock fell. */
-export async function updateEntry(
-  sql: Sql,
-  id: string,
-  values: EntryValues,
-  nowMs: number,
-): Promise<boolean> {
-  const changed = await sql.run(
+/** `updatedAt` always rises, even if the clock fell. */
+export async function updateEntry(sql: Sql, id: string, values: EntryValues, nowMs: number): Promise<void> {
+  await sql.run(
     `UPDATE entries SET ${VALUE_COLUMNS.map((column) => `${column} = ?`).join()},
        updated_at = max(?, updated_at + 1)
      WHERE id = ? AND deleted_at IS NULL`,
     [...valueCells(values), nowMs, id],
   );
-  return changed > 0;
 }
 
 export async function entryById(sql: Sql, id: string): Promise<Entry | null> {

@@ -7,6 +7,8 @@ import { publicDataPath } from './publicData';
 
 export const CSV_HEADER = CSV_COLUMNS.join();
 
+export const csvOf = (...rows) => `${CSV_HEADER}\n${rows.join('\n')}\n`;
+
 /** Imports text or bytes with the app's own importer, and resolves to its report. */
 export const importText = (diary, content) => importCsv(diary, bytesAsFile(Buffer.from(content)));
 

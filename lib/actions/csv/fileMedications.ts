@@ -1,24 +1,25 @@
 import type { EntryValues } from '../../domain/entry';
 import type { InsulinKind, Medication } from '../../domain/medication';
+import { nameKey } from '../../domain/profile/medicationForm';
 import type { Sql } from '../../storage/database';
 import { allMedications, putMedication } from '../../storage/medications';
 
 export interface FileMedications {
   idOf(name: string, kind: InsulinKind | null): string | null;
-  /** A name that the diary lacks may be the old name of any insulin of its kind, whose doses must not double. */
+  /** An insulin that the diary lacks may be one whose name or kind has changed, and its doses must not double. */
   mayBeSame(fileId: string, heldId: string): boolean;
   /** Adds to the diary the new medications that these entries use. */
   saveUsedBy(entries: EntryValues[]): Promise<void>;
 }
 
-/** Matches a file's medication names, in any case, with the diary's, and makes up the rest. */
+/** Matches a file's medication names, ignoring case and accents, with the diary's, and makes up the rest. */
 export async function fileMedications(sql: Sql, newId: () => string): Promise<FileMedications> {
   const byName = new Map<string, Medication[]>();
   const added = new Map<string, Medication>();
   const saved = new Set<string>();
 
   function namesakes(name: string): Medication[] {
-    const key = name.toLowerCase();
+    const key = nameKey(name);
     if (!byName.has(key)) byName.set(key, []);
     return byName.get(key)!;
   }
@@ -38,8 +39,12 @@ export async function fileMedications(sql: Sql, newId: () => string): Promise<Fi
       added.set(medication.id, medication);
       return medication.id;
     },
-    mayBeSame: (fileId, heldId) =>
-      fileId === heldId || held.some(({ id, kind }) => id === heldId && kind === added.get(fileId)?.kind),
+    mayBeSame(fileId, heldId) {
+      const unknown = added.get(fileId);
+      if (!unknown) return fileId === heldId;
+      const { name, kind } = held.find(({ id }) => id === heldId)!;
+      return kind === unknown.kind || nameKey(name) === nameKey(unknown.name);
+    },
     async saveUsedBy(entries) {
       for (const { medicationId } of entries) {
         const medication = medicationId !== null && added.get(medicationId);

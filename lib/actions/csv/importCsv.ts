@@ -1,13 +1,26 @@
-import { secondOf, withoutHeld } from '../../domain/csv/duplicates';
+import { minutesOf, sortRows } from '../../domain/csv/duplicates';
 import { readEntries } from '../../domain/csv/entries';
 import type { ImportReport } from '../../domain/csv/report';
 import type { ByteSource } from '../../domain/csv/table';
+import type { EntryValues } from '../../domain/entry';
 import { newestSeq, valuesHeldIn } from '../../storage/csv';
-import { insertEntries } from '../../storage/entries';
+import type { Sql } from '../../storage/database';
+import { entryById, insertEntries, updateEntry } from '../../storage/entries';
 import type { Diary } from '../diary';
 import { importedIds } from '../importedIds';
 import { countUse } from '../sideEffects';
 import { fileMedications } from './fileMedications';
+
+/** Gives a held entry the row's note and context, where it has none. */
+async function fillIn(sql: Sql, id: string, row: EntryValues, nowMs: number): Promise<void> {
+  const entry = (await entryById(sql, id))!;
+  await updateEntry(
+    sql,
+    id,
+    { ...entry, context: entry.context ?? row.context, note: entry.note || row.note },
+    nowMs,
+  );
+}
 
 /** All or nothing. A file that cannot be trusted as a whole rejects with a `CsvRefusal`. */
 export async function importCsv(
@@ -21,20 +34,21 @@ export async function importCsv(
     // Only what was there before counts as present, so identical rows of one file all come in.
     const seqBefore = await newestSeq(sql);
     const withIds = importedIds(newId);
-    let [imported, alreadyPresent] = [0, 0];
+    const counts = { imported: 0, alreadyPresent: 0, otherNotes: 0 };
 
     const rules = { clock, medicationId: medications.idOf };
     const leftovers = await readEntries(file, rules, async (entries, progress) => {
-      const held =
-        seqBefore > 0 ? await valuesHeldIn(sql, [...new Set(entries.map(secondOf))], seqBefore) : [];
-      const fresh = withoutHeld(entries, held, medications.mayBeSame);
+      const held = seqBefore > 0 ? await valuesHeldIn(sql, minutesOf(entries), seqBefore) : [];
+      const { fresh, fuller, otherNotes } = sortRows(entries, held, medications.mayBeSame);
       await medications.saveUsedBy(fresh);
       await insertEntries(sql, withIds(fresh), 'csv', clock.nowMs());
-      imported += fresh.length;
-      alreadyPresent += entries.length - fresh.length;
+      for (const [id, row] of fuller) await fillIn(sql, id, row, clock.nowMs());
+      counts.imported += fresh.length;
+      counts.alreadyPresent += entries.length - fresh.length;
+      counts.otherNotes += otherNotes;
       onProgress(progress);
     });
-    return { imported, alreadyPresent, ...leftovers };
+    return { ...counts, ...leftovers };
   });
   countUse(diary, 'csvImported');
   return report;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CsvRefusal } from '@/lib/domain/csv/refusal';
 import { describeRefusal } from '@/lib/domain/csv/report';
-import { CSV_HEADER, exportText, importText } from '@/tests/support/csv';
+import { CSV_HEADER, csvOf, exportText, importText } from '@/tests/support/csv';
 import { openTestDiary } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
 import { importCsv } from './importCsv';
@@ -11,7 +11,7 @@ const ROWS = [
   '2024-02-01T08:30:00+01:00,112,beforeMeal,7.5,2.35,Fiasp,rapid,Café',
   '2024-02-13T22:00:00+01:00,,,,14,Tresiba,basal,',
 ];
-const CLEAN = `${CSV_HEADER}\n${ROWS.join('\n')}\n`;
+const CLEAN = csvOf(...ROWS);
 const EXPORTED = `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`;
 const withTimes = (first, second) =>
   CLEAN.replace(/2024-02-01[^,]*/, first).replace(/2024-02-13[^,]*/, second);

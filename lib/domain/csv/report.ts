@@ -7,6 +7,8 @@ import type { SkipReason } from './row';
 export interface ImportReport extends Leftovers {
   imported: number;
   alreadyPresent: number;
+  /** Of those, the rows whose note is not their entry's. */
+  otherNotes: number;
 }
 
 const ROWS_IN_SUMMARY = 10;
@@ -32,7 +34,7 @@ function rowList(rows: number[], limit: number, shortestRun: number): string {
 export function describeImport(
   t: TFunction,
   format: Pick<Formatter, 'count'>,
-  { imported, alreadyPresent, skipped, unreadColumns }: ImportReport,
+  { imported, alreadyPresent, otherNotes, skipped, unreadColumns }: ImportReport,
 ): { summary: string; details: string[] } {
   const byReason = new Map<SkipReason, number[]>();
   for (const { row, reason } of skipped) {
@@ -45,6 +47,7 @@ export function describeImport(
       reason: t(`csv.skipped.${reason}`),
     }),
   );
+  if (otherNotes > 0) details.unshift(t('csv.report.otherNotes', { number: format.count(otherNotes) }));
   if (alreadyPresent > 0) details.unshift(t('csv.report.present', { number: format.count(alreadyPresent) }));
   if (unreadColumns.length > 0) details.push(t('csv.report.unread', { columns: unreadColumns.join(', ') }));
 

@@ -16,12 +16,15 @@ export function tidyName(name: string): string {
   return name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
+/** Equal for two spellings of one name. */
+export function nameKey(name: string): string {
+  return foldText(tidyName(name));
+}
+
 /** The other medications, archived ones too, that have this name and kind. */
 export function twinsOf({ id, name, kind }: MedicationForm, medications: Medication[]): Medication[] {
-  const folded = foldText(tidyName(name));
-  return medications.filter(
-    (other) => other.id !== id && other.kind === kind && foldText(other.name) === folded,
-  );
+  const key = nameKey(name);
+  return medications.filter((other) => other.id !== id && other.kind === kind && nameKey(other.name) === key);
 }
 
 export function nameProblem(form: MedicationForm, medications: Medication[]): NameProblem | null {

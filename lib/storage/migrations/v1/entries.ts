@@ -1,6 +1,6 @@
 export const ENTRY_TABLES = `
 CREATE TABLE entries (
-  -- Rises with each insert, so it breaks ties in time by order of creation.
+  -- Above every other at its insert, so it breaks ties in time by order of creation. A purge can free it.
   seq INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   at_ms INTEGER NOT NULL CHECK (at_ms >= 86400000),

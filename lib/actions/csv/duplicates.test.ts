@@ -1,0 +1,116 @@
+import { expect, test } from 'vitest';
+import { describeImport } from '@/lib/domain/csv/report';
+import { ALL_TIME, HOUR_MS } from '@/lib/domain/time';
+import { entryById } from '@/lib/storage/entries';
+import { loggedEntries } from '@/lib/storage/logged';
+import { allMedications, putMedication } from '@/lib/storage/medications';
+import { csvOf, exportText, importText } from '@/tests/support/csv';
+import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { testFormat } from '@/tests/support/format';
+import { deleteEntry, purgeEntries } from '../deleteEntry';
+import { removeMedication } from '../profile/medications';
+import { saveEntries } from '../saveEntries';
+
+const AT = '2024-01-31T08:30:00+01:00';
+const MEAL = valuesAt('2024-01-31T08:30:12.750+01:00', {
+  glucoseMgdl: 142,
+  insulinUnits: 4,
+  medicationId: RAPID.id,
+});
+const NOTHING_NEW = { imported: 0, alreadyPresent: 1 };
+
+async function diaryWith(values, source) {
+  const diary = await openTestDiary({ medications: [RAPID, BASAL] });
+  const [id] = await addEntries(diary, [values], source);
+  const edit = async (changes) => {
+    const original = await entryById(diary.sql, id);
+    await saveEntries(diary, [{ ...original, ...changes }], original);
+  };
+  return { diary, id, edit, backup: await exportText(diary) };
+}
+
+test('identical rows all come in the first time, however far apart, and none the second', async () => {
+  const { diary } = await diaryWith(MEAL);
+  const sensor = Array.from(
+    { length: 9000 },
+    (_, index) => `${new Date(1e12 + index * 3e5).toISOString()},120`,
+  );
+  const file = csvOf(`${AT},,,30`, `${AT},,,30`, ...sensor, `${AT},,,30`);
+  expect(await importText(diary, file)).toMatchObject({ imported: 9003, alreadyPresent: 0 });
+  expect(await importText(diary, file)).toMatchObject({ imported: 0, alreadyPresent: 9003 });
+});
+
+test.each([
+  ['another offset and case', '2024-01-31T07:30:12Z,142,,,4,FIASP,rapid', 0],
+  ['its time rounded to the second', '2024-01-31 08:30:13,142,,,4,Fiasp', 0],
+  ['its seconds dropped', '1/31/2024 8:30,142,,,4,Fiasp', 0],
+  ['another second', '2024-01-31 08:30:40,142,,,4,Fiasp', 1],
+  ['another minute', '2024-01-31 08:31,142,,,4,Fiasp', 1],
+  ['another dose', `${AT},142,,,4.5,Fiasp`, 1],
+  ['another insulin', `${AT},142,,,4,Tresiba`, 1],
+])('an entry’s row with %s', async (_, row, imported) => {
+  const { diary } = await diaryWith(MEAL);
+  expect(await importText(diary, csvOf(row))).toMatchObject({ imported, alreadyPresent: 1 - imported });
+  expect(await allMedications(diary.sql)).toEqual([RAPID, BASAL]);
+});
+
+test('the original of a file that lost its seconds adds nothing to it', async () => {
+  const { diary } = await diaryWith({ ...MEAL, atMs: Date.parse(AT) }, 'csv');
+  expect(await importText(diary, (await diaryWith(MEAL)).backup)).toMatchObject(NOTHING_NEW);
+});
+
+test.each([{ name: 'Fiasp pen' }, { kind: 'basal' }])(
+  'a backup doubles no dose after its insulin became %j',
+  async (changes) => {
+    const { diary, backup } = await diaryWith(MEAL);
+    await putMedication(diary.sql, { ...RAPID, ...changes });
+    await removeMedication(diary, BASAL.id);
+    expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+    expect(await allMedications(diary.sql)).toHaveLength(1);
+  },
+);
+
+test.each([
+  { insulinUnits: 5 },
+  { glucoseMgdl: 124 },
+  { carbsGrams: 45 },
+  { atMs: MEAL.atMs - HOUR_MS },
+  { medicationId: BASAL.id },
+])('a backup doubles no dose after its entry was corrected to %j', async (changes) => {
+  const { diary, edit, backup } = await diaryWith(MEAL);
+  await edit(changes);
+  await edit({ glucoseMgdl: 100 });
+  await removeMedication(diary, RAPID.id);
+  expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+  expect(await loggedEntries(diary.sql, ALL_TIME)).toMatchObject([{ ...changes, glucoseMgdl: 100 }]);
+});
+
+test('a deleted entry takes its earlier values with it, and a backup brings it back', async () => {
+  const { diary, id, edit, backup } = await diaryWith(MEAL);
+  await edit({ insulinUnits: 5 });
+  await deleteEntry(diary, id);
+  await purgeEntries(diary);
+  // This one is given the purged entry's place in the table.
+  await addEntries(diary, [valuesAt(AT, { carbsGrams: 10 })]);
+  expect(await importText(diary, backup)).toMatchObject({ imported: 1, alreadyPresent: 0 });
+});
+
+test('a reading that the health store brought first gets its note and context from the file', async () => {
+  const { diary } = await diaryWith(valuesAt(AT, { glucoseMgdl: 55 }), 'health');
+  expect(await importText(diary, csvOf(`${AT},55,fasting,,,,,After a #run`))).toMatchObject(NOTHING_NEW);
+  expect(await loggedEntries(diary.sql, ALL_TIME)).toMatchObject([
+    { context: 'fasting', note: 'After a #run' },
+  ]);
+});
+
+test('an entry keeps its own note and context, and the report says so', async () => {
+  const { diary, backup } = await diaryWith({ ...MEAL, context: 'fasting', note: 'Mine' });
+  const { t, format } = testFormat();
+  const detailsOf = async (file) => describeImport(t, format, await importText(diary, file)).details;
+  expect(await detailsOf(backup)).toEqual(['1 already in your diary']);
+  expect(await detailsOf(backup.replace('Mine', 'Other').replace('fasting', 'night'))).toEqual([
+    '1 already in your diary',
+    '1 of those with another note in the file. The diary’s note was kept',
+  ]);
+  expect(await exportText(diary)).toBe(backup);
+});
