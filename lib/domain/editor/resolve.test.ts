@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { NOW, valuesAt } from '@/tests/support/diary';
 import { formatIn, resolved, typedDraft } from '@/tests/support/editor';
+import { testFormat } from '@/tests/support/format';
 import { MINUTE_MS } from '../time';
 import { isChanged, withCarbUnit, withWallTime } from './draft';
 import { withBackspace, withKey } from './keypad';
+import { resolveDraft } from './resolve';
 
 const MMOL = { glucoseUnit: 'mmol' };
 const save = (fields) => resolved(typedDraft(fields));
@@ -97,6 +99,21 @@ test('whatever is typed is saved as the number it spells, or refused', () => {
     }),
     { numRuns: 3000 },
   );
+});
+
+test('a meter’s LO and HI are logged as the limits, and the refusal says so', () => {
+  expect(['20', '600'].map((glucose) => save({ glucose, note: 'off the scale' }).problems)).toEqual([{}, {}]);
+  const limits = { lowest: '20', highest: '600', glucoseUnit: 'mg/dL' };
+  expect(testFormat().t('editor.problem.glucoseOutOfRange', limits)).toMatch(
+    /LO or HI, log 20 or 600 and add a note/,
+  );
+});
+
+test('an entry is timed at its Save, unless a time was picked', () => {
+  const later = { now: { atMs: Date.parse(NOW) + 9 * MINUTE_MS, offsetMin: 120 }, medications: [] };
+  const picked = { atMs: Date.parse(NOW), offsetMin: 60 };
+  const entryOf = (moment) => resolveDraft(typedDraft({ carbs: '10', moment }), later).entries[0];
+  expect([entryOf(null), entryOf(picked)]).toMatchObject([later.now, picked]);
 });
 
 test('a suggested context is stored only with glucose, and a picked one always', () => {
