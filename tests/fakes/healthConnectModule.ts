@@ -1,6 +1,9 @@
 const OWN_PACKAGE = 'app.glucosediary';
 const PAGE_SIZE = 1000;
 
+/** Android's RemoteException, as the library passes it on. */
+export const remoteError = (message) => Object.assign(new Error(message), { code: 'UNDERLYING_ERROR' });
+
 /** Health Connect's native side, beneath the library's own JavaScript. It rejects what a phone would. */
 export function fakeHealthConnectModule() {
   let lastId = 0;
@@ -64,7 +67,7 @@ export function fakeHealthConnectModule() {
     async deleteRecordsByUuids(type, _ids, clientIds) {
       checkMay('write', type);
       for (const clientId of clientIds) {
-        if (!ownRecord(type, clientId)) throw new Error('UNDERLYING_ERROR');
+        if (!ownRecord(type, clientId)) throw remoteError('No such record');
         drop(ownRecord(type, clientId));
       }
     },

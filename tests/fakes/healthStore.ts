@@ -45,8 +45,7 @@ export function fakeHealthStore({ kinds = ['glucose', 'carbs', 'insulin'] } = {}
     },
     async remove(entryId, kind) {
       await begin('remove', entryId, grants().writable.includes(kind));
-      if (placeOf(entryId, kind) < 0) throw new Error('No such sample');
-      store.samples.splice(placeOf(entryId, kind), 1);
+      if (placeOf(entryId, kind) >= 0) store.samples.splice(placeOf(entryId, kind), 1);
     },
     async readGlucose(sinceMs, page) {
       await begin('read', page, grants().mayRead);

@@ -5,7 +5,9 @@ import { deleteEntry, purgeEntries } from '@/lib/actions/deleteEntry';
 import { MINUTE_MS } from '@/lib/domain/time';
 import { healthStore } from '@/lib/platform/health/healthStore';
 import { updateEntry } from '@/lib/storage/entries';
+import { pendingSamples } from '@/lib/storage/health';
 import { newestReadings } from '@/lib/storage/readings';
+import { remoteError } from '@/tests/fakes/healthConnectModule';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';
 import { openSyncedDiary } from '@/tests/support/health';
 import { renderApp } from './support/app';
@@ -83,6 +85,37 @@ test('an edit leaves one sample, and a purge none', async () => {
   expect((await sync()).write).toBeNull();
   expect(held()).toEqual([]);
 });
+
+async function purgeWrittenReading() {
+  const { diary, sync } = await openSyncedDiary(healthStore);
+  const [id] = await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
+  await sync();
+  await deleteEntry(diary, id);
+  await purgeEntries(diary);
+  return { diary, sync };
+}
+
+test('a sample that the user has deleted in the store is not tried for ever', async () => {
+  const { diary, sync } = await purgeWrittenReading();
+  held().length = 0;
+  expect((await sync()).write).toBeNull();
+  expect(await diary.db.read(pendingSamples)).toEqual([]);
+});
+
+if (!isIos) {
+  test.each([
+    ['Binder died', ['deleteRecordsByUuids', 'getGrantedPermissions']],
+    ['Rate limited request quota has been exceeded', ['deleteRecordsByUuids']],
+  ])('“%s” does not pass for a record that is gone', async (message, calls) => {
+    const { sync } = await purgeWrittenReading();
+    const [{ metadata }] = held();
+    const spies = calls.map((call) => jest.spyOn(native, call).mockRejectedValue(remoteError(message)));
+    await expect(healthStore.remove(metadata.clientRecordId, 'glucose')).rejects.toThrow(message);
+    for (const spy of spies) spy.mockRestore();
+    await sync();
+    expect(held()).toEqual([]);
+  });
+}
 
 test('every page of other apps’ readings comes in, and nothing that this app wrote', async () => {
   const { diary: earlierInstall, sync: syncEarlier } = await openSyncedDiary(healthStore);

@@ -68,6 +68,24 @@ async function connected(): Promise<typeof HealthConnect> {
   return HealthConnect;
 }
 
+/** How Android 13 and older refuse to delete a record that is not there. A broken connection looks the same. */
+function mayMeanGone({ code, message }: Error & { code?: string }): boolean {
+  return code === 'UNDERLYING_ERROR' && !/quota/i.test(message);
+}
+
+/** The user may have deleted the record in Health Connect already, and then no retry would ever succeed. */
+async function remove(entryId: string, kind: SampleKind): Promise<void> {
+  const library = await connected();
+  const request = (): Promise<void> => library.deleteRecordsByUuids(recordType(kind), [], [entryId]);
+  await request().catch(async () => {
+    // Rejects while the connection is broken.
+    await library.getGrantedPermissions();
+    await request().catch((error) => {
+      if (!mayMeanGone(error)) throw error;
+    });
+  });
+}
+
 export const healthStore: HealthStore = {
   name: 'healthConnect',
 
@@ -92,9 +110,7 @@ export const healthStore: HealthStore = {
     await (await connected()).insertRecords([recordOf(sample)]);
   },
 
-  async remove(entryId, kind) {
-    await (await connected()).deleteRecordsByUuids(recordType(kind), [], [entryId]);
-  },
+  remove,
 
   async readGlucose(sinceMs, page) {
     const library = await connected();

@@ -11,6 +11,7 @@ export interface HealthStore {
   granted(): Promise<{ mayRead: boolean; writable: SampleKind[] }>;
   /** Replaces any sample of the same entry and kind, so it is safe to repeat. */
   put(sample: HealthSample): Promise<void>;
+  /** A sample that is gone already is no failure. */
   remove(entryId: string, kind: SampleKind): Promise<void>;
   /** Other apps' readings only. `page` is null at first, then each answer's `nextPage`. */
   readGlucose(
