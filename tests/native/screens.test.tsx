@@ -7,7 +7,10 @@ import { renderApp } from './support/app';
 
 const PATIENT = { timeout: 20_000 };
 const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
-const press = async (name, role = 'button') => fireEvent.press(await find(role, name));
+async function press(name, role = 'button') {
+  const control = await find(role, name);
+  await act(async () => fireEvent.press(control));
+}
 const perform = (element, actionName) =>
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 const expectHero = (text) =>
