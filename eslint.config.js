@@ -16,9 +16,15 @@ const absentFromHermes = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'Intl', property: 'ListFormat' },
-  { object: 'Intl', property: 'Segmenter' },
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
   { property: 'formatToParts' },
 ].map((ban) => ({ ...ban, message: 'Hermes lacks this, and tests in Node would not notice.' }));
 
