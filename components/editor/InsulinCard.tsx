@@ -47,12 +47,12 @@ function MedicationChoice({ field }: { field: DoseField }): ReactElement {
         <IconButton
           icon="add"
           tone="ink"
-          label={t('editor.addMedication')}
+          label={t('editor.newMedication')}
           onPress={() => setIsAdding(true)}
           className="self-center border border-edge"
         />
       ) : (
-        <Chip icon="add" label={t('editor.addMedication')} onPress={() => setIsAdding(true)} />
+        <Chip icon="add" label={t('editor.newMedication')} onPress={() => setIsAdding(true)} />
       )}
       {isAdding && <MedicationSheet onSaved={({ id }) => choose(id)} onClose={() => setIsAdding(false)} />}
     </ChipRow>

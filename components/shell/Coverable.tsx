@@ -3,8 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** A browser would go on painting a screen that another covers, and let the Tab key wander into it. */
-export function Coverable({ children }: { children: ReactNode }): ReactElement {
+function Coverable({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>{children}</View>
   );
+}
+
+/** A navigator's `screenLayout`. */
+export function coverable({ children }: { children: ReactNode }): ReactElement {
+  return <Coverable>{children}</Coverable>;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSettings } from '@/lib/hooks/contexts';
 import { usePalette } from '../ui/palette';
+import { coverable } from './Coverable';
 import { CrashScreen } from './CrashScreen';
 
 // On iOS a native modal would cover the snackbar and block dialogs, so a card slides up in its place.
@@ -17,6 +18,7 @@ export function Routes(): ReactElement {
   const { page } = usePalette();
   return (
     <Stack
+      screenLayout={coverable}
       unstable_screenErrorBoundary={CrashScreen}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
     >

@@ -49,7 +49,7 @@ export async function tour(page, t, settings, look) {
   await field(page, t('common.insulin')).fill('12.5');
   await press('common.save');
   await at('editor with problems', page.getByRole('alert'));
-  await press('editor.addMedication');
+  await press('editor.newMedication');
   await field(page, t('profile.medications.name')).fill('hum');
   await dialog('new medication');
   await press('common.close');
