@@ -24,11 +24,10 @@ export function Pane({ subject, head, children }: Props): ReactElement {
   }, [subject]);
   return (
     <Column ref={scroller}>
-      {/* A browser gives a hidden tab no width. */}
       <View
         testID="pane"
         className="gap-2"
-        onLayout={({ nativeEvent: { layout } }) => setWidth((last) => layout.width || last)}
+        onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       >
         {head}
         {width > 0 && children(Math.floor(width) - 2 * CARD_PADDING)}

@@ -16,8 +16,11 @@ export function Readout({ text, onOpen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const Body = onOpen ? Pressable : View;
   return (
-    <View className="absolute -inset-x-1 -top-[42px] bottom-0 justify-end">
-      <View testID="readout" className="grow flex-row items-center rounded-md bg-ink">
+    <View className="absolute -inset-x-1 -top-[42px]  bottom-0">
+      <View
+        testID="readout"
+        className="absolute bottom-0 min-h-full w-full flex-row items-center rounded-md bg-ink"
+      >
         <Body
           role={onOpen && 'button'}
           onPress={onOpen}

@@ -9,7 +9,7 @@ import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { Chip } from '../ui/Chip';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '../ui/ChipRow';
 import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
 
@@ -55,6 +55,7 @@ export function CarbsCard(): ReactElement {
         <Segments
           label={t('editor.carbUnit')}
           size="small"
+          snug
           options={CARB_UNITS.map((value) => ({ value, label: t(`common.carbUnit.${value}`) }))}
           value={carbUnit}
           onChange={(unit) => editDraft(['carbs'], (draft) => withCarbUnit(draft, unit, formatIn))}

@@ -9,7 +9,7 @@ import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { LastDoses } from '../ui/LastDoses';
 import { AmountRow } from './AmountRow';
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '../ui/ChipRow';
 import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
 

@@ -8,7 +8,7 @@ import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/edito
 import { Chip } from '../ui/Chip';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { ChipRow } from './ChipRow';
+import { ChipRow } from '../ui/ChipRow';
 import { FieldCard } from './FieldCard';
 import { useFieldFocus } from './fieldFocus';
 import { FieldProblem } from './FieldProblem';

@@ -54,7 +54,7 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
     <GestureDetector gesture={drag} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('editor.ruler.name')}
         aria-valuemin={first}
         aria-valuemax={last}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { daysName } from '@/lib/domain/charts/wording';
 import { CONTEXTS } from '@/lib/domain/entry';
 import type { Formatter } from '@/lib/domain/format';
@@ -11,6 +11,7 @@ import { useFormat } from '@/lib/hooks/contexts';
 import { useDevice } from '@/lib/hooks/device';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 
 function spanName(span: Span, format: Formatter, timeZone: string): string {
   if ('firstDay' in span) return daysName(format, span);
@@ -18,19 +19,6 @@ function spanName(span: Span, format: Formatter, timeZone: string): string {
     .map((atMs) => momentIn(timeZone, atMs))
     .map((moment) => `${format.date(dayOf(moment), 'dayMonth')} ${format.time(moment)}`)
     .join(' – ');
-}
-
-function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-1 px-2"
-    >
-      {children}
-    </ScrollView>
-  );
 }
 
 interface Props {
@@ -65,7 +53,7 @@ export function Filters({ filters, onChange }: Props): ReactElement {
   }
 
   return (
-    <View role="group" aria-label={t('search.filters')} className="gap-1 pb-1">
+    <View role="group" aria-label={t('search.filters')} className="gap-0.5 px-2 pb-0.5">
       <ChipRow>
         {filters.span && chip(spanName(filters.span, format, timeZone), 'span', filters.span)}
         {(['lows', 'highs'] as const).map((level) => chip(t(`search.filter.${level}`), 'level', level))}

@@ -1,13 +1,17 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/lib/hooks/contexts';
+import { closeEditor } from '@/lib/hooks/editor/closeEditor';
 import { Button } from '../ui/Button';
 
 export function GoToDiary({ look }: { look?: 'outline' }): ReactElement {
   const { t } = useTranslation();
   const { onboarded } = useSettings();
+  const isEditor = usePathname() === '/entry';
   function leave(): void {
+    // The Diary would bring an open draft straight back to the screen that failed.
+    if (isEditor) closeEditor();
     if (router.canDismiss()) router.dismissAll();
     router.replace(onboarded ? '/' : '/onboarding');
   }

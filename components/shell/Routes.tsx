@@ -1,36 +1,48 @@
-import { Stack } from 'expo-router';
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { useSettings } from '@/lib/hooks/contexts';
+import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { usePalette } from '../ui/palette';
 import { coverable } from './Coverable';
 import { CrashScreen } from './CrashScreen';
 
-// On iOS a native modal would cover the snackbar and block dialogs, so a card slides up in its place.
-// In a browser only a transparent modal leaves the Diary laid out beneath.
-const EDITOR_OPTIONS = Platform.select({
-  web: { presentation: 'transparentModal' } as const,
-  default: { animation: 'slide_from_bottom', animationDuration: 200, gestureEnabled: false } as const,
-});
+// A browser takes the layout from a screen beneath an opaque one, and its list then loses its place.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+/** A native modal would cover the snackbar and block dialogs on iOS, so a card slides up in its place. */
+function editorOptions(isMotionReduced: boolean): NativeStackNavigationOptions {
+  return {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    animationDuration: 200,
+    gestureEnabled: false,
+  };
+}
 
 export function Routes(): ReactElement {
   const { onboarded } = useSettings();
   const { page } = usePalette();
+  const isMotionReduced = useIsMotionReduced();
   return (
-    <Stack
-      screenLayout={coverable}
-      unstable_screenErrorBoundary={CrashScreen}
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-    >
-      <Stack.Protected guard={onboarded}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="entry" options={EDITOR_OPTIONS} />
-        <Stack.Screen name="search" />
-        <Stack.Screen name="sources" />
-      </Stack.Protected>
-      <Stack.Protected guard={!onboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <ReducedMotionConfig mode={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never} />
+      <Stack
+        screenLayout={coverable}
+        unstable_screenErrorBoundary={CrashScreen}
+        screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: page } }}
+      >
+        <Stack.Protected guard={onboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="entry" options={editorOptions(isMotionReduced)} />
+          {/* From iOS 26 a swipe anywhere would go back, but here it edits a row. */}
+          <Stack.Screen name="search" options={{ fullScreenGestureEnabled: false }} />
+          <Stack.Screen name="sources" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </>
   );
 }

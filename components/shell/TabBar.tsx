@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { usePreparedCharts } from './prepareCharts';
 
 const TABS = [
   { name: 'index', icon: 'reader' },
@@ -11,17 +12,11 @@ const TABS = [
   { name: 'profile', icon: 'person' },
 ] as const;
 
-/** By then the Diary is on screen and the editor is ready. */
-const PREPARE_CHARTS_AFTER_MS = 1000;
-
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const { state, navigation, insets } = props;
+  usePreparedCharts(props);
   const { t } = useTranslation();
   const current = state.routes[state.index];
-
-  useEffect(() => {
-    const timer = setTimeout(() => navigation.preload('charts'), PREPARE_CHARTS_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [navigation]);
 
   function select(name: string): void {
     // A second tap on the tab in front lets its list return to the top.

@@ -9,6 +9,8 @@ interface Props<Value> extends RadioGroupProps<Value> {
   size?: TextSize;
   /** Sets each word on its own line, so that more choices fit in a row. */
   stacked?: boolean;
+  /** Takes only the room that its choices need, to stand beside something else. */
+  snug?: boolean;
 }
 
 /** One choice in a bar. It wraps rather than clips when the text is large. */
@@ -19,6 +21,7 @@ export function Segments<Value>({
   onChange,
   size,
   stacked,
+  snug,
 }: Props<Value>): ReactElement {
   const isLarge = useTextScale() > 1.3;
   return (
@@ -32,7 +35,7 @@ export function Segments<Value>({
             aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-tap max-w-full min-w-tap grow items-center justify-center rounded-sm active:opacity-70 ${isLarge ? 'px-2' : 'px-0.5'} ${isChosen ? 'bg-accent' : ''}`}
+            className={`min-h-tap max-w-full min-w-tap ${snug ? '' : 'grow'} items-center justify-center rounded-sm active:opacity-70 ${isLarge ? 'px-2' : 'px-0.5'} ${isChosen ? 'bg-accent' : ''}`}
           >
             <Text size={size} bold={isChosen} tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
               {stacked ? option.label.replace(' ', '\n') : option.label}

@@ -1,20 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { holdQuestions } from '@/lib/hooks/questions';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   onClose(): void;
+  /** Any other sheet makes questions wait until it has closed. */
+  isQuestion?: boolean;
   children: ReactNode;
 }
 
 /** A dialog at the foot of the screen, in the thumb's reach. It is open while it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, isQuestion, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => (isQuestion ? undefined : holdQuestions()), [isQuestion]);
   return (
     <Modal
       transparent

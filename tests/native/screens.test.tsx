@@ -31,13 +31,13 @@ test('accessibility actions alone step the ruler, save, edit, delete and undo, h
   jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValue(true);
   await renderApp();
   await press('Add entry');
-  perform(await find('slider', 'Ruler'), 'increment');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '121\u00a0mg/dL, In range' });
+  perform(await find('adjustable', 'Ruler'), 'increment');
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '121\u00a0mg/dL, In range' });
   await press('Save');
   await expectHero('121');
 
   perform(await screen.findByTestId('entry'), 'edit');
-  perform(await find('slider', 'Ruler'), 'decrement');
+  perform(await find('adjustable', 'Ruler'), 'decrement');
   await press('Save');
   await expectHero('120');
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-/** Chips on one line that scrolls sideways, so that the cards keep their height. */
+/** Chips on one line that scrolls sideways, reaching into 12 points of padding on each side. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView
