@@ -57,6 +57,8 @@ test('keeps its place through a delete, an undo and an edit', async ({ page }) =
   await button(page, 'Undo').click();
   await expect.poll(() => rowsInView(page)).toEqual(unmoved);
 
+  // A swiped row takes no tap until it has slid back.
+  await page.clock.runFor(1000);
   await row.click();
   await field(page, 'Note').fill('Edited');
   await button(page, 'Save').click();

@@ -15,8 +15,11 @@ for (const colorScheme of ['light', 'dark']) {
     const [outside, logged] = [[], []];
     context.on('request', (request) => request.url().startsWith(baseURL) || outside.push(request.url()));
     context.on('weberror', (error) => logged.push(String(error.error())));
-    // The navigator says once that a browser has no native animation driver.
-    context.on('console', (line) => line.text().includes('useNativeDriver') || logged.push(line.text()));
+    // Two notes that are not the app's: the navigator's on animation, and Chromium's on axe's measuring.
+    context.on(
+      'console',
+      (line) => /useNativeDriver|content-visibility/.test(line.text()) || logged.push(line.text()),
+    );
     await page.emulateMedia({ colorScheme });
 
     await tour(page, createTranslator('en').t, {}, async (screen) => {

@@ -158,6 +158,28 @@ test('the context follows the time until one is picked, and the future is refuse
   ]);
 });
 
+test('beside the Diary, the next entry knows of the meal just saved', async ({ page }) => {
+  await page.setViewportSize({ width: 840, height: 800 });
+  await openApp(page, { now: '2027-01-06T12:05:00+01:00' });
+  await field(page, 'Carbs').fill('45');
+  await button(page, 'Save').tap();
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+  await page.clock.fastForward('40:00');
+  await expect(radio(page, 'After meal')).toBeChecked();
+});
+
+test('with reduced motion, a flung ruler stops under the finger', async ({ page }) => {
+  await openApp(page, { path: '/entry' });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const { x, y } = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(x + 300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y + 20, { steps: 6 });
+  await page.mouse.up();
+  await page.clock.runFor(2000);
+  await expect(field(page, 'Glucose')).toHaveValue(/^1(3\d|40)$/);
+});
+
 test('an edit in other units rewrites only the time', async ({ page }) => {
   const fill = (diary) => addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 151, carbsGrams: 40 })]);
   await openApp(page, { settings: { glucoseUnit: 'mmol', carbUnit: 'bu' }, fill });

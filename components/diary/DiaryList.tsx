@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { FIRST_ROWS, nextReach, type Reach } from '@/lib/domain/diary/reach';
 import type { Day } from '@/lib/domain/time';
@@ -11,7 +11,6 @@ import { Column } from '../ui/Screen';
 import { DiaryItem } from './DiaryItem';
 import { Hero } from './Hero';
 import { FEW_FIRST_PASSES } from './listTuning';
-import { useResume } from './resume';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT = { paddingBottom: 96 };
@@ -44,8 +43,6 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   if (shown !== wanted.visit && !isPlaceholderData) setShown(wanted.visit);
   const items = stretch ? listItems(stretch, shown.day) : [];
 
-  const resume = useResume(items, shown);
-
   function toggleSensor(day: Day): void {
     setWanted(({ openDays: open, ...rest }) => ({
       ...rest,
@@ -57,7 +54,7 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
     const visible = list.current?.getWindowSize().height ? list.current.computeVisibleIndices() : null;
     const first = visible && items[visible.startIndex];
     if (!stretch || !first || isPlaceholderData) return;
-    resume.remember(first);
+
     onWander(first.kind === 'summary' ? null : first.day);
     const next = nextReach(stretch, items, visible);
     const isNew = next && (next.topDay !== reach.topDay || next.rows !== reach.rows);
@@ -78,26 +75,22 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   }
   if (!stretch || isSummaryPending) return <Loading />;
   return (
-    <View className="flex-1" onLayout={resume.onLayout}>
-      {!resume.isHidden && (
-        <FlashList
-          key={shown.number}
-          ref={list}
-          testID="diary-list"
-          data={items}
-          keyExtractor={keyOf}
-          getItemType={kindOf}
-          renderItem={({ item, target }) => (
-            <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
-          )}
-          stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-          drawDistance={DRAW_DISTANCE}
-          overrideProps={FEW_FIRST_PASSES}
-          contentContainerStyle={CONTENT}
-          initialScrollIndex={resume.index}
-          onScroll={follow}
-        />
+    <FlashList
+      key={shown.number}
+      ref={list}
+      testID="diary-list"
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, target }) => (
+        <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
       )}
-    </View>
+      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FEW_FIRST_PASSES}
+      contentContainerStyle={CONTENT}
+
+      onScroll={follow}
+    />
   );
 }

@@ -13,8 +13,8 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
     <RowToolsContext value={useNewRowTools(width)}>
       <View
         className="flex-1"
-        // A browser gives a screen beneath another no width.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+
+        onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       >
         <SwipeArea>{children}</SwipeArea>
       </View>

@@ -7,13 +7,21 @@ import { useDiary, useFormat } from './contexts';
 import { translator } from './device';
 import { showNotice } from './notices';
 
+/** An entry that was brought back and deleted again is purged by its newest offer alone. */
+const newestOffers = new Map<string, () => void>();
+
 function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): void {
   async function undo(): Promise<void> {
     const isRestored = await attempt(restoreEntry(diary, id), 'notRestored');
     if (!isRestored) offerUndo(diary, id, translator.t('common.notRestored', { cause: text }), purgeAtMs);
   }
-  // If the purge fails, the entry stays hidden and the next start tries again.
-  const purge = (): void => void purgeEntries(diary, id).catch(() => {});
+  function purge(): void {
+    if (newestOffers.get(id) !== purge) return;
+    newestOffers.delete(id);
+    // If this fails, the entry stays hidden and the next start tries again.
+    purgeEntries(diary, id).catch(() => {});
+  }
+  newestOffers.set(id, purge);
   showNotice({
     text,
     action: { label: translator.t('common.undo'), run: undo },

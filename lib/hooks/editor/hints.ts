@@ -27,6 +27,7 @@ const NO_HINTS: Hints = { meals: [], mealTimes: [], lastMgdl: null };
 
 export function useHints(): Hints {
   const moment = useDraftMoment();
+  const isInUse = useEditor(({ status }) => status === 'open' || status === 'resting');
   const editedId = useDraft((draft) => draft.original?.id ?? null);
   // Keyed by the hour, so that the chips hold still while the minutes pass.
   const hourMs = moment.atMs - (moment.atMs % HOUR_MS);
@@ -36,7 +37,7 @@ export function useHints(): Hints {
     topics: ['entries'],
     placeholderData: keepPreviousData,
     // An editor that is saving is about to go, and must not hold up the Diary's own queries.
-    enabled: () => useEditor.getState().status !== 'saving',
+    enabled: isInUse,
     async read(sql) {
       const [meals, times, [last]] = await Promise.all([
         usualMeals(sql, midHour),
