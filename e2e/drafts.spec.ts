@@ -27,7 +27,7 @@ test('three taps on Save during a slow write make one entry', async ({ page }) =
   await startEntry(page);
   await storage.delay(/INSERT INTO entries/, 500);
   await button(page, 'Save').evaluate(async (save) => {
-    for (const _ of [1, 2, 3]) await new Promise((done) => setTimeout(done, 50, save.click()));
+    for (let tap = 0; tap < 3; tap++) await new Promise((done) => setTimeout(done, 50, save.click()));
   });
   await expect(page.getByTestId('hero')).toContainText('142');
   expect(await storedEntries(page)).toHaveLength(1);
