@@ -2,10 +2,20 @@ import { requireOptionalNativeModule } from 'expo';
 import { expect, test, vi } from 'vitest';
 import { openSqlite } from './sqlite';
 
+const prepareAsync = vi.hoisted(() =>
+  vi.fn(async (query) => ({
+    executeAsync: async () => {
+      if (query === 'fails') throw new Error('database or disk is full');
+      return { getAllAsync: async () => ['row'] };
+    },
+    finalizeAsync: () => Promise.reject(new Error('Error finalizing statement')),
+  })),
+);
+
 vi.mock('expo', () => ({ requireOptionalNativeModule: vi.fn() }));
 vi.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/Documents/SQLite',
-  openDatabaseAsync: async () => ({ getAllAsync: async () => ['row'] }),
+  openDatabaseAsync: async () => ({ prepareAsync }),
 }));
 
 test('opening the diary takes its directory out of iCloud backup', async () => {
@@ -21,4 +31,15 @@ test.each([
 ])('the diary opens when the module %s', async (_, module) => {
   requireOptionalNativeModule.mockReturnValue(module);
   expect(await (await openSqlite()).all('SELECT 1')).toEqual(['row']);
+});
+
+test('a statement is prepared once, but never shared by queries that overlap', async () => {
+  const sql = await openSqlite();
+  prepareAsync.mockClear();
+  for (let round = 0; round < 3; round++) await Promise.all([sql.all('SELECT 1'), sql.all('SELECT 1')]);
+  expect(prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+test('a failed statement rejects with its own cause', async () => {
+  await expect((await openSqlite()).run('fails')).rejects.toThrow('disk is full');
 });

@@ -7,9 +7,12 @@ import { healthStore } from '@/lib/platform/health/healthStore';
 import { updateEntry } from '@/lib/storage/entries';
 import { pendingSamples } from '@/lib/storage/health';
 import { newestReadings } from '@/lib/storage/readings';
+import { putReminder } from '@/lib/storage/reminders';
+import { phone } from '@/tests/fakes/expoNotifications';
 import { remoteError } from '@/tests/fakes/healthConnectModule';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';
 import { openSyncedDiary } from '@/tests/support/health';
+import { afterMeals } from '@/tests/support/reminders';
 import { renderApp } from './support/app';
 
 // Only the native side is replaced: the adapters run through each library's own JavaScript.
@@ -147,4 +150,21 @@ test('the switch stays off until access is allowed, and then a new entry is writ
   await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
   await act(() => jest.advanceTimersByTimeAsync(2000));
   expect(held()).toHaveLength(1);
+});
+
+test('three taps on Save during a slow write make one entry, one sample and one reminder', async () => {
+  await healthStore.requestAccess('write');
+  phone.scheduler.status = 'granted';
+  const fill = ({ sql }) => putReminder(sql, afterMeals(90));
+  const { sql } = await renderApp({ path: '/entry', settings: { healthWrite: true }, fill });
+  const { run } = sql;
+  sql.run = (...args) => new Promise((resolve) => setTimeout(resolve, 500)).then(() => run(...args));
+  fireEvent.changeText(screen.getByLabelText('Carbs'), '45');
+  for (let tap = 0; tap < 3; tap++) {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  const entries = await sql.all('SELECT id FROM entries');
+  expect([entries.length, held().length, phone.scheduler.requests().length]).toEqual([1, 1, 1]);
 });

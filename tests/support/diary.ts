@@ -11,7 +11,7 @@ export const RAPID = { id: 'rapid', name: 'Fiasp', kind: 'rapid', rxcui: null, a
 export const BASAL = { id: 'basal', name: 'Tresiba', kind: 'basal', rxcui: null, archived: false };
 
 /** A clock that stands still until a test sets `now` or `zone`. */
-export function testClock(now = NOW, zone = ZONE) {
+function testClock(now = NOW, zone = ZONE) {
   const clock = { now: Date.parse(now), zone, nowMs: () => clock.now, timeZone: () => clock.zone };
   return clock;
 }

@@ -20,7 +20,7 @@ export interface Amount {
   exact: number | null;
 }
 
-export const NO_AMOUNT: Amount = { text: '', exact: null };
+const NO_AMOUNT: Amount = { text: '', exact: null };
 
 /** What is in the editor. It is stored as JSON, so a change of shape needs a migration. */
 export interface Draft extends Record<AmountField, Amount> {

@@ -1,5 +1,9 @@
 // Stands in for the native code that jest-expo leaves out.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  ReducedMotionConfig: () => null,
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-notifications', () => jest.requireActual('@/tests/fakes/expoNotifications'));
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
