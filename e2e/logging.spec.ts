@@ -168,6 +168,17 @@ test('beside the Diary, the next entry knows of the meal just saved', async ({ p
   await expect(radio(page, 'After meal')).toBeChecked();
 });
 
+test('on a phone on its side, the keypad leaves room for the field and its ruler', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page);
+  await pressKeys(page, '140');
+  for (const control of [field(page, 'Glucose'), page.getByRole('slider'), button(page, 'Save')]) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+  }
+  await button(page, 'Save').tap();
+  await expect(page.getByTestId('hero')).toContainText('140');
+});
+
 test('with reduced motion, a flung ruler stops under the finger', async ({ page }) => {
   await openApp(page, { path: '/entry' });
   await page.emulateMedia({ reducedMotion: 'reduce' });

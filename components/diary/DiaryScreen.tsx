@@ -56,7 +56,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
   );
 
   return (
-    <BesideEditor>
+    <BesideEditor isAboveTabs>
       <Page>
         <Header title={t('common.tabs.index')} actions={actions} />
         <RowsArea>

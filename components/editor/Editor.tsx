@@ -11,7 +11,7 @@ import { NoteCard } from './NoteCard';
 import { TimeCard } from './TimeCard';
 
 /** One form for adding and editing. The cards scroll where they must; the keypad and Save never do. */
-export function Editor({ isColumn = false }: { isColumn?: boolean }): ReactElement | null {
+export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): ReactElement | null {
   const hasDraft = useEditor(({ draft }) => draft !== null);
   const hasTimeProblem = useEditor(({ problems }) => problems.time !== undefined);
   const [isPickingTime, setIsPickingTime] = useState(false);
@@ -28,7 +28,7 @@ export function Editor({ isColumn = false }: { isColumn?: boolean }): ReactEleme
         <InsulinCard />
         <NoteCard />
       </CardScroller>
-      <EditorFoot isAboveTabs={isColumn} />
+      <EditorFoot isAboveTabs={isAboveTabs} />
     </Page>
   );
 }

@@ -9,8 +9,7 @@ import { useNoticeClearance } from '../ui/NoticeHost';
 import { Problem } from '../ui/Problem';
 import { FieldProblem } from './FieldProblem';
 import { Keypad } from './Keypad';
-
-const SHORT_SCREEN = 800;
+import { keypadShape } from './keypadShape';
 
 /** The keypad, or Save alone while the system's keyboard is up for the note. */
 export function EditorFoot({ isAboveTabs }: { isAboveTabs: boolean }): ReactElement {
@@ -19,8 +18,8 @@ export function EditorFoot({ isAboveTabs }: { isAboveTabs: boolean }): ReactElem
   const failure = useEditor((session) => session.failure);
   const isWriting = useEditor(({ activeField }) => activeField === 'note');
   const { top, bottom } = useSafeAreaInsets();
-  const keyHeight = useWindowDimensions().height - top - bottom < SHORT_SCREEN ? 44 : 52;
-  useNoticeClearance(isAboveTabs ? 4 * keyHeight + 24 : 3 * keyHeight + 16);
+  const shape = keypadShape(useWindowDimensions().height - top - bottom);
+  useNoticeClearance(isAboveTabs ? shape.height : shape.height - 54);
 
   return (
     <View
@@ -32,7 +31,7 @@ export function EditorFoot({ isAboveTabs }: { isAboveTabs: boolean }): ReactElem
       {isWriting ? (
         <Button label={t('common.save')} maxScale={1.3} onPress={save} />
       ) : (
-        <Keypad keyHeight={keyHeight} onSave={save} />
+        <Keypad {...shape} onSave={save} />
       )}
     </View>
   );

@@ -8,8 +8,7 @@ import { activateField, editAmount, useEditor } from '@/lib/hooks/editor/session
 import { haptics } from '@/lib/platform/haptics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-const DIGIT_ROWS = ['123', '456', '789'];
+import type { KeypadShape } from './keypadShape';
 
 /** A browser would move the caret from the field to the key. */
 const KEEPS_CARET = Platform.OS === 'web' && { onMouseDown: (event: MouseEvent) => event.preventDefault() };
@@ -33,20 +32,30 @@ interface KeyProps {
   children: ReactNode;
 }
 
-function Key({ label, onPress, className = 'flex-1 bg-well', children }: KeyProps): ReactElement {
+function Key({ label, onPress, className = 'bg-well', children }: KeyProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`items-center justify-center rounded-sm active:opacity-60 ${className}`}
+      className={`flex-1 items-center justify-center rounded-sm active:opacity-60 ${className}`}
     >
       {children}
     </Pressable>
   );
 }
 
-function CharacterKey({ character, label = character }: { character: string; label?: string }): ReactElement {
+function TypingKey({ symbol }: { symbol: string }): ReactElement {
+  const { t } = useTranslation();
+  const { decimalMark } = useFormat();
+  if (symbol === '<') {
+    return (
+      <Key label={t('editor.key.backspace')} onPress={() => type(withBackspace)}>
+        <Icon name="backspace-outline" tone="ink" size={28} />
+      </Key>
+    );
+  }
+  const [character, label] = symbol === '.' ? [decimalMark, t('editor.key.decimal')] : [symbol, symbol];
   return (
     <Key label={label} onPress={() => type((amount) => withKey(amount, character))}>
       <Text size="title" bold maxScale={1.4}>
@@ -56,34 +65,28 @@ function CharacterKey({ character, label = character }: { character: string; lab
   );
 }
 
-export function Keypad({ keyHeight, onSave }: { keyHeight: number; onSave(): void }): ReactElement {
+export function Keypad({ height, keyHeight, rows, onSave }: KeypadShape & { onSave(): void }): ReactElement {
   const { t } = useTranslation();
-  const { decimalMark } = useFormat();
   return (
-    <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height: 4 * keyHeight + 18 }}>
+    <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height }}>
       <View className="flex-1 gap-1">
-        {DIGIT_ROWS.map((digits) => (
-          <View key={digits} className="flex-1 flex-row gap-1">
-            {Array.from(digits, (digit) => (
-              <CharacterKey key={digit} character={digit} />
+        {rows.map((row) => (
+          <View key={row} className="flex-1 flex-row gap-1">
+            {Array.from(row, (symbol) => (
+              <TypingKey key={symbol} symbol={symbol} />
             ))}
           </View>
         ))}
-        <View className="flex-1 flex-row gap-1">
-          <CharacterKey character={decimalMark} label={t('editor.key.decimal')} />
-          <CharacterKey character="0" />
-          <Key label={t('editor.key.backspace')} onPress={() => type(withBackspace)}>
-            <Icon name="backspace-outline" tone="ink" size={28} />
+      </View>
+      <View className={`gap-1 ${rows.length > 2 ? 'min-w-1/4' : ''}`}>
+        <View style={{ height: keyHeight }}>
+          <Key label={t('editor.key.next')} onPress={next} className="bg-well px-1">
+            <Text bold maxScale={1.3}>
+              {t('editor.key.next')}
+            </Text>
           </Key>
         </View>
-      </View>
-      <View className="min-w-1/4 gap-1">
-        <Key label={t('editor.key.next')} onPress={next} className="flex-1 bg-well px-1">
-          <Text bold maxScale={1.3}>
-            {t('editor.key.next')}
-          </Text>
-        </Key>
-        <Key label={t('common.save')} onPress={onSave} className="flex-3 basis-2 bg-accent px-1">
+        <Key label={t('common.save')} onPress={onSave} className="bg-accent px-1">
           <Text bold tone="onAccent" maxScale={1.3}>
             {t('common.save')}
           </Text>

@@ -26,7 +26,7 @@ export function Routes(): ReactElement {
   const isMotionReduced = useIsMotionReduced();
   return (
     <>
-      <ReducedMotionConfig mode={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never} />
+      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <Stack
         screenLayout={coverable}
         unstable_screenErrorBoundary={CrashScreen}
