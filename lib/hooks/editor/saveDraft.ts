@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { findSlips, saveEntries } from '../../actions/saveEntries';
+import { findSlips, keepDraft, saveEntries } from '../../actions/saveEntries';
 import type { Draft, EditorField } from '../../domain/editor/draft';
 import { resolveDraft } from '../../domain/editor/resolve';
 import type { Slip } from '../../domain/editor/slips';
@@ -33,8 +33,10 @@ export function useSaveDraft(): () => void {
     return t(`editor.slip.${slip.kind}`, { name: slip.name, dose: format.dose(slip.units), time });
   }
 
-  async function isMeant(slips: Slip[]): Promise<boolean> {
+  async function isMeant(draft: Draft, slips: Slip[]): Promise<boolean> {
     if (slips.length === 0) return true;
+    // The question can stay open until the app is killed, and the last keys may not be stored yet.
+    keepDraft(diary, { draft, changedAtMs: diary.clock.nowMs() }).catch(() => {});
     const answer = await ask({
       title: t('editor.slip.title'),
       message: slips.map(describe).join('\n\n'),
@@ -46,9 +48,10 @@ export function useSaveDraft(): () => void {
     return answer === 'save';
   }
 
-  async function store({ original, moment }: Draft, entries: EntryValues[], today: Day): Promise<void> {
+  async function store(draft: Draft, entries: EntryValues[], today: Day): Promise<void> {
+    const { original, moment } = draft;
     const slips = await findSlips(diary, entries, original, medications);
-    if (!(await isMeant(slips))) return useEditor.setState({ status: 'open' });
+    if (!(await isMeant(draft, slips))) return useEditor.setState({ status: 'open' });
     await saveEntries(diary, entries, original);
     closeEditor();
     haptics.saved();
