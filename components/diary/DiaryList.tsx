@@ -10,11 +10,11 @@ import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
 import { DiaryItem } from './DiaryItem';
 import { Hero } from './Hero';
-import { FEW_FIRST_PASSES } from './listTuning';
+import { FEW_FIRST_PASSES, useDrawDistance } from './listTuning';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT = { paddingBottom: 96 };
-const DRAW_DISTANCE = 200;
+
 /** New items are painted, and the list has found its place among them, before more are read. */
 const SETTLE_MS = 120;
 
@@ -42,6 +42,7 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   const [shown, setShown] = useState(visit);
   if (shown !== wanted.visit && !isPlaceholderData) setShown(wanted.visit);
   const items = stretch ? listItems(stretch, shown.day) : [];
+  const drawDistance = useDrawDistance(stretch && !isSummaryPending ? shown.number : null);
 
   function toggleSensor(day: Day): void {
     setWanted(({ openDays: open, ...rest }) => ({
@@ -86,7 +87,7 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
         <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
       )}
       stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       overrideProps={FEW_FIRST_PASSES}
       contentContainerStyle={CONTENT}
 

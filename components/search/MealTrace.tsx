@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
 import { mealSpan } from '@/lib/domain/search/meal';
@@ -13,8 +13,7 @@ const HEIGHT = 44;
 const INSETS = 60;
 const BOX = 'min-h-[74px] justify-center gap-0.5 px-3 pb-[9px]';
 
-/** The readings from just before a meal to five hours after, with their highest and lowest. */
-export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
+function Trace({ mealMs }: { mealMs: number }): ReactElement {
   const { t, format, width } = useRowTools();
   const { data: series, isError } = useMealReadings(mealMs);
   // The box keeps its height while it loads, so the results beneath hold still.
@@ -64,4 +63,9 @@ export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
       </View>
     </View>
   );
+}
+
+/** The readings from just before a meal to five hours after. They are read once the results are on screen. */
+export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
+  return useDeferredValue(mealMs, 0) === mealMs ? <Trace mealMs={mealMs} /> : <View className={BOX} />;
 }

@@ -10,7 +10,7 @@ import {
   termsOf,
 } from '@/lib/domain/search/search';
 import { useFound } from '@/lib/hooks/search';
-import { FEW_FIRST_PASSES } from '../diary/listTuning';
+import { FEW_FIRST_PASSES, useDrawDistance } from '../diary/listTuning';
 import { useRowTools } from '../diary/rowTools';
 import { Card } from '../ui/Card';
 import { LoadFailed, Loading } from '../ui/Loaded';
@@ -19,16 +19,24 @@ import { Text } from '../ui/Text';
 import { Result } from './Result';
 
 const FIRST_LIMIT = 25;
+
 /** A new search starts from its top, not from a result that it shares with the last one. */
 const NO_ANCHOR = { disabled: true };
 
-function ResultList({ found, onNearEnd }: { found: Found; onNearEnd(): void }): ReactElement {
+interface Extent {
+  searchKey: string;
+  limit: number;
+}
+
+function ResultList({ found, onExtend }: { found: Found; onExtend(extent: Extent): void }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ResultItem>>(null);
   const { text, tag } = found.search;
   const terms = termsOf(`${text} ${tag ?? ''}`);
   const searchKey = JSON.stringify(found.search);
   useEffect(() => list.current?.scrollToTop(), [searchKey]);
+  const drawDistance = useDrawDistance(searchKey);
+  const { length } = found.entries;
   return (
     <FlashList
       ref={list}
@@ -38,11 +46,11 @@ function ResultList({ found, onNearEnd }: { found: Found; onNearEnd(): void }): 
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <Result item={item} terms={terms} />}
       maintainVisibleContentPosition={NO_ANCHOR}
-      drawDistance={100}
+      drawDistance={drawDistance}
       overrideProps={FEW_FIRST_PASSES}
       contentContainerStyle={{ paddingBottom: bottom + 24 }}
       keyboardShouldPersistTaps="handled"
-      onEndReached={onNearEnd}
+      onEndReached={() => found.count > length && onExtend({ searchKey, limit: length * 2 })}
       onEndReachedThreshold={1}
     />
   );
@@ -50,9 +58,9 @@ function ResultList({ found, onNearEnd }: { found: Found; onNearEnd(): void }): 
 
 export function Results({ search }: { search: Search }): ReactElement {
   const { t, format } = useRowTools();
-  const [extended, setExtended] = useState<{ search: Search; limit: number } | null>(null);
-  const limit = extended?.search === search ? extended.limit : FIRST_LIMIT;
-  const { data: found, error, isPlaceholderData, refetch } = useFound(search, limit);
+  const [extent, setExtent] = useState<Extent | null>(null);
+  const limit = extent?.searchKey === JSON.stringify(search) ? extent.limit : FIRST_LIMIT;
+  const { data: found, error, refetch } = useFound(search, limit);
 
   if (error) {
     return (
@@ -74,13 +82,13 @@ export function Results({ search }: { search: Search }): ReactElement {
 
   const count = Math.min(found.count, MOST_COUNTED);
   const shown = format.count(count) + (found.count > count ? '+' : '');
-  const hasMore = !isPlaceholderData && found.count > found.entries.length;
+
   return (
     <>
       <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5} className="px-3 pt-1">
         {t('search.count', { count, shown })}
       </Text>
-      <ResultList found={found} onNearEnd={() => hasMore && setExtended({ search, limit: limit * 2 })} />
+      <ResultList found={found} onExtend={setExtent} />
     </>
   );
 }
