@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Destination } from '@/lib/domain/charts/drawing';
 import { isEmpty, type Review } from '@/lib/domain/charts/review';
 import { usePeriodChoice } from '@/lib/hooks/charts/period';
@@ -11,6 +10,7 @@ import { showSources } from '@/lib/hooks/navigation';
 import { useCustomTargets } from '@/lib/hooks/targets';
 import { useCountVisit } from '@/lib/hooks/usage';
 import { Button, IconButton } from '../ui/Button';
+import { Box } from '../ui/elements';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Header, Page } from '../ui/Screen';
@@ -57,18 +57,18 @@ export function ChartsScreen(): ReactElement {
           </>
         }
       />
-      <View className="flex-1 flex-row">
-        <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
+      <Box className="flex-1 flex-row">
+        <Box className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
           <Pane subject={subject} head={<PeriodPicker choice={choice} span={query.data?.span} />}>
             {(width) => (
               <Loaded query={query}>{(review) => cards(review, width, isWide ? 'figures' : 'both')}</Loaded>
             )}
           </Pane>
-        </View>
+        </Box>
         {isWide && (
           <Pane subject={subject}>{(width) => query.isSuccess && cards(query.data, width, 'charts')}</Pane>
         )}
-      </View>
+      </Box>
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   type ContextAverage,
   contextAverages,
@@ -16,6 +15,7 @@ import { useWording } from '@/lib/hooks/charts/wording';
 import { useSettings } from '@/lib/hooks/contexts';
 import type { Live } from '@/lib/hooks/live';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/elements';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 
@@ -43,40 +43,40 @@ function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElemen
   ]);
   const place = against && t(`charts.contexts.${against.place}`);
   return (
-    <View
+    <Box
       accessible
       role="group"
       aria-label={joinWords([name, format.glucoseWithUnit(meanMgdl), place, target, details], ', ')}
       className="gap-0.5"
     >
-      <View className="flex-row items-baseline gap-1">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
+      <Box className="flex-row items-baseline gap-1">
+        <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
           <Text className="shrink">{name}</Text>
           <Text size="small" tone="muted" className="shrink">
             {target}
           </Text>
-        </View>
+        </Box>
         <Text bold figures>
           {meanWithArrow(average, wording)}
         </Text>
-      </View>
-      <View className="h-[16px] justify-center">
-        <View className="h-[4px] rounded-full bg-divider" />
+      </Box>
+      <Box className="relative h-[16px] justify-center">
+        <Box className="h-[4px] rounded-full bg-divider" />
         {against && (
-          <View
+          <Box
             className="absolute h-[12px] rounded-full border border-in-range-mark bg-in-range-tint"
             style={{ left: `${x(against.target.lowMgdl)}%`, right: `${100 - x(against.target.highMgdl)}%` }}
           />
         )}
-        <View
+        <Box
           className="absolute -ml-[8px] size-[16px] rounded-full border-2 border-card bg-ink"
           style={{ left: `${x(meanMgdl)}%` }}
         />
-      </View>
+      </Box>
       <Text size="small" tone="muted">
         {details}
       </Text>
-    </View>
+    </Box>
   );
 }
 

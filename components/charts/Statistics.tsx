@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
 import { type FigureName, keyFigures } from '@/lib/domain/charts/figures';
 import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
@@ -8,6 +7,7 @@ import { showLows } from '@/lib/hooks/navigation';
 import { useTextScale } from '@/lib/platform/textScale';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Box, Touchable } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { TYPE_SCALE } from '../ui/typeScale';
 import { Explanation } from './Explanation';
@@ -47,7 +47,7 @@ export function Statistics({ review, width }: { review: Review; width: number })
 
   return (
     <Card testID="statistics">
-      <Pressable
+      <Touchable
         role="button"
         aria-label={spokenFigure(inRange)}
         accessibilityHint={t('charts.explainHint')}
@@ -65,16 +65,16 @@ export function Statistics({ review, width }: { review: Review; width: number })
             {inRange.before}
           </Text>
         )}
-      </Pressable>
+      </Touchable>
       <RangeBreakdown rows={key.ranges} ems={width / em} />
-      <View className="-mx-1 -mb-1 flex-row flex-wrap gap-1">
+      <Box className="-mx-1 -mb-1 flex-row flex-wrap gap-1">
         {(['mean', 'ea1c', 'cv'] as const).map((name) => (
-          <View key={name} style={room('short')}>
+          <Box key={name} style={room('short')}>
             <FigureTile figure={key.figures[name]} {...explains(name)} />
-          </View>
+          </Box>
         ))}
-        <View style={room('long')}>
-          {hasLows ? (
+        <Box className="relative" style={room('long')}>
+{hasLows ? (
             <>
               <FigureTile
                 figure={lows}
@@ -93,11 +93,11 @@ export function Statistics({ review, width }: { review: Review; width: number })
           ) : (
             <FigureTile figure={lows} {...explains('lows')} />
           )}
-        </View>
-        <View style={room('long')}>
+        </Box>
+        <Box style={room('long')}>
           <FigureTile figure={key.figures.readings} {...explains('readings')} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {explained && <Explanation name={explained} onClose={() => setExplained(null)} />}
     </Card>
   );

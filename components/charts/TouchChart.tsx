@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type Chart, type Destination, type KeyItem, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
 import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
+import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { Picture } from './Picture';
 import { Readout } from './Readout';
@@ -17,18 +18,18 @@ interface Props {
 
 function Key({ items }: { items: KeyItem[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
+    <Box className="flex-row flex-wrap gap-x-2 gap-y-0.5">
       {items.map(({ text, shape }) => (
-        <View key={text} className="max-w-full flex-row items-center gap-0.5">
-          <View>
+        <Box key={text} className="max-w-full flex-row items-center gap-0.5">
+          <Box>
             <Picture drawing={swatchOf(shape)} />
-          </View>
+          </Box>
           <Text size="small" tone="muted" className="shrink">
             {text}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -57,8 +58,8 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
   );
 
   return (
-    <View className="gap-1">
-      <View className="z-10">
+    <Box className="gap-1">
+      <Box className="relative z-10">
         <Key items={chart.key} />
         {stop && (
           <Readout
@@ -67,24 +68,24 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
             onClose={() => setHeld(undefined)}
           />
         )}
-      </View>
+      </Box>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View accessible role="img" aria-label={chart.summary} collapsable={false}>
           <Picture drawing={chart} />
           {stop && (
-            <View
+            <Box
               className="absolute top-0 w-px bg-ink"
               style={{ left: stop.x - 0.5, height: chart.plotBottom }}
             />
           )}
           {stop?.markYs && (
-            <View
+            <Box
               className="absolute size-[16px] rounded-full border-2 border-ink"
               style={{ left: stop.x - 8, top: stop.markYs[0]! - 8 }}
             />
           )}
         </View>
       </GestureDetector>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
 import { useIsSummaryPending } from '@/lib/hooks/diary/summary';
 import { useVisit } from '@/lib/hooks/diary/visit';
@@ -9,6 +8,7 @@ import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useToday } from '@/lib/hooks/now';
 import { BesideEditor } from '../editor/BesideEditor';
 import { Button, IconButton } from '../ui/Button';
+import { Box } from '../ui/elements';
 import { useNoticeClearance } from '../ui/NoticeHost';
 import { Header, Page } from '../ui/Screen';
 import { Calendar } from './Calendar';
@@ -44,7 +44,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
 
   const isAway = dayOnScreen !== null;
   const actions = (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       {isAway && <Button look="quiet" maxScale={1.3} label={t('common.today')} onPress={() => goTo(null)} />}
       <IconButton
         icon="calendar-outline"
@@ -52,7 +52,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
         onPress={() => setIsChoosing(true)}
       />
       <IconButton icon="search" label={t('search.title')} onPress={() => router.push('/search')} />
-    </View>
+    </Box>
   );
 
   return (

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, use } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
+import { Box, Touchable } from '../ui/elements';
 import { EntryCells } from './EntryCells';
 import { useRowTools } from './rowTools';
 import { SwipeContext } from './SwipeArea';
@@ -31,7 +32,7 @@ export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactEle
 
   return (
     <View className="flex-row web:touch-pan-y" onStartShouldSetResponderCapture={() => touch(entry)}>
-      <Pressable
+      <Touchable
         role="button"
         testID="entry"
         aria-label={joinWords(
@@ -50,11 +51,11 @@ export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactEle
         className={`${CELLS} active:opacity-60`}
       >
         {cells}
-      </Pressable>
+      </Touchable>
       {children}
       {isSwiped && (
         <SwipeCover offset={offset}>
-          <View className={`${CELLS} bg-card`}>{cells}</View>
+          <Box className={`${CELLS} bg-card`}>{cells}</Box>
         </SwipeCover>
       )}
     </View>

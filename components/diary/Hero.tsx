@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { deltaOf, isStale } from '@/lib/domain/diary/latest';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
@@ -7,6 +6,7 @@ import { GLUCOSE_DECIMALS } from '@/lib/domain/glucose';
 import { useLatestReadings } from '@/lib/hooks/diary/summary';
 import { useNow } from '@/lib/hooks/now';
 import { Card } from '../ui/Card';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Loaded } from '../ui/Loaded';
 import { RangePill } from '../ui/RangePill';
@@ -43,7 +43,7 @@ function LatestReading({
   const change = t(`diary.hero.${trend ?? 'noDelta'}`, { amount });
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       testID="hero"
       aria-label={joinWords(
@@ -53,38 +53,38 @@ function LatestReading({
       onPress={() => edit(latest)}
       className="active:opacity-60"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
         <Text size="small" tone={stale ? 'ink' : 'muted'} bold={stale} className="shrink">
           {joinWords(when)}
         </Text>
         <RangePill range={range} />
-      </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-1">
+      </Box>
+      <Box className="flex-row flex-wrap items-baseline gap-x-1">
         <Text size="giant" bold figures maxScale={1.6} tone={stale ? 'muted' : range}>
           {format.glucose(latest.glucoseMgdl)}
         </Text>
         <Text tone="muted" className="grow">
           {format.glucoseUnitName}
         </Text>
-        <View className="flex-row items-center gap-0.5 self-end pb-[5px]">
+        <Box className="flex-row items-center gap-0.5 self-end pb-[5px]">
           {trend && (
-            <View style={{ transform: [{ rotate: TRENDS[trend].turn }] }}>
+            <Box style={{ transform: [{ rotate: TRENDS[trend].turn }] }}>
               <Icon name="arrow-forward" tone={stale ? 'muted' : 'ink'} />
-            </View>
+            </Box>
           )}
           <Text size="title" bold figures tone={stale || !trend ? 'muted' : 'ink'}>
             {trend ? TRENDS[trend].sign + amount : '—'}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {warning && (
-        <View className="mt-1 rounded-sm bg-very-low-tint p-2">
+        <Box className="mt-1 rounded-sm bg-very-low-tint p-2">
           <Text bold tone="veryLow">
             {warning}
           </Text>
-        </View>
+        </Box>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

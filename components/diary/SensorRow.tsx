@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { joinWords, sensorWords } from '@/lib/domain/diary/words';
 import type { ReadingSeries } from '@/lib/domain/readings';
 import { HOUR_MS } from '@/lib/domain/time';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
@@ -21,7 +21,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
   const { atMs } = series;
   const isStacked = tools.spareWidth < 0;
   return (
-    <Pressable
+    <Touchable
       role="button"
       testID="sensor-day"
       aria-label={joinWords([count, span, lows], ', ')}
@@ -29,7 +29,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
       onPress={onPress}
       className="min-h-control flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-[9px] pr-2 pl-3 active:opacity-60"
     >
-      <View className={isStacked ? 'w-full' : 'flex-1'}>
+      <Box className={isStacked ? 'w-full' : 'flex-1'}>
         <Text>{count}</Text>
         <Text size="small" tone="muted" figures>
           {span}
@@ -39,8 +39,8 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
             {lows}
           </Text>
         ) : null}
-      </View>
-      <View className="flex-row items-center gap-1">
+      </Box>
+      <Box className="flex-row items-center gap-1">
         <SmallTrace
           series={series}
           span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
@@ -48,7 +48,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
           height={36}
         />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />
-      </View>
-    </Pressable>
+      </Box>
+    </Touchable>
   );
 }

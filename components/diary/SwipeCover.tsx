@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
@@ -19,22 +20,22 @@ export function SwipeCover({
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const deleting = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <View className={`${ACTION} bg-accent`}>
+    <Box aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <Box className={`${ACTION} bg-accent`}>
         <Icon name="pencil" tone="onAccent" size={20} />
         <Text bold tone="onAccent">
           {t('diary.edit')}
         </Text>
-      </View>
+      </Box>
       <Animated.View style={[StyleSheet.absoluteFill, deleting]}>
-        <View className={`${ACTION} justify-end bg-low`}>
+        <Box className={`${ACTION} justify-end bg-low`}>
           <Text bold tone="onAccent">
             {t('common.delete')}
           </Text>
           <Icon name="trash" tone="onAccent" size={20} />
-        </View>
+        </Box>
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, sliding]}>{children}</Animated.View>
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import type { AmountField } from '@/lib/domain/editor/draft';
 import { fieldAfter } from '@/lib/domain/editor/keypad';
 import { activateField, editAmount, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { useTextScale } from '@/lib/platform/textScale';
+import { Box, Touchable } from '../ui/elements';
 import { Input } from '../ui/Input';
-import { Text, type Tone } from '../ui/Text';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/tones';
 import { TYPE_SCALE } from '../ui/typeScale';
 import { useFieldFocus } from './fieldFocus';
 
@@ -33,10 +34,10 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
   const digitWidth = TYPE_SCALE.headline.fontSize * useTextScale() * DIGIT_WIDTH;
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-      <Pressable
+    <Box className="flex-row flex-wrap items-center justify-end gap-x-1">
+      <Touchable
         accessible={false}
-        tabIndex={-1}
+
         onPress={() => activateField(field)}
         className="max-w-full grow flex-row flex-wrap items-center gap-x-1"
       >
@@ -65,8 +66,8 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
         <Text size="small" tone="muted">
           {unit}
         </Text>
-      </Pressable>
+      </Touchable>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import type { Entry } from '@/lib/domain/entry';
 import { dayOf } from '@/lib/domain/time';
 import { useFormat } from '@/lib/hooks/contexts';
@@ -10,6 +9,7 @@ import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { useToday } from '@/lib/hooks/now';
 import { IconButton } from '../ui/Button';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -43,13 +43,13 @@ export function EditorHeader({ isPickingTime, onPickTime }: Props): ReactElement
   const when = `${isNow ? t('editor.time.now') : format.dayName(dayOf(moment), today)} · ${format.time(moment)}`;
 
   return (
-    <View className="min-h-control flex-row items-center gap-0.5 py-0.5 pr-2 pl-1">
+    <Box className="min-h-control flex-row items-center gap-0.5 py-0.5 pr-2 pl-1">
       <IconButton icon="close" label={t('common.close')} onPress={askToCloseEditor} />
       <Text heading={1} size="lead" bold maxScale={1} className="min-w-[76px] flex-1">
         {t(original ? 'editor.title.edit' : 'editor.title.new')}
       </Text>
       {original && <DeleteButton entry={original} />}
-      <Pressable
+      <Touchable
         role="button"
         aria-label={t('editor.time.button', { when })}
         aria-expanded={isPickingTime}
@@ -60,7 +60,7 @@ export function EditorHeader({ isPickingTime, onPickTime }: Props): ReactElement
           {when}
         </Text>
         <Icon name={isPickingTime ? 'caret-up' : 'caret-down'} tone="ink" size={12} />
-      </Pressable>
-    </View>
+      </Touchable>
+    </Box>
   );
 }

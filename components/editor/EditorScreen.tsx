@@ -1,11 +1,11 @@
 import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
-import { View } from 'react-native';
 import { askToCloseEditor } from '@/lib/hooks/editor/closeEditor';
 import { hasColumnWhenUnfolded, noteScreenInFront, noteScreenMounted } from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
 import { goBack } from '@/lib/hooks/navigation';
+import { Box } from '../ui/elements';
 import { useIsWide } from '../ui/layout';
 import { Editor } from './Editor';
 
@@ -37,6 +37,6 @@ export function EditorScreen(): ReactElement {
   );
 
   return (
-    <View className="w-full max-w-[600px] flex-1 self-center">{(isInFront || !isWide) && <Editor />}</View>
+    <Box className="w-full max-w-[600px] flex-1 self-center">{(isInFront || !isWide) && <Editor />}</Box>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { valueOf } from '@/lib/domain/editor/draft';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
@@ -8,6 +7,7 @@ import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { useTextScale } from '@/lib/platform/textScale';
+import { Box } from '../ui/elements';
 import { RangePill } from '../ui/RangePill';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
@@ -28,12 +28,12 @@ function Reading(): ReactElement {
     <>
       <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName} tone={range}>
         {/* The slot is always there, so that the ruler never jumps under the finger. */}
-        <View
+        <Box
           className="min-h-[28px] max-w-full shrink grow-[100] items-end justify-center"
           style={{ flexBasis: PILL_WIDTH * scale }}
         >
           {range && <RangePill range={range} compact />}
-        </View>
+        </Box>
       </AmountRow>
       <FieldProblem place="glucose" />
       <Ruler mgdl={mgdl} />

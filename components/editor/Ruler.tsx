@@ -7,6 +7,7 @@ import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useHints } from '@/lib/hooks/editor/hints';
 import { editAmount, useDraft } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
+import { Box } from '../ui/elements';
 import { useRulerMotion } from './rulerMotion';
 import { RulerScale } from './RulerScale';
 
@@ -69,8 +70,8 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
         className="h-[48px] overflow-hidden"
       >
         <RulerScale position={position} nearestTen={nearestTen} format={format} />
-        <View
-          className={`h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
+        <Box
+          className={`relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
         />
       </View>
     </GestureDetector>

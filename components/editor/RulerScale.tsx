@@ -11,6 +11,7 @@ import {
   RANGE_LIMITS_MGDL,
   VALID_MGDL,
 } from '@/lib/domain/glucose';
+import { Box } from '../ui/elements';
 import { usePalette } from '../ui/palette';
 import { Text } from '../ui/Text';
 import { STEP_WIDTH } from './rulerMotion';
@@ -57,7 +58,7 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
       </Animated.View>
       <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
         {GLUCOSE_RANGES.map((name, index) => (
-          <View
+          <Box
             key={name}
             className="absolute h-[4px]"
             style={{
@@ -73,8 +74,8 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
             size="small"
             tone="muted"
             maxScale={1.3}
-            selectable={false}
-            className="absolute text-center"
+
+            className="absolute text-center web:select-none"
             style={{ top: TICKS_HEIGHT + 2, left: step * STEP_WIDTH - LABEL_WIDTH / 2, width: LABEL_WIDTH }}
           >
             {format.number(glucoseOfSteps(step, format.glucoseUnit))}

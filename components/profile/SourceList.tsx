@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { SOURCES } from '@/lib/domain/sources';
 import { showNotice } from '@/lib/hooks/notices';
 import { openLink } from '@/lib/platform/browser';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RowCard } from './RowCard';
@@ -19,18 +19,18 @@ export function SourceList(): ReactElement {
       </Text>
       <RowCard>
         {SOURCES.map(({ id, title, year, url }) => (
-          <Pressable
+          <Touchable
             key={id}
             role="link"
             onPress={() => open(url)}
             className="flex-row items-center gap-2 px-3 py-2 active:bg-well"
           >
-            <View className="flex-1 gap-0.5">
+            <Box className="flex-1 gap-0.5">
               <Text bold>{t(`profile.sourceUse.${id}`)}</Text>
               <Text size="small" tone="muted">{`${title} (${year})`}</Text>
-            </View>
+            </Box>
             <Icon name="open-outline" size={20} />
-          </Pressable>
+          </Touchable>
         ))}
       </RowCard>
     </>

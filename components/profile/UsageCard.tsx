@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useChangeSettings } from '@/lib/hooks/changeSettings';
 import { useFormat, useSettings } from '@/lib/hooks/contexts';
 import { useUsageCounters } from '@/lib/hooks/profile/counters';
+import { Box } from '../ui/elements';
 import { Loaded } from '../ui/Loaded';
 import { ToggleRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function UsageCard(): ReactElement {
         isOn={useSettings().analyticsOn}
         onChange={(analyticsOn) => change({ analyticsOn })}
       />
-      <View testID="usage-counters" className="gap-1 px-3 py-2">
+      <Box testID="usage-counters" className="gap-1 px-3 py-2">
         <Loaded query={counters}>
           {(counted) =>
             counted.length === 0 ? (
@@ -38,7 +38,7 @@ export function UsageCard(): ReactElement {
             )
           }
         </Loaded>
-      </View>
+      </Box>
     </RowCard>
   );
 }

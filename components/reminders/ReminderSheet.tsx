@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
 import { basalInsulins } from '@/lib/domain/reminders/quiet';
@@ -12,6 +11,7 @@ import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
+import { Box } from '../ui/elements';
 import { Problem } from '../ui/Problem';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
@@ -53,7 +53,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         onChange={(type) => update({ type })}
       />
       {isTimed(reminder) ? (
-        <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <Box className="flex-row flex-wrap items-center justify-between gap-1">
           <Text bold>{t('reminders.form.time')}</Text>
           <WallTimePicker
             label={t('reminders.form.time')}
@@ -61,7 +61,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
             wallMs={DAY_MS + reminder.minuteOfDay * MINUTE_MS}
             onChange={(wallMs) => update({ minuteOfDay: minuteOfDay({ atMs: wallMs, offsetMin: 0 }) })}
           />
-        </View>
+        </Box>
       ) : (
         <ChipGroup<number>
           label={t('reminders.form.offset')}
@@ -97,7 +97,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         {describeQuietRule(reminder, medications, t)}
       </Text>
       {problem ? <Problem text={problem} /> : null}
-      <View className="flex-row flex-wrap gap-1">
+      <Box className="flex-row flex-wrap gap-1">
         {saved && (
           <Button
             look="danger"
@@ -111,7 +111,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
           className="grow-[3]"
           onPress={() => void save(reminder).then(finish)}
         />
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { WEEKDAYS } from '@/lib/domain/reminders/reminder';
 import { shortWeekday } from '@/lib/domain/reminders/wording';
 import { useFormat } from '@/lib/hooks/contexts';
 import { useTextScale } from '@/lib/platform/textScale';
+import { Box, Touchable } from '../ui/elements';
 import { Text } from '../ui/Text';
 
 /** The narrowest window with room for seven thumb-sized days side by side. */
@@ -24,9 +25,9 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
     onChange(WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)));
 
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text bold>{t('reminders.form.days')}</Text>
-      <View
+      <Box
         role="group"
         aria-label={t('reminders.form.days')}
         className={`flex-row flex-wrap ${isOneRow ? 'gap-[2px]' : 'gap-1'}`}
@@ -34,7 +35,7 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
         {WEEKDAYS.map((day) => {
           const isOn = weekdays.includes(day);
           return (
-            <Pressable
+            <Touchable
               key={day}
               role="checkbox"
               aria-label={t(`reminders.weekday.${day}`)}
@@ -45,10 +46,10 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
               <Text size="small" bold={isOn} tone={isOn ? 'onAccent' : 'ink'}>
                 {shortWeekday(day, format)}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

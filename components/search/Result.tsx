@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import type { ResultItem } from '@/lib/domain/search/search';
 import type { Day } from '@/lib/domain/time';
 import { showDiaryDay, showTimeline } from '@/lib/hooks/navigation';
@@ -8,6 +7,7 @@ import { DayHeader } from '../diary/DayHeader';
 import { EntryRow } from '../diary/EntryRow';
 import { useRowTools } from '../diary/rowTools';
 import { IconButton } from '../ui/Button';
+import { Box, Touchable } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { MealTrace } from './MealTrace';
 
@@ -21,9 +21,9 @@ function ResultDay({ day }: { day: Day }): ReactElement {
   const date = format.date(day, 'dayMonthYear');
   return (
     <DayHeader day={day}>
-      <View className="-my-0.5 flex-row gap-2">
+      <Box className="-my-0.5 flex-row gap-2">
         {DAY_LINKS.map(({ name, show }) => (
-          <Pressable
+          <Touchable
             key={name}
             role="button"
             aria-label={`${t(`search.${name}`)}, ${date}`}
@@ -33,9 +33,9 @@ function ResultDay({ day }: { day: Day }): ReactElement {
             <Text size="small" bold tone="accent" maxScale={1.5}>
               {t(`search.${name}`)}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
-      </View>
+      </Box>
     </DayHeader>
   );
 }

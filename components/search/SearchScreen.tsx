@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { BLANK_SEARCH, isBlank, type Search } from '@/lib/domain/search/search';
@@ -10,6 +9,7 @@ import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/elements';
 import { Column, Page } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Filters } from './Filters';
@@ -42,10 +42,10 @@ export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> 
   return (
     <BesideEditor>
       <Page>
-        <View className="flex-row items-center gap-0.5 py-1 pr-2 pl-1">
+        <Box className="flex-row items-center gap-0.5 py-1 pr-2 pl-1">
           <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
           <SearchBox store={store} autoFocus={start.level === null} />
-        </View>
+        </Box>
         <Filters filters={filters} onChange={store.setState} />
         <RowsArea>
           <ResultsOrHint store={store} />

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../ui/elements';
 
 /** A browser would go on painting a screen that another covers, and let the Tab key wander into it. */
 function Coverable({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>{children}</View>
+    <Box className={`flex-1 ${useIsFocused() ? '' : 'web:[content-visibility:hidden]'}`}>{children}</Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Box, Touchable } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { usePreparedCharts } from './prepareCharts';
@@ -26,7 +26,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View
+    <Box
       role="tablist"
       className="flex-row border-t border-divider bg-card"
       style={{ paddingBottom: insets.bottom }}
@@ -35,7 +35,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
         const isSelected = name === current?.name;
         const tone = isSelected ? 'accent' : 'muted';
         return (
-          <Pressable
+          <Touchable
             key={name}
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
@@ -47,9 +47,9 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
             <Text size="small" bold tone={tone} maxScale={1.4}>
               {t(`common.tabs.${name}`)}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

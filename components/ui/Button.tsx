@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Touchable } from './elements';
 import { Icon, type IconName } from './Icon';
-import { Text, type Tone } from './Text';
+import { Text } from './Text';
+import type { Tone } from './tones';
 
 const LOOKS = {
   primary: { box: 'min-h-control px-4 bg-accent', tone: 'onAccent' },
@@ -27,7 +28,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, disabled, look = 'primary', icon, maxScale, className = '' } = props;
   const { box, tone } = LOOKS[look];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -38,14 +39,14 @@ export function Button(props: ButtonProps): ReactElement {
       <Text bold tone={tone} maxScale={maxScale} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
 export function IconButton(props: Props & { icon: IconName; tone?: Tone }): ReactElement {
   const { label, onPress, disabled, icon, tone, className = '' } = props;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -53,6 +54,6 @@ export function IconButton(props: Props & { icon: IconName; tone?: Tone }): Reac
       className={`h-tap w-tap items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-30' : ''} ${className}`}
     >
       <Icon name={icon} tone={tone} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Box } from './elements';
+import type { BoxProps } from './elements.types';
 import { Text } from './Text';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   title?: string;
   /** No padding, for rows that reach the edges. */
   flush?: boolean;
@@ -11,14 +12,14 @@ interface Props extends ViewProps {
 export function Card({ title, flush, className = '', children, ...rest }: Props): ReactElement {
   const inside = flush ? 'overflow-hidden' : 'gap-2 p-3';
   return (
-    <View {...rest} className={`rounded-lg bg-card shadow-card ${inside} ${className}`}>
+    <Box {...rest} className={`rounded-lg bg-card shadow-card ${inside} ${className}`}>
       {title !== undefined && (
         <Text heading={2} bold>
           {title}
         </Text>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Box, Touchable } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,7 +15,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, icon }
   const tone = selected ? 'onAccent' : 'ink';
   const shownIcon = selected ? 'checkmark' : icon;
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
@@ -26,7 +26,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, icon }
       <Text size="small" bold tone={tone} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -41,9 +41,9 @@ export interface RadioGroupProps<Value> {
 /** One choice among chips that wrap, under a visible label. */
 export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroupProps<Value>): ReactElement {
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text bold>{label}</Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+      <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -53,7 +53,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroup
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

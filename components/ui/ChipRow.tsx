@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from './elements';
 
 /** Chips on one line that scrolls sideways, reaching into 12 points of padding on each side. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
@@ -10,7 +11,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="always"
       className="-mx-2"
     >
-      <View className="flex-row gap-1 px-2 pb-0.5">{children}</View>
+      <Box className="flex-row gap-1 px-2 pb-0.5">{children}</Box>
     </ScrollView>
   );
 }

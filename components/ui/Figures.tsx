@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Box, Touchable } from './elements';
 import { Text } from './Text';
 
 export interface Figure {
@@ -15,11 +15,11 @@ export interface Figure {
 /** Key numbers side by side. They wrap when the text is large. */
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
-    <View className="overflow-hidden">
+    <Box className="overflow-hidden">
       {/* The shift hides the divider of whichever figure starts a line. */}
-      <View className="-ml-px flex-row flex-wrap gap-y-2">
+      <Box className="-ml-px flex-row flex-wrap gap-y-2">
         {figures.map(({ label, value, aside, spoken, onPress }) => {
-          const Cell = onPress ? Pressable : View;
+          const Cell = onPress ? Touchable : Box;
           return (
             <Cell
               key={label}
@@ -38,7 +38,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
             </Cell>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

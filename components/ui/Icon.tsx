@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { usePalette } from './palette';
-import type { Tone } from './Text';
+import { FONTS } from '@/lib/platform/fonts';
+import { Letters } from './elements';
+import { type Tone, TONES } from './tones';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,7 +12,16 @@ interface Props {
   size?: number;
 }
 
-/** Decoration only: the control around it carries the name. */
+/** Decoration only: the control around it carries the name. Its font is loaded before any screen shows. */
 export function Icon({ name, tone = 'accent', size = 24 }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return (
+    <Letters
+      aria-hidden
+      allowFontScaling={false}
+      className={TONES[tone]}
+      style={{ fontFamily: FONTS.icons, fontSize: size }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Letters>
+  );
 }

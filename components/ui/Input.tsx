@@ -1,9 +1,11 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Box } from './elements';
 import { usePalette } from './palette';
 import { Problem } from './Problem';
-import { Text, type Tone } from './Text';
-import { type Type, useTypeStyle } from './typeScale';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { type Type, typeStyle } from './typeScale';
 
 interface InputProps extends TextInputProps, Type {
   label: string;
@@ -15,7 +17,6 @@ interface InputProps extends TextInputProps, Type {
 export function Input(props: InputProps): ReactElement {
   const { label, size, bold, figures, maxScale, tone = 'ink', style, ...rest } = props;
   const palette = usePalette();
-  const typeStyle = useTypeStyle({ size, bold, figures, maxScale });
   return (
     <TextInput
       aria-label={label}
@@ -24,7 +25,7 @@ export function Input(props: InputProps): ReactElement {
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={maxScale}
       {...rest}
-      style={[typeStyle, { color: palette[tone] }, style]}
+      style={[typeStyle(props), { color: palette[tone] }, style]}
     />
   );
 }
@@ -32,13 +33,13 @@ export function Input(props: InputProps): ReactElement {
 /** A boxed field with its label above and its error beneath. */
 export function LabelledInput({ problem, ...props }: InputProps & { problem?: string | null }): ReactElement {
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text bold>{props.label}</Text>
       <Input
         {...props}
         className={`min-h-control rounded-md border px-3 ${problem ? 'border-low' : 'border-edge'}`}
       />
       {problem ? <Problem text={problem} /> : null}
-    </View>
+    </Box>
   );
 }

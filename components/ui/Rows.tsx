@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { useTextScale } from '@/lib/platform/textScale';
+import { Box, Touchable } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,14 +13,14 @@ const ROW = 'min-h-control flex-row items-center gap-2 px-3 py-1.5 active:bg-wel
 
 function RowText({ label, caption }: RowProps): ReactElement {
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Text bold>{label}</Text>
       {caption ? (
         <Text size="small" tone="muted">
           {caption}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -35,7 +35,7 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
   // Large text needs the icons' room, or its words would break.
   const hasIcons = useTextScale() < 1.5;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       accessibilityHint={caption}
@@ -45,20 +45,20 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
       {hasIcons && icon && <Icon name={icon} />}
       <RowText label={label} caption={caption} />
       {hasIcons && <Icon name="chevron-forward" tone="muted" size={20} />}
-    </Pressable>
+    </Touchable>
   );
 }
 
 /** The look of a switch, for a control that has the role itself. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   return (
-    <View
+    <Box
       className={`h-[30px] w-[50px] justify-center rounded-full px-0.5 ${isOn ? 'items-end bg-accent' : 'bg-edge'}`}
     >
-      <View className="size-4 items-center justify-center rounded-full bg-card">
+      <Box className="size-4 items-center justify-center rounded-full bg-card">
         {isOn && <Icon name="checkmark" size={16} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -71,7 +71,7 @@ interface ToggleRowProps extends RowProps {
 /** A row in a flush Card, the whole of which is a switch. */
 export function ToggleRow({ label, caption, isOn, disabled, onChange }: ToggleRowProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       accessibilityHint={caption}
@@ -81,13 +81,13 @@ export function ToggleRow({ label, caption, isOn, disabled, onChange }: ToggleRo
       className={ROW}
     >
       <RowText label={label} caption={caption} />
-      <View className={disabled ? 'opacity-40' : ''}>
+      <Box className={disabled ? 'opacity-40' : ''}>
         <SwitchTrack isOn={isOn} />
-      </View>
-    </Pressable>
+      </Box>
+    </Touchable>
   );
 }
 
 export function Divider(): ReactElement {
-  return <View className="mx-3 h-px bg-divider" />;
+  return <Box className="mx-3 h-px bg-divider" />;
 }

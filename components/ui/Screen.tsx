@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 
 interface HeaderProps {
@@ -15,15 +16,15 @@ interface HeaderProps {
 export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-control flex-row flex-wrap content-center items-center px-2">
-      <View className="max-w-full grow flex-row items-center">
+    <Box className="min-h-control flex-row flex-wrap content-center items-center px-2">
+      <Box className="max-w-full grow flex-row items-center">
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
         <Text heading={1} size={onBack ? 'title' : 'headline'} bold maxScale={1.3} className="shrink px-1">
           {title}
         </Text>
-      </View>
+      </Box>
       {actions}
-    </View>
+    </Box>
   );
 }
 
@@ -32,9 +33,9 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <Box className="relative flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {children}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }
@@ -44,12 +45,12 @@ export function Column({ children, ref }: { children: ReactNode; ref?: Ref<Scrol
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView ref={ref} className="flex-1" keyboardShouldPersistTaps="handled">
-      <View
+      <Box
         className="w-full max-w-[720px] gap-2 self-center px-2 pt-0.5"
         style={{ paddingBottom: bottom + 24 }}
       >
         {children}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

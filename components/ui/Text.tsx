@@ -1,25 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { type Type, useTypeStyle } from './typeScale';
+import { Letters } from './elements';
+import type { LettersProps } from './elements.types';
+import { type Tone, TONES } from './tones';
+import { type Type, typeStyle } from './typeScale';
 
-const TONES = {
-  ink: 'text-ink',
-  muted: 'text-muted',
-  accent: 'text-accent',
-  onAccent: 'text-on-accent',
-  page: 'text-page',
-  carbs: 'text-carbs',
-  rapid: 'text-rapid',
-  basal: 'text-basal',
-  veryLow: 'text-very-low',
-  low: 'text-low',
-  inRange: 'text-in-range',
-  high: 'text-high',
-  veryHigh: 'text-very-high',
-};
-export type Tone = keyof typeof TONES;
-
-interface Props extends TextProps, Type {
+interface Props extends LettersProps, Type {
   /** A glucose range is a tone too. */
   tone?: Tone;
   /** Makes it a heading of this level. */
@@ -29,14 +14,13 @@ interface Props extends TextProps, Type {
 /** All text goes through here. `className` is for layout, not for size or colour. */
 export function Text(props: Props): ReactElement {
   const { size, bold, figures, maxScale, tone = 'ink', heading, className = '', style, ...rest } = props;
-  const typeStyle = useTypeStyle({ size, bold, figures, maxScale });
   return (
-    <NativeText
+    <Letters
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       maxFontSizeMultiplier={maxScale}
       className={`${TONES[tone]} ${className}`}
-      style={[typeStyle, style]}
+      style={[...typeStyle(props), style]}
     />
   );
 }

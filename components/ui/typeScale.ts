@@ -1,9 +1,9 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 import { FONTS } from '@/lib/platform/fonts';
-import { useUnappliedTextScale } from '@/lib/platform/textScale';
+import { textLength } from '@/lib/platform/textScale';
 
 /** Nothing is smaller than `small`. */
-export const TYPE_SCALE = StyleSheet.create({
+export const TYPE_SCALE = {
   small: { fontSize: 14, lineHeight: 18 },
   body: { fontSize: 17, lineHeight: 22 },
   lead: { fontSize: 20, lineHeight: 25 },
@@ -11,8 +11,17 @@ export const TYPE_SCALE = StyleSheet.create({
   headline: { fontSize: 30, lineHeight: 36 },
   figure: { fontSize: 36, lineHeight: 42 },
   giant: { fontSize: 52, lineHeight: 58 },
-});
+};
 export type TextSize = keyof typeof TYPE_SCALE;
+
+function sizeStyle(size: TextSize, maxScale?: number): TextStyle {
+  const { fontSize, lineHeight } = TYPE_SCALE[size];
+  return { fontSize: textLength(fontSize, maxScale), lineHeight: textLength(lineHeight, maxScale) };
+}
+
+const SIZES = StyleSheet.create(
+  Object.fromEntries((Object.keys(TYPE_SCALE) as TextSize[]).map((size) => [size, sizeStyle(size)])),
+);
 
 const FACES = StyleSheet.create({
   regular: { fontFamily: FONTS.regular },
@@ -30,16 +39,9 @@ export interface Type {
 }
 
 /** For Text and TextInput, which must also pass `maxScale` as `maxFontSizeMultiplier`. */
-export function useTypeStyle({
-  size = 'body',
-  bold,
-  figures,
-  maxScale = Infinity,
-}: Type): (TextStyle | null)[] {
-  const scale = Math.min(useUnappliedTextScale(), maxScale);
-  const { fontSize, lineHeight } = TYPE_SCALE[size];
+export function typeStyle({ size = 'body', bold, figures, maxScale }: Type): (TextStyle | null)[] {
   return [
-    scale === 1 ? TYPE_SCALE[size] : { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+    maxScale ? sizeStyle(size, maxScale) : SIZES[size]!,
     bold ? FACES.bold : FACES.regular,
     figures ? FACES.figures : null,
   ];

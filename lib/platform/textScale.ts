@@ -5,7 +5,7 @@ export function useTextScale(): number {
   return useWindowDimensions().fontScale;
 }
 
-/** The part of the user's text size that the app must apply itself. A phone scales Text on its own. */
-export function useUnappliedTextScale(): number {
-  return 1;
+/** A font size or line height that follows the user's text size. A phone scales Text on its own. */
+export function textLength(points: number, _maxScale?: number): number {
+  return points;
 }

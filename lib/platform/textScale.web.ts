@@ -14,6 +14,8 @@ export function useTextScale(): number {
   return useMeasured();
 }
 
-export function useUnappliedTextScale(): number {
-  return useMeasured();
+/** A CSS length, which react-native-web takes wherever React Native takes a number. */
+export function textLength(points: number, maxScale?: number): string {
+  const rems = `${points / DEFAULT_REM_PX}rem`;
+  return maxScale ? `min(${rems}, ${points * maxScale}px)` : rems;
 }

@@ -1,0 +1,41 @@
+// One element each. react-native-web's own take up to seven components apiece, most of a screen's cost.
+'use no memo';
+
+import './elements.css';
+import type { CSSProperties, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { BoxProps, LettersProps, TouchableProps } from './elements.types';
+
+/** In a browser, StyleSheet is also the function that turns styles into CSS. */
+const toCss = StyleSheet as unknown as (styles: unknown) => [classes: string, inline: CSSProperties | null];
+
+function element(Tag: string, base: string, props: BoxProps): ReactElement {
+  const { className = '', style, testID, accessible, ...rest } = props;
+  const [classes, inline] = style ? toCss(style) : [''];
+  const Element = Tag as 'div';
+  return (
+    <Element
+      {...(rest as object)}
+      data-testid={testID}
+      className={`${base} ${classes} ${className}`}
+      style={inline ?? undefined}
+    />
+  );
+}
+
+export function Box(props: BoxProps): ReactElement {
+  return element('div', 'box', props);
+}
+
+export function Letters(props: LettersProps): ReactElement {
+  const { numberOfLines, maxFontSizeMultiplier, allowFontScaling, ...rest } = props;
+  const tag = props.role === 'heading' ? `h${props['aria-level']}` : 'span';
+  if (!numberOfLines) return element(tag, 'letters', rest as BoxProps);
+  const style = [rest.style, { WebkitLineClamp: numberOfLines }];
+  return element(tag, 'letters clamped', { ...rest, style } as BoxProps);
+}
+
+export function Touchable(props: TouchableProps): ReactElement {
+  const { onPress, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } = props;
+  return element(props.role ? 'button' : 'div', 'box touchable', { ...rest, onClick: onPress } as BoxProps);
+}
