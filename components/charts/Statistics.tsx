@@ -74,7 +74,7 @@ export function Statistics({ review, width }: { review: Review; width: number })
           </Box>
         ))}
         <Box className="relative" style={room('long')}>
-{hasLows ? (
+          {hasLows ? (
             <>
               <FigureTile
                 figure={lows}

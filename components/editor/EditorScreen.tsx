@@ -1,7 +1,12 @@
-import { useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { askToCloseEditor } from '@/lib/hooks/editor/closeEditor';
-import { hasColumnWhenUnfolded, noteScreenInFront, noteScreenMounted } from '@/lib/hooks/editor/placement';
+import {
+  hasColumnWhenUnfolded,
+  noteScreenInFront,
+  noteScreenMounted,
+  useIsEditorInView,
+} from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
 import { goBack } from '@/lib/hooks/navigation';
@@ -13,14 +18,15 @@ import { Editor } from './Editor';
 export function EditorScreen(): ReactElement {
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const isInFront = useIsFocused();
+  const isInView = useIsEditorInView();
   useRestingDraft();
   useEffect(() => noteScreenMounted(), []);
   useFocusEffect(noteScreenInFront);
 
   useFocusEffect(
     useCallback(() => {
-      if (isWide && hasColumnWhenUnfolded()) return goBack();
+      const isOver = useEditor.getState().status === 'closed';
+      if (isOver || (isWide && hasColumnWhenUnfolded())) return goBack();
       const stopGuarding = navigation.addListener('beforeRemove', (leaving) => {
         if (useEditor.getState().status === 'closed') return;
         leaving.preventDefault();
@@ -36,7 +42,5 @@ export function EditorScreen(): ReactElement {
     }, [navigation, isWide]),
   );
 
-  return (
-    <Box className="w-full max-w-[600px] flex-1 self-center">{(isInFront || !isWide) && <Editor />}</Box>
-  );
+  return <Box className="w-full max-w-[600px] flex-1 self-center">{(isInView || !isWide) && <Editor />}</Box>;
 }

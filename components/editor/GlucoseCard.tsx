@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valueOf } from '@/lib/domain/editor/draft';
-import { CONTEXTS } from '@/lib/domain/entry';
+import { CONTEXTS, isOutside } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
@@ -22,7 +22,7 @@ function Reading(): ReactElement {
   const format = useDraftFormat();
   const scale = useTextScale();
   const value = useDraft((draft) => valueOf(draft, 'glucose'));
-  const mgdl = value !== null && value >= VALID_MGDL.min && value <= VALID_MGDL.max ? value : null;
+  const mgdl = isOutside(value, VALID_MGDL) ? null : value;
   const range = mgdl === null ? undefined : format.range(mgdl);
   return (
     <>

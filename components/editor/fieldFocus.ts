@@ -1,14 +1,14 @@
-import { useIsFocused } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import type { EditorField } from '@/lib/domain/editor/draft';
+import { useIsEditorInView } from '@/lib/hooks/editor/placement';
 import { useEditor } from '@/lib/hooks/editor/session';
 
 /** Gives the active field the caret, so that a hardware keyboard types where the keypad does. */
 export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
   const input = useRef<TextInput>(null);
   const isActive = useEditor(({ activeField, status }) => activeField === field && status === 'open');
-  const wantsFocus = useIsFocused() && isActive;
+  const wantsFocus = useIsEditorInView() && isActive;
   useEffect(() => {
     if (!wantsFocus) return;
     // Android leaves the note's keyboard up when focus moves to a field that has none.

@@ -1,15 +1,13 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { useSettings } from '@/lib/hooks/contexts';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { usePalette } from '../ui/palette';
-import { coverable } from './Coverable';
-import { CrashScreen } from './CrashScreen';
 
-// A browser takes the layout from a screen beneath an opaque one, and its list then loses its place.
-const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
+import { CrashScreen } from './CrashScreen';
+import { Stack } from './Stack';
 
 /** A native modal would cover the snackbar and block dialogs on iOS, so a card slides up in its place. */
 function editorOptions(isMotionReduced: boolean): NativeStackNavigationOptions {
@@ -28,9 +26,8 @@ export function Routes(): ReactElement {
     <>
       {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
       <Stack
-        screenLayout={coverable}
         unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: page } }}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       >
         <Stack.Protected guard={onboarded}>
           <Stack.Screen name="(tabs)" />

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect, useRef } from 'react';
 
-/** By then the Diary is on screen and the editor is ready. */
-const AT_REST_MS = 800;
+/** By then the editor is ready, and someone who came to log has tapped Add entry. */
+const AT_REST_MS = 1500;
 
 /** Mounts the Charts tab out of sight, once, when the Diary is in front and nothing is being typed. */
 export function usePreparedCharts({ state, navigation }: BottomTabBarProps): void {

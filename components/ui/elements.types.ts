@@ -22,4 +22,6 @@ export interface TouchableProps
     Pick<PressableProps, 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'> {
   onPress?(): void;
   disabled?: boolean;
+  /** Nothing scrolls it, so a browser need not wait to tell a tap from the end of a fling. */
+  isPinned?: boolean;
 }

@@ -2,7 +2,7 @@
 'use no memo';
 
 import './elements.css';
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, TouchEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoxProps, LettersProps, TouchableProps } from './elements.types';
 
@@ -35,7 +35,23 @@ export function Letters(props: LettersProps): ReactElement {
   return element(tag, 'letters clamped', { ...rest, style } as BoxProps);
 }
 
+/** As on a phone. A browser's click comes only after it has acted out a mouse, and never for overlapping taps. */
+function pressOnLift(event: TouchEvent, onPress: () => void): void {
+  const { clientX: x, clientY: y } = event.changedTouches[0]!;
+  const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
+  if (!event.cancelable || x < left || x > right || y < top || y > bottom) return;
+  event.preventDefault();
+  onPress();
+}
+
 export function Touchable(props: TouchableProps): ReactElement {
-  const { onPress, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } = props;
-  return element(props.role ? 'button' : 'div', 'box touchable', { ...rest, onClick: onPress } as BoxProps);
+  const { onPress, isPinned, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } =
+    props;
+  const onTouchEnd =
+    isPinned && onPress && !props.disabled ? (event: TouchEvent) => pressOnLift(event, onPress) : undefined;
+  return element(props.role ? 'button' : 'div', 'box touchable', {
+    ...rest,
+    onClick: onPress,
+    onTouchEnd,
+  } as BoxProps);
 }

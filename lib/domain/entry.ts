@@ -42,7 +42,8 @@ export type EntryProblem =
   | 'medicationMissing'
   | 'noteTooLong';
 
-function isOutside(value: number | null, { min, max }: { min: number; max: number }): boolean {
+/** No value is never outside, and NaN always is. */
+export function isOutside(value: number | null, { min, max }: { min: number; max: number }): boolean {
   return value !== null && !(value >= min && value <= max);
 }
 

@@ -1,4 +1,6 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
 import { useEditor } from './session';
 
 /** What the screen in front offers the editor: a column now, a column once unfolded, or neither. */
@@ -12,11 +14,23 @@ let roomBeneath: Room = 'none';
 let isScreenMounted = false;
 let isScreenInFront = false;
 
+/** True while a browser shows the editor's prepared screen, and the router has yet to catch up. */
+export const useIsEditorArriving = create<boolean>(() => false);
+
+/** For the editor's own parts. */
+export function useIsEditorInView(): boolean {
+  const isArriving = useIsEditorArriving();
+  return useIsFocused() || isArriving;
+}
+
 /** Brings the editor into view: in its column if there is one, or else over the screen. */
 export function showEditor(): void {
   if (roomInFront === 'column' || isScreenInFront) return;
   roomBeneath = roomInFront;
-  router.navigate('/entry');
+  const navigate = (): void => router.navigate('/entry');
+  if (Platform.OS !== 'web' || !isScreenMounted) return navigate();
+  useIsEditorArriving.setState(true);
+  requestAnimationFrame(() => setTimeout(navigate));
 }
 
 /**
@@ -45,6 +59,7 @@ export function noteScreenMounted(): () => void {
 /** An effect for the editor's own screen, while it is in front. */
 export function noteScreenInFront(): () => void {
   isScreenInFront = true;
+  useIsEditorArriving.setState(false);
   // A link can reach the screen with nothing in hand.
   if (useEditor.getState().status === 'resting') useEditor.setState({ status: 'open' });
   return () => (isScreenInFront = false);
