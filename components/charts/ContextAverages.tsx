@@ -35,7 +35,7 @@ function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElemen
   const wording = useWording();
   const { t, format } = wording;
   const { context, count, meanMgdl, against } = average;
-  const name = t(`common.context.${context}`);
+  const name = format.contextName(context);
   const target = targetName(average, wording);
   const details = joinWords([
     against && t('charts.contexts.shareWithin', { share: format.share(against.within) }),

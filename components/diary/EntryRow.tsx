@@ -22,7 +22,7 @@ interface Props {
 
 export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactElement {
   const tools = useRowTools();
-  const { t, format, edit, remove } = tools;
+  const { format, edit, remove, actions } = tools;
   const { swipedId, offset, touch } = use(SwipeContext)!;
   const isSwiped = swipedId === entry.id;
   const all = entryWords(entry, tools);
@@ -39,10 +39,7 @@ export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactEle
           [format.time(entry), glucose, range, context, carbs, insulin, entry.note],
           ', ',
         )}
-        accessibilityActions={[
-          { name: 'edit', label: t('diary.edit') },
-          { name: 'delete', label: t('common.delete') },
-        ]}
+        accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent }) =>
           (nativeEvent.actionName === 'delete' ? remove : edit)(entry)
         }

@@ -18,6 +18,8 @@ export interface RowTools extends EntryWording {
   columns: { time: number; glucose: number };
   /** What the details have to spare beside those columns. Under zero, they go beneath them. */
   spareWidth: number;
+  /** What a screen reader offers on an entry. */
+  actions: { name: 'edit' | 'delete'; label: string }[];
   edit(entry: Entry): void;
   remove(entry: Entry): Promise<boolean>;
 }
@@ -44,6 +46,10 @@ export function useNewRowTools(width: number): RowTools {
     width,
     columns: { time, glucose },
     spareWidth: width - time - glucose - DETAILS_WIDTH * scale,
+    actions: [
+      { name: 'edit', label: t('diary.edit') },
+      { name: 'delete', label: t('common.delete') },
+    ],
     edit: ({ id }) => openEditor({ entryId: id }),
     remove,
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { valueOf } from '@/lib/domain/editor/draft';
 import { CONTEXTS, isOutside } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
+import { useFormat } from '@/lib/hooks/contexts';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
@@ -43,6 +44,7 @@ function Reading(): ReactElement {
 
 function ContextChoice(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const suggestion = useSuggestedContext();
   const picked = useDraft((draft) => draft.pickedContext);
   return (
@@ -50,7 +52,7 @@ function ContextChoice(): ReactElement {
       label={t('editor.context')}
       size="small"
       stacked
-      options={CONTEXTS.map((value) => ({ value, label: t(`common.context.${value}`) }))}
+      options={CONTEXTS.map((value) => ({ value, label: format.contextName(value) }))}
       value={picked ?? suggestion}
       onChange={(pickedContext) => editDraft([], (draft) => ({ ...draft, pickedContext }))}
     />

@@ -6,7 +6,7 @@ import { basalInsulins } from '@/lib/domain/reminders/quiet';
 import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
 import { describeQuietRule } from '@/lib/domain/reminders/wording';
 import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';
-import { useMedications } from '@/lib/hooks/contexts';
+import { useFormat, useMedications } from '@/lib/hooks/contexts';
 import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
@@ -28,6 +28,7 @@ interface Props {
 
 export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const textScale = useTextScale();
   const medications = useMedications();
   const { save, remove } = useReminderEditing();
@@ -88,7 +89,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
       {isTimed(reminder) && (
         <ChipGroup
           label={t('reminders.form.context')}
-          options={CONTEXTS.map((value) => ({ value, label: t(`common.context.${value}`) }))}
+          options={CONTEXTS.map((value) => ({ value, label: format.contextName(value) }))}
           value={reminder.context}
           onChange={(context) => update({ context })}
         />

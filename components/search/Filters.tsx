@@ -60,7 +60,7 @@ export function Filters({ filters, onChange }: Props): ReactElement {
         {(['hasCarbs', 'hasInsulin', 'hasNote'] as const).map((name) =>
           chip(t(`search.filter.${name}`), name, true),
         )}
-        {CONTEXTS.map((context) => chip(t(`common.context.${context}`), 'context', context))}
+        {CONTEXTS.map((context) => chip(format.contextName(context), 'context', context))}
       </ChipRow>
       {tags.length > 0 && <ChipRow>{tags.map((tag) => chip(tag, 'tag', tag))}</ChipRow>}
     </Box>

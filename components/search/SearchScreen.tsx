@@ -2,31 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { BLANK_SEARCH, isBlank, type Search } from '@/lib/domain/search/search';
+import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/navigation';
 import { useCountVisit } from '@/lib/hooks/usage';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Box } from '../ui/elements';
-import { Column, Page } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { Page } from '../ui/Screen';
 import { Filters } from './Filters';
 import { Results } from './Results';
 import { SearchBox } from './SearchBox';
 
-function ResultsOrHint({ store }: { store: StoreApi<Search> }): ReactElement {
-  const { t } = useTranslation();
-  const search = useStore(store);
-  if (!isBlank(search)) return <Results search={search} />;
-  return (
-    <Column>
-      <Card title={t('search.hintTitle')}>
-        <Text tone="muted">{t('search.hint')}</Text>
-      </Card>
-    </Column>
-  );
+function LiveResults({ store }: { store: StoreApi<Search> }): ReactElement {
+  return <Results search={useStore(store)} />;
 }
 
 export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> }): ReactElement {
@@ -48,7 +37,7 @@ export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> 
         </Box>
         <Filters filters={filters} onChange={store.setState} />
         <RowsArea>
-          <ResultsOrHint store={store} />
+          <LiveResults store={store} />
         </RowsArea>
       </Page>
     </BesideEditor>

@@ -36,7 +36,7 @@ export function CustomTargetSheet({ context, stored, onClose }: Props): ReactEle
   const store = (value: Target | null): void => saving.mutate(value, { onSuccess: () => onClose() });
 
   return (
-    <Sheet title={t(`common.context.${context}`)} onClose={onClose}>
+    <Sheet title={format.contextName(context)} onClose={onClose}>
       {TARGET_ENDS.map((end) => (
         <LabelledInput
           key={end}

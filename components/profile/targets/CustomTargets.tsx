@@ -17,7 +17,7 @@ export function CustomTargets({ targets }: { targets: Targets }): ReactElement {
         {CONTEXTS.map((context) => (
           <LinkRow
             key={context}
-            label={t(`common.context.${context}`)}
+            label={format.contextName(context)}
             caption={
               targets[context]
                 ? `${format.target(targets[context])} ${format.glucoseUnitName}`

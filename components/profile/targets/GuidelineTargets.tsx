@@ -16,7 +16,7 @@ export function GuidelineTargets({ targets }: { targets: Targets }): ReactElemen
     <Card testID="targets" title={t('profile.targets.inUnit', { unit: format.glucoseUnitName })}>
       {CONTEXTS.filter((context) => targets[context]).map((context) => (
         <Box key={context}>
-          <FactRow label={t(`common.context.${context}`)} value={format.target(targets[context])} />
+          <FactRow label={format.contextName(context)} value={format.target(targets[context])} />
           {targets[context]?.isAppDefault && (
             <Text size="small" tone="muted">
               {t('profile.targets.appDefault')}
@@ -25,7 +25,7 @@ export function GuidelineTargets({ targets }: { targets: Targets }): ReactElemen
         </Box>
       ))}
       <Text size="small" tone="muted">
-        {`${t('common.target.none')}: ${without.map((context) => t(`common.context.${context}`)).join(', ')}`}
+        {`${t('common.target.none')}: ${without.map((context) => format.contextName(context)).join(', ')}`}
       </Text>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { foldText } from '../folding';
 import { tagsIn } from '../note';
+import { remembering } from '../remembering';
 
 export interface TextPart {
   text: string;
@@ -7,14 +8,16 @@ export interface TextPart {
   isMatch: boolean;
 }
 
+const foldLetter = remembering(foldText);
+
 /** Which of the text's UTF-16 units belong to a match. Folding changes lengths, so each is traced back. */
 function matchedUnits(text: string, foldedTerms: string[]): boolean[] {
   const matched: boolean[] = [];
-  if (foldedTerms.length === 0) return matched;
+  if (!foldedTerms.some((term) => foldText(text).includes(term))) return matched;
   let folded = '';
   const sources: { start: number; end: number }[] = [];
   for (const { 0: letter, index } of text.matchAll(/\P{M}\p{M}*/gu)) {
-    folded += foldText(letter);
+    folded += foldLetter(letter);
     while (sources.length < folded.length) sources.push({ start: index, end: index + letter.length });
   }
   for (const term of foldedTerms) {

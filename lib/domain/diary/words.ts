@@ -23,13 +23,13 @@ export interface EntryWords {
   insulin: string;
 }
 
-export function entryWords(entry: EntryValues, { t, format, medications }: EntryWording): EntryWords {
+export function entryWords(entry: EntryValues, { format, medications }: EntryWording): EntryWords {
   const { glucoseMgdl, context, carbsGrams, insulinUnits, medicationId } = entry;
   const medication = medications.find(({ id }) => id === medicationId)?.name ?? '';
   return {
     glucose: glucoseMgdl === null ? '' : format.glucoseWithUnit(glucoseMgdl),
     range: glucoseMgdl === null ? '' : format.rangeName(format.range(glucoseMgdl)),
-    context: context === null ? '' : t(`common.context.${context}`),
+    context: context === null ? '' : format.contextName(context),
     carbs: carbsGrams === null ? '' : format.carbsWithUnit(carbsGrams),
     medication,
     insulin: insulinUnits === null ? '' : `${medication} ${format.dose(insulinUnits)}`,

@@ -24,7 +24,7 @@ export function describeReminder(
   t: TFunction,
   format: Formatter,
 ): { name: string; when: string; details: string } {
-  const details = [describeDays(reminder, t, format), t(`common.context.${reminder.context}`)];
+  const details = [describeDays(reminder, t, format), format.contextName(reminder.context)];
   if (reminder.type === 'basal') {
     details.push(insulinOf(reminder.medicationId, medications)?.name ?? t('reminders.alwaysRings'));
   }

@@ -55,7 +55,7 @@ function contexts(report: Report): Html | null {
     t('charts.count'),
   ];
   const rows = averages.map((average) => [
-    t(`common.context.${average.context}`),
+    format.contextName(average.context),
     markup`<b>${meanWithArrow(average, report)}</b>`,
     targetName(average, report),
     average.against ? format.share(average.against.within) : BLANK,

@@ -45,6 +45,11 @@ export function termsOf(text: string): string[] {
   return foldText(text).split(/\s+/).filter(Boolean);
 }
 
+/** What a result highlights. */
+export function markedTerms({ text, tag }: Search): string[] {
+  return termsOf(`${text} ${tag ?? ''}`);
+}
+
 /** Whether it asks for something that a bare sensor reading cannot have. */
 export function asksForLogged({ text, tag, context, hasCarbs, hasInsulin, hasNote }: Search): boolean {
   return termsOf(text).length > 0 || tag !== null || context !== null || hasCarbs || hasInsulin || hasNote;
