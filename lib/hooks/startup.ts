@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import type { Diary } from '../actions/diary';
 import type { Medication } from '../domain/medication';
 import type { Settings } from '../domain/settings';
@@ -36,13 +36,13 @@ async function openDiary(onWaiting: () => void): Promise<OpenedDiary> {
   return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
 }
 
-export function useStartup(): Startup {
-  const [startup, setStartup] = useState<Startup>({ phase: 'opening' });
-  useEffect(() => {
-    Promise.all([openDiary(() => setStartup({ phase: 'waitingForOtherTab' })), loadFonts()]).then(
-      ([opened]) => setStartup({ phase: 'ready', opened }),
-      (error: unknown) => setStartup({ phase: 'failed', error }),
-    );
-  }, []);
-  return startup;
+export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
+
+export function startOpening(): void {
+  const report = (startup: Startup): void => useStartup.setState(startup, true);
+  report({ phase: 'opening' });
+  Promise.all([openDiary(() => report({ phase: 'waitingForOtherTab' })), loadFonts()]).then(
+    ([opened]) => report({ phase: 'ready', opened }),
+    (error: unknown) => report({ phase: 'failed', error }),
+  );
 }

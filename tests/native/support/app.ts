@@ -1,5 +1,6 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
+import { startOpening } from '@/lib/hooks/startup';
 import { openSqlite } from '@/lib/platform/sqlite';
 import { writeSettings } from '@/lib/storage/settings';
 import { BASAL, NOW, openTestDiary, RAPID } from '@/tests/support/diary';
@@ -20,6 +21,7 @@ export async function renderApp({
   await fill?.(diary);
   jest.mocked(openSqlite).mockResolvedValue(diary.sql);
   Dimensions.set({ window: PHONE, screen: PHONE });
+  startOpening();
   renderRouter('./app', { initialUrl: path });
   jest.setSystemTime(Date.parse(now));
   await screen.findAllByRole('heading', {}, { timeout: 5000 });
