@@ -13,6 +13,7 @@
   --spacing: 6px;
   --spacing-tap: 44px;
   --spacing-control: 56px;
+  --spacing-ruler: 48px;
 
   --radius-sm: 12px;
   --radius-md: 18px;

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, StyleSheet } from 'react-native';
 import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -8,17 +7,18 @@ import { useRowTools } from './rowTools';
 
 const ACTION = 'flex-1 flex-row items-center gap-1 px-3';
 
-/** Lies over the row that is being swiped: a copy of it slides aside to show the action beneath. */
-export function SwipeCover({
-  offset,
-  children,
-}: {
-  offset: SharedValue<number>;
+interface Props {
+  offset: Animated.Value;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Lies over the row that is being swiped: a copy of it slides aside to show the action beneath. */
+export function SwipeCover({ offset, children }: Props): ReactElement {
   const { t } = useRowTools();
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const deleting = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
+  const sliding = { transform: [{ translateX: offset }] };
+  const deleting = {
+    opacity: offset.interpolate({ inputRange: [-1, 0], outputRange: [1, 0], extrapolate: 'clamp' }),
+  };
   return (
     <Box aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
       <Box className={`${ACTION} bg-accent`}>

@@ -14,7 +14,7 @@ import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
-import { Ruler } from './Ruler';
+import { Ruler } from './LoadedRuler';
 
 const PILL_WIDTH = 84;
 

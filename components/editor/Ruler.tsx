@@ -67,7 +67,7 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
         ]}
         onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
         {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
-        className="h-[48px] overflow-hidden"
+        className="h-ruler overflow-hidden"
       >
         <RulerScale position={position} nearestTen={nearestTen} format={format} />
         <Box

@@ -3,6 +3,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   clamp,
+  ReduceMotion,
   type SharedValue,
   useAnimatedReaction,
   useSharedValue,
@@ -10,6 +11,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 
 export const STEP_WIDTH = 9;
 const SNAP_MS = 90;
@@ -30,6 +32,8 @@ export function useRulerMotion(options: Options): { position: SharedValue<number
   const { step, text, first, last, onStep } = options;
   const position = useSharedValue(step);
   const isInHand = useSharedValue(false);
+  // Reanimated's own default reads the setting only once, at the start.
+  const reduceMotion = useIsMotionReduced() ? ReduceMotion.Always : ReduceMotion.Never;
   const ownText = useRef<string | null>(null);
 
   function report(reached: number): void {
@@ -65,11 +69,13 @@ export function useRulerMotion(options: Options): { position: SharedValue<number
       const glide = {
         velocity: -velocityX / STEP_WIDTH,
         deceleration: 0.99,
+        reduceMotion,
         clamp: [first, last] as [number, number],
       };
       position.set(
         withDecay(glide, (hasStopped) => {
-          if (hasStopped) position.set(withTiming(Math.round(position.get()), { duration: SNAP_MS }));
+          if (hasStopped)
+            position.set(withTiming(Math.round(position.get()), { duration: SNAP_MS, reduceMotion }));
         }),
       );
     });

@@ -1,7 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { useSettings } from '@/lib/hooks/contexts';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { usePalette } from '../ui/palette';
@@ -23,23 +22,20 @@ export function Routes(): ReactElement {
   const { page } = usePalette();
   const isMotionReduced = useIsMotionReduced();
   return (
-    <>
-      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
-      <Stack
-        unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-      >
-        <Stack.Protected guard={onboarded}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="entry" options={editorOptions(isMotionReduced)} />
-          {/* From iOS 26 a swipe anywhere would go back, but here it edits a row. */}
-          <Stack.Screen name="search" options={{ fullScreenGestureEnabled: false }} />
-          <Stack.Screen name="sources" />
-        </Stack.Protected>
-        <Stack.Protected guard={!onboarded}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
-    </>
+    <Stack
+      unstable_screenErrorBoundary={CrashScreen}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+    >
+      <Stack.Protected guard={onboarded}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="entry" options={editorOptions(isMotionReduced)} />
+        {/* From iOS 26 a swipe anywhere would go back, but here it edits a row. */}
+        <Stack.Screen name="search" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="sources" />
+      </Stack.Protected>
+      <Stack.Protected guard={!onboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
   );
 }

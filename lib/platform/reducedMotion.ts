@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Follows the phone's setting while the app runs. Reanimated reads it only at launch. */
+/** Follows the phone's setting while the app runs. */
 export function useIsMotionReduced(): boolean {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
