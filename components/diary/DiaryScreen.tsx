@@ -66,7 +66,6 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
           icon="add"
           label={t('diary.addEntry')}
           maxScale={1.3}
-          isPinned
           onPress={() => openEditor()}
           className="absolute right-2 bottom-2 shadow-float"
         />

@@ -38,7 +38,6 @@ function Key({ label, onPress, className = 'bg-well', children }: KeyProps): Rea
     <Touchable
       role="button"
       aria-label={label}
-      isPinned
       onPress={onPress}
       className={`flex-1 items-center justify-center rounded-sm active:opacity-60 ${className}`}
     >

@@ -40,7 +40,6 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={isSelected}
-            isPinned
             onPress={() => select(name)}
             className="min-h-control flex-1 items-center justify-center py-1 active:opacity-60"
           >

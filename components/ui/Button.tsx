@@ -22,18 +22,16 @@ interface ButtonProps extends Props {
   look?: keyof typeof LOOKS;
   icon?: IconName;
   maxScale?: number;
-  isPinned?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, disabled, look = 'primary', icon, maxScale, isPinned, className = '' } = props;
+  const { label, onPress, disabled, look = 'primary', icon, maxScale, className = '' } = props;
   const { box, tone } = LOOKS[look];
   return (
     <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
-      isPinned={isPinned}
       onPress={() => onPress()}
       className={`max-w-full flex-row items-center justify-center gap-1 rounded-[28px] py-1 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >

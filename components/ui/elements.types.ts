@@ -22,6 +22,4 @@ export interface TouchableProps
     Pick<PressableProps, 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'> {
   onPress?(): void;
   disabled?: boolean;
-  /** Nothing scrolls it, so a browser need not wait to tell a tap from the end of a fling. */
-  isPinned?: boolean;
 }

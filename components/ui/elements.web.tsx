@@ -5,6 +5,7 @@ import './elements.css';
 import type { CSSProperties, ReactElement, TouchEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoxProps, LettersProps, TouchableProps } from './elements.types';
+import { isTap } from './isTap.web';
 
 /** In a browser, StyleSheet is also the function that turns styles into CSS. */
 const toCss = StyleSheet as unknown as (styles: unknown) => [classes: string, inline: CSSProperties | null];
@@ -35,23 +36,15 @@ export function Letters(props: LettersProps): ReactElement {
   return element(tag, 'letters clamped', { ...rest, style } as BoxProps);
 }
 
-/** As on a phone. A browser's click comes only after it has acted out a mouse, and never for overlapping taps. */
-function pressOnLift(event: TouchEvent, onPress: () => void): void {
-  const { clientX: x, clientY: y } = event.changedTouches[0]!;
-  const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
-  if (!event.cancelable || x < left || x > right || y < top || y > bottom) return;
-  event.preventDefault();
-  onPress();
-}
-
 export function Touchable(props: TouchableProps): ReactElement {
-  const { onPress, isPinned, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } =
-    props;
-  const onTouchEnd =
-    isPinned && onPress && !props.disabled ? (event: TouchEvent) => pressOnLift(event, onPress) : undefined;
-  return element(props.role ? 'button' : 'div', 'box touchable', {
-    ...rest,
-    onClick: onPress,
-    onTouchEnd,
-  } as BoxProps);
+  const { onPress, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } = props;
+  if (!props.role) return element('div', 'box touchable', { ...rest, onClick: onPress } as BoxProps);
+
+  // As on a phone, a tap presses as the finger lifts. A click comes only once a mouse has been acted out.
+  function onTouchEnd(event: TouchEvent): void {
+    if (props.disabled || !event.cancelable || !isTap(event.changedTouches[0]!)) return;
+    event.preventDefault();
+    onPress?.();
+  }
+  return element('button', 'box touchable', { ...rest, onClick: onPress, onTouchEnd } as BoxProps);
 }
