@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
-import { FIRST_ROWS, nextReach, type Reach } from '@/lib/domain/diary/reach';
+import { firstReach, nextReach, type Reach } from '@/lib/domain/diary/reach';
 import type { Day } from '@/lib/domain/time';
 import { useStretch } from '@/lib/hooks/diary/stretch';
 import type { Visit } from '@/lib/hooks/diary/visit';
@@ -22,7 +21,7 @@ const keyOf = ({ key }: ListItem): string => key;
 const kindOf = ({ kind }: ListItem): string => kind;
 
 function startOf(visit: Visit): { visit: Visit; reach: Reach; openDays: Day[] } {
-  return { visit, reach: { topDay: visit.day, rows: FIRST_ROWS }, openDays: [] };
+  return { visit, reach: firstReach(visit.day), openDays: [] };
 }
 
 interface Props {
@@ -90,7 +89,6 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
       drawDistance={drawDistance}
       overrideProps={FEW_FIRST_PASSES}
       contentContainerStyle={CONTENT}
-
       onScroll={follow}
     />
   );

@@ -2,6 +2,7 @@ import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '@/lib/domain/time';
+import { useStretchAhead } from '@/lib/hooks/diary/stretch';
 import { useIsSummaryPending } from '@/lib/hooks/diary/summary';
 import { useVisit } from '@/lib/hooks/diary/visit';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
@@ -30,6 +31,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
   const openEditor = useOpenEditor();
   const isSummaryPending = useIsSummaryPending();
   const { visit, goTo, dayOnScreen, setDayOnScreen } = useVisit(askedDay);
+  const readAhead = useStretchAhead();
   const [isChoosing, setIsChoosing] = useState(false);
   useNoticeClearance(FLOATING_BUTTON_HEIGHT);
   useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
@@ -37,7 +39,9 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
     if (askedDay !== null) onAnswered();
   }, [askedDay, onAnswered]);
 
-  function choose(day: Day): void {
+  /** The day is read first, so that the calendar closes on it and not on the place being left. */
+  async function choose(day: Day): Promise<void> {
+    if (day !== today) await readAhead(day);
     setIsChoosing(false);
     goTo(day);
   }

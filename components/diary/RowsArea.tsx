@@ -11,11 +11,7 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
   const [width, setWidth] = useState(guess);
   return (
     <RowToolsContext value={useNewRowTools(width)}>
-      <View
-        className="flex-1"
-
-        onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
-      >
+      <View className="flex-1" onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}>
         <SwipeArea>{children}</SwipeArea>
       </View>
     </RowToolsContext>

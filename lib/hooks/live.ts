@@ -2,6 +2,7 @@ import {
   notifyManager,
   QueryClient,
   useQuery,
+  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -33,7 +34,7 @@ export function refreshOnWrites(queries: QueryClient, db: Database): () => void 
   });
 }
 
-interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'meta'> {
+export interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'meta'> {
   /** A name, then everything that `read` depends on. */
   key: [string, ...unknown[]];
   topics: Topic[];
@@ -42,7 +43,20 @@ interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'quer
 
 export type Live<Data> = UseQueryResult<Data>;
 
-export function useLiveQuery<Data>({ key, topics, read, ...options }: LiveQuery<Data>): Live<Data> {
+function optionsOf<Data>(
+  db: Database,
+  { key, topics, read, ...options }: LiveQuery<Data>,
+): UseQueryOptions<Data> {
+  return { ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) };
+}
+
+export function useLiveQuery<Data>(query: LiveQuery<Data>): Live<Data> {
+  return useQuery(optionsOf(useDiary().db, query));
+}
+
+/** Reads what a screen is about to ask for. It never rejects: the screen meets any failure itself. */
+export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
   const { db } = useDiary();
-  return useQuery({ ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) });
+  const queries = useQueryClient();
+  return (query) => queries.prefetchQuery(optionsOf(db, query));
 }

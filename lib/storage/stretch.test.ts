@@ -3,13 +3,13 @@ import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { entryScans } from '@/tests/support/queryPlans';
 import { listItems } from '../domain/diary/items';
-import { FIRST_ROWS, nextReach } from '../domain/diary/reach';
+import { firstReach, nextReach } from '../domain/diary/reach';
 import { DAY_MS, dayOf, MINUTE_MS } from '../domain/time';
 import { daysWithEntries } from './diaryDays';
 import { readStretch } from './stretch';
 
 const TODAY = dayOf(valuesAt(NOW));
-const TOP = { topDay: null, rows: FIRST_ROWS };
+const TOP = firstReach(null);
 const ON_SCREEN = 12;
 
 const readingsEvery = (stepMs, count) =>
@@ -61,7 +61,7 @@ async function openList(sql, soughtDay = null) {
     list.index -= step;
     return keys;
   };
-  await load({ topDay: soughtDay, rows: FIRST_ROWS });
+  await load(firstReach(soughtDay));
   return list;
 }
 

@@ -9,13 +9,17 @@ export interface Reach {
 }
 
 /** Little, since every save reads it again. */
-export const FIRST_ROWS = 30;
+const FIRST_ROWS = 30;
 /** The stretch grows or shrinks by at least this much at a time. */
 export const STEP_ROWS = 40;
 /** It grows when fewer rows than this are left beyond the screen. */
 const NEAR_ROWS = 18;
 /** It keeps this many beyond the screen when it shrinks. */
 const KEPT_ROWS = 40;
+
+export function firstReach(topDay: Day | null): Reach {
+  return { topDay, rows: FIRST_ROWS };
+}
 
 function rowsOf(days: DiaryDay[]): number {
   return days.reduce((sum, { entries, sensor }) => sum + 1 + entries.length + (sensor ? 1 : 0), 0);

@@ -1,20 +1,31 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { Stretch } from '../../domain/diary/items';
-import type { Reach } from '../../domain/diary/reach';
+import { firstReach, type Reach } from '../../domain/diary/reach';
 import type { Day, DaySpan } from '../../domain/time';
 import { daysWithEntries } from '../../storage/diaryDays';
 import { readStretch } from '../../storage/stretch';
-import { type Live, useLiveQuery } from '../live';
+import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from '../live';
 
 /** The last stretch stays on screen until the next is read, and is then forgotten. */
-export function useStretch(reach: Reach, openDays: Day[]): Live<Stretch> {
-  return useLiveQuery({
+function stretchQuery(reach: Reach, openDays: Day[]): LiveQuery<Stretch> {
+  return {
     key: ['stretch', reach, openDays],
     topics: ['entries', 'medications'],
     read: (sql) => readStretch(sql, reach, openDays),
     placeholderData: keepPreviousData,
     gcTime: 0,
-  });
+  };
+}
+
+export function useStretch(reach: Reach, openDays: Day[]): Live<Stretch> {
+  return useLiveQuery(stretchQuery(reach, openDays));
+}
+
+/** Reads what the list shows on going to a day. */
+export function useStretchAhead(): (day: Day) => Promise<void> {
+  const readAhead = useReadAhead();
+  // It is kept just long enough for the list to take it up.
+  return (day) => readAhead({ ...stretchQuery(firstReach(day), []), gcTime: 1000 });
 }
 
 export function useDaysWithEntries(span: DaySpan): Live<Day[]> {
