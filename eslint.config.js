@@ -64,7 +64,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**/*.tsx', 'components/**/*.tsx'],
-    ignores: ['components/ui/Text.tsx', ...TESTS],
+    ignores: ['components/ui/elements.tsx', ...TESTS],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -73,7 +73,7 @@ module.exports = defineConfig([
             ...barrels,
             {
               name: 'react-native',
-              importNames: ['Text', 'Alert'],
+              importNames: ['Text', 'Pressable', 'Alert'],
               message: 'Use the one in components/ui.',
             },
           ],

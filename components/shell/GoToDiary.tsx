@@ -2,16 +2,19 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/lib/hooks/contexts';
-import { closeEditor } from '@/lib/hooks/editor/closeEditor';
+import { closeEditor, mayDropDraft } from '@/lib/hooks/editor/closeEditor';
 import { Button } from '../ui/Button';
 
 export function GoToDiary({ look }: { look?: 'outline' }): ReactElement {
   const { t } = useTranslation();
   const { onboarded } = useSettings();
   const isEditor = usePathname() === '/entry';
-  function leave(): void {
+  async function leave(): Promise<void> {
     // The Diary would bring an open draft straight back to the screen that failed.
-    if (isEditor) closeEditor();
+    if (isEditor) {
+      if (!(await mayDropDraft())) return;
+      closeEditor();
+    }
     if (router.canDismiss()) router.dismissAll();
     router.replace(onboarded ? '/' : '/onboarding');
   }

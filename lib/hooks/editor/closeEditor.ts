@@ -1,13 +1,12 @@
-import { isChanged } from '../../domain/editor/draft';
 import { translator } from '../device';
 import { ask } from '../questions';
-import { useEditor } from './session';
+import { unsavedDraft, useEditor } from './session';
 
 /** True at once if nothing would be lost, and otherwise once the user agrees. */
 export async function mayDropDraft(): Promise<boolean> {
-  const { status, draft } = useEditor.getState();
-  if (status === 'saving') return false;
-  if (status === 'closed' || !draft || !isChanged(draft)) return true;
+  if (useEditor.getState().status === 'saving') return false;
+  const draft = unsavedDraft();
+  if (!draft) return true;
   const answer = await ask({
     title: translator.t(draft.original ? 'editor.discard.changes' : 'editor.discard.entry'),
     choices: [

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Diary } from '../../actions/diary';
 import { keepDraft } from '../../actions/saveEntries';
-import { DRAFT_FRESH_MS, isChanged, startDraft } from '../../domain/editor/draft';
+import { startDraft } from '../../domain/editor/draft';
 import { dayAndTime } from '../../domain/format';
 import { dayOf } from '../../domain/time';
 import { momentIn } from '../../domain/zone';
@@ -10,7 +10,7 @@ import { onLeavingApp } from '../../platform/foreground';
 import { useDiary, useFormat } from '../contexts';
 import { useNow } from '../now';
 import { ask } from '../questions';
-import { beginNewEntry, editDraft, useEditor } from './session';
+import { beginNewEntry, editDraft, isDraftOld, unsavedDraft, useEditor } from './session';
 
 /** Fast typing makes one write, not one a key. */
 const PAUSE_MS = 200;
@@ -21,12 +21,12 @@ function mirrorDraft(diary: Diary): () => void {
 
   function write(): void {
     clearTimeout(timer);
-    const { status, draft, changedAtMs } = useEditor.getState();
+    const { status, changedAtMs } = useEditor.getState();
     // Queued behind a Save, a write would bring back the draft that the Save has just cleared.
     if (status === 'saving') return;
-    const kept = status === 'open' && draft && isChanged(draft) ? { draft, changedAtMs } : null;
+    const draft = unsavedDraft();
     // The form itself is unharmed, and Save will name the cause if it lasts.
-    keepDraft(diary, kept).catch(() => {});
+    keepDraft(diary, draft && { draft, changedAtMs }).catch(() => {});
   }
 
   const stopListening = onLeavingApp(write);
@@ -52,9 +52,9 @@ export function useDraftKeeping(): void {
   useEffect(() => mirrorDraft(diary), [diary]);
 
   useEffect(() => {
-    const { status, draft, changedAtMs, isAskingAboutAge } = useEditor.getState();
-    const isOld = diary.clock.nowMs() - changedAtMs > DRAFT_FRESH_MS;
-    if (status !== 'open' || !draft || !isOld || isAskingAboutAge || !isChanged(draft)) return;
+    const { changedAtMs, isAskingAboutAge } = useEditor.getState();
+    const draft = unsavedDraft();
+    if (!draft || !isDraftOld() || isAskingAboutAge) return;
 
     // Pinned before asking, so that however the question ends the draft keeps its own time.
     const moment = draft.moment ?? momentIn(diary.clock.timeZone(), changedAtMs);

@@ -1,11 +1,18 @@
-import { DRAFT_FRESH_MS, isChanged, startDraft } from '../../domain/editor/draft';
+import { startDraft } from '../../domain/editor/draft';
 import { entryById } from '../../storage/entries';
 import { useDiary, useFormat } from '../contexts';
 import { translator } from '../device';
 import { showNotice } from '../notices';
 import { mayDropDraft } from './closeEditor';
 import { showEditor } from './placement';
-import { beginNewEntry, beginSession, type NewEntryRequest, useEditor } from './session';
+import {
+  beginNewEntry,
+  beginSession,
+  isDraftOld,
+  type NewEntryRequest,
+  unsavedDraft,
+  useEditor,
+} from './session';
 
 export type EditorRequest = { entryId: string } | NewEntryRequest;
 
@@ -15,14 +22,12 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
   const format = useFormat();
 
   function openNew(request: NewEntryRequest): void {
-    const { status, draft, changedAtMs, activeField } = useEditor.getState();
-    if (status === 'closed' || !draft || !isChanged(draft))
-      return beginNewEntry(startDraft(null, format), request);
-    const isAboutNow = draft.moment === null && diary.clock.nowMs() - changedAtMs <= DRAFT_FRESH_MS;
-    if (!isAboutNow) return useEditor.setState({ waitingRequest: request });
+    const draft = unsavedDraft();
+    if (!draft) return beginNewEntry(startDraft(null, format), request);
+    if (draft.moment !== null || isDraftOld()) return useEditor.setState({ waitingRequest: request });
     useEditor.setState({
       draft: { ...draft, reminderContext: request.context ?? draft.reminderContext },
-      activeField: request.startAt ?? activeField,
+      activeField: request.startAt ?? useEditor.getState().activeField,
     });
   }
 

@@ -53,7 +53,10 @@ export function offerRoom(room: Room): () => void {
 /** An effect for the editor's own screen, while it is mounted. */
 export function noteScreenMounted(): () => void {
   isScreenMounted = true;
-  return () => (isScreenMounted = false);
+  return () => {
+    isScreenMounted = false;
+    useIsEditorArriving.setState(false);
+  };
 }
 
 /** An effect for the editor's own screen, while it is in front. */

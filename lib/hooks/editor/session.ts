@@ -1,5 +1,12 @@
 import { create } from 'zustand';
-import type { Amount, AmountField, Draft, EditorField } from '../../domain/editor/draft';
+import {
+  type Amount,
+  type AmountField,
+  type Draft,
+  DRAFT_FRESH_MS,
+  type EditorField,
+  isChanged,
+} from '../../domain/editor/draft';
 import type { DraftProblems, ProblemPlace } from '../../domain/editor/resolve';
 import type { Context } from '../../domain/entry';
 import { deviceClock } from '../device';
@@ -40,6 +47,17 @@ export const useEditor = create<Session>(() => ({ ...FRESH, status: 'closed', dr
 /** For the editor's own parts, which render only once there is a draft. */
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
   return useEditor(({ draft }) => select(draft!));
+}
+
+/** The draft, if closing the editor now would lose anything. */
+export function unsavedDraft(): Draft | null {
+  const { status, draft } = useEditor.getState();
+  return status === 'open' && draft && isChanged(draft) ? draft : null;
+}
+
+/** Whether the draft has lain too long to be about "now". */
+export function isDraftOld(): boolean {
+  return deviceClock.nowMs() - useEditor.getState().changedAtMs > DRAFT_FRESH_MS;
 }
 
 export function beginSession(draft: Draft, changes: Partial<Session> = {}): void {
