@@ -59,10 +59,18 @@ test('closing asks only when something would be lost', async ({ page }) => {
   await expect(button(page, 'Add entry')).toBeVisible();
 });
 
-test('going back in the browser does not lose a draft', async ({ page }) => {
+test('going back in the browser asks before losing a draft, and closes a blank editor', async ({ page }) => {
   await startEntry(page);
   await page.goBack();
+  await button(page, 'Keep editing').tap();
   await expect(field(page, 'Glucose')).toHaveValue('142');
+
+  await field(page, 'Glucose').fill('');
+  await expect(page).toHaveURL(/entry/);
+  await page.goBack();
+  await expect(button(page, 'Add entry')).toBeVisible();
+  await button(page, 'Add entry').tap();
+  await expect(field(page, 'Glucose')).toBeFocused();
 });
 
 test('a draft survives the app being killed, and is gone once saved', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { askToCloseEditor } from './closeEditor';
 import { useEditor } from './session';
 
 /** What the screen in front offers the editor: a column now, a column once unfolded, or neither. */
@@ -13,6 +14,8 @@ let roomInFront: Room = 'none';
 let roomBeneath: Room = 'none';
 let isScreenMounted = false;
 let isScreenInFront = false;
+/** A browser's Back takes the screen away with no chance to refuse. */
+let wasLeftOpen = false;
 
 /** True while a browser shows the editor's prepared screen, and the router has yet to catch up. */
 export const useIsEditorArriving = create<boolean>(() => false);
@@ -33,13 +36,19 @@ export function showEditor(): void {
   requestAnimationFrame(() => setTimeout(navigate));
 }
 
+function showOpenDraft(): void {
+  if (useEditor.getState().status === 'open') showEditor();
+}
+
 /**
  * For a screen that leads to the editor, while it is in front. An open draft comes into view. Otherwise the
  * editor's screen is built out of sight, so that a tap has only to show it. Returns how to withdraw.
  */
 export function offerRoom(room: Room): () => void {
   roomInFront = room;
-  if (useEditor.getState().status === 'open') showEditor();
+  if (wasLeftOpen && room === 'folded') void askToCloseEditor().then(showOpenDraft);
+  else showOpenDraft();
+  wasLeftOpen = false;
   const timer = setTimeout(() => {
     if (room === 'folded' && !isScreenMounted && useEditor.getState().status !== 'open')
       router.prefetch('/entry');
@@ -62,10 +71,14 @@ export function noteScreenMounted(): () => void {
 /** An effect for the editor's own screen, while it is in front. */
 export function noteScreenInFront(): () => void {
   isScreenInFront = true;
+  wasLeftOpen = false;
   useIsEditorArriving.setState(false);
   // A link can reach the screen with nothing in hand.
   if (useEditor.getState().status === 'resting') useEditor.setState({ status: 'open' });
-  return () => (isScreenInFront = false);
+  return () => {
+    isScreenInFront = false;
+    wasLeftOpen = useEditor.getState().status === 'open';
+  };
 }
 
 export function hasColumnWhenUnfolded(): boolean {
