@@ -8,6 +8,7 @@ import { useHints } from '@/lib/hooks/editor/hints';
 import { editAmount, useDraft } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
 import { Box } from '../ui/elements';
+import { RulerEdges } from './RulerEdges';
 import { useRulerMotion } from './rulerMotion';
 import { RulerScale } from './RulerScale';
 
@@ -70,6 +71,7 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
         className="h-ruler overflow-hidden"
       >
         <RulerScale position={position} nearestTen={nearestTen} format={format} />
+        <RulerEdges />
         <Box
           className={`relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
         />
