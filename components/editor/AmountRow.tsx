@@ -37,6 +37,7 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
     <Box className="flex-row flex-wrap items-center justify-end gap-x-1">
       <Touchable
         accessible={false}
+        tabIndex={-1}
 
         onPress={() => activateField(field)}
         className="max-w-full grow flex-row flex-wrap items-center gap-x-1"

@@ -32,6 +32,7 @@ export function Sheet({ title, onClose, isQuestion, children }: Props): ReactEle
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-scrim">
         <Touchable
           aria-hidden
+          tabIndex={-1}
 
           onPress={onClose}
           className="grow"

@@ -5,7 +5,7 @@ type Shared = 'children' | 'className' | 'role' | 'testID' | 'aria-hidden' | 'ar
 /** For a view that is measured, or that carries a gesture, use React Native's own. */
 export type BoxProps = Pick<
   ViewProps,
-  Shared | 'style' | 'accessible' | 'aria-valuemin' | 'aria-valuemax' | 'aria-valuenow'
+  Shared | 'style' | 'accessible' | 'tabIndex' | 'aria-valuemin' | 'aria-valuemax' | 'aria-valuenow'
 >;
 
 export interface LettersProps extends Pick<
