@@ -132,3 +132,26 @@ test('the count stops at 1,000+, and scrolling brings older results', async ({ p
     expect(await results(page).textContent()).toContain('Nov 2026');
   }).toPass({ intervals: [50] });
 });
+
+test('each key leaves exactly its own results, in order, however many there are', async ({ page }) => {
+  const notes = ['tea 1', 'toast 2', 'tea 3', 'tea 4', 'toast 5', 'tea 6', 'tea 7', 'toast 8', 'tea 9'];
+  const entries = notes.map((note, hour) => at(`0${1 + (hour >> 2)}T1${hour}:00`, { glucoseMgdl: 99, note }));
+  await page.setViewportSize({ width: 390, height: 1200 });
+  await openApp(page, { path: '/search', fill: (diary) => addEntries(diary, entries) });
+  const topDown = () =>
+    results(page)
+      .getByTestId('entry')
+      .evaluateAll((rows) =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((row) => row.ariaLabel.split(', ').at(-1)),
+      );
+
+  for (const text of ['t', 'te', 'toast 5', 't', 'to']) {
+    await field(page, 'Search notes').fill(text);
+    await expect.poll(topDown).toEqual(notes.filter((note) => note.startsWith(text)).reverse());
+  }
+  await button(page, 'Clear the search').click();
+  await expect.poll(topDown).toEqual([]);
+  await expect(count(page)).toBeHidden();
+});
