@@ -53,29 +53,32 @@ export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
       : `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('editor.ruler.name')}
-        aria-valuemin={first}
-        aria-valuemax={last}
-        aria-valuenow={step}
-        aria-valuetext={spoken}
-        accessibilityActions={[
-          { name: 'increment', label: t('editor.ruler.higher') },
-          { name: 'decrement', label: t('editor.ruler.lower') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
-        className="h-ruler overflow-hidden"
-      >
-        <RulerScale position={position} nearestTen={nearestTen} format={format} />
-        <RulerEdges />
-        <Box
-          className={`relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
-        />
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('editor.ruler.name')}
+      aria-valuemin={first}
+      aria-valuemax={last}
+      aria-valuenow={step}
+      aria-valuetext={spoken}
+      accessibilityActions={[
+        { name: 'increment', label: t('editor.ruler.higher') },
+        { name: 'decrement', label: t('editor.ruler.lower') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
+      {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
+      className="h-ruler overflow-hidden"
+    >
+      {/* Inside, so that a new value does not set the gesture up again. */}
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View collapsable={false} className="absolute inset-0">
+          <RulerScale position={position} nearestTen={nearestTen} format={format} />
+        </View>
+      </GestureDetector>
+      <RulerEdges />
+      <Box
+        className={`pointer-events-none relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
+      />
+    </View>
   );
 }

@@ -18,20 +18,21 @@ const DAY_LINKS = [
 
 function ResultDay({ day }: { day: Day }): ReactElement {
   const { t, format } = useRowTools();
+  const links = DAY_LINKS.map(({ name, show }) => ({ label: t(`search.${name}`), show }));
   const date = format.date(day, 'dayMonthYear');
   return (
     <DayHeader day={day}>
       <Box className="-my-0.5 flex-row gap-2">
-        {DAY_LINKS.map(({ name, show }) => (
+        {links.map(({ label, show }) => (
           <Touchable
-            key={name}
+            key={label}
             role="button"
-            aria-label={`${t(`search.${name}`)}, ${date}`}
+            aria-label={`${label},  ${date}`}
             onPress={() => show(day)}
             className="min-h-tap min-w-tap items-center justify-center active:opacity-60"
           >
             <Text size="small" bold tone="accent" maxScale={1.5}>
-              {t(`search.${name}`)}
+              {label}
             </Text>
           </Touchable>
         ))}
