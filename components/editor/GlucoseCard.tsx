@@ -5,7 +5,7 @@ import { CONTEXTS, isOutside } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
 import { useFormat } from '@/lib/hooks/contexts';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
-import { useSuggestedContext } from '@/lib/hooks/editor/hints';
+import { useHints, useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Box } from '../ui/elements';
@@ -18,7 +18,7 @@ import { Ruler } from './LoadedRuler';
 
 const PILL_WIDTH = 84;
 
-function Reading(): ReactElement {
+function Reading({ lastMgdl }: { lastMgdl: number | null }): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
   const scale = useTextScale();
@@ -37,7 +37,7 @@ function Reading(): ReactElement {
         </Box>
       </AmountRow>
       <FieldProblem place="glucose" />
-      <Ruler mgdl={mgdl} />
+      <Ruler mgdl={mgdl} lastMgdl={lastMgdl} />
     </>
   );
 }
@@ -60,9 +60,11 @@ function ContextChoice(): ReactElement {
 }
 
 export function GlucoseCard(): ReactElement {
+  // Asked for here, where a key renders nothing.
+  const { lastMgdl } = useHints();
   return (
     <FieldCard isActive={useEditor(({ activeField }) => activeField === 'glucose')}>
-      <Reading />
+      <Reading lastMgdl={lastMgdl} />
       <ContextChoice />
     </FieldCard>
   );

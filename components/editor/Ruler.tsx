@@ -4,7 +4,6 @@ import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
-import { useHints } from '@/lib/hooks/editor/hints';
 import { editAmount, useDraft } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
 import { Box } from '../ui/elements';
@@ -23,10 +22,9 @@ const STEP_BY: Record<string, number> = {
 };
 
 /** Rests at the last reading, and holds no value until it is moved. */
-export function Ruler({ mgdl }: { mgdl: number | null }): ReactElement {
+export function Ruler({ mgdl, lastMgdl }: { mgdl: number | null; lastMgdl: number | null }): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
-  const { lastMgdl } = useHints();
   const text = useDraft((draft) => draft.glucose.text);
   const unit = format.glucoseUnit;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);

@@ -5,8 +5,8 @@ import { type Found, markedTerms, type ResultItem, resultItems } from '@/lib/dom
 import { DRAW_DISTANCE, FEW_FIRST_PASSES } from '../diary/listTuning';
 import { Result } from './Result';
 
-/** Enough to fill the room above a keyboard. They are drawn in one pass, and the rest follow them. */
-const LEADING_ITEMS = 6;
+/** About what fits above a phone's keyboard. They are drawn in one pass, and the rest follow them. */
+const LEADING_ITEMS = 4;
 
 /** A new search starts from its top, not from a result that it shares with the last one. */
 const NO_ANCHOR = { disabled: true };
