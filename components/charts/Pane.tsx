@@ -1,7 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, View } from 'react-native';
+import { useIsWide } from '../ui/layout';
 import { Column } from '../ui/Screen';
 
+const PAGE_MARGIN = 12;
 const CARD_PADDING = 18;
 
 interface Props {
@@ -12,10 +15,19 @@ interface Props {
   children(width: number): ReactNode;
 }
 
-/** A scrolling column that is measured while the diary is being read, so each chart is drawn only once. */
+/** The width of a pane that is alone on a screen in front, which spares its charts the wait to be measured. */
+function useLikelyWidth(): number {
+  const { width } = useWindowDimensions();
+  const isWide = useIsWide();
+  return useIsFocused() && !isWide ? width - 2 * PAGE_MARGIN : 0;
+}
+
+/** A scrolling column that draws its charts once it knows their width. */
 export function Pane({ subject, head, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  const likely = useLikelyWidth();
+  const width = measured || likely;
   const shownSubject = useRef(subject);
   useEffect(() => {
     // Not at the start too, where it would force a browser to lay out the page early.
@@ -27,7 +39,7 @@ export function Pane({ subject, head, children }: Props): ReactElement {
       <View
         testID="pane"
         className="gap-2"
-        onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
+        onLayout={({ nativeEvent: { layout } }) => setMeasured(layout.width)}
       >
         {head}
         {width > 0 && children(Math.floor(width) - 2 * CARD_PADDING)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { joinWords, sensorWords } from '@/lib/domain/diary/words';
 import type { ReadingSeries } from '@/lib/domain/readings';
 import { HOUR_MS } from '@/lib/domain/time';
@@ -7,6 +7,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
 import { SmallTrace } from './SmallTrace';
+
+const TRACE_HEIGHT = 36;
 
 interface Props {
   series: ReadingSeries;
@@ -20,6 +22,9 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
   const { count, span, lows } = sensorWords(series, tools);
   const { atMs } = series;
   const isStacked = tools.spareWidth < 0;
+  const size = { width: isStacked ? tools.width - 84 : tools.width / 4, height: TRACE_HEIGHT };
+  // A new row shows its words first.
+  const hasTrace = useDeferredValue(true, false);
   return (
     <Touchable
       role="button"
@@ -41,12 +46,15 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
         ) : null}
       </Box>
       <Box className="flex-row items-center gap-1">
-        <SmallTrace
-          series={series}
-          span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
-          width={isStacked ? tools.width - 84 : tools.width / 4}
-          height={36}
-        />
+        <Box style={size}>
+          {hasTrace && (
+            <SmallTrace
+              series={series}
+              span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
+              {...size}
+            />
+          )}
+        </Box>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />
       </Box>
     </Touchable>

@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { Formatter } from '@/lib/domain/format';
