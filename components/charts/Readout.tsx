@@ -22,8 +22,7 @@ export function Readout({ text, onOpen, onClose }: Props): ReactElement {
         className="absolute bottom-0 min-h-full w-full flex-row items-center rounded-md bg-ink"
       >
         <Body
-          role={onOpen && 'button'}
-          onPress={onOpen}
+          {...(onOpen && { role: 'button', onPress: onOpen })}
           className={`min-h-control flex-1 flex-row items-center py-1 pl-2 ${onOpen ? 'active:opacity-70' : ''}`}
         >
           <Text size="small" bold tone="page" maxScale={1.4} numberOfLines={5} className="flex-1">

@@ -1,7 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-
 import type { Entry } from '@/lib/domain/entry';
 import { haptics } from '@/lib/platform/haptics';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';

@@ -1,10 +1,8 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
-
 import { useSettings } from '@/lib/hooks/contexts';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { usePalette } from '../ui/palette';
-
 import { CrashScreen } from './CrashScreen';
 import { Stack } from './Stack';
 
