@@ -71,7 +71,7 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
             accessible
             role={opens ? 'button' : 'group'}
             aria-label={text}
-            onPress={opens && (() => onOpen(opens))}
+            {...(opens && { onPress: () => onOpen(opens) })}
             className={`flex-row items-center gap-0.5 border-t border-divider py-1 ${opens ? 'min-h-tap active:bg-well' : ''}`}
           >
             {hasColumns ? (
