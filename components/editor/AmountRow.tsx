@@ -38,7 +38,6 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
       <Touchable
         accessible={false}
         tabIndex={-1}
-
         onPress={() => activateField(field)}
         className="max-w-full grow flex-row flex-wrap items-center gap-x-1"
       >

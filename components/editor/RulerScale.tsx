@@ -73,7 +73,6 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
             size="small"
             tone="muted"
             maxScale={1.3}
-
             className="absolute text-center web:select-none"
             style={{ top: TICKS_HEIGHT + 2, left: step * STEP_WIDTH - LABEL_WIDTH / 2, width: LABEL_WIDTH }}
           >

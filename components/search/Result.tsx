@@ -27,7 +27,7 @@ function ResultDay({ day }: { day: Day }): ReactElement {
           <Touchable
             key={label}
             role="button"
-            aria-label={`${label},  ${date}`}
+            aria-label={`${label}, ${date}`}
             onPress={() => show(day)}
             className="min-h-tap min-w-tap items-center justify-center active:opacity-60"
           >

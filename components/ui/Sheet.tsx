@@ -33,7 +33,6 @@ export function Sheet({ title, onClose, isQuestion, children }: Props): ReactEle
         <Touchable
           aria-hidden
           tabIndex={-1}
-
           onPress={onClose}
           className="grow"
           style={{ minHeight: top + 12 }}

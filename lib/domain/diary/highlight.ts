@@ -13,7 +13,9 @@ const foldLetter = remembering(foldText);
 /** Which of the text's UTF-16 units belong to a match. Folding changes lengths, so each is traced back. */
 function matchedUnits(text: string, foldedTerms: string[]): boolean[] {
   const matched: boolean[] = [];
-  if (!foldedTerms.some((term) => foldText(text).includes(term))) return matched;
+  if (foldedTerms.length === 0) return matched;
+  const whole = foldText(text);
+  if (!foldedTerms.some((term) => whole.includes(term))) return matched;
   let folded = '';
   const sources: { start: number; end: number }[] = [];
   for (const { 0: letter, index } of text.matchAll(/\P{M}\p{M}*/gu)) {
