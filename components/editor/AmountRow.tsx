@@ -1,38 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { AmountField } from '@/lib/domain/editor/draft';
-import { fieldAfter } from '@/lib/domain/editor/keypad';
-import { activateField, editAmount, useDraft, useEditor } from '@/lib/hooks/editor/session';
-import { useTextScale } from '@/lib/platform/textScale';
+import { activateField } from '@/lib/hooks/editor/session';
 import { Box, Touchable } from '../ui/elements';
-import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import type { Tone } from '../ui/tones';
-import { TYPE_SCALE } from '../ui/typeScale';
-import { useFieldFocus } from './fieldFocus';
+import { AmountInput, type AmountProps } from './AmountInput';
 
-/** Inter's bold tabular digit, in ems. */
-const DIGIT_WIDTH = 0.66;
-
-function widthInDigits(text: string): number {
-  const marks = text.length - text.replace(/[.,]/g, '').length;
-  return Math.max(text.length - marks / 2, 1);
-}
-
-interface Props {
-  field: AmountField;
-  label: string;
-  unit: string;
-  tone?: Tone;
+interface Props extends AmountProps {
   /** Stands at the row's end. */
   children?: ReactNode;
 }
 
-/** A real text field that the app's keypad, a hardware keyboard and paste all write to. */
 export function AmountRow({ field, label, unit, tone, children }: Props): ReactElement {
-  const text = useDraft((draft) => draft[field].text);
-  const input = useFieldFocus(field);
-  const digitWidth = TYPE_SCALE.headline.fontSize * useTextScale() * DIGIT_WIDTH;
-
   return (
     <Box className="flex-row flex-wrap items-center justify-end gap-x-1">
       <Touchable
@@ -44,25 +21,7 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
         <Text aria-hidden bold className="min-w-[74px]">
           {label}
         </Text>
-        <Input
-          ref={input}
-          label={label}
-          accessibilityHint={unit}
-          value={text}
-          placeholder="–"
-          size="headline"
-          bold
-          figures
-          tone={tone}
-          inputMode="none"
-          autoCorrect={false}
-          submitBehavior="submit"
-          onFocus={() => activateField(field)}
-          onChangeText={(typed) => editAmount(field, () => ({ text: typed, exact: null }))}
-          onSubmitEditing={() => activateField(fieldAfter(field, useEditor.getState().draft!))}
-          className="min-h-tap max-w-full p-0 web:outline-none"
-          style={{ width: widthInDigits(text) * digitWidth + 4 }}
-        />
+        <AmountInput field={field} label={label} unit={unit} tone={tone} />
         <Text size="small" tone="muted">
           {unit}
         </Text>

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { valueOf } from '@/lib/domain/editor/draft';
 import { CONTEXTS, isOutside } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
@@ -18,11 +19,17 @@ import { Ruler } from './LoadedRuler';
 
 const PILL_WIDTH = 84;
 
-function Reading({ lastMgdl }: { lastMgdl: number | null }): ReactElement {
+interface ReadingProps {
+  text: string;
+  value: number | null;
+  lastMgdl: number | null;
+}
+
+function Reading({ text, value, lastMgdl }: ReadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
   const scale = useTextScale();
-  const value = useDraft((draft) => valueOf(draft, 'glucose'));
+
   const mgdl = isOutside(value, VALID_MGDL) ? null : value;
   const range = mgdl === null ? undefined : format.range(mgdl);
   return (
@@ -37,9 +44,18 @@ function Reading({ lastMgdl }: { lastMgdl: number | null }): ReactElement {
         </Box>
       </AmountRow>
       <FieldProblem place="glucose" />
-      <Ruler mgdl={mgdl} lastMgdl={lastMgdl} />
+      <Ruler text={text} mgdl={mgdl} lastMgdl={lastMgdl} />
     </>
   );
+}
+
+/** A typed digit is painted first, and its range and the ruler follow. Any other change is shown whole. */
+function FollowingReading({ lastMgdl }: Pick<ReadingProps, 'lastMgdl'>): ReactElement {
+  const latest = useDraft(useShallow((draft) => ({ ...draft.glucose, value: valueOf(draft, 'glucose') })));
+  const earlier = useDeferredValue(latest);
+  const isTyping = latest.text !== '' && latest.exact === null && earlier.exact === null;
+  const { text, value } = isTyping ? earlier : latest;
+  return <Reading text={text} value={value} lastMgdl={lastMgdl} />;
 }
 
 function ContextChoice(): ReactElement {
@@ -64,7 +80,7 @@ export function GlucoseCard(): ReactElement {
   const { lastMgdl } = useHints();
   return (
     <FieldCard isActive={useEditor(({ activeField }) => activeField === 'glucose')}>
-      <Reading lastMgdl={lastMgdl} />
+      <FollowingReading lastMgdl={lastMgdl} />
       <ContextChoice />
     </FieldCard>
   );

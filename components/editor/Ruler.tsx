@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
-import { editAmount, useDraft } from '@/lib/hooks/editor/session';
+import { editAmount } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
 import { Box } from '../ui/elements';
 import { RulerEdges } from './RulerEdges';
@@ -21,11 +21,18 @@ const STEP_BY: Record<string, number> = {
   ArrowDown: -1,
 };
 
+interface Props {
+  /** What the field holds, and its value where that is a valid one. */
+  text: string;
+  mgdl: number | null;
+  lastMgdl: number | null;
+}
+
 /** Rests at the last reading, and holds no value until it is moved. */
-export function Ruler({ mgdl, lastMgdl }: { mgdl: number | null; lastMgdl: number | null }): ReactElement {
+export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
-  const text = useDraft((draft) => draft.glucose.text);
+
   const unit = format.glucoseUnit;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
   const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];
@@ -43,7 +50,7 @@ export function Ruler({ mgdl, lastMgdl }: { mgdl: number | null; lastMgdl: numbe
   }
 
   const { position, drag } = useRulerMotion({ step, text, first, last, onStep: choose });
-  // A typed digit shows first, and the ruler's labels follow it.
+  // In a fling the field comes first, and labels that are still out of sight can wait.
   const nearestTen = useDeferredValue(Math.round(step / 10) * 10);
   const spoken =
     mgdl === null

@@ -5,7 +5,9 @@ import './elements.css';
 import type { CSSProperties, ReactElement, TouchEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoxProps, LettersProps, TouchableProps } from './elements.types';
-import { isTap } from './isTap.web';
+import { isTap, watchTouches } from './isTap.web';
+
+watchTouches();
 
 /** In a browser, StyleSheet is also the function that turns styles into CSS. */
 const toCss = StyleSheet as unknown as (styles: unknown) => [classes: string, inline: CSSProperties | null];

@@ -16,8 +16,11 @@ function noteScroll({ timeStamp }: Event): void {
   landing = undefined;
 }
 
-addEventListener('touchstart', noteLanding, { capture: true, passive: true });
-addEventListener('scroll', noteScroll, { capture: true, passive: true });
+/** Called before the first touch. A module is run only when first used, so it cannot do this by itself. */
+export function watchTouches(): void {
+  addEventListener('touchstart', noteLanding, { capture: true, passive: true });
+  addEventListener('scroll', noteScroll, { capture: true, passive: true });
+}
 
 /** Whether a finger that has lifted was beyond doubt a tap: it stayed put, and nothing scrolled. */
 export function isTap({ clientX, clientY }: Touch): boolean {
