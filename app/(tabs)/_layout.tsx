@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { coverable } from '@/components/shell/Coverable';
+import { coverable } from '@/components/shell/coverable';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabRoutes(): ReactElement {

@@ -2,11 +2,12 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { askToCloseEditor } from '@/lib/hooks/editor/closeEditor';
 import {
-  hasColumnWhenUnfolded,
+  leaveEditorScreen,
   noteScreenInFront,
   noteScreenMounted,
   useIsEditorInView,
-} from '@/lib/hooks/editor/placement';
+} from '@/lib/hooks/editor/passage';
+import { hasColumnWhenUnfolded, holdDraftInFront } from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
 import { goBack } from '@/lib/hooks/navigation';
@@ -22,6 +23,7 @@ export function EditorScreen(): ReactElement {
   useRestingDraft();
   useEffect(() => noteScreenMounted(), []);
   useFocusEffect(noteScreenInFront);
+  useFocusEffect(holdDraftInFront);
 
   useFocusEffect(
     useCallback(() => {
@@ -33,7 +35,7 @@ export function EditorScreen(): ReactElement {
         void askToCloseEditor();
       });
       const unsubscribe = useEditor.subscribe(({ status }, before) => {
-        if (status === 'closed' && before.status !== 'closed') goBack();
+        if (status === 'closed' && before.status !== 'closed') leaveEditorScreen();
       });
       return () => {
         stopGuarding();

@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import type { EditorField } from '@/lib/domain/editor/draft';
-import { useIsEditorInView } from '@/lib/hooks/editor/placement';
+import { useIsEditorInView } from '@/lib/hooks/editor/passage';
 import { useEditor } from '@/lib/hooks/editor/session';
 
 /** Gives the active field the caret, so that a hardware keyboard types where the keypad does. */

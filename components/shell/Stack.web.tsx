@@ -1,6 +1,6 @@
 import { type NavigatorContentProps, StackRouter, unstable_createStandardRouterNavigator } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useIsEditorArriving } from '@/lib/hooks/editor/placement';
+import { useEditorPassage } from '@/lib/hooks/editor/passage';
 import { Box } from '../ui/elements';
 
 /**
@@ -8,15 +8,17 @@ import { Box } from '../ui/elements';
  * list loses its place and a prepared screen is laid out only when it is needed.
  */
 function Layers({ state, descriptors }: NavigatorContentProps<object>): ReactElement {
+  const passage = useEditorPassage();
+  const isLeaving = passage === 'out' && state.routes[state.index]!.name === 'entry';
   // A prepared screen comes after the one in front.
-  const front = state.routes.at(useIsEditorArriving() ? -1 : state.index);
+  const front = passage === 'in' ? state.routes.at(-1) : state.routes[state.index - (isLeaving ? 1 : 0)];
   return (
     <Box className="relative isolate flex-1">
       {state.routes.map((route) => (
         <Box
           key={route.key}
           aria-hidden={route !== front}
-          className={`absolute inset-0 bg-page ${route === front ? 'z-10' : 'web:[content-visibility:hidden]'}`}
+          className={`absolute inset-0 bg-page web:contain-strict ${route === front ? 'z-10' : 'web:[content-visibility:hidden]'}`}
         >
           {descriptors[route.key]!.render()}
         </Box>

@@ -5,16 +5,18 @@ import type { DayTotals } from '../../domain/totals';
 import { dailyTotals } from '../../storage/logged';
 import { newestReadings, type ReadingEntry, readingSeries } from '../../storage/readings';
 import { useLastDoses } from '../lastDoses';
-import { type Live, useLiveQuery } from '../live';
+import { type Live, type LiveQuery, useLiveQuery } from '../live';
 import { useNow, useToday } from '../now';
 
 /** The latest reading and the one before it. */
+export const LATEST_READINGS: LiveQuery<ReadingEntry[]> = {
+  key: ['latestReadings'],
+  topics: ['entries'],
+  read: (sql) => newestReadings(sql, 2),
+};
+
 export function useLatestReadings(): Live<ReadingEntry[]> {
-  return useLiveQuery({
-    key: ['latestReadings'],
-    topics: ['entries'],
-    read: (sql) => newestReadings(sql, 2),
-  });
+  return useLiveQuery(LATEST_READINGS);
 }
 
 /** At least the last 24 hours, and a little over: it is read once an hour, not once a minute. */

@@ -1,7 +1,6 @@
-import { router, useIsFocused } from 'expo-router';
-import { Platform } from 'react-native';
-import { create } from 'zustand';
+import { router } from 'expo-router';
 import { askToCloseEditor } from './closeEditor';
+import { enterEditorScreen, isEditorScreenInFront, isEditorScreenMounted } from './passage';
 import { useEditor } from './session';
 
 /** What the screen in front offers the editor: a column now, a column once unfolded, or neither. */
@@ -12,28 +11,14 @@ const PREPARE_AFTER_MS = 250;
 
 let roomInFront: Room = 'none';
 let roomBeneath: Room = 'none';
-let isScreenMounted = false;
-let isScreenInFront = false;
 /** A browser's Back takes the screen away with no chance to refuse. */
 let wasLeftOpen = false;
 
-/** True while a browser shows the editor's prepared screen, and the router has yet to catch up. */
-export const useIsEditorArriving = create<boolean>(() => false);
-
-/** For the editor's own parts. */
-export function useIsEditorInView(): boolean {
-  const isArriving = useIsEditorArriving();
-  return useIsFocused() || isArriving;
-}
-
 /** Brings the editor into view: in its column if there is one, or else over the screen. */
 export function showEditor(): void {
-  if (roomInFront === 'column' || isScreenInFront) return;
+  if (roomInFront === 'column' || isEditorScreenInFront()) return;
   roomBeneath = roomInFront;
-  const navigate = (): void => router.navigate('/entry');
-  if (Platform.OS !== 'web' || !isScreenMounted) return navigate();
-  useIsEditorArriving.setState(true);
-  requestAnimationFrame(() => setTimeout(navigate));
+  enterEditorScreen();
 }
 
 function showOpenDraft(): void {
@@ -50,7 +35,7 @@ export function offerRoom(room: Room): () => void {
   else showOpenDraft();
   wasLeftOpen = false;
   const timer = setTimeout(() => {
-    if (room === 'folded' && !isScreenMounted && useEditor.getState().status !== 'open')
+    if (room === 'folded' && !isEditorScreenMounted() && useEditor.getState().status !== 'open')
       router.prefetch('/entry');
   }, PREPARE_AFTER_MS);
   return () => {
@@ -59,24 +44,12 @@ export function offerRoom(room: Room): () => void {
   };
 }
 
-/** An effect for the editor's own screen, while it is mounted. */
-export function noteScreenMounted(): () => void {
-  isScreenMounted = true;
-  return () => {
-    isScreenMounted = false;
-    useIsEditorArriving.setState(false);
-  };
-}
-
 /** An effect for the editor's own screen, while it is in front. */
-export function noteScreenInFront(): () => void {
-  isScreenInFront = true;
+export function holdDraftInFront(): () => void {
   wasLeftOpen = false;
-  useIsEditorArriving.setState(false);
   // A link can reach the screen with nothing in hand.
   if (useEditor.getState().status === 'resting') useEditor.setState({ status: 'open' });
   return () => {
-    isScreenInFront = false;
     wasLeftOpen = useEditor.getState().status === 'open';
   };
 }

@@ -10,6 +10,8 @@ import { momentNow } from '../../domain/zone';
 import { haptics } from '../../platform/haptics';
 import { announce } from '../../platform/screenReader';
 import { useDiary, useMedications } from '../contexts';
+import { LATEST_READINGS } from '../diary/summary';
+import { useReadAhead } from '../live';
 import { showNotice } from '../notices';
 import { ask } from '../questions';
 import { closeEditor } from './closeEditor';
@@ -26,6 +28,7 @@ export function useSaveDraft(): () => void {
   const format = useDraftFormat();
   const medications = useMedications();
   const suggestion = useSuggestedContext();
+  const readAhead = useReadAhead();
 
   function describe(slip: Slip): string {
     if ('mgdl' in slip) return t(`editor.slip.${slip.kind}`, { glucose: format.glucoseWithUnit(slip.mgdl) });
@@ -53,8 +56,10 @@ export function useSaveDraft(): () => void {
     const slips = await findSlips(diary, entries, original, medications);
     if (!(await isMeant(draft, slips))) return useEditor.setState({ status: 'open' });
     await saveEntries(diary, entries, original);
-    closeEditor();
     haptics.saved();
+    // The editor closes on the new reading, never on the one before it.
+    await readAhead(LATEST_READINGS);
+    closeEditor();
     // An entry filed under another time may land out of sight, so say where it went.
     if (moment === null || moment.atMs === original?.atMs) announce(t('editor.saved'));
     else showNotice({ text: t('editor.savedAt', { when: dayAndTime(format, moment, today) }) });

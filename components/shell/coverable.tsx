@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Box } from '../ui/elements';
+
+interface Screen {
+  route: { key: string };
+  navigation: { getState(): { index: number; routes: { key: string }[] } };
+  children: ReactNode;
+}
+
+/** The tabs' `screenLayout`. A browser would go on painting a covered tab, and let the Tab key wander into it. */
+export function coverable({ route, navigation, children }: Screen): ReactElement {
+  const { routes, index } = navigation.getState();
+  const isChosen = routes[index]?.key === route.key;
+  return <Box className={`flex-1 ${isChosen ? '' : 'web:[content-visibility:hidden]'}`}>{children}</Box>;
+}
