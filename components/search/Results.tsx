@@ -1,15 +1,14 @@
-import { type ReactElement, useState } from 'react';
-import { type Found, isBlank, MOST_COUNTED, type Search } from '@/lib/domain/search/search';
+import type { ReactElement } from 'react';
+import type { StoreApi } from 'zustand';
+import { type Found, MOST_COUNTED, type Search } from '@/lib/domain/search/search';
 import { useFound } from '@/lib/hooks/search';
 import { useRowTools } from '../diary/rowTools';
 import { Card } from '../ui/Card';
 import { Box } from '../ui/elements';
 import { LoadFailed, Loading } from '../ui/Loaded';
-import { Column } from '../ui/Screen';
+import { COLUMN, Column } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ResultList } from './ResultList';
-
-const FIRST_LIMIT = 25;
 
 function Count({ found }: { found: Found }): ReactElement {
   const { t, format } = useRowTools();
@@ -25,7 +24,7 @@ function Count({ found }: { found: Found }): ReactElement {
 function NoResults({ hasLooked }: { hasLooked: boolean }): ReactElement {
   const { t } = useRowTools();
   return (
-    <Box className="w-full max-w-[720px] self-center px-2 pt-0.5">
+    <Box className={COLUMN}>
       <Card
         key={String(hasLooked)}
         role={hasLooked ? 'status' : undefined}
@@ -37,17 +36,9 @@ function NoResults({ hasLooked }: { hasLooked: boolean }): ReactElement {
   );
 }
 
-export function Results({ search }: { search: Search }): ReactElement {
-  const searchKey = JSON.stringify(search);
-  const [extent, setExtent] = useState({ searchKey, limit: FIRST_LIMIT });
-  const limit = extent.searchKey === searchKey ? extent.limit : FIRST_LIMIT;
-  const { data: found, error, refetch } = useFound(search, limit);
-
-  function extend(): void {
-    if (!found || found.count <= found.entries.length) return;
-    setExtent({ searchKey: JSON.stringify(found.search), limit: found.entries.length * 2 });
-  }
-
+export function Results({ store }: { store: StoreApi<Search> }): ReactElement {
+  const { results, extend } = useFound(store);
+  const { data: found, error, refetch } = results;
   if (error) {
     return (
       <Column>
@@ -55,7 +46,7 @@ export function Results({ search }: { search: Search }): ReactElement {
       </Column>
     );
   }
-  if (found === undefined && !isBlank(search)) return <Loading />;
+  if (found === undefined) return <Loading />;
   return (
     <>
       {found && found.count > 0 && <Count found={found} />}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/navigation';
@@ -13,10 +13,6 @@ import { Page } from '../ui/Screen';
 import { Filters } from './Filters';
 import { Results } from './Results';
 import { SearchBox } from './SearchBox';
-
-function LiveResults({ store }: { store: StoreApi<Search> }): ReactElement {
-  return <Results search={useStore(store)} />;
-}
 
 export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +33,7 @@ export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> 
         </Box>
         <Filters filters={filters} onChange={store.setState} />
         <RowsArea>
-          <LiveResults store={store} />
+          <Results store={store} />
         </RowsArea>
       </Page>
     </BesideEditor>

@@ -40,15 +40,14 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+export const COLUMN = 'w-full max-w-[720px] gap-2 self-center px-2 pt-0.5';
+
 /** Cards in a column that scrolls. */
 export function Column({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView ref={ref} className="flex-1" keyboardShouldPersistTaps="handled">
-      <Box
-        className="w-full max-w-[720px] gap-2 self-center px-2 pt-0.5"
-        style={{ paddingBottom: bottom + 24 }}
-      >
+      <Box className={COLUMN} style={{ paddingBottom: bottom + 24 }}>
         {children}
       </Box>
     </ScrollView>

@@ -54,9 +54,12 @@ export function useLiveQuery<Data>(query: LiveQuery<Data>): Live<Data> {
   return useQuery(optionsOf(useDiary().db, query));
 }
 
+/** Long enough for the screen to take the answer up. */
+const AHEAD_KEPT_MS = 1000;
+
 /** Reads what a screen is about to ask for. It never rejects: the screen meets any failure itself. */
 export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
   const { db } = useDiary();
   const queries = useQueryClient();
-  return (query) => queries.prefetchQuery(optionsOf(db, query));
+  return (query) => queries.prefetchQuery({ ...optionsOf(db, query), gcTime: AHEAD_KEPT_MS });
 }

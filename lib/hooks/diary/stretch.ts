@@ -24,8 +24,7 @@ export function useStretch(reach: Reach, openDays: Day[]): Live<Stretch> {
 /** Reads what the list shows on going to a day. */
 export function useStretchAhead(): (day: Day) => Promise<void> {
   const readAhead = useReadAhead();
-  // It is kept just long enough for the list to take it up.
-  return (day) => readAhead({ ...stretchQuery(firstReach(day), []), gcTime: 1000 });
+  return (day) => readAhead(stretchQuery(firstReach(day), []));
 }
 
 export function useDaysWithEntries(span: DaySpan): Live<Day[]> {
