@@ -25,8 +25,8 @@ function Summary(): ReactElement {
 
 interface Props {
   item: ListItem;
-  isStuck: boolean;
-  onToggleSensor(day: Day): void;
+  isStuck?: boolean;
+  onToggleSensor?(day: Day): void;
 }
 
 export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElement {
@@ -51,7 +51,7 @@ export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElemen
     case 'sensor':
       return (
         <CardSlice isFirst={item.isFirst} isLast={!item.isOpen}>
-          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor(item.day)} />
+          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor?.(item.day)} />
         </CardSlice>
       );
     case 'nothing':

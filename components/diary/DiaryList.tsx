@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { firstReach, nextReach, type Reach } from '@/lib/domain/diary/reach';
 import type { Day } from '@/lib/domain/time';
@@ -7,9 +7,10 @@ import { useStretch } from '@/lib/hooks/diary/stretch';
 import type { Visit } from '@/lib/hooks/diary/visit';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
+import { Arrival } from './Arrival';
 import { DiaryItem } from './DiaryItem';
 import { Hero } from './Hero';
-import { FEW_FIRST_PASSES, useDrawDistance } from './listTuning';
+import { DRAW_DISTANCE, FEW_FIRST_PASSES } from './listTuning';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT = { paddingBottom: 96 };
@@ -41,7 +42,9 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   const [shown, setShown] = useState(visit);
   if (shown !== wanted.visit && !isPlaceholderData) setShown(wanted.visit);
   const items = stretch ? listItems(stretch, shown.day) : [];
-  const drawDistance = useDrawDistance(stretch && !isSummaryPending ? shown.number : null);
+  const isArriving = useDeferredValue(shown) !== shown;
+  // At the start the rows on screen are drawn first, and those just beyond a moment later.
+  const drawDistance = useDeferredValue(Boolean(stretch) && !isSummaryPending, false) ? DRAW_DISTANCE : 0;
 
   function toggleSensor(day: Day): void {
     setWanted(({ openDays: open, ...rest }) => ({
@@ -53,7 +56,7 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   function follow(): void {
     const visible = list.current?.getWindowSize().height ? list.current.computeVisibleIndices() : null;
     const first = visible && items[visible.startIndex];
-    if (!stretch || !first || isPlaceholderData) return;
+    if (!stretch || !first || isPlaceholderData || isArriving) return;
 
     onWander(first.kind === 'summary' ? null : first.day);
     const next = nextReach(stretch, items, visible);
@@ -75,21 +78,23 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   }
   if (!stretch || isSummaryPending) return <Loading />;
   return (
-    <FlashList
-      key={shown.number}
-      ref={list}
-      testID="diary-list"
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item, target }) => (
-        <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
-      )}
-      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-      drawDistance={drawDistance}
-      overrideProps={FEW_FIRST_PASSES}
-      contentContainerStyle={CONTENT}
-      onScroll={follow}
-    />
+    <Arrival arriving={isArriving ? items : null}>
+      <FlashList
+        key={shown.number}
+        ref={list}
+        testID="diary-list"
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item, target }) => (
+          <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
+        )}
+        stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
+        drawDistance={drawDistance}
+        overrideProps={FEW_FIRST_PASSES}
+        contentContainerStyle={CONTENT}
+        onScroll={follow}
+      />
+    </Arrival>
   );
 }
