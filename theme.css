@@ -4,7 +4,8 @@
 @import 'tailwindcss/utilities.css' layer(utilities);
 @import 'uniwind';
 
-@theme {
+/* Inline, so that no screen has to look a length up. */
+@theme inline {
   --text-*: initial;
   --radius-*: initial;
   --shadow-*: initial;

@@ -1,4 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
+import { remembering } from '@/lib/domain/remembering';
 import { FONTS } from '@/lib/platform/fonts';
 import { textLength } from '@/lib/platform/textScale';
 
@@ -14,13 +15,14 @@ export const TYPE_SCALE = {
 };
 export type TextSize = keyof typeof TYPE_SCALE;
 
-function sizeStyle(size: TextSize, maxScale?: number): TextStyle {
-  const { fontSize, lineHeight } = TYPE_SCALE[size];
-  return { fontSize: textLength(fontSize, maxScale), lineHeight: textLength(lineHeight, maxScale) };
-}
-
-const SIZES = StyleSheet.create(
-  Object.fromEntries((Object.keys(TYPE_SCALE) as TextSize[]).map((size) => [size, sizeStyle(size)])),
+/** A registered style is far cheaper to apply than a new object. */
+const sizeStyle = remembering((size: TextSize) =>
+  remembering((maxScale: number | undefined): TextStyle => {
+    const { fontSize, lineHeight } = TYPE_SCALE[size];
+    return StyleSheet.create({
+      sized: { fontSize: textLength(fontSize, maxScale), lineHeight: textLength(lineHeight, maxScale) },
+    }).sized;
+  }),
 );
 
 const FACES = StyleSheet.create({
@@ -40,9 +42,5 @@ export interface Type {
 
 /** For Text and TextInput, which must also pass `maxScale` as `maxFontSizeMultiplier`. */
 export function typeStyle({ size = 'body', bold, figures, maxScale }: Type): (TextStyle | null)[] {
-  return [
-    maxScale ? sizeStyle(size, maxScale) : SIZES[size]!,
-    bold ? FACES.bold : FACES.regular,
-    figures ? FACES.figures : null,
-  ];
+  return [sizeStyle(size)(maxScale), bold ? FACES.bold : FACES.regular, figures ? FACES.figures : null];
 }
