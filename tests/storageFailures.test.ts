@@ -1,20 +1,25 @@
 import { expect, test } from 'vitest';
 import { deleteEntry, purgeEntries, restoreEntry } from '@/lib/actions/deleteEntry';
+import { switchHealth } from '@/lib/actions/health/access';
 import { removeMedication, saveMedication } from '@/lib/actions/profile/medications';
 import { setCustomTarget } from '@/lib/actions/profile/targets';
 import { deleteReminder, saveReminder } from '@/lib/actions/reminders/edit';
-import { cancelRecheck, startRecheck } from '@/lib/actions/reminders/followUps';
+import { cancelRecheck, snoozeRing, startRecheck } from '@/lib/actions/reminders/followUps';
+import { claimExactAlarmOffer } from '@/lib/actions/reminders/onlyOnce';
 import { keepDraft, saveEntries } from '@/lib/actions/saveEntries';
 import { changeSettings } from '@/lib/actions/settings';
 import { entryById } from '@/lib/storage/entries';
+import { fakeHealthStore } from './fakes/healthStore';
 import { csvOf, importText } from './support/csv';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from './support/diary';
 import { typedDraft } from './support/editor';
+import { openSyncedDiary } from './support/health';
 import { basalAt, checkAt } from './support/reminders';
 
 const dose = (medicationId, insulinUnits) => valuesAt(NOW, { medicationId, insulinUnits });
 const draftOf = (insulin) => ({ draft: typedDraft({ insulin }), changedAtMs: 1 });
 const BASAL_REMINDER = basalAt('22:00', { medicationId: BASAL.id });
+const RING = { requestId: 'ring', atMs: Date.parse(NOW), prompt: { kind: 'scheduled', sourceId: 'check' } };
 const FILE = csvOf('2027-01-05T08:00:00+01:00,101,,,4,Humalog,rapid,');
 
 const WRITES = {
@@ -33,6 +38,9 @@ const WRITES = {
   'removing a reminder': (diary) => deleteReminder(diary, BASAL_REMINDER.id),
   'a recheck': (diary, { low }) => startRecheck(diary, { ...low, id: 'another low' }),
   'cancelling a recheck': (diary, { low }) => cancelRecheck(diary, low),
+  'a snooze': (diary) => snoozeRing(diary, RING),
+  'the offer of exact alarms': (diary) => claimExactAlarmOffer(diary),
+  'a health switch': (diary) => switchHealth(diary, fakeHealthStore(), 'read', true),
 };
 
 async function usedDiary() {
@@ -52,18 +60,23 @@ async function everyTable(all) {
   return Promise.all(tables.map(async ({ name }) => ({ name, rows: await all(`SELECT * FROM ${name}`) })));
 }
 
+/** Lets that many statements through, and fails the next. `countdown.left` is under zero once it has. */
+function failAfter({ sql }, countdown) {
+  for (const name of ['all', 'run', 'exec']) {
+    const send = sql[name];
+    sql[name] = (...args) =>
+      countdown.left-- === 0 ? Promise.reject(new Error('disk I/O error')) : send(...args);
+  }
+  return countdown;
+}
+
 test.each(Object.entries(WRITES))(
   'whichever statement of %s fails, the caller is told and nothing changes',
   async (_, write) => {
     const { diary, known } = await usedDiary();
     const { all } = diary.sql;
     const before = await everyTable(all);
-    let callsLeft;
-    for (const name of ['all', 'run', 'exec']) {
-      const send = diary.sql[name];
-      diary.sql[name] = (...args) =>
-        callsLeft-- === 0 ? Promise.reject(new Error('disk I/O error')) : send(...args);
-    }
+    const countdown = failAfter(diary, { left: -1 });
 
     let failures = 0;
     const attempt = () =>
@@ -71,12 +84,37 @@ test.each(Object.entries(WRITES))(
         () => null,
         (error) => error,
       );
-    for (let error; (callsLeft = failures), (error = await attempt()); failures++) {
+    for (let error; (countdown.left = failures), (error = await attempt()); failures++) {
       expect(error.message).toBe('disk I/O error');
       expect(await everyTable(all)).toEqual(before);
     }
-    expect(callsLeft, 'no failure was swallowed').toBe(0);
+    expect(countdown.left, 'no failure was swallowed').toBe(0);
     expect(failures).toBeGreaterThanOrEqual(3);
     expect(await everyTable(all)).not.toEqual(before);
+  },
+);
+
+test.each([
+  ['kept', async () => {}, ['45 carbs']],
+  ['deleted', (diary, id) => deleteEntry(diary, id).then(() => purgeEntries(diary)), []],
+])(
+  'whichever statement of a health sync fails, the next puts the store right for an entry that is %s',
+  async (_, then, held) => {
+    for (let passing = 0; ; passing++) {
+      const { diary, store, sync } = await openSyncedDiary();
+      const [id] = await addEntries(diary, [valuesAt(NOW, { carbsGrams: 45 })]);
+      store.sensorWrites(NOW, 110);
+      const countdown = failAfter(diary, { left: passing });
+      const outcomes = Object.values(await sync());
+      if (countdown.left >= 0) return expect(passing).toBeGreaterThan(10);
+
+      expect(outcomes).toContain('failed');
+      await then(diary, id);
+      expect(await sync()).toEqual({ write: null, read: null });
+      expect(store.samples.map(({ value, kind }) => `${value} ${kind}`)).toEqual(held);
+      expect(await diary.sql.all("SELECT glucose_mgdl FROM entries WHERE source = 'health'")).toEqual([
+        { glucose_mgdl: 110 },
+      ]);
+    }
   },
 );

@@ -12,7 +12,8 @@ export async function sendSamples({ db }: Diary, store: HealthStore, writable: S
   async function send({ value, pending, isWritten, ...sample }: PendingSample): Promise<boolean> {
     if (!writable.includes(sample.kind)) return false;
     if (value !== null) await store.put({ ...sample, value });
-    else if (isWritten) await store.remove(sample.entryId, sample.kind);
+    // Even if it is not noted as written: the app may have stopped between the write and the note.
+    else await store.remove(sample.entryId, sample.kind);
     return value !== null;
   }
 
