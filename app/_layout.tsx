@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DraftKeeper } from '@/components/editor/DraftKeeper';
 import { HealthSync } from '@/components/profile/HealthSync';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
+import { LastResort } from '@/components/shell/CrashScreen';
 import { Routes } from '@/components/shell/Routes';
 import { Startup } from '@/components/shell/Startup';
 import { NoticeHost } from '@/components/ui/NoticeHost';
@@ -20,12 +21,14 @@ export default function Root(): ReactElement {
       <I18nextProvider i18n={translator}>
         <StatusBar style="auto" />
         <Startup>
-          <Routes />
-          <DraftKeeper />
-          <ReminderHost />
-          <HealthSync />
-          <NoticeHost />
-          <QuestionHost />
+          <LastResort>
+            <Routes />
+            <DraftKeeper />
+            <ReminderHost />
+            <HealthSync />
+            <NoticeHost />
+            <QuestionHost />
+          </LastResort>
         </Startup>
       </I18nextProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useExportCsv } from '@/lib/hooks/csv';
 import { CsvOutcome } from '../profile/CsvOutcome';
@@ -9,8 +10,8 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { GoToDiary } from './GoToDiary';
 
-/** Stands in for a screen that threw. The error is neither shown nor logged: it could hold health data. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+/** The error is neither shown nor logged: it could hold health data. */
+function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const exportCsv = useExportCsv();
   return (
@@ -18,10 +19,28 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       <Card role="alert">
         <Text>{t('profile.crash.text')}</Text>
       </Card>
-      <Button label={t('common.tryAgain')} onPress={retry} />
-      <GoToDiary look="outline" />
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+      {children}
       <Button look="outline" label={t('csv.export')} onPress={exportCsv} />
       <CsvOutcome />
     </Screen>
+  );
+}
+
+/** Stands in for a screen that threw. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Crash onRetry={retry}>
+      <GoToDiary look="outline" />
+    </Crash>
+  );
+}
+
+/** For what no screen holds, the navigators among it. With those gone there is nowhere to go to. */
+export function LastResort({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <Crash onRetry={resetErrorBoundary} />}>
+      {children}
+    </ErrorBoundary>
   );
 }
