@@ -28,6 +28,26 @@ test('goes to a date, scrolls both ways from there, and returns to today in one 
   await expect(button(page, 'Today')).toBeHidden();
 });
 
+test('the rows that a jump draws first fill the screen, and stay where they are', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await page.getByTestId('diary-list').evaluate((list) => {
+    const frame = list.getBoundingClientRect();
+    new MutationObserver(() => {
+      const rows = [...document.querySelectorAll('[data-testid=day], [data-testid=entry]')];
+      const tops = rows
+        .filter((row) => !row.closest('[data-testid=diary-list]'))
+        .map((row) => row.getBoundingClientRect().top - frame.top);
+      if (tops.length > 0) window.firstTops = tops.filter((top) => top < frame.height);
+    }).observe(document, { subtree: true, childList: true });
+  });
+  await goToDate(page, '15 Oct 2026');
+  await settled(page);
+  const firstTops = await page.evaluate('window.firstTops');
+  await expect
+    .poll(async () => (await rowsInView(page)).map(({ top }) => top))
+    .toEqual(firstTops.map((top) => expect.closeTo(top, -1)));
+});
+
 test('scrolls up from a date to the hero, and a second tap on the tab goes there too', async ({ page }) => {
   await openApp(page, A_YEAR);
   await goToDate(page, '28 Dec 2026');

@@ -33,6 +33,16 @@ test('three taps on Save during a slow write make one entry', async ({ page }) =
   expect(await storedEntries(page)).toHaveLength(1);
 });
 
+test('the editor closes on the new reading, however slowly it is read back', async ({ page }) => {
+  const storage = await controlStorage(page);
+  await startEntry(page, {
+    fill: (diary) => addEntries(diary, [valuesAt(Date.parse(NOW) - 60_000, { glucoseMgdl: 55 })]),
+  });
+  await storage.delay(/SELECT/, 700);
+  await saveAndClose(page);
+  expect(await page.getByTestId('hero').textContent()).toContain('142');
+});
+
 test('a failed write says why and keeps the form, and then saves once', async ({ page }) => {
   const storage = await controlStorage(page);
   await startEntry(page);

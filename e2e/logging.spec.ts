@@ -228,6 +228,22 @@ test('the ruler rests at the last reading, empty, then stays in step with the fi
   await expect(field(page, 'Glucose')).toHaveValue('69');
 });
 
+test('a key stops a gliding ruler, and the range follows what is typed', async ({ page }) => {
+  await openApp(page, { path: '/entry' });
+  const { x, y } = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(x + 300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + 20, { steps: 3 });
+  await page.mouse.up();
+  await page.evaluate(() => document.querySelector('button[aria-label="6"]').click());
+  await page.clock.runFor(2000);
+  await expect(field(page, 'Glucose')).toHaveValue('6');
+  await pressKeys(page, '0');
+  await expect(page.getByText('Low', { exact: true })).toBeVisible();
+  await pressKeys(page, '0');
+  await expect(page.getByText('Very high', { exact: true })).toBeVisible();
+});
+
 test('a hardware keyboard logs a meal, and a long note is counted but never cut', async ({ page }) => {
   await openApp(page, {
     path: '/entry',

@@ -6,6 +6,7 @@ import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData } from '@/tests/support/publicData';
 import { button, field, openApp } from './support/app';
 import { entryRow, scrollTo, textsInView } from './support/list';
+import { controlStorage } from './support/storageFaults';
 
 const at = (time, values) => valuesAt(`2026-12-${time}:00+01:00`, values);
 const ENTRIES = [
@@ -131,6 +132,19 @@ test('the count stops at 1,000+, and scrolling brings older results', async ({ p
     await results(page).evaluate((list) => (list.scrollTop += 600));
     expect(await results(page).textContent()).toContain('Nov 2026');
   }).toPass({ intervals: [50] });
+});
+
+test('a slow answer to an earlier key never replaces a later one', async ({ page }) => {
+  const storage = await controlStorage(page);
+  await openApp(page, { path: '/search', ...PIZZA_NIGHT });
+  await storage.delay(/WITH found/, 1000);
+  await field(page, 'Search notes').fill('pizza');
+  await page.waitForTimeout(200);
+  await storage.mend();
+  await field(page, 'Search notes').fill('cafe');
+  await page.clock.runFor(1500);
+  await page.waitForTimeout(500);
+  await expect(results(page).getByTestId('match')).toHaveText('Café');
 });
 
 test('each key leaves exactly its own results, in order, however many there are', async ({ page }) => {

@@ -78,6 +78,20 @@ test('an editor that is closed the moment it shows leaves the Diary in front', a
   await expect(button(page, 'Add entry')).toBeVisible();
 });
 
+test('an entry begun the moment the last one closes stays in front', async ({ page }) => {
+  await openApp(page);
+  await openPreparedEditor(page);
+  await expect(page).toHaveURL(/entry/);
+  await page.evaluate(async () => {
+    document.querySelector('[aria-label=Close]').click();
+    while (document.querySelector('[aria-hidden=true] [aria-label="Add entry"]')) await Promise.resolve();
+    document.querySelector('[aria-label="Add entry"]').click();
+  });
+  for (const key of ['9', '5', 'Save']) await button(page, key).tap();
+  await expect(page.getByRole('button', { name: /^Latest.*95/ })).toBeVisible();
+  await expect(page).not.toHaveURL(/entry/);
+});
+
 test('a keyboard presses buttons and choices too', async ({ page }) => {
   await openApp(page);
   await button(page, 'Add entry').press('Enter');

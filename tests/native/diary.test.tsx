@@ -36,3 +36,19 @@ test('search finds a note without its accent', async () => {
   expect(await screen.findByText('1 entry')).toBeTruthy();
   expect(await screen.findByTestId('match')).toHaveTextContent('Café');
 });
+
+test('a jump shows its day, and Today brings the hero back', async () => {
+  await renderApp({
+    fill: (diary) =>
+      addEntries(diary, [
+        ...ENTRIES,
+        valuesAt('2027-01-02T08:00:00+01:00', { carbsGrams: 40, note: 'Porridge' }),
+      ]),
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Go to a date' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Sat 2 Jan/ }));
+  await waitFor(() => expect(screen.queryByTestId('hero')).toBeNull());
+  expect(await screen.findByRole('button', { name: /Porridge/ })).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: 'Today' }));
+  expect(await screen.findByTestId('hero')).toBeTruthy();
+});
