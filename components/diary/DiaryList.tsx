@@ -7,8 +7,8 @@ import { useStretch } from '@/lib/hooks/diary/stretch';
 import type { Visit } from '@/lib/hooks/diary/visit';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
-import { Arrival } from './Arrival';
 import { DiaryItem } from './DiaryItem';
+import { FirstItems } from './FirstItems';
 import { Hero } from './Hero';
 import { DRAW_DISTANCE, FEW_FIRST_PASSES } from './listTuning';
 
@@ -56,7 +56,7 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
   function follow(): void {
     const visible = list.current?.getWindowSize().height ? list.current.computeVisibleIndices() : null;
     const first = visible && items[visible.startIndex];
-    if (!stretch || !first || isPlaceholderData || isArriving) return;
+    if (!stretch || !first || isPlaceholderData) return;
 
     onWander(first.kind === 'summary' ? null : first.day);
     const next = nextReach(stretch, items, visible);
@@ -77,24 +77,23 @@ export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactEl
     );
   }
   if (!stretch || isSummaryPending) return <Loading />;
+  if (isArriving) return <FirstItems items={items} />;
   return (
-    <Arrival arriving={isArriving ? items : null}>
-      <FlashList
-        key={shown.number}
-        ref={list}
-        testID="diary-list"
-        data={items}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={({ item, target }) => (
-          <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
-        )}
-        stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-        drawDistance={drawDistance}
-        overrideProps={FEW_FIRST_PASSES}
-        contentContainerStyle={CONTENT}
-        onScroll={follow}
-      />
-    </Arrival>
+    <FlashList
+      key={shown.number}
+      ref={list}
+      testID="diary-list"
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, target }) => (
+        <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
+      )}
+      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
+      drawDistance={drawDistance}
+      overrideProps={FEW_FIRST_PASSES}
+      contentContainerStyle={CONTENT}
+      onScroll={follow}
+    />
   );
 }
