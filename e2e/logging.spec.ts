@@ -168,6 +168,22 @@ test('beside the Diary, the next entry knows of the meal just saved', async ({ p
   await expect(radio(page, 'After meal')).toBeChecked();
 });
 
+test('beside the Diary, the next reading never lands in the field that was last used', async ({ page }) => {
+  await page.setViewportSize({ width: 840, height: 800 });
+  await openApp(page);
+  await medication(page, 'Fiasp').tap();
+  await pressKeys(page, '6');
+  await button(page, 'Save').tap();
+  await expect(field(page, 'Insulin')).toHaveValue('');
+  await page.keyboard.type('9');
+  await expect(field(page, 'Insulin')).toHaveValue('');
+
+  await button(page, 'Go to a date').tap();
+  await button(page.getByRole('dialog'), 'Today').tap();
+  await pressKeys(page, '55');
+  await expect(field(page, 'Glucose')).toHaveValue('55');
+});
+
 test('on a phone on its side, the keypad leaves room for the field and its ruler', async ({ page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await openApp(page);

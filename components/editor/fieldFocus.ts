@@ -15,5 +15,11 @@ export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
     if (field !== 'note' && Keyboard.isVisible()) Keyboard.dismiss();
     input.current?.focus();
   }, [wantsFocus, field]);
+
+  // Beside the Diary the form outlives a Save. A caret left in Insulin would take the next reading as a dose.
+  const isLeftBehind = useEditor(({ activeField, status }) => activeField !== field && status === 'resting');
+  useEffect(() => {
+    if (isLeftBehind) input.current?.blur();
+  }, [isLeftBehind]);
   return input;
 }
