@@ -40,7 +40,9 @@ export function Letters(props: LettersProps): ReactElement {
 
 export function Touchable(props: TouchableProps): ReactElement {
   const { onPress, accessibilityHint, accessibilityActions, onAccessibilityAction, ...rest } = props;
-  if (!props.role) return element('div', 'box touchable', { ...rest, onClick: onPress } as BoxProps);
+  // With any tabIndex, a dialog would give its first focus to its own backdrop.
+  if (!props.role)
+    return element('div', 'box touchable', { ...rest, tabIndex: undefined, onClick: onPress } as BoxProps);
 
   // As on a phone, a tap presses as the finger lifts. A click comes only once a mouse has been acted out.
   function onTouchEnd(event: TouchEvent): void {
