@@ -147,6 +147,26 @@ test('a slow answer to an earlier key never replaces a later one', async ({ page
   await expect(results(page).getByTestId('match')).toHaveText('Café');
 });
 
+test('filters that change while the list is resized and scrolled never crash it', async ({ page }) => {
+  await openApp(page, { path: '/search', fill: (diary) => fillDiary(diary, { count: 600 }) });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await page.evaluate(async () => {
+    const frame = () => new Promise(requestAnimationFrame);
+    for (let turn = 0; turn < 120; turn++) {
+      const list = document.querySelector('[data-testid=results]');
+      if (!list) return;
+      const [lows, , carbs, , note] = document.querySelectorAll('[role=checkbox]');
+      if (turn % 3 === 0) [carbs, carbs, lows, carbs, lows, carbs, note][turn % 7].click();
+      document.querySelector('[role=main]').style.marginRight = `${(turn % 4) * 5}px`;
+      list.scrollTop += 60;
+      await frame();
+    }
+  });
+  await field(page, 'Search notes').fill('no such note');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+});
+
 test('each key leaves exactly its own results, in order, however many there are', async ({ page }) => {
   const notes = ['tea 1', 'toast 2', 'tea 3', 'tea 4', 'toast 5', 'tea 6', 'tea 7', 'toast 8', 'tea 9'];
   const entries = notes.map((note, hour) => at(`0${1 + (hour >> 2)}T1${hour}:00`, { glucoseMgdl: 99, note }));

@@ -5,12 +5,13 @@ import {
   type ReactNode,
   type Ref,
   use,
-  useDeferredValue,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Found, markedTerms, type ResultItem, resultItems } from '@/lib/domain/search/search';
+import { afterPaint } from '@/lib/platform/afterPaint';
 import { DRAW_DISTANCE, FEW_FIRST_PASSES } from '../diary/listTuning';
 import { Result } from './Result';
 
@@ -42,7 +43,9 @@ const Leading = (): ReactNode => use(LeadingContext);
 
 /** What to take the rest from. Taking the last search's rows down at once would cost more than the new ones. */
 function useTrailing(listing: Listing | null): Listing | null {
-  const earlier = useDeferredValue(listing);
+  // Not `useDeferredValue`: FlashList takes in new data as it renders, and breaks if that render is dropped.
+  const [earlier, setEarlier] = useState(listing);
+  useEffect(() => afterPaint(() => setEarlier(listing)), [listing]);
   if (!listing || listing.items.length <= LEADING_ITEMS) return null;
   return earlier?.searchKey === listing.searchKey ? listing : earlier;
 }

@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { afterPaint } from '../../platform/afterPaint';
 import { goBack } from '../navigation';
 import { useEditor } from './session';
 
@@ -16,7 +17,7 @@ let isInFront = false;
 function pass(passage: Passage, navigate: () => void): void {
   if (Platform.OS !== 'web' || !isMounted) return navigate();
   useEditorPassage.setState(passage);
-  requestAnimationFrame(() => setTimeout(navigate));
+  afterPaint(navigate);
 }
 
 export function enterEditorScreen(): void {
