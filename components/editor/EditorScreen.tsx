@@ -1,12 +1,7 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { askToCloseEditor } from '@/lib/hooks/editor/closeEditor';
-import {
-  leaveEditorScreen,
-  noteScreenInFront,
-  noteScreenMounted,
-  useIsEditorInView,
-} from '@/lib/hooks/editor/passage';
+import { noteScreenInFront, noteScreenMounted, useIsEditorInView } from '@/lib/hooks/editor/passage';
 import { hasColumnWhenUnfolded, holdDraftInFront } from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
@@ -35,7 +30,7 @@ export function EditorScreen(): ReactElement {
         void askToCloseEditor();
       });
       const unsubscribe = useEditor.subscribe(({ status }, before) => {
-        if (status === 'closed' && before.status !== 'closed') leaveEditorScreen();
+        if (status === 'closed' && before.status !== 'closed') goBack();
       });
       return () => {
         stopGuarding();

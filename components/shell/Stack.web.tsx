@@ -1,6 +1,6 @@
 import { type NavigatorContentProps, StackRouter, unstable_createStandardRouterNavigator } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useEditorPassage } from '@/lib/hooks/editor/passage';
+import { useIsEditorArriving } from '@/lib/hooks/editor/passage';
 import { Box } from '../ui/elements';
 
 /**
@@ -8,10 +8,8 @@ import { Box } from '../ui/elements';
  * list loses its place and a prepared screen is laid out only when it is needed.
  */
 function Layers({ state, descriptors }: NavigatorContentProps<object>): ReactElement {
-  const passage = useEditorPassage();
-  const isLeaving = passage === 'out' && state.routes[state.index]!.name === 'entry';
   // A prepared screen comes after the one in front.
-  const front = passage === 'in' ? state.routes.at(-1) : state.routes[state.index - (isLeaving ? 1 : 0)];
+  const front = state.routes.at(useIsEditorArriving() ? -1 : state.index);
   return (
     <Box className="relative isolate flex-1">
       {state.routes.map((route) => (

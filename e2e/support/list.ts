@@ -45,11 +45,11 @@ export function rowsInView(page) {
 
 export const textsInView = async (page) => (await rowsInView(page)).map(({ text }) => text);
 
-/** Scrolls on, a screen at a time, until a header or row with this text is in view. */
+/** Scrolls on until a header or row with this text is in view. The steps overlap by more than is drawn late. */
 export async function scrollTo(page, text, direction = 1) {
   const list = page.getByTestId('diary-list');
   await expect(async () => {
-    await list.evaluate((element, pixels) => (element.scrollTop += pixels), direction * 500);
+    await list.evaluate((element, pixels) => (element.scrollTop += pixels), direction * 400);
     await page.evaluate(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));
     expect((await textsInView(page)).join('\n')).toContain(text);
   }).toPass({ intervals: [20], timeout: 100_000 });

@@ -2,34 +2,19 @@ import { router, useIsFocused } from 'expo-router';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { afterPaint } from '../../platform/afterPaint';
-import { goBack } from '../navigation';
-import { useEditor } from './session';
 
-type Passage = 'in' | 'out' | null;
-
-/** Which way a browser has already moved the editor's screen, while the router has yet to catch up. */
-export const useEditorPassage = create<Passage>(() => null);
+/** True while a browser shows the editor's prepared screen, and the router has yet to catch up. */
+export const useIsEditorArriving = create<boolean>(() => false);
 
 let isMounted = false;
 let isInFront = false;
 
-/** A phone slides the screen on a thread of its own. A browser shows the change first, and then navigates. */
-function pass(passage: Passage, navigate: () => void): void {
-  if (Platform.OS !== 'web' || !isMounted) return navigate();
-  useEditorPassage.setState(passage);
-  afterPaint(navigate);
-}
-
+/** A phone slides the screen in on a thread of its own. A browser shows it first, and then navigates. */
 export function enterEditorScreen(): void {
-  pass('in', () => router.navigate('/entry'));
-}
-
-export function leaveEditorScreen(): void {
-  pass('out', () => {
-    // A quick finger may have begun the next entry, or gone somewhere else.
-    if (isInFront && useEditor.getState().status === 'closed') goBack();
-    else useEditorPassage.setState(null);
-  });
+  const navigate = (): void => router.navigate('/entry');
+  if (Platform.OS !== 'web' || !isMounted) return navigate();
+  useIsEditorArriving.setState(true);
+  afterPaint(navigate);
 }
 
 export function isEditorScreenMounted(): boolean {
@@ -42,7 +27,7 @@ export function isEditorScreenInFront(): boolean {
 
 /** For the editor's own parts. */
 export function useIsEditorInView(): boolean {
-  const isArriving = useEditorPassage((passage) => passage === 'in');
+  const isArriving = useIsEditorArriving();
   return useIsFocused() || isArriving;
 }
 
@@ -51,14 +36,14 @@ export function noteScreenMounted(): () => void {
   isMounted = true;
   return () => {
     isMounted = false;
-    useEditorPassage.setState(null);
+    useIsEditorArriving.setState(false);
   };
 }
 
 /** An effect for the editor's own screen, while it is in front. */
 export function noteScreenInFront(): () => void {
   isInFront = true;
-  useEditorPassage.setState(null);
+  useIsEditorArriving.setState(false);
   return () => {
     isInFront = false;
   };
