@@ -29,7 +29,6 @@ function Reading({ text, value, lastMgdl }: ReadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
   const scale = useTextScale();
-
   const mgdl = isOutside(value, VALID_MGDL) ? null : value;
   const range = mgdl === null ? undefined : format.range(mgdl);
   return (

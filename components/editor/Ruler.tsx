@@ -32,7 +32,6 @@ interface Props {
 export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
-
   const unit = format.glucoseUnit;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
   const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];

@@ -10,7 +10,7 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { GoToDiary } from './GoToDiary';
 
-/** The error is neither shown nor logged: it could hold health data. */
+/** The error is not shown: it could hold health data. */
 function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const exportCsv = useExportCsv();
