@@ -64,7 +64,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**/*.tsx', 'components/**/*.tsx'],
-    ignores: ['components/ui/elements.tsx', ...TESTS],
+    ignores: ['components/ui/{Icon,Pressable,Text}.tsx', ...TESTS],
     rules: {
       'no-restricted-imports': [
         'error',

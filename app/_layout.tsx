@@ -11,7 +11,7 @@ import { Routes } from '@/components/shell/Routes';
 import { Startup } from '@/components/shell/Startup';
 import { NoticeHost } from '@/components/ui/NoticeHost';
 import { QuestionHost } from '@/components/ui/QuestionHost';
-import { translator } from '@/lib/hooks/device';
+import { translator } from '@/lib/hooks/core/device';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Chart, Destination } from '@/lib/domain/charts/drawing';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { ChartTable } from './ChartTable';
 import { TouchChart } from './TouchChart';
@@ -22,7 +22,7 @@ export function ChartCard({ chart, testID, onOpen, children }: Props): ReactElem
   const { title } = chart;
   return (
     <Card testID={testID}>
-      <Box className="-mt-2 -mr-2 -mb-2 flex-row items-center">
+      <View className="-mt-2 -mr-2 -mb-2 flex-row items-center">
         <Text heading={2} bold className="flex-1">
           {title}
         </Text>
@@ -31,7 +31,7 @@ export function ChartCard({ chart, testID, onOpen, children }: Props): ReactElem
           label={t(isTable ? 'charts.asChart' : 'charts.asTable', { title })}
           onPress={() => setIsTable(!isTable)}
         />
-      </Box>
+      </View>
       {isTable ? <ChartTable chart={chart} onOpen={onOpen} /> : <TouchChart chart={chart} onOpen={onOpen} />}
       {children}
     </Card>

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Chart, Destination } from '@/lib/domain/charts/drawing';
 import { stopText } from '@/lib/domain/charts/touch';
 import { Button } from '../ui/Button';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 const PAGE_ROWS = 31;
@@ -55,15 +56,15 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
   const rows = stops.slice(0, shown).map((stop) => ({ stop, cells: stop.cells() }));
   const shares = columnShares([columns, ...rows.map(({ cells }) => cells)]);
   return (
-    <Box>
+    <View>
       {hasColumns && (
-        <Box aria-hidden className="flex-row gap-0.5 pb-1">
+        <View aria-hidden className="flex-row gap-0.5 pb-1">
           <Cells cells={columns} shares={shares} isHead />
-        </Box>
+        </View>
       )}
       {rows.map(({ stop, cells }, index) => {
         const { opens } = stop;
-        const Row = opens ? Touchable : Box;
+        const Row = opens ? Pressable : View;
         const text = stopText(chart, stop);
         return (
           <Row
@@ -87,6 +88,6 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
       {shown < stops.length && (
         <Button look="quiet" label={t('charts.moreRows')} onPress={() => setShown(shown + PAGE_ROWS)} />
       )}
-    </Box>
+    </View>
   );
 }

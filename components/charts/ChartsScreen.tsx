@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Destination } from '@/lib/domain/charts/drawing';
 import { isEmpty, type Review } from '@/lib/domain/charts/review';
 import { usePeriodChoice } from '@/lib/hooks/charts/period';
-import { useReport } from '@/lib/hooks/charts/report';
+import { useReport } from '@/lib/hooks/report/report';
 import { useReview } from '@/lib/hooks/charts/review';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
-import { showSources } from '@/lib/hooks/navigation';
-import { useCustomTargets } from '@/lib/hooks/targets';
-import { useCountVisit } from '@/lib/hooks/usage';
+import { showSources } from '@/lib/hooks/core/navigation';
+import { useCustomTargets } from '@/lib/hooks/profile/targets';
+import { useCountVisit } from '@/lib/hooks/core/usage';
 import { Button, IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Header, Page } from '../ui/Screen';
@@ -57,18 +57,18 @@ export function ChartsScreen(): ReactElement {
           </>
         }
       />
-      <Box className="flex-1 flex-row">
-        <Box className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
+      <View className="flex-1 flex-row">
+        <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
           <Pane subject={subject} head={<PeriodPicker choice={choice} span={query.data?.span} />}>
             {(width) => (
               <Loaded query={query}>{(review) => cards(review, width, isWide ? 'figures' : 'both')}</Loaded>
             )}
           </Pane>
-        </Box>
+        </View>
         {isWide && (
           <Pane subject={subject}>{(width) => query.isSuccess && cards(query.data, width, 'charts')}</Pane>
         )}
-      </Box>
+      </View>
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   type ContextAverage,
   contextAverages,
@@ -11,11 +12,9 @@ import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
 import { type Targets, targetsFor } from '@/lib/domain/targets';
-import { useWording } from '@/lib/hooks/charts/wording';
-import { useSettings } from '@/lib/hooks/contexts';
-import type { Live } from '@/lib/hooks/live';
+import { useSettings, useWording } from '@/lib/hooks/core/contexts';
+import type { Live } from '@/lib/hooks/core/live';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 
@@ -43,40 +42,40 @@ function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElemen
   ]);
   const place = against && t(`charts.contexts.${against.place}`);
   return (
-    <Box
+    <View
       accessible
       role="group"
       aria-label={joinWords([name, format.glucoseWithUnit(meanMgdl), place, target, details], ', ')}
       className="gap-0.5"
     >
-      <Box className="flex-row items-baseline gap-1">
-        <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
+      <View className="flex-row items-baseline gap-1">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
           <Text className="shrink">{name}</Text>
           <Text size="small" tone="muted" className="shrink">
             {target}
           </Text>
-        </Box>
+        </View>
         <Text bold figures>
           {meanWithArrow(average, wording)}
         </Text>
-      </Box>
-      <Box className="relative h-[16px] justify-center">
-        <Box className="h-[4px] rounded-full bg-divider" />
+      </View>
+      <View className="h-[16px] justify-center">
+        <View className="h-[4px] rounded-full bg-divider" />
         {against && (
-          <Box
+          <View
             className="absolute h-[12px] rounded-full border border-in-range-mark bg-in-range-tint"
             style={{ left: `${x(against.target.lowMgdl)}%`, right: `${100 - x(against.target.highMgdl)}%` }}
           />
         )}
-        <Box
+        <View
           className="absolute -ml-[8px] size-[16px] rounded-full border-2 border-card bg-ink"
           style={{ left: `${x(meanMgdl)}%` }}
         />
-      </Box>
+      </View>
       <Text size="small" tone="muted">
         {details}
       </Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { KeyFigure } from '@/lib/domain/charts/figures';
 import { BLANK } from '@/lib/domain/charts/wording';
-import { Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 export function spokenFigure({ label, value, remark, before }: KeyFigure): string {
@@ -19,7 +19,7 @@ interface Props {
 export function FigureTile({ figure, isLink, hint, onPress }: Props): ReactElement {
   const { label, value, remark, before, isFlagged } = figure;
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={spokenFigure(figure)}
       accessibilityHint={hint}
@@ -44,6 +44,6 @@ export function FigureTile({ figure, isLink, hint, onPress }: Props): ReactEleme
           {before}
         </Text>
       )}
-    </Touchable>
+    </Pressable>
   );
 }

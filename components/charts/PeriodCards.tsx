@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Targets } from '@/lib/domain/targets';
-import type { ReportSender } from '@/lib/hooks/charts/report';
-import type { Live } from '@/lib/hooks/live';
+import type { ReportSender } from '@/lib/hooks/report/report';
+import type { Live } from '@/lib/hooks/core/live';
 import { Button } from '../ui/Button';
 import { ContextAverages } from './ContextAverages';
 import { type ChartProps, DailyBars, Timeline, Trend, TypicalDay } from './PeriodCharts';

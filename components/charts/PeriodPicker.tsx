@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { stepped } from '@/lib/domain/charts/period';
 import { daysName } from '@/lib/domain/charts/wording';
 import type { Span } from '@/lib/domain/time';
 import { PERIOD_LENGTHS } from '@/lib/domain/settings';
 import type { PeriodChoice } from '@/lib/hooks/charts/period';
-import { useWording } from '@/lib/hooks/charts/wording';
-import { useToday } from '@/lib/hooks/now';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { useToday } from '@/lib/hooks/core/now';
 import { IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 
@@ -27,14 +27,14 @@ export function PeriodPicker({ choice, span }: Props): ReactElement {
     label: value === 1 ? t('charts.period.hours') : t('charts.period.days', { days: value }),
   }));
   return (
-    <Box className="-mb-2">
+    <View className="-mb-2">
       <Segments
         label={t('charts.period.label')}
         options={options}
         value={period.length}
         onChange={chooseLength}
       />
-      <Box className="flex-row items-center">
+      <View className="flex-row items-center">
         <IconButton
           icon="chevron-back"
           label={t('charts.period.earlier')}
@@ -56,7 +56,7 @@ export function PeriodPicker({ choice, span }: Props): ReactElement {
           disabled={isCurrent}
           onPress={() => step(stepped(period, 1, today))}
         />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

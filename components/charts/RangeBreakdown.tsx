@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { RangeRow } from '@/lib/domain/charts/figures';
 import { readingCount } from '@/lib/domain/charts/wording';
-import { useWording } from '@/lib/hooks/charts/wording';
-import { Box } from '../ui/elements';
+import { useWording } from '@/lib/hooks/core/contexts';
 import { usePalette } from '../ui/palette';
 import { Text } from '../ui/Text';
 
@@ -16,15 +16,15 @@ export function RangeBreakdown({ rows, ems }: { rows: RangeRow[]; ems: number })
   const { mark } = usePalette();
   const isOneLine = ems >= ONE_LINE_EMS;
   return (
-    <Box className="gap-0.5">
-      <Box aria-hidden className="mb-1 h-[20px] flex-row gap-[2px] overflow-hidden rounded-[8px]">
+    <View className="gap-0.5">
+      <View aria-hidden className="mb-1 h-[20px] flex-row gap-[2px] overflow-hidden rounded-[8px]">
         {rows.map(
           ({ range, count }) =>
             count > 0 && (
-              <Box key={range} style={{ flexGrow: count, minWidth: 4, backgroundColor: mark[range] }} />
+              <View key={range} style={{ flexGrow: count, minWidth: 4, backgroundColor: mark[range] }} />
             ),
         )}
-      </Box>
+      </View>
       {rows.map((row) => {
         const { range, limits, count } = row;
         const [name, share, readings] = [
@@ -33,14 +33,14 @@ export function RangeBreakdown({ rows, ems }: { rows: RangeRow[]; ems: number })
           readingCount(wording, count),
         ];
         return (
-          <Box
+          <View
             key={range}
             accessible
             role="group"
             aria-label={`${name}, ${limits} ${format.glucoseUnitName}: ${share}, ${readings}`}
             className="flex-row flex-wrap items-center gap-x-1"
           >
-            <Box className="size-[10px] rounded-full" style={{ backgroundColor: mark[range] }} />
+            <View className="size-[10px] rounded-full" style={{ backgroundColor: mark[range] }} />
             <Text size="small" className={isOneLine ? 'w-[36%]' : 'flex-1'}>
               {name}
             </Text>
@@ -60,9 +60,9 @@ export function RangeBreakdown({ rows, ems }: { rows: RangeRow[]; ems: number })
             {!isOneLine && (
               <Text size="small" tone="muted" className="w-full pb-0.5">{`${limits} · ${readings}`}</Text>
             )}
-          </Box>
+          </View>
         );
       })}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../ui/Button';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -14,10 +15,10 @@ interface Props {
 /** The values under the finger. It covers the chart's key and title, where the hand cannot hide it. */
 export function Readout({ text, onOpen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const Body = onOpen ? Touchable : Box;
+  const Body = onOpen ? Pressable : View;
   return (
-    <Box className="absolute -inset-x-1 -top-[42px]  bottom-0">
-      <Box
+    <View className="absolute -inset-x-1 -top-[42px]  bottom-0">
+      <View
         testID="readout"
         className="absolute bottom-0 min-h-full w-full flex-row items-center rounded-md bg-ink"
       >
@@ -32,7 +33,7 @@ export function Readout({ text, onOpen, onClose }: Props): ReactElement {
           {onOpen && <Icon name="chevron-forward" tone="page" size={20} />}
         </Body>
         <IconButton icon="close" tone="page" label={t('common.close')} onPress={onClose} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { type FigureName, keyFigures } from '@/lib/domain/charts/figures';
 import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
-import { useWording } from '@/lib/hooks/charts/wording';
-import { showLows } from '@/lib/hooks/navigation';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { showLows } from '@/lib/hooks/core/navigation';
 import { useTextScale } from '@/lib/platform/textScale';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { TYPE_SCALE } from '../ui/typeScale';
 import { Explanation } from './Explanation';
@@ -47,7 +48,7 @@ export function Statistics({ review, width }: { review: Review; width: number })
 
   return (
     <Card testID="statistics">
-      <Touchable
+      <Pressable
         role="button"
         aria-label={spokenFigure(inRange)}
         accessibilityHint={t('charts.explainHint')}
@@ -65,15 +66,15 @@ export function Statistics({ review, width }: { review: Review; width: number })
             {inRange.before}
           </Text>
         )}
-      </Touchable>
+      </Pressable>
       <RangeBreakdown rows={key.ranges} ems={width / em} />
-      <Box className="-mx-1 -mb-1 flex-row flex-wrap gap-1">
+      <View className="-mx-1 -mb-1 flex-row flex-wrap gap-1">
         {(['mean', 'ea1c', 'cv'] as const).map((name) => (
-          <Box key={name} style={room('short')}>
+          <View key={name} style={room('short')}>
             <FigureTile figure={key.figures[name]} {...explains(name)} />
-          </Box>
+          </View>
         ))}
-        <Box className="relative" style={room('long')}>
+        <View className="relative" style={room('long')}>
           {hasLows ? (
             <>
               <FigureTile
@@ -93,11 +94,11 @@ export function Statistics({ review, width }: { review: Review; width: number })
           ) : (
             <FigureTile figure={lows} {...explains('lows')} />
           )}
-        </Box>
-        <Box style={room('long')}>
+        </View>
+        <View style={room('long')}>
           <FigureTile figure={key.figures.readings} {...explains('readings')} />
-        </Box>
-      </Box>
+        </View>
+      </View>
       {explained && <Explanation name={explained} onClose={() => setExplained(null)} />}
     </Card>
   );

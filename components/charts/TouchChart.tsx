@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type Chart, type Destination, type KeyItem, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
 import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { Picture } from './Picture';
 import { Readout } from './Readout';
@@ -18,18 +17,18 @@ interface Props {
 
 function Key({ items }: { items: KeyItem[] }): ReactElement {
   return (
-    <Box className="flex-row flex-wrap gap-x-2 gap-y-0.5">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
       {items.map(({ text, shape }) => (
-        <Box key={text} className="max-w-full flex-row items-center gap-0.5">
-          <Box>
+        <View key={text} className="max-w-full flex-row items-center gap-0.5">
+          <View>
             <Picture drawing={swatchOf(shape)} />
-          </Box>
+          </View>
           <Text size="small" tone="muted" className="shrink">
             {text}
           </Text>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 
@@ -58,8 +57,8 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
   );
 
   return (
-    <Box className="gap-1">
-      <Box className="relative z-10">
+    <View className="gap-1">
+      <View className="z-10">
         <Key items={chart.key} />
         {stop && (
           <Readout
@@ -68,24 +67,24 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
             onClose={() => setHeld(undefined)}
           />
         )}
-      </Box>
+      </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View accessible role="img" aria-label={chart.summary} collapsable={false}>
           <Picture drawing={chart} />
           {stop && (
-            <Box
+            <View
               className="absolute top-0 w-px bg-ink"
               style={{ left: stop.x - 0.5, height: chart.plotBottom }}
             />
           )}
           {stop?.markYs && (
-            <Box
+            <View
               className="absolute size-[16px] rounded-full border-2 border-ink"
               style={{ left: stop.x - 8, top: stop.markYs[0]! - 8 }}
             />
           )}
         </View>
       </GestureDetector>
-    </Box>
+    </View>
   );
 }

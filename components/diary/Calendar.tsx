@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { monthOf, weeksOf } from '@/lib/domain/diary/calendar';
 import { joinWords } from '@/lib/domain/diary/words';
 import type { Day } from '@/lib/domain/time';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { useDaysWithEntries } from '@/lib/hooks/diary/stretch';
-import { useToday } from '@/lib/hooks/now';
+import { useToday } from '@/lib/hooks/core/now';
 import { Button, IconButton } from '../ui/Button';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Problem } from '../ui/Problem';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -47,12 +48,12 @@ export function Calendar({ startDay, onChoose, onClose }: Props): ReactElement {
   ));
 
   function cell(day: Day): ReactElement {
-    if (day < month.firstDay || day > month.lastDay) return <Box key={day} className="h-[48px] flex-1" />;
+    if (day < month.firstDay || day > month.lastDay) return <View key={day} className="h-[48px] flex-1" />;
     const hasEntries = daysWithEntries?.includes(day) ?? false;
     // An entry from further east can be dated tomorrow.
     const isAhead = day > today && !hasEntries;
     return (
-      <Touchable
+      <Pressable
         key={day}
         role="button"
         aria-label={joinWords([format.date(day, 'full'), hasEntries && t('diary.calendar.hasEntries')], ', ')}
@@ -63,35 +64,35 @@ export function Calendar({ startDay, onChoose, onClose }: Props): ReactElement {
         <Text figures bold={hasEntries} tone={hasEntries ? 'ink' : 'muted'} maxScale={1.6}>
           {day - month.firstDay + 1}
         </Text>
-        <Box className={`size-[5px] rounded-full ${hasEntries ? 'bg-accent' : ''}`} />
-      </Touchable>
+        <View className={`size-[5px] rounded-full ${hasEntries ? 'bg-accent' : ''}`} />
+      </Pressable>
     );
   }
 
   return (
     <Sheet title={t('diary.calendar.title')} onClose={onClose}>
       {/* Wider than the sheet's padding, so that a day is 44 pt across on the smallest phone. */}
-      <Box className="-mx-2">
-        <Box className="flex-row items-center">
+      <View className="-mx-2">
+        <View className="flex-row items-center">
           {steps.slice(0, 2)}
           <Text bold aria-live="polite" maxScale={1.3} className="flex-1 text-center capitalize">
             {format.date(month.firstDay, 'monthYear')}
           </Text>
           {steps.slice(2)}
-        </Box>
-        <Box aria-hidden className="flex-row py-1">
+        </View>
+        <View aria-hidden className="flex-row py-1">
           {weeks[0]!.map((day) => (
             <Text key={day} size="small" tone="muted" maxScale={1.3} className="flex-1 text-center">
               {format.date(day, 'weekday')}
             </Text>
           ))}
-        </Box>
+        </View>
         {weeks.map((week, index) => (
-          <Box key={index} className="flex-row">
+          <View key={index} className="flex-row">
             {week.map(cell)}
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
       {isError && <Problem text={t('common.notLoaded')} />}
       <Button look="outline" label={t('common.today')} onPress={() => onChoose(today)} />
     </Sheet>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Box } from '../ui/elements';
+import { View } from 'react-native';
 
 interface Props {
   isFirst: boolean;
@@ -10,11 +10,11 @@ interface Props {
 /** One row's share of a day's card. */
 export function CardSlice({ isFirst, isLast, children }: Props): ReactElement {
   return (
-    <Box
-      className={`relative mx-2 overflow-hidden bg-card ${isFirst ? 'rounded-t-lg' : ''} ${isLast ? 'mb-1 rounded-b-lg' : ''}`}
+    <View
+      className={`mx-2 overflow-hidden bg-card ${isFirst ? 'rounded-t-lg' : ''} ${isLast ? 'mb-1 rounded-b-lg' : ''}`}
     >
       {children}
-      {!isLast && <Box className="absolute inset-x-3 bottom-0 h-px bg-divider" />}
-    </Box>
+      {!isLast && <View className="absolute inset-x-3 bottom-0 h-px bg-divider" />}
+    </View>
   );
 }

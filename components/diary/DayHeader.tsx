@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
-import { useToday } from '@/lib/hooks/now';
-import { Box } from '../ui/elements';
+import { useToday } from '@/lib/hooks/core/now';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
 
@@ -16,7 +16,7 @@ export function DayHeader({ day, isCopy, children }: Props): ReactElement {
   const { format } = useRowTools();
   const today = useToday();
   return (
-    <Box
+    <View
       aria-hidden={isCopy}
       testID={isCopy ? 'stuck-day' : 'day'}
       className="min-h-[36px] flex-row flex-wrap content-center items-center justify-between gap-x-2 bg-page px-3 py-0.5"
@@ -25,6 +25,6 @@ export function DayHeader({ day, isCopy, children }: Props): ReactElement {
         {format.dayName(day, today)}
       </Text>
       {children}
-    </Box>
+    </View>
   );
 }

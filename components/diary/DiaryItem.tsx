@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ListItem } from '@/lib/domain/diary/items';
 import { dayWords } from '@/lib/domain/diary/words';
 import type { Day } from '@/lib/domain/time';
 import { RecheckOffer } from '../reminders/RecheckOffer';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { CardSlice } from './CardSlice';
 import { DayHeader } from './DayHeader';
@@ -15,11 +15,11 @@ import { TodayStrip } from './TodayStrip';
 
 function Summary(): ReactElement {
   return (
-    <Box className="gap-2 px-2 pt-0.5 pb-1">
+    <View className="gap-2 px-2 pt-0.5 pb-1">
       <Hero />
       <RecheckOffer />
       <TodayStrip />
-    </Box>
+    </View>
   );
 }
 

@@ -1,15 +1,15 @@
 import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
 import { useStretchAhead } from '@/lib/hooks/diary/stretch';
 import { useIsSummaryPending } from '@/lib/hooks/diary/summary';
 import { useVisit } from '@/lib/hooks/diary/visit';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
-import { useToday } from '@/lib/hooks/now';
+import { useToday } from '@/lib/hooks/core/now';
 import { BesideEditor } from '../editor/BesideEditor';
 import { Button, IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { useNoticeClearance } from '../ui/NoticeHost';
 import { Header, Page } from '../ui/Screen';
 import { Calendar } from './Calendar';
@@ -48,7 +48,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
 
   const isAway = dayOnScreen !== null;
   const actions = (
-    <Box className="flex-row items-center">
+    <View className="flex-row items-center">
       {isAway && <Button look="quiet" maxScale={1.3} label={t('common.today')} onPress={() => goTo(null)} />}
       <IconButton
         icon="calendar-outline"
@@ -56,7 +56,7 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
         onPress={() => setIsChoosing(true)}
       />
       <IconButton icon="search" label={t('search.title')} onPress={() => router.push('/search')} />
-    </Box>
+    </View>
   );
 
   return (

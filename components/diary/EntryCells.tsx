@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { type EntryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { MarkedText } from './MarkedText';
 import { useRowTools } from './rowTools';
@@ -32,7 +32,7 @@ export function EntryCells({ entry, words, terms }: Props): ReactElement {
         {format.time(entry)}
       </Text>
       {glucoseMgdl !== null && (
-        <Box
+        <View
           className={isStacked ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : ''}
           style={isStacked ? undefined : { width: columns.glucose }}
         >
@@ -42,9 +42,9 @@ export function EntryCells({ entry, words, terms }: Props): ReactElement {
           <Text size="small" tone={range}>
             {words.range}
           </Text>
-        </Box>
+        </View>
       )}
-      <Box className={isStacked ? 'w-full' : 'flex-1'}>
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         {amounts || words.context ? (
           <Text>
             {amounts ? <MarkedText text={amounts} terms={terms ?? NO_TERMS} size="body" /> : words.context}
@@ -56,7 +56,7 @@ export function EntryCells({ entry, words, terms }: Props): ReactElement {
             <MarkedText text={note} terms={terms ?? NO_TERMS} size="small" />
           </Text>
         ) : null}
-      </Box>
+      </View>
     </>
   );
 }

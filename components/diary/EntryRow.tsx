@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { EntryCells } from './EntryCells';
 import { useRowTools } from './rowTools';
 import { SwipeContext } from './SwipeArea';
@@ -32,7 +32,7 @@ export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactEle
 
   return (
     <View className="flex-row web:touch-pan-y" onStartShouldSetResponderCapture={() => touch(entry)}>
-      <Touchable
+      <Pressable
         role="button"
         testID="entry"
         aria-label={joinWords(
@@ -48,11 +48,11 @@ export function EntryRow({ entry, terms, hidesDose, children }: Props): ReactEle
         className={`${CELLS} active:opacity-60`}
       >
         {cells}
-      </Touchable>
+      </Pressable>
       {children}
       {isSwiped && (
         <SwipeCover offset={offset}>
-          <Box className={`${CELLS} bg-card`}>{cells}</Box>
+          <View className={`${CELLS} bg-card`}>{cells}</View>
         </SwipeCover>
       )}
     </View>

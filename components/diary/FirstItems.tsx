@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ListItem } from '@/lib/domain/diary/items';
-import { Box } from '../ui/elements';
 import { DiaryItem } from './DiaryItem';
 
 /** With the screen's header and tabs counted in, so that the items fill the list's place. */
@@ -11,10 +10,10 @@ const HEIGHT_PER_ITEM = 64;
 export function FirstItems({ items }: { items: ListItem[] }): ReactElement {
   const count = Math.ceil(useWindowDimensions().height / HEIGHT_PER_ITEM);
   return (
-    <Box className="flex-1 overflow-hidden">
+    <View className="flex-1 overflow-hidden">
       {items.slice(0, count).map((item) => (
         <DiaryItem key={item.key} item={item} />
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { deltaOf, isStale } from '@/lib/domain/diary/latest';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
 import { GLUCOSE_DECIMALS } from '@/lib/domain/glucose';
 import { useLatestReadings } from '@/lib/hooks/diary/summary';
-import { useNow } from '@/lib/hooks/now';
+import { useNow } from '@/lib/hooks/core/now';
 import { Card } from '../ui/Card';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Loaded } from '../ui/Loaded';
 import { RangePill } from '../ui/RangePill';
@@ -43,7 +44,7 @@ function LatestReading({
   const change = t(`diary.hero.${trend ?? 'noDelta'}`, { amount });
 
   return (
-    <Touchable
+    <Pressable
       role="button"
       testID="hero"
       aria-label={joinWords(
@@ -53,38 +54,38 @@ function LatestReading({
       onPress={() => edit(latest)}
       className="active:opacity-60"
     >
-      <Box className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
         <Text size="small" tone={stale ? 'ink' : 'muted'} bold={stale} className="shrink">
           {joinWords(when)}
         </Text>
         <RangePill range={range} />
-      </Box>
-      <Box className="flex-row flex-wrap items-baseline gap-x-1">
+      </View>
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
         <Text size="giant" bold figures maxScale={1.6} tone={stale ? 'muted' : range}>
           {format.glucose(latest.glucoseMgdl)}
         </Text>
         <Text tone="muted" className="grow">
           {format.glucoseUnitName}
         </Text>
-        <Box className="flex-row items-center gap-0.5 self-end pb-[5px]">
+        <View className="flex-row items-center gap-0.5 self-end pb-[5px]">
           {trend && (
-            <Box style={{ transform: [{ rotate: TRENDS[trend].turn }] }}>
+            <View style={{ transform: [{ rotate: TRENDS[trend].turn }] }}>
               <Icon name="arrow-forward" tone={stale ? 'muted' : 'ink'} />
-            </Box>
+            </View>
           )}
           <Text size="title" bold figures tone={stale || !trend ? 'muted' : 'ink'}>
             {trend ? TRENDS[trend].sign + amount : '—'}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       {warning && (
-        <Box className="mt-1 rounded-sm bg-very-low-tint p-2">
+        <View className="mt-1 rounded-sm bg-very-low-tint p-2">
           <Text bold tone="veryLow">
             {warning}
           </Text>
-        </Box>
+        </View>
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 

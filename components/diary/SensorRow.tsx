@@ -1,8 +1,9 @@
 import { type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
 import { joinWords, sensorWords } from '@/lib/domain/diary/words';
 import type { ReadingSeries } from '@/lib/domain/readings';
 import { HOUR_MS } from '@/lib/domain/time';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
@@ -26,7 +27,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
   // A new row shows its words first.
   const hasTrace = useDeferredValue(true, false);
   return (
-    <Touchable
+    <Pressable
       role="button"
       testID="sensor-day"
       aria-label={joinWords([count, span, lows], ', ')}
@@ -34,7 +35,7 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
       onPress={onPress}
       className="min-h-control flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-[9px] pr-2 pl-3 active:opacity-60"
     >
-      <Box className={isStacked ? 'w-full' : 'flex-1'}>
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         <Text>{count}</Text>
         <Text size="small" tone="muted" figures>
           {span}
@@ -44,9 +45,9 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
             {lows}
           </Text>
         ) : null}
-      </Box>
-      <Box className="flex-row items-center gap-1">
-        <Box style={size}>
+      </View>
+      <View className="flex-row items-center gap-1">
+        <View style={size}>
           {hasTrace && (
             <SmallTrace
               series={series}
@@ -54,9 +55,9 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
               {...size}
             />
           )}
-        </Box>
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />
-      </Box>
-    </Touchable>
+      </View>
+    </Pressable>
   );
 }

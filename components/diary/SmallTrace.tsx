@@ -3,7 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { traceOf } from '@/lib/domain/charts/trace';
 import type { ReadingSeries } from '@/lib/domain/readings';
 import type { InstantSpan } from '@/lib/domain/time';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { usePalette } from '../ui/palette';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { lastDayOf } from '@/lib/domain/diary/sparkline';
 import { useRecentReadings } from '@/lib/hooks/diary/summary';
-import { useNow } from '@/lib/hooks/now';
-import { Box } from '../ui/elements';
+import { useNow } from '@/lib/hooks/core/now';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
@@ -32,16 +32,16 @@ export function Sparkline(): ReactElement | null {
     highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
   });
   return (
-    <Box accessible role="img" aria-label={spoken} className="gap-0.5">
+    <View accessible role="img" aria-label={spoken} className="gap-0.5">
       <SmallTrace series={series} span={span} width={width - INSETS} height={56} />
-      <Box className="flex-row flex-wrap justify-between gap-x-1">
+      <View className="flex-row flex-wrap justify-between gap-x-1">
         <Text size="small" tone="muted">
           {t('diary.sparkline.start')}
         </Text>
         <Text size="small" tone="muted">
           {t('diary.sparkline.end')}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, StyleSheet } from 'react-native';
-import { Box } from '../ui/elements';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useRowTools } from './rowTools';
@@ -20,22 +19,22 @@ export function SwipeCover({ offset, children }: Props): ReactElement {
     opacity: offset.interpolate({ inputRange: [-1, 0], outputRange: [1, 0], extrapolate: 'clamp' }),
   };
   return (
-    <Box aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <Box className={`${ACTION} bg-accent`}>
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <View className={`${ACTION} bg-accent`}>
         <Icon name="pencil" tone="onAccent" size={20} />
         <Text bold tone="onAccent">
           {t('diary.edit')}
         </Text>
-      </Box>
+      </View>
       <Animated.View style={[StyleSheet.absoluteFill, deleting]}>
-        <Box className={`${ACTION} justify-end bg-low`}>
+        <View className={`${ACTION} justify-end bg-low`}>
           <Text bold tone="onAccent">
             {t('common.delete')}
           </Text>
           <Icon name="trash" tone="onAccent" size={20} />
-        </Box>
+        </View>
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, sliding]}>{children}</Animated.View>
-    </Box>
+    </View>
   );
 }

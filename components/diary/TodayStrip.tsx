@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
 import { glucoseStatistics, rangeShares } from '@/lib/domain/statistics';
 import { type Today, useTodaySoFar } from '@/lib/hooks/diary/summary';
-import { useLastDoses } from '@/lib/hooks/lastDoses';
+import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { type Figure, Figures } from '../ui/Figures';
 import { LastDoses } from '../ui/LastDoses';
 import { Loaded } from '../ui/Loaded';
@@ -45,9 +45,9 @@ export function TodayStrip(): ReactElement {
       {(today) => (
         <Card flush testID="today" className="px-0.5 py-2">
           <Figures figures={figuresOf(today, tools)} />
-          <Box className={hasDoses ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
+          <View className={hasDoses ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
             <LastDoses />
-          </Box>
+          </View>
         </Card>
       )}
     </Loaded>

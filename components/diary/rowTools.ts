@@ -2,8 +2,8 @@ import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EntryWording } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
-import { useFormat, useMedications } from '@/lib/hooks/contexts';
-import { useDeleteEntry } from '@/lib/hooks/deleteEntry';
+import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
+import { useDeleteEntry } from '@/lib/hooks/diary/deleteEntry';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useTextScale } from '@/lib/platform/textScale';
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { activateField } from '@/lib/hooks/editor/session';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { AmountInput, type AmountProps } from './AmountInput';
 
@@ -11,8 +12,8 @@ interface Props extends AmountProps {
 
 export function AmountRow({ field, label, unit, tone, children }: Props): ReactElement {
   return (
-    <Box className="flex-row flex-wrap items-center justify-end gap-x-1">
-      <Touchable
+    <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+      <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => activateField(field)}
@@ -25,8 +26,8 @@ export function AmountRow({ field, label, unit, tone, children }: Props): ReactE
         <Text size="small" tone="muted">
           {unit}
         </Text>
-      </Touchable>
+      </Pressable>
       {children}
-    </Box>
+    </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
 import { offerRoom } from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
-import { Box } from '../ui/elements';
 import { useIsWide } from '../ui/layout';
 import { Editor } from './Editor';
 
@@ -20,7 +20,9 @@ function StandingEditor(props: ColumnProps): ReactElement {
 function EditorColumn(props: ColumnProps): ReactElement {
   const isInFront = useIsFocused();
   return (
-    <Box className="flex-1 border-l border-divider bg-page">{isInFront && <StandingEditor {...props} />}</Box>
+    <View className="flex-1 border-l border-divider bg-page">
+      {isInFront && <StandingEditor {...props} />}
+    </View>
   );
 }
 
@@ -29,9 +31,9 @@ export function BesideEditor({ children, isAboveTabs }: ColumnProps & { children
   const isWide = useIsWide();
   useFocusEffect(useCallback(() => offerRoom(isWide ? 'column' : 'folded'), [isWide]));
   return (
-    <Box className="flex-1 flex-row">
-      <Box className="flex-1">{children}</Box>
+    <View className="flex-1 flex-row">
+      <View className="flex-1">{children}</View>
       {isWide && <EditorColumn isAboveTabs={isAboveTabs} />}
-    </Box>
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSaveDraft } from '@/lib/hooks/editor/saveDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
 import { Button } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { useNoticeClearance } from '../ui/NoticeHost';
 import { Problem } from '../ui/Problem';
 import { FieldProblem } from './FieldProblem';
@@ -23,7 +22,7 @@ export function EditorFoot({ isAboveTabs }: { isAboveTabs: boolean }): ReactElem
   useNoticeClearance(isAboveTabs ? shape.height : shape.height - 54);
 
   return (
-    <Box
+    <View
       className="gap-1 border-t border-divider bg-card px-2 pt-1.5"
       style={{ paddingBottom: isAboveTabs ? 9 : Math.max(bottom, 9) }}
     >
@@ -34,6 +33,6 @@ export function EditorFoot({ isAboveTabs }: { isAboveTabs: boolean }): ReactElem
       ) : (
         <Keypad {...shape} onSave={save} />
       )}
-    </Box>
+    </View>
   );
 }

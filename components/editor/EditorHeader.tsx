@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Entry } from '@/lib/domain/entry';
 import { dayOf } from '@/lib/domain/time';
-import { useFormat } from '@/lib/hooks/contexts';
-import { useDeleteEntry } from '@/lib/hooks/deleteEntry';
+import { useFormat } from '@/lib/hooks/core/contexts';
+import { useDeleteEntry } from '@/lib/hooks/diary/deleteEntry';
 import { askToCloseEditor, closeEditor } from '@/lib/hooks/editor/closeEditor';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { useDraft, useEditor } from '@/lib/hooks/editor/session';
-import { useToday } from '@/lib/hooks/now';
+import { useToday } from '@/lib/hooks/core/now';
 import { IconButton } from '../ui/Button';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -43,13 +44,13 @@ export function EditorHeader({ isPickingTime, onPickTime }: Props): ReactElement
   const when = `${isNow ? t('editor.time.now') : format.dayName(dayOf(moment), today)} · ${format.time(moment)}`;
 
   return (
-    <Box className="min-h-control flex-row items-center gap-0.5 py-0.5 pr-2 pl-1">
+    <View className="min-h-control flex-row items-center gap-0.5 py-0.5 pr-2 pl-1">
       <IconButton icon="close" label={t('common.close')} onPress={askToCloseEditor} />
       <Text heading={1} size="lead" bold maxScale={1} className="min-w-[76px] flex-1">
         {t(original ? 'editor.title.edit' : 'editor.title.new')}
       </Text>
       {original && <DeleteButton entry={original} />}
-      <Touchable
+      <Pressable
         role="button"
         aria-label={t('editor.time.button', { when })}
         aria-expanded={isPickingTime}
@@ -60,7 +61,7 @@ export function EditorHeader({ isPickingTime, onPickTime }: Props): ReactElement
           {when}
         </Text>
         <Icon name={isPickingTime ? 'caret-up' : 'caret-down'} tone="ink" size={12} />
-      </Touchable>
-    </Box>
+      </Pressable>
+    </View>
   );
 }

@@ -1,12 +1,12 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
+import { View } from 'react-native';
 import { askToCloseEditor } from '@/lib/hooks/editor/closeEditor';
 import { noteScreenInFront, noteScreenMounted, useIsEditorInView } from '@/lib/hooks/editor/passage';
 import { hasColumnWhenUnfolded, holdDraftInFront } from '@/lib/hooks/editor/placement';
 import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
 import { useEditor } from '@/lib/hooks/editor/session';
-import { goBack } from '@/lib/hooks/navigation';
-import { Box } from '../ui/elements';
+import { goBack } from '@/lib/hooks/core/navigation';
 import { useIsWide } from '../ui/layout';
 import { Editor } from './Editor';
 
@@ -39,5 +39,7 @@ export function EditorScreen(): ReactElement {
     }, [navigation, isWide]),
   );
 
-  return <Box className="w-full max-w-[600px] flex-1 self-center">{(isInView || !isWide) && <Editor />}</Box>;
+  return (
+    <View className="w-full max-w-[600px] flex-1 self-center">{(isInView || !isWide) && <Editor />}</View>
+  );
 }

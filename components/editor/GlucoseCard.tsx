@@ -1,21 +1,21 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { valueOf } from '@/lib/domain/editor/draft';
 import { CONTEXTS, isOutside } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { useHints, useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { useTextScale } from '@/lib/platform/textScale';
-import { Box } from '../ui/elements';
 import { RangePill } from '../ui/RangePill';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
 import { FieldProblem } from './FieldProblem';
-import { Ruler } from './LoadedRuler';
+import { Ruler } from './Ruler';
 
 const PILL_WIDTH = 84;
 
@@ -35,12 +35,12 @@ function Reading({ text, value, lastMgdl }: ReadingProps): ReactElement {
     <>
       <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName} tone={range}>
         {/* The slot is always there, so that the ruler never jumps under the finger. */}
-        <Box
+        <View
           className="min-h-[28px] max-w-full shrink grow-[100] items-end justify-center"
           style={{ flexBasis: PILL_WIDTH * scale }}
         >
           {range && <RangePill range={range} compact />}
-        </Box>
+        </View>
       </AmountRow>
       <FieldProblem place="glucose" />
       <Ruler text={text} mgdl={mgdl} lastMgdl={lastMgdl} />

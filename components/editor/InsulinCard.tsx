@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { type DoseField, valueOf, withoutDose } from '@/lib/domain/editor/draft';
-import { useMedications } from '@/lib/hooks/contexts';
+import { useMedications } from '@/lib/hooks/core/contexts';
 import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { MedicationSheet } from '../profile/MedicationSheet';
 import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { Box } from '../ui/elements';
 import { LastDoses } from '../ui/LastDoses';
 import { AmountRow } from './AmountRow';
 import { ChipRow } from '../ui/ChipRow';
@@ -31,7 +31,7 @@ function MedicationChoice({ field }: { field: DoseField }): ReactElement {
   return (
     <ChipRow>
       {offered.length > 0 && (
-        <Box role="radiogroup" aria-label={t('editor.medication')} className="flex-row gap-1">
+        <View role="radiogroup" aria-label={t('editor.medication')} className="flex-row gap-1">
           {offered.map(({ id, name, kind }) => (
             <Chip
               key={id}
@@ -41,7 +41,7 @@ function MedicationChoice({ field }: { field: DoseField }): ReactElement {
               onPress={() => choose(id)}
             />
           ))}
-        </Box>
+        </View>
       )}
       {offered.length > 0 ? (
         <IconButton

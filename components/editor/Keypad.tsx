@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { Amount } from '@/lib/domain/editor/draft';
 import { fieldAfter, withBackspace, withKey } from '@/lib/domain/editor/keypad';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { activateField, editAmount, useEditor } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { KeypadShape } from './keypadShape';
@@ -35,14 +35,14 @@ interface KeyProps {
 
 function Key({ label, onPress, className = 'bg-well', children }: KeyProps): ReactElement {
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
       className={`flex-1 items-center justify-center rounded-sm active:opacity-60 ${className}`}
     >
       {children}
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -70,29 +70,29 @@ export function Keypad({ height, keyHeight, rows, onSave }: KeypadShape & { onSa
   const { t } = useTranslation();
   return (
     <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height }}>
-      <Box className="flex-1 gap-1">
+      <View className="flex-1 gap-1">
         {rows.map((row) => (
-          <Box key={row} className="flex-1 flex-row gap-1">
+          <View key={row} className="flex-1 flex-row gap-1">
             {Array.from(row, (symbol) => (
               <TypingKey key={symbol} symbol={symbol} />
             ))}
-          </Box>
+          </View>
         ))}
-      </Box>
-      <Box className={`gap-1 ${rows.length > 2 ? 'min-w-1/4' : ''}`}>
-        <Box style={{ height: keyHeight }}>
+      </View>
+      <View className={`gap-1 ${rows.length > 2 ? 'min-w-1/4' : ''}`}>
+        <View style={{ height: keyHeight }}>
           <Key label={t('editor.key.next')} onPress={next} className="bg-well px-1">
             <Text bold maxScale={1.3}>
               {t('editor.key.next')}
             </Text>
           </Key>
-        </Box>
+        </View>
         <Key label={t('common.save')} onPress={onSave} className="bg-accent px-1">
           <Text bold tone="onAccent" maxScale={1.3}>
             {t('common.save')}
           </Text>
         </Key>
-      </Box>
+      </View>
     </View>
   );
 }

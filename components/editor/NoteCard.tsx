@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { withTag } from '@/lib/domain/editor/shortcuts';
 import { characterCount, NOTE_MAX } from '@/lib/domain/note';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
 import { Chip } from '../ui/Chip';
-import { Box } from '../ui/elements';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { ChipRow } from '../ui/ChipRow';
@@ -47,7 +47,7 @@ export function NoteCard(): ReactElement {
 
   return (
     <FieldCard isActive={isActive}>
-      <Box className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap gap-x-1">
         <Text aria-hidden bold className="min-w-[74px] py-[9px]">
           {t('common.note')}
         </Text>
@@ -62,7 +62,7 @@ export function NoteCard(): ReactElement {
           onChangeText={writeNote}
           className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:resize-none web:outline-none"
         />
-      </Box>
+      </View>
       {length >= COUNTER_FROM && (
         <Text size="small" figures tone={length > NOTE_MAX ? 'low' : 'muted'} className="text-right">
           {length} / {NOTE_MAX}

@@ -6,7 +6,6 @@ import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/g
 import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
 import { editAmount } from '@/lib/hooks/editor/session';
 import { haptics } from '@/lib/platform/haptics';
-import { Box } from '../ui/elements';
 import { RulerEdges } from './RulerEdges';
 import { useRulerMotion } from './rulerMotion';
 import { RulerScale } from './RulerScale';
@@ -80,7 +79,7 @@ export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
         </View>
       </GestureDetector>
       <RulerEdges />
-      <Box
+      <View
         className={`pointer-events-none relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
       />
     </View>

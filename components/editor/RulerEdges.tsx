@@ -1,6 +1,6 @@
 import { type ReactElement, useId } from 'react';
+import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Box } from '../ui/elements';
 import { usePalette } from '../ui/palette';
 
 /** Along the ruler's width: how much of it the card's colour hides. */
@@ -18,7 +18,7 @@ export function RulerEdges(): ReactElement {
   const id = useId();
   const { card } = usePalette();
   return (
-    <Box aria-hidden className="pointer-events-none absolute inset-0">
+    <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id}>
@@ -29,6 +29,6 @@ export function RulerEdges(): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
       </Svg>
-    </Box>
+    </View>
   );
 }

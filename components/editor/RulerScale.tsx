@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { Formatter } from '@/lib/domain/format';
@@ -10,7 +11,6 @@ import {
   RANGE_LIMITS_MGDL,
   VALID_MGDL,
 } from '@/lib/domain/glucose';
-import { Box } from '../ui/elements';
 import { usePalette } from '../ui/palette';
 import { Text } from '../ui/Text';
 import { STEP_WIDTH } from './rulerMotion';
@@ -57,7 +57,7 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
       </Animated.View>
       <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
         {GLUCOSE_RANGES.map((name, index) => (
-          <Box
+          <View
             key={name}
             className="absolute h-[4px]"
             style={{

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { withWallTime } from '@/lib/domain/editor/draft';
 import { MINUTE_MS, wallMsOf } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
-import { deviceClock } from '@/lib/hooks/device';
+import { deviceClock } from '@/lib/hooks/core/device';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft } from '@/lib/hooks/editor/session';
-import { useNow } from '@/lib/hooks/now';
-import { Box } from '../ui/elements';
+import { useNow } from '@/lib/hooks/core/now';
 import { Segments } from '../ui/Segments';
 import { WallTimePicker } from '../ui/WallTimePicker';
 import { FieldCard } from './FieldCard';
@@ -30,7 +30,7 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
 
   return (
     <FieldCard isActive>
-      <Box className="py-1">
+      <View className="py-1">
         <Segments
           label={t('editor.time.shortcuts')}
           size="small"
@@ -41,8 +41,8 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
           value={isNow ? 0 : null}
           onChange={goBackBy}
         />
-      </Box>
-      <Box className="flex-row flex-wrap items-center gap-1 pb-1">
+      </View>
+      <View className="flex-row flex-wrap items-center gap-1 pb-1">
         {(['date', 'time'] as const).map((part) => (
           <WallTimePicker
             key={part}
@@ -55,7 +55,7 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
             }
           />
         ))}
-      </Box>
+      </View>
       <FieldProblem place="time" />
     </FieldCard>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { APP_VERSION } from '@/lib/platform/appVersion';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { AppMark } from './AppMark';
 import { Disclaimers } from './Disclaimers';
@@ -12,15 +12,15 @@ export function About(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Box className="flex-row flex-wrap items-center gap-2 p-1">
+      <View className="flex-row flex-wrap items-center gap-2 p-1">
         <AppMark />
-        <Box className="shrink">
+        <View className="shrink">
           <Text size="lead" bold>
             {t('common.appName')}
           </Text>
           <Text tone="muted">{t('profile.about.version', { version: APP_VERSION })}</Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       <Disclaimers />
       <Card title={t('profile.about.privacy')}>
         <Text tone="muted">{t('profile.about.privacyText')}</Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -16,15 +16,15 @@ export function Disclaimers(): ReactElement {
   return (
     <Card className="gap-3">
       {DISCLAIMERS.map(({ name, icon }) => (
-        <Box key={name} className="gap-0.5">
-          <Box className="flex-row items-center gap-1">
+        <View key={name} className="gap-0.5">
+          <View className="flex-row items-center gap-1">
             <Icon name={icon} size={22} />
             <Text heading={2} bold className="flex-1">
               {t(`profile.disclaimers.${name}.title`)}
             </Text>
-          </Box>
+          </View>
           <Text tone="muted">{t(`profile.disclaimers.${name}.text`)}</Text>
-        </Box>
+        </View>
       ))}
     </Card>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { HealthAccess } from '@/lib/domain/health';
-import { useSettings } from '@/lib/hooks/contexts';
-import { useHealthAvailability, useHealthProblems, useSwitchHealth } from '@/lib/hooks/health';
+import { useSettings } from '@/lib/hooks/core/contexts';
+import { useHealthAvailability, useHealthProblems, useSwitchHealth } from '@/lib/hooks/health/health';
 import { healthStore } from '@/lib/platform/health/healthStore';
 import type { HealthAvailability } from '@/lib/platform/health/healthStore.types';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Problem } from '../ui/Problem';
 import { Divider, ToggleRow } from '../ui/Rows';
 
@@ -39,7 +39,7 @@ function HealthSwitch({ access, isOn, availability }: Props): ReactElement {
         onChange={(wanted) => switchHealth(access, wanted)}
       />
       {problem && (
-        <Box className="gap-1 px-3 pb-2">
+        <View className="gap-1 px-3 pb-2">
           <Problem text={problem === 'denied' ? t('health.denied') : t(`health.failed.${access}`)} />
           {problem === 'denied' && (
             <Button
@@ -49,7 +49,7 @@ function HealthSwitch({ access, isOn, availability }: Props): ReactElement {
               className="self-start"
             />
           )}
-        </Box>
+        </View>
       )}
     </>
   );

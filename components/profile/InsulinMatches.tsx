@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { KnownInsulin } from '@/lib/domain/profile/medicationNames';
 import { useInsulinsLike } from '@/lib/hooks/profile/medications';
 import { Chip } from '../ui/Chip';
-import { Box } from '../ui/elements';
 
 interface Props {
   typed: string;
@@ -16,7 +16,7 @@ export function InsulinMatches({ typed, onPick }: Props): ReactElement | null {
   const matches = useInsulinsLike(typed);
   if (matches.length === 0) return null;
   return (
-    <Box role="group" aria-label={t('profile.medications.matches')} className="flex-row flex-wrap gap-1">
+    <View role="group" aria-label={t('profile.medications.matches')} className="flex-row flex-wrap gap-1">
       {matches.map((insulin) => (
         <Chip
           key={insulin.name}
@@ -25,6 +25,6 @@ export function InsulinMatches({ typed, onPick }: Props): ReactElement | null {
           onPress={() => onPick(insulin)}
         />
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Medication } from '@/lib/domain/medication';
-import { useMedications } from '@/lib/hooks/contexts';
+import { useMedications } from '@/lib/hooks/core/contexts';
 import { useRemoveMedication } from '@/lib/hooks/profile/medications';
-import { ask } from '@/lib/hooks/questions';
+import { ask } from '@/lib/hooks/core/questions';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { MedicationSheet } from './MedicationSheet';
 import { RowCard } from './RowCard';
@@ -39,18 +39,18 @@ export function MedicationList(): ReactElement {
       ) : (
         <RowCard role="list">
           {medications.map((medication) => (
-            <Box
+            <View
               key={medication.id}
               role="listitem"
               className="flex-row flex-wrap items-center justify-end py-1.5 pr-1 pl-3"
             >
-              <Box accessible className="max-w-full grow">
+              <View accessible className="max-w-full grow">
                 <Text bold>{medication.name}</Text>
                 <Text size="small" tone="muted">
                   {t(`common.kind.${medication.kind}`)}
                 </Text>
-              </Box>
-              <Box className="flex-row">
+              </View>
+              <View className="flex-row">
                 <IconButton
                   icon="create-outline"
                   label={t('profile.medications.editOne', { name: medication.name })}
@@ -62,8 +62,8 @@ export function MedicationList(): ReactElement {
                   label={t('profile.medications.deleteOne', { name: medication.name })}
                   onPress={() => confirmRemoval(medication)}
                 />
-              </Box>
-            </Box>
+              </View>
+            </View>
           ))}
         </RowCard>
       )}

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { INSULIN_KINDS, type Medication, MEDICATION_NAME_MAX } from '@/lib/domain/medication';
 import { type MedicationForm, nameProblem } from '@/lib/domain/profile/medicationForm';
 import type { KnownInsulin } from '@/lib/domain/profile/medicationNames';
-import { useFormat, useMedications } from '@/lib/hooks/contexts';
+import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
 import { useSaveMedication } from '@/lib/hooks/profile/medications';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';

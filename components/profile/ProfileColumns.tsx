@@ -1,7 +1,7 @@
 import { Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box } from '../ui/elements';
+import { View } from 'react-native';
 import { useIsWide } from '../ui/layout';
 import { usePalette } from '../ui/palette';
 import { Column, Header, Page } from '../ui/Screen';
@@ -11,13 +11,13 @@ function SideMenu(): ReactElement {
   const { t } = useTranslation();
   const [, , selected = 'settings'] = usePathname().split('/');
   return (
-    <Box className="w-2/5 max-w-[380px]">
+    <View className="w-2/5 max-w-[380px]">
       <Header title={t('common.tabs.profile')} />
       <Column>
         <ProfileMenu pages={['settings', 'reminders', 'targets', 'medications']} selected={selected} />
         <ProfileMenu pages={['sources', 'about']} selected={selected} />
       </Column>
-    </Box>
+    </View>
   );
 }
 
@@ -27,9 +27,9 @@ export function ProfileColumns(): ReactElement {
   const { page } = usePalette();
   return (
     <Page>
-      <Box className="flex-1 flex-row">
+      <View className="flex-1 flex-row">
         {isWide && <SideMenu />}
-        <Box className="flex-1">
+        <View className="flex-1">
           <Stack
             screenOptions={{
               headerShown: false,
@@ -37,8 +37,8 @@ export function ProfileColumns(): ReactElement {
               contentStyle: { backgroundColor: page },
             }}
           />
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../ui/Card';
 import { useIsWide } from '../ui/layout';
 import { Column, Header } from '../ui/Screen';
-import { CsvTransfer } from './CsvTransfer';
+import { CsvTransfer } from '../csv/CsvTransfer';
 import { HealthSwitches } from './HealthSwitches';
 import { Preferences } from './Preferences';
 import { ProfileMenu } from './ProfileMenu';

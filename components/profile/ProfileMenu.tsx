@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMedications, useSettings } from '@/lib/hooks/contexts';
+import { useMedications, useSettings } from '@/lib/hooks/core/contexts';
 import { LinkRow } from '../ui/Rows';
 import { RowCard } from './RowCard';
 

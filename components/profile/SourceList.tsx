@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SOURCES } from '@/lib/domain/sources';
-import { showNotice } from '@/lib/hooks/notices';
+import { showNotice } from '@/lib/hooks/core/notices';
 import { openLink } from '@/lib/platform/browser';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RowCard } from './RowCard';
@@ -19,18 +20,18 @@ export function SourceList(): ReactElement {
       </Text>
       <RowCard>
         {SOURCES.map(({ id, title, year, url }) => (
-          <Touchable
+          <Pressable
             key={id}
             role="link"
             onPress={() => open(url)}
             className="flex-row items-center gap-2 px-3 py-2 active:bg-well"
           >
-            <Box className="flex-1 gap-0.5">
+            <View className="flex-1 gap-0.5">
               <Text bold>{t(`profile.sourceUse.${id}`)}</Text>
               <Text size="small" tone="muted">{`${title} (${year})`}</Text>
-            </Box>
+            </View>
             <Icon name="open-outline" size={20} />
-          </Touchable>
+          </Pressable>
         ))}
       </RowCard>
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showSources } from '@/lib/hooks/navigation';
+import { showSources } from '@/lib/hooks/core/navigation';
 import { Button } from '../ui/Button';
 
 export function SourcesButton(): ReactElement {

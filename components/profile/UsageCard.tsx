@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChangeSettings } from '@/lib/hooks/changeSettings';
-import { useFormat, useSettings } from '@/lib/hooks/contexts';
+import { View } from 'react-native';
+import { useChangeSettings } from '@/lib/hooks/profile/settings';
+import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
 import { useUsageCounters } from '@/lib/hooks/profile/counters';
-import { Box } from '../ui/elements';
 import { Loaded } from '../ui/Loaded';
 import { ToggleRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function UsageCard(): ReactElement {
         isOn={useSettings().analyticsOn}
         onChange={(analyticsOn) => change({ analyticsOn })}
       />
-      <Box testID="usage-counters" className="gap-1 px-3 py-2">
+      <View testID="usage-counters" className="gap-1 px-3 py-2">
         <Loaded query={counters}>
           {(counted) =>
             counted.length === 0 ? (
@@ -38,7 +38,7 @@ export function UsageCard(): ReactElement {
             )
           }
         </Loaded>
-      </Box>
+      </View>
     </RowCard>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiary } from '@/lib/hooks/contexts';
+import { useDiary } from '@/lib/hooks/core/contexts';
 import { useDelivery } from '@/lib/hooks/reminders/delivery';
 import { openSystemPage, useAskToRing } from '@/lib/hooks/reminders/permission';
 import { replan } from '@/lib/hooks/reminders/replanning';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Prompt } from '@/lib/domain/reminders/reminder';
 import { useTextScale } from '@/lib/platform/textScale';
-import { Box } from '../ui/elements';
 import { Icon, type IconName } from '../ui/Icon';
 import type { Tone } from '../ui/tones';
 
@@ -16,8 +16,8 @@ const LOOKS: Record<Prompt['kind'], { name: IconName; tone: Tone }> = {
 export function KindBadge({ kind }: { kind: Prompt['kind'] }): ReactElement | null {
   if (useTextScale() > 1.3) return null;
   return (
-    <Box className="h-tap w-tap items-center justify-center rounded-full bg-well">
+    <View className="h-tap w-tap items-center justify-center rounded-full bg-well">
       <Icon {...LOOKS[kind]} size={22} />
-    </Box>
+    </View>
   );
 }

@@ -1,17 +1,17 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { draftOf, type ReminderDraft } from '@/lib/domain/reminders/draft';
 import { outlookOf } from '@/lib/domain/reminders/outlook';
 import { planReminders } from '@/lib/domain/reminders/plan';
 import { type Records, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
-import { useDevice } from '@/lib/hooks/device';
-import { useNow } from '@/lib/hooks/now';
+import { useDevice } from '@/lib/hooks/core/device';
+import { useNow } from '@/lib/hooks/core/now';
 import { useReminderEditing, useReminderRecords } from '@/lib/hooks/reminders/list';
 import { openSystemPage } from '@/lib/hooks/reminders/permission';
 import { scheduler } from '@/lib/platform/reminders/scheduler';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Loaded } from '../ui/Loaded';
 import { Divider, LinkRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
@@ -25,12 +25,12 @@ function Introduction(): ReactElement {
   return (
     <Card title={t('reminders.empty')}>
       {REMINDER_TYPES.map((type) => (
-        <Box key={type} className="flex-row items-center gap-2">
+        <View key={type} className="flex-row items-center gap-2">
           <KindBadge kind={type} />
           <Text size="small" tone="muted" className="flex-1">
             {t(`reminders.purpose.${type}`)}
           </Text>
-        </Box>
+        </View>
       ))}
     </Card>
   );
@@ -88,7 +88,7 @@ export function ReminderList(): ReactElement {
           />
         </Card>
       )}
-      <Box className="gap-1 px-1">
+      <View className="gap-1 px-1">
         {!outlivesApp && (
           <Text size="small" bold>
             {t('reminders.onlyWhileOpen')}
@@ -97,7 +97,7 @@ export function ReminderList(): ReactElement {
         <Text size="small" tone="muted">
           {t('reminders.clock', { zone: timeZone.replaceAll('_', ' ') })}
         </Text>
-      </Box>
+      </View>
       {form && <ReminderSheet {...form} onClose={() => setForm(null)} />}
     </>
   );

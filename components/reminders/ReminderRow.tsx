@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Outlook } from '@/lib/domain/reminders/outlook';
 import type { Reminder } from '@/lib/domain/reminders/reminder';
 import { describeOutlook, describeReminder } from '@/lib/domain/reminders/wording';
-import { useFormat, useMedications } from '@/lib/hooks/contexts';
-import { useToday } from '@/lib/hooks/now';
+import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
+import { useToday } from '@/lib/hooks/core/now';
 import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { SwitchTrack } from '../ui/Rows';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
@@ -29,8 +30,8 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
   const isStacked = useTextScale() > 1.5;
 
   return (
-    <Box testID="reminder" className={isStacked ? '' : 'flex-row'}>
-      <Touchable
+    <View testID="reminder" className={isStacked ? '' : 'flex-row'}>
+      <Pressable
         role="button"
         aria-label={[name, when, details, ...status].join(', ')}
         accessibilityHint={t('reminders.edit')}
@@ -38,7 +39,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
         className="shrink grow flex-row items-center gap-2 py-2 pr-1 pl-3 active:bg-well"
       >
         <KindBadge kind={reminder.type} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text size="title" bold figures maxScale={1.6} tone={enabled ? 'ink' : 'muted'}>
             {when}
           </Text>
@@ -49,9 +50,9 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
           <Text size="small" bold tone={enabled ? 'accent' : 'muted'} className="pt-0.5">
             {status.join('\n')}
           </Text>
-        </Box>
-      </Touchable>
-      <Touchable
+        </View>
+      </Pressable>
+      <Pressable
         role="switch"
         aria-label={`${name}, ${when}`}
         aria-checked={enabled}
@@ -59,7 +60,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
         className={`min-h-control justify-center pr-3 active:opacity-60 ${isStacked ? 'self-start pl-3' : ''}`}
       >
         <SwitchTrack isOn={enabled} />
-      </Touchable>
-    </Box>
+      </Pressable>
+    </View>
   );
 }

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
 import { basalInsulins } from '@/lib/domain/reminders/quiet';
 import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
 import { describeQuietRule } from '@/lib/domain/reminders/wording';
 import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';
-import { useFormat, useMedications } from '@/lib/hooks/contexts';
+import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
 import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
-import { Box } from '../ui/elements';
 import { Problem } from '../ui/Problem';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
@@ -54,7 +54,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         onChange={(type) => update({ type })}
       />
       {isTimed(reminder) ? (
-        <Box className="flex-row flex-wrap items-center justify-between gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
           <Text bold>{t('reminders.form.time')}</Text>
           <WallTimePicker
             label={t('reminders.form.time')}
@@ -62,7 +62,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
             wallMs={DAY_MS + reminder.minuteOfDay * MINUTE_MS}
             onChange={(wallMs) => update({ minuteOfDay: minuteOfDay({ atMs: wallMs, offsetMin: 0 }) })}
           />
-        </Box>
+        </View>
       ) : (
         <ChipGroup<number>
           label={t('reminders.form.offset')}
@@ -98,7 +98,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         {describeQuietRule(reminder, medications, t)}
       </Text>
       {problem ? <Problem text={problem} /> : null}
-      <Box className="flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap gap-1">
         {saved && (
           <Button
             look="danger"
@@ -112,7 +112,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
           className="grow-[3]"
           onPress={() => void save(reminder).then(finish)}
         />
-      </Box>
+      </View>
     </Sheet>
   );
 }

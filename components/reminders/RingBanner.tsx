@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Ring } from '@/lib/domain/reminders/reminder';
 import { useRingActions } from '@/lib/hooks/reminders/rings';
 import { announce } from '@/lib/platform/screenReader';
 import { Button, IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
 
@@ -21,25 +21,25 @@ export function RingBanner({ ring }: { ring: Ring }): ReactElement {
   useEffect(() => announce(`${title}. ${call}`), [title, call]);
 
   return (
-    <Box
+    <View
       role="alert"
       testID="reminder-banner"
       className="absolute w-[94%] max-w-[520px] gap-2 self-center rounded-lg border border-accent bg-card p-2 shadow-float"
       style={{ top: top + 6 }}
     >
-      <Box className="flex-row items-start gap-2">
+      <View className="flex-row items-start gap-2">
         <KindBadge kind={ring.prompt.kind} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text bold maxScale={MAX_SCALE}>
             {title}
           </Text>
           <Text size="small" tone="muted" maxScale={MAX_SCALE}>
             {call}
           </Text>
-        </Box>
+        </View>
         <IconButton icon="close" tone="muted" label={t('reminders.dismiss')} onPress={() => close(ring)} />
-      </Box>
-      <Box className="flex-row flex-wrap gap-1">
+      </View>
+      <View className="flex-row flex-wrap gap-1">
         <Button
           look="outline"
           label={t('reminders.snooze')}
@@ -53,7 +53,7 @@ export function RingBanner({ ring }: { ring: Ring }): ReactElement {
           className="grow"
           onPress={() => open(ring)}
         />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAYS } from '@/lib/domain/reminders/reminder';
 import { shortWeekday } from '@/lib/domain/reminders/wording';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { useTextScale } from '@/lib/platform/textScale';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** The narrowest window with room for seven thumb-sized days side by side. */
@@ -25,9 +25,9 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
     onChange(WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)));
 
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Text bold>{t('reminders.form.days')}</Text>
-      <Box
+      <View
         role="group"
         aria-label={t('reminders.form.days')}
         className={`flex-row flex-wrap ${isOneRow ? 'gap-[2px]' : 'gap-1'}`}
@@ -35,7 +35,7 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
         {WEEKDAYS.map((day) => {
           const isOn = weekdays.includes(day);
           return (
-            <Touchable
+            <Pressable
               key={day}
               role="checkbox"
               aria-label={t(`reminders.weekday.${day}`)}
@@ -46,10 +46,10 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
               <Text size="small" bold={isOn} tone={isOn ? 'onAccent' : 'ink'}>
                 {shortWeekday(day, format)}
               </Text>
-            </Touchable>
+            </Pressable>
           );
         })}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { daysName } from '@/lib/domain/charts/wording';
 import { CONTEXTS } from '@/lib/domain/entry';
 import type { Formatter } from '@/lib/domain/format';
 import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
 import { dayOf, type Span } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
-import { useFormat } from '@/lib/hooks/contexts';
-import { useDevice } from '@/lib/hooks/device';
+import { useFormat } from '@/lib/hooks/core/contexts';
+import { useDevice } from '@/lib/hooks/core/device';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-import { Box } from '../ui/elements';
 
 function spanName(span: Span, format: Formatter, timeZone: string): string {
   if ('firstDay' in span) return daysName(format, span);
@@ -53,7 +53,7 @@ export function Filters({ filters, onChange }: Props): ReactElement {
   }
 
   return (
-    <Box role="group" aria-label={t('search.filters')} className="gap-0.5 px-2 pb-0.5">
+    <View role="group" aria-label={t('search.filters')} className="gap-0.5 px-2 pb-0.5">
       <ChipRow>
         {filters.span && chip(spanName(filters.span, format, timeZone), 'span', filters.span)}
         {(['lows', 'highs'] as const).map((level) => chip(t(`search.filter.${level}`), 'level', level))}
@@ -63,6 +63,6 @@ export function Filters({ filters, onChange }: Props): ReactElement {
         {CONTEXTS.map((context) => chip(format.contextName(context), 'context', context))}
       </ChipRow>
       {tags.length > 0 && <ChipRow>{tags.map((tag) => chip(tag, 'tag', tag))}</ChipRow>}
-    </Box>
+    </View>
   );
 }

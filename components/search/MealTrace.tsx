@@ -1,10 +1,10 @@
 import { type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
 import { mealSpan } from '@/lib/domain/search/meal';
-import { useMealReadings } from '@/lib/hooks/search';
+import { useMealReadings } from '@/lib/hooks/search/search';
 import { useRowTools } from '../diary/rowTools';
 import { SmallTrace } from '../diary/SmallTrace';
-import { Box } from '../ui/elements';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
@@ -17,7 +17,7 @@ function Trace({ mealMs }: { mealMs: number }): ReactElement {
   const { t, format, width } = useRowTools();
   const { data: series, isError } = useMealReadings(mealMs);
   // The box keeps its height while it loads, so the results beneath hold still.
-  if (!series) return <Box className={BOX}>{isError && <Problem text={t('common.notLoaded')} />}</Box>;
+  if (!series) return <View className={BOX}>{isError && <Problem text={t('common.notLoaded')} />}</View>;
   if (!series.atMs.some((atMs) => atMs > mealMs)) {
     return (
       <Text size="small" tone="muted" className="px-3 pb-[9px]">
@@ -34,7 +34,7 @@ function Trace({ mealMs }: { mealMs: number }): ReactElement {
     ({ label, mgdl }) => `${label} ${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`,
   );
   return (
-    <Box
+    <View
       accessible
       role="img"
       testID="meal-trace"
@@ -48,7 +48,7 @@ function Trace({ mealMs }: { mealMs: number }): ReactElement {
         width={width - INSETS}
         height={HEIGHT}
       />
-      <Box className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-2">
         {extremes.map(({ label, mgdl }) => (
           <Text key={label} size="small" tone="muted">
             {label}{' '}
@@ -60,12 +60,12 @@ function Trace({ mealMs }: { mealMs: number }): ReactElement {
         <Text size="small" tone="muted" className="grow text-right">
           {t('search.meal.end')}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
 /** The readings from just before a meal to five hours after. They are read once the results are on screen. */
 export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
-  return useDeferredValue(mealMs, 0) === mealMs ? <Trace mealMs={mealMs} /> : <Box className={BOX} />;
+  return useDeferredValue(mealMs, 0) === mealMs ? <Trace mealMs={mealMs} /> : <View className={BOX} />;
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { ResultItem } from '@/lib/domain/search/search';
 import type { Day } from '@/lib/domain/time';
-import { showDiaryDay, showTimeline } from '@/lib/hooks/navigation';
+import { showDiaryDay, showTimeline } from '@/lib/hooks/core/navigation';
 import { CardSlice } from '../diary/CardSlice';
 import { DayHeader } from '../diary/DayHeader';
 import { EntryRow } from '../diary/EntryRow';
 import { useRowTools } from '../diary/rowTools';
 import { IconButton } from '../ui/Button';
-import { Box, Touchable } from '../ui/elements';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { MealTrace } from './MealTrace';
 
@@ -22,9 +23,9 @@ function ResultDay({ day }: { day: Day }): ReactElement {
   const date = format.date(day, 'dayMonthYear');
   return (
     <DayHeader day={day}>
-      <Box className="-my-0.5 flex-row gap-2">
+      <View className="-my-0.5 flex-row gap-2">
         {links.map(({ label, show }) => (
-          <Touchable
+          <Pressable
             key={label}
             role="button"
             aria-label={`${label}, ${date}`}
@@ -34,9 +35,9 @@ function ResultDay({ day }: { day: Day }): ReactElement {
             <Text size="small" bold tone="accent" maxScale={1.5}>
               {label}
             </Text>
-          </Touchable>
+          </Pressable>
         ))}
-      </Box>
+      </View>
     </DayHeader>
   );
 }

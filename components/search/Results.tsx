@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { type Found, MOST_COUNTED, type Search } from '@/lib/domain/search/search';
-import { useFound } from '@/lib/hooks/search';
+import { useFound } from '@/lib/hooks/search/search';
 import { useRowTools } from '../diary/rowTools';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { COLUMN, Column } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ function Count({ found }: { found: Found }): ReactElement {
 function NoResults({ hasLooked }: { hasLooked: boolean }): ReactElement {
   const { t } = useRowTools();
   return (
-    <Box className={COLUMN}>
+    <View className={COLUMN}>
       <Card
         key={String(hasLooked)}
         role={hasLooked ? 'status' : undefined}
@@ -32,7 +32,7 @@ function NoResults({ hasLooked }: { hasLooked: boolean }): ReactElement {
       >
         <Text tone="muted">{t(hasLooked ? 'search.noneHelp' : 'search.hint')}</Text>
       </Card>
-    </Box>
+    </View>
   );
 }
 

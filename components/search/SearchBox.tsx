@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 import { type Search, SEARCH_TEXT_MAX } from '@/lib/domain/search/search';
 import { IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { Input } from '../ui/Input';
 
 export function SearchBox({
@@ -17,7 +17,7 @@ export function SearchBox({
   const text = useStore(store, (search) => search.text);
   const setText = (typed: string): void => store.setState({ text: typed });
   return (
-    <Box className="relative flex-1 justify-center">
+    <View className="flex-1 justify-center">
       <Input
         label={t('search.field')}
         placeholder={t('search.placeholder')}
@@ -40,6 +40,6 @@ export function SearchBox({
           className="absolute right-0"
         />
       )}
-    </Box>
+    </View>
   );
 }

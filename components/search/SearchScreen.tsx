@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
-import { goBack } from '@/lib/hooks/navigation';
-import { useCountVisit } from '@/lib/hooks/usage';
+import { goBack } from '@/lib/hooks/core/navigation';
+import { useCountVisit } from '@/lib/hooks/core/usage';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
-import { Box } from '../ui/elements';
 import { Page } from '../ui/Screen';
 import { Filters } from './Filters';
 import { Results } from './Results';
@@ -27,10 +27,10 @@ export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> 
   return (
     <BesideEditor>
       <Page>
-        <Box className="flex-row items-center gap-0.5 py-1 pr-2 pl-1">
+        <View className="flex-row items-center gap-0.5 py-1 pr-2 pl-1">
           <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
           <SearchBox store={store} autoFocus={start.level === null} />
-        </Box>
+        </View>
         <Filters filters={filters} onChange={store.setState} />
         <RowsArea>
           <Results store={store} />

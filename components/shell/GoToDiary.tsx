@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSettings } from '@/lib/hooks/contexts';
+import { useSettings } from '@/lib/hooks/core/contexts';
 import { closeEditor, mayDropDraft } from '@/lib/hooks/editor/closeEditor';
 import { Button } from '../ui/Button';
 

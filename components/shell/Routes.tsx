@@ -1,6 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSettings } from '@/lib/hooks/contexts';
+import { useSettings } from '@/lib/hooks/core/contexts';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { usePalette } from '../ui/palette';
 import { CrashScreen } from './CrashScreen';

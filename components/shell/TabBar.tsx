@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Touchable } from '../ui/elements';
+import { View } from 'react-native';
+import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { usePreparedCharts } from './prepareCharts';
 
 const TABS = [
   { name: 'index', icon: 'reader' },
@@ -12,9 +12,7 @@ const TABS = [
   { name: 'profile', icon: 'person' },
 ] as const;
 
-export function TabBar(props: BottomTabBarProps): ReactElement {
-  const { state, navigation, insets } = props;
-  usePreparedCharts(props);
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const current = state.routes[state.index];
 
@@ -26,7 +24,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <Box
+    <View
       role="tablist"
       className="flex-row border-t border-divider bg-card"
       style={{ paddingBottom: insets.bottom }}
@@ -35,7 +33,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
         const isSelected = name === current?.name;
         const tone = isSelected ? 'accent' : 'muted';
         return (
-          <Touchable
+          <Pressable
             key={name}
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
@@ -47,9 +45,9 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
             <Text size="small" bold tone={tone} maxScale={1.4}>
               {t(`common.tabs.${name}`)}
             </Text>
-          </Touchable>
+          </Pressable>
         );
       })}
-    </Box>
+    </View>
   );
 }

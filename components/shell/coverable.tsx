@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Box } from '../ui/elements';
+import { View } from 'react-native';
 
 interface Screen {
   route: { key: string };
@@ -11,5 +11,5 @@ interface Screen {
 export function coverable({ route, navigation, children }: Screen): ReactElement {
   const { routes, index } = navigation.getState();
   const isChosen = routes[index]?.key === route.key;
-  return <Box className={`flex-1 ${isChosen ? '' : 'web:[content-visibility:hidden]'}`}>{children}</Box>;
+  return <View className={`flex-1 ${isChosen ? '' : 'web:[content-visibility:hidden]'}`}>{children}</View>;
 }

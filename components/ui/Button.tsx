@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Touchable } from './elements';
+import { Pressable } from './Pressable';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tones';
@@ -28,7 +28,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, disabled, look = 'primary', icon, maxScale, className = '' } = props;
   const { box, tone } = LOOKS[look];
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -39,14 +39,14 @@ export function Button(props: ButtonProps): ReactElement {
       <Text bold tone={tone} maxScale={maxScale} className="shrink text-center">
         {label}
       </Text>
-    </Touchable>
+    </Pressable>
   );
 }
 
 export function IconButton(props: Props & { icon: IconName; tone?: Tone }): ReactElement {
   const { label, onPress, disabled, icon, tone, className = '' } = props;
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -54,6 +54,6 @@ export function IconButton(props: Props & { icon: IconName; tone?: Tone }): Reac
       className={`h-tap w-tap items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-30' : ''} ${className}`}
     >
       <Icon name={icon} tone={tone} />
-    </Touchable>
+    </Pressable>
   );
 }

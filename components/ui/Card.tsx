@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Box } from './elements';
-import type { BoxProps } from './elements.types';
+import { View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 
-interface Props extends BoxProps {
+interface Props extends ViewProps {
   title?: string;
   /** No padding, for rows that reach the edges. */
   flush?: boolean;
@@ -12,14 +11,14 @@ interface Props extends BoxProps {
 export function Card({ title, flush, className = '', children, ...rest }: Props): ReactElement {
   const inside = flush ? 'overflow-hidden' : 'gap-2 p-3';
   return (
-    <Box {...rest} className={`rounded-lg bg-card shadow-card ${inside} ${className}`}>
+    <View {...rest} className={`rounded-lg bg-card shadow-card ${inside} ${className}`}>
       {title !== undefined && (
         <Text heading={2} bold>
           {title}
         </Text>
       )}
       {children}
-    </Box>
+    </View>
   );
 }
 

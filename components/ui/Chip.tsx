@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Box, Touchable } from './elements';
+import { View } from 'react-native';
+import { Pressable } from './Pressable';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,7 +16,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, icon }
   const tone = selected ? 'onAccent' : 'ink';
   const shownIcon = selected ? 'checkmark' : icon;
   return (
-    <Touchable
+    <Pressable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
@@ -26,7 +27,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, icon }
       <Text size="small" bold tone={tone} className="shrink">
         {label}
       </Text>
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -41,9 +42,9 @@ export interface RadioGroupProps<Value> {
 /** One choice among chips that wrap, under a visible label. */
 export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroupProps<Value>): ReactElement {
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Text bold>{label}</Text>
-      <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -53,7 +54,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: RadioGroup
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Box } from './elements';
+import { ScrollView, View } from 'react-native';
 
 /** Chips on one line that scrolls sideways, reaching into 12 points of padding on each side. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
@@ -11,7 +10,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="always"
       className="-mx-2"
     >
-      <Box className="flex-row gap-1 px-2 pb-0.5">{children}</Box>
+      <View className="flex-row gap-1 px-2 pb-0.5">{children}</View>
     </ScrollView>
   );
 }

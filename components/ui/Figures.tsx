@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from './elements';
+import { View } from 'react-native';
 import { Text } from './Text';
 
 export interface Figure {
@@ -12,11 +12,11 @@ export interface Figure {
 /** Key numbers side by side. They wrap when the text is large. */
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
-    <Box className="overflow-hidden">
+    <View className="overflow-hidden">
       {/* The shift hides the divider of whichever figure starts a line. */}
-      <Box className="-ml-px flex-row flex-wrap gap-y-2">
+      <View className="-ml-px flex-row flex-wrap gap-y-2">
         {figures.map(({ label, value, spoken }) => (
-          <Box
+          <View
             key={label}
             accessible
             role="group"
@@ -29,9 +29,9 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
             <Text size="small" tone="muted" className="text-center">
               {label}
             </Text>
-          </Box>
+          </View>
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { Box } from './elements';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { usePalette } from './palette';
 import { Problem } from './Problem';
 import { Text } from './Text';
@@ -33,13 +32,13 @@ export function Input(props: InputProps): ReactElement {
 /** A boxed field with its label above and its error beneath. */
 export function LabelledInput({ problem, ...props }: InputProps & { problem?: string | null }): ReactElement {
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Text bold>{props.label}</Text>
       <Input
         {...props}
         className={`min-h-control rounded-md border px-3 ${problem ? 'border-low' : 'border-edge'}`}
       />
       {problem ? <Problem text={problem} /> : null}
-    </Box>
+    </View>
   );
 }

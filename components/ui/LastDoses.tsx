@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/lib/hooks/contexts';
-import { useLastDoses } from '@/lib/hooks/lastDoses';
-import { useNow } from '@/lib/hooks/now';
+import { useFormat } from '@/lib/hooks/core/contexts';
+import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
+import { useNow } from '@/lib/hooks/core/now';
 import { Problem } from './Problem';
 import { Text } from './Text';
 

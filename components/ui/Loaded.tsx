@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/lib/hooks/contexts';
-import type { Live } from '@/lib/hooks/live';
+import { View } from 'react-native';
+import { useFormat } from '@/lib/hooks/core/contexts';
+import type { Live } from '@/lib/hooks/core/live';
 import { Button } from './Button';
 import { Card } from './Card';
-import { Box } from './elements';
 import { Problem } from './Problem';
 import { Text } from './Text';
 
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Box role="progressbar" aria-label={t('common.loading')} className="items-center p-4">
+    <View role="progressbar" aria-label={t('common.loading')} className="items-center p-4">
       <Text tone="muted">{t('common.loading')}…</Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,11 +1,18 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissNotice, expireNotice, type Notice, takeNoticeAction, useNotices } from '@/lib/hooks/notices';
+import {
+  dismissNotice,
+  expireNotice,
+  type Notice,
+  takeNoticeAction,
+  useNotices,
+} from '@/lib/hooks/core/notices';
 import { announce, isScreenReaderOn } from '@/lib/platform/screenReader';
 import { IconButton } from './Button';
-import { Box, Touchable } from './elements';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const NOTICE_MS = 5000;
@@ -41,7 +48,7 @@ export function NoticeHost(): ReactElement | null {
   if (!notice) return null;
 
   return (
-    <Box
+    <View
       role="alert"
       className="absolute w-[94%] max-w-[520px] flex-row items-center self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
       style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
@@ -50,7 +57,7 @@ export function NoticeHost(): ReactElement | null {
         {notice.text}
       </Text>
       {notice.action && (
-        <Touchable
+        <Pressable
           role="button"
           onPress={() => takeNoticeAction(notice)}
           className="min-h-tap justify-center px-1 active:opacity-60"
@@ -58,7 +65,7 @@ export function NoticeHost(): ReactElement | null {
           <Text bold tone="page" maxScale={1.5} className="underline">
             {notice.action.label}
           </Text>
-        </Touchable>
+        </Pressable>
       )}
       <IconButton
         icon="close"
@@ -66,6 +73,6 @@ export function NoticeHost(): ReactElement | null {
         label={t('common.dismiss')}
         onPress={() => dismissNotice(notice)}
       />
-    </Box>
+    </View>
   );
 }

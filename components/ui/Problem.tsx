@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
 import { announce } from '@/lib/platform/screenReader';
-import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,11 +8,11 @@ import { Text } from './Text';
 export function Problem({ text }: { text: string }): ReactElement {
   useEffect(() => announce(text), [text]);
   return (
-    <Box role="alert" className="flex-row gap-1">
+    <View role="alert" className="flex-row gap-1">
       <Icon name="alert-circle" tone="low" size={18} />
       <Text size="small" bold tone="low" className="flex-1">
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }

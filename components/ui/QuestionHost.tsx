@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useQuestions } from '@/lib/hooks/questions';
+import { useQuestions } from '@/lib/hooks/core/questions';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

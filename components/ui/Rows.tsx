@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTextScale } from '@/lib/platform/textScale';
-import { Box, Touchable } from './elements';
+import { Pressable } from './Pressable';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,14 +14,14 @@ const ROW = 'min-h-control flex-row items-center gap-2 px-3 py-1.5 active:bg-wel
 
 function RowText({ label, caption }: RowProps): ReactElement {
   return (
-    <Box className="flex-1">
+    <View className="flex-1">
       <Text bold>{label}</Text>
       {caption ? (
         <Text size="small" tone="muted">
           {caption}
         </Text>
       ) : null}
-    </Box>
+    </View>
   );
 }
 
@@ -35,7 +36,7 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
   // Large text needs the icons' room, or its words would break.
   const hasIcons = useTextScale() < 1.5;
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       accessibilityHint={caption}
@@ -45,20 +46,20 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
       {hasIcons && icon && <Icon name={icon} />}
       <RowText label={label} caption={caption} />
       {hasIcons && <Icon name="chevron-forward" tone="muted" size={20} />}
-    </Touchable>
+    </Pressable>
   );
 }
 
 /** The look of a switch, for a control that has the role itself. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   return (
-    <Box
+    <View
       className={`h-[30px] w-[50px] justify-center rounded-full px-0.5 ${isOn ? 'items-end bg-accent' : 'bg-edge'}`}
     >
-      <Box className="size-4 items-center justify-center rounded-full bg-card">
+      <View className="size-4 items-center justify-center rounded-full bg-card">
         {isOn && <Icon name="checkmark" size={16} />}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -71,7 +72,7 @@ interface ToggleRowProps extends RowProps {
 /** A row in a flush Card, the whole of which is a switch. */
 export function ToggleRow({ label, caption, isOn, disabled, onChange }: ToggleRowProps): ReactElement {
   return (
-    <Touchable
+    <Pressable
       role="switch"
       aria-label={label}
       accessibilityHint={caption}
@@ -81,13 +82,13 @@ export function ToggleRow({ label, caption, isOn, disabled, onChange }: ToggleRo
       className={ROW}
     >
       <RowText label={label} caption={caption} />
-      <Box className={disabled ? 'opacity-40' : ''}>
+      <View className={disabled ? 'opacity-40' : ''}>
         <SwitchTrack isOn={isOn} />
-      </Box>
-    </Touchable>
+      </View>
+    </Pressable>
   );
 }
 
 export function Divider(): ReactElement {
-  return <Box className="mx-3 h-px bg-divider" />;
+  return <View className="mx-3 h-px bg-divider" />;
 }

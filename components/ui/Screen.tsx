@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Box } from './elements';
 import { Text } from './Text';
 
 interface HeaderProps {
@@ -16,15 +15,15 @@ interface HeaderProps {
 export function Header({ title, onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Box className="min-h-control flex-row flex-wrap content-center items-center px-2">
-      <Box className="max-w-full grow flex-row items-center">
+    <View className="min-h-control flex-row flex-wrap content-center items-center px-2">
+      <View className="max-w-full grow flex-row items-center">
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
         <Text heading={1} size={onBack ? 'title' : 'headline'} bold maxScale={1.3} className="shrink px-1">
           {title}
         </Text>
-      </Box>
+      </View>
       {actions}
-    </Box>
+    </View>
   );
 }
 
@@ -33,9 +32,9 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      <Box className="relative flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+      <View className="flex-1" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {children}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -47,9 +46,9 @@ export function Column({ children, ref }: { children: ReactNode; ref?: Ref<Scrol
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView ref={ref} className="flex-1" keyboardShouldPersistTaps="handled">
-      <Box className={COLUMN} style={{ paddingBottom: bottom + 24 }}>
+      <View className={COLUMN} style={{ paddingBottom: bottom + 24 }}>
         {children}
-      </Box>
+      </View>
     </ScrollView>
   );
 }

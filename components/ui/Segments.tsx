@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTextScale } from '@/lib/platform/textScale';
 import type { RadioGroupProps } from './Chip';
-import { Box, Touchable } from './elements';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import type { TextSize } from './typeScale';
 
@@ -25,11 +26,11 @@ export function Segments<Value>({
 }: Props<Value>): ReactElement {
   const isLarge = useTextScale() > 1.3;
   return (
-    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-sm bg-well">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-sm bg-well">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Touchable
+          <Pressable
             key={option.label}
             role="radio"
             aria-label={option.label}
@@ -40,9 +41,9 @@ export function Segments<Value>({
             <Text size={size} bold={isChosen} tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
               {stacked ? option.label.replace(' ', '\n') : option.label}
             </Text>
-          </Touchable>
+          </Pressable>
         );
       })}
-    </Box>
+    </View>
   );
 }

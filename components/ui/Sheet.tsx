@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { holdQuestions } from '@/lib/hooks/questions';
+import { holdQuestions } from '@/lib/hooks/core/questions';
 import { IconButton } from './Button';
-import { Box, Touchable } from './elements';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props {
@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, isQuestion, children }: Props): ReactEle
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-scrim">
-        <Touchable
+        <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
@@ -42,15 +42,15 @@ export function Sheet({ title, onClose, isQuestion, children }: Props): ReactEle
           className="w-full max-w-[520px] shrink self-center rounded-t-lg bg-card"
         >
           <ScrollView keyboardShouldPersistTaps="handled">
-            <Box className="gap-2 px-3 pt-2" style={{ paddingBottom: bottom + 18 }}>
-              <Box className="flex-row items-center gap-1">
+            <View className="gap-2 px-3 pt-2" style={{ paddingBottom: bottom + 18 }}>
+              <View className="flex-row items-center gap-1">
                 <Text heading={2} size="lead" bold maxScale={1.5} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
-              </Box>
+              </View>
               {children}
-            </Box>
+            </View>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

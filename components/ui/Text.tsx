@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Letters } from './elements';
-import type { LettersProps } from './elements.types';
+import { Text as NativeText, type TextProps } from 'react-native';
 import { type Tone, TONES } from './tones';
 import { type Type, typeStyle } from './typeScale';
 
-interface Props extends LettersProps, Type {
+interface Props extends TextProps, Type {
   /** A glucose range is a tone too. */
   tone?: Tone;
   /** Makes it a heading of this level. */
@@ -15,7 +14,7 @@ interface Props extends LettersProps, Type {
 export function Text(props: Props): ReactElement {
   const { size, bold, figures, maxScale, tone = 'ink', heading, className = '', style, ...rest } = props;
   return (
-    <Letters
+    <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       maxFontSizeMultiplier={maxScale}

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { DAY_MS, startOfMinute } from '@/lib/domain/time';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { Button } from './Button';
 import { usePalette } from './palette';
 import type { WallTimePickerProps } from './wallTimePickerProps';

@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { remembering } from '@/lib/domain/remembering';
+import { memoize } from '@/lib/domain/memoize';
 import { FONTS } from '@/lib/platform/fonts';
 import { textLength } from '@/lib/platform/textScale';
 
@@ -16,8 +16,8 @@ export const TYPE_SCALE = {
 export type TextSize = keyof typeof TYPE_SCALE;
 
 /** A registered style is far cheaper to apply than a new object. */
-const sizeStyle = remembering((size: TextSize) =>
-  remembering((maxScale: number | undefined): TextStyle => {
+const sizeStyle = memoize((size: TextSize) =>
+  memoize((maxScale: number | undefined): TextStyle => {
     const { fontSize, lineHeight } = TYPE_SCALE[size];
     return StyleSheet.create({
       sized: { fontSize: textLength(fontSize, maxScale), lineHeight: textLength(lineHeight, maxScale) },

@@ -7,7 +7,7 @@ import { type CarbScale, shownCarbs } from './carbs';
 import type { Context } from './entry';
 import { failureCause } from './failure';
 import { GLUCOSE_DECIMALS, type GlucoseRange, type GlucoseUnit, rangeOf, shownGlucose } from './glucose';
-import { remembering } from './remembering';
+import { memoize } from './memoize';
 import type { Share } from './statistics';
 import type { Target } from './targets';
 import { type Day, DAY_MS, dayOf, MINUTE_MS, minuteOfDay, type Moment, startOfMinute } from './time';
@@ -83,7 +83,7 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
   const carbs = (grams: number): string =>
     number(shownCarbs(grams, units), carbUnit === 'bu' ? 1 : undefined);
   // Every row of a list asks for these words again, and a translation is slow to look up.
-  const datePattern = remembering((style: DateStyle) => t(`common.datePattern.${style}`));
+  const datePattern = memoize((style: DateStyle) => t(`common.datePattern.${style}`));
   const date = (day: Day, style: DateStyle): string =>
     formatDate(new UTCDateMini(day * DAY_MS), datePattern(style), {
       locale: DATE_LOCALES[language](),
@@ -116,15 +116,15 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     share: ({ count, percent }) => (count > 0 && percent === 0 ? '<1%' : `${percent}%`),
     glucoseWithUnit: (mgdl) => `${glucose(mgdl)}${NO_BREAK}${glucoseUnitName}`,
     range: (mgdl) => rangeOf(mgdl, glucoseUnit),
-    rangeName: remembering((range) => t(`common.range.${range}`)),
-    contextName: remembering((context) => t(`common.context.${context}`)),
+    rangeName: memoize((range) => t(`common.range.${range}`)),
+    contextName: memoize((context) => t(`common.context.${context}`)),
     target(target) {
       if (!target) return t('common.target.none');
       const high = glucose(target.highMgdl);
       return target.isUnder ? t('common.target.under', { high }) : `${glucose(target.lowMgdl)}–${high}`;
     },
     carbsWithUnit: (grams) => `${carbs(grams)}${NO_BREAK}${carbUnitName}`,
-    dose: remembering((count) => `${number(count)}${NO_BREAK}${t('common.insulinUnits', { count })}`),
+    dose: memoize((count) => `${number(count)}${NO_BREAK}${t('common.insulinUnits', { count })}`),
     time: (moment) => timeOfDay(minuteOfDay(moment)),
     dayName(day, today) {
       if (day === today) return t('common.today');

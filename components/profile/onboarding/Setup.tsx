@@ -1,13 +1,12 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { usualTargetSetIn } from '@/lib/domain/profile/region';
 import { lacksA1c } from '@/lib/domain/targets';
-import { useChangeSettings } from '@/lib/hooks/changeSettings';
-import { useDevice } from '@/lib/hooks/device';
+import { useChangeSettings } from '@/lib/hooks/profile/settings';
+import { useDevice } from '@/lib/hooks/core/device';
 import { useTargetChooser } from '@/lib/hooks/profile/targets';
 import { SectionLabel } from '../../ui/Card';
-import { Box } from '../../ui/elements';
 import { Text } from '../../ui/Text';
 import { Preferences } from '../Preferences';
 import { TargetPicker } from '../targets/TargetPicker';
@@ -29,12 +28,12 @@ export function Setup(): ReactElement {
 
   return (
     <Step ref={column} action={t('profile.onboarding.start')} onAction={start}>
-      <Box className="gap-0.5 px-1 pt-2">
+      <View className="gap-0.5 px-1 pt-2">
         <Text heading={1} size="headline" bold maxScale={1.3}>
           {t('profile.onboarding.setUp')}
         </Text>
         <Text tone="muted">{t('profile.onboarding.setUpHelp')}</Text>
-      </Box>
+      </View>
       <Preferences isBrief />
       <SectionLabel>{t('profile.pages.targets')}</SectionLabel>
       <TargetPicker {...chooser} a1cProblem={wasRefused ? t('profile.onboarding.a1cMissing') : undefined} />

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { type ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button';
-import { Box } from '../../ui/elements';
 import { Column, Page } from '../../ui/Screen';
 
 interface Props {
@@ -18,11 +17,11 @@ export function Step({ action, onAction, ref, children }: Props): ReactElement {
   return (
     <Page>
       <Column ref={ref}>{children}</Column>
-      <Box className="border-t border-divider bg-card" style={{ paddingBottom: bottom }}>
-        <Box className="w-full max-w-[720px] self-center p-2">
+      <View className="border-t border-divider bg-card" style={{ paddingBottom: bottom }}>
+        <View className="w-full max-w-[720px] self-center p-2">
           <Button label={action} maxScale={1.5} onPress={onAction} />
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usualUnitsIn } from '@/lib/domain/profile/region';
-import { useChangeSettings } from '@/lib/hooks/changeSettings';
-import { useDevice } from '@/lib/hooks/device';
-import { Box } from '../../ui/elements';
+import { useChangeSettings } from '@/lib/hooks/profile/settings';
+import { useDevice } from '@/lib/hooks/core/device';
 import { Text } from '../../ui/Text';
 import { AppMark } from '../AppMark';
 import { Disclaimers } from '../Disclaimers';
@@ -18,7 +18,7 @@ export function Welcome(): ReactElement {
       action={t('profile.onboarding.accept')}
       onAction={() => change({ disclaimerAccepted: true, ...usualUnitsIn(regionCode) })}
     >
-      <Box className="items-center gap-1 px-2 pt-4 pb-1">
+      <View className="items-center gap-1 px-2 pt-4 pb-1">
         <AppMark />
         <Text heading={1} size="headline" bold maxScale={1.3} className="pt-1 text-center">
           {t('common.appName')}
@@ -26,7 +26,7 @@ export function Welcome(): ReactElement {
         <Text tone="muted" className="text-center">
           {t('profile.onboarding.tagline')}
         </Text>
-      </Box>
+      </View>
       <Disclaimers />
     </Step>
   );

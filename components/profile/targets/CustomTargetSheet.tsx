@@ -8,7 +8,7 @@ import {
   type TargetEnd,
 } from '@/lib/domain/profile/customTarget';
 import type { Target } from '@/lib/domain/targets';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { useSetCustomTarget } from '@/lib/hooks/profile/targets';
 import { Button } from '../../ui/Button';
 import { LabelledInput } from '../../ui/Input';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Context, CONTEXTS } from '@/lib/domain/entry';
 import type { Targets } from '@/lib/domain/targets';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { LinkRow } from '../../ui/Rows';
 import { RowCard } from '../RowCard';
 import { CustomTargetSheet } from './CustomTargetSheet';

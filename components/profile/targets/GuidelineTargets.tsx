@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CONTEXTS } from '@/lib/domain/entry';
 import type { Targets } from '@/lib/domain/targets';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import { Card } from '../../ui/Card';
-import { Box } from '../../ui/elements';
 import { Text } from '../../ui/Text';
 import { FactRow } from '../FactRow';
 
@@ -15,14 +15,14 @@ export function GuidelineTargets({ targets }: { targets: Targets }): ReactElemen
   return (
     <Card testID="targets" title={t('profile.targets.inUnit', { unit: format.glucoseUnitName })}>
       {CONTEXTS.filter((context) => targets[context]).map((context) => (
-        <Box key={context}>
+        <View key={context}>
           <FactRow label={format.contextName(context)} value={format.target(targets[context])} />
           {targets[context]?.isAppDefault && (
             <Text size="small" tone="muted">
               {t('profile.targets.appDefault')}
             </Text>
           )}
-        </Box>
+        </View>
       ))}
       <Text size="small" tone="muted">
         {`${t('common.target.none')}: ${without.map((context) => format.contextName(context)).join(', ')}`}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { A1C_TARGETS, lacksA1c, targetsFor } from '@/lib/domain/targets';
-import { useFormat } from '@/lib/hooks/contexts';
+import { useFormat } from '@/lib/hooks/core/contexts';
 import type { TargetChooser } from '@/lib/hooks/profile/targets';
-import { useCustomTargets } from '@/lib/hooks/targets';
+import { useCustomTargets } from '@/lib/hooks/profile/targets';
 import { Card } from '../../ui/Card';
 import { Loaded } from '../../ui/Loaded';
 import { Problem } from '../../ui/Problem';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { TARGET_SETS, type TargetSet } from '@/lib/domain/targets';
-import { Box, Touchable } from '../../ui/elements';
+import { Pressable } from '../../ui/Pressable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { RowCard } from '../RowCard';
@@ -16,7 +17,7 @@ export function TargetSets({ value, onChange }: Props): ReactElement {
   return (
     <RowCard role="radiogroup" aria-label={t('profile.pages.targets')}>
       {TARGET_SETS.map((set) => (
-        <Touchable
+        <Pressable
           key={set}
           role="radio"
           aria-label={t(`profile.targets.sets.${set}`)}
@@ -29,13 +30,13 @@ export function TargetSets({ value, onChange }: Props): ReactElement {
             name={set === value ? 'checkmark-circle' : 'ellipse-outline'}
             tone={set === value ? 'accent' : 'muted'}
           />
-          <Box className="flex-1">
+          <View className="flex-1">
             <Text bold>{t(`profile.targets.sets.${set}`)}</Text>
             <Text size="small" tone="muted">
               {t(`profile.targets.setHelp.${set}`)}
             </Text>
-          </Box>
-        </Touchable>
+          </View>
+        </Pressable>
       ))}
     </RowCard>
   );

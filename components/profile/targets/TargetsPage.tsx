@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSettings } from '@/lib/hooks/contexts';
+import { useSettings } from '@/lib/hooks/core/contexts';
 import { useTargetChooser } from '@/lib/hooks/profile/targets';
 import { SourcesButton } from '../SourcesButton';
 import { TargetPicker } from './TargetPicker';

@@ -1,6 +1,6 @@
 import { foldText } from '../folding';
 import { tagsIn } from '../note';
-import { remembering } from '../remembering';
+import { memoize } from '../memoize';
 
 export interface TextPart {
   text: string;
@@ -8,7 +8,7 @@ export interface TextPart {
   isMatch: boolean;
 }
 
-const foldLetter = remembering(foldText);
+const foldLetter = memoize(foldText);
 
 /** Which of the text's UTF-16 units belong to a match. Folding changes lengths, so each is traced back. */
 function matchedUnits(text: string, foldedTerms: string[]): boolean[] {

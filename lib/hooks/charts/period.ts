@@ -4,8 +4,8 @@ import type { Period } from '../../domain/charts/period';
 import { dayParam } from '../../domain/diary/params';
 import type { PeriodLength } from '../../domain/settings';
 import type { Day } from '../../domain/time';
-import { useChangeSettings } from '../changeSettings';
-import { useSettings } from '../contexts';
+import { useChangeSettings } from '../profile/settings';
+import { useSettings } from '../core/contexts';
 
 /** A write holds up the reads behind it, so the length is saved once the new period has been asked for. */
 const SAVE_AFTER_MS = 400;

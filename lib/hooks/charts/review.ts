@@ -6,9 +6,9 @@ import { type Period, spanOf } from '../../domain/charts/period';
 import type { Review } from '../../domain/charts/review';
 import type { Topic } from '../../storage/database';
 import { readReview } from '../../storage/review';
-import { useDiary, useFormat } from '../contexts';
-import { type Live, useLiveQuery } from '../live';
-import { useNow } from '../now';
+import { useDiary, useFormat } from '../core/contexts';
+import { type Live, useLiveQuery } from '../core/live';
+import { useNow } from '../core/now';
 
 const TOPICS: Topic[] = ['entries', 'medications'];
 

@@ -4,7 +4,7 @@ import { firstReach, type Reach } from '../../domain/diary/reach';
 import type { Day, DaySpan } from '../../domain/time';
 import { daysWithEntries } from '../../storage/diaryDays';
 import { readStretch } from '../../storage/stretch';
-import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from '../live';
+import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from '../core/live';
 
 /** The last stretch stays on screen until the next is read, and is then forgotten. */
 function stretchQuery(reach: Reach, openDays: Day[]): LiveQuery<Stretch> {

@@ -4,9 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { DayTotals } from '../../domain/totals';
 import { dailyTotals } from '../../storage/logged';
 import { newestReadings, type ReadingEntry, readingSeries } from '../../storage/readings';
-import { useLastDoses } from '../lastDoses';
-import { type Live, type LiveQuery, useLiveQuery } from '../live';
-import { useNow, useToday } from '../now';
+import { useLastDoses } from './lastDoses';
+import { type Live, type LiveQuery, useLiveQuery } from '../core/live';
+import { useNow, useToday } from '../core/now';
 
 /** The latest reading and the one before it. */
 export const LATEST_READINGS: LiveQuery<ReadingEntry[]> = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Day } from '../../domain/time';
-import { useDiary } from '../contexts';
-import { useToday } from '../now';
+import { useDiary } from '../core/contexts';
+import { useToday } from '../core/now';
 import { useLatestReadings } from './summary';
 
 /** One trip to a place in the diary. Going to the same day twice is two visits. */

@@ -1,5 +1,5 @@
-import { translator } from '../device';
-import { ask } from '../questions';
+import { translator } from '../core/device';
+import { ask } from '../core/questions';
 import { unsavedDraft, useEditor } from './session';
 
 /** True at once if nothing would be lost, and otherwise once the user agrees. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { createFormatter, type Formatter, type Units } from '../../domain/format';
-import { useFormat } from '../contexts';
+import { useFormat } from '../core/contexts';
 import { useDraft } from './session';
 
 export function useFormatIn(): (units: Units) => Formatter {

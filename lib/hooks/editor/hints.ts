@@ -5,8 +5,8 @@ import type { Context } from '../../domain/entry';
 import { HOUR_MS, minuteOfDay, type Moment } from '../../domain/time';
 import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
 import { newestReadings } from '../../storage/readings';
-import { useLiveQuery } from '../live';
-import { useNow } from '../now';
+import { useLiveQuery } from '../core/live';
+import { useNow } from '../core/now';
 import { useDraft, useEditor } from './session';
 
 // These only save taps. Where one fails to load, the editor works without it.

@@ -7,10 +7,12 @@ import { dayAndTime } from '../../domain/format';
 import { dayOf } from '../../domain/time';
 import { momentIn } from '../../domain/zone';
 import { onLeavingApp } from '../../platform/foreground';
-import { useDiary, useFormat } from '../contexts';
-import { useNow } from '../now';
-import { ask } from '../questions';
-import { beginNewEntry, editDraft, isDraftOld, unsavedDraft, useEditor } from './session';
+import type { Database } from '../../storage/database';
+import { readDraft } from '../../storage/draft';
+import { useDiary, useFormat } from '../core/contexts';
+import { useNow } from '../core/now';
+import { ask } from '../core/questions';
+import { beginNewEntry, beginSession, editDraft, isDraftOld, unsavedDraft, useEditor } from './session';
 
 /** Fast typing makes one write, not one a key. */
 const PAUSE_MS = 200;
@@ -72,4 +74,10 @@ export function useDraftKeeping(): void {
       else editDraft([], (unchanged) => unchanged);
     });
   }, [now, diary, format, t]);
+}
+
+/** Reopens what was being typed when the app last stopped. */
+export async function restoreDraft(db: Database): Promise<void> {
+  const kept = await db.read(readDraft);
+  if (kept) beginSession(kept.draft, { changedAtMs: kept.changedAtMs });
 }

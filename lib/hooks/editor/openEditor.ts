@@ -1,8 +1,8 @@
 import { startDraft } from '../../domain/editor/draft';
 import { entryById } from '../../storage/entries';
-import { useDiary, useFormat } from '../contexts';
-import { translator } from '../device';
-import { showNotice } from '../notices';
+import { useDiary, useFormat } from '../core/contexts';
+import { translator } from '../core/device';
+import { showNotice } from '../core/notices';
 import { mayDropDraft } from './closeEditor';
 import { showEditor } from './placement';
 import {

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { startDraft } from '../../domain/editor/draft';
-import { useFormat } from '../contexts';
+import { useFormat } from '../core/contexts';
 import { beginSession, useEditor } from './session';
 
 /** Gives an editor with nothing in hand a blank draft: on mounting, in new units, and when `again` changes. */

@@ -9,7 +9,7 @@ import {
 } from '../../domain/editor/draft';
 import type { DraftProblems, ProblemPlace } from '../../domain/editor/resolve';
 import type { Context } from '../../domain/entry';
-import { deviceClock } from '../device';
+import { deviceClock } from '../core/device';
 
 export interface NewEntryRequest {
   context?: Context;

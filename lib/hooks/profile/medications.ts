@@ -2,8 +2,8 @@ import { keepPreviousData, useMutation, type UseMutationResult, useQuery } from 
 import { removeMedication, saveMedication } from '../../actions/profile/medications';
 import type { Medication } from '../../domain/medication';
 import { type KnownInsulin, MedicationNames } from '../../domain/profile/medicationNames';
-import { attempt } from '../attempt';
-import { useDiary } from '../contexts';
+import { attempt } from '../core/attempt';
+import { useDiary } from '../core/contexts';
 
 /** A slow or failed look-up offers nothing, and so never holds up a save. */
 export function useInsulinsLike(text: string): KnownInsulin[] {

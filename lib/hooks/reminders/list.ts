@@ -5,9 +5,9 @@ import type { Records, Reminder } from '../../domain/reminders/reminder';
 import { MAX_REQUESTS } from '../../domain/reminders/room';
 import { haptics } from '../../platform/haptics';
 import { reminderRecords } from '../../storage/reminders';
-import { useDiary, useFormat } from '../contexts';
-import { type Live, useLiveQuery } from '../live';
-import { showNotice } from '../notices';
+import { useDiary, useFormat } from '../core/contexts';
+import { type Live, useLiveQuery } from '../core/live';
+import { showNotice } from '../core/notices';
 import { useAskToRing } from './permission';
 
 export function useReminderRecords(): Live<Records> {

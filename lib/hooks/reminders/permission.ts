@@ -2,10 +2,10 @@ import type { Diary } from '../../actions/diary';
 import { claimExactAlarmOffer } from '../../actions/reminders/onlyOnce';
 import { prepareScheduler } from '../../actions/reminders/replan';
 import { scheduler } from '../../platform/reminders/scheduler';
-import { useDiary } from '../contexts';
-import { translator } from '../device';
-import { showNotice } from '../notices';
-import { ask } from '../questions';
+import { useDiary } from '../core/contexts';
+import { translator } from '../core/device';
+import { showNotice } from '../core/notices';
+import { ask } from '../core/questions';
 import { replan } from './replanning';
 
 const { t } = translator;

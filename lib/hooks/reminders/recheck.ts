@@ -5,10 +5,10 @@ import type { Moment } from '../../domain/time';
 import { momentIn } from '../../domain/zone';
 import { loggedEntries } from '../../storage/logged';
 import { allFollowUps } from '../../storage/reminders';
-import { attempt } from '../attempt';
-import { useDiary } from '../contexts';
-import { useLiveQuery } from '../live';
-import { useNow } from '../now';
+import { attempt } from '../core/attempt';
+import { useDiary } from '../core/contexts';
+import { useLiveQuery } from '../core/live';
+import { useNow } from '../core/now';
 import { useAskToRing } from './permission';
 
 interface Recheck {

@@ -7,9 +7,9 @@ import { ringsSince } from '../../domain/reminders/plan';
 import { onLeavingApp, onReturnToApp } from '../../platform/foreground';
 import { scheduler } from '../../platform/reminders/scheduler';
 import type { Topic } from '../../storage/database';
-import { useDiary } from '../contexts';
-import { translator, useDevice } from '../device';
-import { showNotice } from '../notices';
+import { useDiary } from '../core/contexts';
+import { translator, useDevice } from '../core/device';
+import { showNotice } from '../core/notices';
 import { hideRing, showRing, useDelivery } from './delivery';
 
 const TOPICS: Topic[] = ['entries', 'medications', 'reminders'];

@@ -5,10 +5,10 @@ import { claimResponse } from '../../actions/reminders/onlyOnce';
 import type { Ring } from '../../domain/reminders/reminder';
 import type { RingResponse } from '../../platform/reminders/contract';
 import { scheduler } from '../../platform/reminders/scheduler';
-import { attempt } from '../attempt';
-import { useDiary, useFormat } from '../contexts';
+import { attempt } from '../core/attempt';
+import { useDiary, useFormat } from '../core/contexts';
 import { useOpenEditor } from '../editor/openEditor';
-import { showNotice } from '../notices';
+import { showNotice } from '../core/notices';
 import { hideRing, showRing } from './delivery';
 import { replan } from './replanning';
 

@@ -1,6 +1,6 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { startOpening } from '@/lib/hooks/startup';
+import { startOpening } from '@/lib/hooks/core/startup';
 import { openSqlite } from '@/lib/platform/sqlite';
 import { writeSettings } from '@/lib/storage/settings';
 import { BASAL, NOW, openTestDiary, RAPID } from '@/tests/support/diary';

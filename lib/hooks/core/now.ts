@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { type Day, dayOf, MINUTE_MS, type Moment, startOfMinute } from '../domain/time';
-import { momentIn } from '../domain/zone';
-import { onReturnToApp } from '../platform/foreground';
+import { type Day, dayOf, MINUTE_MS, type Moment, startOfMinute } from '../../domain/time';
+import { momentIn } from '../../domain/zone';
+import { onReturnToApp } from '../../platform/foreground';
 import { deviceClock, refreshDevice } from './device';
 
 function thisMinute(): Moment {

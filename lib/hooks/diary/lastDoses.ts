@@ -1,6 +1,6 @@
-import { type Dose, lastDoseOfEachKind } from '../domain/doses';
-import { newestDoses } from '../storage/doses';
-import { type Live, useLiveQuery } from './live';
+import { type Dose, lastDoseOfEachKind } from '../../domain/doses';
+import { newestDoses } from '../../storage/doses';
+import { type Live, useLiveQuery } from '../core/live';
 
 export function useLastDoses(): Live<Dose[]> {
   return useLiveQuery({

@@ -1,11 +1,11 @@
-import { deleteEntry, PURGE_AFTER_MS, purgeEntries, restoreEntry } from '../actions/deleteEntry';
-import type { Diary } from '../actions/diary';
-import type { Entry } from '../domain/entry';
-import { haptics } from '../platform/haptics';
-import { attempt } from './attempt';
-import { useDiary, useFormat } from './contexts';
-import { translator } from './device';
-import { showNotice } from './notices';
+import { deleteEntry, PURGE_AFTER_MS, purgeEntries, restoreEntry } from '../../actions/deleteEntry';
+import type { Diary } from '../../actions/diary';
+import type { Entry } from '../../domain/entry';
+import { haptics } from '../../platform/haptics';
+import { attempt } from '../core/attempt';
+import { useDiary, useFormat } from '../core/contexts';
+import { translator } from '../core/device';
+import { showNotice } from '../core/notices';
 
 /** An entry that was brought back and deleted again is purged by its newest offer alone. */
 const newestOffers = new Map<string, () => void>();

@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { purgeEntries } from '../actions/deleteEntry';
-import { createFormatter } from '../domain/format';
-import { clearSharedFiles } from '../platform/files/sharing';
-import { allMedications } from '../storage/medications';
-import { readSettings } from '../storage/settings';
+import { purgeEntries } from '../../actions/deleteEntry';
+import { createFormatter } from '../../domain/format';
+import { clearSharedFiles } from '../../platform/files/sharing';
+import { allMedications } from '../../storage/medications';
+import { readSettings } from '../../storage/settings';
 import { DiaryContext, FormatContext, MedicationsContext, SettingsContext } from './contexts';
 import { useDevice } from './device';
 import { createLiveQueries, refreshOnWrites, useLiveQuery } from './live';

@@ -1,10 +1,10 @@
-import '../platform/plurals';
+import '../../platform/plurals';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { createTranslator } from '@/locales';
-import type { Clock } from '../domain/time';
-import { type Device, readDevice } from '../platform/device';
-import { onReturnToApp } from '../platform/foreground';
+import type { Clock } from '../../domain/time';
+import { type Device, readDevice } from '../../platform/device';
+import { onReturnToApp } from '../../platform/foreground';
 
 /** The phone's language, zone and conventions, read again on each return to the app. */
 export const useDevice = create<Device>(readDevice);

@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
-import type { ReadingSeries } from '../domain/readings';
-import { mealSpan } from '../domain/search/meal';
-import { type Found, isBlank, type Search } from '../domain/search/search';
-import { readingSeries } from '../storage/readings';
-import { findEntries, type SearchScope } from '../storage/search';
-import { useFormat, useMedications } from './contexts';
-import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from './live';
+import type { ReadingSeries } from '../../domain/readings';
+import { mealSpan } from '../../domain/search/meal';
+import { type Found, isBlank, type Search } from '../../domain/search/search';
+import { readingSeries } from '../../storage/readings';
+import { findEntries, type SearchScope } from '../../storage/search';
+import { useFormat, useMedications } from '../core/contexts';
+import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from '../core/live';
 
 const FIRST_LIMIT = 25;
 

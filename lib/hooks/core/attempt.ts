@@ -1,5 +1,5 @@
-import { failureCause } from '../domain/failure';
-import { haptics } from '../platform/haptics';
+import { failureCause } from '../../domain/failure';
+import { haptics } from '../../platform/haptics';
 import { translator } from './device';
 import { showNotice } from './notices';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { exportCsv } from '../actions/csv/exportCsv';
-import { importCsv } from '../actions/csv/importCsv';
-import { CsvRefusal } from '../domain/csv/refusal';
-import { describeImport, describeRefusal } from '../domain/csv/report';
-import { csvFiles } from '../platform/files/csvFiles';
-import { useDiary, useFormat } from './contexts';
+import { exportCsv } from '../../actions/csv/exportCsv';
+import { importCsv } from '../../actions/csv/importCsv';
+import { CsvRefusal } from '../../domain/csv/refusal';
+import { describeImport, describeRefusal } from '../../domain/csv/report';
+import { csvFiles } from '../../platform/files/csvFiles';
+import { useDiary, useFormat } from '../core/contexts';
 
 export type CsvStatus =
   | { phase: 'idle' | 'picking' }

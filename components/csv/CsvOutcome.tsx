@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCsvStatus } from '@/lib/hooks/csv';
+import { View } from 'react-native';
+import { useCsvStatus } from '@/lib/hooks/csv/import';
 import { announce } from '@/lib/platform/screenReader';
-import { Box } from '../ui/elements';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
 function Progress({ label, percent }: { label: string; percent: number }): ReactElement {
   return (
-    <Box
+    <View
       accessible
       role="progressbar"
       aria-label={label}
@@ -18,24 +18,24 @@ function Progress({ label, percent }: { label: string; percent: number }): React
       className="gap-1"
     >
       <Text size="small" bold figures>{`${label}… ${percent}%`}</Text>
-      <Box className="h-1 overflow-hidden rounded-full bg-divider">
-        <Box className="h-1 rounded-full bg-accent" style={{ width: `${percent}%` }} />
-      </Box>
-    </Box>
+      <View className="h-1 overflow-hidden rounded-full bg-divider">
+        <View className="h-1 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
   );
 }
 
 function Report({ summary, details }: { summary: string; details: string[] }): ReactElement {
   useEffect(() => announce(summary), [summary]);
   return (
-    <Box role="status" testID="csv-report" className="gap-1 rounded-sm bg-well p-2">
+    <View role="status" testID="csv-report" className="gap-1 rounded-sm bg-well p-2">
       <Text bold>{summary}</Text>
       {details.map((line) => (
         <Text key={line} size="small">
           {line}
         </Text>
       ))}
-    </Box>
+    </View>
   );
 }
 

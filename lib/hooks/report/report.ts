@@ -3,9 +3,8 @@ import { type ReportRequest, sendReport } from '../../actions/sendReport';
 import type { Period } from '../../domain/charts/period';
 import { printer } from '../../platform/print/printer';
 import { WindowBlockedError } from '../../platform/print/printer.types';
-import { useDiary } from '../contexts';
-import { dismissNotice, showNotice } from '../notices';
-import { useWording } from './wording';
+import { useDiary, useWording } from '../core/contexts';
+import { dismissNotice, showNotice } from '../core/notices';
 
 export interface ReportSender {
   /** Android refuses a second share sheet while one is open. */

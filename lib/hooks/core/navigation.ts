@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import type { Day, Span } from '../domain/time';
+import type { Day, Span } from '../../domain/time';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();

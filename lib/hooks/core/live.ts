@@ -6,7 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Database, Sql, Topic } from '../storage/database';
+import type { Database, Sql, Topic } from '../../storage/database';
 import { useDiary } from './contexts';
 
 declare module '@tanstack/react-query' {

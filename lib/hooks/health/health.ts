@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { type HealthProblem, switchHealth } from '../actions/health/access';
-import { keepInSync } from '../actions/health/keepInSync';
-import type { HealthAccess } from '../domain/health';
-import { onReturnToApp } from '../platform/foreground';
-import { healthStore } from '../platform/health/healthStore';
-import type { HealthAvailability } from '../platform/health/healthStore.types';
-import { attempt } from './attempt';
-import { useDiary } from './contexts';
-import { translator } from './device';
-import { showNotice } from './notices';
+import { type HealthProblem, switchHealth } from '../../actions/health/access';
+import { keepInSync } from '../../actions/health/keepInSync';
+import type { HealthAccess } from '../../domain/health';
+import { onReturnToApp } from '../../platform/foreground';
+import { healthStore } from '../../platform/health/healthStore';
+import type { HealthAvailability } from '../../platform/health/healthStore.types';
+import { attempt } from '../core/attempt';
+import { useDiary } from '../core/contexts';
+import { translator } from '../core/device';
+import { showNotice } from '../core/notices';
 
 /** What went wrong with each switch the last time it was used. */
 export const useHealthProblems = create<Record<HealthAccess, HealthProblem | null>>(() => ({

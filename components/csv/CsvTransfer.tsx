@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { dayAndTime } from '@/lib/domain/format';
 import { momentIn } from '@/lib/domain/zone';
-import { useFormat, useSettings } from '@/lib/hooks/contexts';
-import { useCsvStatus, useExportCsv, useImportCsv } from '@/lib/hooks/csv';
-import { useDevice } from '@/lib/hooks/device';
-import { useToday } from '@/lib/hooks/now';
+import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
+import { useCsvStatus, useExportCsv, useImportCsv } from '@/lib/hooks/csv/import';
+import { useDevice } from '@/lib/hooks/core/device';
+import { useToday } from '@/lib/hooks/core/now';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Box } from '../ui/elements';
 import { Text } from '../ui/Text';
 import { CsvOutcome } from './CsvOutcome';
 
@@ -32,7 +32,7 @@ export function CsvTransfer(): ReactElement {
           ? t('csv.neverExported')
           : t('csv.lastExport', { when: dayAndTime(format, momentIn(timeZone, lastExport), today) })}
       </Text>
-      <Box className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button label={t('csv.export')} disabled={isBusy} onPress={exportCsv} className="grow" />
         <Button
           look="outline"
@@ -41,7 +41,7 @@ export function CsvTransfer(): ReactElement {
           onPress={importCsv}
           className="grow"
         />
-      </Box>
+      </View>
       <CsvOutcome />
     </Card>
   );

@@ -1,8 +1,9 @@
 import { type Context, createContext, use } from 'react';
-import type { Diary } from '../actions/diary';
-import type { Formatter } from '../domain/format';
-import type { Medication } from '../domain/medication';
-import type { Settings } from '../domain/settings';
+import { useTranslation } from 'react-i18next';
+import type { Diary } from '../../actions/diary';
+import type { Formatter, Wording } from '../../domain/format';
+import type { Medication } from '../../domain/medication';
+import type { Settings } from '../../domain/settings';
 
 export const DiaryContext = createContext<Diary | null>(null);
 export const SettingsContext = createContext<Settings | null>(null);
@@ -31,4 +32,8 @@ export function useMedications(): Medication[] {
 
 export function useFormat(): Formatter {
   return useProvided(FormatContext);
+}
+
+export function useWording(): Wording {
+  return { t: useTranslation().t, format: useFormat() };
 }

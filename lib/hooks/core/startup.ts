@@ -1,17 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import type { Diary } from '../actions/diary';
-import type { Medication } from '../domain/medication';
-import type { Settings } from '../domain/settings';
-import { holdDiaryLock } from '../platform/diaryLock';
-import { loadFonts } from '../platform/fonts';
-import { openSqlite } from '../platform/sqlite';
-import { readDraft } from '../storage/draft';
-import { allMedications } from '../storage/medications';
-import { openDiaryDatabase } from '../storage/open';
-import { readSettings } from '../storage/settings';
+import type { Diary } from '../../actions/diary';
+import type { Medication } from '../../domain/medication';
+import type { Settings } from '../../domain/settings';
+import { holdDiaryLock } from '../../platform/diaryLock';
+import { loadFonts } from '../../platform/fonts';
+import { openSqlite } from '../../platform/sqlite';
+import { allMedications } from '../../storage/medications';
+import { openDiaryDatabase } from '../../storage/open';
+import { readSettings } from '../../storage/settings';
 import { deviceClock } from './device';
-import { beginSession } from './editor/session';
+import { restoreDraft } from '../editor/keepDraft';
 
 export interface OpenedDiary {
   diary: Diary;
@@ -27,12 +26,11 @@ type Startup =
 async function openDiary(onWaiting: () => void): Promise<OpenedDiary> {
   await holdDiaryLock(onWaiting);
   const db = await openDiaryDatabase(await openSqlite());
-  const [settings, medications, kept] = await Promise.all([
+  const [settings, medications] = await Promise.all([
     db.read(readSettings),
     db.read(allMedications),
-    db.read(readDraft),
+    restoreDraft(db),
   ]);
-  if (kept) beginSession(kept.draft, { changedAtMs: kept.changedAtMs });
   return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
 }
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { countUse } from '../actions/sideEffects';
-import type { UsageEvent } from '../domain/usage';
+import { countUse } from '../../actions/sideEffects';
+import type { UsageEvent } from '../../domain/usage';
 import { useDiary } from './contexts';
 
 /** Counts each time the calling screen comes to the front. */
