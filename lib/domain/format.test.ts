@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { valuesAt } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
+import { isolate } from './format';
+import { shareOf } from './statistics';
 import { dayOf, MINUTE_MS } from './time';
 
 const { format: english } = testFormat();
@@ -60,5 +62,24 @@ test('ages', () => {
     '1 h ago',
     '4 h 48 min ago',
     '2 days ago',
+  ]);
+});
+
+test.each([
+  [287, 288, '>99%'],
+  [1, 288, '<1%'],
+  [1, 3, '33%'],
+  [0, 3, '0%'],
+  [3, 3, '100%'],
+])('%i of %i is %s', (count, total, shown) => {
+  expect(english.share(shareOf(count, total))).toBe(shown);
+});
+
+test('text beside a number cannot turn the number round', () => {
+  expect(['Fiasp', 'Левемир', 'Fi\u202easp', 'a\u2069نوفو'].map(isolate)).toEqual([
+    'Fiasp',
+    'Левемир',
+    'Fiasp',
+    '\u200e\u2068aنوفو\u2069',
   ]);
 });

@@ -34,6 +34,7 @@ export interface Formatter extends Conventions, Units {
   number(value: number, decimals?: number): string;
   /** A whole number with its thousands grouped. */
   count(value: number): string;
+  /** 0% and 100% only where they are exact. */
   share(share: Share): string;
   glucose(mgdl: number): string;
   glucoseWithUnit(mgdl: number): string;
@@ -52,6 +53,8 @@ export interface Formatter extends Conventions, Units {
   date(day: Day, style: DateStyle): string;
   /** "Today", "Yesterday", or the date, with its year unless it is this year's. */
   dayName(day: Day, today: Day): string;
+  /** "40 min", "2 h", "1 h 45 min". */
+  duration(ms: number): string;
   /** "12 min ago", "4 h 48 min ago", "3 days ago". */
   age(atMs: number, nowMs: number): string;
   /** The cause of a failed read or write, and what to do about it. */
@@ -97,6 +100,13 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     return `${hour % 12 || 12}:${minute}${NO_BREAK}${hour < 12 ? 'AM' : 'PM'}`;
   }
 
+  function duration(ms: number): string {
+    const total = Math.round(ms / MINUTE_MS);
+    const [hours, minutes] = [Math.floor(total / 60), total % 60];
+    if (hours === 0) return t('common.duration.minutes', { minutes });
+    return t(`common.duration.${minutes === 0 ? 'hours' : 'hoursMinutes'}`, { hours, minutes });
+  }
+
   return {
     language,
     decimalMark,
@@ -113,7 +123,10 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     timeOfDay,
     // A comma would read as a decimal mark wherever it is one.
     count: (value) => String(value).replace(/\B(?=(\d{3})+$)/g, decimalMark === ',' ? NO_BREAK : ','),
-    share: ({ count, percent }) => (count > 0 && percent === 0 ? '<1%' : `${percent}%`),
+    share({ count, total, percent }) {
+      if (percent === 0 && count > 0) return '<1%';
+      return percent === 100 && count < total ? '>99%' : `${percent}%`;
+    },
     glucoseWithUnit: (mgdl) => `${glucose(mgdl)}${NO_BREAK}${glucoseUnitName}`,
     range: (mgdl) => rangeOf(mgdl, glucoseUnit),
     rangeName: memoize((range) => t(`common.range.${range}`)),
@@ -131,13 +144,12 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
       if (day === today - 1) return t('common.yesterday');
       return date(day, yearOf(day) === yearOf(today) ? 'weekdayDayMonth' : 'full');
     },
+    duration,
     age(atMs, nowMs) {
-      const elapsed = (startOfMinute(nowMs) - startOfMinute(atMs)) / MINUTE_MS;
-      const [hours, minutes] = [Math.floor(elapsed / 60), elapsed % 60];
-      if (elapsed < 1) return t('common.age.now');
-      if (hours < 1) return t('common.age.minutes', { minutes });
-      if (hours >= 48) return t('common.age.days', { count: Math.floor(hours / 24) });
-      return t(minutes === 0 ? 'common.age.hours' : 'common.age.hoursMinutes', { hours, minutes });
+      const elapsedMs = startOfMinute(nowMs) - startOfMinute(atMs);
+      if (elapsedMs < MINUTE_MS) return t('common.age.now');
+      if (elapsedMs < 2 * DAY_MS) return t('common.age.ago', { duration: duration(elapsedMs) });
+      return t('common.age.days', { count: Math.floor(elapsedMs / DAY_MS) });
     },
     failure: (error) => t(`common.failure.${failureCause(error)}`),
   };
@@ -146,4 +158,15 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
 /** "Today, 12:29". */
 export function dayAndTime(format: Formatter, moment: Moment, today: Day): string {
   return `${format.dayName(dayOf(moment), today)}, ${format.time(moment)}`;
+}
+
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** For users' text beside a number, which a name in Arabic or a stray control character would reorder. */
+export function isolate(text: string): string {
+  const plain = text.replace(DIRECTION_CONTROLS, '');
+  // The leading mark keeps a line that starts with the text running left to right.
+  return RIGHT_TO_LEFT.test(plain) ? `\u200e\u2068${plain}\u2069` : plain;
 }

@@ -68,22 +68,16 @@ export function glucoseStatistics(series: ReadingSeries, unit: GlucoseUnit): Glu
 
 export interface Share {
   count: number;
-  /** Whole. It can be 0 while the count is not. */
+  total: number;
+  /** Whole, and rounded by itself so that it can be checked by hand. */
   percent: number;
 }
 
-/** Whole percentages that add up to 100, by largest remainder. */
+export function shareOf(count: number, total: number): Share {
+  return { count, total, percent: Math.round((count * 100) / total) };
+}
+
 export function rangeShares({ rangeCounts, count }: GlucoseStatistics): Record<GlucoseRange, Share> {
-  const parts = GLUCOSE_RANGES.map((range) => ({
-    range,
-    count: rangeCounts[range],
-    percent: Math.floor((rangeCounts[range] * 100) / count),
-    remainder: (rangeCounts[range] * 100) % count,
-  }));
-  const missing = parts.reduce((left, { percent }) => left - percent, 100);
-  for (const part of [...parts].sort((a, b) => b.remainder - a.remainder).slice(0, missing)) part.percent++;
-  return Object.fromEntries(parts.map(({ range, count, percent }) => [range, { count, percent }])) as Record<
-    GlucoseRange,
-    Share
-  >;
+  const shares = GLUCOSE_RANGES.map((range) => [range, shareOf(rangeCounts[range], count)]);
+  return Object.fromEntries(shares);
 }

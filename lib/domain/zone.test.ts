@@ -38,3 +38,13 @@ test.each([
 ])('a wall time %s', (_, wall, instant) => {
   expect(momentOfWallTime('Europe/Berlin', Date.parse(`${wall}Z`)).atMs).toBe(Date.parse(instant));
 });
+
+test.each([
+  ['GMT+03:00', 180],
+  ['GMT-03:30', -210],
+  ['GMT+5', 300],
+  ['GMT-00:00', 0],
+  ['Etc/GMT+3', -180],
+])('a phone in the zone %s is %i minutes from UTC', (zone, offsetMin) => {
+  expect(momentIn(zone, 1_800_000_000_000).offsetMin).toBe(offsetMin);
+});

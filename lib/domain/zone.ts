@@ -21,7 +21,13 @@ function wallFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+/** Android can name its zone by an offset, as in GMT+03:00, which Intl refuses. */
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d{1,2}):?(\d\d)?$/;
+
 function printedOffset(timeZone: string, atMs: number): number {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(timeZone) ?? [];
+  if (sign) return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) || 0;
+
   const fields = wallFormat(timeZone).format(atMs).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = fields.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE_MS - Math.floor(atMs / MINUTE_MS);

@@ -4,6 +4,8 @@ import type { Conventions, Language } from '../domain/format';
 export interface Device extends Conventions {
   timeZone: string;
   regionCode: string | null;
+  /** 1 is Monday and 7 is Sunday. */
+  firstWeekday: number;
 }
 
 function isLanguage(code: string | null): code is Language {
@@ -14,7 +16,7 @@ function isLanguage(code: string | null): code is Language {
 export function readDevice(): Device {
   const locales = getLocales();
   const [{ languageTag, decimalSeparator, regionCode }] = locales;
-  const [{ timeZone, uses24hourClock }] = getCalendars();
+  const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   return {
     language: locales.map(({ languageCode }) => languageCode).find(isLanguage) ?? 'en',
     decimalMark: decimalSeparator === ',' ? ',' : '.',
@@ -23,5 +25,7 @@ export function readDevice(): Device {
       uses24hourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
     timeZone: timeZone ?? 'UTC',
     regionCode,
+    // The system counts from Sunday.
+    firstWeekday: firstWeekday ? firstWeekday - 1 || 7 : 1,
   };
 }

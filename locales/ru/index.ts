@@ -1,3 +1,4 @@
+import backup from './backup.json';
 import charts from './charts.json';
 import common from './common.json';
 import csv from './csv.json';
@@ -7,6 +8,20 @@ import health from './health.json';
 import profile from './profile.json';
 import reminders from './reminders.json';
 import report from './report.json';
+import review from './review.json';
 import search from './search.json';
 
-export const ru = { charts, common, csv, diary, editor, health, profile, reminders, report, search };
+export const ru = {
+  backup,
+  charts,
+  common,
+  csv,
+  diary,
+  editor,
+  health,
+  profile,
+  reminders,
+  report,
+  review,
+  search,
+};

@@ -2,7 +2,7 @@ import { mean, sum } from 'd3-array';
 import { type Context, CONTEXTS } from '../entry';
 import type { Wording } from '../format';
 import type { GlucoseUnit } from '../glucose';
-import type { Share } from '../statistics';
+import { type Share, shareOf } from '../statistics';
 import { placeAgainst, type Target, type Targets } from '../targets';
 import type { Review } from './review';
 import { readingCount } from './wording';
@@ -20,8 +20,11 @@ export interface ContextAverage {
 function compared(readings: number[], target: Target, unit: GlucoseUnit): ContextAverage['against'] {
   const count = readings.filter((mgdl) => placeAgainst(target, mgdl, unit) === 'within').length;
   // "100%" would hide the one reading in hundreds that was outside.
-  const percent = count === readings.length ? 100 : Math.min(99, Math.round((count * 100) / readings.length));
-  return { target, place: placeAgainst(target, mean(readings)!, unit), within: { count, percent } };
+  return {
+    target,
+    place: placeAgainst(target, mean(readings)!, unit),
+    within: shareOf(count, readings.length),
+  };
 }
 
 /** Only the contexts that have readings. */

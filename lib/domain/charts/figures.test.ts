@@ -53,7 +53,7 @@ test.each([
   const { t, format } = testFormat({ glucoseUnit });
   const { ranges } = keyFigures(await reviewOf(entries), { t, format });
   expect(ranges.map((row) => row.limits)).toEqual(limits);
-  expect(ranges.map(format.share)).toEqual(['<1%', '0%', '100%', '0%', '0%']);
+  expect(ranges.map(format.share)).toEqual(['<1%', '0%', '>99%', '0%', '0%']);
 });
 
 test('contexts are averaged against their targets, and readings without one are named', async () => {

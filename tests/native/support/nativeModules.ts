@@ -24,6 +24,7 @@ jest.mock('@/lib/platform/device', () => ({
     uses24Hours: true,
     timeZone: 'Europe/Berlin',
     regionCode: 'GB',
+    firstWeekday: 1,
   }),
 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
