@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCsvStatus } from '@/lib/hooks/csv/import';
+import { useCsvStatus } from '@/lib/hooks/csv/status';
 import { announce } from '@/lib/platform/screenReader';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';

@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { useExportCsv } from '@/lib/hooks/csv/import';
+import { useExportCsv } from '@/lib/hooks/csv/export';
 import { CsvOutcome } from '../csv/CsvOutcome';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

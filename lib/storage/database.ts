@@ -3,7 +3,8 @@ import type { SqlConnection } from '../platform/sqlConnection';
 export type Sql = SqlConnection;
 
 /** What a write changed, and so which live queries must run again. */
-export type Topic = 'entries' | 'medications' | 'settings' | 'reminders' | 'health' | 'usage';
+export type Topic =
+  'entries' | 'medications' | 'settings' | 'reminders' | 'health' | 'usage' | 'backup' | 'imports';
 
 export interface Database {
   /** Sees only whole, committed writes. `work` must not call `read` or `write` itself. */

@@ -22,23 +22,16 @@ const VALUE_COLUMNS = [
   'note_tags',
 ];
 
-function valueCells(values: EntryValues): SqlValue[] {
-  const { atMs, offsetMin, glucoseMgdl, context, carbsGrams, insulinUnits, medicationId, note } = values;
+/** For the columns `note`, `note_folded` and `note_tags`. */
+export function noteCells(note: string): string[] {
   const folded = note && foldText(note);
   const tags = tagsIn(folded).map(({ tag }) => tag);
-  const tagList = tags.length > 0 ? ` ${tags.join(' ')} ` : '';
-  return [
-    atMs,
-    offsetMin,
-    glucoseMgdl,
-    context,
-    carbsGrams,
-    insulinUnits,
-    medicationId,
-    note,
-    folded,
-    tagList,
-  ];
+  return [note, folded, tags.length > 0 ? ` ${tags.join(' ')} ` : ''];
+}
+
+function valueCells(values: EntryValues): SqlValue[] {
+  const { atMs, offsetMin, glucoseMgdl, context, carbsGrams, insulinUnits, medicationId, note } = values;
+  return [atMs, offsetMin, glucoseMgdl, context, carbsGrams, insulinUnits, medicationId, ...noteCells(note)];
 }
 
 export interface EntryToInsert extends EntryValues {

@@ -1,0 +1,12 @@
+import type { Moment } from './time';
+
+/** A time and a text with no number to it. It is in no figure and no count of entries. */
+export interface DiaryNoteValues extends Moment {
+  note: string;
+}
+
+export interface DiaryNote extends DiaryNoteValues {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+}
