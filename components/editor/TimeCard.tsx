@@ -36,7 +36,7 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
           size="small"
           options={MINUTES_AGO.map((minutes) => ({
             value: minutes,
-            label: minutes === 0 ? t('editor.time.now') : t('common.age.minutes', { minutes }),
+            label: minutes === 0 ? t('editor.time.now') : format.age(0, minutes * MINUTE_MS),
           }))}
           value={isNow ? 0 : null}
           onChange={goBackBy}

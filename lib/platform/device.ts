@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import type { Conventions, Language } from '../domain/format';
 
 export interface Device extends Conventions {
@@ -25,7 +26,7 @@ export function readDevice(): Device {
       uses24hourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
     timeZone: timeZone ?? 'UTC',
     regionCode,
-    // The system counts from Sunday.
-    firstWeekday: firstWeekday ? firstWeekday - 1 || 7 : 1,
+    // A phone counts from Sunday, and a browser from Monday.
+    firstWeekday: firstWeekday && Platform.OS !== 'web' ? firstWeekday - 1 || 7 : (firstWeekday ?? 1),
   };
 }
