@@ -1,5 +1,4 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
 import { dayNumber, hoursAgo, reading } from '@/tests/support/charts';
 import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries, valuesAt } from '@/tests/support/diary';
@@ -7,6 +6,7 @@ import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData } from '@/tests/support/publicData';
 import { button, field, openApp, radio, setTextScale, tab } from './support/app';
 import { controlStorage } from './support/storageFaults';
+import { expect, test } from './support/test';
 
 const generated = (diary) => fillDiary(diary, { count: 400 });
 const these = (entries) => (diary) => addEntries(diary, entries);

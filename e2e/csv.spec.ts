@@ -1,11 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { CSV_HEADER } from '@/tests/support/csv';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData, publicDataPath } from '@/tests/support/publicData';
 import { button, openApp, tab } from './support/app';
+import { expect, test } from './support/test';
 
 const report = (page) => page.getByTestId('csv-report');
 

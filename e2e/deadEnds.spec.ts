@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '@playwright/test';
 import { keepDraft } from '@/lib/actions/saveEntries';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { typedDraft } from '@/tests/support/editor';
 import { button, openApp } from './support/app';
+import { expect, test } from './support/test';
 
 async function exported(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);

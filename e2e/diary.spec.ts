@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp, radio } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { pressKeys, saveAndClose } from './support/editor';
 import { entryRow, swipe, textsInView } from './support/list';
+import { expect, test } from './support/test';
 
 const [GREEN, RED, GREY] = ['rgb(27, 115, 64)', 'rgb(198, 40, 40)', 'rgb(83, 100, 95)'];
 const EMPTY = 'No readings yet — tap + to log';

@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
 import { importPublicDiary } from '@/tests/support/csv';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData } from '@/tests/support/publicData';
 import { button, field, openApp, tab } from './support/app';
 import { entryRow, goToDate, rowsInView, scrollTo, swipe, textsInView } from './support/list';
+import { expect, test } from './support/test';
 
 const A_YEAR = { fill: (diary) => fillDiary(diary, { count: 1500 }) };
 const topText = async (page) => (await textsInView(page))[0];

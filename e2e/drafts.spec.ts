@@ -1,8 +1,8 @@
-import { expect, test } from '@playwright/test';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp } from './support/app';
 import { medication, pressKeys, saveAndClose, storedEntries } from './support/editor';
 import { controlStorage } from './support/storageFaults';
+import { expect, test } from './support/test';
 
 const FOLDED = { width: 390, height: 844 };
 const UNFOLDED = { width: 840, height: 800 };

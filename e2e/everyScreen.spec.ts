@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
 import { createTranslator } from '@/locales';
 import { setTextScale } from './support/app';
 import { tour } from './support/tour';
+import { expect, test } from './support/test';
 
 test.describe.configure({ timeout: 600_000 });
 

@@ -1,10 +1,10 @@
-import { expect, test } from '@playwright/test';
 import { saveReminder } from '@/lib/actions/reminders/edit';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { basalAt } from '@/tests/support/reminders';
 import { button, field, openApp, radio, tab } from './support/app';
 import { storedEntries } from './support/editor';
 import { controlStorage } from './support/storageFaults';
+import { expect, test } from './support/test';
 
 async function fill(diary) {
   await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 88, note: 'pizza' })]);

@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
 import { CSV_HEADER } from '@/tests/support/csv';
@@ -8,6 +7,7 @@ import { button, diaryBytes, field, installDiary, tab } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { saveAndClose } from './support/editor';
 import { launchOnDisk } from './support/phoneProfile';
+import { expect, test } from './support/test';
 
 const KILLS = Number(process.env.KILLS ?? 9);
 const ENTRIES_BEFORE = 300;

@@ -1,8 +1,8 @@
-import { expect, test } from '@playwright/test';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, field, openApp, radio, setTextScale } from './support/app';
 import { medication, pressKeys, saveAndClose, storedEntries } from './support/editor';
+import { expect, test } from './support/test';
 
 const withHabits = async (diary) => {
   await fillDiary(diary, { count: 200 });

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { addEntries, NOW, RAPID, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp, radio, tab } from './support/app';
+import { expect, test } from './support/test';
 
 const path = '/profile/medications';
 

@@ -1,5 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { button, radio, tab } from './support/app';
+import { expect, test } from './support/test';
 
 test('the disclaimer comes first at any address, and the choices outlive a restart', async ({ page }) => {
   await page.goto('/profile/targets');

@@ -1,9 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
 import { expo } from '@/app.json';
 import { SOURCES } from '@/lib/domain/sources';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp, radio, tab } from './support/app';
+import { expect, test } from './support/test';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const FOLDED = { width: 600, height: 844 };

@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test';
 import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, valuesAt } from '@/tests/support/diary';
 import { BASAL_DOSE, basalAt, checkAt } from '@/tests/support/reminders';
 import { button, field, openApp, radio, tab } from './support/app';
 import { pressKeys } from './support/editor';
+import { expect, test } from './support/test';
 
 const PAGE = '/profile/reminders';
 const EVENING = '2027-01-06T21:50:00+01:00';

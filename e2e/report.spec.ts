@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, openApp, radio } from './support/app';
+import { expect, test } from './support/test';
 
 /** Resolves to the report's own tab, once that has asked to be printed. */
 async function share(page) {

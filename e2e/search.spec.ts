@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { dayOf } from '@/lib/domain/time';
 import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries, RAPID, valuesAt } from '@/tests/support/diary';
@@ -7,6 +6,7 @@ import { hasPublicData } from '@/tests/support/publicData';
 import { button, field, openApp } from './support/app';
 import { entryRow, scrollTo, textsInView } from './support/list';
 import { controlStorage } from './support/storageFaults';
+import { expect, test } from './support/test';
 
 const at = (time, values) => valuesAt(`2026-12-${time}:00+01:00`, values);
 const ENTRIES = [

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { diaryBytes, installDiary, openApp, tab } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
+import { expect, test } from './support/test';
 
 const UNOPENABLE = {
   'is damaged': { bytes: async () => (await diaryBytes()).fill(7, 0, 2000), says: 'file is damaged' },

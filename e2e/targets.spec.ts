@@ -1,5 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { button, field, openApp, radio } from './support/app';
+import { expect, test } from './support/test';
 
 const path = '/profile/targets';
 

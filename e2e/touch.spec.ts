@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, field, openApp } from './support/app';
 import { storedEntries } from './support/editor';
+import { expect, test } from './support/test';
 
 const LONG_DIARY = { fill: (diary) => fillDiary(diary, { count: 200 }) };
 

@@ -36,7 +36,10 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
           size="small"
           options={MINUTES_AGO.map((minutes) => ({
             value: minutes,
-            label: minutes === 0 ? t('editor.time.now') : format.age(0, minutes * MINUTE_MS),
+            label:
+              minutes === 0
+                ? t('editor.time.now')
+                : t('common.age.ago', { duration: t('common.duration.minutes', { minutes }) }),
           }))}
           value={isNow ? 0 : null}
           onChange={goBackBy}
