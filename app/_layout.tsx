@@ -10,7 +10,9 @@ import { LastResort } from '@/components/shell/CrashScreen';
 import { Routes } from '@/components/shell/Routes';
 import { Startup } from '@/components/shell/Startup';
 import { NoticeHost } from '@/components/ui/NoticeHost';
+import { TapShield } from '@/components/ui/Pressable';
 import { QuestionHost } from '@/components/ui/QuestionHost';
+import { SheetHost } from '@/components/ui/Sheet';
 import { translator } from '@/lib/hooks/core/device';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -21,15 +23,18 @@ export default function Root(): ReactElement {
       <I18nextProvider i18n={translator}>
         <StatusBar style="auto" />
         <Startup>
-          <LastResort>
-            <Routes />
-            <DraftKeeper />
-            <ReminderHost />
-            <HealthSync />
-            <NoticeHost />
-            <QuestionHost />
-          </LastResort>
+          <SheetHost>
+            <LastResort>
+              <Routes />
+              <DraftKeeper />
+              <ReminderHost />
+              <HealthSync />
+              <NoticeHost />
+              <QuestionHost />
+            </LastResort>
+          </SheetHost>
         </Startup>
+        <TapShield />
       </I18nextProvider>
     </GestureHandlerRootView>
   );

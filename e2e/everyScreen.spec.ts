@@ -1,35 +1,36 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { createTranslator } from '@/locales';
 import { setTextScale } from './support/app';
-import { tour } from './support/tour';
 import { expect, test } from './support/test';
+import { TOURS } from './support/tours';
 
 test.describe.configure({ timeout: 600_000 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`${colorScheme}: axe finds nothing, nothing is logged and no request leaves the app`, async ({
-    page,
-    context,
-    baseURL,
-  }) => {
-    const [outside, logged] = [[], []];
-    context.on('request', (request) => request.url().startsWith(baseURL) || outside.push(request.url()));
-    context.on('weberror', (error) => logged.push(String(error.error())));
-    // Two notes that are not the app's: the navigator's on animation, and Chromium's on axe's measuring.
-    context.on(
-      'console',
-      (line) => /useNativeDriver|content-visibility/.test(line.text()) || logged.push(line.text()),
-    );
-    await page.emulateMedia({ colorScheme });
+for (const [name, tour] of TOURS)
+  for (const colorScheme of ['light', 'dark']) {
+    test(`${name}, ${colorScheme}: axe finds nothing, nothing is logged and no request leaves the app`, async ({
+      page,
+      context,
+      baseURL,
+    }) => {
+      const [outside, logged] = [[], []];
+      context.on('request', (request) => request.url().startsWith(baseURL) || outside.push(request.url()));
+      context.on('weberror', (error) => logged.push(String(error.error())));
+      // Two notes that are not the app's: the navigator's on animation, and Chromium's on axe's measuring.
+      context.on(
+        'console',
+        (line) => /useNativeDriver|content-visibility/.test(line.text()) || logged.push(line.text()),
+      );
+      await page.emulateMedia({ colorScheme });
 
-    await tour(page, createTranslator('en').t, {}, async (screen) => {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
-      expect.soft(found, screen).toEqual([]);
+      await tour(page, createTranslator('en').t, {}, async (screen) => {
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+        expect.soft(found, screen).toEqual([]);
+      });
+      expect({ outside, logged }).toEqual({ outside: [], logged: [] });
     });
-    expect({ outside, logged }).toEqual({ outside: [], logged: [] });
-  });
-}
+  }
 
 /** Texts that a box or the screen's side cuts off. Sideways scrollers and the ruler run past it on purpose. */
 function clippedTexts() {
@@ -66,11 +67,12 @@ for (const [locale, glucoseUnit] of [
   test.describe(locale, () => {
     test.use({ locale, viewport: { width: 320, height: 568 } });
 
-    test('nothing is clipped at 320 pt and 200% text', async ({ page }) => {
-      await setTextScale(page, 2);
-      await tour(page, createTranslator(locale.slice(0, 2)).t, { glucoseUnit }, async (screen) => {
-        expect.soft(await page.evaluate(clippedTexts), screen).toEqual([]);
+    for (const [name, tour] of TOURS)
+      test(`${name}: nothing is clipped at 320 pt and 200% text`, async ({ page }) => {
+        await setTextScale(page, 2);
+        await tour(page, createTranslator(locale.slice(0, 2)).t, { glucoseUnit }, async (screen) => {
+          expect.soft(await page.evaluate(clippedTexts), screen).toEqual([]);
+        });
       });
-    });
   });
 }

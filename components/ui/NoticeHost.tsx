@@ -32,6 +32,7 @@ function useExpiry(notice: Notice | undefined): void {
   useEffect(() => {
     if (!notice) return;
     announce(notice.action ? `${notice.text}. ${notice.action.label}` : notice.text);
+    if (notice.isLasting) return;
     const timer = setTimeout(() => expireNotice(notice), notice.isFailure ? 2 * NOTICE_MS : NOTICE_MS);
     // Finding a button by ear takes longer than any timer allows.
     if (notice.action) void isScreenReaderOn().then((isOn) => isOn && clearTimeout(timer));
@@ -59,6 +60,7 @@ export function NoticeHost(): ReactElement | null {
       {notice.action && (
         <Pressable
           role="button"
+          aria-label={notice.action.label}
           onPress={() => takeNoticeAction(notice)}
           className="min-h-tap justify-center px-1 active:opacity-60"
         >

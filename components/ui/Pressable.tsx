@@ -1,6 +1,48 @@
-import type { ReactElement } from 'react';
-import { Pressable as NativePressable, type PressableProps } from 'react-native';
+import { usePathname } from 'expo-router';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { Pressable as NativePressable, type PressableProps, View } from 'react-native';
+import {
+  acceptTap,
+  type Control,
+  controlAppeared,
+  controlGone,
+  screenChanged,
+  useTapShield,
+} from './doubleTap';
 
-export function Pressable(props: PressableProps): ReactElement {
-  return <NativePressable {...props} />;
+/** React Native's, behind the guard against double taps. A control whose meaning changes must change its label. */
+export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
+  const view = useRef<View>(null);
+  const control = useRef<Control>(null);
+  const { role, 'aria-label': label } = props;
+  useLayoutEffect(() => {
+    const appeared = controlAppeared(view.current, role === 'tab');
+    control.current = appeared;
+    return () => controlGone(appeared);
+  }, [role, label]);
+
+  return (
+    <NativePressable
+      {...props}
+      ref={view}
+      onPress={onPress && ((event) => acceptTap(control.current!, event) && onPress(event))}
+    />
+  );
+}
+
+/** Goes over everything else, once. */
+export function TapShield(): ReactElement | null {
+  const { area } = useTapShield();
+  const pathname = usePathname();
+  useLayoutEffect(() => screenChanged(), [pathname]);
+  if (!area) return null;
+  const { left, top, right, bottom } = area;
+  return (
+    <View
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      className="absolute"
+      style={{ left, top, width: right - left, height: bottom - top }}
+    />
+  );
 }

@@ -6,10 +6,10 @@ import { Text } from './Text';
 
 /** Shows what `ask` asks. */
 export function QuestionHost(): ReactElement | null {
-  const question = useQuestions(({ waiting, otherDialogs }) => (otherDialogs > 0 ? undefined : waiting[0]));
+  const question = useQuestions(({ waiting }) => waiting[0]);
   if (!question) return null;
   return (
-    <Sheet isQuestion title={question.title} onClose={() => question.settle(null)}>
+    <Sheet key={question.id} title={question.title} onClose={() => question.settle(null)}>
       {question.message ? <Text>{question.message}</Text> : null}
       {question.choices.map(({ answer, label, look }) => (
         <Button key={answer} label={label} look={look ?? 'outline'} onPress={() => question.settle(answer)} />

@@ -1,59 +1,89 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { holdQuestions } from '@/lib/hooks/core/questions';
-import { IconButton } from './Button';
-import { Pressable } from './Pressable';
-import { Text } from './Text';
+import { type ReactElement, type ReactNode, type RefObject, useId, useLayoutEffect, useRef } from 'react';
+import { type FocusEvent, Platform, View } from 'react-native';
+import { create } from 'zustand';
+import { screenChanged } from './doubleTap';
+import { type SheetProps, SlidingSheet } from './SlidingSheet';
 
-interface Props {
-  title: string;
-  onClose(): void;
-  /** Any other sheet makes questions wait until it has closed. */
-  isQuestion?: boolean;
-  children: ReactNode;
+interface ShownSheet extends SheetProps {
+  id: string;
+  /** False while it slides away. */
+  isOpen: boolean;
 }
 
-/** A dialog at the foot of the screen, in the thumb's reach. It is open while it is rendered. */
-export function Sheet({ title, onClose, isQuestion, children }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => (isQuestion ? undefined : holdQuestions()), [isQuestion]);
+/** Bottom first. They share one layer above the app, because iOS presents only one native dialog at a time. */
+const useSheets = create<ShownSheet[]>(() => []);
+
+function changeSheets(change: (sheets: ShownSheet[]) => ShownSheet[]): void {
+  useSheets.setState(change, true);
+}
+
+const frontOf = (sheets: ShownSheet[]): string | undefined => sheets.findLast(({ isOpen }) => isOpen)?.id;
+
+/** What last had the focus behind the sheets. Only a browser moves it by keyboard, and needs it given back. */
+let focusBehind: FocusEvent['target'] | null = null;
+
+/**
+ * A dialog at the foot of the screen, open while it is rendered. SheetHost draws it, so its children get the
+ * app's contexts and not their screen's.
+ */
+export function Sheet(props: SheetProps): null {
+  const id = useId();
+  useLayoutEffect(() => {
+    const shown = { ...props, id, isOpen: true };
+    changeSheets((sheets) =>
+      sheets.some((sheet) => sheet.id === id)
+        ? sheets.map((sheet) => (sheet.id === id ? shown : sheet))
+        : [...sheets, shown],
+    );
+  });
+  useLayoutEffect(() => {
+    screenChanged();
+    return () => {
+      screenChanged();
+      changeSheets((sheets) =>
+        sheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)),
+      );
+      if (!frontOf(useSheets.getState())) focusBehind?.focus();
+    };
+  }, [id]);
+  return null;
+}
+
+function Sheets({ frontView }: { frontView: RefObject<View | null> }): ReactElement[] {
+  const sheets = useSheets();
+  return sheets.map(({ id, ...sheet }) => (
+    <SlidingSheet
+      key={id}
+      {...sheet}
+      isFront={id === frontOf(sheets)}
+      frontView={frontView}
+      onGone={() => changeSheets((all) => all.filter((other) => other.id !== id))}
+    />
+  ));
+}
+
+/** Draws every Sheet over its children, and keeps the focus and a screen reader on the one in front. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useSheets((sheets) => frontOf(sheets) !== undefined);
+  const frontView = useRef<View>(null);
+
+  function keepFocus({ target }: FocusEvent): void {
+    if (frontOf(useSheets.getState())) frontView.current?.focus();
+    else focusBehind = target;
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-scrim">
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="grow"
-          style={{ minHeight: top + 12 }}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          className="w-full max-w-[520px] shrink self-center rounded-t-lg bg-card"
-        >
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-2 px-3 pt-2" style={{ paddingBottom: bottom + 18 }}>
-              <View className="flex-row items-center gap-1">
-                <Text heading={2} size="lead" bold maxScale={1.5} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
-              </View>
-              {children}
-            </View>
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <>
+      <View
+        className="flex-1"
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        onFocus={Platform.OS === 'web' ? keepFocus : undefined}
+      >
+        {children}
+      </View>
+      <Sheets frontView={frontView} />
+    </>
   );
 }

@@ -1,13 +1,9 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
-/** Follows the phone's setting while the app runs. */
-export function useIsMotionReduced(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-  return isReduced;
-}
+/** Follows the phone's setting while the app runs, which Reanimated's own hook does not. */
+export const useIsMotionReduced = create<boolean>((set) => {
+  void AccessibilityInfo.isReduceMotionEnabled().then(set);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', set);
+  return false;
+});

@@ -5,6 +5,8 @@ export interface Notice {
   text: string;
   /** Stays twice as long. */
   isFailure?: boolean;
+  /** Stays until it is dismissed, as the progress of a long job does. */
+  isLasting?: boolean;
   action?: { label: string; run(): void };
   /** Called when the notice goes without its action having been taken. */
   onLapse?(): void;

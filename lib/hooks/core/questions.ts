@@ -8,31 +8,21 @@ export interface Question<Answer extends string = string> {
 }
 
 interface OpenQuestion extends Question {
+  id: number;
   settle(answer: string | null): void;
 }
 
-/** Oldest first. The first is on screen, unless another dialog is open. */
-export const useQuestions = create<{ waiting: OpenQuestion[]; otherDialogs: number }>(() => ({
-  waiting: [],
-  otherDialogs: 0,
-}));
+/** Oldest first. The first is on screen. */
+export const useQuestions = create<{ waiting: OpenQuestion[] }>(() => ({ waiting: [] }));
 
-/** Time for a dialog to be gone from the screen. */
-const CLOSING_MS = 150;
-
-/** iOS presents one dialog at a time, and never shows one that was refused. Returns how to let go. */
-export function holdQuestions(): () => void {
-  const add = (count: number): void =>
-    useQuestions.setState(({ otherDialogs }) => ({ otherDialogs: otherDialogs + count }));
-  add(1);
-  return () => void setTimeout(() => add(-1), CLOSING_MS);
-}
+let questionsAsked = 0;
 
 /** Resolves to null when the dialog is closed without an answer. */
 export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
   return new Promise((resolve) => {
     const open: OpenQuestion = {
       ...question,
+      id: ++questionsAsked,
       settle(answer) {
         useQuestions.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== open) }));
         resolve(answer as Answer | null);

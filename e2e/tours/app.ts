@@ -2,7 +2,7 @@ import { saveReminder } from '@/lib/actions/reminders/edit';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { basalAt } from '@/tests/support/reminders';
-import { button, field, openApp, radio, tab } from './app';
+import { button, field, openApp, radio, tab } from '../support/app';
 
 async function fill(diary) {
   await fillDiary(diary, { count: 5000, sensor: true });

@@ -1,0 +1,72 @@
+import { button, field, openApp, setTextScale } from './support/app';
+import { expect, test } from './support/test';
+import { centreOf, drag } from './support/touch';
+
+async function openReminderForm(page) {
+  await openApp(page, { path: '/profile/reminders' });
+  await button(page, 'Add reminder').click();
+  const title = page.getByRole('dialog').getByRole('heading');
+  await expect(title).toBeInViewport();
+  return title;
+}
+
+test('a sheet drags shut, and comes back from a short drag', async ({ page }) => {
+  const title = await openReminderForm(page);
+  const start = await centreOf(title);
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x, start.y + 30, { steps: 10 });
+  await page.waitForTimeout(300);
+  await page.mouse.move(start.x, start.y + 31);
+  await page.mouse.up();
+  await expect.poll(() => centreOf(title)).toEqual(start);
+
+  await drag(page, start, { dy: 844 - start.y - 10 });
+  await expect(page.getByText('New reminder')).toHaveCount(0);
+  await button(page, 'Add reminder').click();
+  await expect(title).toBeInViewport();
+});
+
+test('a sheet taller than the screen scrolls under a finger', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextScale(page, 2);
+  await centreOf(await openReminderForm(page));
+  const save = button(page.getByRole('dialog'), 'Save');
+  await expect(save).not.toBeInViewport();
+  await expect(async () => {
+    await drag(page, { x: 310, y: 520 }, { dy: -400 });
+    await expect(save).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
+});
+
+test('a sheet holds the keyboard’s focus, shuts on Escape and gives the focus back', async ({ page }) => {
+  await openApp(page, { path: '/profile/medications' });
+  const add = button(page, 'Add medication');
+  await add.focus();
+  await page.keyboard.press('Enter');
+  await field(page, 'Medication name').pressSequentially('Fisp');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('aa');
+  await expect(field(page, 'Medication name')).toHaveValue('Fiaasp');
+  await add.focus();
+  await expect(page.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(add).toBeFocused();
+});
+
+test('with reduced motion, a sheet is in its place at once', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { path: '/profile/reminders' });
+  const places = page.evaluate(async () => {
+    const seen = new Set();
+    for (let frames = 0; frames < 30; await new Promise(requestAnimationFrame)) {
+      const top = document.querySelector('[role=dialog] h2')?.getBoundingClientRect().top;
+      if (top < innerHeight && ++frames) seen.add(top);
+    }
+    return seen.size;
+  });
+  await button(page, 'Add reminder').click();
+  expect(await places).toBe(1);
+});
