@@ -1,12 +1,22 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const ON_SQLITE = ['lib/{storage,actions}/**/*.test.ts', 'tests/*.test.ts'];
+
+const asPhone = (PHONE: string, TZ: string, include: string[]) => ({
+  extends: true as const,
+  test: { name: PHONE, env: { PHONE, TZ }, include },
+});
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['{lib,components,locales,scripts,tests}/**/*.test.ts'],
-    exclude: ['tests/native/**'],
-    setupFiles: ['tests/support/seedProperties.ts'],
+    setupFiles: ['tests/support/seedProperties.ts', 'tests/support/phoneBinding.ts'],
     testTimeout: 120_000,
+    // What meets SQLite runs twice: as each phone binds numbers, and west and east of UTC.
+    projects: [
+      asPhone('ios', 'America/Los_Angeles', ['{lib,components,locales,scripts}/**/*.test.ts', ...ON_SQLITE]),
+      asPhone('android', 'Asia/Tokyo', ON_SQLITE),
+    ],
   },
 });
