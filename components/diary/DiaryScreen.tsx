@@ -12,7 +12,8 @@ import { BesideEditor } from '../editor/BesideEditor';
 import { Button, IconButton } from '../ui/Button';
 import { useNoticeClearance } from '../ui/NoticeHost';
 import { Header, Page } from '../ui/Screen';
-import { Calendar } from './Calendar';
+import { Sheet } from '../ui/Sheet';
+import { MonthCalendar } from './Calendar';
 import { DiaryList } from './DiaryList';
 import { RowsArea } from './RowsArea';
 
@@ -74,7 +75,10 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
           className="absolute right-2 bottom-2 shadow-float"
         />
         {isChoosing && (
-          <Calendar startDay={dayOnScreen ?? today} onChoose={choose} onClose={() => setIsChoosing(false)} />
+          <Sheet title={t('diary.calendar.title')} onClose={() => setIsChoosing(false)}>
+            <MonthCalendar startDay={dayOnScreen ?? today} onChoose={choose} />
+            <Button look="outline" label={t('common.today')} onPress={() => choose(today)} />
+          </Sheet>
         )}
       </Page>
     </BesideEditor>

@@ -1,3 +1,4 @@
+import type { Entry } from './entry';
 import type { Moment } from './time';
 
 /** A time and a text with no number to it. It is in no figure and no count of entries. */
@@ -9,4 +10,11 @@ export interface DiaryNote extends DiaryNoteValues {
   id: string;
   createdAt: number;
   updatedAt: number;
+}
+
+/** What a row of the Diary or of Search shows. */
+export type EntryOrNote = Entry | DiaryNote;
+
+export function isDiaryNote(row: EntryOrNote): row is DiaryNote {
+  return !('source' in row);
 }

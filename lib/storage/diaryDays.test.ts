@@ -3,7 +3,8 @@ import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/suppo
 import { deleteEntry } from '../actions/deleteEntry';
 import { lowestOfEachLow } from '../domain/diary/day';
 import { dayOf, MINUTE_MS } from '../domain/time';
-import { daysWithEntries, diaryDays, sensorEntries } from './diaryDays';
+import { daysWithEntries, diaryDays, sensorEntries, yearsWithEntries } from './diaryDays';
+import { putDiaryNote } from './diaryNotes';
 
 const MORNING = valuesAt('2027-01-05T06:00:00+01:00');
 const DAY = dayOf(MORNING);
@@ -69,4 +70,19 @@ test('an entry stays on the day where it was logged, though a later one falls on
     { day: DAY, meanMgdl: 101 },
   ]);
   expect(await daysWithEntries(diary.sql, SPAN)).toEqual([DAY - 1, DAY]);
+});
+
+test('the calendar knows each year and day that has an entry or a diary note', async () => {
+  const diary = await openTestDiary();
+  const [old, newYearsEve, noted, newYear] = ['1990-11-09', '2023-12-31', '2026-03-02', '2024-01-01'].map(
+    (date) => valuesAt(`${date}T23:30:00-08:00`, { glucoseMgdl: 100, note: 'Fever' }),
+  );
+  await addEntries(diary, [old, newYearsEve, newYear]);
+  await putDiaryNote(diary.sql, 'fever', noted, 0);
+  const only = (moment) => ({ firstDay: dayOf(moment), lastDay: dayOf(moment) });
+  expect(await yearsWithEntries(diary.sql)).toEqual([old, newYearsEve, newYear, noted].map(only));
+  expect(await daysWithEntries(diary.sql, only(noted))).toEqual([dayOf(noted)]);
+
+  await deleteEntry(diary, 'fever');
+  expect(await daysWithEntries(diary.sql, only(noted))).toEqual([]);
 });

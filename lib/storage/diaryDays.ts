@@ -63,12 +63,36 @@ export function sensorEntries(sql: Sql, day: Day): Promise<Entry[]> {
   );
 }
 
-/** For the calendar. Each day costs one look into the index, however full it is. */
+/** SQL for the nearest day before or after `day` that has an entry or a diary note, or NULL. */
+export function nearestDay(side: 'before' | 'after', day: string): string {
+  const [nearest, beyond] = side === 'before' ? ['max', '<'] : ['min', '>'];
+  const [inEntries, inNotes] = [ENTRIES_BY_DAY, 'diary_notes WHERE deleted_at IS NULL'].map(
+    (rows) => `SELECT ${nearest}(local_day) AS found FROM ${rows} AND local_day ${beyond} ${day}`,
+  );
+  return `(SELECT ${nearest}(found) FROM (${inEntries} UNION ALL ${inNotes}))`;
+}
+
+/** Each day costs one look into the index, however full it is. */
 export async function daysWithEntries(sql: Sql, { firstDay, lastDay }: DaySpan): Promise<Day[]> {
   const rows = await sql.all<{ day: Day }>(
-    `WITH RECURSIVE days (day) AS (SELECT ?1 UNION ALL SELECT day + 1 FROM days WHERE day < ?2)
-     SELECT day FROM days WHERE EXISTS (SELECT 1 FROM ${ENTRIES_BY_DAY} AND local_day = day)`,
+    `WITH RECURSIVE days (day) AS (
+       SELECT ${nearestDay('after', '?1 - 1')}
+       UNION ALL SELECT ${nearestDay('after', 'day')} FROM days WHERE day < ?2
+     )
+     SELECT day FROM days WHERE day <= ?2`,
     [firstDay, lastDay],
   );
   return rows.map(({ day }) => day);
+}
+
+/** The first and last day with entries in each year that has any, oldest first. */
+export function yearsWithEntries(sql: Sql): Promise<DaySpan[]> {
+  const newYear = "unixepoch(firstDay * 86400, 'unixepoch', 'start of year', '+1 year') / 86400";
+  return sql.all(
+    `WITH RECURSIVE years (firstDay) AS (
+       SELECT ${nearestDay('after', '-1')}
+       UNION ALL SELECT ${nearestDay('after', `${newYear} - 1`)} FROM years WHERE firstDay IS NOT NULL
+     )
+     SELECT firstDay, ${nearestDay('before', newYear)} AS lastDay FROM years WHERE firstDay IS NOT NULL`,
+  );
 }

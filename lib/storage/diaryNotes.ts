@@ -38,3 +38,13 @@ export async function putDiaryNote(
     [id, values.atMs, values.offsetMin, ...noteCells(values.note), nowMs],
   );
 }
+
+/** A time soft-deletes the note, and null brings it back. */
+export async function setNoteDeletedAt(sql: Sql, id: string, deletedAt: number | null): Promise<void> {
+  await sql.run('UPDATE diary_notes SET deleted_at = ? WHERE id = ?', [deletedAt, id]);
+}
+
+/** Removes one soft-deleted note for good, or all of them. */
+export async function purgeDeletedNotes(sql: Sql, id: string | null): Promise<void> {
+  await sql.run('DELETE FROM diary_notes WHERE deleted_at IS NOT NULL AND id = coalesce(?, id)', [id]);
+}

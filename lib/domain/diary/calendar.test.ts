@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../time';
-import { monthOf, weeksOf } from './calendar';
+import { monthInYear, monthOf, weeksOf } from './calendar';
 
 const day = (date) => Date.parse(date) / DAY_MS;
 
@@ -12,7 +12,21 @@ test.each([
   expect(monthOf(day(date), shift)).toEqual({ firstDay: day(first), lastDay: day(last) });
 });
 
-test('a month that starts on a Sunday fits in the six weeks from the Monday before', () => {
-  const weeks = weeksOf(monthOf(day('2026-03-15')));
-  expect([weeks[0][0], weeks[5][1]]).toEqual([day('2026-02-23'), day('2026-03-31')]);
+test.each([
+  ['Monday', 1, '2026-02-23'],
+  ['Saturday', 6, '2026-02-28'],
+  ['Sunday', 7, '2026-03-01'],
+])('where weeks start on %s, March 2026 fits in six of them', (_, firstWeekday, start) => {
+  const days = weeksOf(monthOf(day('2026-03-15')), firstWeekday).flat();
+  expect(days[0]).toBe(day(start));
+  expect(days).toContain(day('2026-03-31'));
+});
+
+test.each([
+  ['2019-01-01', '2019-12-31', '2019-06-01'],
+  ['2019-10-20', '2019-12-31', '2019-10-01'],
+  ['2019-01-01', '2019-02-03', '2019-02-01'],
+])('from June, a year logged from %s to %s opens on %s', (first, last, shown) => {
+  const logged = { firstDay: day(first), lastDay: day(last) };
+  expect(monthInYear(monthOf(day('2026-06-15')), logged).firstDay).toBe(day(shown));
 });

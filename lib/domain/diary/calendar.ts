@@ -8,10 +8,26 @@ export function monthOf(day: Day, shift = 0): DaySpan {
   return { firstDay: startOf(shift), lastDay: startOf(shift + 1) - 1 };
 }
 
-/** Always six weeks from a Monday, so the calendar's buttons stay put from month to month. */
-export function weeksOf({ firstDay }: DaySpan): Day[][] {
-  const monday = firstDay - weekdayOf(firstDay) + 1;
+export function yearOf(day: Day): number {
+  return new Date(day * DAY_MS).getUTCFullYear();
+}
+
+/** The twelve months of this day's year. */
+export function monthsAround(day: Day): DaySpan[] {
+  const sinceJanuary = new Date(day * DAY_MS).getUTCMonth();
+  return Array.from({ length: 12 }, (_, month) => monthOf(day, month - sinceJanuary));
+}
+
+/** The same month in another year, or the nearest to it that lies within that year's entries. */
+export function monthInYear(month: DaySpan, logged: DaySpan): DaySpan {
+  const { firstDay } = monthOf(month.firstDay, 12 * (yearOf(logged.firstDay) - yearOf(month.firstDay)));
+  return monthOf(Math.max(logged.firstDay, Math.min(logged.lastDay, firstDay)));
+}
+
+/** Always six weeks, so that the calendar keeps its height. `firstWeekday` is 1 for Monday to 7 for Sunday. */
+export function weeksOf({ firstDay }: DaySpan, firstWeekday: number): Day[][] {
+  const start = firstDay - ((weekdayOf(firstDay) - firstWeekday + 7) % 7);
   return Array.from({ length: 6 }, (_, week) =>
-    Array.from({ length: 7 }, (_, day) => monday + week * 7 + day),
+    Array.from({ length: 7 }, (_, day) => start + week * 7 + day),
   );
 }

@@ -1,5 +1,6 @@
+import { FUTURE_ALLOWANCE_MS } from '../entry';
 import { glucoseOfSteps, glucoseSteps, type GlucoseUnit } from '../glucose';
-import { DAY_MS } from '../time';
+import { DAY_MS, MINUTE_MS, startOfMinute } from '../time';
 
 interface Timed {
   atMs: number;
@@ -13,6 +14,16 @@ export function deltaOf(latest: Timed, previous: Timed | undefined, unit: Glucos
     glucoseSteps(latest.glucoseMgdl, unit) - glucoseSteps(previous.glucoseMgdl, unit),
     unit,
   );
+}
+
+/** The last instant that an entry saved in this minute can have. */
+export function aheadAfterMs(nowMs: number): number {
+  return startOfMinute(nowMs) + MINUTE_MS - 1 + FUTURE_ALLOWANCE_MS;
+}
+
+/** Logged while the clock was wrong. It is listed, but is never the latest reading or the last dose. */
+export function isAhead({ atMs }: { atMs: number }, nowMs: number): boolean {
+  return atMs > aheadAfterMs(nowMs);
 }
 
 export function isStale({ atMs }: Timed, nowMs: number): boolean {

@@ -1,13 +1,13 @@
 import { deleteEntry, PURGE_AFTER_MS, purgeEntries, restoreEntry } from '../../actions/deleteEntry';
 import type { Diary } from '../../actions/diary';
-import type { Entry } from '../../domain/entry';
+import { type EntryOrNote, isDiaryNote } from '../../domain/diaryNote';
 import { haptics } from '../../platform/haptics';
 import { attempt } from '../core/attempt';
 import { useDiary, useFormat } from '../core/contexts';
 import { translator } from '../core/device';
 import { showNotice } from '../core/notices';
 
-/** An entry that was brought back and deleted again is purged by its newest offer alone. */
+/** If an entry is deleted, restored and deleted again, only the second delete's timer may purge it. */
 const newestOffers = new Map<string, () => void>();
 
 function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): void {
@@ -29,14 +29,16 @@ function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): v
   });
 }
 
-/** Deletes with an offer to undo. The purge waits for that offer to go. Resolves to whether it worked. */
-export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
+/** Deletes an entry or a diary note, with Undo. The purge waits until Undo has gone. Resolves to whether it worked. */
+export function useDeleteEntry(): (entry: EntryOrNote) => Promise<boolean> {
   const diary = useDiary();
   const format = useFormat();
   return async (entry) => {
     if (!(await attempt(deleteEntry(diary, entry.id), 'notDeleted'))) return false;
     haptics.deleted();
-    const text = translator.t('common.entryDeleted', { time: format.time(entry) });
+    const text = translator.t(isDiaryNote(entry) ? 'diary.noteDeleted' : 'common.entryDeleted', {
+      time: format.time(entry),
+    });
     offerUndo(diary, entry.id, text, diary.clock.nowMs() + PURGE_AFTER_MS);
     return true;
   };

@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import type { Stretch } from '../../domain/diary/items';
 import { firstReach, type Reach } from '../../domain/diary/reach';
 import type { Day, DaySpan } from '../../domain/time';
-import { daysWithEntries } from '../../storage/diaryDays';
+import { daysWithEntries, yearsWithEntries } from '../../storage/diaryDays';
 import { readStretch } from '../../storage/stretch';
 import { type Live, type LiveQuery, useLiveQuery, useReadAhead } from '../core/live';
 
@@ -27,10 +27,11 @@ export function useStretchAhead(): (day: Day) => Promise<void> {
   return (day) => readAhead(stretchQuery(firstReach(day), []));
 }
 
-export function useDaysWithEntries(span: DaySpan): Live<Day[]> {
+export function useCalendarDays(month: DaySpan): Live<{ days: Day[]; years: DaySpan[] }> {
   return useLiveQuery({
-    key: ['daysWithEntries', span],
+    key: ['calendarDays', month],
     topics: ['entries'],
-    read: (sql) => daysWithEntries(sql, span),
+    read: async (sql) => ({ days: await daysWithEntries(sql, month), years: await yearsWithEntries(sql) }),
+    placeholderData: keepPreviousData,
   });
 }

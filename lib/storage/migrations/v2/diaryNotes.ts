@@ -15,4 +15,5 @@ CREATE TABLE diary_notes (
 ) STRICT;
 CREATE INDEX diary_notes_by_time ON diary_notes (at_ms) WHERE deleted_at IS NULL;
 CREATE INDEX diary_notes_by_day ON diary_notes (local_day, at_ms) WHERE deleted_at IS NULL;
+CREATE INDEX deleted_diary_notes ON diary_notes (deleted_at) WHERE deleted_at IS NOT NULL;
 `;
