@@ -11,8 +11,8 @@ import { LabelledSegments } from './LabelledSegments';
 
 const BREAD_UNIT_GRAMS = [10, 11, 12, 13, 14, 15];
 
-/** Type and units, each saved as it is chosen. When brief, a bread unit's size is asked only if it is used. */
-export function Preferences({ isBrief }: { isBrief?: boolean }): ReactElement {
+/** Type and units, each saved as it is chosen. */
+export function Preferences(): ReactElement {
   const { t } = useTranslation();
   const { diabetesType, glucoseUnit, carbUnit, gramsPerBU } = useSettings();
   const change = useChangeSettings();
@@ -36,7 +36,7 @@ export function Preferences({ isBrief }: { isBrief?: boolean }): ReactElement {
         value={carbUnit}
         onChange={(value) => change({ carbUnit: value })}
       />
-      {(!isBrief || carbUnit === 'bu') && (
+      {carbUnit === 'bu' && (
         <LabelledSegments
           label={t('profile.gramsPerBU')}
           options={BREAD_UNIT_GRAMS.map((value) => ({

@@ -34,7 +34,7 @@ export function Setup(): ReactElement {
         </Text>
         <Text tone="muted">{t('profile.onboarding.setUpHelp')}</Text>
       </View>
-      <Preferences isBrief />
+      <Preferences />
       <SectionLabel>{t('profile.pages.targets')}</SectionLabel>
       <TargetPicker {...chooser} a1cProblem={wasRefused ? t('profile.onboarding.a1cMissing') : undefined} />
     </Step>
