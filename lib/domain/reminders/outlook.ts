@@ -43,3 +43,14 @@ export function outlookOf(reminder: Reminder, plan: Plan, situation: Situation):
     ringsAnyway: answered !== undefined && answered.dueMs === next?.atMs,
   };
 }
+
+export function awaitsPostMealReading(atMs: number, situation: Situation): boolean {
+  return situation.reminders.some(
+    (reminder) =>
+      reminder.enabled &&
+      !isTimed(reminder) &&
+      postMealTimes(reminder, situation).some(
+        (dueMs) => dueMs <= atMs && atMs - dueMs <= 7_200_000 && !silencerOf(reminder, dueMs, situation),
+      ),
+  );
+}

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import type { Ring } from '../../domain/reminders/reminder';
+import { awaitsPostMealReading } from '../../domain/reminders/outlook';
+import type { Ring, Situation } from '../../domain/reminders/reminder';
 import type { Permission } from '../../platform/reminders/contract';
 
 interface Delivery {
@@ -9,9 +10,20 @@ interface Delivery {
   hasFailed: boolean;
   /** What has rung while the app was open and still waits for an answer, oldest first. */
   ringing: Ring[];
+  situation: Situation | null;
 }
 
-export const useDelivery = create<Delivery>(() => ({ permission: null, hasFailed: false, ringing: [] }));
+export const useDelivery = create<Delivery>(() => ({
+  permission: null,
+  hasFailed: false,
+  ringing: [],
+  situation: null,
+}));
+
+/** Whether a post-meal check had rung by then and had no reading yet. */
+export function useAwaitsPostMealReading(atMs: number): boolean {
+  return useDelivery(({ situation }) => situation !== null && awaitsPostMealReading(atMs, situation));
+}
 
 export function hideRing({ prompt }: Ring): void {
   useDelivery.setState(({ ringing }) => ({

@@ -26,7 +26,7 @@ export async function replan(diary: Diary, options?: { rearm: boolean }): Promis
   waitingSinceMs = null;
   try {
     const { permission, situation } = await replanReminders(diary, scheduler, translator.t, options);
-    useDelivery.setState({ permission, hasFailed: false });
+    useDelivery.setState({ permission, situation, hasFailed: false });
     if (sinceMs !== null) ringsSince(sinceMs, situation).forEach(showRing);
     for (const ring of useDelivery.getState().ringing) if (isSettled(ring, situation)) hideRing(ring);
   } catch {
