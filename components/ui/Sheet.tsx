@@ -19,9 +19,6 @@ function changeSheets(change: (sheets: ShownSheet[]) => ShownSheet[]): void {
 
 const frontOf = (sheets: ShownSheet[]): string | undefined => sheets.findLast(({ isOpen }) => isOpen)?.id;
 
-/** What last had the focus behind the sheets. Only a browser moves it by keyboard, and needs it given back. */
-let focusBehind: FocusEvent['target'] | null = null;
-
 /**
  * A dialog at the foot of the screen, open while it is rendered. SheetHost draws it, so its children get the
  * app's contexts and not their screen's.
@@ -43,7 +40,6 @@ export function Sheet(props: SheetProps): null {
       changeSheets((sheets) =>
         sheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)),
       );
-      if (!frontOf(useSheets.getState())) focusBehind?.focus();
     };
   }, [id]);
   return null;
@@ -66,10 +62,15 @@ function Sheets({ frontView }: { frontView: RefObject<View | null> }): ReactElem
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useSheets((sheets) => frontOf(sheets) !== undefined);
   const frontView = useRef<View>(null);
+  // Only in a browser does a keyboard move the focus, which a sheet takes and must give back.
+  const focusBehind = useRef<FocusEvent['target']>(null);
+  useLayoutEffect(() => {
+    if (!isCovered) focusBehind.current?.focus();
+  }, [isCovered]);
 
   function keepFocus({ target }: FocusEvent): void {
     if (frontOf(useSheets.getState())) frontView.current?.focus();
-    else focusBehind = target;
+    else focusBehind.current = target;
   }
 
   return (

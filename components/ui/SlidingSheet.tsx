@@ -93,6 +93,7 @@ export function SlidingSheet(props: Props): ReactElement {
       aria-modal={isFront || undefined}
       aria-hidden={!isFront}
       tabIndex={-1}
+      testID={isOpen ? undefined : 'closing-sheet'}
       onAccessibilityEscape={onClose}
       pointerEvents={isOpen ? 'auto' : 'none'}
       className="absolute inset-0 overflow-hidden web:outline-none"
