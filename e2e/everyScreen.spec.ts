@@ -24,7 +24,10 @@ for (const [name, tour] of TOURS)
       await page.emulateMedia({ colorScheme });
 
       await tour(page, createTranslator('en').t, {}, async (screen) => {
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const axe = new AxeBuilder({ page }).setLegacyMode();
+        // What lies behind a sheet is dimmed on purpose.
+        if (await page.getByRole('dialog').count()) axe.include('[role=dialog]');
+        const { violations } = await axe.analyze();
         const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
         expect.soft(found, screen).toEqual([]);
       });
