@@ -1,4 +1,5 @@
 import { startDraft } from '../../domain/editor/draft';
+import type { Day, Moment } from '../../domain/time';
 import { entryById } from '../../storage/entries';
 import { useDiary, useFormat } from '../core/contexts';
 import { translator } from '../core/device';
@@ -14,7 +15,17 @@ import {
   useEditor,
 } from './session';
 
-export type EditorRequest = { entryId: string } | NewEntryRequest;
+export type EditorRequest =
+  { entryId: string } | { noteId: string } | { day: Day; minuteOfDay?: number } | NewEntryRequest;
+
+export function useIsEditorOpen(): boolean {
+  return useEditor(({ status }) => status === 'open' || status === 'saving');
+}
+
+/** What the last Save stored: a new object each time. */
+export function useLastSaved(): (Moment & { id: string }) | null {
+  return useEditor(({ lastSaved }) => lastSaved);
+}
 
 /** Opens an entry, or a new one. A draft that is already open is never dropped without a question. */
 export function useOpenEditor(): (request?: EditorRequest) => void {
@@ -50,7 +61,7 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
         }),
       );
     } else {
-      openNew(request);
+      openNew('day' in request || 'noteId' in request ? {} : request);
       showEditor();
     }
   };

@@ -9,11 +9,13 @@ import {
 } from '../../domain/editor/draft';
 import type { DraftProblems, ProblemPlace } from '../../domain/editor/resolve';
 import type { Context } from '../../domain/entry';
+import type { Moment } from '../../domain/time';
 import { deviceClock } from '../core/device';
 
 export interface NewEntryRequest {
   context?: Context;
-  startAt?: 'insulin';
+  startAt?: 'glucose' | 'insulin';
+  medicationId?: string;
 }
 
 interface Session {
@@ -24,6 +26,7 @@ interface Session {
   status: 'resting' | 'open' | 'saving' | 'closed';
   draft: Draft | null;
   changedAtMs: number;
+  lastSaved: (Moment & { id: string }) | null;
   activeField: EditorField;
   problems: DraftProblems;
   /** Why the last Save failed. */
@@ -42,7 +45,13 @@ const FRESH = {
 } as const;
 
 /** It lives above the screens, so folding and rotating never touch it. */
-export const useEditor = create<Session>(() => ({ ...FRESH, status: 'closed', draft: null, changedAtMs: 0 }));
+export const useEditor = create<Session>(() => ({
+  ...FRESH,
+  status: 'closed',
+  draft: null,
+  changedAtMs: 0,
+  lastSaved: null,
+}));
 
 /** For the editor's own parts, which render only once there is a draft. */
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
