@@ -1,17 +1,18 @@
 import type { Dose } from '../domain/doses';
-import type { InstantSpan } from '../domain/time';
+import { ALL_TIME, type InstantSpan } from '../domain/time';
 import type { Sql } from './database';
 
 const DOSE_COLUMNS = `entries.id AS entryId, at_ms AS atMs, offset_min AS offsetMin, insulin_units AS units,
   medication_id AS medicationId, name, kind`;
 
-/** The newest dose of each medication, newest first. */
-export function newestDoses(sql: Sql): Promise<Dose[]> {
+/** The newest dose of each medication up to `untilMs`, newest first. One logged on a wrong clock may lie beyond. */
+export function newestDoses(sql: Sql, untilMs = ALL_TIME.toMs): Promise<Dose[]> {
   return sql.all(
     `SELECT ${DOSE_COLUMNS} FROM medications CROSS JOIN entries ON entries.seq = (
-       SELECT seq FROM entries WHERE medication_id = medications.id AND deleted_at IS NULL
+       SELECT seq FROM entries WHERE medication_id = medications.id AND at_ms <= ? AND deleted_at IS NULL
        ORDER BY at_ms DESC, seq DESC LIMIT 1
      ) ORDER BY at_ms DESC, seq DESC`,
+    [untilMs],
   );
 }
 
