@@ -11,6 +11,11 @@ export interface Database {
   read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction, after all that was queued before it. `work` must not call `read` or `write` itself. */
   write<Result>(topics: Topic[], work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /**
+   * For an import, a backup and the like, which run one at a time and so never see half of another. `work`
+   * makes many short reads and writes, and a Save goes between two of them. It must not call `longJob` itself.
+   */
+  longJob<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Called after each commit. */
   onChange(listener: (topics: Topic[]) => void): () => void;
 }
@@ -33,6 +38,7 @@ export function queuedDatabase(sql: Sql): Database {
   const listeners = new Set<(topics: Topic[]) => void>();
   let writesDone: Promise<unknown> = Promise.resolve();
   let everythingDone: Promise<unknown> = writesDone;
+  let jobsDone: Promise<unknown> = writesDone;
   const settled = (promise: Promise<unknown>): Promise<void> => promise.then(ignore, ignore);
 
   return {
@@ -46,6 +52,11 @@ export function queuedDatabase(sql: Sql): Database {
       everythingDone = writesDone = settled(result);
       // Each listener is on a chain of its own, so none can make a committed write look failed.
       for (const listener of listeners) result.then(() => listener(topics), ignore);
+      return result;
+    },
+    longJob(work) {
+      const result = jobsDone.then(work);
+      jobsDone = settled(result);
       return result;
     },
     onChange(listener) {

@@ -70,3 +70,6 @@ export function sortRows(
   });
   return sorted;
 }
+
+/** One reading that came by two routes. */
+export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };

@@ -2,7 +2,8 @@ import Papa, { type ParseStepResult } from 'papaparse';
 import { type Header, readHeader } from './columns';
 import { CsvRefusal } from './refusal';
 
-const MAX_FILE_MB = 100;
+const MAX_FILE_MB = 250;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 /** Small enough to read between two frames or so, and large enough that calls to SQLite stay few. */
 const CHUNK_BYTES = 128 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -90,7 +91,7 @@ export async function readTable(
   file: ByteSource,
   take: (chunk: TableChunk) => Promise<void> | void,
 ): Promise<void> {
-  if (file.size > MAX_FILE_MB * 2 ** 20) throw new CsvRefusal('tooLarge', { limit: MAX_FILE_MB });
+  if (file.size > MAX_FILE_BYTES) throw new CsvRefusal('tooLarge', { limit: MAX_FILE_MB });
   if (String.fromCharCode(...(await file.read(0, 4))) === ZIP_SIGNATURE) throw new CsvRefusal('workbook');
 
   const decoder = new TextDecoder('utf-8', { fatal: true });

@@ -1,0 +1,33 @@
+import type { Database, Topic } from '../../storage/database';
+import { allImports, forgetImport, markUnfinished, takeBackSome } from '../../storage/imports';
+
+/** Few enough that a Save behind them waits a fraction of a second. */
+export const ROWS_PER_WRITE = 3000;
+export const IMPORT_TOPICS: Topic[] = ['entries', 'medications', 'imports'];
+
+/** Inside a long job. Resolves to how many of the import's entries and notes stay, having been edited. */
+export async function takeBack(db: Database, id: string, onTaken?: (count: number) => void): Promise<number> {
+  let total = 0;
+  for (;;) {
+    const count = await db.write([], (sql) => takeBackSome(sql, id, ROWS_PER_WRITE));
+    if (count === 0) return db.write(IMPORT_TOPICS, (sql) => forgetImport(sql, id));
+    onTaken?.((total += count));
+  }
+}
+
+/** Finishes off an import or an undo that a kill cut short. The diary must not be shown before it resolves. */
+export function takeBackUnfinishedImports(db: Database): Promise<void> {
+  return db.longJob(async () => {
+    for (const { id, isWhole } of await db.read(allImports)) if (!isWhole) await takeBack(db, id);
+  });
+}
+
+/** Takes back the last import. Resolves to how many of its entries and notes stay, having been edited. */
+export function undoImport(db: Database, onProgress?: (progress: number) => void): Promise<number> {
+  return db.longJob(async () => {
+    const [last] = await db.read(allImports);
+    if (!last) return 0;
+    await db.write([], (sql) => markUnfinished(sql, last.id, last.atMs));
+    return takeBack(db, last.id, (count) => onProgress?.(count / Math.max(count, last.added)));
+  });
+}
