@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dailyBarsChart } from '@/lib/domain/charts/dailyBars';
-import type { Canvas, Destination } from '@/lib/domain/charts/drawing';
+import type { Destination } from '@/lib/domain/charts/drawing';
 import type { Review } from '@/lib/domain/charts/review';
 import { timelineChart } from '@/lib/domain/charts/timeline';
 import { trendChart } from '@/lib/domain/charts/trend';
 import { typicalDayChart } from '@/lib/domain/charts/typicalDay';
-import { useMedications, useWording } from '@/lib/hooks/core/contexts';
+import { useMedications } from '@/lib/hooks/core/contexts';
 import { showDiaryDay } from '@/lib/hooks/core/navigation';
-import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { TYPE_SCALE } from '../ui/typeScale';
+import { useCanvas } from './canvas';
 import { ChartCard } from './ChartCard';
 
 export interface ChartProps {
@@ -19,13 +18,6 @@ export interface ChartProps {
   /** Inside a card's padding. */
   width: number;
   onOpen(destination: Destination): void;
-}
-
-function useCanvas(width: number): Canvas {
-  const fontSize = TYPE_SCALE.small.fontSize * useTextScale();
-  // Larger text needs a taller plot to keep the labels of the limits apart.
-  const plotHeight = Math.round(Math.min(width * 0.56, 220) + (fontSize - TYPE_SCALE.small.fontSize) * 6);
-  return { ...useWording(), width, plotHeight, fontSize };
 }
 
 export function Timeline({ review, width, onOpen }: ChartProps): ReactElement {

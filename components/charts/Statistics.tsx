@@ -35,7 +35,7 @@ export function Statistics({ review, width }: { review: Review; width: number })
   }
 
   const { inRange, lows } = key.figures;
-  const hasLows = review.statistics!.lowEpisodes > 0;
+  const hasLows = review.lows.length > 0;
   const explains = (name: FigureName): { hint: string; onPress(): void } => ({
     hint: t('charts.explainHint'),
     onPress: () => setExplained(name),

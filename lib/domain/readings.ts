@@ -1,5 +1,6 @@
 import { bisectLeft, bisectRight } from 'd3-array';
-import type { InstantSpan, Moment } from './time';
+import type { Context } from './entry';
+import { type Day, DAY_MS, type InstantSpan, MINUTE_MS, type Moment } from './time';
 
 export interface Reading extends Moment {
   mgdl: number;
@@ -12,13 +13,59 @@ export interface ReadingSeries {
   mgdl: number[];
 }
 
+export interface SourcedSeries extends ReadingSeries {
+  context: (Context | null)[];
+  /** 1 or 0. */
+  isSensor: number[];
+}
+
+/** Indexes into a series, from `start` up to but without `end`. */
+export interface Run {
+  start: number;
+  end: number;
+}
+
 export function readingAt(series: ReadingSeries, index: number): Reading {
   return { atMs: series.atMs[index]!, offsetMin: series.offsetMin[index]!, mgdl: series.mgdl[index]! };
 }
 
-export function seriesWithin(series: ReadingSeries, { fromMs, toMs }: InstantSpan): ReadingSeries {
-  const start = bisectLeft(series.atMs, fromMs);
-  const end = bisectRight(series.atMs, toMs);
-  const cut = (column: number[]): number[] => column.slice(start, end);
-  return { atMs: cut(series.atMs), offsetMin: cut(series.offsetMin), mgdl: cut(series.mgdl) };
+/** Every column, cut down to these runs. */
+export function seriesOfRuns<Series extends ReadingSeries>(series: Series, runs: Run[]): Series {
+  const ordered = [...runs].sort((a, b) => a.start - b.start);
+  const columns = Object.entries(series).map(([name, column]: [string, unknown[]]) => [
+    name,
+    ([] as unknown[]).concat(...ordered.map(({ start, end }) => column.slice(start, end))),
+  ]);
+  return Object.fromEntries(columns);
+}
+
+export function seriesWithin<Series extends ReadingSeries>(series: Series, span: InstantSpan): Series {
+  const run = { start: bisectLeft(series.atMs, span.fromMs), end: bisectRight(series.atMs, span.toMs) };
+  return seriesOfRuns(series, [run]);
+}
+
+/** Only a sensor's readings, or only the others. */
+export function seriesFrom(series: SourcedSeries, source: 'sensor' | 'meter'): SourcedSeries {
+  const { isSensor } = series;
+  const wanted = source === 'sensor' ? 1 : 0;
+  const runs: Run[] = [];
+  for (let start = isSensor.indexOf(wanted); start >= 0;) {
+    const end = isSensor.indexOf(1 - wanted, start);
+    runs.push({ start, end: end < 0 ? isSensor.length : end });
+    start = end < 0 ? -1 : isSensor.indexOf(wanted, end);
+  }
+  return seriesOfRuns(series, runs);
+}
+
+/** Where each local day's readings lie. A flight west can bring a date back, so a day may have several runs. */
+export function dayRuns({ atMs, offsetMin }: ReadingSeries): Map<Day, Run[]> {
+  const days = new Map<Day, Run[]>();
+  for (let start = 0, end = 0; start < atMs.length; start = end) {
+    const offset = offsetMin[start]!;
+    const day = Math.floor((atMs[start]! + offset * MINUTE_MS) / DAY_MS);
+    const midnightMs = (day + 1) * DAY_MS - offset * MINUTE_MS;
+    while (offsetMin[end] === offset && atMs[end]! < midnightMs) end++;
+    days.set(day, [...(days.get(day) ?? []), { start, end }]);
+  }
+  return days;
 }

@@ -1,10 +1,15 @@
 import { GLUCOSE_RANGES, type GlucoseRange, type GlucoseUnit, isLow, rangeOf, VALID_MGDL } from './glucose';
-import type { ReadingSeries } from './readings';
-import { DAY_MS, MINUTE_MS } from './time';
+import { memoize } from './memoize';
+import { dayRuns, type ReadingSeries } from './readings';
+import { MINUTE_MS } from './time';
 
 const LOW_CONTINUES_MS = 15 * MINUTE_MS;
 
-export interface GlucoseStatistics {
+const rangesByMgdl = memoize((unit: GlucoseUnit) =>
+  Array.from({ length: VALID_MGDL.max + 1 }, (_, mgdl) => rangeOf(mgdl, unit)),
+);
+
+export interface ValueStatistics {
   count: number;
   meanMgdl: number;
   /** The sample SD; null for a single reading. */
@@ -13,11 +18,15 @@ export interface GlucoseStatistics {
   minMgdl: number;
   maxMgdl: number;
   rangeCounts: Record<GlucoseRange, number>;
-  lowEpisodes: number;
-  daysWithReadings: number;
 }
 
-/** The index of each low's first reading. A low goes on while readings stay low, at most 15 min apart. */
+export interface GlucoseStatistics extends ValueStatistics {
+  daysWithReadings: number;
+  /** @deprecated Use the lows of `periodReadings`. */
+  lowEpisodes: number;
+}
+
+/** @deprecated Use the lows of `periodReadings`. */
 export function lowEpisodeStarts({ atMs, mgdl }: ReadingSeries): number[] {
   const starts: number[] = [];
   for (let index = 0; index < mgdl.length; index++) {
@@ -29,41 +38,43 @@ export function lowEpisodeStarts({ atMs, mgdl }: ReadingSeries): number[] {
   return starts;
 }
 
-/** Null when there are no readings. */
-export function glucoseStatistics(series: ReadingSeries, unit: GlucoseUnit): GlucoseStatistics | null {
-  const { atMs, offsetMin, mgdl } = series;
+/** Null when there are no values. */
+export function valueStatistics(mgdl: number[], unit: GlucoseUnit): ValueStatistics | null {
   const count = mgdl.length;
   if (count === 0) return null;
 
   // Values are whole mg/dL, so one tally per value replaces all further work per reading.
   const tally = new Uint32Array(VALID_MGDL.max + 1);
-  const days = new Set<number>();
-  let lastDay = -1;
-  for (let index = 0; index < count; index++) {
-    tally[mgdl[index]!]!++;
-    const day = Math.floor((atMs[index]! + offsetMin[index]! * MINUTE_MS) / DAY_MS);
-    if (day !== lastDay) days.add((lastDay = day));
-  }
+  for (let index = 0; index < count; index++) tally[mgdl[index]!]!++;
 
-  const values = Array.from(tally.keys()).filter((value) => tally[value]! > 0);
-  const sumOf = (term: (value: number) => number): number =>
-    values.reduce((sum, value) => sum + term(value) * tally[value]!, 0);
+  const ranges = rangesByMgdl(unit);
   const rangeCounts = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };
-  for (const value of values) rangeCounts[rangeOf(value, unit)] += tally[value]!;
-  const meanMgdl = sumOf((value) => value) / count;
-  const sdMgdl = count > 1 ? Math.sqrt(sumOf((value) => (value - meanMgdl) ** 2) / (count - 1)) : null;
+  let [minMgdl, maxMgdl, sum, squares] = [0, 0, 0, 0];
+  for (let value: number = VALID_MGDL.min; value <= VALID_MGDL.max; value++) {
+    const times = tally[value]!;
+    if (times === 0) continue;
+    minMgdl ||= value;
+    maxMgdl = value;
+    sum += value * times;
+    squares += value * value * times;
+    rangeCounts[ranges[value]!] += times;
+  }
+  const meanMgdl = sum / count;
+  const sdMgdl = count > 1 ? Math.sqrt(Math.max(0, squares - sum * meanMgdl) / (count - 1)) : null;
+  const cvPercent = sdMgdl === null ? null : (sdMgdl / meanMgdl) * 100;
+  return { count, meanMgdl, sdMgdl, cvPercent, minMgdl, maxMgdl, rangeCounts };
+}
 
-  return {
-    count,
-    meanMgdl,
-    sdMgdl,
-    cvPercent: sdMgdl === null ? null : (sdMgdl / meanMgdl) * 100,
-    minMgdl: values[0]!,
-    maxMgdl: values.at(-1)!,
-    rangeCounts,
-    lowEpisodes: lowEpisodeStarts(series).length,
-    daysWithReadings: days.size,
-  };
+/** Null when there are no readings. */
+export function glucoseStatistics(series: ReadingSeries, unit: GlucoseUnit): GlucoseStatistics | null {
+  const statistics = valueStatistics(series.mgdl, unit);
+  return (
+    statistics && {
+      ...statistics,
+      daysWithReadings: dayRuns(series).size,
+      lowEpisodes: lowEpisodeStarts(series).length,
+    }
+  );
 }
 
 export interface Share {
@@ -77,7 +88,7 @@ export function shareOf(count: number, total: number): Share {
   return { count, total, percent: Math.round((count * 100) / total) };
 }
 
-export function rangeShares({ rangeCounts, count }: GlucoseStatistics): Record<GlucoseRange, Share> {
+export function rangeShares({ rangeCounts, count }: ValueStatistics): Record<GlucoseRange, Share> {
   const shares = GLUCOSE_RANGES.map((range) => [range, shareOf(rangeCounts[range], count)]);
   return Object.fromEntries(shares);
 }

@@ -1,22 +1,24 @@
+import { allowsDay, type PeriodSpan } from '../domain/charts/period';
 import type { Entry } from '../domain/entry';
-import type { Span } from '../domain/time';
+import { dayOf } from '../domain/time';
 import type { DayTotals } from '../domain/totals';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
 import { IN_SPAN, spanParams } from './span';
 
 /** Every entry but the bare imported readings, oldest first. A sensor adds nothing to its cost. */
-export function loggedEntries(sql: Sql, span: Span): Promise<Entry[]> {
-  return sql.all(
+export async function loggedEntries(sql: Sql, span: PeriodSpan): Promise<Entry[]> {
+  const entries = await sql.all<Entry>(
     `SELECT ${ENTRY_COLUMNS} FROM entries INDEXED BY logged_by_time
      WHERE is_bare = 0 AND ${IN_SPAN} ORDER BY at_ms, seq`,
     spanParams(span),
   );
+  return entries.filter((entry) => allowsDay(span, dayOf(entry)));
 }
 
 /** Only the days with carbs or insulin, oldest first. */
-export function dailyTotals(sql: Sql, span: Span): Promise<DayTotals[]> {
-  return sql.all(
+export async function dailyTotals(sql: Sql, span: PeriodSpan): Promise<DayTotals[]> {
+  const totals = await sql.all<DayTotals>(
     `SELECT local_day AS day, sum(carbs_g) AS carbsGrams,
        sum(insulin_units) FILTER (WHERE kind = 'rapid') AS rapidUnits,
        sum(insulin_units) FILTER (WHERE kind = 'basal') AS basalUnits
@@ -25,4 +27,5 @@ export function dailyTotals(sql: Sql, span: Span): Promise<DayTotals[]> {
      GROUP BY local_day ORDER BY local_day`,
     spanParams(span),
   );
+  return totals.filter(({ day }) => allowsDay(span, day));
 }

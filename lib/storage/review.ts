@@ -1,54 +1,44 @@
-import { isSeveralDays, spanBefore } from '../domain/charts/period';
-import type { ContextReadings, Review } from '../domain/charts/review';
-import { spreadsOf } from '../domain/charts/spread';
-import type { Context, Entry } from '../domain/entry';
+import { allowsDay, isSeveralDays, type PeriodSpan, spanBefore } from '../domain/charts/period';
+import { type Review, reviewOf } from '../domain/charts/review';
+import { type Entry, FUTURE_ALLOWANCE_MS } from '../domain/entry';
 import type { GlucoseUnit } from '../domain/glucose';
-import { glucoseStatistics } from '../domain/statistics';
-import type { Day, Span } from '../domain/time';
+import { type Day, DAY_MS, dayOf } from '../domain/time';
 import type { Sql } from './database';
+import { diaryNotesIn } from './diaryNotes';
 import { ENTRY_COLUMNS } from './entries';
 import { dailyTotals } from './logged';
-import { readingSeries } from './readings';
+import { periodReadings } from './readings';
 import { IN_SPAN, spanParams } from './span';
 
-async function readingsByContext(sql: Sql, span: Span): Promise<ContextReadings> {
-  const rows = await sql.all<{ context: Context; mgdl: string }>(
-    `SELECT context, json_group_array(glucose_mgdl) AS mgdl FROM entries INDEXED BY logged_by_time
-     WHERE is_bare = 0 AND ${IN_SPAN} AND context IS NOT NULL AND glucose_mgdl IS NOT NULL GROUP BY context`,
-    spanParams(span),
-  );
-  return Object.fromEntries(rows.map(({ context, mgdl }) => [context, JSON.parse(mgdl)]));
-}
-
 /** Sensor readings too, a row each, so only for a day. No offset moves an instant by more than a date. */
-function everyEntry(sql: Sql, span: Span): Promise<Entry[]> {
+export function everyEntry(sql: Sql, span: PeriodSpan): Promise<Entry[]> {
+  // iOS binds every number as REAL, which would divide into fractions of a day.
   return sql.all(
     `SELECT ${ENTRY_COLUMNS} FROM entries
-     WHERE local_day BETWEEN ?1 / 86400000 - 1 AND ?2 / 86400000 + 1 AND ${IN_SPAN} ORDER BY at_ms, seq`,
+     WHERE local_day BETWEEN CAST(?1 AS INTEGER) / 86400000 - 1 AND CAST(?2 AS INTEGER) / 86400000 + 1
+       AND ${IN_SPAN} AND NOT (is_duplicate AND is_bare) ORDER BY at_ms, seq`,
     spanParams(span),
   );
 }
 
-async function latestDay(sql: Sql): Promise<Day | null> {
-  const [row] = await sql.all<{ day: Day | null }>(
-    'SELECT max(local_day) AS day FROM entries WHERE deleted_at IS NULL',
+/** The last day with an entry that is not ahead of the clock. */
+export async function latestDay(sql: Sql, nowMs: number): Promise<Day | null> {
+  const [row] = await sql.all<{ day: Day }>(
+    `SELECT local_day AS day FROM entries INDEXED BY entries_by_day
+     WHERE deleted_at IS NULL AND local_day <= ? AND at_ms <= ? ORDER BY local_day DESC LIMIT 1`,
+    [Math.floor(nowMs / DAY_MS) + 1, nowMs + FUTURE_ALLOWANCE_MS],
   );
-  return row!.day;
+  return row?.day ?? null;
 }
 
-export async function readReview(sql: Sql, span: Span, unit: GlucoseUnit): Promise<Review> {
-  // Each series is summed up as it arrives, while SQLite works on the next query.
-  const [glucose, previous, byContext, totals, entries, latest] = await Promise.all([
-    readingSeries(sql, span).then((series) => ({
-      series,
-      statistics: glucoseStatistics(series, unit),
-      ...spreadsOf(series),
-    })),
-    readingSeries(sql, spanBefore(span)).then((series) => glucoseStatistics(series, unit)),
-    readingsByContext(sql, span),
+export async function readReview(sql: Sql, span: PeriodSpan, unit: GlucoseUnit): Promise<Review> {
+  const [current, before, totals, notes, entries] = await Promise.all([
+    periodReadings(sql, span),
+    periodReadings(sql, spanBefore(span)),
     dailyTotals(sql, span),
+    diaryNotesIn(sql, span),
     isSeveralDays(span) ? null : everyEntry(sql, span),
-    latestDay(sql),
   ]);
-  return { span, ...glucose, previous, byContext, totals, entries, latestDay: latest };
+  const allowedNotes = notes.filter((note) => allowsDay(span, dayOf(note)));
+  return reviewOf({ span, current, before, totals, notes: allowedNotes, entries }, unit);
 }

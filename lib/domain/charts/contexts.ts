@@ -51,10 +51,10 @@ export function targetName({ against }: ContextAverage, { t, format }: Wording):
 }
 
 /** Says how many readings the averages leave out, if any. */
-export function withoutContextNote({ series, byContext }: Review, wording: Wording): string | null {
-  const count = series.mgdl.length - sum(Object.values(byContext), (readings) => readings.length);
+export function withoutContextNote({ allReadings, byContext }: Review, wording: Wording): string | null {
+  const count = allReadings.mgdl.length - sum(Object.values(byContext), (readings) => readings.length);
   if (count === 0) return null;
-  return count === series.mgdl.length
+  return count === allReadings.mgdl.length
     ? wording.t('charts.contexts.noneHave')
     : wording.t('charts.contexts.leftOut', { readings: readingCount(wording, count) });
 }

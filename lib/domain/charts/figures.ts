@@ -8,12 +8,11 @@ import {
   RANGE_LIMITS_MGDL,
 } from '../glucose';
 import { type GlucoseStatistics, rangeShares, type Share } from '../statistics';
-import { dayCount, isSeveralDays } from './period';
+import { daysOf, isSeveralDays } from './period';
 import { tenth } from './plot';
-import type { Review } from './review';
+import { daysCovered, MIN_READINGS, type Review } from './review';
 import { BLANK } from './wording';
 
-const MIN_READINGS = 3;
 const EA1C_MIN_DAYS = 14;
 const STABLE_CV_PERCENT = 36;
 
@@ -49,14 +48,18 @@ function hasEnough(statistics: GlucoseStatistics | null): statistics is GlucoseS
   return statistics !== null && statistics.count >= MIN_READINGS;
 }
 
-function valuesOf(statistics: GlucoseStatistics, { format }: Wording): Record<FigureName, string> {
+function valuesOf(
+  statistics: GlucoseStatistics,
+  lowCount: number | null,
+  { format }: Wording,
+): Record<FigureName, string> {
   const ea1c = estimatedA1c(statistics);
   return {
     inRange: format.share(rangeShares(statistics).inRange),
     mean: format.glucose(statistics.meanMgdl),
     ea1c: ea1c === null ? BLANK : `${format.number(ea1c, 1)}%`,
     cv: `${format.number(tenth(statistics.cvPercent!))}%`,
-    lows: format.count(statistics.lowEpisodes),
+    lows: lowCount === null ? BLANK : format.count(lowCount),
     readings: format.count(statistics.count),
   };
 }
@@ -79,13 +82,12 @@ function rangeLimits({ format }: Wording): Record<GlucoseRange, string> {
 }
 
 /** Null where there are too few readings to describe. */
-export function keyFigures({ span, statistics, previous }: Review, wording: Wording): KeyFigures | null {
+export function keyFigures(review: Review, wording: Wording): KeyFigures | null {
+  const { span, statistics, previous } = review;
   if (!hasEnough(statistics)) return null;
   const { t, format } = wording;
-  const values = valuesOf(statistics, wording);
-  const earlier = hasEnough(previous) ? valuesOf(previous, wording) : null;
-  // A count of lows from far fewer days would make this period look worse than it is.
-  if (earlier && previous!.daysWithReadings * 2 < statistics.daysWithReadings) earlier.lows = BLANK;
+  const values = valuesOf(statistics, review.lows.length, wording);
+  const earlier = previous && valuesOf(previous, review.previousLowCount, wording);
   const figure = (name: FigureName, remark?: string): KeyFigure => ({
     name,
     label: t(`charts.figure.${name}.label`),
@@ -96,7 +98,10 @@ export function keyFigures({ span, statistics, previous }: Review, wording: Word
   // The number on screen is judged, so that it and its flag never disagree.
   const isUnstable = tenth(statistics.cvPercent!) > STABLE_CV_PERCENT;
   const coverage = isSeveralDays(span)
-    ? t('charts.daysWithReadings', { days: statistics.daysWithReadings, count: dayCount(span) })
+    ? t('charts.daysWithReadings', {
+        days: statistics.daysWithReadings,
+        count: daysOf(daysCovered(span, review)).length,
+      })
     : undefined;
   const [shares, limits] = [rangeShares(statistics), rangeLimits(wording)];
 

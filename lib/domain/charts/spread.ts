@@ -1,7 +1,7 @@
 import { quantileSorted } from 'd3-array';
 import { VALID_MGDL } from '../glucose';
-import type { ReadingSeries } from '../readings';
-import { type Day, DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { dayRuns, type ReadingSeries } from '../readings';
+import type { Day } from '../time';
 
 /** In mg/dL. Percentiles interpolate linearly, as R's type 7 does. */
 export interface Spread {
@@ -49,19 +49,15 @@ function spreadOf(values: number[]): Spread {
   };
 }
 
-/** By each reading's own wall clock, in order, leaving out the hours and days that have none. */
-export function spreadsOf(series: ReadingSeries): { hours: HourSpread[]; days: DaySpread[] } {
-  const { atMs, offsetMin, mgdl } = series;
-  const byHour = Array.from({ length: 24 }, (): number[] => []);
-  const byDay = new Map<Day, number[]>();
-  for (let index = 0; index < mgdl.length; index++) {
-    const wallMs = atMs[index]! + offsetMin[index]! * MINUTE_MS;
-    const day = Math.floor(wallMs / DAY_MS);
-    byHour[Math.floor((wallMs % DAY_MS) / HOUR_MS)]!.push(mgdl[index]!);
-    (byDay.get(day) ?? byDay.set(day, []).get(day)!).push(mgdl[index]!);
-  }
-  return {
-    hours: byHour.flatMap((values, hour) => (values.length > 0 ? { hour, ...spreadOf(values) } : [])),
-    days: Array.from(byDay, ([day, values]) => ({ day, ...spreadOf(values) })).sort((a, b) => a.day - b.day),
-  };
+/** By each reading's own wall clock, leaving out the hours that have none. */
+export function hourSpreads(byHour: number[][]): HourSpread[] {
+  return byHour.flatMap((values, hour) => (values.length > 0 ? { hour, ...spreadOf(values) } : []));
+}
+
+/** Oldest first, leaving out the days that have no readings. */
+export function daySpreads(series: ReadingSeries): DaySpread[] {
+  return Array.from(dayRuns(series), ([day, runs]) => {
+    const values = ([] as number[]).concat(...runs.map(({ start, end }) => series.mgdl.slice(start, end)));
+    return { day, ...spreadOf(values) };
+  }).sort((a, b) => a.day - b.day);
 }

@@ -1,57 +1,96 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
-import type { Period } from '../../domain/charts/period';
-import { dayParam } from '../../domain/diary/params';
+import { keepPreviousData } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import {
+  MAX_PERIOD_DAYS,
+  type Period,
+  periodOfDays,
+  type PeriodSpan,
+  spanOf,
+} from '../../domain/charts/period';
+import type { ReadingSource } from '../../domain/charts/sensor';
 import type { PeriodLength } from '../../domain/settings';
-import type { Day } from '../../domain/time';
-import { useChangeSettings } from '../profile/settings';
+import { type Day, dayOf, type DaySpan } from '../../domain/time';
+import type { Sql, Topic } from '../../storage/database';
 import { useSettings } from '../core/contexts';
-
-/** A write holds up the reads behind it, so the length is saved once the new period has been asked for. */
-const SAVE_AFTER_MS = 400;
+import { type Live, useLiveQuery } from '../core/live';
+import { useNow } from '../core/now';
+import { useChangeSettings } from '../profile/settings';
 
 interface Choice {
-  period: Period;
-  /** The period from which a day was opened. */
-  origin?: Period;
+  /** Null until one is chosen: the remembered length then ends now. */
+  period: Period | null;
+  /** Null until one is chosen: the source with more days then shows. */
+  source: ReadingSource | null;
 }
 
-export interface PeriodChoice extends Choice {
-  show(period: Period): void;
-  /** Moves on from an opened day without forgetting where it was opened from. */
-  step(period: Period): void;
-  chooseLength(length: PeriodLength): void;
-  openDay(day: Day): void;
-}
+/** Charts, the screens under it and the report all show this one period. */
+const useChoice = create<Choice>(() => ({ period: null, source: null }));
 
-export function usePeriodChoice(): PeriodChoice {
+export function usePeriod(): Period {
   const { chartPeriod } = useSettings();
+  return useChoice((choice) => choice.period) ?? { length: chartPeriod, lastDay: null };
+}
+
+export function setPeriod(period: Period): void {
+  useChoice.setState({ period, source: null });
+}
+
+export function setPeriodDays(span: DaySpan): void {
+  setPeriod(periodOfDays(span, dayOf(useNow.getState())));
+}
+
+/** One of the fixed lengths. It keeps the period's end, and is remembered for the next start. */
+export function useChooseLength(): (length: PeriodLength) => void {
+  const { lastDay, days } = usePeriod();
   const changeSettings = useChangeSettings();
-  const [choice, setChoice] = useState<Choice>({ period: { length: chartPeriod, lastDay: null } });
-  const { period, origin } = choice;
-
-  const { day: sentDay } = useLocalSearchParams<{ day?: string }>();
-  const [takenDay, setTakenDay] = useState<string>();
-  if (sentDay !== takenDay) {
-    setTakenDay(sentDay);
-    const lastDay = dayParam(sentDay);
-    if (lastDay !== null) setChoice({ period: { length: 1, lastDay } });
-  }
-  useEffect(() => {
-    // Cleared once taken, so that the same day can be sent again.
-    if (sentDay !== undefined) router.setParams({ day: undefined });
-  }, [sentDay]);
-
-  return {
-    period,
-    origin,
-    show: (next) => setChoice({ period: next }),
-    step: (next) => setChoice({ period: next, origin }),
-    openDay: (day) => setChoice({ period: { length: 1, lastDay: day }, origin: period }),
-    chooseLength(length) {
-      // "24 h" means the last 24 hours. The other lengths stay where the user has stepped to.
-      setChoice({ period: { length, lastDay: length === 1 ? null : (origin ?? period).lastDay } });
-      setTimeout(() => void changeSettings({ chartPeriod: length }), SAVE_AFTER_MS);
-    },
+  return (length) => {
+    setPeriod({ length, lastDay, days });
+    void changeSettings({ chartPeriod: length });
   };
+}
+
+export function useChosenSource(): ReadingSource | null {
+  return useChoice((choice) => choice.source);
+}
+
+export function setSource(source: ReadingSource): void {
+  useChoice.setState({ source });
+}
+
+/** It changes at midnight, or each minute for the last 24 hours. */
+export function usePeriodSpan(): PeriodSpan {
+  const period = usePeriod();
+  return useNow(useShallow((now) => spanOf(period, now)));
+}
+
+const TOPICS: Topic[] = ['entries', 'medications'];
+
+/**
+ * Reads something about the shared period, while the calling screen is in front. `key` is a name, then
+ * whatever else `read` depends on. The last answer stays on screen until the next one arrives.
+ */
+export function usePeriodQuery<Data>(
+  key: [string, ...unknown[]],
+  read: (sql: Sql, span: PeriodSpan) => Promise<Data>,
+): Live<Data> {
+  const span = usePeriodSpan();
+  return useLiveQuery({
+    key: [...key, span],
+    topics: TOPICS,
+    read: (sql) => read(sql, span),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    // Comparing tens of thousands of readings with the last answer costs more than drawing them.
+    structuralSharing: false,
+  });
+}
+
+/** From that day to today, or its first 366 days if it is longer ago. */
+export function showChartsSince(day: Day): void {
+  setPeriodDays({ firstDay: day, lastDay: day + MAX_PERIOD_DAYS - 1 });
+  // Going to a tab from a screen above the tabs would otherwise stack a second set of them.
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/charts');
 }

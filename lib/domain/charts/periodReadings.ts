@@ -1,0 +1,50 @@
+import { bisectRight } from 'd3-array';
+import { type Low, lowsOf } from '../lows';
+import { dayRuns, seriesOfRuns, seriesWithin, type SourcedSeries } from '../readings';
+import { type DayKind, findSensorReadings, type StoredSeries } from './sensor';
+import type { Day } from '../time';
+import { allowsDay, includesMoment, type PeriodSpan } from './period';
+
+export interface PeriodReadings {
+  /** Every reading of the period. */
+  series: SourcedSeries;
+  /** Only the days with a reading in the period. */
+  dayKinds: Map<Day, DayKind>;
+  /** Those that start in the period, oldest first. They may end after it. */
+  lows: Low[];
+  /** Those that start outside the period and run on into it. It does not count them. */
+  continuedLows: Low[];
+}
+
+/** `stored` holds the period's days whole, and a day on each side. */
+export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadings {
+  const { series: around, runs, dayKinds } = findSensorReadings(stored);
+  const [lows, continuedLows]: [Low[], Low[]] = [[], []];
+  for (const low of lowsOf(around)) {
+    if (includesMoment(span, low.start)) lows.push(low);
+    else if (includesMoment(span, low.end)) continuedLows.push(low);
+  }
+
+  if ('fromMs' in span) {
+    const series = seriesWithin(around, span);
+    const days = [...dayRuns(series).keys()];
+    return { series, lows, continuedLows, dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])) };
+  }
+
+  const { firstDay, lastDay, untilMs } = span;
+  const stop = bisectRight(around.atMs, untilMs ?? Infinity);
+  const days = [...runs].filter(
+    ([day, [first]]) =>
+      day >= firstDay &&
+      (untilMs !== undefined || day <= lastDay) &&
+      allowsDay(span, day) &&
+      first!.start < stop,
+  );
+  const kept = days.flatMap(([, own]) => own.map(({ start, end }) => ({ start, end: Math.min(end, stop) })));
+  return {
+    series: seriesOfRuns(around, kept),
+    dayKinds: new Map(days.map(([day]) => [day, dayKinds.get(day)!])),
+    lows,
+    continuedLows,
+  };
+}

@@ -1,0 +1,67 @@
+import { SENSOR_DAY_READINGS } from '../entry';
+import { dayRuns, type ReadingSeries, type Run, type SourcedSeries } from '../readings';
+import { type Day, MINUTE_MS } from '../time';
+
+/** A 15-minute sensor often takes 16 to 18. */
+export const SENSOR_GAP_MS = 20 * MINUTE_MS;
+
+/** `meter` stands for every reading that is not a sensor's. */
+export const READING_SOURCES = ['sensor', 'meter'] as const;
+export type ReadingSource = (typeof READING_SOURCES)[number];
+
+/** `sensorPart` is a day on which a sensor started or stopped, or today in its first hours. */
+export type DayKind = ReadingSource | 'sensorPart';
+
+/** As stored: `isImported` is 1 for an imported reading with no context, carbs or insulin. */
+export type StoredSeries = Omit<SourcedSeries, 'isSensor'> & { isImported: number[] };
+
+function eachHasNeighbour({ atMs }: ReadingSeries, { start, end }: Run): boolean {
+  const isClose = (index: number): boolean => atMs[index]! - atMs[index - 1]! <= SENSOR_GAP_MS;
+  for (let index = start; index < end; index++) {
+    if (!isClose(index) && !isClose(index + 1)) return false;
+  }
+  return true;
+}
+
+function dayKind(series: StoredSeries, runs: Run[]): DayKind {
+  let imported = 0;
+  for (const { start, end } of runs) {
+    for (let index = start; index < end; index++) {
+      if (series.isImported[index] && ++imported > SENSOR_DAY_READINGS) return 'sensor';
+    }
+  }
+  return imported > 0 && runs.every((run) => eachHasNeighbour(series, run)) ? 'sensorPart' : 'meter';
+}
+
+/** Tells a sensor's readings from the others. The series must hold whole days. */
+export function findSensorReadings(stored: StoredSeries): {
+  series: SourcedSeries;
+  runs: Map<Day, Run[]>;
+  dayKinds: Map<Day, DayKind>;
+} {
+  const { isImported, ...columns } = stored;
+  const isSensor = isImported.slice();
+  const dayKinds = new Map<Day, DayKind>();
+  const runs = dayRuns(stored);
+  for (const [day, own] of runs) {
+    dayKinds.set(day, dayKind(stored, own));
+    if (dayKinds.get(day) === 'meter') for (const { start, end } of own) isSensor.fill(0, start, end);
+  }
+  return { series: { ...columns, isSensor }, runs, dayKinds };
+}
+
+export interface SourceMix {
+  /** The kind with more days. */
+  main: ReadingSource;
+  /** Pooled, a few sensor days would outweigh months of finger sticks, so each kind has its own figures. */
+  isSplit: boolean;
+}
+
+/** Takes the kind of each day of a period that has readings. */
+export function sourceMix(kinds: DayKind[]): SourceMix {
+  const meterDays = kinds.filter((kind) => kind === 'meter').length;
+  return {
+    main: meterDays * 2 > kinds.length ? 'meter' : 'sensor',
+    isSplit: kinds.includes('sensor') && meterDays * 5 >= kinds.length,
+  };
+}
