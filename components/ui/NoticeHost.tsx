@@ -17,6 +17,8 @@ import { Text } from './Text';
 
 const NOTICE_MS = 5000;
 const ABOVE_TAB_BAR = 80;
+/** A longer action gets a line of its own. */
+const SHORT_ACTION_LENGTH = 10;
 
 /** Lifts the snackbar by this much while the calling screen is in front. */
 export function useNoticeClearance(clearance: number): void {
@@ -33,7 +35,8 @@ function useExpiry(notice: Notice | undefined): void {
     if (!notice) return;
     announce(notice.action ? `${notice.text}. ${notice.action.label}` : notice.text);
     if (notice.isLasting) return;
-    const timer = setTimeout(() => expireNotice(notice), notice.isFailure ? 2 * NOTICE_MS : NOTICE_MS);
+    const lengths = notice.isLong ? 4 : notice.isFailure ? 2 : 1;
+    const timer = setTimeout(() => expireNotice(notice), lengths * NOTICE_MS);
     // Finding a button by ear takes longer than any timer allows.
     if (notice.action) void isScreenReaderOn().then((isOn) => isOn && clearTimeout(timer));
     return () => clearTimeout(timer);
@@ -48,33 +51,39 @@ export function NoticeHost(): ReactElement | null {
   useExpiry(notice);
   if (!notice) return null;
 
+  const { text, action } = notice;
+  const isStacked = action && action.label.length > SHORT_ACTION_LENGTH;
+  const button = action && (
+    <Pressable
+      role="button"
+      aria-label={action.label}
+      onPress={() => takeNoticeAction(notice)}
+      className="min-h-tap justify-center pr-1 active:opacity-60"
+    >
+      <Text bold tone="page" maxScale={1.5} className="underline">
+        {action.label}
+      </Text>
+    </Pressable>
+  );
   return (
     <View
       role="alert"
-      className="absolute w-[94%] max-w-[520px] flex-row items-center self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
+      className="absolute w-[94%] max-w-[520px] self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
       style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
     >
-      <Text tone="page" maxScale={1.5} className="flex-1">
-        {notice.text}
-      </Text>
-      {notice.action && (
-        <Pressable
-          role="button"
-          aria-label={notice.action.label}
-          onPress={() => takeNoticeAction(notice)}
-          className="min-h-tap justify-center px-1 active:opacity-60"
-        >
-          <Text bold tone="page" maxScale={1.5} className="underline">
-            {notice.action.label}
-          </Text>
-        </Pressable>
-      )}
-      <IconButton
-        icon="close"
-        tone="page"
-        label={t('common.dismiss')}
-        onPress={() => dismissNotice(notice)}
-      />
+      <View className="flex-row items-center">
+        <Text tone="page" maxScale={1.5} className="flex-1 pr-1">
+          {text}
+        </Text>
+        {!isStacked && button}
+        <IconButton
+          icon="close"
+          tone="page"
+          label={t('common.dismiss')}
+          onPress={() => dismissNotice(notice)}
+        />
+      </View>
+      {isStacked && button}
     </View>
   );
 }

@@ -5,6 +5,8 @@ export interface Notice {
   text: string;
   /** Stays twice as long. */
   isFailure?: boolean;
+  /** Stays four times as long, for an offer that takes a moment to weigh. */
+  isLong?: boolean;
   /** Stays until it is dismissed, as the progress of a long job does. */
   isLasting?: boolean;
   action?: { label: string; run(): void };

@@ -6,7 +6,6 @@ import { REMINDER_TABLES } from './v1/reminders';
 import { SEARCH_INDEXES } from './v1/search';
 import { BACKUP } from './v2/backup';
 import { DIARY_NOTES } from './v2/diaryNotes';
-import { DRAFT } from './v2/draft';
 import { IMPORTS } from './v2/imports';
 import { READINGS } from './v2/readings';
 import { REMINDERS } from './v2/reminders';
@@ -15,5 +14,5 @@ import { REPORT } from './v2/report';
 /** The script at index N takes a file from version N to N + 1. A released script never changes: add one. */
 export const MIGRATIONS: string[] = [
   [PROFILE_TABLES, ENTRY_TABLES, EARLIER_VALUES, REMINDER_TABLES, HEALTH_TABLES, SEARCH_INDEXES].join('\n'),
-  [DIARY_NOTES, IMPORTS, READINGS, DRAFT, REMINDERS, REPORT, BACKUP].join('\n'),
+  [DIARY_NOTES, IMPORTS, READINGS, REMINDERS, REPORT, BACKUP].join('\n'),
 ];
