@@ -6,7 +6,7 @@ import type { Day, DaySpan } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useDevice } from '@/lib/hooks/core/device';
 import { useToday } from '@/lib/hooks/core/now';
-import { useCalendarDays } from '@/lib/hooks/diary/stretch';
+import { useCalendarDays } from '@/lib/hooks/diary/pages';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';

@@ -3,64 +3,69 @@ import { View } from 'react-native';
 import type { ListItem } from '@/lib/domain/diary/items';
 import { dayWords } from '@/lib/domain/diary/words';
 import type { Day } from '@/lib/domain/time';
+import { useSummary } from '@/lib/hooks/diary/summary';
 import { RecheckOffer } from '../reminders/RecheckOffer';
+import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
-import { CardSlice } from './CardSlice';
-import { DayHeader } from './DayHeader';
+import { CardRow, DayHeader } from './DayList';
 import { EntryRow } from './EntryRow';
 import { Hero } from './Hero';
-import { useRowTools } from './rowTools';
+import { useRowTools } from './RowsArea';
 import { SensorRow } from './SensorRow';
 import { TodayStrip } from './TodayStrip';
 
-function Summary(): ReactElement {
+export function DiaryTop(): ReactElement {
   return (
-    <View className="gap-2 px-2 pt-0.5 pb-1">
-      <Hero />
-      <RecheckOffer />
-      <TodayStrip />
-    </View>
+    <Loaded query={useSummary()}>
+      {({ latest, last24Hours, today }) => (
+        <>
+          <Hero readings={latest} series={last24Hours} />
+          <RecheckOffer />
+          <TodayStrip today={today} />
+        </>
+      )}
+    </Loaded>
   );
 }
 
 interface Props {
   item: ListItem;
-  isStuck?: boolean;
-  onToggleSensor?(day: Day): void;
+  isStuck: boolean;
+  onToggleSensor(day: Day): void;
 }
 
 export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElement {
   const tools = useRowTools();
   switch (item.kind) {
     case 'summary':
-      return <Summary />;
+      return (
+        <View className="gap-2 px-2 pt-0.5 pb-1">
+          <DiaryTop />
+        </View>
+      );
     case 'day':
       return (
-        <DayHeader day={item.day} isCopy={isStuck}>
+        <DayHeader day={item.day} isStuck={isStuck}>
           <Text size="small" tone="muted" maxScale={1.5}>
             {item.totals && dayWords(item.totals, tools)}
           </Text>
         </DayHeader>
       );
     case 'entry':
-      return (
-        <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-          <EntryRow entry={item.entry} />
-        </CardSlice>
-      );
+      return <EntryRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />;
     case 'sensor':
       return (
-        <CardSlice isFirst={item.isFirst} isLast={!item.isOpen}>
-          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor?.(item.day)} />
-        </CardSlice>
+        <CardRow isFirst={item.isFirst} isLast={!item.isOpen}>
+          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor(item.day)} />
+        </CardRow>
       );
     case 'nothing':
       return (
-        <CardSlice isFirst isLast>
+        <CardRow isFirst isLast>
           <Text tone="muted" className="p-3">
             {tools.t('diary.nothingThatDay')}
           </Text>
-        </CardSlice>
+        </CardRow>
       );
   }
 }

@@ -1,99 +1,77 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
-import { firstReach, nextReach, type Reach } from '@/lib/domain/diary/reach';
+import { firstPage, nextPage } from '@/lib/domain/diary/paging';
 import type { Day } from '@/lib/domain/time';
-import { useStretch } from '@/lib/hooks/diary/stretch';
-import type { Visit } from '@/lib/hooks/diary/visit';
+import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
+import { useDiaryPage } from '@/lib/hooks/diary/pages';
+import { useSummary } from '@/lib/hooks/diary/summary';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
-import { DiaryItem } from './DiaryItem';
-import { FirstItems } from './FirstItems';
-import { Hero } from './Hero';
-import { DRAW_DISTANCE, FEW_FIRST_PASSES } from './listTuning';
+import { DayList } from './DayList';
+import { DiaryItem, DiaryTop } from './DiaryItem';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT = { paddingBottom: 96 };
 
-/** New items are painted, and the list has found its place among them, before more are read. */
+/** After new items arrive, the list corrects its scroll position. Until then it misreports what is on screen. */
 const SETTLE_MS = 120;
 
-const keyOf = ({ key }: ListItem): string => key;
-const kindOf = ({ kind }: ListItem): string => kind;
-
-function startOf(visit: Visit): { visit: Visit; reach: Reach; openDays: Day[] } {
-  return { visit, reach: firstReach(visit.day), openDays: [] };
-}
-
 interface Props {
-  visit: Visit;
-  isSummaryPending: boolean;
+  /** The day to open on, or null for the top. */
+  startDay: Day | null;
   /** Reports the day at the top of the screen, or null while the hero is there. */
-  onWander(day: Day | null): void;
+  onDayChange(day: Day | null): void;
 }
 
-export function DiaryList({ visit, isSummaryPending, onWander }: Props): ReactElement {
+export function DiaryList({ startDay, onDayChange }: Props): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
-  const [wanted, setWanted] = useState(startOf(visit));
-  if (wanted.visit !== visit) setWanted(startOf(visit));
-  const { reach, openDays } = wanted;
-  const { data: stretch, isPlaceholderData, error, refetch } = useStretch(reach, openDays);
-  // The old place stays on screen until the new one is read, and the list is then mounted afresh at its top.
-  const [shown, setShown] = useState(visit);
-  if (shown !== wanted.visit && !isPlaceholderData) setShown(wanted.visit);
-  const items = stretch ? listItems(stretch, shown.day) : [];
-  const isArriving = useDeferredValue(shown) !== shown;
-  // At the start the rows on screen are drawn first, and those just beyond a moment later.
-  const drawDistance = useDeferredValue(Boolean(stretch) && !isSummaryPending, false) ? DRAW_DISTANCE : 0;
+  const [request, setRequest] = useState(() => firstPage(startDay));
+  const [openDays, setOpenDays] = useState<Day[]>([]);
+  // The list waits for its top, which would otherwise be measured twice and push the rows down.
+  const isTopLoading = [useSummary(), useLastDoses()].some(
+    ({ isPending, isFetched }) => isPending && !isFetched,
+  );
+  const { data: page, isPlaceholderData, error, refetch } = useDiaryPage(request, openDays);
+  const items = page ? listItems(page, startDay) : [];
 
   function toggleSensor(day: Day): void {
-    setWanted(({ openDays: open, ...rest }) => ({
-      ...rest,
-      openDays: open.includes(day) ? open.filter((other) => other !== day) : [...open, day],
-    }));
+    setOpenDays((open) => (open.includes(day) ? open.filter((other) => other !== day) : [...open, day]));
   }
 
-  function follow(): void {
+  function followScroll(): void {
     const visible = list.current?.getWindowSize().height ? list.current.computeVisibleIndices() : null;
     const first = visible && items[visible.startIndex];
-    if (!stretch || !first || isPlaceholderData) return;
+    if (!page || !first || isPlaceholderData) return;
 
-    onWander(first.kind === 'summary' ? null : first.day);
-    const next = nextReach(stretch, items, visible);
-    const isNew = next && (next.topDay !== reach.topDay || next.rows !== reach.rows);
-    if (isNew) setWanted((before) => (before === wanted ? { ...before, reach: next } : before));
+    onDayChange(first.kind === 'summary' ? null : first.day);
+    const next = nextPage(page, items, visible);
+    if (next && (next.topDay !== request.topDay || next.rows !== request.rows)) setRequest(next);
   }
   useEffect(() => {
-    const timer = setTimeout(follow, SETTLE_MS);
+    const timer = setTimeout(followScroll, SETTLE_MS);
     return () => clearTimeout(timer);
   });
 
   if (error) {
     return (
       <Column>
-        <Hero />
         <LoadFailed error={error} onRetry={() => void refetch()} />
+        <DiaryTop />
       </Column>
     );
   }
-  if (!stretch || isSummaryPending) return <Loading />;
-  if (isArriving) return <FirstItems items={items} />;
+  if (!page || isTopLoading) return <Loading />;
   return (
-    <FlashList
-      key={shown.number}
+    <DayList
       ref={list}
       testID="diary-list"
       data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
       renderItem={({ item, target }) => (
         <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
       )}
-      stickyHeaderIndices={items.flatMap(({ kind }, index) => (kind === 'day' ? index : []))}
-      drawDistance={drawDistance}
-      overrideProps={FEW_FIRST_PASSES}
       contentContainerStyle={CONTENT}
-      onScroll={follow}
+      onScroll={followScroll}
     />
   );
 }

@@ -1,12 +1,10 @@
 import { router, useScrollToTop } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
-import { useStretchAhead } from '@/lib/hooks/diary/stretch';
-import { useIsSummaryPending } from '@/lib/hooks/diary/summary';
-import { useVisit } from '@/lib/hooks/diary/visit';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
+import { goBack } from '@/lib/hooks/core/navigation';
 import { useToday } from '@/lib/hooks/core/now';
 import { BesideEditor } from '../editor/BesideEditor';
 import { Button, IconButton } from '../ui/Button';
@@ -20,32 +18,28 @@ import { RowsArea } from './RowsArea';
 const FLOATING_BUTTON_HEIGHT = 60;
 
 interface Props {
-  /** A day that another screen asks to show. */
-  askedDay: Day | null;
-  /** Lets the same day be asked for again. */
-  onAnswered(): void;
+  /** Opens on this day, over another screen, with a way back to it. */
+  startDay?: Day;
 }
 
-export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
+export function DiaryScreen({ startDay }: Props): ReactElement {
   const { t } = useTranslation();
+  const isTab = startDay === undefined;
   const today = useToday();
   const openEditor = useOpenEditor();
-  const isSummaryPending = useIsSummaryPending();
-  const { visit, goTo, dayOnScreen, setDayOnScreen } = useVisit(askedDay);
-  const readAhead = useStretchAhead();
+  // Each jump mounts a new list, which opens on that day, or at the top for null.
+  const [jump, setJump] = useState<{ count: number; day: Day | null }>({ count: 0, day: startDay ?? null });
+  const [dayOnScreen, setDayOnScreen] = useState(jump.day);
   const [isChoosing, setIsChoosing] = useState(false);
+
+  function goTo(chosen: Day | null): void {
+    const day = chosen === today ? null : chosen;
+    setJump(({ count }) => ({ count: count + 1, day }));
+    setDayOnScreen(day);
+    setIsChoosing(false);
+  }
   useNoticeClearance(FLOATING_BUTTON_HEIGHT);
   useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
-  useEffect(() => {
-    if (askedDay !== null) onAnswered();
-  }, [askedDay, onAnswered]);
-
-  /** The day is read first, so that the calendar closes on it and not on the place being left. */
-  async function choose(day: Day): Promise<void> {
-    if (day !== today) await readAhead(day);
-    setIsChoosing(false);
-    goTo(day);
-  }
 
   const isAway = dayOnScreen !== null;
   const actions = (
@@ -61,11 +55,11 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
   );
 
   return (
-    <BesideEditor isAboveTabs>
+    <BesideEditor isAboveTabs={isTab}>
       <Page>
-        <Header title={t('common.tabs.index')} actions={actions} />
+        <Header title={t('common.tabs.index')} onBack={isTab ? undefined : goBack} actions={actions} />
         <RowsArea>
-          <DiaryList visit={visit} isSummaryPending={isSummaryPending} onWander={setDayOnScreen} />
+          <DiaryList key={jump.count} startDay={jump.day} onDayChange={setDayOnScreen} />
         </RowsArea>
         <Button
           icon="add"
@@ -76,8 +70,8 @@ export function DiaryScreen({ askedDay, onAnswered }: Props): ReactElement {
         />
         {isChoosing && (
           <Sheet title={t('diary.calendar.title')} onClose={() => setIsChoosing(false)}>
-            <MonthCalendar startDay={dayOnScreen ?? today} onChoose={choose} />
-            <Button look="outline" label={t('common.today')} onPress={() => choose(today)} />
+            <MonthCalendar startDay={dayOnScreen ?? today} onChoose={goTo} />
+            <Button look="outline" label={t('common.today')} onPress={() => goTo(null)} />
           </Sheet>
         )}
       </Page>

@@ -4,16 +4,16 @@ import { deltaOf, isStale } from '@/lib/domain/diary/latest';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { Entry } from '@/lib/domain/entry';
 import { GLUCOSE_DECIMALS } from '@/lib/domain/glucose';
-import { useLatestReadings } from '@/lib/hooks/diary/summary';
+import type { ReadingSeries } from '@/lib/domain/readings';
+import { DAY_MS } from '@/lib/domain/time';
 import { useNow } from '@/lib/hooks/core/now';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
-import { Loaded } from '../ui/Loaded';
 import { RangePill } from '../ui/RangePill';
 import { Text } from '../ui/Text';
-import { useRowTools } from './rowTools';
-import { Sparkline } from './Sparkline';
+import { useRowTools } from './RowsArea';
+import { SmallTrace } from './SmallTrace';
 
 type ReadingEntry = Entry & { glucoseMgdl: number };
 
@@ -89,25 +89,59 @@ function LatestReading({
   );
 }
 
-export function Hero(): ReactElement {
-  const { t } = useRowTools();
+/** The page's margins and the card's padding. */
+const INSETS = 60;
+
+function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
+  const { t, format, width } = useRowTools();
+  const nowMs = useNow(({ atMs }) => atMs);
+  if (series.mgdl.length === 0) {
+    return (
+      <Text size="small" tone="muted">
+        {t('diary.sparkline.empty')}
+      </Text>
+    );
+  }
+  const spoken = t('diary.sparkline.spoken', {
+    count: series.mgdl.length,
+    lowest: format.glucose(Math.min(...series.mgdl)),
+    highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
+  });
+  // A reading may be a few minutes ahead of the clock.
+  const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, series.atMs.at(-1)!) };
   return (
-    <Loaded query={useLatestReadings()}>
-      {([latest, previous]) =>
-        latest ? (
-          <Card flush className="gap-1 px-3 py-2">
-            <LatestReading latest={latest} previous={previous} />
-            <Sparkline />
-          </Card>
-        ) : (
-          <Card testID="hero" className="items-center py-5">
-            <Icon name="water-outline" size={40} />
-            <Text size="lead" bold className="text-center">
-              {t('diary.noReadings')}
-            </Text>
-          </Card>
-        )
-      }
-    </Loaded>
+    <View accessible role="img" aria-label={spoken} className="flex-row flex-wrap justify-between gap-y-0.5">
+      <SmallTrace series={series} span={span} width={width - INSETS} height={56} />
+      <Text size="small" tone="muted">
+        {t('diary.sparkline.start')}
+      </Text>
+      <Text size="small" tone="muted">
+        {t('diary.sparkline.end')}
+      </Text>
+    </View>
+  );
+}
+
+export function Hero({
+  readings,
+  series,
+}: {
+  readings: ReadingEntry[];
+  series: ReadingSeries;
+}): ReactElement {
+  const { t } = useRowTools();
+  const [latest, previous] = readings;
+  return latest ? (
+    <Card flush className="gap-1 px-3 py-2">
+      <LatestReading latest={latest} previous={previous} />
+      <Sparkline series={series} />
+    </Card>
+  ) : (
+    <Card testID="hero" className="items-center py-5">
+      <Icon name="water-outline" size={40} />
+      <Text size="lead" bold className="text-center">
+        {t('diary.noReadings')}
+      </Text>
+    </Card>
   );
 }

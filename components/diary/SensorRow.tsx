@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinWords, sensorWords } from '@/lib/domain/diary/words';
 import type { ReadingSeries } from '@/lib/domain/readings';
@@ -6,7 +6,7 @@ import { HOUR_MS } from '@/lib/domain/time';
 import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useRowTools } from './rowTools';
+import { useRowTools } from './RowsArea';
 import { SmallTrace } from './SmallTrace';
 
 const TRACE_HEIGHT = 36;
@@ -24,8 +24,6 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
   const { atMs } = series;
   const isStacked = tools.spareWidth < 0;
   const size = { width: isStacked ? tools.width - 84 : tools.width / 4, height: TRACE_HEIGHT };
-  // A new row shows its words first.
-  const hasTrace = useDeferredValue(true, false);
   return (
     <Pressable
       role="button"
@@ -47,15 +45,11 @@ export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
         ) : null}
       </View>
       <View className="flex-row items-center gap-1">
-        <View style={size}>
-          {hasTrace && (
-            <SmallTrace
-              series={series}
-              span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
-              {...size}
-            />
-          )}
-        </View>
+        <SmallTrace
+          series={series}
+          span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
+          {...size}
+        />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />
       </View>
     </Pressable>

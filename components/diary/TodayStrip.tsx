@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
 import { glucoseStatistics, rangeShares } from '@/lib/domain/statistics';
-import { type Today, useTodaySoFar } from '@/lib/hooks/diary/summary';
+import type { Summary } from '@/lib/hooks/diary/summary';
 import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
 import { Card } from '../ui/Card';
 import { type Figure, Figures } from '../ui/Figures';
 import { LastDoses } from '../ui/LastDoses';
-import { Loaded } from '../ui/Loaded';
-import { type RowTools, useRowTools } from './rowTools';
+import { type RowTools, useRowTools } from './RowsArea';
 
-function figuresOf({ series, totals }: Today, { t, format }: RowTools): Figure[] {
+function figuresOf({ series, totals }: Summary['today'], { t, format }: RowTools): Figure[] {
   /** Nothing logged is a gap, not a zero. */
   function figure<Value>(
     label: string,
@@ -37,19 +36,15 @@ function figuresOf({ series, totals }: Today, { t, format }: RowTools): Figure[]
   ];
 }
 
-export function TodayStrip(): ReactElement {
+export function TodayStrip({ today }: Pick<Summary, 'today'>): ReactElement {
   const tools = useRowTools();
   const hasDoses = Boolean(useLastDoses().data?.length);
   return (
-    <Loaded query={useTodaySoFar()}>
-      {(today) => (
-        <Card flush testID="today" className="px-0.5 py-2">
-          <Figures figures={figuresOf(today, tools)} />
-          <View className={hasDoses ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
-            <LastDoses />
-          </View>
-        </Card>
-      )}
-    </Loaded>
+    <Card flush testID="today" className="px-0.5 py-2">
+      <Figures figures={figuresOf(today, tools)} />
+      <View className={hasDoses ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
+        <LastDoses />
+      </View>
+    </Card>
   );
 }

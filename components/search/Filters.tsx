@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { daysName } from '@/lib/domain/charts/wording';
 import { CONTEXTS } from '@/lib/domain/entry';
 import type { Formatter } from '@/lib/domain/format';
-import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
+import { NO_FILTERS, type SearchFilters } from '@/lib/domain/search/search';
 import { dayOf, type Span } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { useFormat } from '@/lib/hooks/core/contexts';
@@ -22,8 +22,8 @@ function spanName(span: Span, format: Formatter, timeZone: string): string {
 }
 
 interface Props {
-  filters: Omit<Search, 'text'>;
-  onChange(change: Partial<Search>): void;
+  filters: SearchFilters;
+  onChange(change: Partial<SearchFilters>): void;
 }
 
 export function Filters({ filters, onChange }: Props): ReactElement {
@@ -35,10 +35,10 @@ export function Filters({ filters, onChange }: Props): ReactElement {
   const tags =
     filters.tag === null || usualTags.includes(filters.tag) ? usualTags : [filters.tag, ...usualTags];
 
-  function chip<Name extends keyof Props['filters']>(
+  function chip<Name extends keyof SearchFilters>(
     label: string,
     name: Name,
-    value: Search[Name],
+    value: SearchFilters[Name],
   ): ReactElement {
     const isOn = filters[name] === value;
     return (
@@ -47,7 +47,7 @@ export function Filters({ filters, onChange }: Props): ReactElement {
         role="checkbox"
         label={label}
         selected={isOn}
-        onPress={() => onChange({ [name]: isOn ? BLANK_SEARCH[name] : value })}
+        onPress={() => onChange({ [name]: isOn ? NO_FILTERS[name] : value })}
       />
     );
   }

@@ -1,9 +1,9 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
-import { mealSpan } from '@/lib/domain/search/meal';
+import { mealSpan } from '@/lib/domain/search/search';
 import { useMealReadings } from '@/lib/hooks/search/search';
-import { useRowTools } from '../diary/rowTools';
+import { useRowTools } from '../diary/RowsArea';
 import { SmallTrace } from '../diary/SmallTrace';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
@@ -13,7 +13,8 @@ const HEIGHT = 44;
 const INSETS = 60;
 const BOX = 'min-h-[74px] justify-center gap-0.5 px-3 pb-[9px]';
 
-function Trace({ mealMs }: { mealMs: number }): ReactElement {
+/** The readings from just before a meal to five hours after. */
+export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
   const { t, format, width } = useRowTools();
   const { data: series, isError } = useMealReadings(mealMs);
   // The box keeps its height while it loads, so the results beneath hold still.
@@ -63,9 +64,4 @@ function Trace({ mealMs }: { mealMs: number }): ReactElement {
       </View>
     </View>
   );
-}
-
-/** The readings from just before a meal to five hours after. They are read once the results are on screen. */
-export function MealTrace({ mealMs }: { mealMs: number }): ReactElement {
-  return useDeferredValue(mealMs, 0) === mealMs ? <Trace mealMs={mealMs} /> : <View className={BOX} />;
 }

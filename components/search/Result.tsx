@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ResultItem } from '@/lib/domain/search/search';
 import type { Day } from '@/lib/domain/time';
-import { showDiaryDay, showTimeline } from '@/lib/hooks/core/navigation';
-import { CardSlice } from '../diary/CardSlice';
-import { DayHeader } from '../diary/DayHeader';
+import { showTimeline } from '@/lib/hooks/core/navigation';
+import { showDiaryDay } from '@/lib/hooks/diary/navigation';
+import { DayHeader } from '../diary/DayList';
 import { EntryRow } from '../diary/EntryRow';
-import { useRowTools } from '../diary/rowTools';
+import { useRowTools } from '../diary/RowsArea';
 import { IconButton } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -17,12 +17,12 @@ const DAY_LINKS = [
   { name: 'openTimeline', show: showTimeline },
 ] as const;
 
-function ResultDay({ day }: { day: Day }): ReactElement {
+function ResultDay({ day, isStuck }: { day: Day; isStuck: boolean }): ReactElement {
   const { t, format } = useRowTools();
   const links = DAY_LINKS.map(({ name, show }) => ({ label: t(`search.${name}`), show }));
   const date = format.date(day, 'dayMonthYear');
   return (
-    <DayHeader day={day}>
+    <DayHeader day={day} isStuck={isStuck}>
       <View className="-my-0.5 flex-row gap-2">
         {links.map(({ label, show }) => (
           <Pressable
@@ -42,22 +42,28 @@ function ResultDay({ day }: { day: Day }): ReactElement {
   );
 }
 
-export function Result({ item, terms }: { item: ResultItem; terms: string[] }): ReactElement {
+export function Result({
+  item,
+  terms,
+  isStuck,
+}: {
+  item: ResultItem;
+  terms: string[];
+  isStuck: boolean;
+}): ReactElement {
   const { t, format, remove } = useRowTools();
-  if (item.kind === 'day') return <ResultDay day={item.day} />;
+  if (item.kind === 'day') return <ResultDay day={item.day} isStuck={isStuck} />;
   const { entry, kind, isFirst, isLast } = item;
   return (
-    <CardSlice isFirst={isFirst} isLast={isLast}>
-      <EntryRow entry={entry} terms={terms} hidesDose={kind === 'meal'}>
-        <IconButton
-          icon="trash-outline"
-          tone="muted"
-          label={t('search.deleteAt', { time: format.time(entry) })}
-          onPress={() => void remove(entry)}
-          className="mt-1 mr-1 -ml-3"
-        />
-      </EntryRow>
+    <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} terms={terms} hidesDose={kind === 'meal'}>
+      <IconButton
+        icon="trash-outline"
+        tone="muted"
+        label={t('search.deleteAt', { time: format.time(entry) })}
+        onPress={() => void remove(entry)}
+        className="absolute top-1 right-1"
+      />
       {kind === 'meal' && <MealTrace mealMs={entry.atMs} />}
-    </CardSlice>
+    </EntryRow>
   );
 }

@@ -1,27 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStore, useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { BLANK_SEARCH, type Search } from '@/lib/domain/search/search';
+import { NO_FILTERS, SEARCH_TEXT_MAX, type SearchFilters } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useCountVisit } from '@/lib/hooks/core/usage';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
+import { Input } from '../ui/Input';
 import { Page } from '../ui/Screen';
 import { Filters } from './Filters';
 import { Results } from './Results';
-import { SearchBox } from './SearchBox';
 
-export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> }): ReactElement {
+export function SearchScreen({ start }: { start: Pick<SearchFilters, 'level' | 'span'> }): ReactElement {
   const { t } = useTranslation();
-  // In a store, so that a key renders only the box and the results.
-  const [store] = useState(() => createStore<Search>(() => ({ ...BLANK_SEARCH, ...start })));
-  const filters = useStore(
-    store,
-    useShallow(({ text, ...rest }) => rest),
-  );
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...start });
   useCountVisit('searchOpened');
 
   return (
@@ -29,11 +23,34 @@ export function SearchScreen({ start }: { start: Pick<Search, 'level' | 'span'> 
       <Page>
         <View className="flex-row items-center gap-0.5 py-1 pr-2 pl-1">
           <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
-          <SearchBox store={store} autoFocus={start.level === null} />
+          <View className="flex-1 justify-center">
+            <Input
+              label={t('search.field')}
+              placeholder={t('search.placeholder')}
+              value={text}
+              onChangeText={setText}
+              maxLength={SEARCH_TEXT_MAX}
+              maxScale={1.5}
+              autoFocus={start.level === null}
+              autoCapitalize="none"
+              autoCorrect={false}
+              returnKeyType="search"
+              className="min-h-[48px] rounded-lg border border-edge bg-card pr-tap pl-3"
+            />
+            {text !== '' && (
+              <IconButton
+                icon="close-circle"
+                tone="muted"
+                label={t('search.clear')}
+                onPress={() => setText('')}
+                className="absolute right-0"
+              />
+            )}
+          </View>
         </View>
-        <Filters filters={filters} onChange={store.setState} />
+        <Filters filters={filters} onChange={(change) => setFilters({ ...filters, ...change })} />
         <RowsArea>
-          <Results store={store} />
+          <Results search={{ ...filters, text }} />
         </RowsArea>
       </Page>
     </BesideEditor>

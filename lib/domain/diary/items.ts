@@ -4,7 +4,7 @@ import type { Day } from '../time';
 import type { DiaryDay } from './day';
 
 /** The part of the diary that the list holds at one time. */
-export interface Stretch {
+export interface DiaryPage {
   /** Its newest day, or null when it starts from the top. */
   topDay: Day | null;
   /** Oldest first. */
@@ -23,7 +23,7 @@ export type ListItem = { key: string; day: Day } & (
   | { kind: 'sensor'; series: ReadingSeries; isOpen: boolean; isFirst: boolean }
 );
 
-function dayItems(diaryDay: DiaryDay, opened: Stretch['opened']): ListItem[] {
+function dayItems(diaryDay: DiaryDay, opened: DiaryPage['opened']): ListItem[] {
   const { day, entries, sensor } = diaryDay;
   const items: ListItem[] = [{ kind: 'day', key: `day ${day}`, day, totals: diaryDay }];
   function addNewestFirst(rows: Entry[], endsDay: boolean): void {
@@ -52,15 +52,15 @@ function dayItems(diaryDay: DiaryDay, opened: Stretch['opened']): ListItem[] {
   return items;
 }
 
-/** Newest first. A day that the user went to is listed even when it is empty, so no other is taken for it. */
-export function listItems({ topDay, days, hasOlder, opened }: Stretch, soughtDay: Day | null): ListItem[] {
+/** Newest first. The day that the user jumped to is listed even when empty, or its neighbour would pass for it. */
+export function listItems({ topDay, days, hasOlder, opened }: DiaryPage, startDay: Day | null): ListItem[] {
   const items = days
     .map((day) => dayItems(day, opened))
     .reverse()
     .flat();
-  if (soughtDay !== null && soughtDay <= (topDay ?? Infinity)) {
-    const place = items.findIndex(({ day }) => day <= soughtDay);
-    const day = soughtDay;
+  if (startDay !== null && startDay <= (topDay ?? Infinity)) {
+    const place = items.findIndex(({ day }) => day <= startDay);
+    const day = startDay;
     if (place >= 0 ? items[place]!.day < day : !hasOlder) {
       items.splice(
         place >= 0 ? place : items.length,

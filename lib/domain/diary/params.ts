@@ -1,6 +1,6 @@
 import type { Day, Span } from '../time';
 
-// A link can carry anything, so only as many digits as a date can have are read.
+// A deep link can hold anything, so a number too long to be a date is ignored.
 function wholeNumber(param: unknown, digits: number): number | null {
   const text = String(param);
   return /^\d+$/.test(text) && text.length <= digits ? Number(text) : null;

@@ -1,10 +1,9 @@
 import type { Context, Entry } from '../entry';
 import { foldText } from '../folding';
-import { type Day, dayOf, type Span } from '../time';
+import { type Day, dayOf, HOUR_MS, type InstantSpan, MINUTE_MS, type Span } from '../time';
 
-/** An entry must meet all of it. */
-export interface Search {
-  text: string;
+/** An entry must meet all that are on. */
+export interface SearchFilters {
   /** With its #. */
   tag: string | null;
   level: 'lows' | 'highs' | null;
@@ -15,8 +14,11 @@ export interface Search {
   span: Span | null;
 }
 
-export const BLANK_SEARCH: Search = {
-  text: '',
+export interface Search extends SearchFilters {
+  text: string;
+}
+
+export const NO_FILTERS: SearchFilters = {
   tag: null,
   level: null,
   context: null,
@@ -25,6 +27,8 @@ export const BLANK_SEARCH: Search = {
   hasNote: false,
   span: null,
 };
+
+export const BLANK_SEARCH: Search = { ...NO_FILTERS, text: '' };
 
 /** Counting stops past this. */
 export const MOST_COUNTED = 1000;
@@ -58,6 +62,11 @@ export function asksForLogged({ text, tag, context, hasCarbs, hasInsulin, hasNot
 /** A span only narrows a search, and does not make one. */
 export function isBlank(search: Search): boolean {
   return search.level === null && !asksForLogged(search);
+}
+
+/** From just before a meal to five hours after it, since fat and protein act late. */
+export function mealSpan(mealMs: number): InstantSpan {
+  return { fromMs: mealMs - 30 * MINUTE_MS, toMs: mealMs + 5 * HOUR_MS };
 }
 
 export type ResultItem = { key: string; day: Day } & (

@@ -3,13 +3,13 @@ import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { entryScans } from '@/tests/support/queryPlans';
 import { listItems } from '../domain/diary/items';
-import { firstReach, nextReach } from '../domain/diary/reach';
+import { firstPage, nextPage } from '../domain/diary/paging';
 import { DAY_MS, dayOf, MINUTE_MS } from '../domain/time';
 import { daysWithEntries } from './diaryDays';
-import { readStretch } from './stretch';
+import { readDiaryPage } from './diaryPages';
 
 const TODAY = dayOf(valuesAt(NOW));
-const TOP = firstReach(null);
+const TOP = firstPage(null);
 const ON_SCREEN = 12;
 
 const readingsEvery = (stepMs, count) =>
@@ -30,15 +30,15 @@ async function diaryOf(fill) {
   return diary;
 }
 
-/** Scrolls as the list does, an item at a time, holding its place by key as the stretch changes. */
-async function openList(sql, soughtDay = null) {
+/** Scrolls as the list does, an item at a time, holding its place by key as the page changes. */
+async function openList(sql, startDay = null) {
   const list = { items: [], index: 0, mostItems: 0 };
-  let stretch;
-  async function load(reach) {
+  let page;
+  async function load(request) {
     const { key } = list.items[list.index] ?? {};
     const lengthBefore = list.items.length;
-    stretch = await readStretch(sql, reach, []);
-    list.items = listItems(stretch, soughtDay);
+    page = await readDiaryPage(sql, request, []);
+    list.items = listItems(page, startDay);
     expect(list.items.length).not.toBe(lengthBefore);
     list.index = key ? list.items.findIndex((item) => item.key === key) : 0;
     list.mostItems = Math.max(list.mostItems, list.items.length);
@@ -46,10 +46,10 @@ async function openList(sql, soughtDay = null) {
   async function settle() {
     for (let loads = 0; ; loads++) {
       const endIndex = Math.min(list.index + ON_SCREEN, list.items.length - 1);
-      const reach = nextReach(stretch, list.items, { startIndex: list.index, endIndex });
-      if (!reach) return;
+      const request = nextPage(page, list.items, { startIndex: list.index, endIndex });
+      if (!request) return;
       expect(loads).toBeLessThan(3);
-      await load(reach);
+      await load(request);
     }
   }
   list.keysPassed = async (step) => {
@@ -61,7 +61,7 @@ async function openList(sql, soughtDay = null) {
     list.index -= step;
     return keys;
   };
-  await load(firstReach(soughtDay));
+  await load(firstPage(startDay));
   return list;
 }
 
@@ -69,7 +69,7 @@ test.each(Object.entries(DIARIES))(
   'scrolling to the end of %s and back passes every row once, and holds few',
   async (_, [fill, mostItems]) => {
     const { sql } = await diaryOf(fill);
-    const whole = listItems(await readStretch(sql, { topDay: null, rows: 1e6 }, []), null).map(
+    const whole = listItems(await readDiaryPage(sql, { topDay: null, rows: 1e6 }, []), null).map(
       ({ key }) => key,
     );
     const list = await openList(sql);
@@ -96,7 +96,7 @@ test.each([
 test('an open sensor row lists its readings after the day’s own entries', async () => {
   const { sql } = await diaryOf((diary) => fillDiary(diary, { count: 2000, sensor: true }));
   const kinds = async (openDays) =>
-    listItems(await readStretch(sql, TOP, openDays), null)
+    listItems(await readDiaryPage(sql, TOP, openDays), null)
       .filter(({ day }) => day === TODAY - 1)
       .map(({ kind }) => kind);
   const closed = ['day', 'entry', 'entry', 'entry', 'entry', 'sensor'];
@@ -107,8 +107,8 @@ test('an open sensor row lists its readings after the day’s own entries', asyn
 test('the list and the calendar scan no entries', async () => {
   const diary = await diaryOf(DIARIES['four entries a day'][0]);
   const scans = await entryScans(diary.sql, async (sql) => {
-    await readStretch(sql, TOP, []);
-    await readStretch(sql, { ...TOP, topDay: TODAY - 50 }, [TODAY - 50]);
+    await readDiaryPage(sql, TOP, []);
+    await readDiaryPage(sql, { ...TOP, topDay: TODAY - 50 }, [TODAY - 50]);
     await daysWithEntries(sql, { firstDay: TODAY - 30, lastDay: TODAY });
   });
   expect(scans).toEqual([]);
@@ -126,7 +126,7 @@ test('opening three years of sensor readings reads the same as opening one week'
       sizes.push(rows.length);
       return rows;
     };
-    const { days: read } = await readStretch({ all }, TOP, []);
+    const { days: read } = await readDiaryPage({ all }, TOP, []);
     return { sizes, readings: read.map(({ sensor }) => sensor.mgdl.length) };
   }
   expect(await opened(3 * 365)).toEqual(await opened(7));

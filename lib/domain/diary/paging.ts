@@ -1,23 +1,23 @@
 import type { Day } from '../time';
 import type { DiaryDay } from './day';
-import type { ListItem, Stretch } from './items';
+import type { ListItem, DiaryPage } from './items';
 
 /** What the list asks for: whole days from `topDay` down, until they fill `rows`. Headers count as rows. */
-export interface Reach {
+export interface PageRequest {
   topDay: Day | null;
   rows: number;
 }
 
-/** Little, since every save reads it again. */
+/** Small, because every save reads the page again. */
 const FIRST_ROWS = 30;
-/** The stretch grows or shrinks by at least this much at a time. */
+/** A page grows or shrinks by at least this much at a time. */
 export const STEP_ROWS = 40;
 /** It grows when fewer rows than this are left beyond the screen. */
 const NEAR_ROWS = 18;
 /** It keeps this many beyond the screen when it shrinks. */
 const KEPT_ROWS = 40;
 
-export function firstReach(topDay: Day | null): Reach {
+export function firstPage(topDay: Day | null): PageRequest {
   return { topDay, rows: FIRST_ROWS };
 }
 
@@ -26,14 +26,14 @@ function rowsOf(days: DiaryDay[]): number {
 }
 
 /**
- * The reach that follows the items on screen, or null if this one will do. One end moves at a time:
- * FlashList keeps its place only across a change that alters the number of items.
+ * The page to read for the items now on screen, or null if this one will do. Only one end moves at a time,
+ * because FlashList holds its scroll position only when the number of items changes.
  */
-export function nextReach(
-  { topDay, days, hasOlder, above }: Stretch,
+export function nextPage(
+  { topDay, days, hasOlder, above }: DiaryPage,
   items: ListItem[],
   { startIndex, endIndex }: { startIndex: number; endIndex: number },
-): Reach | null {
+): PageRequest | null {
   const rows = rowsOf(days);
   const newestKept = items[startIndex - KEPT_ROWS]?.day ?? Infinity;
   const rowsToNewest = rowsOf(days.filter(({ day }) => day <= newestKept));

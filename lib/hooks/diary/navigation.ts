@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+import type { Day } from '../../domain/time';
+
+/** Opens the Diary on that day, over the screen in front, so that Back returns to it. */
+export function showDiaryDay(day: Day): void {
+  router.push({ pathname: '/entries', params: { day } });
+}
