@@ -27,7 +27,7 @@ async function reportOf({
   const share = vi.fn(async () => {});
   await sendReport(
     diary,
-    { share },
+    { share, render: async (html) => html },
     { ...testFormat(conventions), period: { length, lastDay }, delivery: 'share' },
   );
   const [html, fileName] = share.mock.lastCall;

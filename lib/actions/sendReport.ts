@@ -5,6 +5,7 @@ import type { DiaryDay } from '../domain/diary/day';
 import type { Wording } from '../domain/format';
 import { reportHtml } from '../domain/report/document';
 import { daysWithin } from '../domain/report/logbook';
+import type { Paper } from '../domain/report/options';
 import type { Report } from '../domain/report/report';
 import { targetsFor } from '../domain/targets';
 import { dayOf, isoDate, type Moment, startOfMinute } from '../domain/time';
@@ -19,9 +20,18 @@ import { readCustomTargets } from '../storage/targets';
 import type { Diary } from './diary';
 import { countUse } from './sideEffects';
 
+export type Delivery = 'share' | 'print';
+
+export type ReportProgress = { step: 'reading' } | { step: 'rendering'; count: number };
+
 export interface ReportRequest extends Wording {
   period: Period;
-  delivery: keyof Printer;
+  paper: Paper;
+  delivery: Delivery;
+  /** Asked when the whole report would be very long. Null calls it off. */
+  chooseLength(pages: { full: number; summary: number }): Promise<'full' | 'summary' | null>;
+  /** Null while nothing is being made. */
+  onProgress(progress: ReportProgress | null): void;
 }
 
 async function readLogbook(sql: Sql, { span, entries }: Review): Promise<DiaryDay[]> {
@@ -47,6 +57,6 @@ export async function sendReport(diary: Diary, printer: Printer, request: Report
   const now = momentIn(diary.clock.timeZone(), startOfMinute(diary.clock.nowMs()));
   const report = await diary.db.read((sql) => readReport(sql, request, now));
   const fileName = `glucose-report-${isoDate(period.lastDay ?? dayOf(now))}-${period.length}d.pdf`;
-  await printer[delivery](reportHtml(report), fileName);
+  await printer[delivery](await printer.render(reportHtml(report), request.paper), fileName);
   countUse(diary, 'reportShared');
 }

@@ -1,8 +1,6 @@
 import { type Printer, WindowBlockedError } from './printer.types';
 
-/** A browser makes PDFs through its print dialog, so sharing and printing are the same here. */
-async function openForPrinting(html: string): Promise<void> {
-  const url = URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+async function openForPrinting(url: string): Promise<void> {
   const tab = window.open(url);
   if (!tab) {
     URL.revokeObjectURL(url);
@@ -14,4 +12,9 @@ async function openForPrinting(html: string): Promise<void> {
   });
 }
 
-export const printer: Printer = { share: openForPrinting, print: openForPrinting };
+/** A browser makes PDFs through its print dialog, so sharing and printing are the same here. */
+export const printer: Printer = {
+  render: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
+  share: openForPrinting,
+  print: openForPrinting,
+};

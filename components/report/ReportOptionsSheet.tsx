@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { isTooLong, MAX_CHARACTERS, type ReportOptions, type TextOption } from '@/lib/domain/report/options';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { useSaveReportOptions } from '@/lib/hooks/report/options';
+import { Button } from '../ui/Button';
+import { LabelledInput } from '../ui/Input';
+import { Problem } from '../ui/Problem';
+import { ToggleRow } from '../ui/Rows';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface Props {
+  saved: ReportOptions;
+  onClose(): void;
+}
+
+/** Closing it saves too, so that nothing typed is lost. */
+export function ReportOptionsSheet({ saved, onClose }: Props): ReactElement {
+  const { t, format } = useWording();
+  const saving = useSaveReportOptions();
+  const [options, setOptions] = useState(saved);
+
+  const fieldProps = (field: TextOption): Parameters<typeof LabelledInput>[0] => ({
+    label: t(`report.options.${field}`),
+    value: options[field],
+    onChangeText: (text) => setOptions({ ...options, [field]: text }),
+    problem: isTooLong(options, field) ? t('report.options.tooLong', { max: MAX_CHARACTERS[field] }) : null,
+  });
+
+  function save(): void {
+    if (options === saved) return onClose();
+    if (saving.isPending || isTooLong(options, 'name') || isTooLong(options, 'questions')) return;
+    saving.mutate(options, { onSuccess: onClose });
+  }
+
+  return (
+    // Once a failed save has been shown, Close must be a way out.
+    <Sheet title={t('report.options.title')} onClose={saving.isError ? onClose : save}>
+      <LabelledInput
+        {...fieldProps('name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <LabelledInput
+        {...fieldProps('questions')}
+        multiline
+        textAlignVertical="top"
+        style={{ minHeight: 110, paddingVertical: 12 }}
+      />
+      <Text size="small" tone="muted">
+        {t('report.options.help')}
+      </Text>
+      <View className="-mx-3">
+        <ToggleRow
+          label={t('report.options.summaryOnly')}
+          caption={t('report.options.summaryOnlyHelp')}
+          isOn={options.isSummaryOnly}
+          onChange={(isSummaryOnly) => setOptions({ ...options, isSummaryOnly })}
+        />
+      </View>
+      {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}
+      <Button label={t('common.save')} onPress={save} />
+    </Sheet>
+  );
+}

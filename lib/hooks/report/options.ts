@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ReportOptions } from '../../domain/report/options';
+import { readReportOptions, writeReportOptions } from '../../storage/reportOptions';
+import { useDiary } from '../core/contexts';
+import { type Live, useLiveQuery } from '../core/live';
+
+export function useReportOptions(): Live<ReportOptions> {
+  return useLiveQuery({ key: ['reportOptions'], topics: ['settings'], read: readReportOptions });
+}
+
+export function useSaveReportOptions(): UseMutationResult<void, Error, ReportOptions> {
+  const { db } = useDiary();
+  return useMutation({
+    networkMode: 'always',
+    mutationFn: (options) => db.write(['settings'], (sql) => writeReportOptions(sql, options)),
+  });
+}
