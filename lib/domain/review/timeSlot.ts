@@ -1,0 +1,3 @@
+import type { DayPart } from '../dayParts';
+
+export type TimeSlot = { part: DayPart } | { hour: number };

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { DayPart } from '../../domain/dayParts';
+import type { MealChoice } from '../../domain/review/mealChoice';
+import type { TimeSlot } from '../../domain/review/timeSlot';
+import type { Day, DaySpan } from '../../domain/time';
+import { setPeriodDays } from '../charts/period';
+
+// Each screen is pushed, so the one beneath keeps its scroll position and filters.
+
+export function showTimeline(day: Day): void {
+  router.push({ pathname: '/day', params: { day } });
+}
+
+export function showLows(part?: DayPart): void {
+  router.push({ pathname: '/lows', params: part && { part } });
+}
+
+/** With `days`, the shared period moves to them. */
+export function showMeals(choice?: MealChoice, days?: DaySpan): void {
+  if (days) setPeriodDays(days);
+  router.push({ pathname: '/meals', params: choice });
+}
+
+export function showLogbook(): void {
+  router.push('/logbook');
+}
+
+export function showDays(slot: TimeSlot): void {
+  router.push({ pathname: '/days', params: slot });
+}
