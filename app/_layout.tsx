@@ -25,9 +25,10 @@ export default function Root(): ReactElement {
         <Startup>
           <SheetHost>
             <LastResort>
-              <Routes />
+              <ReminderHost>
+                <Routes />
+              </ReminderHost>
               <DraftKeeper />
-              <ReminderHost />
               <HealthSync />
               <NoticeHost />
               <QuestionHost />

@@ -29,11 +29,14 @@ export function Routes(): ReactElement {
         <Stack.Screen name="entry" options={editorOptions(isMotionReduced)} />
         {/* From iOS 26 a swipe anywhere would go back, but here it edits a row. */}
         <Stack.Screen name="search" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="entries" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="sources" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      {/* Health Connect links to it, also before set-up. */}
+      <Stack.Screen name="privacy" />
     </Stack>
   );
 }

@@ -12,6 +12,9 @@ interface InputProps extends TextInputProps, Type {
   ref?: Ref<TextInput>;
 }
 
+/** iOS does not centre a field's text in its line height. */
+const ONE_LINE = { lineHeight: undefined };
+
 /** A bare text field in the app's type. Its label is for a screen reader. */
 export function Input(props: InputProps): ReactElement {
   const { label, size, bold, figures, maxScale, tone = 'ink', style, ...rest } = props;
@@ -24,7 +27,7 @@ export function Input(props: InputProps): ReactElement {
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={maxScale}
       {...rest}
-      style={[typeStyle(props), { color: palette[tone] }, style]}
+      style={[typeStyle(props), { color: palette[tone] }, !rest.multiline && ONE_LINE, style]}
     />
   );
 }
