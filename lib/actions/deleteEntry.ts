@@ -2,22 +2,24 @@ import { purgeDeletedNotes, setNoteDeletedAt } from '../storage/diaryNotes';
 import { purgeDeleted, setDeletedAt } from '../storage/entries';
 import type { Diary } from './diary';
 
-// Each of these takes the id of an entry or of a diary note.
+// An id here is an entry's or a diary note's.
 
 export const PURGE_AFTER_MS = 10_000;
 
-function markDeleted({ db }: Diary, id: string, deletedAt: number | null): Promise<void> {
+function markDeleted({ db }: Diary, ids: string[], deletedAt: number | null): Promise<void> {
   return db.write(['entries'], async (sql) => {
-    if (!(await setDeletedAt(sql, id, deletedAt))) await setNoteDeletedAt(sql, id, deletedAt);
+    for (const id of ids) {
+      if (!(await setDeletedAt(sql, id, deletedAt))) await setNoteDeletedAt(sql, id, deletedAt);
+    }
   });
 }
 
-export function deleteEntry(diary: Diary, id: string): Promise<void> {
-  return markDeleted(diary, id, diary.clock.nowMs());
+export function deleteEntry(diary: Diary, ...ids: string[]): Promise<void> {
+  return markDeleted(diary, ids, diary.clock.nowMs());
 }
 
-export function restoreEntry(diary: Diary, id: string): Promise<void> {
-  return markDeleted(diary, id, null);
+export function restoreEntry(diary: Diary, ...ids: string[]): Promise<void> {
+  return markDeleted(diary, ids, null);
 }
 
 /** With no id, purges all that an earlier run left behind. No screen changes, but the health store follows. */

@@ -10,18 +10,19 @@ import { showNotice } from '../core/notices';
 /** If an entry is deleted, restored and deleted again, only the second delete's timer may purge it. */
 const newestOffers = new Map<string, () => void>();
 
-function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): void {
+function offerUndo(diary: Diary, ids: string[], text: string, purgeAtMs: number): void {
   async function undo(): Promise<void> {
-    const isRestored = await attempt(restoreEntry(diary, id), 'notRestored');
-    if (!isRestored) offerUndo(diary, id, translator.t('common.notRestored', { cause: text }), purgeAtMs);
+    const isRestored = await attempt(restoreEntry(diary, ...ids), 'notRestored');
+    if (!isRestored) offerUndo(diary, ids, translator.t('common.notRestored', { cause: text }), purgeAtMs);
   }
   function purge(): void {
-    if (newestOffers.get(id) !== purge) return;
-    newestOffers.delete(id);
-    // If this fails, the entry stays hidden and the next start tries again.
-    purgeEntries(diary, id).catch(() => {});
+    for (const id of ids.filter((one) => newestOffers.get(one) === purge)) {
+      newestOffers.delete(id);
+      // If this fails, the entry stays hidden and the next start tries again.
+      purgeEntries(diary, id).catch(() => {});
+    }
   }
-  newestOffers.set(id, purge);
+  for (const id of ids) newestOffers.set(id, purge);
   showNotice({
     text,
     action: { label: translator.t('common.undo'), run: undo },
@@ -29,17 +30,18 @@ function offerUndo(diary: Diary, id: string, text: string, purgeAtMs: number): v
   });
 }
 
-/** Deletes an entry or a diary note, with Undo. The purge waits until Undo has gone. Resolves to whether it worked. */
-export function useDeleteEntry(): (entry: EntryOrNote) => Promise<boolean> {
+/** Deletes entries or diary notes, with one Undo. The purge waits until Undo has gone. Resolves to whether it worked. */
+export function useDeleteEntry(): (...rows: EntryOrNote[]) => Promise<boolean> {
   const diary = useDiary();
   const format = useFormat();
-  return async (entry) => {
-    if (!(await attempt(deleteEntry(diary, entry.id), 'notDeleted'))) return false;
+  return async (...rows) => {
+    const [entry, ids] = [rows[0]!, rows.map(({ id }) => id)];
+    if (!(await attempt(deleteEntry(diary, ...ids), 'notDeleted'))) return false;
     haptics.deleted();
     const text = translator.t(isDiaryNote(entry) ? 'diary.noteDeleted' : 'common.entryDeleted', {
       time: format.time(entry),
     });
-    offerUndo(diary, entry.id, text, diary.clock.nowMs() + PURGE_AFTER_MS);
+    offerUndo(diary, ids, text, diary.clock.nowMs() + PURGE_AFTER_MS);
     return true;
   };
 }
