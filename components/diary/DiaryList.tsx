@@ -2,37 +2,55 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { firstPage, nextPage } from '@/lib/domain/diary/paging';
-import type { Day } from '@/lib/domain/time';
+import { type Day, dayOf } from '@/lib/domain/time';
+import { useToday } from '@/lib/hooks/core/now';
 import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
 import { useDiaryPage } from '@/lib/hooks/diary/pages';
+import type { SavedRow } from '@/lib/hooks/diary/saved';
 import { useSummary } from '@/lib/hooks/diary/summary';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
 import { DayList } from './DayList';
 import { DiaryItem, DiaryTop } from './DiaryItem';
 
-/** The last row scrolls clear of the floating button. */
-const CONTENT = { paddingBottom: 96 };
+/** The floating button covers this much of the list's foot, and a stuck header this much of its top. */
+const COVERED = { foot: 80, top: 36 };
+const CONTENT = { paddingBottom: COVERED.foot + 16 };
 
 /** After new items arrive, the list corrects its scroll position. Until then it misreports what is on screen. */
 const SETTLE_MS = 120;
 
+function bringIntoView(list: FlashListRef<ListItem>, index: number): void {
+  const { y, height } = list.getLayout(index)!;
+  const offset = list.getAbsoluteLastScrollOffset();
+  const clearHeight = list.getWindowSize().height - COVERED.foot;
+  if (y >= offset + COVERED.top && y + height <= offset + clearHeight) return;
+  if (index === 0 || y + height <= clearHeight) list.scrollToTop();
+  else void list.scrollToIndex({ index, viewPosition: 0.5 });
+}
+
 interface Props {
   /** The day to open on, or null for the top. */
   startDay: Day | null;
+  /** A row to bring into view. */
+  saved: SavedRow | null;
+  onSavedShown(): void;
+  /** Asks for a new list that opens on another day. */
+  onJump(day: Day | null): void;
   /** Reports the day at the top of the screen, or null while the hero is there. */
   onDayChange(day: Day | null): void;
 }
 
-export function DiaryList({ startDay, onDayChange }: Props): ReactElement {
+export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }: Props): ReactElement {
   const list = useRef<FlashListRef<ListItem>>(null);
   const [request, setRequest] = useState(() => firstPage(startDay));
   const [openDays, setOpenDays] = useState<Day[]>([]);
+  const today = useToday();
+  const summary = useSummary();
   // The list waits for its top, which would otherwise be measured twice and push the rows down.
-  const isTopLoading = [useSummary(), useLastDoses()].some(
-    ({ isPending, isFetched }) => isPending && !isFetched,
-  );
-  const { data: page, isPlaceholderData, error, refetch } = useDiaryPage(request, openDays);
+  const isTopLoading = [summary, useLastDoses()].some(({ isPending, isFetched }) => isPending && !isFetched);
+  const pageQuery = useDiaryPage(request, openDays);
+  const { data: page, isPlaceholderData, error, refetch } = pageQuery;
   const items = page ? listItems(page, startDay) : [];
 
   function toggleSensor(day: Day): void {
@@ -48,8 +66,22 @@ export function DiaryList({ startDay, onDayChange }: Props): ReactElement {
     const next = nextPage(page, items, visible);
     if (next && (next.topDay !== request.topDay || next.rows !== request.rows)) setRequest(next);
   }
+
+  function showSaved(row: SavedRow): void {
+    if (!list.current || pageQuery.isFetching || summary.isFetching) return;
+    // A new reading is shown by the hero, which says what to do after a low.
+    const isHero = row.isNew && row.id === summary.data?.latest[0]?.id;
+    const day = isHero ? null : dayOf(row);
+    const index = items.findIndex(({ key, kind }) => (isHero ? kind === 'summary' : key === row.id));
+    // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
+    if (index < 0 && request.topDay !== day)
+      return onJump(day === today && request.topDay !== null ? null : day);
+    if (index >= 0) bringIntoView(list.current, index);
+    onSavedShown();
+  }
+
   useEffect(() => {
-    const timer = setTimeout(followScroll, SETTLE_MS);
+    const timer = setTimeout(saved ? () => showSaved(saved) : followScroll, SETTLE_MS);
     return () => clearTimeout(timer);
   });
 

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@/lib/domain/time';
+import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useToday } from '@/lib/hooks/core/now';
@@ -30,14 +31,15 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
   // Each jump mounts a new list, which opens on that day, or at the top for null.
   const [jump, setJump] = useState<{ count: number; day: Day | null }>({ count: 0, day: startDay ?? null });
   const [dayOnScreen, setDayOnScreen] = useState(jump.day);
+  const [saved, setSaved] = useState<SavedRow | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function goTo(chosen: Day | null): void {
-    const day = chosen === today ? null : chosen;
+  function goTo(day: Day | null): void {
     setJump(({ count }) => ({ count: count + 1, day }));
     setDayOnScreen(day);
     setIsChoosing(false);
   }
+  useOnSaved(isTab ? '/' : '/entries', setSaved);
   useNoticeClearance(FLOATING_BUTTON_HEIGHT);
   useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
 
@@ -59,7 +61,14 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
       <Page>
         <Header title={t('common.tabs.index')} onBack={isTab ? undefined : goBack} actions={actions} />
         <RowsArea>
-          <DiaryList key={jump.count} startDay={jump.day} onDayChange={setDayOnScreen} />
+          <DiaryList
+            key={jump.count}
+            startDay={jump.day}
+            saved={saved}
+            onSavedShown={() => setSaved(null)}
+            onJump={goTo}
+            onDayChange={setDayOnScreen}
+          />
         </RowsArea>
         <Button
           icon="add"
@@ -70,7 +79,10 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
         />
         {isChoosing && (
           <Sheet title={t('diary.calendar.title')} onClose={() => setIsChoosing(false)}>
-            <MonthCalendar startDay={dayOnScreen ?? today} onChoose={goTo} />
+            <MonthCalendar
+              startDay={dayOnScreen ?? today}
+              onChoose={(day) => goTo(day === today ? null : day)}
+            />
             <Button look="outline" label={t('common.today')} onPress={() => goTo(null)} />
           </Sheet>
         )}

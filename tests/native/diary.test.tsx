@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { addEntries, valuesAt } from '@/tests/support/diary';
 import { renderApp } from './support/app';
 
@@ -51,4 +53,39 @@ test('a jump shows its day, and Today brings the hero back', async () => {
   expect(await screen.findByRole('button', { name: /Porridge/ })).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: 'Today' }));
   expect(await screen.findByTestId('hero')).toBeTruthy();
+});
+
+async function swipe(translationX) {
+  // A phone passes a touch down through the row's card before the gesture starts.
+  let card = await row();
+  while (!card.props.onStartShouldSetResponderCapture) card = card.parent;
+  card.props.onStartShouldSetResponderCapture();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: Math.sign(translationX) * 20 },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+}
+
+test('a short swipe does nothing, one to the left deletes with Undo, and one to the right edits', async () => {
+  const { sql } = await renderApp({ fill });
+  const deleted = () => sql.all('SELECT note FROM entries WHERE deleted_at IS NOT NULL');
+  await swipe(-60);
+  await waitFor(() => expect(screen.queryByTestId('swiped', { includeHiddenElements: true })).toBeNull());
+  expect(await deleted()).toEqual([]);
+
+  await swipe(-200);
+  const undo = await screen.findByRole('button', { name: 'Undo' });
+  expect(await deleted()).toEqual([{ note: 'Café juice' }]);
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Café juice/ })).toBeNull());
+  fireEvent.press(undo);
+
+  await swipe(200);
+  expect(await screen.findByDisplayValue('Café juice')).toBeTruthy();
+  expect(await deleted()).toEqual([]);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await row();
 });

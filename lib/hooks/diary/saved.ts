@@ -1,0 +1,33 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { dayOf, type Moment } from '../../domain/time';
+import { useNow } from '../core/now';
+import { useLastSaved } from '../editor/openEditor';
+
+export interface SavedRow extends Moment {
+  id: string;
+  isNew: boolean;
+}
+
+/**
+ * Reports each Save that the list at this path should bring into view: those made over it or beside it, and
+ * any new entry for today. After the others it must keep its place, for the user who comes back to it.
+ */
+export function useOnSaved(path: string, onSaved: (saved: SavedRow) => void): void {
+  const pathname = usePathname();
+  const isInFront = useRef(true);
+  useEffect(() => {
+    if (pathname !== '/entry') isInFront.current = pathname === path;
+  }, [pathname, path]);
+
+  const saved = useLastSaved();
+  const reported = useRef(saved);
+  const report = useEffectEvent((row: SavedRow) => {
+    if (isInFront.current || (row.isNew && path === '/' && dayOf(row) === dayOf(useNow.getState())))
+      onSaved(row);
+  });
+  useEffect(() => {
+    if (saved && saved !== reported.current) report({ isNew: true, ...saved });
+    reported.current = saved;
+  }, [saved]);
+}
