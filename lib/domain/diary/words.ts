@@ -1,7 +1,9 @@
 import type { EntryValues } from '../entry';
-import type { Wording } from '../format';
+import { isolate, type Wording } from '../format';
 import type { Medication } from '../medication';
 import { readingAt, type ReadingSeries } from '../readings';
+import type { Moment } from '../time';
+import { momentIn } from '../zone';
 import { type DiaryDay, lowestOfEachLow } from './day';
 
 export interface EntryWording extends Wording {
@@ -25,7 +27,7 @@ export interface EntryWords {
 
 export function entryWords(entry: EntryValues, { format, medications }: EntryWording): EntryWords {
   const { glucoseMgdl, context, carbsGrams, insulinUnits, medicationId } = entry;
-  const medication = medications.find(({ id }) => id === medicationId)?.name ?? '';
+  const medication = isolate(medications.find(({ id }) => id === medicationId)?.name ?? '');
   return {
     glucose: glucoseMgdl === null ? '' : format.glucoseWithUnit(glucoseMgdl),
     range: glucoseMgdl === null ? '' : format.rangeName(format.range(glucoseMgdl)),
@@ -34,6 +36,14 @@ export function entryWords(entry: EntryValues, { format, medications }: EntryWor
     medication,
     insulin: insulinUnits === null ? '' : `${medication} ${format.dose(insulinUnits)}`,
   };
+}
+
+/** "UTC+9" or "UTC−3:30" where the phone's zone had another offset at that instant, and otherwise empty. */
+export function foreignOffset({ atMs, offsetMin }: Moment, timeZone: string): string {
+  if (momentIn(timeZone, atMs).offsetMin === offsetMin) return '';
+  const [hours, minutes] = [Math.floor(Math.abs(offsetMin) / 60), Math.abs(offsetMin) % 60];
+  const shift = minutes === 0 ? hours : `${hours}:${String(minutes).padStart(2, '0')}`;
+  return offsetMin === 0 ? 'UTC' : `UTC${offsetMin < 0 ? '−' : '+'}${shift}`;
 }
 
 export function joinWords(words: (string | false | null)[], separator = ' · '): string {
