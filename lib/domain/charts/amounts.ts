@@ -1,7 +1,9 @@
 import { mean, sum } from 'd3-array';
 import type { Wording } from '../format';
 import type { DayTotals } from '../totals';
+import { isWholeDay } from './period';
 import { tenth } from './plot';
+import type { Review } from './review';
 import { BLANK } from './wording';
 
 /** What is logged beside glucose, in the order it is shown. */
@@ -22,11 +24,40 @@ function amountText({ format }: Wording, amount: Amount, value: number): string 
   return amount === 'carbs' ? format.carbsWithUnit(value) : format.dose(value);
 }
 
-/** Over the days on which that amount was logged, since any other day is a gap. Null if there are none. */
-function dailyAverage(totals: DayTotals[], amount: Amount): number | null {
-  const average = mean(totals, (day) => amountIn(day, amount));
-  if (average === undefined) return null;
-  return amount === 'carbs' ? Math.round(average) : tenth(average);
+/** An average day among these. Each amount counts only the days on which it was logged: any other is a gap. */
+export function averageTotals(totals: DayTotals[]): DayTotals {
+  const average = (amount: Amount, round: (value: number) => number): number | null => {
+    const value = mean(totals, (day) => amountIn(day, amount));
+    return value === undefined ? null : round(value);
+  };
+  return {
+    day: totals[0]!.day,
+    carbsGrams: average('carbs', Math.round),
+    rapidUnits: average('rapid', tenth),
+    basalUnits: average('basal', tenth),
+  };
+}
+
+export interface DailyAverage {
+  average: number;
+  dayCount: number;
+  /** False if the amount was logged only today, whose total so far then stands in. */
+  isOfWholeDays: boolean;
+}
+
+/** Over the whole days on which the amount was logged. There must be some day with it. */
+export function dailyAverage(
+  { span, totals }: Pick<Review, 'span' | 'totals'>,
+  amount: Amount,
+): DailyAverage {
+  const logged = totals.filter((day) => amountIn(day, amount) !== null);
+  const whole = logged.filter(({ day }) => isWholeDay(span, day));
+  const days = whole.length > 0 ? whole : logged;
+  return {
+    average: amountIn(averageTotals(days), amount)!,
+    dayCount: days.length,
+    isOfWholeDays: whole.length > 0,
+  };
 }
 
 /** A table's cell for one day. */
@@ -39,12 +70,21 @@ export function loggedAmounts(totals: DayTotals[]): Amount[] {
   return AMOUNTS.filter((amount) => totals.some((day) => amountIn(day, amount) !== null));
 }
 
-/** "Rapid 16 units a day". */
+/** "Rapid 16 units a day, over 5 days". */
+export function dailyAverageText(
+  wording: Wording,
+  review: Pick<Review, 'span' | 'totals'>,
+  amount: Amount,
+  name = amountName(wording, amount),
+): string {
+  const { average, dayCount, isOfWholeDays } = dailyAverage(review, amount);
+  const words = { name, amount: amountText(wording, amount, average), count: dayCount };
+  return wording.t(isOfWholeDays ? 'charts.daily.average' : 'charts.daily.onlyToday', words);
+}
+
+/** @deprecated Use `dailyAverageText`. */
 export function averageText(wording: Wording, totals: DayTotals[], amount: Amount): string {
-  return wording.t('charts.daily.average', {
-    name: amountName(wording, amount),
-    amount: amountText(wording, amount, dailyAverage(totals, amount)!),
-  });
+  return dailyAverageText(wording, { span: { firstDay: 0, lastDay: 0 }, totals }, amount);
 }
 
 /** "Carbs 115 g". */

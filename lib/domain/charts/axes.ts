@@ -1,15 +1,17 @@
 import { range } from 'd3-array';
 import { RANGE_LIMITS_MGDL, shownGlucose, toMgdl } from '../glucose';
-import type { DaySpan } from '../time';
 import { type Canvas, type Label, rectangle, type Shape } from './drawing';
 import { keptBetween, textWidth, withoutOverlaps } from './labels';
-import { dayCount } from './period';
-import { across, type Box, glucoseScale, inRangeStrip, type Scale } from './plot';
+import { type Box, glucoseScale, inRangeStrip, type Scale } from './plot';
 
 /** Room for a dot on the edge of a plot. */
 const MARGIN = 5;
 const LABEL_GAP = 8;
 const ROUND_STEP = { mgdl: 50, mmol: 2 };
+/** Labelled where the limits leave room, in the user's unit. */
+const ROUND_VALUES = { mgdl: [120, 300, 350, 500], mmol: [7, 18, 26] };
+/** The least distance from one of those to another label, in ems. */
+const ROUND_VALUE_GAP = 1.4;
 
 export interface Axis {
   shapes: Shape[];
@@ -40,20 +42,33 @@ export function valueAxis({ fontSize }: Canvas, box: Box, ticks: { y: number; te
   return { labels, shapes: [{ path, ink: 'grid', stroke: 1 }] };
 }
 
-/** The in-range band and the limits, on a scale that holds every reading. */
-export function glucoseAxis(canvas: Canvas, box: Box, minMgdl: number, maxMgdl: number): Axis & { y: Scale } {
-  const { format } = canvas;
+/** The in-range band and the limits. The scale holds every reading, or puts those past `ceilingMgdl` on its edge. */
+export function glucoseAxis(
+  canvas: Canvas,
+  box: Box,
+  minMgdl: number,
+  maxMgdl: number,
+  ceilingMgdl = Infinity,
+): Axis & { y: Scale } {
+  const { format, fontSize } = canvas;
   const { low, high, veryHigh, veryLow } = RANGE_LIMITS_MGDL;
-  const step = ROUND_STEP[format.glucoseUnit];
+  const unit = format.glucoseUnit;
   const roundedMax = toMgdl(
-    Math.ceil(shownGlucose(maxMgdl, format.glucoseUnit) / step) * step,
-    format.glucoseUnit,
+    Math.ceil(shownGlucose(maxMgdl, unit) / ROUND_STEP[unit]) * ROUND_STEP[unit],
+    unit,
   );
-  const top = maxMgdl > veryHigh ? roundedMax : veryHigh;
-  const y = glucoseScale(box, Math.min(minMgdl, veryLow), Math.max(top, maxMgdl));
-  const ticks = [...new Set([low, high, top, veryHigh])].map((mgdl) => ({
+  const top = Math.min(maxMgdl > veryHigh ? roundedMax : veryHigh, ceilingMgdl);
+  const scale = glucoseScale(box, Math.min(minMgdl, veryLow), Math.min(Math.max(top, maxMgdl), ceilingMgdl));
+  const y: Scale = (mgdl) => scale(Math.min(mgdl, ceilingMgdl));
+
+  const values = [...new Set([low, high, top])];
+  for (const mgdl of [veryHigh, ...ROUND_VALUES[unit].map((value) => toMgdl(value, unit))]) {
+    const gap = fontSize * (mgdl === veryHigh ? 1 : ROUND_VALUE_GAP);
+    if (mgdl < top && values.every((other) => Math.abs(y(other) - y(mgdl)) >= gap)) values.push(mgdl);
+  }
+  const ticks = values.map((mgdl) => ({
     y: y(mgdl),
-    text: format.glucose(mgdl),
+    text: mgdl === top && maxMgdl > ceilingMgdl ? andAbove(canvas, mgdl) : format.glucose(mgdl),
   }));
   const { shapes, labels } = valueAxis(canvas, box, ticks);
   const band = inRangeStrip(y);
@@ -62,6 +77,11 @@ export function glucoseAxis(canvas: Canvas, box: Box, minMgdl: number, maxMgdl: 
     labels,
     shapes: [{ path: rectangle(box.left, band.top, box.width, band.height), ink: 'band' }, ...shapes],
   };
+}
+
+/** The label of an edge that also holds higher readings. */
+export function andAbove({ format }: Canvas, mgdl: number): string {
+  return `${format.glucose(mgdl)}+`;
 }
 
 /** A row of labels whose top is at `top`, each under a small tick. */
@@ -89,27 +109,4 @@ export function hourLabels({ format, fontSize }: Canvas, box: Box): Map<number, 
     [3, 6, 12].find((hours) => (box.width * hours) / 24 >= textWidth(name(0), fontSize) + fontSize / 2);
   const name = format.uses24Hours && (stepFor(long) ?? 24) <= 6 ? long : short;
   return new Map(range(0, 24, stepFor(name) ?? 18).map((hour) => [hour, name(hour)]));
-}
-
-/** Gives each day a slot of equal width. The scale gives a slot's middle. */
-export function daySlots(box: Box, span: DaySpan): { x: Scale; slot: number } {
-  return { x: across(box, span.firstDay - 0.5, span.lastDay + 0.5), slot: box.width / dayCount(span) };
-}
-
-/** Every weekday of a week if they fit, or else dates at even steps back from the last day. */
-export function dayTicks(
-  { format, fontSize }: Canvas,
-  box: Box,
-  span: DaySpan,
-): { x: number; text: string }[] {
-  const { x, slot } = daySlots(box, span);
-  const every = (step: number, style: 'weekday' | 'dayMonth'): { x: number; text: string }[] =>
-    range(span.lastDay, span.firstDay - 1, -step).map((day) => ({
-      x: x(day),
-      text: format.date(day, style),
-    }));
-  if (dayCount(span) <= 7 && slot >= fontSize * 2.7) return every(1, 'weekday');
-  // The last label is pushed inwards by up to half its width.
-  const room = textWidth(`0${format.date(span.lastDay, 'dayMonth')}`, fontSize) * 1.5;
-  return every(Math.ceil(room / slot), 'dayMonth');
 }

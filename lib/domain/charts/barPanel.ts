@@ -1,22 +1,25 @@
 import { nice, sum } from 'd3-array';
 import { shownCarbs } from '../carbs';
-import type { Day, DaySpan } from '../time';
+import type { Day } from '../time';
 import type { DayTotals } from '../totals';
 import { type Amount, amountIn } from './amounts';
-import { type Axis, daySlots, valueAxis } from './axes';
+import { type Axis, valueAxis } from './axes';
 import type { Canvas, Label, Shape } from './drawing';
 import { type Box, tenth, upwards } from './plot';
+import type { Slots } from './slots';
 
 /** Stripes tell basal from rapid without colour, however thin the bars. */
 const STRIPES: Shape['dashes'] = [3, 1.5];
 /** So that a logged 0 g differs from a day with nothing logged. */
 const MIN_BAR = 1;
+/** Today's bars are paler, since the day is not over. */
+const PART_DAY_OPACITY = 0.4;
 
 export interface Panel {
   name: string;
   /** From the bottom of the stack upwards. */
   amounts: Amount[];
-  days: { day: Day; heights: (number | null)[] }[];
+  days: { day: Day; isWhole: boolean; heights: (number | null)[] }[];
   /** A round number that no stack passes. */
   top: number;
 }
@@ -25,14 +28,18 @@ export interface Panel {
 export function panelOf(
   name: string,
   amounts: Amount[],
-  totals: DayTotals[],
+  columns: { totals: DayTotals; isWhole: boolean }[],
   { format }: Canvas,
 ): Panel | null {
   const shown = (day: DayTotals, amount: Amount): number | null => {
     const value = amountIn(day, amount);
     return value !== null && amount === 'carbs' ? shownCarbs(value, format) : value;
   };
-  const days = totals.map((day) => ({ day: day.day, heights: amounts.map((amount) => shown(day, amount)) }));
+  const days = columns.map(({ totals, isWhole }) => ({
+    day: totals.day,
+    isWhole,
+    heights: amounts.map((amount) => shown(totals, amount)),
+  }));
   if (days.every(({ heights }) => heights.every((height) => height === null))) return null;
   const tallest = Math.max(1, ...days.map(({ heights }) => sum(heights)));
   return { name, amounts, days, top: nice(0, tallest, 4)[1] };
@@ -46,27 +53,34 @@ function bar(amount: Amount, x: number, bottom: number, top: number, width: numb
   return `M${left} ${bottom}V${top + radius}${corner(radius, -radius)}H${right - radius}${corner(radius, radius)}V${bottom}z`;
 }
 
-export function barLook(amount: Amount, width: number): Omit<Shape, 'path'> {
-  return amount === 'basal' ? { ink: amount, stroke: width, dashes: STRIPES } : { ink: amount };
+export function barLook(amount: Amount, width: number, isWhole = true): Omit<Shape, 'path'> {
+  const look = { ink: amount, opacity: isWhole ? undefined : PART_DAY_OPACITY };
+  return amount === 'basal' ? { ...look, stroke: width, dashes: STRIPES } : look;
 }
 
 /** Stacked bars on a scale of their own. */
-export function drawPanel(
-  { name, amounts, days, top }: Panel,
-  box: Box,
-  span: DaySpan,
-  canvas: Canvas,
-): Axis {
+export function drawPanel({ name, amounts, days, top }: Panel, box: Box, slots: Slots, canvas: Canvas): Axis {
   const y = upwards(box, 0, top);
-  const { x, slot } = daySlots(box, span);
-  const width = tenth(Math.min(24, slot * 0.72));
-  const bars = amounts.map((amount, level) => {
-    const paths = days.map(({ day, heights }) => {
-      if (heights[level] === null) return '';
-      const [bottom, peak] = [y(sum(heights.slice(0, level))), y(sum(heights.slice(0, level + 1)))];
-      return bar(amount, x(day), bottom, Math.min(peak, bottom - MIN_BAR), width);
-    });
-    return { path: paths.join(''), ...barLook(amount, width) };
+  const width = tenth(Math.min(24, slots.width * 0.72));
+  const bars = amounts.flatMap((amount, level) => {
+    const paths = { whole: '', part: '' };
+    for (const { day, isWhole, heights } of days) {
+      const height = heights[level] ?? null;
+      if (height === null) continue;
+      const base = level === 0 ? 0 : sum(heights.slice(0, level));
+      const [bottom, peak] = [y(base), y(base + height)];
+      paths[isWhole ? 'whole' : 'part'] += bar(
+        amount,
+        slots.x(day),
+        bottom,
+        Math.min(peak, bottom - MIN_BAR),
+        width,
+      );
+    }
+    return [
+      { path: paths.whole, ...barLook(amount, width) },
+      { path: paths.part, ...barLook(amount, width, false) },
+    ];
   });
   const ticks = [top, 0].map((value) => ({ y: y(value), text: canvas.format.number(value) }));
   const axis = valueAxis(canvas, box, ticks);

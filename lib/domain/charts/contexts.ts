@@ -3,7 +3,7 @@ import { type Context, CONTEXTS } from '../entry';
 import type { Wording } from '../format';
 import type { GlucoseUnit } from '../glucose';
 import { type Share, shareOf } from '../statistics';
-import { placeAgainst, type Target, type Targets } from '../targets';
+import { placeAgainst, type Target, type Targets, type TargetSet } from '../targets';
 import type { Review } from './review';
 import { readingCount } from './wording';
 
@@ -19,7 +19,6 @@ export interface ContextAverage {
 
 function compared(readings: number[], target: Target, unit: GlucoseUnit): ContextAverage['against'] {
   const count = readings.filter((mgdl) => placeAgainst(target, mgdl, unit) === 'within').length;
-  // "100%" would hide the one reading in hundreds that was outside.
   return {
     target,
     place: placeAgainst(target, mean(readings)!, unit),
@@ -45,7 +44,8 @@ export function meanWithArrow({ meanMgdl, against }: ContextAverage, { format }:
   return format.glucose(meanMgdl) + ARROWS[against?.place ?? 'within'];
 }
 
-export function targetName({ against }: ContextAverage, { t, format }: Wording): string {
+export function targetName({ against }: ContextAverage, { t, format }: Wording, set?: TargetSet): string {
+  if (!against && set === 'custom') return t('charts.contexts.noTarget');
   const target = format.target(against?.target);
   return against?.target.isAppDefault ? t('charts.contexts.appDefault', { target }) : target;
 }
@@ -53,8 +53,7 @@ export function targetName({ against }: ContextAverage, { t, format }: Wording):
 /** Says how many readings the averages leave out, if any. */
 export function withoutContextNote({ allReadings, byContext }: Review, wording: Wording): string | null {
   const count = allReadings.mgdl.length - sum(Object.values(byContext), (readings) => readings.length);
-  if (count === 0) return null;
-  return count === allReadings.mgdl.length
-    ? wording.t('charts.contexts.noneHave')
+  return count === 0
+    ? null
     : wording.t('charts.contexts.leftOut', { readings: readingCount(wording, count) });
 }

@@ -8,10 +8,10 @@ import {
   RANGE_LIMITS_MGDL,
 } from '../glucose';
 import { type GlucoseStatistics, rangeShares, type Share } from '../statistics';
-import { daysOf, isSeveralDays } from './period';
+import { daysOf, isSeveralDays, spanBefore } from './period';
 import { tenth } from './plot';
 import { daysCovered, MIN_READINGS, type Review } from './review';
-import { BLANK } from './wording';
+import { BLANK, daysName } from './wording';
 
 const EA1C_MIN_DAYS = 14;
 const STABLE_CV_PERCENT = 36;
@@ -38,6 +38,8 @@ export interface RangeRow extends Share {
 export interface KeyFigures {
   figures: Record<FigureName, KeyFigure>;
   ranges: RangeRow[];
+  /** Names the dates that "was" stands for, if any figure has one. */
+  wasNote: string | null;
 }
 
 function estimatedA1c({ meanMgdl, daysWithReadings }: GlucoseStatistics): number | null {
@@ -103,6 +105,7 @@ export function keyFigures(review: Review, wording: Wording): KeyFigures | null 
         count: daysOf(daysCovered(span, review)).length,
       })
     : undefined;
+  const before = spanBefore(span);
   const [shares, limits] = [rangeShares(statistics), rangeLimits(wording)];
 
   return {
@@ -114,6 +117,9 @@ export function keyFigures(review: Review, wording: Wording): KeyFigures | null 
       lows: figure('lows', t('common.target.under', { high: format.glucose(RANGE_LIMITS_MGDL.low) })),
       readings: figure('readings', coverage),
     },
+    wasNote:
+      earlier &&
+      ('fromMs' in before ? t('charts.wasHours') : t('charts.wasDates', { dates: daysName(format, before) })),
     ranges: GLUCOSE_RANGES.map((range) => ({ range, limits: limits[range], ...shares[range] })),
   };
 }

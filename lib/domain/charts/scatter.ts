@@ -1,16 +1,24 @@
-import { GLUCOSE_RANGES, type GlucoseRange, rangeOf, VALID_MGDL } from '../glucose';
+import { GLUCOSE_RANGES, type GlucoseRange, VALID_MGDL } from '../glucose';
 import type { ReadingSeries } from '../readings';
 import { DAY_MS, MINUTE_MS } from '../time';
 import type { Canvas, Shape } from './drawing';
-import { across, type Box, dot, marksByRange, type Scale } from './plot';
+import { type Box, dot, marksByRange, type Scale, tenth } from './plot';
 
-/** The more readings, the finer their dots, until they are only a texture around the bands. */
+/** The more readings, the finer and fainter their dots. */
 const DOT_LOOKS = [
-  { upTo: 40, cell: 1, stroke: 6, opacity: 0.9 },
-  { upTo: 150, cell: 1, stroke: 4, opacity: 0.75 },
-  { upTo: 600, cell: 1, stroke: 3, opacity: 0.55 },
-  { upTo: Infinity, cell: 3.5, stroke: 1.6, opacity: 0.5 },
+  { upTo: 40, cell: 1, stroke: 6, opacity: 0.9, lowOpacity: 1 },
+  { upTo: 150, cell: 1, stroke: 4, opacity: 0.75, lowOpacity: 1 },
+  { upTo: 600, cell: 1, stroke: 3, opacity: 0.5, lowOpacity: 1 },
+  { upTo: Infinity, cell: 4, stroke: 1.6, opacity: 0.25, lowOpacity: 0.6 },
 ];
+
+interface Place {
+  range: GlucoseRange;
+  /** Stands for the range among those that have a dot in a cell. */
+  bit: number;
+  top: number;
+  firstCell: number;
+}
 
 /** Readings by time of day, in one path per range. Those of a range that share a cell share a dot. */
 export function scatter(
@@ -19,29 +27,28 @@ export function scatter(
   box: Box,
   y: Scale,
 ): Shape[] {
-  const { cell, stroke, opacity } = DOT_LOOKS.find(({ upTo }) => mgdl.length <= upTo)!;
-  const x = across(box, 0, DAY_MS);
+  const { cell, stroke, opacity, lowOpacity } = DOT_LOOKS.find(({ upTo }) => mgdl.length <= upTo)!;
   const columns = Math.ceil(box.width / cell);
   const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));
-  const places = new Array<{ range: GlucoseRange; bit: number; top: number; row: number }>(
-    VALID_MGDL.max + 1,
-  );
-  const placeOf = (value: number): (typeof places)[number] => {
-    const [range, top] = [rangeOf(value, format.glucoseUnit), y(value)];
-    return { range, top, bit: 1 << GLUCOSE_RANGES.indexOf(range), row: Math.floor((top - box.top) / cell) };
+  const places = new Array<Place>(VALID_MGDL.max + 1);
+  const placeOf = (value: number): Place => {
+    const [range, top] = [format.range(value), y(value)];
+    const firstCell = Math.floor((top - box.top) / cell) * columns;
+    return { range, top, firstCell, bit: 1 << GLUCOSE_RANGES.indexOf(range) };
   };
 
   const paths: Partial<Record<GlucoseRange, string>> = {};
   for (let index = 0; index < mgdl.length; index++) {
     const place = (places[mgdl[index]!] ??= placeOf(mgdl[index]!));
-    const timeOfDay = (atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS;
-    const at = place.row * columns + Math.floor((timeOfDay / DAY_MS) * columns);
+    const shareOfDay = ((atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS) / DAY_MS;
+    const at = place.firstCell + ((shareOfDay * columns) | 0);
     if (taken[at]! & place.bit) continue;
     taken[at]! |= place.bit;
-    paths[place.range] = (paths[place.range] ?? '') + dot(x(timeOfDay), place.top);
+    paths[place.range] =
+      (paths[place.range] ?? '') + dot(tenth(box.left + shareOfDay * box.width), place.top);
   }
   return marksByRange(paths).map(({ range, path }) => {
     const isLowRange = range === 'low' || range === 'veryLow';
-    return { path, ink: range, stroke, opacity: isLowRange ? 1 : opacity };
+    return { path, ink: range, stroke, opacity: isLowRange ? lowOpacity : opacity };
   });
 }

@@ -3,7 +3,7 @@ import type { Chart, Stop } from './drawing';
 import { rowText } from './wording';
 
 /** Half of the smallest target that a thumb can hit. */
-const REACH = 22;
+const TAP_RADIUS = 22;
 const MAGNET_PULL = 3;
 
 export interface Point {
@@ -24,10 +24,10 @@ export function stopUnder(stops: Stop[], finger: Point): Stop | undefined {
   });
 }
 
-/** The stop that a tap was aimed at, if any is within reach. */
+/** The stop that a tap was aimed at, if any is near enough. */
 export function stopTapped(stops: Stop[], finger: Point): Stop | undefined {
   const nearest = least(stops, (stop) => distanceToMark(stop, finger));
-  return nearest && distanceToMark(nearest, finger) <= REACH ? nearest : undefined;
+  return nearest && distanceToMark(nearest, finger) <= TAP_RADIUS ? nearest : undefined;
 }
 
 export function stopText({ columns }: Chart, stop: Stop): string {

@@ -2,6 +2,7 @@ import { DAY_PART_HOURS, type DayPart } from '../dayParts';
 import type { Formatter, Wording } from '../format';
 import { type DaySpan, isoDate } from '../time';
 import type { PeriodSpan } from './period';
+import type { Review } from './review';
 
 /** "3 Jan – 6 Jan 2027", with both years if they differ, or one day with its weekday. */
 export function daysName(format: Formatter, { firstDay, lastDay }: DaySpan): string {
@@ -16,6 +17,11 @@ export function periodName({ t, format }: Wording, span: PeriodSpan): string {
   if ('fromMs' in span) return t('charts.period.last24');
   const dates = daysName(format, span);
   return span.days && span.days !== 'all' ? t(`charts.period.only.${span.days}`, { dates }) : dates;
+}
+
+/** "Typical day", or "Typical day · Sensor" where the period is split. */
+export function titleWithSource({ t }: Wording, title: string, { source, other }: Review): string {
+  return other ? `${title} · ${t(`charts.sources.${source}`)}` : title;
 }
 
 export function partName({ t }: Wording, part: DayPart): string {
