@@ -1,1 +1,6 @@
-export { EditorScreen as default } from '@/components/editor/EditorScreen';
+import type { ReactElement } from 'react';
+import { Editor } from '@/components/editor/Editor';
+
+export default function EntryRoute(): ReactElement {
+  return <Editor />;
+}

@@ -1,39 +1,38 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
-import { offerRoom } from '@/lib/hooks/editor/placement';
-import { useRestingDraft } from '@/lib/hooks/editor/restingDraft';
-import { useEditor } from '@/lib/hooks/editor/session';
-import { useIsWide } from '../ui/layout';
+import { blankDraft } from '@/lib/domain/editor/draft';
+import { useFormat } from '@/lib/hooks/core/contexts';
+import { dispatch, useEditor } from '@/lib/hooks/editor/store';
 import { Editor } from './Editor';
+import { useEditorLayout } from './layout';
 
 interface ColumnProps {
   isAboveTabs?: boolean;
 }
 
-function StandingEditor(props: ColumnProps): ReactElement {
-  useRestingDraft(useEditor(({ status }) => status === 'closed'));
-  return <Editor {...props} />;
-}
-
-/** Only the screen in front holds the editor, but the others keep its room. */
-function EditorColumn(props: ColumnProps): ReactElement {
+/** With no entry open, the column holds a blank form that is ready for keys. */
+function EditorColumn(props: ColumnProps): ReactElement | null {
+  const format = useFormat();
   const isInFront = useIsFocused();
-  return (
-    <View className="flex-1 border-l border-divider bg-page">
-      {isInFront && <StandingEditor {...props} />}
-    </View>
-  );
+  const isClosed = useEditor(({ step }) => step.status === 'closed');
+  useLayoutEffect(() => {
+    if (isInFront) dispatch({ type: 'idle', draft: blankDraft(format) });
+  }, [isInFront, isClosed, format]);
+  return isInFront ? <Editor {...props} /> : null;
 }
 
-/** On a wide screen, sets the editor beside its children. Folding moves an open draft to the front. */
+/** On a wide screen, sets the editor beside its children. EditorHost lists the screens that do this. */
 export function BesideEditor({ children, isAboveTabs }: ColumnProps & { children: ReactNode }): ReactElement {
-  const isWide = useIsWide();
-  useFocusEffect(useCallback(() => offerRoom(isWide ? 'column' : 'folded'), [isWide]));
+  const { hasColumn, isSideways } = useEditorLayout();
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">{children}</View>
-      {isWide && <EditorColumn isAboveTabs={isAboveTabs} />}
+      {hasColumn && (
+        <View className={`border-l border-divider bg-page ${isSideways ? 'w-[62%]' : 'flex-1'}`}>
+          <EditorColumn isAboveTabs={isAboveTabs} />
+        </View>
+      )}
     </View>
   );
 }

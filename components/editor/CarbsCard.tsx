@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CARB_UNITS } from '@/lib/domain/carbs';
 import { valueOf, withCarbUnit } from '@/lib/domain/editor/draft';
-import { withMeal } from '@/lib/domain/editor/shortcuts';
-import { useDraftFormat, useFormatIn } from '@/lib/hooks/editor/draftFormat';
-import { useHints } from '@/lib/hooks/editor/hints';
-import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { type UsualMeal, withMeal } from '@/lib/domain/editor/shortcuts';
+import { createFormatter } from '@/lib/domain/format';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { editDraft, useDraft, useDraftFormat } from '@/lib/hooks/editor/store';
 import { Chip } from '../ui/Chip';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
 import { ChipRow } from '../ui/ChipRow';
 import { FieldCard } from './FieldCard';
-import { FieldProblem } from './FieldProblem';
 
 const CHIP_CHARACTERS = 28;
 
@@ -22,9 +20,8 @@ function shortened(note: string): string {
     : characters.join('');
 }
 
-function UsualMeals(): ReactElement | null {
+function UsualMeals({ meals }: { meals: UsualMeal[] }): ReactElement | null {
   const format = useDraftFormat();
-  const { meals } = useHints();
   const chosen = useDraft((draft) =>
     meals.find(
       ({ note, carbsGrams }) => carbsGrams === valueOf(draft, 'carbs') && draft.note.startsWith(note),
@@ -38,19 +35,18 @@ function UsualMeals(): ReactElement | null {
           key={`${meal.carbsGrams} ${meal.note}`}
           label={`${shortened(meal.note)} · ${format.carbsWithUnit(meal.carbsGrams)}`}
           selected={meal === chosen}
-          onPress={() => editDraft(['carbs', 'note'], (draft) => withMeal(draft, meal, meals, format))}
+          onPress={() => editDraft('carbs', (draft) => withMeal(draft, meal, meals, format))}
         />
       ))}
     </ChipRow>
   );
 }
 
-export function CarbsCard(): ReactElement {
-  const { t } = useTranslation();
-  const formatIn = useFormatIn();
+export function CarbsCard({ meals }: { meals: UsualMeal[] }): ReactElement {
+  const { t, format } = useWording();
   const carbUnit = useDraft((draft) => draft.units.carbUnit);
   return (
-    <FieldCard isActive={useEditor(({ activeField }) => activeField === 'carbs')}>
+    <FieldCard field="carbs">
       <AmountRow field="carbs" label={t('common.carbs')} unit={t(`common.carbUnit.${carbUnit}`)}>
         <Segments
           label={t('editor.carbUnit')}
@@ -58,11 +54,10 @@ export function CarbsCard(): ReactElement {
           snug
           options={CARB_UNITS.map((value) => ({ value, label: t(`common.carbUnit.${value}`) }))}
           value={carbUnit}
-          onChange={(unit) => editDraft(['carbs'], (draft) => withCarbUnit(draft, unit, formatIn))}
+          onChange={(unit) => editDraft('carbs', (draft) => withCarbUnit(draft, unit, (units) => createFormatter(t, format, units)))}
         />
       </AmountRow>
-      <FieldProblem place="carbs" />
-      <UsualMeals />
+      <UsualMeals meals={meals} />
     </FieldCard>
   );
 }

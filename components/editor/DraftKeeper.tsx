@@ -1,7 +1,1 @@
-import { useDraftKeeping } from '@/lib/hooks/editor/keepDraft';
-
-/** Mounted at the root, because a draft outlives the screen that shows it. */
-export function DraftKeeper(): null {
-  useDraftKeeping();
-  return null;
-}
+export { EditorHost as DraftKeeper } from './EditorHost';

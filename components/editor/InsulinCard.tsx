@@ -1,61 +1,37 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type DoseField, valueOf, withoutDose } from '@/lib/domain/editor/draft';
+import { type DoseField, NO_AMOUNT, originalsOf, valueOf, withMedication } from '@/lib/domain/editor/draft';
+import { isolate } from '@/lib/domain/format';
 import { useMedications } from '@/lib/hooks/core/contexts';
-import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
-import { MedicationSheet } from '../profile/MedicationSheet';
+import { dispatch, editDraft, useDraft } from '@/lib/hooks/editor/store';
 import { Button, IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { LastDoses } from '../ui/LastDoses';
 import { AmountRow } from './AmountRow';
-import { ChipRow } from '../ui/ChipRow';
 import { FieldCard } from './FieldCard';
-import { FieldProblem } from './FieldProblem';
 
 function MedicationChoice({ field }: { field: DoseField }): ReactElement {
   const { t } = useTranslation();
-  const [isAdding, setIsAdding] = useState(false);
   const chosenId = useDraft((draft) => draft.medicationIds[field]);
-  const storedId = useDraft((draft) => draft.original?.medicationId);
-  const offered = useMedications().filter(
-    ({ id, archived }) => !archived || id === chosenId || id === storedId,
-  );
-
-  function choose(id: string): void {
-    setIsAdding(false);
-    editDraft([field], (draft) => ({ ...draft, medicationIds: { ...draft.medicationIds, [field]: id } }));
-    activateField(field);
-  }
+  const storedId = useDraft((draft) => originalsOf(draft)[field === 'insulin' ? 0 : 1]?.medicationId);
+  const offered = useMedications().filter(({ id, archived }) => !archived || id === chosenId || id === storedId);
+  const add = { label: t('editor.newMedication'), onPress: () => dispatch({ type: 'question', question: { kind: 'medication', field } }) };
+  if (offered.length === 0) return <Button look="quiet" icon="add" {...add} className="-ml-1 self-start" />;
 
   return (
-    <ChipRow>
-      {offered.length > 0 && (
-        <View role="radiogroup" aria-label={t('editor.medication')} className="flex-row gap-1">
-          {offered.map(({ id, name, kind }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={`${name} · ${t(`common.kind.${kind}`).toLowerCase()}`}
-              selected={id === chosenId}
-              onPress={() => choose(id)}
-            />
-          ))}
-        </View>
-      )}
-      {offered.length > 0 ? (
-        <IconButton
-          icon="add"
-          tone="ink"
-          label={t('editor.newMedication')}
-          onPress={() => setIsAdding(true)}
-          className="self-center border border-edge"
+    <View role="radiogroup" aria-label={t('editor.medication')} className="flex-row flex-wrap gap-1 pb-0.5">
+      {offered.map(({ id, name, kind }) => (
+        <Chip
+          key={id}
+          role="radio"
+          label={`${isolate(name)} · ${t(`common.kind.${kind}`).toLowerCase()}`}
+          selected={id === chosenId}
+          onPress={() => editDraft(field, (draft) => withMedication(draft, field, id))}
         />
-      ) : (
-        <Chip icon="add" label={t('editor.newMedication')} onPress={() => setIsAdding(true)} />
-      )}
-      {isAdding && <MedicationSheet onSaved={({ id }) => choose(id)} onClose={() => setIsAdding(false)} />}
-    </ChipRow>
+      ))}
+      <IconButton icon="add" tone="ink" {...add} className="self-center border border-edge" />
+    </View>
   );
 }
 
@@ -66,8 +42,11 @@ function Dose({ field }: { field: DoseField }): ReactElement {
   const isStarted = useDraft((draft) => draft[field].text !== '' || draft.medicationIds[field] !== null);
 
   function clear(): void {
-    editDraft([field], (draft) => withoutDose(draft, field));
-    activateField('insulin');
+    editDraft(field, (draft) => ({
+      ...withMedication(draft, field, null),
+      [field]: NO_AMOUNT,
+      hasSecondInsulin: draft.hasSecondInsulin && !isSecond,
+    }));
   }
 
   return (
@@ -82,7 +61,6 @@ function Dose({ field }: { field: DoseField }): ReactElement {
           />
         )}
       </AmountRow>
-      <FieldProblem place={field} />
       <MedicationChoice field={field} />
     </>
   );
@@ -90,32 +68,25 @@ function Dose({ field }: { field: DoseField }): ReactElement {
 
 export function InsulinCard(): ReactElement {
   const { t } = useTranslation();
-  const activeField = useEditor((session) => session.activeField);
   const hasSecond = useDraft((draft) => draft.hasSecondInsulin);
-  const canAddSecond = useDraft((draft) => !draft.hasSecondInsulin && draft.medicationIds.insulin !== null);
-
-  function addSecond(): void {
-    editDraft([], (draft) => ({ ...draft, hasSecondInsulin: true }));
-    activateField('secondInsulin');
-  }
-
+  const hasFirst = useDraft((draft) => draft.medicationIds.insulin !== null);
   return (
     <>
-      <FieldCard isActive={activeField === 'insulin'}>
+      <FieldCard field="insulin">
         <Dose field="insulin" />
         <LastDoses />
-        {canAddSecond && (
+        {hasFirst && !hasSecond && (
           <Button
             look="quiet"
             icon="add"
             label={t('editor.addSecondInsulin')}
-            onPress={addSecond}
+            onPress={() => editDraft('secondInsulin', () => ({ hasSecondInsulin: true }))}
             className="-my-0.5 -ml-1 self-start"
           />
         )}
       </FieldCard>
       {hasSecond && (
-        <FieldCard isActive={activeField === 'secondInsulin'}>
+        <FieldCard field="secondInsulin">
           <Dose field="secondInsulin" />
         </FieldCard>
       )}

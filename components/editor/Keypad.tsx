@@ -1,98 +1,102 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import type { Amount } from '@/lib/domain/editor/draft';
-import { fieldAfter, withBackspace, withKey } from '@/lib/domain/editor/keypad';
-import { useFormat } from '@/lib/hooks/core/contexts';
-import { activateField, editAmount, useEditor } from '@/lib/hooks/editor/session';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BACKSPACE } from '@/lib/domain/editor/draft';
+import type { EditorEvent } from '@/lib/domain/editor/reducer';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { dispatch, useEditor } from '@/lib/hooks/editor/store';
 import { haptics } from '@/lib/platform/haptics';
-import { Pressable } from '../ui/Pressable';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { useNoticeClearance } from '../ui/NoticeHost';
+import { Pressable } from '../ui/Pressable';
+import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
-import type { KeypadShape } from './keypadShape';
+import { FieldProblem } from './FieldCard';
 
+const GAP = 6;
 /** A browser would move the caret from the field to the key. */
 const KEEPS_CARET = Platform.OS === 'web' && { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
-function type(change: (amount: Amount) => Amount): void {
-  const { activeField } = useEditor.getState();
+function press(event: EditorEvent): void {
   haptics.key();
-  if (activeField !== 'note') editAmount(activeField, change);
+  dispatch(event);
 }
 
-function next(): void {
-  const { activeField, draft } = useEditor.getState();
-  haptics.key();
-  activateField(fieldAfter(activeField, draft!));
-}
-
-interface KeyProps {
-  label: string;
-  onPress(): void;
-  className?: string;
-  children: ReactNode;
-}
-
-function Key({ label, onPress, className = 'bg-well', children }: KeyProps): ReactElement {
+function key(label: string, onPress: () => void, face: ReactNode, className = 'flex-1 bg-well'): ReactElement {
   return (
     <Pressable
+      key={label}
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`flex-1 items-center justify-center rounded-sm active:opacity-60 ${className}`}
+      className={`items-center justify-center rounded-sm active:opacity-60 ${className}`}
     >
-      {children}
+      {face}
     </Pressable>
   );
 }
 
-function TypingKey({ symbol }: { symbol: string }): ReactElement {
-  const { t } = useTranslation();
-  const { decimalMark } = useFormat();
-  if (symbol === '<') {
-    return (
-      <Key label={t('editor.key.backspace')} onPress={() => type(withBackspace)}>
-        <Icon name="backspace-outline" tone="ink" size={28} />
-      </Key>
-    );
-  }
-  const [character, label] = symbol === '.' ? [decimalMark, t('editor.key.decimal')] : [symbol, symbol];
+function Keys({ height, onSave }: { height: number; onSave(): void }): ReactElement {
+  const { t, format } = useWording();
+  const labels = { [format.decimalMark]: t('editor.key.decimal'), [BACKSPACE]: t('editor.key.backspace') };
+  const rows = ['123', '456', '789', `${format.decimalMark}0${BACKSPACE}`].map((row) => (
+    <View key={row} className="flex-1 flex-row gap-1">
+      {Array.from(row, (symbol) =>
+        key(
+          labels[symbol] ?? symbol,
+          () => press({ type: 'key', key: symbol }),
+          symbol === BACKSPACE ? (
+            <Icon name="backspace-outline" tone="ink" size={28} />
+          ) : (
+            <Text size="title" bold maxScale={1.4}>
+              {symbol}
+            </Text>
+          ),
+        ),
+      )}
+    </View>
+  ));
+  const [next, save] = [t('editor.key.next'), t('common.save')];
   return (
-    <Key label={label} onPress={() => type((amount) => withKey(amount, character))}>
-      <Text size="title" bold maxScale={1.4}>
-        {character}
-      </Text>
-    </Key>
+    <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height }}>
+      <View className="min-w-[144px] flex-1 gap-1">{rows}</View>
+      <View className="min-w-1/4 gap-1">
+        {key(next, () => press({ type: 'next' }), <Text bold maxScale={1.2}>{next}</Text>, 'flex-1 bg-well')}
+        {key(save, onSave, <Text bold tone="onAccent" maxScale={1.2}>{save}</Text>, 'h-3/4 bg-accent px-1')}
+      </View>
+    </View>
   );
 }
 
-export function Keypad({ height, keyHeight, rows, onSave }: KeypadShape & { onSave(): void }): ReactElement {
-  const { t } = useTranslation();
+interface Props {
+  isSideways: boolean;
+  isAboveTabs: boolean;
+  keyHeight: number;
+  onSave(): void;
+}
+
+/** The keys, or Save alone while the system's keyboard is up for the note. Save stays on the right. */
+export function Keypad({ isSideways, isAboveTabs, keyHeight, onSave }: Props): ReactElement {
+  const { t } = useWording();
+  const failure = useEditor((state) => state.failure);
+  const isWriting = useEditor(({ activeField }) => activeField === 'note');
+  const { bottom } = useSafeAreaInsets();
+  const height = 4 * keyHeight + 3 * GAP;
+  useNoticeClearance(isAboveTabs ? height : height - 54);
+
   return (
-    <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height }}>
-      <View className="flex-1 gap-1">
-        {rows.map((row) => (
-          <View key={row} className="flex-1 flex-row gap-1">
-            {Array.from(row, (symbol) => (
-              <TypingKey key={symbol} symbol={symbol} />
-            ))}
-          </View>
-        ))}
-      </View>
-      <View className={`gap-1 ${rows.length > 2 ? 'min-w-1/4' : ''}`}>
-        <View style={{ height: keyHeight }}>
-          <Key label={t('editor.key.next')} onPress={next} className="bg-well px-1">
-            <Text bold maxScale={1.3}>
-              {t('editor.key.next')}
-            </Text>
-          </Key>
-        </View>
-        <Key label={t('common.save')} onPress={onSave} className="bg-accent px-1">
-          <Text bold tone="onAccent" maxScale={1.3}>
-            {t('common.save')}
-          </Text>
-        </Key>
-      </View>
+    <View
+      className={`justify-end gap-1 border-divider bg-card px-2 pt-1.5 ${isSideways ? 'rounded-tl-lg' : 'border-t'}`}
+      style={{ paddingBottom: isAboveTabs ? 9 : Math.max(bottom, 9) }}
+    >
+      <FieldProblem place="entry" />
+      {failure !== null && <Problem text={failure} />}
+      {isWriting ? (
+        <Button label={t('common.save')} maxScale={1.2} onPress={onSave} className="min-w-2/5 self-end" />
+      ) : (
+        <Keys height={height} onSave={onSave} />
+      )}
     </View>
   );
 }

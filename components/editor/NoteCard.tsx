@@ -4,19 +4,18 @@ import { View } from 'react-native';
 import { withTag } from '@/lib/domain/editor/shortcuts';
 import { characterCount, NOTE_MAX } from '@/lib/domain/note';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
-import { activateField, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/session';
+import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { Chip } from '../ui/Chip';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { ChipRow } from '../ui/ChipRow';
-import { FieldCard } from './FieldCard';
-import { useFieldFocus } from './fieldFocus';
-import { FieldProblem } from './FieldProblem';
+import { useFieldFocus } from './AmountRow';
+import { FieldCard, FieldProblem } from './FieldCard';
 
 const COUNTER_FROM = 400;
 
 function writeNote(note: string): void {
-  editDraft(['note'], (draft) => ({ ...draft, note }));
+  dispatch({ type: 'edit', field: 'note', changes: { note } });
 }
 
 function OfferedTags({ note, onAdded }: { note: string; onAdded(): void }): ReactElement | null {
@@ -46,7 +45,7 @@ export function NoteCard(): ReactElement {
   const length = characterCount(note);
 
   return (
-    <FieldCard isActive={isActive}>
+    <FieldCard field="note">
       <View className="flex-row flex-wrap gap-x-1">
         <Text aria-hidden bold className="min-w-[74px] py-[9px]">
           {t('common.note')}
@@ -58,7 +57,7 @@ export function NoteCard(): ReactElement {
           value={note}
           multiline
           scrollEnabled={false}
-          onFocus={() => activateField('note')}
+          onFocus={() => dispatch({ type: 'focus', field: 'note' })}
           onChangeText={writeNote}
           className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:resize-none web:outline-none"
         />

@@ -1,12 +1,11 @@
-import { type KeyboardEvent, type ReactElement, useDeferredValue } from 'react';
+import { type KeyboardEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { Formatter } from '@/lib/domain/format';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
-import { useDraftFormat } from '@/lib/hooks/editor/draftFormat';
-import { editAmount } from '@/lib/hooks/editor/session';
+import { editDraft } from '@/lib/hooks/editor/store';
 import { haptics } from '@/lib/platform/haptics';
-import { RulerEdges } from './RulerEdges';
 import { useRulerMotion } from './rulerMotion';
 import { RulerScale } from './RulerScale';
 
@@ -21,25 +20,23 @@ const STEP_BY: Record<string, number> = {
 };
 
 interface Props {
-  /** What the field holds, and its value where that is a valid one. */
-  text: string;
+  /** The field's value, where that is a valid one. */
   mgdl: number | null;
   lastMgdl: number | null;
+  format: Formatter;
 }
 
 /** Rests at the last reading, and holds no value until it is moved. */
-export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
+export function Ruler({ mgdl, lastMgdl, format }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useDraftFormat();
   const unit = format.glucoseUnit;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
   const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];
 
-  function choose(chosen: number): string {
+  function choose(chosen: number): void {
     const exact = toMgdl(glucoseOfSteps(Math.min(Math.max(chosen, first), last), unit), unit);
     haptics.tick();
-    editAmount('glucose', () => ({ text: format.glucose(exact), exact }));
-    return format.glucose(exact);
+    editDraft('glucose', () => ({ glucose: { text: format.glucose(exact), exact } }));
   }
 
   function stepBy(command: string): void {
@@ -47,9 +44,7 @@ export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
     if (by) choose(step + by);
   }
 
-  const { position, drag } = useRulerMotion({ step, text, first, last, onStep: choose });
-  // In a fling the field comes first, and labels that are still out of sight can wait.
-  const nearestTen = useDeferredValue(Math.round(step / 10) * 10);
+  const { position, drag } = useRulerMotion({ step, first, last, onStep: choose });
   const spoken =
     mgdl === null
       ? t('editor.ruler.unset')
@@ -75,10 +70,9 @@ export function Ruler({ text, mgdl, lastMgdl }: Props): ReactElement {
       {/* Inside, so that a new value does not set the gesture up again. */}
       <GestureDetector gesture={drag} touchAction="pan-y">
         <View collapsable={false} className="absolute inset-0">
-          <RulerScale position={position} nearestTen={nearestTen} format={format} />
+          <RulerScale position={position} nearestTen={Math.round(step / 10) * 10} format={format} />
         </View>
       </GestureDetector>
-      <RulerEdges />
       <View
         className={`pointer-events-none relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
       />

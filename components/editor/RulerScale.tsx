@@ -16,12 +16,12 @@ import { Text } from '../ui/Text';
 import { STEP_WIDTH } from './rulerMotion';
 
 /** Steps drawn on each side of the needle: more than the widest editor shows. */
-const REACH = 50;
+const SIDE_STEPS = 50;
 const LABEL_WIDTH = 10 * STEP_WIDTH;
 const TICKS_HEIGHT = 22;
 
 const tickLength = (step: number): number => (step % 10 === 0 ? 18 : step % 5 === 0 ? 13 : 8);
-const TICKS = range(2 * REACH)
+const TICKS = range(2 * SIDE_STEPS)
   .map((step) => `M${step * STEP_WIDTH} 4v${tickLength(step)}`)
   .join('');
 
@@ -39,19 +39,19 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
   const { veryLow, low, high, veryHigh } = RANGE_LIMITS_MGDL;
   const [first, last] = [stepOf(VALID_MGDL.min), stepOf(VALID_MGDL.max)];
   const edges = [first, stepOf(veryLow), stepOf(low), stepOf(high) + 1, stepOf(veryHigh) + 1, last + 1];
-  const labelled = range(nearestTen - REACH, nearestTen + REACH + 1, 10).filter(
+  const labelled = range(nearestTen - SIDE_STEPS, nearestTen + SIDE_STEPS + 1, 10).filter(
     (step) => step >= first && step <= last,
   );
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * STEP_WIDTH }] }));
   const repeat = useAnimatedStyle(() => ({
-    transform: [{ translateX: -(REACH + (position.get() % 10)) * STEP_WIDTH }],
+    transform: [{ translateX: -(SIDE_STEPS + (position.get() % 10)) * STEP_WIDTH }],
   }));
 
   return (
     <>
       <Animated.View style={[{ position: 'absolute', left: '50%' }, repeat]}>
-        <Svg width={2 * REACH * STEP_WIDTH} height={TICKS_HEIGHT}>
+        <Svg width={2 * SIDE_STEPS * STEP_WIDTH} height={TICKS_HEIGHT}>
           <Path d={TICKS} stroke={palette.edge} strokeWidth={1.5} />
         </Svg>
       </Animated.View>
@@ -80,6 +80,9 @@ export function RulerScale({ position, nearestTen, format }: Props): ReactElemen
           </Text>
         ))}
       </Animated.View>
+      {/* Fades the ends, where a cut label would read as another number: 120 as 20. */}
+      <View className="absolute inset-y-0 left-0 w-1/8 bg-linear-to-r from-card from-20% to-card/0" />
+      <View className="absolute inset-y-0 right-0 w-1/8 bg-linear-to-l from-card from-20% to-card/0" />
     </>
   );
 }

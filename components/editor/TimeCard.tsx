@@ -6,16 +6,15 @@ import { MINUTE_MS, wallMsOf } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { deviceClock } from '@/lib/hooks/core/device';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
-import { editDraft, useDraft } from '@/lib/hooks/editor/session';
+import { dispatch, editDraft, useDraft } from '@/lib/hooks/editor/store';
 import { useNow } from '@/lib/hooks/core/now';
 import { Segments } from '../ui/Segments';
 import { WallTimePicker } from '../ui/WallTimePicker';
-import { FieldCard } from './FieldCard';
-import { FieldProblem } from './FieldProblem';
+import { FieldCard, FieldProblem } from './FieldCard';
 
 const MINUTES_AGO = [0, 15, 30, 60];
 
-export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
+export function TimeCard(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isNow = useDraft((draft) => draft.moment === null);
@@ -24,12 +23,13 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
   function goBackBy(minutes: number): void {
     const moment =
       minutes === 0 ? null : momentIn(deviceClock.timeZone(), deviceClock.nowMs() - minutes * MINUTE_MS);
-    editDraft(['time'], (draft) => ({ ...draft, moment }));
-    onDone();
+    editDraft('time', () => ({ moment }));
+    dispatch({ type: 'toggleTime' });
   }
 
   return (
-    <FieldCard isActive>
+    <FieldCard field="time">
+<FieldProblem place="time" />
       <View className="py-1">
         <Segments
           label={t('editor.time.shortcuts')}
@@ -54,12 +54,11 @@ export function TimeCard({ onDone }: { onDone(): void }): ReactElement {
             wallMs={wallMs}
             latestWallMs={Math.max(wallMsOf(now), wallMs)}
             onChange={(picked) =>
-              editDraft(['time'], (draft) => withWallTime(draft, picked, deviceClock.timeZone()))
+              editDraft('time', (draft) => withWallTime(draft, picked, deviceClock))
             }
           />
         ))}
       </View>
-      <FieldProblem place="time" />
     </FieldCard>
   );
 }

@@ -1,7 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  cancelAnimation,
   clamp,
   ReduceMotion,
   type SharedValue,
@@ -11,6 +10,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { onEditorChange } from '@/lib/hooks/editor/store';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 
 export const STEP_WIDTH = 9;
@@ -19,37 +19,41 @@ const SNAP_MS = 90;
 interface Options {
   /** The step to show, whenever the ruler did not choose it itself. */
   step: number;
-  /** Changes with each edit of the field, which stops a ruler that is still gliding. */
-  text: string;
   first: number;
   last: number;
-  /** Returns the text that it put in the field. */
-  onStep(step: number): string;
+  onStep(step: number): void;
 }
 
 /** The ruler's position in steps, dragged, flung and snapped on the UI thread. */
 export function useRulerMotion(options: Options): { position: SharedValue<number>; drag: PanGesture } {
-  const { step, text, first, last, onStep } = options;
+  const { step, first, last, onStep } = options;
   const position = useSharedValue(step);
-  const isInHand = useSharedValue(false);
+  const isDragged = useSharedValue(false);
   // Reanimated's own default reads the setting only once, at the start.
   const reduceMotion = useIsMotionReduced() ? ReduceMotion.Always : ReduceMotion.Never;
-  const ownText = useRef<string | null>(null);
+  const isReporting = useRef(false);
 
   function report(reached: number): void {
-    ownText.current = onStep(reached);
+    // A step can still be on its way from the UI thread when a key stops the ruler.
+    if (!isDragged.get()) return;
+    isReporting.current = true;
+    onStep(reached);
+    isReporting.current = false;
   }
 
-  useEffect(() => {
-    if (text === ownText.current) return;
-    ownText.current = null;
-    isInHand.set(false);
-    cancelAnimation(position);
+  // Whatever else changes the form stops a ruler that is still gliding.
+  const stop = useEffectEvent(() => {
+    if (isReporting.current || !isDragged.get()) return;
+    isDragged.set(false);
     position.set(step);
-  }, [step, text, position, isInHand]);
+  });
+  useEffect(() => onEditorChange(() => stop()), []);
+  useEffect(() => {
+    if (!isDragged.get()) position.set(step);
+  }, [step, position, isDragged]);
 
   useAnimatedReaction(
-    () => (isInHand.get() ? Math.round(position.get()) : null),
+    () => (isDragged.get() ? Math.round(position.get()) : null),
     (reached, before) => {
       if (reached !== null && reached !== before) scheduleOnRN(report, reached);
     },
@@ -62,7 +66,7 @@ export function useRulerMotion(options: Options): { position: SharedValue<number
       position.set(Math.round(position.get()));
     })
     .onChange(({ changeX }) => {
-      isInHand.set(true);
+      isDragged.set(true);
       position.set(clamp(position.get() - changeX / STEP_WIDTH, first, last));
     })
     .onEnd(({ velocityX }) => {

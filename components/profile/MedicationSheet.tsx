@@ -17,16 +17,18 @@ import { InsulinMatches } from './InsulinMatches';
 interface Props {
   /** The one to change. Without it, the sheet adds one. */
   medication?: Medication;
+  startName?: string;
+  onType?(name: string): void;
   onSaved(medication: Medication): void;
   onClose(): void;
 }
 
-export function MedicationSheet({ medication, onSaved, onClose }: Props): ReactElement {
+export function MedicationSheet({ medication, startName = '', onType, onSaved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const medications = useMedications();
   const saving = useSaveMedication();
-  const [form, setForm] = useState<MedicationForm>(medication ?? { name: '', kind: null, rxcui: null });
+  const [form, setForm] = useState<MedicationForm>(medication ?? { name: startName, kind: null, rxcui: null });
   const [lookUp, setLookUp] = useState('');
   const [picked, setPicked] = useState<KnownInsulin | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
@@ -36,12 +38,14 @@ export function MedicationSheet({ medication, onSaved, onClose }: Props): ReactE
   function type(name: string): void {
     // A kind that came with a picked name must not pass to another insulin.
     setForm({ ...form, name, kind: form.kind === picked?.kind ? null : form.kind, rxcui: null });
+    onType?.(name);
     setLookUp(name);
     setPicked(null);
   }
 
   function pick(insulin: KnownInsulin): void {
     setForm({ ...form, ...insulin });
+    onType?.(insulin.name);
     setLookUp('');
     setPicked(insulin);
     Keyboard.dismiss();

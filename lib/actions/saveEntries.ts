@@ -1,6 +1,7 @@
 import { doseHistorySpan, type Slip, slipsIn } from '../domain/editor/slips';
 import type { Entry, EntryValues } from '../domain/entry';
 import type { Medication } from '../domain/medication';
+import type { Sql } from '../storage/database';
 import { dosesOf } from '../storage/doses';
 import { type KeptDraft, writeDraft } from '../storage/draft';
 import { insertEntries, setDeletedAt, updateEntry } from '../storage/entries';
@@ -10,7 +11,7 @@ import { countUse } from './sideEffects';
 export async function findSlips(
   { db }: Diary,
   entries: EntryValues[],
-  original: Entry | null,
+  originals: Entry[],
   medications: Medication[],
 ): Promise<Slip[]> {
   const timeOfEach = new Map(
@@ -19,27 +20,41 @@ export async function findSlips(
   const histories = await db.read((sql) =>
     Promise.all(Array.from(timeOfEach, ([id, atMs]) => dosesOf(sql, id, doseHistorySpan(atMs)))),
   );
-  return slipsIn(entries, original, histories.flat(), medications);
+  return slipsIn(entries, originals, histories.flat(), medications);
 }
 
-/**
- * Stores the entries and clears the draft, all or nothing. The first replaces `original`, and brings it back
- * if it was deleted while the editor was open.
- */
+/** Each entry takes the id at its index, even a deleted one's. Ids left over are deleted. Resolves to the ids used. */
+async function replaceEntries(sql: Sql, diary: Diary, entries: EntryValues[], ids: string[]): Promise<string[]> {
+  const nowMs = diary.clock.nowMs();
+  const used: string[] = [];
+  for (const [index, values] of entries.entries()) {
+    const id = ids[index] ?? diary.newId();
+    if (index < ids.length && (await setDeletedAt(sql, id, null))) await updateEntry(sql, id, values, nowMs);
+    else await insertEntries(sql, [{ ...values, id }], 'manual', nowMs);
+    used.push(id);
+  }
+  for (const id of ids.slice(entries.length)) await setDeletedAt(sql, id, nowMs);
+  return used;
+}
+
+/** Stores the entries in place of the originals and clears the draft, all or nothing. Resolves to their ids. */
 export async function saveEntries(
   diary: Diary,
   entries: EntryValues[],
-  original: Entry | null,
-): Promise<void> {
-  const nowMs = diary.clock.nowMs();
-  await diary.db.write(['entries'], async (sql) => {
-    const isEdit = original !== null && (await setDeletedAt(sql, original.id, null));
-    if (isEdit) await updateEntry(sql, original.id, entries[0]!, nowMs);
-    const added = entries.slice(isEdit ? 1 : 0).map((values) => ({ ...values, id: diary.newId() }));
-    if (added.length > 0) await insertEntries(sql, added, 'manual', nowMs);
+  ...originals: (Entry | null)[]
+): Promise<string[]> {
+  const ids = await diary.db.write(['entries'], async (sql) => {
     await writeDraft(sql, null);
+    return replaceEntries(sql, diary, entries, originals.flatMap((entry) => entry?.id ?? []));
   });
   countUse(diary, 'entrySaved');
+  return ids;
+}
+
+/** Puts back what an edit replaced, and takes away a dose that it added. */
+export async function undoEdit(diary: Diary, originals: Entry[], savedIds: string[]): Promise<void> {
+  const ids = [...originals.map(({ id }) => id), ...savedIds.slice(originals.length)];
+  await diary.db.write(['entries'], (sql) => replaceEntries(sql, diary, originals, ids));
 }
 
 /** Null forgets the draft. */

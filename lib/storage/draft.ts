@@ -1,4 +1,8 @@
+import * as z from 'zod/mini';
+import { CARB_UNITS } from '../domain/carbs';
 import type { Draft } from '../domain/editor/draft';
+import { CONTEXTS } from '../domain/entry';
+import { GLUCOSE_UNITS } from '../domain/glucose';
 import type { Sql } from './database';
 
 export interface KeptDraft {
@@ -6,11 +10,50 @@ export interface KeptDraft {
   changedAtMs: number;
 }
 
+/** A field that an earlier release did not store has a default. Built only when there is a draft to read. */
+function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
+  const [number, text, context] = [z.nullable(z.number()), z.nullable(z.string()), z.nullable(z.enum(CONTEXTS))];
+  const instant = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
+  const moment = { atMs: instant, offsetMin: z.number().check(z.gte(-1080), z.lte(1080)) };
+  const amount = z.object({ text: z.string(), exact: number });
+  const entry = z.object({
+    ...moment,
+    id: z.string(),
+    glucoseMgdl: number,
+    context,
+    carbsGrams: number,
+    insulinUnits: number,
+    medicationId: text,
+    note: z.string(),
+    source: z.enum(['manual', 'health', 'csv']),
+    createdAt: z.number(),
+    updatedAt: z.number(),
+  });
+  const draft = z.object({
+    original: z.nullable(entry),
+    secondOriginal: z.catch(z.nullable(entry), null),
+    units: z.object({ glucoseUnit: z.enum(GLUCOSE_UNITS), carbUnit: z.enum(CARB_UNITS), gramsPerBU: z.number() }),
+    moment: z.nullable(z.object(moment)),
+    glucose: amount,
+    pickedContext: context,
+    reminderContext: context,
+    reminderMedicationId: z.catch(text, null),
+    carbs: amount,
+    insulin: amount,
+    secondInsulin: amount,
+    medicationIds: z.object({ insulin: text, secondInsulin: text }),
+    hasSecondInsulin: z.boolean(),
+    note: z.string(),
+  });
+  return z.object({ draft, changedAtMs: instant });
+}
+
+/** Null also where the stored text is no draft. */
 export async function readDraft(sql: Sql): Promise<KeptDraft | null> {
   const [row] = await sql.all<{ draft: string; changedAtMs: number }>(
-    'SELECT draft, changed_at AS changedAtMs FROM editor_draft',
+    'SELECT draft, changed_at AS changedAtMs FROM editor_draft WHERE json_valid(draft)',
   );
-  return row ? { draft: JSON.parse(row.draft), changedAtMs: row.changedAtMs } : null;
+  return (row && keptDraftSchema().safeParse({ ...row, draft: JSON.parse(row.draft) }).data) ?? null;
 }
 
 export async function writeDraft(sql: Sql, kept: KeptDraft | null): Promise<void> {

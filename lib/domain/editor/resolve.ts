@@ -1,15 +1,15 @@
 import { type Context, type EntryProblem, entryProblems, type EntryValues } from '../entry';
 import type { Medication } from '../medication';
 import type { Moment } from '../time';
-import { type AmountField, type DoseField, type Draft, type EditorField, valueOf } from './draft';
+import { type AmountField, type DoseField, type Draft, type EditorField, isMedicationPicked, originalsOf, valueOf } from './draft';
 
 const DOSE_STEP = 0.5;
 
 export type DraftProblem = EntryProblem | 'notANumber' | 'doseNotInSteps' | 'doseMissing';
-export type ProblemPlace = EditorField | 'time' | 'entry';
+export type ProblemPlace = EditorField | 'entry';
 export type DraftProblems = Partial<Record<ProblemPlace, DraftProblem>>;
 
-interface Circumstances {
+export interface Circumstances {
   now: Moment;
   suggestion: Context | null;
   medications: Medication[];
@@ -43,11 +43,10 @@ export function resolveDraft(
     const medicationId = medications.find(({ id }) => id === draft.medicationIds[field])?.id ?? null;
     if (insulinUnits === null) {
       // Emptying a stored dose removes it, but a medication just picked has lost its number.
-      const wasStored = field === 'insulin' && medicationId === original?.medicationId;
-      if (medicationId !== null && !wasStored) problems[field] = 'doseMissing';
+      if (medicationId !== null && isMedicationPicked(draft, field)) problems[field] = 'doseMissing';
       return { insulinUnits, medicationId: null };
     }
-    const isTyped = draft[field].exact === null;
+    const isTyped = !originalsOf(draft).some((stored) => stored.insulinUnits === insulinUnits);
     if (isTyped && insulinUnits % DOSE_STEP !== 0) problems[field] ??= 'doseNotInSteps';
     return { insulinUnits, medicationId };
   }

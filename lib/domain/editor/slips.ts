@@ -15,12 +15,12 @@ export type Slip =
   | { kind: 'largeDose'; name: string; units: number }
   | { kind: 'repeatedDose'; name: string; units: number; other: Moment };
 
-/** The stretch of the diary whose doses `slipsIn` needs. */
+/** The part of the diary whose doses `slipsIn` needs. */
 export function doseHistorySpan(atMs: number): InstantSpan {
   return { fromMs: atMs - HABIT_MS, toMs: atMs + REPEAT_WITHIN_MS.basal };
 }
 
-function glucoseSlips({ glucoseMgdl: mgdl }: EntryValues, original: Entry | null): Slip[] {
+function glucoseSlips({ glucoseMgdl: mgdl }: EntryValues, original?: Entry): Slip[] {
   if (mgdl === null || mgdl === original?.glucoseMgdl) return [];
   if (mgdl < USUAL_MGDL.min) return [{ kind: 'glucoseLow', mgdl }];
   return mgdl > USUAL_MGDL.max ? [{ kind: 'glucoseHigh', mgdl }] : [];
@@ -31,15 +31,15 @@ function isLarge(units: number, atMs: number, history: Dose[]): boolean {
   return habit.length >= DOSES_FOR_A_HABIT && units > 2 * quantile(habit, 0.95)!;
 }
 
-/** `entries[0]` replaces `original`, and what an edit leaves untouched is not asked about again. */
+/** Each entry replaces the original at its index, and what an edit leaves untouched is not asked about again. */
 export function slipsIn(
   entries: EntryValues[],
-  original: Entry | null,
+  originals: Entry[],
   history: Dose[],
   medications: Medication[],
 ): Slip[] {
   return entries.flatMap((entry, index) => {
-    const before = index === 0 ? original : null;
+    const before = originals[index];
     const slips = glucoseSlips(entry, before);
     const { atMs, insulinUnits: units, medicationId } = entry;
     const medication = medications.find(({ id }) => id === medicationId);
@@ -48,7 +48,7 @@ export function slipsIn(
     const { name, kind } = medication;
     const isSameInsulin = medicationId === before?.medicationId;
     const doses = history.filter(
-      (dose) => dose.medicationId === medicationId && dose.entryId !== original?.id,
+      (dose) => dose.medicationId === medicationId && !originals.some(({ id }) => id === dose.entryId),
     );
     const others: Moment[] = [
       ...entries.slice(0, index).filter((e) => e.medicationId === medicationId),

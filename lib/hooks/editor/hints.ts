@@ -7,7 +7,8 @@ import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
 import { newestReadings } from '../../storage/readings';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
-import { useDraft, useEditor } from './session';
+import { useAwaitsPostMealReading } from '../reminders/delivery';
+import { useDraft, useEditor } from './store';
 
 // These only save taps. Where one fails to load, the editor works without it.
 
@@ -17,22 +18,22 @@ export function useDraftMoment(): Moment {
   return useDraft((draft) => draft.moment) ?? now;
 }
 
-interface Hints {
+interface Habits {
   meals: UsualMeal[];
   mealTimes: number[];
   lastMgdl: number | null;
 }
 
-const NO_HINTS: Hints = { meals: [], mealTimes: [], lastMgdl: null };
+const NO_HABITS: Habits = { meals: [], mealTimes: [], lastMgdl: null };
 
-export function useHints(): Hints {
+export function useHints(): Habits & { suggestion: Context | null } {
   const moment = useDraftMoment();
-  const isInUse = useEditor(({ status }) => status === 'open' || status === 'resting');
+  const isInUse = useEditor(({ step }) => step.status === 'editing' || step.status === 'idle');
   const editedId = useDraft((draft) => draft.original?.id ?? null);
   // Keyed by the hour, so that the chips hold still while the minutes pass.
   const hourMs = moment.atMs - (moment.atMs % HOUR_MS);
   const midHour = minuteOfDay({ ...moment, atMs: hourMs + HOUR_MS / 2 });
-  const { data } = useLiveQuery<Hints>({
+  const { data: habits = NO_HABITS } = useLiveQuery<Habits>({
     key: ['editorHints', hourMs, midHour, editedId],
     topics: ['entries'],
     placeholderData: keepPreviousData,
@@ -47,13 +48,8 @@ export function useHints(): Hints {
       return { meals, mealTimes: times, lastMgdl: last?.glucoseMgdl ?? null };
     },
   });
-  return data ?? NO_HINTS;
-}
-
-export function useSuggestedContext(): Context | null {
-  const moment = useDraftMoment();
-  const hints = useHints();
-  return useDraft((draft) => suggestedContext(draft, moment, hints.mealTimes));
+  const isAwaited = useAwaitsPostMealReading(moment.atMs);
+  return { ...habits, suggestion: useDraft((draft) => suggestedContext(draft, moment, habits.mealTimes, isAwaited)) };
 }
 
 export function useOfferedTags(note: string): string[] {

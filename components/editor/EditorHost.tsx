@@ -1,0 +1,55 @@
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { isOpen } from '@/lib/domain/editor/reducer';
+import { goBack } from '@/lib/hooks/core/navigation';
+import { useDraftKeeping } from '@/lib/hooks/editor/keepDraft';
+import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
+import { dispatch, editorState, useEditor } from '@/lib/hooks/editor/store';
+import { useEditorWrites } from '@/lib/hooks/editor/writes';
+import { EditorQuestion } from './EditorQuestion';
+import { useEditorLayout } from './layout';
+
+/** The screens that are wrapped in BesideEditor. */
+const WITH_COLUMN = ['/', '/search'];
+
+/** Chooses between the editor's column and its route, and keeps the router in step with that choice. */
+function Placement(): null {
+  const pathname = usePathname();
+  const { over = '/' } = useGlobalSearchParams<{ over?: string }>();
+  const { hasColumn } = useEditorLayout();
+  const openEditor = useOpenEditor();
+  const isOnRoute = pathname === '/entry';
+  const lastPlace = useEditor((state) => state.place);
+  // On any other screen it stays where it was: a draft left in its column waits there.
+  const place = WITH_COLUMN.includes(isOnRoute ? over : pathname) ? (hasColumn ? 'column' : 'screen') : lastPlace;
+  const needsRoute = useEditor(isOpen) && place === 'screen';
+  useEffect(() => {
+    if (place !== lastPlace) dispatch({ type: 'fold', place });
+  }, [place, lastPlace]);
+
+  const wasOnRoute = useRef(false);
+  const follow = useEffectEvent(() => {
+    const hasRouterMoved = wasOnRoute.current !== isOnRoute;
+    wasOnRoute.current = isOnRoute;
+    // A link or a browser's Back moves the router first, and the editor follows if it can.
+    if (hasRouterMoved && isOnRoute && !isOpen(editorState())) openEditor();
+    if (hasRouterMoved && !isOnRoute && needsRoute) dispatch({ type: 'close' });
+    const wantsRoute = isOpen(editorState()) && place === 'screen';
+    if (wantsRoute && !isOnRoute) router.push({ pathname: '/entry', params: pathname === '/' ? {} : { over: pathname } });
+    if (!wantsRoute && isOnRoute) goBack();
+  });
+  useEffect(() => follow(), [needsRoute, isOnRoute]);
+  return null;
+}
+
+/** Mounted at the root, because a draft and its questions outlive the screen that shows them. */
+export function EditorHost(): ReactElement {
+  useDraftKeeping();
+  useEditorWrites();
+  return (
+    <>
+      <Placement />
+      <EditorQuestion />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../ui/layout';
+
+const SHORT_BELOW = 480;
+/** The form with the keypad at its side, and the least that a list beside them needs. */
+const SIDEWAYS_WIDTH = 520;
+const LIST_WIDTH = 310;
+
+interface EditorLayout {
+  /** In a short window the keypad stands beside the form, where beneath it would leave no room. */
+  isSideways: boolean;
+  hasColumn: boolean;
+  keyHeight: number;
+}
+
+export function useEditorLayout(): EditorLayout {
+  const { width, height } = useWindowDimensions();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const isSideways = height < SHORT_BELOW && width >= SIDEWAYS_WIDTH;
+  const hasColumn = useIsWide() && (!isSideways || width - left - right >= SIDEWAYS_WIDTH + LIST_WIDTH);
+  return { isSideways, hasColumn, keyHeight: height - bottom >= 840 ? 52 : 44 };
+}

@@ -1,0 +1,268 @@
+import type { Context, EntryValues } from '../entry';
+import { type Clock, MINUTE_MS, type Moment } from '../time';
+import { momentIn, momentNow } from '../zone';
+import {
+  blankDraft,
+  DOSE_FIELDS,
+  type DoseField,
+  type Draft,
+  type EditorField,
+  isChanged,
+  valueOf,
+  withKey,
+  withMedication,
+} from './draft';
+import { type Circumstances, type DraftProblems, resolveDraft } from './resolve';
+import type { Slip } from './slips';
+
+/** Past this age a draft is no longer taken to be about "now". */
+const DRAFT_FRESH_MS = 15 * MINUTE_MS;
+const FIELDS_TOP_DOWN: EditorField[] = ['time', 'glucose', 'carbs', 'insulin', 'secondInsulin', 'note'];
+
+export interface ReminderRequest {
+  startAt: 'glucose' | 'insulin';
+  context?: Context;
+  medicationId?: string;
+}
+
+export type Question =
+  | { kind: 'slips'; slips: Slip[]; entries: EntryValues[] }
+  | { kind: 'medication'; field: DoseField }
+  | { kind: 'discard' | 'delete' | 'old' | 'outdated' };
+
+/** docs/architecture.md has the table of these. */
+export type Step =
+  | { status: 'closed' | 'idle' | 'editing' | 'deleting' }
+  | { status: 'asking'; question: Question }
+  | { status: 'checking' | 'saving'; entries: EntryValues[] };
+
+type OpenEvent =
+  | { type: 'openNew'; draft: Draft }
+  | { type: 'openStored'; draft: Draft; field: EditorField }
+  | { type: 'reminder'; draft: Draft; request: ReminderRequest };
+
+export type EditorEvent =
+  | OpenEvent
+  | { type: 'restore'; draft: Draft; changedAtMs: number }
+  | { type: 'idle'; draft: Draft }
+  | { type: 'fold'; place: EditorState['place'] }
+  | { type: 'edit'; changes: Partial<Draft>; field?: EditorField }
+  | { type: 'key'; key: string }
+  | { type: 'focus'; field: EditorField }
+  | { type: 'question'; question: Question }
+  | { type: 'answer'; isYes: boolean }
+  | { type: 'medicationAdded'; id: string }
+  | ({ type: 'save' } & Omit<Circumstances, 'now'>)
+  | { type: 'checked'; slips: Slip[] }
+  | { type: 'done'; saved?: EditorState['lastSaved'] }
+  | { type: 'fail'; failure: string | null }
+  | { type: 'next' | 'toggleTime' | 'delete' | 'close' | 'tick' };
+
+export interface EditorState {
+  step: Step;
+  /** A closed editor keeps its draft, to show while it slides away. */
+  draft: Draft;
+  changedAtMs: number;
+  activeField: EditorField;
+  /** Set while the time card is open: the field that gets the keys back. */
+  fieldBeforeTime: EditorField | null;
+  problems: DraftProblems;
+  /** Why the last Save failed. */
+  failure: string | null;
+  /** What was asked for while a question or a write was in the way. */
+  waiting: OpenEvent | null;
+  place: 'column' | 'screen';
+  lastSaved: (Moment & { id: string; isNew: boolean }) | null;
+}
+
+const CLOSED: Step = { status: 'closed' };
+const EDITING: Step = { status: 'editing' };
+const FRESH = { activeField: 'glucose', fieldBeforeTime: null, problems: {}, failure: null } as const;
+
+export const INITIAL_STATE: EditorState = {
+  ...FRESH,
+  step: CLOSED,
+  draft: blankDraft({ glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 }),
+  changedAtMs: 0,
+  waiting: null,
+  place: 'screen',
+  lastSaved: null,
+};
+
+export function isOpen({ step }: EditorState): boolean {
+  return step.status !== 'closed' && step.status !== 'idle';
+}
+
+/** The draft, if closing the editor now would lose anything. */
+export function unsavedDraft(state: EditorState): Draft | null {
+  return isOpen(state) && isChanged(state.draft) ? state.draft : null;
+}
+
+function ask(state: EditorState, question: Question): EditorState {
+  return { ...state, step: { status: 'asking', question } };
+}
+
+/** Points the keys at the field that a reminder is about, never at the end of a number. Null if there is no room. */
+function withReminder(state: EditorState, request: ReminderRequest): EditorState | null {
+  const { startAt, context, medicationId = null } = request;
+  let draft = { ...state.draft, reminderContext: context ?? state.draft.reminderContext };
+  let field: EditorField = 'glucose';
+  if (startAt === 'insulin' || medicationId !== null) {
+    const { medicationIds } = draft;
+    const dose =
+      DOSE_FIELDS.find((name) => medicationId !== null && medicationIds[name] === medicationId) ??
+      DOSE_FIELDS.find((name) => medicationIds[name] === null && draft[name].text === '');
+    if (!dose) return null;
+    draft = withMedication(draft, dose, medicationId);
+    draft.reminderMedicationId = medicationId;
+    draft.hasSecondInsulin ||= dose === 'secondInsulin';
+    if (startAt === 'insulin') field = dose;
+  }
+  draft[field] = { ...draft[field], exact: valueOf(draft, field) || null };
+  return { ...state, draft, activeField: field };
+}
+
+function open(state: EditorState, event: OpenEvent, nowMs: number): EditorState {
+  const shown: EditorState = { ...state, place: 'screen', waiting: null };
+  if (isOpen(state) && state.step.status !== 'editing') return { ...shown, waiting: event };
+  const unsaved = unsavedDraft(state);
+  if (!unsaved) {
+    const fresh = { ...shown, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: nowMs };
+    if (event.type === 'reminder') return withReminder(fresh, event.request)!;
+    return event.type === 'openStored' ? { ...fresh, activeField: event.field } : fresh;
+  }
+  if (event.type === 'openStored' && unsaved.original?.id === event.draft.original?.id) return shown;
+  // A reminder joins only a new entry for now. Anything else is another entry, and takes its place.
+  const joined = event.type === 'reminder' && unsaved.moment === null && withReminder(shown, event.request);
+  return joined || ask({ ...shown, waiting: event }, { kind: 'discard' });
+}
+
+function answer(state: EditorState, question: Question, isYes: boolean, nowMs: number): EditorState {
+  if (question.kind === 'slips')
+    return { ...state, step: isYes ? { status: 'saving', entries: question.entries } : EDITING };
+  if (question.kind === 'medication') return { ...state, step: EDITING };
+  if (isYes) return { ...state, step: question.kind === 'delete' ? { status: 'deleting' } : CLOSED };
+  const changedAtMs = question.kind === 'old' ? nowMs : state.changedAtMs;
+  return { ...state, step: EDITING, waiting: null, changedAtMs };
+}
+
+function edit(state: EditorState, changes: Partial<Draft>, field: EditorField | undefined, nowMs: number): EditorState {
+  const isMended = (place: string): boolean => place === 'entry' || place === field;
+  const problems = Object.entries(state.problems);
+  // No edit can change which entry is being edited.
+  const { original, secondOriginal } = state.draft;
+  const draft = { ...state.draft, ...changes, original, secondOriginal };
+  return {
+    ...state,
+    step: EDITING,
+    draft,
+    changedAtMs: nowMs,
+    activeField: field === 'secondInsulin' && !draft.hasSecondInsulin ? 'insulin' : (field ?? state.activeField),
+    problems: problems.some(([place]) => isMended(place))
+      ? Object.fromEntries(problems.filter(([place]) => !isMended(place)))
+      : state.problems,
+  };
+}
+
+function withTimeCard(state: EditorState): EditorState {
+  return { ...state, activeField: 'time', fieldBeforeTime: state.fieldBeforeTime ?? state.activeField };
+}
+
+function nextField({ activeField, fieldBeforeTime, draft }: EditorState): EditorField {
+  if (activeField === 'time') return fieldBeforeTime ?? 'glucose';
+  const next = FIELDS_TOP_DOWN[FIELDS_TOP_DOWN.indexOf(activeField) + 1] ?? 'note';
+  return next === 'secondInsulin' && !draft.hasSecondInsulin ? 'note' : next;
+}
+
+function save(state: EditorState, circumstances: Circumstances): EditorState {
+  if (state.draft.original && !isChanged(state.draft)) return { ...state, step: CLOSED };
+  const { entries, problems } = resolveDraft(state.draft, circumstances);
+  const checked = { ...state, problems, failure: null };
+  if (Object.keys(problems).length === 0) return { ...checked, step: { status: 'checking', entries } };
+  const wrong = FIELDS_TOP_DOWN.find((field) => problems[field]) ?? state.activeField;
+  return wrong === 'time' ? withTimeCard(checked) : { ...checked, activeField: wrong };
+}
+
+/** What the form does while nothing else is going on. */
+function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+  const { draft, activeField } = state;
+  switch (event.type) {
+    case 'edit':
+      return edit(state, event.changes, event.field, clock.nowMs());
+    case 'key':
+      if (activeField === 'note' || activeField === 'time') return state;
+      return edit(state, { [activeField]: withKey(draft[activeField], event.key) }, activeField, clock.nowMs());
+    case 'focus':
+      return event.field === activeField ? state : { ...state, activeField: event.field };
+    case 'next':
+      return { ...state, activeField: nextField(state) };
+    case 'toggleTime':
+      if (state.fieldBeforeTime === null) return withTimeCard(state);
+      return { ...state, activeField: activeField === 'time' ? nextField(state) : activeField, fieldBeforeTime: null };
+    case 'question':
+      return ask(edit(state, {}, undefined, clock.nowMs()), event.question);
+    case 'save':
+      return save(state, { ...event, now: momentNow(clock) });
+    case 'delete':
+      if (!draft.original) return state;
+      return isChanged(draft) ? ask(state, { kind: 'delete' }) : { ...state, step: { status: 'deleting' } };
+    case 'close':
+      return isChanged(draft) ? ask(state, { kind: 'discard' }) : { ...state, step: CLOSED };
+    default:
+      return state;
+  }
+}
+
+function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+  const { step } = state;
+  const isWriting = step.status === 'saving' || step.status === 'deleting';
+  switch (event.type) {
+    case 'openNew':
+    case 'openStored':
+    case 'reminder':
+      return open(state, event, clock.nowMs());
+    case 'restore':
+      return isOpen(state) ? state : { ...state, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: event.changedAtMs };
+    case 'idle':
+      return isOpen(state) ? state : { ...state, ...FRESH, step: { status: 'idle' }, draft: event.draft };
+    case 'fold':
+      return { ...state, place: event.place };
+    case 'answer':
+      return step.status === 'asking' ? answer(state, step.question, event.isYes, clock.nowMs()) : state;
+    case 'medicationAdded': {
+      if (step.status !== 'asking' || step.question.kind !== 'medication') return state;
+      const { field } = step.question;
+      const aged = withAgeChecked({ ...state, step: EDITING, draft: withMedication(state.draft, field, event.id) }, clock);
+      return aged.step === EDITING ? edit(aged, {}, field, clock.nowMs()) : aged;
+    }
+    case 'checked':
+      if (step.status !== 'checking') return state;
+      if (event.slips.length === 0) return { ...state, step: { ...step, status: 'saving' } };
+      return ask(state, { kind: 'slips', slips: event.slips, entries: step.entries });
+    case 'done':
+      return isWriting ? { ...state, step: CLOSED, lastSaved: event.saved ?? state.lastSaved } : state;
+    case 'fail':
+      return isWriting || step.status === 'checking' ? { ...state, step: EDITING, failure: event.failure } : state;
+    default:
+      return step.status === 'editing' || step.status === 'idle' ? onInput(state, event, clock) : state;
+  }
+}
+
+/** A draft that has lain too long must not pass for a new entry made now. */
+function withAgeChecked(state: EditorState, clock: Clock): EditorState {
+  const { step, draft, changedAtMs } = state;
+  if (step.status !== 'editing' || clock.nowMs() - changedAtMs <= DRAFT_FRESH_MS) return state;
+  if (isChanged(draft)) {
+    const moment = draft.moment ?? momentIn(clock.timeZone(), changedAtMs);
+    return ask({ ...state, draft: { ...draft, moment } }, { kind: 'old' });
+  }
+  if (draft.moment !== null) return { ...state, step: CLOSED };
+  return draft.reminderContext === null ? state : { ...state, draft: { ...draft, reminderContext: null } };
+}
+
+/** The editor's whole life. It starts no work itself: lib/hooks/editor/writes.ts carries out each step. */
+export function reduceEditor(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+  const next = withAgeChecked(apply(withAgeChecked(state, clock), event, clock), clock);
+  const isFree = next.step.status === 'editing' || !isOpen(next);
+  return next.waiting && isFree ? open(next, next.waiting, clock.nowMs()) : next;
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
+import type { Draft, EditorField } from '../../domain/editor/draft';
+import { type EditorEvent, type EditorState, INITIAL_STATE, reduceEditor } from '../../domain/editor/reducer';
+import { createFormatter, type Formatter } from '../../domain/format';
+import { useFormat } from '../core/contexts';
+import { deviceClock } from '../core/device';
+
+/** It lives above the screens, so folding and rotating never touch it. */
+const store = createStore<EditorState>(() => INITIAL_STATE);
+
+export const { getState: editorState, subscribe: onEditorChange } = store;
+
+/** The only way to change the editor. */
+export function dispatch(event: EditorEvent): void {
+  store.setState((state) => reduceEditor(state, event, deviceClock), true);
+}
+
+/** An `edit` event whose changes follow from the draft as it is at that moment. */
+export function editDraft(field: EditorField, change: (draft: Draft) => Partial<Draft>): void {
+  dispatch({ type: 'edit', field, changes: change(editorState().draft) });
+}
+
+/** For when the diary that the editor was working on has been replaced. */
+export function resetEditor(): void {
+  store.setState(INITIAL_STATE, true);
+}
+
+export function useEditor<Part>(select: (state: EditorState) => Part): Part {
+  return useStore(store, select);
+}
+
+export function useDraft<Part>(select: (draft: Draft) => Part): Part {
+  return useStore(store, ({ draft }) => select(draft));
+}
+
+/** The formatter for the units that the draft is typed in. */
+export function useDraftFormat(): Formatter {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const units = useDraft((draft) => draft.units);
+  const isSame = Object.entries(units).every(([name, value]) => format[name as keyof typeof units] === value);
+  return isSame ? format : createFormatter(t, format, units);
+}
