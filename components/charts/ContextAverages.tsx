@@ -11,9 +11,10 @@ import { across, type Scale } from '@/lib/domain/charts/plot';
 import type { Review } from '@/lib/domain/charts/review';
 import { readingCount } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
+import type { Wording } from '@/lib/domain/format';
 import { type Targets, targetsFor } from '@/lib/domain/targets';
-import { useSettings, useWording } from '@/lib/hooks/core/contexts';
-import type { Live } from '@/lib/hooks/core/live';
+import { useSettings } from '@/lib/hooks/core/contexts';
+import { useCustomTargets } from '@/lib/hooks/profile/targets';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -30,12 +31,17 @@ function trackScale(averages: ContextAverage[]): Scale {
   return across(TRACK, Math.min(...values) - TRACK_MARGIN_MGDL, Math.max(...values) + TRACK_MARGIN_MGDL);
 }
 
-function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElement {
-  const wording = useWording();
+interface RowProps {
+  average: ContextAverage;
+  target: string;
+  x: Scale;
+  wording: Wording;
+}
+
+function Row({ average, target, x, wording }: RowProps): ReactElement {
   const { t, format } = wording;
   const { context, count, meanMgdl, against } = average;
   const name = format.contextName(context);
-  const target = targetName(average, wording);
   const details = joinWords([
     against && t('charts.contexts.shareWithin', { share: format.share(against.within) }),
     readingCount(wording, count),
@@ -79,32 +85,33 @@ function Row({ average, x }: { average: ContextAverage; x: Scale }): ReactElemen
   );
 }
 
-function Rows({ averages }: { averages: ContextAverage[] }): ReactElement[] {
-  const x = trackScale(averages);
-  return averages.map((average) => <Row key={average.context} average={average} x={x} />);
+interface Props {
+  review: Review;
+  wording: Wording;
 }
 
-/** Each row gives all its values in words, so the chart is its own table. */
-export function ContextAverages({
-  review,
-  custom,
-}: {
-  review: Review;
-  custom: Live<Targets>;
-}): ReactElement | null {
-  const wording = useWording();
-  const { targetSet, individualA1c, glucoseUnit } = useSettings();
-  if (!review.statistics) return null;
+function Rows({ review, wording, custom }: Props & { custom: Targets }): ReactElement[] {
+  const settings = useSettings();
+  const averages = contextAverages(review, targetsFor(settings, custom), settings.glucoseUnit);
+  const x = trackScale(averages);
+  return averages.map((average) => (
+    <Row key={average.context} average={average} target={targetName(average, wording, settings.targetSet)} x={x} wording={wording} />
+  ));
+}
+
+function CustomRows(props: Props): ReactElement {
+  return <Loaded query={useCustomTargets()}>{(custom) => <Rows {...props} custom={custom} />}</Loaded>;
+}
+
+/** Each row gives all its values in words, so the chart is its own table. Left out if no reading has a context. */
+export function ContextAverages(props: Props): ReactElement | null {
+  const { review, wording } = props;
+  const { targetSet } = useSettings();
+  if (Object.keys(review.byContext).length === 0) return null;
   const note = withoutContextNote(review, wording);
   return (
     <Card testID="context-averages" title={wording.t('charts.contexts.title')}>
-      <Loaded query={custom}>
-        {(own) => (
-          <Rows
-            averages={contextAverages(review, targetsFor({ targetSet, individualA1c }, own), glucoseUnit)}
-          />
-        )}
-      </Loaded>
+      {targetSet === 'custom' ? <CustomRows {...props} /> : <Rows {...props} custom={{}} />}
       {note && (
         <Text size="small" tone="muted">
           {note}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { FigureName } from '@/lib/domain/charts/figures';
+import { type FigureName, type RangeRow, rangeText } from '@/lib/domain/charts/figures';
 import { RANGE_LIMITS_MGDL } from '@/lib/domain/glucose';
 import { type Source, SOURCES } from '@/lib/domain/sources';
-import { useFormat } from '@/lib/hooks/core/contexts';
+import { useWording } from '@/lib/hooks/core/contexts';
 import { showSources } from '@/lib/hooks/core/navigation';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -18,9 +17,16 @@ const SOURCE_IDS: Record<FigureName, Source['id']> = {
   readings: 'cgm',
 };
 
-export function Explanation({ name, onClose }: { name: FigureName; onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+interface Props {
+  name: FigureName;
+  /** Listed with their limits under the share in range. */
+  ranges?: RangeRow[];
+  onClose(): void;
+}
+
+export function Explanation({ name, ranges = [], onClose }: Props): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
   const { title, year } = SOURCES.find(({ id }) => id === SOURCE_IDS[name])!;
   const limits = {
     low: format.glucoseWithUnit(RANGE_LIMITS_MGDL.low),
@@ -35,6 +41,7 @@ export function Explanation({ name, onClose }: { name: FigureName; onClose(): vo
   return (
     <Sheet title={t(`charts.figure.${name}.title`)} onClose={onClose}>
       <Text>{t(`charts.figure.${name}.meaning`, limits)}</Text>
+{name === 'inRange' && ranges.map((row) => <Text key={row.range} size="small" tone={row.range}>{rangeText(wording, row)}</Text>)}
       <Text size="small" tone="muted">
         {t('charts.wasMeaning')}
       </Text>

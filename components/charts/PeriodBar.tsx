@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { stepped } from '@/lib/domain/charts/period';
 import { periodName } from '@/lib/domain/charts/wording';
@@ -6,13 +6,20 @@ import { setPeriod, usePeriod, usePeriodSpan } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { IconButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { PeriodSheet } from './PeriodSheet';
 
+/** Steps through the shared period, and names it on a button that opens the picker. */
 export function PeriodBar(): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const today = useToday();
   const period = usePeriod();
+  const name = periodName(wording, usePeriodSpan());
+  const [isPicking, setIsPicking] = useState(false);
+  const isCurrent = period.lastDay === null;
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -20,15 +27,32 @@ export function PeriodBar(): ReactElement {
         label={t('charts.period.earlier')}
         onPress={() => setPeriod(stepped(period, -1, today))}
       />
-      <Text testID="period-name" aria-live="polite" bold maxScale={1.5} className="flex-1 py-1 text-center">
-        {periodName(wording, usePeriodSpan())}
-      </Text>
+      <Pressable
+        role="button"
+        aria-label={`${name}. ${t('charts.period.choose')}`}
+        aria-live="polite"
+        onPress={() => setIsPicking(true)}
+        className="mx-auto min-h-tap shrink flex-row items-center gap-0.5 rounded-lg border border-edge bg-card px-2 py-0.5 active:opacity-60"
+      >
+        <Text testID="period-name" size="small" bold maxScale={1.5} className="shrink text-center">
+          {name}
+        </Text>
+        <Icon name="caret-down" size={12} tone="ink" />
+      </Pressable>
+      {!isCurrent && (
+        <IconButton
+          icon="today-outline"
+          label={t('charts.period.current')}
+          onPress={() => setPeriod({ ...period, lastDay: null })}
+        />
+      )}
       <IconButton
         icon="chevron-forward"
         label={t('charts.period.later')}
-        disabled={period.lastDay === null}
+        disabled={isCurrent}
         onPress={() => setPeriod(stepped(period, 1, today))}
       />
+      {isPicking && <PeriodSheet period={period} onClose={() => setIsPicking(false)} />}
     </View>
   );
 }

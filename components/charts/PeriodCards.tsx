@@ -1,44 +1,56 @@
-import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Targets } from '@/lib/domain/targets';
-import type { ReportSender } from '@/lib/hooks/report/report';
-import type { Live } from '@/lib/hooks/core/live';
-import { Button } from '../ui/Button';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { dailyBarsChart } from '@/lib/domain/charts/dailyBars';
+import type { Destination } from '@/lib/domain/charts/drawing';
+import { keyFigures } from '@/lib/domain/charts/figures';
+import { isSeveralDays } from '@/lib/domain/charts/period';
+import type { Review } from '@/lib/domain/charts/review';
+import { trendChart } from '@/lib/domain/charts/trend';
+import { typicalDayChart } from '@/lib/domain/charts/typicalDay';
+import { showDays, showTimeline } from '@/lib/hooks/review/navigation';
+import { PrintReport } from '../report/PrintReport';
+import { Timeline } from '../review/Timeline';
+import { useCanvas } from './canvas';
+import { ChartCard } from './ChartCard';
 import { ContextAverages } from './ContextAverages';
-import { type ChartProps, DailyBars, Timeline, Trend, TypicalDay } from './PeriodCharts';
+import { ReviewTiles } from './ReviewTiles';
 import { Statistics } from './Statistics';
+import { TimeOfDay } from './TimeOfDay';
 
 export type Side = 'figures' | 'charts' | 'both';
 
-interface Props extends ChartProps {
-  customTargets: Live<Targets>;
-  report: ReportSender;
+interface Props {
+  review: Review;
+  /** Inside a card's padding. */
+  width: number;
   /** Which column this is, or both in one. */
   side: Side;
 }
 
-export function PeriodCards({ review, width, onOpen, customTargets, report, side }: Props): ReactElement {
-  const { t } = useTranslation();
+function open(destination: Destination): void {
+  if ('day' in destination) showTimeline(destination.day);
+  else if ('hour' in destination) showDays(destination);
+}
+
+export function PeriodCards({ review, width, side }: Props): ReactElement {
+  const canvas = useCanvas(width);
   const [hasFigures, hasCharts] = [side !== 'charts', side !== 'figures'];
-  // The cards below the fold follow a moment after those that are in view.
-  const later = useDeferredValue<typeof review | null>(review, null);
+  const figures = hasFigures ? keyFigures(review, canvas) : null;
   return (
     <>
-      {hasCharts && <Timeline review={review} width={width} onOpen={onOpen} />}
-      {hasFigures && <Statistics review={review} width={width} />}
-      {hasCharts && <TypicalDay review={review} width={width} onOpen={onOpen} />}
-      {hasCharts && later && <Trend review={later} width={width} onOpen={onOpen} />}
-      {hasFigures && later && <ContextAverages review={later} custom={customTargets} />}
-      {hasCharts && later && <DailyBars review={later} width={width} onOpen={onOpen} />}
-      {hasCharts && later && (
-        <Button
-          look="outline"
-          icon="print-outline"
-          label={t('report.print')}
-          disabled={report.isBusy}
-          onPress={() => report.send('print')}
-        />
+      {hasCharts && !isSeveralDays(review.span) && <Timeline span={review.span} width={width} />}
+      {hasFigures && (
+        <View testID="statistics" className="gap-2">
+          <Statistics review={review} figures={figures} canvas={canvas} />
+          <ReviewTiles lowCount={review.lows.length} lowsBefore={figures?.figures.lows.before} canvas={canvas} />
+        </View>
       )}
+      {figures && <TimeOfDay review={review} canvas={canvas} />}
+      {hasCharts && <ChartCard testID="typical-day" chart={typicalDayChart(review, canvas)} onOpen={open} />}
+      {hasCharts && <ChartCard testID="trend" chart={trendChart(review, canvas)} onOpen={open} />}
+      {hasFigures && <ContextAverages review={review} wording={canvas} />}
+      {hasCharts && <ChartCard testID="daily-bars" chart={dailyBarsChart(review, canvas)} onOpen={open} />}
+      {hasCharts && <PrintReport />}
     </>
   );
 }

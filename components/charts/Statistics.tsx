@@ -1,59 +1,47 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { type FigureName, keyFigures } from '@/lib/domain/charts/figures';
+import type { Canvas } from '@/lib/domain/charts/drawing';
+import { type FigureName, type KeyFigure, type KeyFigures, rangeText } from '@/lib/domain/charts/figures';
 import type { Review } from '@/lib/domain/charts/review';
-import { readingCount } from '@/lib/domain/charts/wording';
-import { useWording } from '@/lib/hooks/core/contexts';
-import { showLows } from '@/lib/hooks/core/navigation';
-import { useTextScale } from '@/lib/platform/textScale';
-import { IconButton } from '../ui/Button';
+import { BLANK, readingCount } from '@/lib/domain/charts/wording';
+import { joinWords } from '@/lib/domain/diary/words';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { TYPE_SCALE } from '../ui/typeScale';
 import { Explanation } from './Explanation';
-import { FigureTile, spokenFigure } from './FigureTile';
-import { RangeBreakdown } from './RangeBreakdown';
+import { RangeBar } from './RangeBar';
+import { SourceSwitch } from './SourceSwitch';
 
-/** The least width of a tile, in ems. Tiles wrap when there is no room for three. */
-const TILE_EMS = { short: 6.2, long: 8.6 };
+const ROW_FIGURES = ['mean', 'ea1c', 'cv', 'readings'] as const;
+/** The width that one row of those needs, in ems. With less, they stand two by two. */
+const ONE_ROW_EMS = 21;
 
-export function Statistics({ review, width }: { review: Review; width: number }): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
-  const em = TYPE_SCALE.small.fontSize * useTextScale();
+interface Props {
+  review: Review;
+  /** Null with too few readings. */
+  figures: KeyFigures | null;
+  canvas: Canvas;
+}
+
+function spoken({ label, value, remark, before }: KeyFigure): string {
+  return joinWords([label, value !== BLANK && value, remark, before], ', ');
+}
+
+function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): ReactElement {
+  const { t, format, width, fontSize } = canvas;
   const [explained, setExplained] = useState<FigureName | null>(null);
-  const key = keyFigures(review, wording);
-  if (!key) {
-    return (
-      <Card testID="statistics" title={t('charts.notEnough')}>
-        <Text tone="muted">
-          {t('charts.notEnoughHelp', { readings: readingCount(wording, review.series.mgdl.length) })}
-        </Text>
-      </Card>
-    );
-  }
-
-  const { inRange, lows } = key.figures;
-  const hasLows = review.lows.length > 0;
-  const explains = (name: FigureName): { hint: string; onPress(): void } => ({
-    hint: t('charts.explainHint'),
-    onPress: () => setExplained(name),
-  });
-  const room = (size: keyof typeof TILE_EMS): object => ({
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: TILE_EMS[size] * em,
-  });
+  const { inRange, readings } = figures.figures;
+  const isOneRow = width / fontSize >= ONE_ROW_EMS;
+  const hint = t('charts.explainHint');
 
   return (
-    <Card testID="statistics">
+    <>
       <Pressable
         role="button"
-        aria-label={spokenFigure(inRange)}
-        accessibilityHint={t('charts.explainHint')}
+        aria-label={joinWords([spoken(inRange), ...figures.ranges.map((row) => rangeText(canvas, row))], '. ')}
+        accessibilityHint={hint}
         onPress={() => setExplained('inRange')}
-        className="-my-1 min-h-tap flex-row flex-wrap items-baseline gap-x-1 active:opacity-60"
+        className="flex-row flex-wrap items-baseline justify-between gap-x-1 active:opacity-60"
       >
         <Text size="figure" bold tone="inRange" maxScale={1.5}>
           {inRange.value}
@@ -66,40 +54,84 @@ export function Statistics({ review, width }: { review: Review; width: number })
             {inRange.before}
           </Text>
         )}
-      </Pressable>
-      <RangeBreakdown rows={key.ranges} ems={width / em} />
-      <View className="-mx-1 -mb-1 flex-row flex-wrap gap-1">
-        {(['mean', 'ea1c', 'cv'] as const).map((name) => (
-          <View key={name} style={room('short')}>
-            <FigureTile figure={key.figures[name]} {...explains(name)} />
-          </View>
+        <RangeBar counts={review.statistics!.rangeCounts} className="mt-0.5 mb-1 h-[18px] w-full" />
+        {figures.ranges.map((row) => (
+          <Text key={row.range} size="small" tone="muted" className={isOneRow ? '' : 'min-w-[47%]'}>
+            {format.rangeName(row.range)}
+            {isOneRow ? '\n' : ' '}
+            <Text size="small" bold tone={row.range}>
+              {format.share(row)}
+            </Text>
+          </Text>
         ))}
-        <View className="relative" style={room('long')}>
-          {hasLows ? (
-            <>
-              <FigureTile
-                figure={lows}
-                isLink
-                hint={t('charts.lowsHint')}
-                onPress={() => showLows(review.span)}
-              />
-              <IconButton
-                icon="information-circle-outline"
-                tone="muted"
-                label={t('charts.aboutLows')}
-                onPress={() => setExplained('lows')}
-                className="absolute top-0 right-0"
-              />
-            </>
-          ) : (
-            <FigureTile figure={lows} {...explains('lows')} />
-          )}
-        </View>
-        <View style={room('long')}>
-          <FigureTile figure={key.figures.readings} {...explains('readings')} />
-        </View>
+      </Pressable>
+      <View className="flex-row flex-wrap justify-between gap-1 border-t border-divider pt-1.5">
+        {ROW_FIGURES.map((name) => {
+          const figure = figures.figures[name];
+          const { label, value, remark, before, isFlagged } = figure;
+          return (
+            <Pressable
+              key={name}
+              role="button"
+              aria-label={spoken(figure)}
+              accessibilityHint={hint}
+              onPress={() => setExplained(name)}
+              className={`min-h-tap min-w-tap active:opacity-60 ${isOneRow ? '' : 'w-[47%]'}`}
+            >
+              <Text size="small" tone="muted">
+                {label}
+              </Text>
+              <Text size="lead" bold maxScale={1.6}>
+                {value}
+              </Text>
+              <Text size="small" tone="muted">
+                {name !== 'readings' &&
+                  (isFlagged ? (
+                    <Text size="small" bold tone="veryHigh">
+                      {remark}
+                    </Text>
+                  ) : (
+                    remark
+                  ))}
+                {before && (name === 'readings' ? before : `\n${before}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
       </View>
-      {explained && <Explanation name={explained} onClose={() => setExplained(null)} />}
+      <Text size="small" tone="muted">
+        {joinWords([readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote], '. ')}
+      </Text>
+      {explained && <Explanation name={explained} ranges={figures.ranges} onClose={() => setExplained(null)} />}
+    </>
+  );
+}
+
+export function Statistics({ review, figures, canvas }: Props): ReactElement {
+  const { t } = canvas;
+  const meter = [...review.dayKinds.values()].filter((kind) => kind === 'meter').length;
+  return (
+    <Card className="gap-1.5 py-2">
+      {review.other && (
+        <>
+          <SourceSwitch source={review.source} />
+          <Text size="small" tone="muted">
+            {t('charts.sources.apart', { sensor: review.dayKinds.size - meter, meter })}
+          </Text>
+        </>
+      )}
+      {figures ? (
+        <Figures review={review} figures={figures} canvas={canvas} />
+      ) : (
+        <>
+          <Text heading={2} bold>
+            {t('charts.notEnough')}
+          </Text>
+          <Text tone="muted">
+            {t('charts.notEnoughHelp', { readings: readingCount(canvas, review.series.mgdl.length) })}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }

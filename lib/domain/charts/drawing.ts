@@ -43,7 +43,7 @@ export interface Canvas extends Wording {
   fontSize: number;
 }
 
-export type Destination = { day: Day } | { entryId: string };
+export type Destination = { day: Day } | { hour: number } | { entryId: string } | { noteId: string };
 
 /** A place where the finger rests, and a row of the chart's table. Its texts are made only when asked for. */
 export interface Stop {

@@ -11,7 +11,7 @@ import { type GlucoseStatistics, rangeShares, type Share } from '../statistics';
 import { daysOf, isSeveralDays, spanBefore } from './period';
 import { tenth } from './plot';
 import { daysCovered, MIN_READINGS, type Review } from './review';
-import { BLANK, daysName } from './wording';
+import { BLANK, daysName, readingCount } from './wording';
 
 const EA1C_MIN_DAYS = 14;
 const STABLE_CV_PERCENT = 36;
@@ -122,4 +122,11 @@ export function keyFigures(review: Review, wording: Wording): KeyFigures | null 
       ('fromMs' in before ? t('charts.wasHours') : t('charts.wasDates', { dates: daysName(format, before) })),
     ranges: GLUCOSE_RANGES.map((range) => ({ range, limits: limits[range], ...shares[range] })),
   };
+}
+
+/** "Low, 54–69 mg/dL: 6%, 12 readings". */
+export function rangeText(wording: Wording, row: RangeRow): string {
+  const { format } = wording;
+  const name = `${format.rangeName(row.range)}, ${row.limits}\u00a0${format.glucoseUnitName}`;
+  return `${name}: ${format.share(row)}, ${readingCount(wording, row.count)}`;
 }

@@ -56,14 +56,22 @@ export function lengthOf({ length, since }: Period, today: Day): number {
   return since === undefined ? length : Math.min(Math.max(today - since + 1, 1), MAX_PERIOD_DAYS);
 }
 
+export function datesOf(period: Period, today: Day): DaySpan {
+  const lastDay = period.lastDay ?? today;
+  return { firstDay: lastDay - lengthOf(period, today) + 1, lastDay };
+}
+
 /** `now` is the start of the current minute. Only the last 24 hours change within a day. */
 export function spanOf(period: Period, now: Moment): PeriodSpan {
   if (isLast24Hours(period)) return last24Hours(now.atMs);
   const today = dayOf(now);
-  const { lastDay, days = 'all' } = period;
-  const length = lengthOf(period, today);
-  const end = lastDay === null || lastDay === today ? todaySpan(now) : { lastDay };
-  return { ...end, firstDay: end.lastDay - length + 1, ...(length > 1 && days !== 'all' && { days }) };
+  const dates = datesOf(period, today);
+  const { days = 'all' } = period;
+  return {
+    ...(dates.lastDay === today && todaySpan(now)),
+    ...dates,
+    ...(dayCount(dates) > 1 && days !== 'all' && { days }),
+  };
 }
 
 export function spanBefore(span: PeriodSpan): PeriodSpan {
@@ -110,6 +118,11 @@ export function periodEndingOn(length: number, day: Day, today: Day): Period {
 export function periodOfDays({ firstDay, lastDay }: DaySpan, today: Day): Period {
   const length = Math.min(Math.max(Math.min(lastDay, today) - firstDay + 1, 1), MAX_PERIOD_DAYS);
   return lastDay >= today ? { length, lastDay: null, since: today - length + 1 } : { length, lastDay };
+}
+
+/** From that day to today, or its first 366 days if it is longer ago. */
+export function periodSince(day: Day, today: Day): Period {
+  return periodOfDays({ firstDay: day, lastDay: day + MAX_PERIOD_DAYS - 1 }, today);
 }
 
 /** The period before (-1) or after (1). None lies beyond the one that ends now. */

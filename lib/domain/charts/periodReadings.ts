@@ -8,6 +8,8 @@ import { allowsDay, includesMoment, type PeriodSpan } from './period';
 export interface PeriodReadings {
   /** Every reading of the period. */
   series: SourcedSeries;
+  /** All that was read, for traces that cross the period's edges: a day more on each side, and no filter. */
+  around: SourcedSeries;
   /** Only the days with a reading in the period. */
   dayKinds: Map<Day, DayKind>;
   /** Those that start in the period, oldest first. They may end after it. */
@@ -28,7 +30,7 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
   if ('fromMs' in span) {
     const series = seriesWithin(around, span);
     const days = [...dayRuns(series).keys()];
-    return { series, lows, continuedLows, dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])) };
+    return { series, around, lows, continuedLows, dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])) };
   }
 
   const { firstDay, lastDay, untilMs } = span;
@@ -43,6 +45,7 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
   const kept = days.flatMap(([, own]) => own.map(({ start, end }) => ({ start, end: Math.min(end, stop) })));
   return {
     series: seriesOfRuns(around, kept),
+    around,
     dayKinds: new Map(days.map(([day]) => [day, dayKinds.get(day)!])),
     lows,
     continuedLows,

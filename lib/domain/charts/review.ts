@@ -64,7 +64,7 @@ export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes' | 
 }
 
 /** The readings that stand for one source in a period, or null if it has no figures for that source. */
-function seriesFor({ series, dayKinds }: PeriodReadings, source: ReadingSource): SourcedSeries | null {
+export function seriesFor({ series, dayKinds }: Pick<PeriodReadings, 'series' | 'dayKinds'>, source: ReadingSource): SourcedSeries | null {
   const { main, isSplit } = sourceMix([...dayKinds.values()]);
   if (isSplit) return seriesFrom(series, source);
   return main === source ? series : null;

@@ -99,7 +99,8 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
   const noted = points.filter((point) => point.notes.length > 0);
   const noteLines = noted.map(({ x }) => `M${x} ${rowHeight(canvas)}V${bottom}`);
   const [lowestMedian = 0, highestMedian = 0] = extent(measured, (point) => point.median);
-  const words = (name: 'median' | 'span' | 'hadLow'): string => t(`charts.trend.${unit}.${name}`);
+  const medianName = t(unit === 'week' ? 'charts.trend.week.median' : 'charts.median');
+  const spanName = t(unit === 'week' ? 'charts.trend.week.span' : 'charts.trend.span');
   const noteKey: KeyItem = { text: t('charts.trend.note'), shape: { path: SWATCH_PATHS.bar, ...NOTE_LINE } };
   const summary = t(`charts.trend.${unit}.summary`, {
     medians: `${glucoseSpan(format, lowestMedian, highestMedian)} ${format.glucoseUnitName}`,
@@ -112,10 +113,10 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
     summary:
       notes.length > 0 ? `${summary} ${t('charts.trend.noteCount', { notes: notes.length })}` : summary,
     key: [
-      { text: words('median'), shape: { path: SWATCH_PATHS.dot, ink: 'inRange', stroke: 8 } },
-      { text: words('span'), shape: { path: 'M8 3v6', ...SPAN, stroke: 6 } },
+      { text: medianName, shape: { path: SWATCH_PATHS.dot, ink: 'inRange', stroke: 8 } },
+      { text: spanName, shape: { path: 'M8 3v6', ...SPAN, stroke: 6 } },
       ...(withLow.length > 0
-        ? [{ text: words('hadLow'), shape: { path: downTriangle(8, 2, 9), ink: 'low' } } as const]
+        ? [{ text: t(`charts.trend.${unit}.hadLow`), shape: { path: downTriangle(8, 2, 9), ink: 'low' } } as const]
         : []),
       ...(notes.length > 0 ? [noteKey] : []),
     ],
@@ -135,8 +136,8 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
     labels: [...axis.labels, ...foot.labels, ...tagLabels(noted, box.left, canvas)],
     columns: [
       t(`charts.${unit}`),
-      words('median'),
-      words('span'),
+      medianName,
+      spanName,
       t('charts.figure.lows.label'),
       t('charts.count'),
       ...(notes.length > 0 ? [t('common.note')] : []),

@@ -135,6 +135,7 @@ export function typicalDayChart(review: Review, canvas: Canvas): Chart | null {
     columns: [t('charts.hour'), t('charts.median'), MIDDLE, WIDE, t('charts.count')],
     stops: hours.map((bin) => ({
       x: x(bin.hour + 0.5),
+      opens: { hour: bin.hour },
       cells: () => [
         format.timeOfDay(bin.hour * 60),
         format.glucose(bin.median),

@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import {
-  MAX_PERIOD_DAYS,
+  periodSince,
   type Period,
   periodOfDays,
   type PeriodSpan,
@@ -87,9 +87,8 @@ export function usePeriodQuery<Data>(
   });
 }
 
-/** From that day to today, or its first 366 days if it is longer ago. */
 export function showChartsSince(day: Day): void {
-  setPeriodDays({ firstDay: day, lastDay: day + MAX_PERIOD_DAYS - 1 });
+  setPeriod(periodSince(day, dayOf(useNow.getState())));
   // Going to a tab from a screen above the tabs would otherwise stack a second set of them.
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/charts');

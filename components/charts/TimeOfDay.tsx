@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import type { Canvas } from '@/lib/domain/charts/drawing';
+import type { PartFigures, Review } from '@/lib/domain/charts/review';
+import { BLANK, partHours, partName, readingCount, titleWithSource } from '@/lib/domain/charts/wording';
+import { joinWords } from '@/lib/domain/diary/words';
+import { shareOf } from '@/lib/domain/statistics';
+import { showDays } from '@/lib/hooks/review/navigation';
+import { Card } from '../ui/Card';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { RangeBar } from './RangeBar';
+
+/** The widths of a row's texts, in ems, so that the bars line up. */
+const COLUMN_EMS = { name: 6.9, mean: 3, lows: 4.9 };
+/** With less width than this, in ems, the bar and the lows take a second line. */
+const ONE_LINE_EMS = 20;
+
+function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }): ReactElement {
+  const { t, format, width, fontSize } = canvas;
+  const { part, statistics, lowCount } = figures;
+  const [name, hours] = [partName(canvas, part), partHours(canvas, part)];
+  const lows = t('charts.byPart.lows', { count: lowCount });
+  const details = statistics
+    ? [
+        `${t('charts.figure.mean.label')} ${format.glucoseWithUnit(statistics.meanMgdl)}`,
+        t('charts.byPart.inRange', { share: format.share(shareOf(statistics.rangeCounts.inRange, statistics.count)) }),
+        readingCount(canvas, statistics.count),
+      ]
+    : [t('charts.byPart.none')];
+  const isOneLine = width / fontSize >= ONE_LINE_EMS;
+  const meanWidth = COLUMN_EMS.mean * fontSize;
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinWords([name, hours, ...details, lows], ', ')}
+      accessibilityHint={t('charts.byPart.hint')}
+      onPress={() => showDays({ part })}
+      className={`min-h-tap flex-row items-center active:opacity-60 ${isOneLine ? '' : 'flex-wrap py-1'}`}
+    >
+      <Text style={{ width: isOneLine ? COLUMN_EMS.name * fontSize : width - meanWidth - 1 }}>
+        {`${name}\n`}
+        <Text size="small" tone="muted">
+          {hours}
+        </Text>
+      </Text>
+      <Text bold figures className={isOneLine ? '' : 'text-right'} style={{ width: meanWidth }}>
+        {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
+      </Text>
+      {statistics && <RangeBar counts={statistics.rangeCounts} className="h-[12px] min-w-[40px] flex-1" />}
+      <Text size="small" tone="muted" className="ml-auto text-right" style={{ minWidth: COLUMN_EMS.lows * fontSize }}>
+        {`${statistics || lowCount > 0 ? lows : ''}\u00a0›`}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TimeOfDay({ review, canvas }: { review: Review; canvas: Canvas }): ReactElement {
+  return (
+    <Card testID="time-of-day" title={titleWithSource(canvas, canvas.t('charts.byPart.title'), review)} className="gap-0.5 py-2">
+      {review.parts.map((figures) => (
+        <PartRow key={figures.part} figures={figures} canvas={canvas} />
+      ))}
+    </Card>
+  );
+}
