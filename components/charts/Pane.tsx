@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '../ui/layout';
 import { Column } from '../ui/Screen';
 
@@ -8,38 +7,25 @@ const PAGE_MARGIN = 12;
 const CARD_PADDING = 18;
 
 interface Props {
-  /** The pane returns to its top when this changes. */
-  subject: unknown;
   head?: ReactNode;
   /** Given the width inside a card. */
   children(width: number): ReactNode;
 }
 
-/** The width of a pane that is alone on a screen in front, which spares its charts the wait to be measured. */
-function useLikelyWidth(): number {
-  const { width } = useWindowDimensions();
-  const isWide = useIsWide();
-  return useIsFocused() && !isWide ? width - 2 * PAGE_MARGIN : 0;
-}
-
 /** A scrolling column that draws its charts once it knows their width. */
-export function Pane({ subject, head, children }: Props): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+export function Pane({ head, children }: Props): ReactElement {
   const [measured, setMeasured] = useState(0);
-  const likely = useLikelyWidth();
-  const width = measured || likely;
-  const shownSubject = useRef(subject);
-  useEffect(() => {
-    // Not at the start too, where it would force a browser to lay out the page early.
-    if (shownSubject.current !== subject) scroller.current?.scrollTo({ y: 0, animated: false });
-    shownSubject.current = subject;
-  }, [subject]);
+  // A pane that is alone fills the window, so its charts need not wait to be measured.
+  const filling = useWindowDimensions().width - 2 * PAGE_MARGIN;
+  const isWide = useIsWide();
+  const width = measured || (isWide ? 0 : filling);
   return (
-    <Column ref={scroller}>
+    <Column>
       <View
         testID="pane"
         className="gap-2"
-        onLayout={({ nativeEvent: { layout } }) => setMeasured(layout.width)}
+        // A covered screen can be laid out with no width. Its charts, and so its scroll position, stay.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
       >
         {head}
         {width > 0 && children(Math.floor(width) - 2 * CARD_PADDING)}

@@ -20,7 +20,7 @@ export function ReviewTiles({ lowCount, lowsBefore, canvas: { t, format } }: Pro
     low: format.glucose(RANGE_LIMITS_MGDL.low),
   });
   const tiles = [
-    { name: t('charts.tiles.lows'), lines: [lows, lowsBefore], show: showLows },
+    { name: t('charts.tiles.lows'), lines: [lows, lowsBefore ?? null], show: showLows },
     { name: t('charts.tiles.meals'), lines: [t('charts.tiles.mealsHelp')], show: showMeals },
     { name: t('charts.tiles.logbook'), lines: [t('charts.tiles.logbookHelp')], show: showLogbook },
   ];

@@ -24,7 +24,7 @@ interface Props {
 }
 
 function spoken({ label, value, remark, before }: KeyFigure): string {
-  return joinWords([label, value !== BLANK && value, remark, before], ', ');
+  return joinWords([label, value !== BLANK && value, remark ?? null, before ?? null], ', ');
 }
 
 function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): ReactElement {
@@ -38,7 +38,10 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
     <>
       <Pressable
         role="button"
-        aria-label={joinWords([spoken(inRange), ...figures.ranges.map((row) => rangeText(canvas, row))], '. ')}
+        aria-label={joinWords(
+          [spoken(inRange), ...figures.ranges.map((row) => rangeText(canvas, row))],
+          '. ',
+        )}
         accessibilityHint={hint}
         onPress={() => setExplained('inRange')}
         className="flex-row flex-wrap items-baseline justify-between gap-x-1 active:opacity-60"
@@ -100,9 +103,11 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
         })}
       </View>
       <Text size="small" tone="muted">
-        {joinWords([readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote], '. ')}
+        {joinWords([!!readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote], '. ')}
       </Text>
-      {explained && <Explanation name={explained} ranges={figures.ranges} onClose={() => setExplained(null)} />}
+      {explained && (
+        <Explanation name={explained} ranges={figures.ranges} onClose={() => setExplained(null)} />
+      )}
     </>
   );
 }
