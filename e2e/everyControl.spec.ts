@@ -1,0 +1,110 @@
+import { createTranslator } from '@/locales';
+import { expect, test } from './support/test';
+import { TOURS } from './support/tours';
+
+const CONTROLS = ['button', 'radio', 'checkbox', 'switch', 'tab'].map((role) => `[role=${role}]`).join();
+
+/** Runs in the page. Rows that differ only in their figures and dates are one kind of control. */
+function installProbe(selector) {
+  const nameOf = (control) => control.ariaLabel ?? control.textContent;
+  const kindOf = (control) =>
+    `${control.role} ${control.dataset.testid ?? nameOf(control).replace(/\b(Mon|Tue|Wed|Thu|Fri|Sat|Sun)\b.*|\d.*/s, '#')}`;
+  const inFront = (query) =>
+    [...(document.querySelector('[role=dialog]') ?? document).querySelectorAll(query)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [aria-disabled=true]'),
+    );
+  let aimed;
+  window.probe = {
+    kinds: () => inFront(selector).map(kindOf),
+    aim(kind) {
+      const control = inFront(selector).find((candidate) => kindOf(candidate) === kind);
+      control?.scrollIntoView({ block: 'center', inline: 'nearest' });
+      const { x, y, width, height } = control?.getBoundingClientRect() ?? {};
+      aimed = control && { control, name: nameOf(control), x: x + width / 2, y: y + height / 2 };
+      return aimed && probe.isStillThere() ? { x: aimed.x, y: aimed.y } : null;
+    },
+    isStillThere: () =>
+      aimed.control.contains(document.elementFromPoint(aimed.x, aimed.y)) &&
+      nameOf(aimed.control) === aimed.name,
+    state: () => ({
+      address: location.href,
+      typed: inFront('input, textarea').map((input) => [input.value, input === document.activeElement]),
+      shown: inFront(`${selector}, [role=alert], [role=heading]`).map((element) =>
+        [nameOf(element), element.ariaChecked, element.ariaExpanded].join(),
+      ),
+    }),
+  };
+}
+
+/** Moves the paused clock on by `ms`, and waits for what SQLite answers meanwhile. */
+async function settle(page, ms) {
+  for (let step = 0; step < 5; step++) {
+    await page.waitForTimeout(30);
+    await page.clock.runFor(ms / 5);
+  }
+  for (let last; ; await page.waitForTimeout(120)) {
+    const state = JSON.stringify(await page.evaluate('probe.state()'), null, 1);
+    if (state === last) return state;
+    last = state;
+  }
+}
+
+/** The clock stands still between the taps, so that they are a double tap however slow the machine is. */
+async function checkDoubleTap(page, { x, y }, what) {
+  await page.clock.pauseAt((await page.evaluate('Date.now()')) + 1000);
+  await page.touchscreen.tap(x, y);
+  const afterOne = await settle(page, 400);
+  // A control that stays under the finger takes both taps.
+  if (!(await page.evaluate('probe.isStillThere()'))) {
+    await page.touchscreen.tap(x, y);
+    expect.soft(await settle(page, 0), what).toBe(afterOne);
+  }
+  await page.clock.runFor(500);
+  await page.clock.resume();
+}
+
+const ARRIVED = new Error('The tour has reached its stop');
+
+for (const [name, tour] of TOURS) {
+  test(`${name}: the second tap of a double tap never lands on another control`, async ({
+    browser,
+    baseURL,
+  }) => {
+    test.setTimeout(1_200_000);
+    const { t } = createTranslator('en');
+    let page;
+
+    async function startTour(look) {
+      await page?.context().close();
+      const context = await browser.newContext();
+      await context.route(
+        (url) => !url.href.startsWith(baseURL),
+        (route) => route.abort(),
+      );
+      await context.addInitScript(installProbe, CONTROLS);
+      page = await context.newPage();
+      page.on('filechooser', () => {});
+      await tour(page, t, {}, look).catch((error) => (error === ARRIVED ? null : Promise.reject(error)));
+    }
+
+    const stopOfKind = new Map();
+    await startTour(async (stop) => {
+      for (const kind of await page.evaluate('probe.kinds()'))
+        if (!stopOfKind.has(kind)) stopOfKind.set(kind, stop);
+    });
+
+    let tapped = 0;
+    for (const [kind, stop] of stopOfKind) {
+      const aim = () => page.evaluate((wanted) => probe.aim(wanted), kind);
+      if (!(await aim()) && (await page.getByRole('dialog').count())) await page.keyboard.press('Escape');
+      if (!(await aim())) await startTour((here) => (here === stop ? Promise.reject(ARRIVED) : null));
+      await page.waitForTimeout(100);
+      const point = await aim();
+      if (!point) continue;
+      await checkDoubleTap(page, point, `${stop}: ${kind}`);
+      tapped++;
+    }
+    // The rest lie under a snackbar or a floating button.
+    expect(tapped).toBeGreaterThan(0.8 * stopOfKind.size);
+  });
+}
