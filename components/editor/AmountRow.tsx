@@ -60,7 +60,9 @@ function AmountInput({ field, label, unit, tone }: InputProps): ReactElement {
       autoCorrect={false}
       submitBehavior="submit"
       onFocus={() => dispatch({ type: 'focus', field })}
-      onChangeText={(typed) => dispatch({ type: 'edit', field, changes: { [field]: { text: typed, exact: null } } })}
+      onChangeText={(typed) =>
+        dispatch({ type: 'edit', field, changes: { [field]: { text: typed, exact: null } } })
+      }
       onSubmitEditing={() => dispatch({ type: 'next' })}
       className="min-h-tap max-w-full p-0 web:outline-none"
       style={{ width: digits * digitWidth + 4 }}
@@ -69,7 +71,13 @@ function AmountInput({ field, label, unit, tone }: InputProps): ReactElement {
 }
 
 /** A labelled amount, with `children` at the row's end and its problem beneath. */
-export function AmountRow({ field, label, unit, tone, children }: InputProps & { children?: ReactNode }): ReactElement {
+export function AmountRow({
+  field,
+  label,
+  unit,
+  tone,
+  children,
+}: InputProps & { children?: ReactNode }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">

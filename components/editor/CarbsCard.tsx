@@ -54,7 +54,11 @@ export function CarbsCard({ meals }: { meals: UsualMeal[] }): ReactElement {
           snug
           options={CARB_UNITS.map((value) => ({ value, label: t(`common.carbUnit.${value}`) }))}
           value={carbUnit}
-          onChange={(unit) => editDraft('carbs', (draft) => withCarbUnit(draft, unit, (units) => createFormatter(t, format, units)))}
+          onChange={(unit) =>
+            editDraft('carbs', (draft) =>
+              withCarbUnit(draft, unit, (units) => createFormatter(t, format, units)),
+            )
+          }
         />
       </AmountRow>
       <UsualMeals meals={meals} />

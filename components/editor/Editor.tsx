@@ -30,7 +30,8 @@ export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): Reac
   const medications = useMedications();
   const hasTimeCard = useEditor(({ fieldBeforeTime }) => fieldBeforeTime !== null);
   useEffect(() => {
-    if (Platform.OS === 'android') return BackHandler.addEventListener('hardwareBackPress', onAndroidBack).remove;
+    if (Platform.OS === 'android')
+      return BackHandler.addEventListener('hardwareBackPress', onAndroidBack).remove;
   }, []);
 
   function save(): void {

@@ -26,7 +26,12 @@ export function EditorHeader(): ReactElement {
         {t(isStored ? 'editor.title.edit' : 'editor.title.new')}
       </Text>
       {isStored && (
-        <IconButton icon="trash-outline" tone="low" label={t('common.delete')} onPress={() => dispatch({ type: 'delete' })} />
+        <IconButton
+          icon="trash-outline"
+          tone="low"
+          label={t('common.delete')}
+          onPress={() => dispatch({ type: 'delete' })}
+        />
       )}
       <Pressable
         role="button"

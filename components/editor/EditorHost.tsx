@@ -10,7 +10,7 @@ import { EditorQuestion } from './EditorQuestion';
 import { useEditorLayout } from './layout';
 
 /** The screens that are wrapped in BesideEditor. */
-const WITH_COLUMN = ['/', '/search'];
+const WITH_COLUMN = ['/', '/entries', '/search'];
 
 /** Chooses between the editor's column and its route, and keeps the router in step with that choice. */
 function Placement(): null {
@@ -21,7 +21,11 @@ function Placement(): null {
   const isOnRoute = pathname === '/entry';
   const lastPlace = useEditor((state) => state.place);
   // On any other screen it stays where it was: a draft left in its column waits there.
-  const place = WITH_COLUMN.includes(isOnRoute ? over : pathname) ? (hasColumn ? 'column' : 'screen') : lastPlace;
+  const place = WITH_COLUMN.includes(isOnRoute ? over : pathname)
+    ? hasColumn
+      ? 'column'
+      : 'screen'
+    : lastPlace;
   const needsRoute = useEditor(isOpen) && place === 'screen';
   useEffect(() => {
     if (place !== lastPlace) dispatch({ type: 'fold', place });
@@ -35,7 +39,8 @@ function Placement(): null {
     if (hasRouterMoved && isOnRoute && !isOpen(editorState())) openEditor();
     if (hasRouterMoved && !isOnRoute && needsRoute) dispatch({ type: 'close' });
     const wantsRoute = isOpen(editorState()) && place === 'screen';
-    if (wantsRoute && !isOnRoute) router.push({ pathname: '/entry', params: pathname === '/' ? {} : { over: pathname } });
+    if (wantsRoute && !isOnRoute)
+      router.push({ pathname: '/entry', params: pathname === '/' ? {} : { over: pathname } });
     if (!wantsRoute && isOnRoute) goBack();
   });
   useEffect(() => follow(), [needsRoute, isOnRoute]);

@@ -32,14 +32,24 @@ function SlipQuestion({ slips }: { slips: Slip[] }): ReactElement {
       <Text>{slips.map(describe).join('\n\n')}</Text>
       {/* Save is always on the right, so "Save anyway" keeps to the left half. */}
       <View className="flex-row flex-wrap gap-1">
-        <Button look="quiet" maxScale={1.3} label={t('editor.slip.confirm')} onPress={yes} className="w-[48%] border border-edge" />
+        <Button
+          look="quiet"
+          maxScale={1.3}
+          label={t('editor.slip.confirm')}
+          onPress={yes}
+          className="w-[48%] border border-edge"
+        />
         <Button label={t('editor.slip.back')} maxScale={1.3} onPress={no} className="grow" />
       </View>
     </Sheet>
   );
 }
 
-function DiscardQuestion({ kind }: { kind: Exclude<Question['kind'], 'slips' | 'medication'> }): ReactElement {
+function DiscardQuestion({
+  kind,
+}: {
+  kind: Exclude<Question['kind'], 'slips' | 'medication'>;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
   const moment = useDraftMoment();
@@ -58,13 +68,21 @@ function DiscardQuestion({ kind }: { kind: Exclude<Question['kind'], 'slips' | '
       {kind !== 'discard' && <Text>{t(`editor.why.${isOldEntry ? 'oldEntry' : kind}`, { when })}</Text>}
       {isOldEntry ? (
         <>
-          <Button look="outline" label={t('editor.old.continue', { time: format.time(moment) })} onPress={no} />
+          <Button
+            look="outline"
+            label={t('editor.old.continue', { time: format.time(moment) })}
+            onPress={no}
+          />
           <Button look="outline" label={t('editor.old.new')} onPress={startNew} />
         </>
       ) : (
         <>
           <Button label={t('editor.discard.keep')} onPress={no} />
-          <Button look="danger" label={t(kind === 'delete' ? 'common.delete' : 'editor.discard.confirm')} onPress={yes} />
+          <Button
+            look="danger"
+            label={t(kind === 'delete' ? 'common.delete' : 'editor.discard.confirm')}
+            onPress={yes}
+          />
         </>
       )}
     </Sheet>

@@ -14,7 +14,13 @@ import { Ruler } from './Ruler';
 
 const PILL_WIDTH = 84;
 
-export function GlucoseCard({ lastMgdl, suggestion }: { lastMgdl: number | null; suggestion: Context | null }): ReactElement {
+export function GlucoseCard({
+  lastMgdl,
+  suggestion,
+}: {
+  lastMgdl: number | null;
+  suggestion: Context | null;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useDraftFormat();
   const scale = useTextScale();

@@ -15,8 +15,13 @@ function MedicationChoice({ field }: { field: DoseField }): ReactElement {
   const { t } = useTranslation();
   const chosenId = useDraft((draft) => draft.medicationIds[field]);
   const storedId = useDraft((draft) => originalsOf(draft)[field === 'insulin' ? 0 : 1]?.medicationId);
-  const offered = useMedications().filter(({ id, archived }) => !archived || id === chosenId || id === storedId);
-  const add = { label: t('editor.newMedication'), onPress: () => dispatch({ type: 'question', question: { kind: 'medication', field } }) };
+  const offered = useMedications().filter(
+    ({ id, archived }) => !archived || id === chosenId || id === storedId,
+  );
+  const add = {
+    label: t('editor.newMedication'),
+    onPress: () => dispatch({ type: 'question', question: { kind: 'medication', field } }),
+  };
   if (offered.length === 0) return <Button look="quiet" icon="add" {...add} className="-ml-1 self-start" />;
 
   return (

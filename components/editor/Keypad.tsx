@@ -23,7 +23,12 @@ function press(event: EditorEvent): void {
   dispatch(event);
 }
 
-function key(label: string, onPress: () => void, face: ReactNode, className = 'flex-1 bg-well'): ReactElement {
+function key(
+  label: string,
+  onPress: () => void,
+  face: ReactNode,
+  className = 'flex-1 bg-well',
+): ReactElement {
   return (
     <Pressable
       key={label}
@@ -62,8 +67,22 @@ function Keys({ height, onSave }: { height: number; onSave(): void }): ReactElem
     <View {...KEEPS_CARET} className="flex-row gap-1" style={{ height }}>
       <View className="min-w-[144px] flex-1 gap-1">{rows}</View>
       <View className="min-w-1/4 gap-1">
-        {key(next, () => press({ type: 'next' }), <Text bold maxScale={1.2}>{next}</Text>, 'flex-1 bg-well')}
-        {key(save, onSave, <Text bold tone="onAccent" maxScale={1.2}>{save}</Text>, 'h-3/4 bg-accent px-1')}
+        {key(
+          next,
+          () => press({ type: 'next' }),
+          <Text bold maxScale={1.2}>
+            {next}
+          </Text>,
+          'flex-1 bg-well',
+        )}
+        {key(
+          save,
+          onSave,
+          <Text bold tone="onAccent" maxScale={1.2}>
+            {save}
+          </Text>,
+          'h-3/4 bg-accent px-1',
+        )}
       </View>
     </View>
   );

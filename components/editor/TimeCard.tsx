@@ -29,7 +29,7 @@ export function TimeCard(): ReactElement {
 
   return (
     <FieldCard field="time">
-<FieldProblem place="time" />
+      <FieldProblem place="time" />
       <View className="py-1">
         <Segments
           label={t('editor.time.shortcuts')}
@@ -53,9 +53,7 @@ export function TimeCard(): ReactElement {
             label={t(`editor.time.${part}`)}
             wallMs={wallMs}
             latestWallMs={Math.max(wallMsOf(now), wallMs)}
-            onChange={(picked) =>
-              editDraft('time', (draft) => withWallTime(draft, picked, deviceClock))
-            }
+            onChange={(picked) => editDraft('time', (draft) => withWallTime(draft, picked, deviceClock))}
           />
         ))}
       </View>

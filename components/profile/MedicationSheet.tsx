@@ -23,12 +23,20 @@ interface Props {
   onClose(): void;
 }
 
-export function MedicationSheet({ medication, startName = '', onType, onSaved, onClose }: Props): ReactElement {
+export function MedicationSheet({
+  medication,
+  startName = '',
+  onType,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const medications = useMedications();
   const saving = useSaveMedication();
-  const [form, setForm] = useState<MedicationForm>(medication ?? { name: startName, kind: null, rxcui: null });
+  const [form, setForm] = useState<MedicationForm>(
+    medication ?? { name: startName, kind: null, rxcui: null },
+  );
   const [lookUp, setLookUp] = useState('');
   const [picked, setPicked] = useState<KnownInsulin | null>(null);
   const [wasRefused, setWasRefused] = useState(false);

@@ -18,7 +18,7 @@ describe('slips', () => {
   async function slipsOf(entries, history = [], editsLast = false) {
     const diary = await openTestDiary({ medications });
     const ids = await addEntries(diary, history);
-    const original = editsLast ? await entryById(diary.sql, ids.at(-1)) : null;
+    const original = editsLast ? [await entryById(diary.sql, ids.at(-1))] : [];
     return (await findSlips(diary, entries, original, medications)).map(({ kind }) => kind);
   }
   const habit = (count, firstDay = 1) =>
@@ -72,7 +72,7 @@ describe('slips', () => {
       );
       const slip = await entryById(diary.sql, id);
       await deleteEntry(diary, id);
-      expect(await findSlips(diary, [slip], null, known)).toContainEqual({
+      expect(await findSlips(diary, [slip], [], known)).toContainEqual({
         kind: 'largeDose',
         name: rapid.name,
         units: 68,

@@ -24,7 +24,12 @@ export async function findSlips(
 }
 
 /** Each entry takes the id at its index, even a deleted one's. Ids left over are deleted. Resolves to the ids used. */
-async function replaceEntries(sql: Sql, diary: Diary, entries: EntryValues[], ids: string[]): Promise<string[]> {
+async function replaceEntries(
+  sql: Sql,
+  diary: Diary,
+  entries: EntryValues[],
+  ids: string[],
+): Promise<string[]> {
   const nowMs = diary.clock.nowMs();
   const used: string[] = [];
   for (const [index, values] of entries.entries()) {
@@ -45,7 +50,12 @@ export async function saveEntries(
 ): Promise<string[]> {
   const ids = await diary.db.write(['entries'], async (sql) => {
     await writeDraft(sql, null);
-    return replaceEntries(sql, diary, entries, originals.flatMap((entry) => entry?.id ?? []));
+    return replaceEntries(
+      sql,
+      diary,
+      entries,
+      originals.flatMap((entry) => entry?.id ?? []),
+    );
   });
   countUse(diary, 'entrySaved');
   return ids;

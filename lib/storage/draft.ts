@@ -12,7 +12,11 @@ export interface KeptDraft {
 
 /** A field that an earlier release did not store has a default. Built only when there is a draft to read. */
 function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
-  const [number, text, context] = [z.nullable(z.number()), z.nullable(z.string()), z.nullable(z.enum(CONTEXTS))];
+  const [number, text, context] = [
+    z.nullable(z.number()),
+    z.nullable(z.string()),
+    z.nullable(z.enum(CONTEXTS)),
+  ];
   const instant = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
   const moment = { atMs: instant, offsetMin: z.number().check(z.gte(-1080), z.lte(1080)) };
   const amount = z.object({ text: z.string(), exact: number });
@@ -32,7 +36,11 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
   const draft = z.object({
     original: z.nullable(entry),
     secondOriginal: z.catch(z.nullable(entry), null),
-    units: z.object({ glucoseUnit: z.enum(GLUCOSE_UNITS), carbUnit: z.enum(CARB_UNITS), gramsPerBU: z.number() }),
+    units: z.object({
+      glucoseUnit: z.enum(GLUCOSE_UNITS),
+      carbUnit: z.enum(CARB_UNITS),
+      gramsPerBU: z.number(),
+    }),
     moment: z.nullable(z.object(moment)),
     glucose: amount,
     pickedContext: context,

@@ -1,4 +1,4 @@
-import { startDraft } from '@/lib/domain/editor/draft';
+import { blankDraft, draftOf } from '@/lib/domain/editor/draft';
 import { resolveDraft } from '@/lib/domain/editor/resolve';
 import { BASAL, NOW, RAPID, valuesAt } from './diary';
 import { testFormat } from './format';
@@ -14,7 +14,7 @@ export function formatIn(units = {}) {
 
 /** A draft with texts typed into its amount fields. */
 export function typedDraft({ units, original = null, medication, secondMedication, ...fields } = {}) {
-  const draft = startDraft(original, formatIn(units));
+  const draft = original ? draftOf(original, [], formatIn(units)) : blankDraft(formatIn(units));
   for (const [name, value] of Object.entries(fields)) {
     draft[name] =
       name in draft.medicationIds || name === 'glucose' || name === 'carbs'

@@ -28,7 +28,9 @@ export function describeChanges(
   const none = t('editor.changed.none');
   const lines = Object.entries(fieldsOf(after))
     .filter(([field, value]) => value !== was[field])
-    .map(([field, value]) => t('editor.changed.field', { field, now: value || none, was: was[field] || none }));
+    .map(([field, value]) =>
+      t('editor.changed.field', { field, now: value || none, was: was[field] || none }),
+    );
   if (before[0]?.note !== after[0]?.note) lines.push(t('editor.changed.note'));
   return lines.join('\n') || t('editor.saved');
 }

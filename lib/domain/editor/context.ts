@@ -23,7 +23,12 @@ export function contextByTime(moment: Moment, mealTimes: number[]): Context {
 }
 
 /** Null for a reading that was stored without a context: editing it must not add one. */
-export function suggestedContext(draft: Draft, moment: Moment, mealTimes: number[], isPostMealDue: boolean): Context | null {
+export function suggestedContext(
+  draft: Draft,
+  moment: Moment,
+  mealTimes: number[],
+  isPostMealDue: boolean,
+): Context | null {
   if (draft.original && draft.original.glucoseMgdl !== null) return null;
   return draft.reminderContext ?? (isPostMealDue ? 'afterMeal' : contextByTime(moment, mealTimes));
 }

@@ -146,7 +146,12 @@ function answer(state: EditorState, question: Question, isYes: boolean, nowMs: n
   return { ...state, step: EDITING, waiting: null, changedAtMs };
 }
 
-function edit(state: EditorState, changes: Partial<Draft>, field: EditorField | undefined, nowMs: number): EditorState {
+function edit(
+  state: EditorState,
+  changes: Partial<Draft>,
+  field: EditorField | undefined,
+  nowMs: number,
+): EditorState {
   const isMended = (place: string): boolean => place === 'entry' || place === field;
   const problems = Object.entries(state.problems);
   // No edit can change which entry is being edited.
@@ -157,7 +162,8 @@ function edit(state: EditorState, changes: Partial<Draft>, field: EditorField | 
     step: EDITING,
     draft,
     changedAtMs: nowMs,
-    activeField: field === 'secondInsulin' && !draft.hasSecondInsulin ? 'insulin' : (field ?? state.activeField),
+    activeField:
+      field === 'secondInsulin' && !draft.hasSecondInsulin ? 'insulin' : (field ?? state.activeField),
     problems: problems.some(([place]) => isMended(place))
       ? Object.fromEntries(problems.filter(([place]) => !isMended(place)))
       : state.problems,
@@ -191,14 +197,23 @@ function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorSt
       return edit(state, event.changes, event.field, clock.nowMs());
     case 'key':
       if (activeField === 'note' || activeField === 'time') return state;
-      return edit(state, { [activeField]: withKey(draft[activeField], event.key) }, activeField, clock.nowMs());
+      return edit(
+        state,
+        { [activeField]: withKey(draft[activeField], event.key) },
+        activeField,
+        clock.nowMs(),
+      );
     case 'focus':
       return event.field === activeField ? state : { ...state, activeField: event.field };
     case 'next':
       return { ...state, activeField: nextField(state) };
     case 'toggleTime':
       if (state.fieldBeforeTime === null) return withTimeCard(state);
-      return { ...state, activeField: activeField === 'time' ? nextField(state) : activeField, fieldBeforeTime: null };
+      return {
+        ...state,
+        activeField: activeField === 'time' ? nextField(state) : activeField,
+        fieldBeforeTime: null,
+      };
     case 'question':
       return ask(edit(state, {}, undefined, clock.nowMs()), event.question);
     case 'save':
@@ -222,7 +237,9 @@ function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorStat
     case 'reminder':
       return open(state, event, clock.nowMs());
     case 'restore':
-      return isOpen(state) ? state : { ...state, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: event.changedAtMs };
+      return isOpen(state)
+        ? state
+        : { ...state, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: event.changedAtMs };
     case 'idle':
       return isOpen(state) ? state : { ...state, ...FRESH, step: { status: 'idle' }, draft: event.draft };
     case 'fold':
@@ -232,7 +249,10 @@ function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorStat
     case 'medicationAdded': {
       if (step.status !== 'asking' || step.question.kind !== 'medication') return state;
       const { field } = step.question;
-      const aged = withAgeChecked({ ...state, step: EDITING, draft: withMedication(state.draft, field, event.id) }, clock);
+      const aged = withAgeChecked(
+        { ...state, step: EDITING, draft: withMedication(state.draft, field, event.id) },
+        clock,
+      );
       return aged.step === EDITING ? edit(aged, {}, field, clock.nowMs()) : aged;
     }
     case 'checked':
@@ -242,7 +262,9 @@ function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorStat
     case 'done':
       return isWriting ? { ...state, step: CLOSED, lastSaved: event.saved ?? state.lastSaved } : state;
     case 'fail':
-      return isWriting || step.status === 'checking' ? { ...state, step: EDITING, failure: event.failure } : state;
+      return isWriting || step.status === 'checking'
+        ? { ...state, step: EDITING, failure: event.failure }
+        : state;
     default:
       return step.status === 'editing' || step.status === 'idle' ? onInput(state, event, clock) : state;
   }

@@ -4,10 +4,10 @@ import { NOW, valuesAt } from '@/tests/support/diary';
 import { formatIn, resolved, typedDraft } from '@/tests/support/editor';
 import { testFormat } from '@/tests/support/format';
 import { MINUTE_MS } from '../time';
-import { isChanged, withCarbUnit, withWallTime } from './draft';
-import { withBackspace, withKey } from './keypad';
+import { BACKSPACE, isChanged, withCarbUnit, withKey, withWallTime } from './draft';
 import { resolveDraft } from './resolve';
 
+const CLOCK = { nowMs: () => Date.parse(NOW), timeZone: () => 'Europe/Berlin' };
 const MMOL = { glucoseUnit: 'mmol' };
 const save = (fields) => resolved(typedDraft(fields));
 const stored = (values, time = '2027-01-05T08:15:42.123+01:00') => ({
@@ -173,9 +173,18 @@ describe('an edit', () => {
   test('of the time keeps the offset of an entry logged abroad, and follows the clock change at home', () => {
     const noon = Date.parse('2026-06-10T12:00:00Z');
     const offsetAfter = (time) =>
-      withWallTime(typedDraft({ original: stored({}, time) }), noon, 'Europe/Berlin').moment.offsetMin;
+      withWallTime(typedDraft({ original: stored({}, time) }), noon, CLOCK).moment.offsetMin;
     expect([offsetAfter('2026-06-10T07:00:00+12:00'), offsetAfter(NOW)]).toEqual([720, 120]);
   });
+
+  test.each(['+02:00', '+01:00'])(
+    'by five minutes in the hour that autumn repeats (%s) moves five',
+    (offset) => {
+      const original = stored({}, `2026-10-25T02:30:00${offset}`);
+      const { moment } = withWallTime(typedDraft({ original }), Date.parse('2026-10-25T02:25Z'), CLOCK);
+      expect(original.atMs - moment.atMs).toBe(5 * MINUTE_MS);
+    },
+  );
 });
 
 test('switching the carb unit keeps the quantity', () => {
@@ -186,6 +195,8 @@ test('switching the carb unit keeps the quantity', () => {
 test('a key replaces a value that was not typed, and a leading mark gets its zero', () => {
   const shown = { text: '142', exact: 142 };
   expect(
-    [withKey(shown, '9'), withKey(withBackspace(shown), '9'), withKey(shown, ',')].map(({ text }) => text),
+    [withKey(shown, '9'), withKey(withKey(shown, BACKSPACE), '9'), withKey(shown, ',')].map(
+      ({ text }) => text,
+    ),
   ).toEqual(['9', '149', '0,']);
 });

@@ -1,7 +1,15 @@
 import { type Context, type EntryProblem, entryProblems, type EntryValues } from '../entry';
 import type { Medication } from '../medication';
 import type { Moment } from '../time';
-import { type AmountField, type DoseField, type Draft, type EditorField, isMedicationPicked, originalsOf, valueOf } from './draft';
+import {
+  type AmountField,
+  type DoseField,
+  type Draft,
+  type EditorField,
+  isMedicationPicked,
+  originalsOf,
+  valueOf,
+} from './draft';
 
 const DOSE_STEP = 0.5;
 

@@ -5,6 +5,7 @@ import type { Context } from '../../domain/entry';
 import { HOUR_MS, minuteOfDay, type Moment } from '../../domain/time';
 import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
 import { newestReadings } from '../../storage/readings';
+import { deviceClock } from '../core/device';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
 import { useAwaitsPostMealReading } from '../reminders/delivery';
@@ -43,13 +44,16 @@ export function useHints(): Habits & { suggestion: Context | null } {
       const [meals, times, [last]] = await Promise.all([
         usualMeals(sql, midHour),
         mealTimes(sql, { fromMs: hourMs - MEALS_MATTER_MS, toMs: hourMs + HOUR_MS }, editedId),
-        newestReadings(sql, 1),
+        newestReadings(sql, 1, deviceClock.nowMs()),
       ]);
       return { meals, mealTimes: times, lastMgdl: last?.glucoseMgdl ?? null };
     },
   });
   const isAwaited = useAwaitsPostMealReading(moment.atMs);
-  return { ...habits, suggestion: useDraft((draft) => suggestedContext(draft, moment, habits.mealTimes, isAwaited)) };
+  return {
+    ...habits,
+    suggestion: useDraft((draft) => suggestedContext(draft, moment, habits.mealTimes, isAwaited)),
+  };
 }
 
 export function useOfferedTags(note: string): string[] {

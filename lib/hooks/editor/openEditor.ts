@@ -9,10 +9,7 @@ import { showNotice } from '../core/notices';
 import { dispatch, useEditor } from './store';
 
 export type EditorRequest =
-  | { entryId: string }
-  | { noteId: string }
-  | { day: Day; minuteOfDay?: number }
-  | Partial<ReminderRequest>;
+  { entryId: string } | { noteId: string } | { day: Day; minuteOfDay?: number } | Partial<ReminderRequest>;
 
 export function useIsEditorOpen(): boolean {
   return useEditor(isOpen);
@@ -45,7 +42,8 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
   return (request = {}) => {
     const draft = blankDraft(format);
     if ('entryId' in request) openEntry(request.entryId).catch(sayWhy);
-    else if ('day' in request || 'noteId' in request || !(request.startAt ?? request.context)) dispatch({ type: 'openNew', draft });
+    else if ('day' in request || 'noteId' in request || !(request.startAt ?? request.context))
+      dispatch({ type: 'openNew', draft });
     else dispatch({ type: 'reminder', draft, request: { startAt: 'glucose', ...request } });
   };
 }

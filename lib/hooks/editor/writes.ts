@@ -32,7 +32,11 @@ export function useEditorWrites(): void {
     const purge = (id?: string): void => void (id && purgeEntries(diary, id).catch(() => {}));
     const undo = (): void =>
       void attempt(undoEdit(diary, originals, ids), 'notRestored').then(() => purge(ids[originals.length]));
-    showNotice({ text, action: { label: t('common.undo'), run: undo }, onLapse: () => purge(originals[ids.length]?.id) });
+    showNotice({
+      text,
+      action: { label: t('common.undo'), run: undo },
+      onLapse: () => purge(originals[ids.length]?.id),
+    });
   }
 
   async function save(draft: Draft, entries: EntryValues[]): Promise<EditorEvent> {
@@ -43,8 +47,10 @@ export function useEditorWrites(): void {
     await queries.refetchQueries({ queryKey: ['summary'], type: 'active' }, { cancelRefetch: false });
     const today = dayOf(momentNow(diary.clock));
     const { atMs, offsetMin } = entries[0]!;
-    if (draft.original) offerUndo(describeChanges([originals, entries], medications, today, wording), originals, ids);
-    else if (draft.moment) showNotice({ text: t('editor.savedAt', { when: dayAndTime(format, draft.moment, today) }) });
+    if (draft.original)
+      offerUndo(describeChanges([originals, entries], medications, today, wording), originals, ids);
+    else if (draft.moment)
+      showNotice({ text: t('editor.savedAt', { when: dayAndTime(format, draft.moment, today) }) });
     else announce(t('editor.saved'));
     return { type: 'done', saved: { id: ids[0]!, atMs, offsetMin, isNew: !draft.original } };
   }
@@ -52,7 +58,10 @@ export function useEditorWrites(): void {
   async function carryOut({ step, draft }: EditorState): Promise<EditorEvent | null> {
     if (step.status === 'saving') return save(draft, step.entries);
     if (step.status === 'checking')
-      return { type: 'checked', slips: await findSlips(diary, step.entries, originalsOf(draft), medications) };
+      return {
+        type: 'checked',
+        slips: await findSlips(diary, step.entries, originalsOf(draft), medications),
+      };
     if (step.status !== 'deleting') return null;
     // A delete that fails says why itself.
     return (await deleteEntry(...originalsOf(draft))) ? { type: 'done' } : { type: 'fail', failure: null };
