@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { DraftKeeper } from '@/components/editor/DraftKeeper';
+import { EditorHost } from '@/components/editor/EditorHost';
 import { HealthSync } from '@/components/profile/HealthSync';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { LastResort } from '@/components/shell/CrashScreen';
@@ -28,7 +28,7 @@ export default function Root(): ReactElement {
               <ReminderHost>
                 <Routes />
               </ReminderHost>
-              <DraftKeeper />
+              <EditorHost />
               <HealthSync />
               <NoticeHost />
               <QuestionHost />

@@ -41,6 +41,8 @@ export function TapShield(): ReactElement | null {
     <View
       collapsable={false}
       onStartShouldSetResponder={() => true}
+      // In a browser, the touch would still take the caret out of its field.
+      onTouchEnd={(event) => event.preventDefault()}
       className="absolute"
       style={{ left, top, width: right - left, height: bottom - top }}
     />

@@ -14,6 +14,7 @@ import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 import { IconButton } from './Button';
+import { screenChanged } from './doubleTap';
 import { usePalette } from './palette';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -123,7 +124,7 @@ export function SlidingSheet(props: Props): ReactElement {
             onAnimate={() => setIsInSight(true)}
             onClose={onSlidShut}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" onContentSizeChange={screenChanged}>
               <View className="gap-2 px-3 pt-0.5" style={{ paddingBottom: bottom + 18 }}>
                 <View className="flex-row items-center gap-1">
                   <Text heading={2} size="lead" bold maxScale={1.5} className="flex-1">

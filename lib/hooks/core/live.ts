@@ -2,7 +2,6 @@ import {
   notifyManager,
   QueryClient,
   useQuery,
-  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -43,23 +42,7 @@ export interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' 
 
 export type Live<Data> = UseQueryResult<Data>;
 
-function optionsOf<Data>(
-  db: Database,
-  { key, topics, read, ...options }: LiveQuery<Data>,
-): UseQueryOptions<Data> {
-  return { ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) };
-}
-
-export function useLiveQuery<Data>(query: LiveQuery<Data>): Live<Data> {
-  return useQuery(optionsOf(useDiary().db, query));
-}
-
-/** Long enough for the screen to take the answer up. */
-const AHEAD_KEPT_MS = 1000;
-
-/** Reads what a screen is about to ask for. It never rejects: the screen meets any failure itself. */
-export function useReadAhead(): <Data>(query: LiveQuery<Data>) => Promise<void> {
+export function useLiveQuery<Data>({ key, topics, read, ...options }: LiveQuery<Data>): Live<Data> {
   const { db } = useDiary();
-  const queries = useQueryClient();
-  return (query) => queries.prefetchQuery({ ...optionsOf(db, query), gcTime: AHEAD_KEPT_MS });
+  return useQuery({ ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) });
 }

@@ -1,4 +1,0 @@
-/** Runs once what has been rendered is on screen. */
-export function afterPaint(work: () => void): void {
-  requestAnimationFrame(() => setTimeout(work));
-}
