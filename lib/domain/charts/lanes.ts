@@ -1,5 +1,7 @@
+import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
 import type { Medication } from '../medication';
+import { amountOf } from '../review/logged';
 import { amountName, AMOUNTS } from './amounts';
 import { type Axis, rowHeight } from './axes';
 import type { Canvas, Ink, Label } from './drawing';
@@ -10,29 +12,32 @@ import { type Box, dot, type Scale } from './plot';
 const MAX_ROWS = 3;
 const MARK_SIZE = 6;
 
+type Logged = Entry | DiaryNote;
+
 export interface Lane {
   name: string;
   ink: Ink;
   /** A note's mark has no text. */
-  marks: { entry: Entry; text: string }[];
+  marks: { entry: Logged; text: string }[];
 }
 
 /** Only the lanes that have something in them. */
-export function lanesOf(entries: Entry[], medications: Medication[], canvas: Canvas): Lane[] {
-  const { t, format } = canvas;
-  const amountLanes = AMOUNTS.map((amount): Lane => {
+export function amountLanes(entries: Entry[], medications: Medication[], canvas: Canvas): Lane[] {
+  const { format } = canvas;
+  return AMOUNTS.map((amount): Lane => {
     const marks = entries.flatMap((entry) => {
-      const { carbsGrams, insulinUnits, medicationId } = entry;
-      if (amount === 'carbs') return carbsGrams === null ? [] : { entry, text: format.carbs(carbsGrams) };
-      const isOfKind =
-        insulinUnits !== null && medications.find(({ id }) => id === medicationId)?.kind === amount;
-      return isOfKind ? { entry, text: format.number(insulinUnits) } : [];
+      const value = amountOf(entry, amount, medications);
+      if (value === null) return [];
+      return { entry, text: amount === 'carbs' ? format.carbs(value) : format.number(value) };
     });
     return { name: amountName(canvas, amount), ink: amount, marks };
-  });
-  const notes = entries.filter(({ note }) => note !== '').map((entry) => ({ entry, text: '' }));
-  const noteLane: Lane = { name: t('charts.timeline.notes'), ink: 'line', marks: notes };
-  return [...amountLanes, noteLane].filter(({ marks }) => marks.length > 0);
+  }).filter(({ marks }) => marks.length > 0);
+}
+
+/** Entries' notes and diary notes share a lane. */
+export function noteLanes(logged: Logged[], { t }: Canvas): Lane[] {
+  const marks = logged.filter(({ note }) => note !== '').map((entry) => ({ entry, text: '' }));
+  return marks.length > 0 ? [{ name: t('review.timeline.notes'), ink: 'line', marks }] : [];
 }
 
 export interface DrawnLanes extends Axis {

@@ -1,92 +1,92 @@
+import { extent, sort } from 'd3-array';
 import { entryWords, joinWords } from '../diary/words';
+import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
+import { isolate, type Wording } from '../format';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Medication } from '../medication';
+import { readingAt, type ReadingSeries } from '../readings';
+import { withOffset } from '../review/logged';
+import { dayOf, type Moment } from '../time';
+import type { DayTotals } from '../totals';
 import { loggedAmounts, totalText } from './amounts';
 import { footAxis, glucoseAxis, hourLabels, plotBox } from './axes';
 import { hourTicks, instantsOf } from './dayAxis';
-import { type Canvas, type Chart, type KeyItem, type Stop, SWATCH_PATHS } from './drawing';
-import { drawLanes, lanesOf } from './lanes';
-import type { Review } from './review';
+import { type Canvas, type Chart, type Drawing, type KeyItem, type Stop, SWATCH_PATHS } from './drawing';
+import { amountLanes, drawLanes, type Lane, noteLanes } from './lanes';
+import type { PeriodSpan } from './period';
+import type { PeriodReadings } from './periodReadings';
+import type { Scale } from './plot';
 import { traceOf } from './trace';
 import { BLANK, glucoseSpan, readingCount } from './wording';
 
 /** Lane names may take this much of the width. */
 const MAX_GUTTER_SHARE = 0.22;
 
-function cellsOf(entry: Entry, medications: Medication[], { t, format }: Canvas): string[] {
-  const { range, context, carbs, insulin } = entryWords(entry, { t, format, medications });
-  return [
-    format.time(entry),
-    entry.glucoseMgdl === null ? BLANK : `${format.glucose(entry.glucoseMgdl)} ${range}`,
-    joinWords([context, carbs, insulin, entry.note]) || BLANK,
-  ];
+export interface TimelineInput extends Pick<PeriodReadings, 'lows'> {
+  /** One day, or the last 24 hours. */
+  span: PeriodSpan;
+  series: ReadingSeries;
+  /** Oldest first. The finger stops only at the sensor readings that are among them. */
+  entries: Entry[] | null;
+  notes: DiaryNote[];
+  totals: DayTotals[];
 }
 
-/** The day's totals, which also give each lane's unit. */
-function keyOf({ totals }: Review, canvas: Canvas): KeyItem[] {
-  return loggedAmounts(totals).map((amount) => ({
-    text: totalText(canvas, totals, amount),
-    shape: { path: SWATCH_PATHS.dot, ink: amount, stroke: 8 },
-  }));
+export interface DayRecords extends Omit<TimelineInput, 'series' | 'entries'>, PeriodReadings {
+  /** Sensor readings too. */
+  entries: Entry[];
 }
 
-function summaryOf({ statistics }: Review, key: KeyItem[], canvas: Canvas): string {
-  const { t, format } = canvas;
-  const glucose =
-    statistics &&
-    t('charts.timeline.summary', {
-      readings: readingCount(canvas, statistics.count),
-      span: `${glucoseSpan(format, statistics.minMgdl, statistics.maxMgdl)} ${format.glucoseUnitName}`,
-      lows: statistics.lowEpisodes,
-    });
-  return joinWords([t('charts.timeline.title'), glucose, ...key.map(({ text }) => text)], '. ');
+interface Curve extends Drawing {
+  x: Scale;
+  y: Scale;
+  plotBottom: number;
+  markYs: Map<string, number[]>;
 }
 
-/** One day's glucose over lanes for carbs, doses and notes. Null for longer periods, or without entries. */
-export function timelineChart(review: Review, medications: Medication[], canvas: Canvas): Chart | null {
-  const { entries, series, statistics } = review;
-  if (!entries?.length) return null;
-  const { t, format, width, fontSize } = canvas;
-  const lanes = lanesOf(entries, medications, canvas);
+/** Enough of the day to lay out its hours: what is in the lanes, and the readings at each end of an offset. */
+function offsetChanges(series: ReadingSeries, lanes: Lane[]): Moment[] {
+  const { offsetMin } = series;
+  const readings = [...offsetMin.keys()]
+    .filter((index) => offsetMin[index] !== offsetMin[index - 1] || offsetMin[index] !== offsetMin[index + 1])
+    .map((index) => readingAt(series, index));
+  return sort([...readings, ...lanes.flatMap(({ marks }) => marks.map(({ entry }) => entry))], (m) => m.atMs);
+}
+
+function curveOf(input: TimelineInput, lanes: Lane[], canvas: Canvas): Curve | null {
+  const { series } = input;
+  const moments = offsetChanges(series, lanes);
+  if (moments.length === 0) return null;
+  const { format, width, fontSize } = canvas;
   const named = plotBox(
     canvas,
     lanes.map(({ name }) => name),
   );
   const box = named.left <= width * MAX_GUTTER_SHARE ? named : plotBox(canvas);
-  const span = instantsOf(review.span, entries);
-  const { minMgdl = RANGE_LIMITS_MGDL.low, maxMgdl = RANGE_LIMITS_MGDL.high } = statistics ?? {};
+  const day = instantsOf(input.span, moments);
+  // After a flight, a date can hold instants that neither its first offset nor its last accounts for.
+  const span = {
+    fromMs: Math.min(day.fromMs, moments[0]!.atMs),
+    toMs: Math.max(day.toMs, moments.at(-1)!.atMs),
+  };
+  const [minMgdl = RANGE_LIMITS_MGDL.low, maxMgdl = RANGE_LIMITS_MGDL.high] = extent(series.mgdl);
   const { y, ...axis } = glucoseAxis(canvas, box, minMgdl, maxMgdl);
   const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const drawn = drawLanes(lanes, box, x, canvas);
-  const ticks = hourTicks(span, hourLabels(canvas, box), entries).map(({ atMs, text }) => ({
+  const ticks = hourTicks(span, hourLabels(canvas, box), moments).map(({ atMs, text }) => ({
     x: x(atMs),
     text,
   }));
   const foot = footAxis(canvas, drawn.bottom, ticks);
-  const key = keyOf(review, canvas);
-
-  const stopOf = (entry: Entry): Stop => {
-    const laneYs = drawn.markYs.get(entry.id) ?? [];
-    const cells = (): string[] => cellsOf(entry, medications, canvas);
-    return {
-      x: x(entry.atMs),
-      cells,
-      text: () => joinWords(cells().filter((cell) => cell !== BLANK)),
-      opens: { entryId: entry.id },
-      markYs: entry.glucoseMgdl === null ? laneYs : [y(entry.glucoseMgdl), ...laneYs],
-      isMagnet: laneYs.length > 0,
-    };
-  };
-
   return {
-    title: t('charts.timeline.title'),
-    summary: summaryOf(review, key, canvas),
-    key,
+    x,
+    y,
     width,
     fontSize,
     height: foot.bottom,
     plotBottom: box.top + box.height,
+    markYs: drawn.markYs,
     shapes: [
       ...axis.shapes,
       ...drawn.shapes,
@@ -95,7 +95,95 @@ export function timelineChart(review: Review, medications: Medication[], canvas:
       ...marks.map(({ range, path }) => ({ path, ink: range, stroke: isDense ? 3.2 : 9 })),
     ],
     labels: [...axis.labels, ...drawn.labels, ...foot.labels],
-    columns: [t('charts.time'), t('common.glucose'), t('charts.timeline.logged')],
-    stops: entries.map(stopOf),
+  };
+}
+
+/** The time, the glucose with its range, and all else that was logged. */
+export function timelineCells(
+  item: Entry | DiaryNote,
+  medications: Medication[],
+  { t, format }: Wording,
+  timeZone?: string,
+): [string, string, string] {
+  const [time, note] = [withOffset(format.time(item), item, timeZone), isolate(item.note)];
+  if (!('glucoseMgdl' in item)) return [time, BLANK, joinWords([t('review.diaryNote'), note])];
+  const { range, context, carbs, insulin } = entryWords(item, { t, format, medications });
+  return [
+    time,
+    item.glucoseMgdl === null ? BLANK : `${format.glucose(item.glucoseMgdl)} ${range}`,
+    joinWords([context, carbs, insulin, note]) || BLANK,
+  ];
+}
+
+/** Oldest first, without a sensor's plain readings. */
+export function listedItems({ entries, notes, dayKinds }: DayRecords): (Entry | DiaryNote)[] {
+  const isPlain = ({ source, context, carbsGrams, insulinUnits, note }: Entry): boolean =>
+    source !== 'manual' && (context ?? carbsGrams ?? insulinUnits ?? note) === '';
+  const listed = entries.filter((entry) => !isPlain(entry) || dayKinds.get(dayOf(entry)) === 'meter');
+  return sort([...listed, ...notes], ({ atMs }) => atMs);
+}
+
+/** The day's totals, which also give each lane's unit. */
+function keyOf(totals: DayTotals[], canvas: Canvas): KeyItem[] {
+  return loggedAmounts(totals).map((amount) => ({
+    text: totalText(canvas, totals, amount),
+    shape: { path: SWATCH_PATHS.dot, ink: amount, stroke: 8 },
+  }));
+}
+
+function summaryOf({ series, lows }: TimelineInput, key: KeyItem[], canvas: Canvas): string {
+  const { t, format } = canvas;
+  const [minMgdl, maxMgdl] = extent(series.mgdl);
+  const glucose =
+    minMgdl !== undefined &&
+    t('review.timeline.summary', {
+      readings: readingCount(canvas, series.mgdl.length),
+      span: `${glucoseSpan(format, minMgdl, maxMgdl)} ${format.glucoseUnitName}`,
+      lows: lows.length,
+    });
+  return joinWords([t('review.timeline.title'), glucose, ...key.map(({ text }) => text)], '. ');
+}
+
+/** One day's glucose over lanes for carbs, doses and notes. Null if nothing was logged. */
+export function timelineChart(
+  input: TimelineInput,
+  medications: Medication[],
+  canvas: Canvas,
+  timeZone?: string,
+): Chart | null {
+  const { entries, notes, totals } = input;
+  if (!entries) return null;
+  const { t } = canvas;
+  const items = sort([...entries, ...notes], ({ atMs }) => atMs);
+  const curve = curveOf(
+    input,
+    [...amountLanes(entries, medications, canvas), ...noteLanes(items, canvas)],
+    canvas,
+  );
+  if (!curve) return null;
+  const { x, y, markYs, ...drawing } = curve;
+  const key = keyOf(totals, canvas);
+
+  const stopOf = (item: Entry | DiaryNote): Stop => {
+    const laneYs = markYs.get(item.id) ?? [];
+    const cells = (): string[] => timelineCells(item, medications, canvas, timeZone);
+    const isEntry = 'glucoseMgdl' in item;
+    return {
+      x: x(item.atMs),
+      cells,
+      text: () => joinWords(cells().filter((cell) => cell !== BLANK)),
+      opens: isEntry ? { entryId: item.id } : { noteId: item.id },
+      markYs: isEntry && item.glucoseMgdl !== null ? [y(item.glucoseMgdl), ...laneYs] : laneYs,
+      isMagnet: laneYs.length > 0,
+    };
+  };
+
+  return {
+    ...drawing,
+    title: t('review.timeline.title'),
+    summary: summaryOf(input, key, canvas),
+    key,
+    columns: [t('charts.time'), t('common.glucose'), t('review.timeline.logged')],
+    stops: items.map(stopOf),
   };
 }

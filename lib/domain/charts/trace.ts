@@ -26,6 +26,8 @@ export interface TraceFrame {
   unit: GlucoseUnit;
   /** Replaces the scale that just holds the band and the readings. */
   y?: Scale;
+  /** Whether the readings are a sensor's. Without it, their number decides. */
+  isDense?: boolean;
 }
 
 export interface Trace {
@@ -63,7 +65,7 @@ export function traceOf(series: ReadingSeries, frame: TraceFrame): Trace {
   const { atMs, mgdl } = series;
   const { span, box, unit, y = glucoseScale(box, Math.min(...mgdl), Math.max(...mgdl)) } = frame;
   const x = across(box, span.fromMs, span.toMs);
-  const isDense = mgdl.length > SENSOR_DAY_READINGS;
+  const isDense = frame.isDense ?? mgdl.length > SENSOR_DAY_READINGS;
   const joinedMs = JOINED_MS[isDense ? 'sensor' : 'meter'];
   const startsRun = (index: number): boolean =>
     index === 0 || index === atMs.length || atMs[index]! - atMs[index - 1]! > joinedMs;

@@ -1,3 +1,113 @@
-import type { DayPart } from '../dayParts';
+import { mean } from 'd3-array';
+import { amountName, AMOUNTS } from '../charts/amounts';
+import { glucoseSpan, partHours, partName, readingCount } from '../charts/wording';
+import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAt } from '../dayParts';
+import type { Context } from '../entry';
+import type { Wording } from '../format';
+import type { Low } from '../lows';
+import type { Medication } from '../medication';
+import { dayRuns, readingAt, type SourcedSeries } from '../readings';
+import { type Day, DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { type AmountLine, amountText, momentsWithin, totalOf, withOffset } from './logged';
+import { hourName, hourOf } from './lows';
+import { indexesBy, type PeriodRecords } from './records';
+import type { TraceWindow } from './smallTrace';
 
+/** A part of the day, or one hour of it. */
 export type TimeSlot = { part: DayPart } | { hour: number };
+
+/** A link can carry anything. */
+export function partParam(param: unknown): DayPart | null {
+  return DAY_PARTS.find((part) => part === param) ?? null;
+}
+
+export function slotParam({ part, hour }: Record<string, unknown>): TimeSlot {
+  return /^(1?\d|2[0-3])$/.test(String(hour))
+    ? { hour: Number(hour) }
+    : { part: partParam(part) ?? 'morning' };
+}
+
+/** "Morning, 06–11", or "03:00–04:00". */
+export function slotName(wording: Wording, slot: TimeSlot): string {
+  if ('hour' in slot) return hourName(wording, slot.hour);
+  return `${partName(wording, slot.part)}, ${partHours(wording, slot.part)}`;
+}
+
+export interface SlotDay {
+  day: Day;
+  /** Of its readings in the slot. */
+  indexes: number[];
+}
+
+/** The days with a reading in the slot, newest first. */
+export function daysInSlot(series: SourcedSeries, slot: TimeSlot): SlotDay[] {
+  const isInSlot = (hour: number, context: Context | null): boolean =>
+    'hour' in slot ? hour === slot.hour : dayPartAt(hour, context) === slot.part;
+  return Array.from(dayRuns(series), ([day, runs]) => ({
+    day,
+    indexes: indexesBy(series, runs, isInSlot).get(true) ?? [],
+  }))
+    .filter(({ indexes }) => indexes.length > 0)
+    .sort((a, b) => b.day - a.day);
+}
+
+export function valuesOf({ mgdl }: SourcedSeries, days: SlotDay[]): number[] {
+  const values: number[] = [];
+  for (const { indexes } of days) for (const index of indexes) values.push(mgdl[index]!);
+  return values;
+}
+
+/** Those that start in it. */
+export function lowsInSlot({ lows }: PeriodRecords, slot: TimeSlot): Low[] {
+  return lows.filter(({ start, part }) =>
+    'hour' in slot ? hourOf(start) === slot.hour : part === slot.part,
+  );
+}
+
+/** The slot on that day, with what led up to it. */
+export function slotWindow(series: SourcedSeries, slot: TimeSlot, { day, indexes }: SlotDay): TraceWindow {
+  const [first, last] = [readingAt(series, indexes[0]!), readingAt(series, indexes.at(-1)!)];
+  const [fromHour, toHour] = 'hour' in slot ? [slot.hour, slot.hour + 1] : DAY_PART_HOURS[slot.part];
+  const fromMs = day * DAY_MS + fromHour * HOUR_MS - first.offsetMin * MINUTE_MS;
+  const toMs = day * DAY_MS + toHour * HOUR_MS - last.offsetMin * MINUTE_MS;
+  return {
+    from: { ...first, atMs: Math.min(fromMs - 2 * HOUR_MS, first.atMs) },
+    to: { ...last, atMs: toMs + HOUR_MS },
+    marked: { fromMs, toMs },
+  };
+}
+
+export interface SlotDayWords {
+  meanMgdl: number;
+  /** "60 readings, 84–212", or the time of the only one. */
+  details: string;
+  /** The totals of what the trace marks. */
+  amounts: AmountLine[];
+}
+
+export function slotDayWords(
+  wording: Wording,
+  { series, entriesAround }: PeriodRecords,
+  slotDay: SlotDay,
+  { from, to }: TraceWindow,
+  medications: Medication[],
+  timeZone: string,
+): SlotDayWords {
+  const { format } = wording;
+  const values = valuesOf(series, [slotDay]);
+  const first = readingAt(series, slotDay.indexes[0]!);
+  const entries = momentsWithin(entriesAround, { fromMs: from.atMs, toMs: to.atMs });
+  return {
+    meanMgdl: mean(values)!,
+    details:
+      values.length === 1
+        ? withOffset(format.time(first), first, timeZone)
+        : `${readingCount(wording, values.length)}, ${glucoseSpan(format, Math.min(...values), Math.max(...values))}`,
+    amounts: AMOUNTS.flatMap((amount) => {
+      const total = totalOf(entries, amount, medications);
+      return total
+        ? { amount, text: `${amountName(wording, amount)} ${amountText(wording, amount, total)}` }
+        : [];
+    }),
+  };
+}

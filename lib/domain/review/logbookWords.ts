@@ -1,0 +1,59 @@
+import { amountName, AMOUNTS } from '../charts/amounts';
+import { joinWords } from '../diary/words';
+import type { Formatter, Wording } from '../format';
+import type { GlucoseRange } from '../glucose';
+import type { LogbookCell } from './logbook';
+import { lowCount } from './lows';
+
+/** One line of glucose in a cell. Highs are outlined and lows are filled: an arrow would pass for a trend. */
+export interface CellValue {
+  /** "65", "35!", "≈142" for a sensor's mean, or "…58" for a low that runs on into the cell. */
+  text: string;
+  range: GlucoseRange;
+  isAfterMeal: boolean;
+}
+
+function valueOf(format: Formatter, mgdl: number, prefix = '', isAfterMeal = false): CellValue {
+  const range = format.range(mgdl);
+  const suffix = range === 'veryLow' || range === 'veryHigh' ? '!' : '';
+  return { text: `${prefix}${format.glucose(mgdl)}${suffix}`, range, isAfterMeal };
+}
+
+export function cellValues(format: Formatter, { readings, meanMgdl, low }: LogbookCell): CellValue[] {
+  if (meanMgdl === null) {
+    return readings.map(({ mgdl, context }) => valueOf(format, mgdl, '', context === 'afterMeal'));
+  }
+  const mean = valueOf(format, meanMgdl, '≈');
+  return low ? [mean, valueOf(format, low.lowestMgdl, low.count === 0 ? '…' : '')] : [mean];
+}
+
+/** All that a cell holds, in words. */
+export function cellText(wording: Wording, cell: LogbookCell): string {
+  const { t, format } = wording;
+  const { readings, meanMgdl, low } = cell;
+  const ranged = (mgdl: number): string =>
+    `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+  const lowText =
+    low &&
+    t(low.count === 0 ? 'review.logbook.continued' : 'review.logbook.lowsDownTo', {
+      lows: lowCount(wording, low.count),
+      glucose: format.glucoseWithUnit(low.lowestMgdl),
+    });
+  return joinWords(
+    [
+      ...readings.map(({ mgdl, context }) =>
+        joinWords([context && format.contextName(context), ranged(mgdl)], ' '),
+      ),
+      meanMgdl !== null && t('review.logbook.sensorMean', { glucose: ranged(meanMgdl) }),
+      lowText,
+      ...AMOUNTS.map((amount) => {
+        const value = cell[amount];
+        if (value === null) return null;
+        return amount === 'carbs'
+          ? format.carbsWithUnit(value)
+          : `${amountName(wording, amount)} ${format.dose(value)}`;
+      }),
+    ],
+    '. ',
+  );
+}

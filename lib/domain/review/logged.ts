@@ -1,0 +1,47 @@
+import { bisector } from 'd3-array';
+import type { Amount } from '../charts/amounts';
+import { foreignOffset, joinWords } from '../diary/words';
+import type { EntryValues } from '../entry';
+import type { Wording } from '../format';
+import type { Medication } from '../medication';
+import type { InstantSpan, Moment } from '../time';
+
+const byTime = bisector(({ atMs }: Moment) => atMs);
+
+/** `moments` are oldest first. */
+export function momentsWithin<Item extends Moment>(moments: Item[], { fromMs, toMs }: InstantSpan): Item[] {
+  return moments.slice(byTime.left(moments, fromMs), byTime.right(moments, toMs));
+}
+
+/** Grams or units. Null where the entry has none of that kind. */
+export function amountOf(entry: EntryValues, amount: Amount, medications: Medication[]): number | null {
+  const { carbsGrams, insulinUnits, medicationId } = entry;
+  if (amount === 'carbs') return carbsGrams;
+  if (insulinUnits === null) return null;
+  return medications.find(({ id }) => id === medicationId)?.kind === amount ? insulinUnits : null;
+}
+
+/** Null where none of them has any: a gap, not a zero. */
+export function totalOf(entries: EntryValues[], amount: Amount, medications: Medication[]): number | null {
+  let total: number | null = null;
+  for (const entry of entries) {
+    const value = amountOf(entry, amount, medications);
+    if (value !== null) total = (total ?? 0) + value;
+  }
+  return total;
+}
+
+export function amountText({ format }: Wording, amount: Amount, value: number): string {
+  return amount === 'carbs' ? format.carbsWithUnit(value) : format.dose(value);
+}
+
+/** Words about one kind of mark under a trace. */
+export interface AmountLine {
+  amount: Amount;
+  text: string;
+}
+
+/** A text that gives a time, then "UTC+9" if the phone's zone had another offset at that moment. */
+export function withOffset(text: string, moment: Moment, timeZone: string | undefined): string {
+  return timeZone ? joinWords([text, foreignOffset(moment, timeZone)], ' ') : text;
+}

@@ -1,0 +1,126 @@
+import { hourLabels, footAxis, rowHeight } from '../charts/axes';
+import { type Canvas, type Chart, type Label, rectangle } from '../charts/drawing';
+import { keptBetween, withoutOverlaps } from '../charts/labels';
+import { across, tenth } from '../charts/plot';
+import { dayPartAt, type DayPart } from '../dayParts';
+import type { Entry } from '../entry';
+import type { Wording } from '../format';
+import type { Low } from '../lows';
+import type { Medication } from '../medication';
+import { DAY_MS, HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../time';
+import { amountOf, amountText, momentsWithin, totalOf, withOffset } from './logged';
+import type { TraceWindow } from './smallTrace';
+
+const TRACE_BEFORE_MS = 4 * HOUR_MS;
+const TRACE_AFTER_MS = 2 * HOUR_MS;
+
+export function hourOf(moment: Moment): number {
+  return Math.floor(minuteOfDay(moment) / 60);
+}
+
+/** "03:00–04:00". */
+export function hourName({ format }: Wording, hour: number): string {
+  return `${format.timeOfDay(hour * 60)}–${format.timeOfDay((hour + 1) * 60)}`;
+}
+
+export function lowCount({ t, format }: Wording, count: number): string {
+  return t('review.lows.count', { count, shown: format.count(count) });
+}
+
+/** In whole minutes, so that it agrees with the times on screen. */
+export function lastedMs({ start, end }: Low): number {
+  return startOfMinute(end.atMs) - startOfMinute(start.atMs);
+}
+
+/** "04:07–05:52 · 1 h 45 min". A single reading has no duration. */
+export function lowTimes({ format }: Wording, low: Low, timeZone: string): string {
+  const { start, end } = low;
+  if (lastedMs(low) === 0) return withOffset(format.time(start), start, timeZone);
+  const times = `${format.time(start)}–${format.time(end)}`;
+  return `${withOffset(times, start, timeZone)} · ${format.duration(lastedMs(low))}`;
+}
+
+export function lowWindow({ start, end }: Low): TraceWindow {
+  return {
+    from: { ...start, atMs: start.atMs - TRACE_BEFORE_MS },
+    to: { ...end, atMs: end.atMs + TRACE_AFTER_MS },
+    marked: { fromMs: start.atMs, toMs: end.atMs },
+  };
+}
+
+export const LEAD_UP = ['rapid', 'carbs'] as const;
+
+/**
+ * "Rapid insulin: 6 units, 1 h 24 min before". What was logged in the low's own minute came after its reading,
+ * and is left out.
+ */
+export function leadUpText(
+  { t, format }: Wording,
+  { start }: Low,
+  amount: (typeof LEAD_UP)[number],
+  entries: Entry[],
+  medications: Medication[],
+): string {
+  const lowMs = startOfMinute(start.atMs);
+  const earlier = momentsWithin(entries, { fromMs: lowMs - DAY_MS, toMs: lowMs - 1 }).filter((entry) =>
+    amountOf(entry, amount, medications),
+  );
+  const last = earlier.at(-1);
+  if (!last) return t(`review.lows.${amount}None`);
+  const together = earlier.filter(({ atMs }) => atMs === last.atMs);
+  const total = totalOf(together, amount, medications)!;
+  return t(`review.lows.${amount}Before`, {
+    amount: amountText({ t, format }, amount, total),
+    duration: format.duration(lowMs - startOfMinute(last.atMs)),
+  });
+}
+
+/** How many lows started in each hour. With `part`, the other hours are faint. */
+export function lowsByHourChart(lows: Low[], canvas: Canvas, part: DayPart | null = null): Chart {
+  const { t, format, width, fontSize, plotHeight } = canvas;
+  const counts = new Array<number>(24).fill(0);
+  for (const { start } of lows) counts[hourOf(start)]!++;
+  const hours = [...counts.keys()].filter((hour) => counts[hour]);
+  const busiestFirst = [...hours].sort((a, b) => counts[b]! - counts[a]!);
+
+  const box = { left: 0, top: rowHeight(canvas), width, height: plotHeight };
+  const bottom = box.top + box.height;
+  const x = across(box, 0, 24);
+  const barWidth = tenth((width / 24) * 0.78);
+  const topOf = (hour: number): number => tenth(bottom - (counts[hour]! / Math.max(...counts)) * box.height);
+  const bars = (isChosen: boolean): string =>
+    hours
+      .filter((hour) => (part === null || dayPartAt(hour) === part) === isChosen)
+      .map((hour) => rectangle(x(hour + 0.11), topOf(hour), barWidth, tenth(bottom - topOf(hour))))
+      .join('');
+  const numbers = busiestFirst.map((hour) => {
+    const label: Label = { text: format.count(counts[hour]!), x: x(hour + 0.5), y: topOf(hour) - 4 };
+    return keptBetween(0, width, label, fontSize);
+  });
+  const ticks = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ x: x(hour), text }));
+  const foot = footAxis(canvas, bottom - 5, ticks);
+  const title = t('review.lows.byHour');
+
+  return {
+    title,
+    summary: `${title}. ${hours.map((hour) => `${hourName(canvas, hour)}: ${counts[hour]}`).join(', ')}`,
+    key: [],
+    width,
+    fontSize,
+    height: foot.bottom,
+    plotBottom: bottom,
+    shapes: [
+      { path: `M0 ${bottom}H${width}`, ink: 'grid', stroke: 1 },
+      ...foot.shapes,
+      { path: bars(false), ink: 'line', opacity: 0.4 },
+      { path: bars(true), ink: 'low' },
+    ],
+    // Digits may stand closer than words, or no two neighbouring bars would both have a number.
+    labels: [...withoutOverlaps(numbers, fontSize * 0.8), ...foot.labels],
+    columns: [t('charts.hour'), t('review.lows.title')],
+    stops: hours.map((hour) => ({
+      x: x(hour + 0.5),
+      cells: () => [hourName(canvas, hour), format.count(counts[hour]!)],
+    })),
+  };
+}

@@ -1,0 +1,159 @@
+import { bisectLeft, bisectRight, least, median } from 'd3-array';
+import type { Entry } from '../entry';
+import { isLow } from '../glucose';
+import { type Reading, readingAt, type ReadingSeries, seriesWithin } from '../readings';
+import { HOUR_MS, MINUTE_MS, type Moment } from '../time';
+
+export const BEFORE_MEAL_MS = 30 * MINUTE_MS;
+export const AFTER_MEAL_MS = 4 * HOUR_MS;
+/** Carbs this soon after the first belong to the same meal. */
+const ONE_MEAL_MS = 30 * MINUTE_MS;
+/** A check before a meal stands for the meal itself unless carbs follow within this. */
+const CARBS_FOLLOW_MS = HOUR_MS;
+const USUAL_CHECK_MS = 2 * HOUR_MS;
+/** More readings than this around one meal come from a sensor. */
+const MOST_FINGER_STICKS = 6;
+export const LEAST_FOR_MEDIAN = 3;
+
+/** When the figures are taken, and how far off a reading may be. */
+export const CHECKPOINTS = [
+  { hours: 0, slackMs: 15 * MINUTE_MS },
+  { hours: 1, slackMs: 30 * MINUTE_MS },
+  { hours: 2, slackMs: 30 * MINUTE_MS },
+  { hours: 4, slackMs: 30 * MINUTE_MS },
+];
+
+export interface Meal extends Moment {
+  id: string;
+  /** Null for a meal that is known only from the checks before and after it. */
+  carbsGrams: number | null;
+  notes: string[];
+  /** When another meal followed, if one did within the four hours. */
+  nextMs: number | null;
+}
+
+/** Without the other, a check before a meal says nothing of it. */
+function isCheckedMeal(entries: Entry[], index: number): boolean {
+  const { atMs, context, glucoseMgdl } = entries[index]!;
+  if (glucoseMgdl === null || (context !== 'beforeMeal' && context !== 'fasting')) return false;
+  for (let at = index + 1; at < entries.length && entries[at]!.atMs <= atMs + AFTER_MEAL_MS; at++) {
+    const later = entries[at]!;
+    if (later.carbsGrams && later.atMs - atMs <= CARBS_FOLLOW_MS) return false;
+    if (later.glucoseMgdl === null) continue;
+    if (later.context === 'afterMeal') return later.atMs > atMs;
+    if (later.context === 'beforeMeal' || later.context === 'fasting') return false;
+    if (later.carbsGrams) return false;
+  }
+  return false;
+}
+
+/** The meals among logged entries, both oldest first. */
+export function mealsOf(entries: Entry[]): Meal[] {
+  const meals: Meal[] = [];
+  entries.forEach((entry, index) => {
+    const { id, atMs, offsetMin, note } = entry;
+    const carbsGrams = entry.carbsGrams || null;
+    if (carbsGrams === null && !isCheckedMeal(entries, index)) return;
+    const last = meals.at(-1);
+    if (last && atMs - last.atMs <= ONE_MEAL_MS) {
+      if (carbsGrams !== null) last.carbsGrams = (last.carbsGrams ?? 0) + carbsGrams;
+      if (note && !last.notes.includes(note)) last.notes.push(note);
+      return;
+    }
+    if (last && atMs - last.atMs <= AFTER_MEAL_MS) last.nextMs = atMs;
+    meals.push({ id, atMs, offsetMin, carbsGrams, notes: note ? [note] : [], nextMs: null });
+  });
+  return meals;
+}
+
+export interface MealOutcome {
+  meal: Meal;
+  /** From 30 minutes before to 4 hours after. */
+  series: ReadingSeries;
+  isSensor: boolean;
+  /** Whether any reading came after the meal. Only such a meal is drawn. */
+  hasReadings: boolean;
+  /** One for each of `CHECKPOINTS`. */
+  checkpoints: (number | null)[];
+}
+
+/** The reading nearest to an instant, from `fromMs` on. */
+export function glucoseNear(series: ReadingSeries, atMs: number, slackMs: number, fromMs = 0): number | null {
+  const next = bisectLeft(series.atMs, atMs);
+  const [earlierMs = -Infinity, laterMs = Infinity] = [series.atMs[next - 1], series.atMs[next]];
+  const behind = earlierMs < fromMs ? Infinity : atMs - earlierMs;
+  if (Math.min(behind, laterMs - atMs) > slackMs) return null;
+  return series.mgdl[behind <= laterMs - atMs ? next - 1 : next]!;
+}
+
+export function outcomeOf(meal: Meal, readings: ReadingSeries): MealOutcome {
+  const series = seriesWithin(readings, {
+    fromMs: meal.atMs - BEFORE_MEAL_MS,
+    toMs: meal.atMs + AFTER_MEAL_MS,
+  });
+  return {
+    meal,
+    series,
+    isSensor: series.mgdl.length > MOST_FINGER_STICKS,
+    hasReadings: (series.atMs.at(-1) ?? 0) > meal.atMs,
+    checkpoints: CHECKPOINTS.map(({ hours, slackMs }) =>
+      glucoseNear(series, meal.atMs + hours * HOUR_MS, slackMs, meal.atMs),
+    ),
+  };
+}
+
+/** Null without readings from the meal on. */
+export function highestAfter({ meal, series }: MealOutcome): number | null {
+  const after = series.mgdl.slice(bisectLeft(series.atMs, meal.atMs));
+  return after.length > 0 ? Math.max(...after) : null;
+}
+
+/** Such carbs may have treated the low. */
+export function cameWithLow({ meal, series }: MealOutcome): boolean {
+  return series.mgdl.slice(0, bisectRight(series.atMs, meal.atMs)).some(isLow);
+}
+
+export interface MeterPair {
+  before: Reading | null;
+  after: Reading | null;
+}
+
+/** The last reading up to the meal, and the later one nearest to two hours that no other meal came before. */
+export function pairOf({ meal, series }: MealOutcome): MeterPair {
+  const readings = series.mgdl.map((_, index) => readingAt(series, index));
+  const later = readings.filter(({ atMs }) => atMs > meal.atMs);
+  const own = later.filter(({ atMs }) => atMs <= (meal.nextMs ?? Infinity));
+  return {
+    before: readings[readings.length - later.length - 1] ?? null,
+    after:
+      least(own.length > 0 ? own : later, ({ atMs }) => Math.abs(atMs - meal.atMs - USUAL_CHECK_MS)) ?? null,
+  };
+}
+
+export interface Median {
+  /** Null where fewer than three meals have a reading. */
+  mgdl: number | null;
+  count: number;
+}
+
+export function medianOf(values: (number | null)[]): Median {
+  const known = values.filter((value) => value !== null);
+  return { mgdl: known.length >= LEAST_FOR_MEDIAN ? median(known)! : null, count: known.length };
+}
+
+/** One for each of `CHECKPOINTS`. */
+export function checkpointMedians(outcomes: MealOutcome[]): Median[] {
+  return CHECKPOINTS.map((_, index) => medianOf(outcomes.map(({ checkpoints }) => checkpoints[index]!)));
+}
+
+/** Of the meals that a meter was used both before and after. */
+export function pairMedians(outcomes: MealOutcome[]): Record<keyof MeterPair, Median> {
+  const pairs = outcomes
+    .filter(({ isSensor }) => !isSensor)
+    .map(pairOf)
+    .filter(({ before, after }) => before && after);
+  return {
+    before: medianOf(pairs.map(({ before }) => before!.mgdl)),
+    after: medianOf(pairs.map(({ after }) => after!.mgdl)),
+  };
+}
