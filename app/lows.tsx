@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LowsScreen } from '@/components/review/LowsScreen';
+import { partParam } from '@/lib/domain/review/timeSlot';
+
+export default function LowsRoute(): ReactElement {
+  return <LowsScreen startPart={partParam(useLocalSearchParams().part)} />;
+}

@@ -1,0 +1,153 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Canvas } from '@/lib/domain/charts/drawing';
+import { joinWords } from '@/lib/domain/diary/words';
+import type { Low } from '@/lib/domain/lows';
+import { lowCount } from '@/lib/domain/review/lows';
+import { figureSeries, type PeriodRecords } from '@/lib/domain/review/records';
+import { smallTrace } from '@/lib/domain/review/smallTrace';
+import {
+  daysInSlot,
+  lowsInSlot,
+  type SlotDay,
+  slotDayWords,
+  slotName,
+  slotWindow,
+  type TimeSlot,
+  valuesOf,
+} from '@/lib/domain/review/timeSlot';
+import { readingCount } from '@/lib/domain/charts/wording';
+import { valueStatistics } from '@/lib/domain/statistics';
+import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
+import { useMedications } from '@/lib/hooks/core/contexts';
+import { useToday } from '@/lib/hooks/core/now';
+import { showLows, showTimeline } from '@/lib/hooks/review/navigation';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useCanvas } from '../charts/canvas';
+import { PeriodBar } from '../charts/PeriodBar';
+import { Picture } from '../charts/Picture';
+import { SourceSwitch } from '../charts/SourceSwitch';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { GlucoseFigures } from './GlucoseFigures';
+import { PartPicker } from './PartPicker';
+import { CARD_INSETS, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
+import { AmountLines, RowHead } from './RowHead';
+import { Stepper } from './Stepper';
+
+interface RowProps {
+  slotDay: SlotDay;
+  slot: TimeSlot;
+  /** All of the slot's. */
+  lows: Low[];
+  records: PeriodRecords;
+  canvas: Canvas;
+}
+
+function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElement {
+  const { t, format } = canvas;
+  const medications = useMedications();
+  const date = format.dayName(slotDay.day, useToday());
+  const window = slotWindow(records.series, slot, slotDay);
+  const { meanMgdl, details, amounts } = slotDayWords(
+    canvas,
+    records,
+    slotDay,
+    window,
+    medications,
+    useTimeZone(),
+  );
+  const count = lows.filter(({ day }) => day === slotDay.day).length;
+  const lowsText = count > 0 && lowCount(canvas, count);
+  const range = format.rangeName(format.range(meanMgdl));
+  const mean = t('review.days.mean', { glucose: format.glucoseWithUnit(meanMgdl) });
+  return (
+    <Pressable
+      role="button"
+      testID="slot-day"
+      aria-label={joinWords(
+        [date, `${mean}, ${range}`, details, lowsText, ...amounts.map(({ text }) => text)],
+        '. ',
+      )}
+      accessibilityHint={t('review.opensTimeline')}
+      onPress={() => showTimeline(slotDay.day)}
+      className={ROW_CARD}
+    >
+      <RowHead title={date} details={joinWords([details, lowsText])} mgdl={meanMgdl} caption={range} />
+      <Picture drawing={smallTrace(records, window, medications, canvas)} />
+      <AmountLines lines={amounts} />
+    </Pressable>
+  );
+}
+
+function Days({ records, start }: { records: PeriodRecords; start: TimeSlot }): ReactElement {
+  const columns = useColumns();
+  const canvas = useCanvas(columns.listWidth - CARD_INSETS);
+  const { t, format } = canvas;
+  const period = usePeriod();
+  const [slot, setSlot] = useState(start);
+  const days = daysInSlot(records.series, slot);
+  const lows = lowsInSlot(records, slot);
+  const { series, source } = figureSeries(records, useChosenSource());
+  const counted = source ? daysInSlot(series, slot) : days;
+  const statistics = valueStatistics(valuesOf(series, counted), format.glucoseUnit);
+
+  const summary = (
+    <>
+      {'part' in slot ? (
+        <PartPicker part={slot.part} onChoose={(part) => setSlot({ part })} />
+      ) : (
+        <Stepper
+          name={slotName(canvas, slot)}
+          labels={[t('review.days.earlier'), t('review.days.later')]}
+          onStep={(direction) => setSlot({ hour: (slot.hour + direction + 24) % 24 })}
+        />
+      )}
+      {source && <SourceSwitch source={source} />}
+      <Card testID="slot-figures" title={'part' in slot ? slotName(canvas, slot) : undefined}>
+        {statistics && <GlucoseFigures statistics={statistics} lowCount={lows.length} />}
+        <Text size="small" tone="muted">
+          {statistics
+            ? t('review.days.summary', {
+                readings: readingCount(canvas, statistics.count),
+                days: t('review.days.count', { count: counted.length }),
+              })
+            : t('review.days.none')}
+        </Text>
+        {'part' in slot && lows.length > 0 && (
+          <Button
+            look="quiet"
+            label={t('review.days.showLows')}
+            className="-my-1"
+            onPress={() => showLows(slot.part)}
+          />
+        )}
+      </Card>
+    </>
+  );
+  return (
+    <SummaryAndList
+      columns={columns}
+      summary={summary}
+      subject={JSON.stringify([period, columns.isWide && slot])}
+      firstRows={3}
+      data={days}
+      keyExtractor={({ day }) => String(day)}
+      renderItem={({ item }) => (
+        <DayRow slotDay={item} slot={slot} lows={lows} records={records} canvas={canvas} />
+      )}
+    />
+  );
+}
+
+/** The days behind a part of the day, or an hour of the typical day. */
+export function DaysScreen({ start }: { start: TimeSlot }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ReviewPage title={t('review.days.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+      {(records) => <Days records={records} start={start} />}
+    </ReviewPage>
+  );
+}

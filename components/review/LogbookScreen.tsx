@@ -1,0 +1,210 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { byTimeOfDay, type PartFigures } from '@/lib/domain/charts/review';
+import { BLANK, partHours, partName } from '@/lib/domain/charts/wording';
+import { DAY_PARTS, type DayPart } from '@/lib/domain/dayParts';
+import type { Wording } from '@/lib/domain/format';
+import { INSULIN_KINDS } from '@/lib/domain/medication';
+import { type LogbookCell, logbookOf, startingMinute } from '@/lib/domain/review/logbook';
+import { lowCount } from '@/lib/domain/review/lows';
+import { figureSeries, type PeriodRecords } from '@/lib/domain/review/records';
+import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
+import { dayOf, HOUR_MS, wallMsOf } from '@/lib/domain/time';
+import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
+import { useMedications, useWording } from '@/lib/hooks/core/contexts';
+import { useNow } from '@/lib/hooks/core/now';
+import { showDiaryDay } from '@/lib/hooks/diary/navigation';
+import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useTextScale } from '@/lib/platform/textScale';
+import { PeriodBar } from '../charts/PeriodBar';
+import { SourceSwitch } from '../charts/SourceSwitch';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { GridRow, ListDay, type LogbookTools, MarkedValue } from './LogbookRow';
+import { ReviewPage, SummaryAndList, useColumns } from './ReviewPage';
+
+/** At normal text size. With less, the grid's numbers would touch, and it becomes a list. */
+const LEAST_GRID_WIDTH = 315;
+const DAY_WIDTH = 56;
+/** From this width a column holds its part's name. A narrower one is headed by its hours. */
+const NAMED_COLUMN_WIDTH = 58;
+
+function partSpoken(wording: Wording, { part, statistics, lowCount: lows }: PartFigures): string {
+  const { t, format } = wording;
+  const mean = statistics
+    ? t('review.days.mean', { glucose: format.glucoseWithUnit(statistics.meanMgdl) })
+    : t('review.logbook.noReadings');
+  return `${partName(wording, part)}: ${mean}, ${lowCount(wording, lows)}`;
+}
+
+interface HeadsProps {
+  parts: PartFigures[];
+  dayWidth: number;
+  hasNames: boolean;
+}
+
+function ColumnHeads({ parts, dayWidth, hasNames }: HeadsProps): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  return (
+    <View testID="logbook-head" className="flex-row items-end rounded-t-lg border-b border-edge bg-card py-1">
+      <Text aria-hidden size="small" tone="muted" className="text-center" style={{ width: dayWidth }}>
+        {`${t('review.logbook.meanShort')}\n${t('review.logbook.lowsShort')}`}
+      </Text>
+      {parts.map((figures) => {
+        const { part, statistics, lowCount: lows } = figures;
+        return (
+          <View
+            key={part}
+            accessible
+            role="group"
+            aria-label={partSpoken(wording, figures)}
+            className="flex-1 basis-0"
+          >
+            <Text size="small" tone="muted" className="pb-0.5 text-center">
+              {hasNames ? partName(wording, part) : partHours(wording, part)}
+            </Text>
+            <Text size="small" bold className="text-center">
+              {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
+            </Text>
+            <Text size="small" bold={lows > 0} tone={lows > 0 ? 'low' : 'muted'} className="text-center">
+              {statistics || lows > 0 ? format.count(lows) : BLANK}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
+  const wording = useWording();
+  const { t, format } = wording;
+  return (
+    <Card testID="logbook-means" title={t('review.logbook.means')}>
+      {parts.map((figures) => {
+        const { part, statistics, lowCount: lows } = figures;
+        return (
+          <View key={part} accessible role="group" aria-label={partSpoken(wording, figures)}>
+            <Text size="small" tone="muted">{`${partName(wording, part)}, ${partHours(wording, part)}`}</Text>
+            <Text>
+              <Text bold>{statistics ? format.glucose(statistics.meanMgdl) : BLANK}</Text>
+              {lows > 0 && ` · ${lowCount(wording, lows)}`}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+/** Only the signs that the period has. A screen reader hears each cell in words instead. */
+function Key({ records, isGrid }: { records: PeriodRecords; isGrid: boolean }): ReactElement {
+  const { t, format } = useWording();
+  const hasSensor = records.series.isSensor.includes(1);
+  const hasDoses = records.entriesAround.some(({ insulinUnits }) => insulinUnits !== null);
+  const words = [
+    t('review.logbook.key.very'),
+    ...(hasSensor ? [t('review.logbook.key.mean'), t('review.logbook.key.continued')] : []),
+  ];
+  return (
+    <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-x-1.5 px-2 py-0.5">
+      <Text size="small" tone="muted">
+        {format.glucoseUnitName}
+      </Text>
+      <MarkedValue text={format.rangeName('high')} range="high" />
+      <MarkedValue text={format.rangeName('low')} range="low" />
+      {words.map((text) => (
+        <Text key={text} size="small" tone="muted" className="max-w-full">
+          {text}
+        </Text>
+      ))}
+      {isGrid &&
+        hasDoses &&
+        INSULIN_KINDS.map((kind) => (
+          <Text key={kind} size="small" tone={kind}>
+            {`${AMOUNT_SIGNS[kind]} ${t(`review.logbook.key.${kind}`)}`}
+          </Text>
+        ))}
+    </View>
+  );
+}
+
+function Logbook({ records }: { records: PeriodRecords }): ReactElement {
+  const wording = useWording();
+  const columns = useColumns(0.36);
+  const scale = useTextScale();
+  const timeZone = useTimeZone();
+  const period = usePeriod();
+  const openEditor = useOpenEditor();
+  // A new part of the day opens only on the hour.
+  const hourMs = useNow((now) => now.atMs - (wallMsOf(now) % HOUR_MS));
+  const now = { atMs: hourMs, offsetMin: useNow(({ offsetMin }) => offsetMin) };
+  const logbook = logbookOf(records, useMedications(), now);
+  const { series, source } = figureSeries(records, useChosenSource());
+  const { parts } = byTimeOfDay(series, records.lows, wording.format.glucoseUnit);
+
+  const isGrid = columns.listWidth >= LEAST_GRID_WIDTH * scale;
+  const dayWidth = DAY_WIDTH * scale;
+  const Row = isGrid ? GridRow : ListDay;
+  const tools: LogbookTools = {
+    ...wording,
+    logbook,
+    dayWidth,
+    today: dayOf(now),
+    timeZone,
+    partNames: Object.fromEntries(DAY_PARTS.map((part) => [part, partName(wording, part)])) as Record<
+      DayPart,
+      string
+    >,
+    openNote: ({ id }) => openEditor({ noteId: id }),
+    openCell(cell: LogbookCell) {
+      if (cell.state === 'filled') showDiaryDay(cell.day);
+      else openEditor({ day: cell.day, minuteOfDay: startingMinute(cell, useNow.getState()) });
+    },
+  };
+
+  const sourceSwitch = source && <SourceSwitch source={source} />;
+  const key = <Key records={records} isGrid={isGrid} />;
+  const fillsScreen = isGrid && !columns.isWide;
+  const hasNames = (columns.listWidth - dayWidth) / parts.length >= NAMED_COLUMN_WIDTH * scale;
+  return (
+    <SummaryAndList
+      columns={columns}
+      summary={
+        !fillsScreen && (
+          <>
+            {sourceSwitch}
+            <PartMeans parts={parts} />
+            {key}
+          </>
+        )
+      }
+      above={
+        isGrid && (
+          <>
+            {fillsScreen && source && <View className="px-2 pb-1">{sourceSwitch}</View>}
+            <ColumnHeads parts={parts} dayWidth={dayWidth} hasNames={hasNames} />
+          </>
+        )
+      }
+      below={fillsScreen && key}
+      subject={JSON.stringify(period)}
+      firstRows={isGrid ? 10 : 1}
+      data={logbook.days}
+      keyExtractor={String}
+      renderItem={({ item }) => <Row day={item} tools={tools} />}
+    />
+  );
+}
+
+export function LogbookScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ReviewPage title={t('review.logbook.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+      {(records) => <Logbook records={records} />}
+    </ReviewPage>
+  );
+}

@@ -1,0 +1,173 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Canvas } from '@/lib/domain/charts/drawing';
+import type { DayPart } from '@/lib/domain/dayParts';
+import { joinWords } from '@/lib/domain/diary/words';
+import { RANGE_LIMITS_MGDL } from '@/lib/domain/glucose';
+import type { Low } from '@/lib/domain/lows';
+import { LEAD_UP, leadUpText, lowsByHourChart, lowTimes, lowWindow } from '@/lib/domain/review/lows';
+import type { PeriodRecords } from '@/lib/domain/review/records';
+import { smallTrace } from '@/lib/domain/review/smallTrace';
+import { usePeriod } from '@/lib/hooks/charts/period';
+import { useMedications } from '@/lib/hooks/core/contexts';
+import { useToday } from '@/lib/hooks/core/now';
+import { showTimeline } from '@/lib/hooks/review/navigation';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useCanvas } from '../charts/canvas';
+import { Explanation } from '../charts/Explanation';
+import { PeriodBar } from '../charts/PeriodBar';
+import { Picture } from '../charts/Picture';
+import { TouchChart } from '../charts/TouchChart';
+import { IconButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { PartPicker } from './PartPicker';
+import { CARD_INSETS, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
+import { AmountLines, RowHead } from './RowHead';
+
+const BARS_HEIGHT = 60;
+
+function LowRow({
+  low,
+  records,
+  canvas,
+}: {
+  low: Low;
+  records: PeriodRecords;
+  canvas: Canvas;
+}): ReactElement {
+  const { t, format } = canvas;
+  const medications = useMedications();
+  const { mgdl } = low.lowest;
+  const date = format.dayName(low.day, useToday());
+  const times = lowTimes(canvas, low, useTimeZone());
+  const range = format.rangeName(format.range(mgdl));
+  const leadUp = LEAD_UP.map((amount) => ({
+    amount,
+    text: leadUpText(canvas, low, amount, records.entriesAround, medications),
+  }));
+  const lowest = t('review.lows.lowest', { glucose: format.glucoseWithUnit(mgdl) });
+  return (
+    <Pressable
+      role="button"
+      testID="low"
+      aria-label={joinWords(
+        [`${date}, ${times}, ${lowest}, ${range}`, ...leadUp.map(({ text }) => text)],
+        '. ',
+      )}
+      accessibilityHint={t('review.opensTimeline')}
+      onPress={() => showTimeline(low.day)}
+      className={ROW_CARD}
+    >
+      <RowHead title={date} details={times} mgdl={mgdl} caption={range} />
+      <Picture drawing={smallTrace(records, lowWindow(low), medications, canvas)} />
+      <AmountLines lines={leadUp} />
+    </Pressable>
+  );
+}
+
+interface SummaryProps {
+  all: Low[];
+  shown: Low[];
+  part: DayPart | null;
+  canvas: Canvas;
+}
+
+function LowsByHour({ all, shown, part, canvas }: SummaryProps): ReactElement {
+  const { t, format } = canvas;
+  const [isExplaining, setIsExplaining] = useState(false);
+  const veryLow = shown.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
+  const limit = format.glucose(RANGE_LIMITS_MGDL.veryLow);
+  const words = [
+    t('review.lows.noun', { count: shown.length }),
+    veryLow > 0 && t('review.lows.veryLow', { shown: format.count(veryLow), limit }),
+  ];
+  return (
+    <Card>
+      <View className="-my-1 -mr-2 flex-row items-center">
+        <Text
+          testID="low-count"
+          aria-live="polite"
+          size="headline"
+          bold
+          className="flex-1"
+          tone={shown.length > 0 ? 'low' : 'ink'}
+        >
+          {format.count(shown.length)}
+          <Text size="small" tone="muted">
+            {' '}
+            {joinWords(words, ', ')}
+          </Text>
+        </Text>
+        <IconButton
+          icon="information-circle-outline"
+          label={t('review.lows.about')}
+          onPress={() => setIsExplaining(true)}
+        />
+      </View>
+      {isExplaining && <Explanation name="lows" onClose={() => setIsExplaining(false)} />}
+      <View className="-mt-2">
+        <TouchChart
+          chart={lowsByHourChart(all, { ...canvas, plotHeight: BARS_HEIGHT }, part)}
+          onOpen={() => {}}
+        />
+      </View>
+    </Card>
+  );
+}
+
+interface ListProps {
+  records: PeriodRecords;
+  part: DayPart | null;
+  onChange(part: DayPart | null): void;
+}
+
+function Lows({ records, part, onChange }: ListProps): ReactElement {
+  const columns = useColumns();
+  const summaryCanvas = useCanvas(columns.summaryWidth - CARD_INSETS);
+  const canvas = useCanvas(columns.listWidth - CARD_INSETS);
+  const { t, format } = canvas;
+  const period = usePeriod();
+  const shown = records.lows.filter((low) => part === null || low.part === part).reverse();
+  const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
+
+  const summary =
+    records.lows.length === 0 ? (
+      <Card title={t(records.series.mgdl.length > 0 ? 'review.lows.none' : 'review.lows.noReadings')}>
+        <Text tone="muted">{t('review.lows.noneHelp', { limit })}</Text>
+      </Card>
+    ) : (
+      <>
+        <LowsByHour all={records.lows} shown={shown} part={part} canvas={summaryCanvas} />
+        <PartPicker part={part} onChoose={onChange} onClear={() => onChange(null)} />
+        {shown.length === 0 && (
+          <Text tone="muted" className="px-1">
+            {t('review.lows.noneInPart')}
+          </Text>
+        )}
+      </>
+    );
+  return (
+    <SummaryAndList
+      columns={columns}
+      summary={summary}
+      subject={JSON.stringify([period, columns.isWide && part])}
+      firstRows={3}
+      data={shown}
+      keyExtractor={({ start }, index) => `${start.atMs} ${shown.length - index}`}
+      renderItem={({ item }) => <LowRow low={item} records={records} canvas={canvas} />}
+    />
+  );
+}
+
+export function LowsScreen({ startPart }: { startPart: DayPart | null }): ReactElement {
+  const { t } = useTranslation();
+  const [part, setPart] = useState(startPart);
+  return (
+    <ReviewPage title={t('review.lows.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+      {(records) => <Lows records={records} part={part} onChange={setPart} />}
+    </ReviewPage>
+  );
+}

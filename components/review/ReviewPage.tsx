@@ -1,0 +1,127 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Live } from '@/lib/hooks/core/live';
+import { goBack } from '@/lib/hooks/core/navigation';
+import { useTextScale } from '@/lib/platform/textScale';
+import { useIsWide } from '../ui/layout';
+import { Loaded } from '../ui/Loaded';
+import { Column, Header, Page } from '../ui/Screen';
+
+/** The page's margins and a card's padding. */
+export const CARD_INSETS = 60;
+const MAX_SUMMARY_WIDTH = 480;
+
+/** A list starts from its top, not from a row that it shares with the last one. */
+const NO_ANCHOR = { disabled: true };
+
+export interface Columns {
+  isWide: boolean;
+  summaryWidth: number;
+  listWidth: number;
+}
+
+/** Worked out rather than measured, so that charts are drawn in the first pass. */
+export function useColumns(summaryShare = 0.5): Columns {
+  const { left, right } = useSafeAreaInsets();
+  const width = Math.floor(useWindowDimensions().width - left - right);
+  const isWide = useIsWide();
+  if (!isWide) return { isWide, summaryWidth: width, listWidth: width };
+  const summaryWidth = Math.floor(Math.min(width * summaryShare, MAX_SUMMARY_WIDTH));
+  return { isWide, summaryWidth, listWidth: width - summaryWidth };
+}
+
+/** Whether text is so large for this width that what stands side by side must be stacked. */
+export function useIsCramped(width: number): boolean {
+  return width / useTextScale() < 280;
+}
+
+interface PageProps<Data> {
+  title: string;
+  /** Chooses the dates. */
+  bar: ReactNode;
+  query: Live<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** A screen pushed over Charts. Its title and dates stay in view. */
+export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data>): ReactElement {
+  return (
+    <Page>
+      <Header title={title} onBack={goBack} />
+      <View className="w-full max-w-[520px] self-center px-2 pb-0.5">{bar}</View>
+      {query.isSuccess ? (
+        children(query.data)
+      ) : (
+        <Column>
+          <Loaded query={query}>{children}</Loaded>
+        </Column>
+      )}
+    </Page>
+  );
+}
+
+type ListProps<Item> = Pick<FlashListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'>;
+
+interface Props<Item> extends ListProps<Item> {
+  columns: Columns;
+  /** Above the rows, or in a column beside them. */
+  summary: ReactNode;
+  /** The list returns to its top when this changes. */
+  subject: string;
+  /** About how many rows fill the first screen. They are drawn in one pass. */
+  firstRows: number;
+  /** They stay put while the rows scroll. */
+  above?: ReactNode;
+  below?: ReactNode;
+}
+
+/** A summary and a list of which only the rows in view are drawn. */
+export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
+  const { columns, summary, subject, firstRows, above, below, data, keyExtractor, renderItem } = props;
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Item>>(null);
+  const shownSubject = useRef(subject);
+  useEffect(() => {
+    if (shownSubject.current !== subject) list.current?.scrollToTop();
+    shownSubject.current = subject;
+  }, [subject]);
+
+  return (
+    <View className="flex-1 flex-row">
+      {columns.isWide && (
+        <View style={{ width: columns.summaryWidth }}>
+          <Column>{summary}</Column>
+        </View>
+      )}
+      <View className="flex-1" style={below ? { paddingBottom: bottom } : null}>
+        {above}
+        <FlashList
+          ref={list}
+          testID="rows"
+          data={data}
+          keyExtractor={keyExtractor}
+          renderItem={renderItem}
+          ListHeaderComponent={
+            !columns.isWide && summary ? <View className="gap-2 px-2 pt-0.5 pb-2">{summary}</View> : null
+          }
+          maintainVisibleContentPosition={NO_ANCHOR}
+          drawDistance={120}
+          overrideProps={{ initialDrawBatchSize: firstRows }}
+          contentContainerStyle={{ paddingBottom: below ? 0 : bottom + 24 }}
+        />
+        {below}
+      </View>
+    </View>
+  );
+}
+
+/** For a row that is a card of its own. */
+export const ROW_CARD = 'mx-2 mb-2 gap-0.5 rounded-lg bg-card px-3 py-2 active:opacity-70';
+
+/** For a row that is one slice of a card. */
+export function sliceClass(index: number, count: number): string {
+  const top = index === 0 ? 'rounded-t-lg' : 'border-t border-divider';
+  return `mx-2 min-h-control bg-card px-3 py-1.5 active:opacity-70 ${top} ${index === count - 1 ? 'rounded-b-lg' : ''}`;
+}
