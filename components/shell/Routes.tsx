@@ -6,6 +6,9 @@ import { usePalette } from '../ui/palette';
 import { CrashScreen } from './CrashScreen';
 import { Stack } from './Stack';
 
+/** From iOS 26 a swipe anywhere would go back, but on these it edits a row or reads a chart. */
+const WITH_SIDEWAYS_DRAG = ['search', 'entries', 'day', 'lows', 'meals'];
+
 /** A native modal would cover the snackbar and block dialogs on iOS, so a card slides up in its place. */
 function editorOptions(isMotionReduced: boolean): NativeStackNavigationOptions {
   return {
@@ -27,9 +30,11 @@ export function Routes(): ReactElement {
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="entry" options={editorOptions(isMotionReduced)} />
-        {/* From iOS 26 a swipe anywhere would go back, but here it edits a row. */}
-        <Stack.Screen name="search" options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="entries" options={{ fullScreenGestureEnabled: false }} />
+        {WITH_SIDEWAYS_DRAG.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
+        ))}
+        <Stack.Screen name="days" />
+        <Stack.Screen name="logbook" />
         <Stack.Screen name="sources" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
