@@ -8,11 +8,12 @@ import { useReview } from '@/lib/hooks/charts/review';
 import { showSources } from '@/lib/hooks/core/navigation';
 import { useCountVisit } from '@/lib/hooks/core/usage';
 import { ShareReport } from '../report/ShareReport';
-import { Button } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
+import { Pressable } from '../ui/Pressable';
 import { Header, Page } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
 import { EmptyPeriod } from './EmptyPeriod';
 import { Pane } from './Pane';
 import { PeriodBar } from './PeriodBar';
@@ -55,8 +56,16 @@ export function ChartsScreen(): ReactElement {
       <Header
         title={t('common.tabs.charts')}
         actions={
-          <View className="flex-row gap-1">
-            <Button look="quiet" label={t('common.sources')} maxScale={1.3} onPress={showSources} />
+          <View className="ml-auto flex-row">
+            <Pressable
+              role="button"
+              onPress={showSources}
+              className="min-h-tap justify-center px-1.5 active:opacity-70"
+            >
+              <Text size="small" bold tone="accent" maxScale={1.3}>
+                {t('common.sources')}
+              </Text>
+            </Pressable>
             <ShareReport />
           </View>
         }

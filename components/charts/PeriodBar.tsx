@@ -35,7 +35,8 @@ export function PeriodBar(): ReactElement {
         className="mx-auto min-h-tap shrink flex-row items-center gap-0.5 rounded-lg border border-edge bg-card px-2 py-0.5 active:opacity-60"
       >
         <Text testID="period-name" size="small" bold maxScale={1.5} className="shrink text-center">
-          {name}
+          {/* A long name breaks between its dates, not within one. */}
+          {name.replace(/(?<![–,]) (?!–)/g, '\u00a0')}
         </Text>
         <Icon name="caret-down" size={12} tone="ink" />
       </Pressable>

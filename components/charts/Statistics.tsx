@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Canvas } from '@/lib/domain/charts/drawing';
 import { type FigureName, type KeyFigure, type KeyFigures, rangeText } from '@/lib/domain/charts/figures';
+import { textWidth } from '@/lib/domain/charts/labels';
 import type { Review } from '@/lib/domain/charts/review';
 import { BLANK, readingCount } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
+import { GLUCOSE_RANGES } from '@/lib/domain/glucose';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -32,6 +34,11 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
   const [explained, setExplained] = useState<FigureName | null>(null);
   const { inRange, readings } = figures.figures;
   const isOneRow = width / fontSize >= ONE_ROW_EMS;
+  const hasRangeColumns = textWidth(GLUCOSE_RANGES.map(format.rangeName).join('  '), fontSize) <= width;
+  const footnote = joinWords(
+    [!!readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote],
+    '\n',
+  );
   const hint = t('charts.explainHint');
 
   return (
@@ -59,9 +66,9 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
         )}
         <RangeBar counts={review.statistics!.rangeCounts} className="mt-0.5 mb-1 h-[18px] w-full" />
         {figures.ranges.map((row) => (
-          <Text key={row.range} size="small" tone="muted" className={isOneRow ? '' : 'min-w-[47%]'}>
+          <Text key={row.range} size="small" tone="muted">
             {format.rangeName(row.range)}
-            {isOneRow ? '\n' : ' '}
+            {hasRangeColumns ? '\n' : ' '}
             <Text size="small" bold tone={row.range}>
               {format.share(row)}
             </Text>
@@ -79,7 +86,7 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
               aria-label={spoken(figure)}
               accessibilityHint={hint}
               onPress={() => setExplained(name)}
-              className={`min-h-tap min-w-tap active:opacity-60 ${isOneRow ? '' : 'w-[47%]'}`}
+              className={`min-h-tap min-w-tap active:opacity-60 ${isOneRow ? '' : 'max-w-full min-w-[47%]'}`}
             >
               <Text size="small" tone="muted">
                 {label}
@@ -102,9 +109,11 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
           );
         })}
       </View>
-      <Text size="small" tone="muted">
-        {joinWords([!!readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote], '. ')}
-      </Text>
+      {footnote !== '' && (
+        <Text size="small" tone="muted" className="-mt-1">
+          {footnote}
+        </Text>
+      )}
       {explained && (
         <Explanation name={explained} ranges={figures.ranges} onClose={() => setExplained(null)} />
       )}
@@ -116,7 +125,7 @@ export function Statistics({ review, figures, canvas }: Props): ReactElement {
   const { t } = canvas;
   const meter = [...review.dayKinds.values()].filter((kind) => kind === 'meter').length;
   return (
-    <Card className="gap-1.5 py-2">
+    <Card className="py-2">
       {review.other && (
         <>
           <SourceSwitch source={review.source} />

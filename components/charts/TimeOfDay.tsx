@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Canvas } from '@/lib/domain/charts/drawing';
 import type { PartFigures, Review } from '@/lib/domain/charts/review';
 import { BLANK, partHours, partName, readingCount, titleWithSource } from '@/lib/domain/charts/wording';
@@ -11,7 +12,7 @@ import { Text } from '../ui/Text';
 import { RangeBar } from './RangeBar';
 
 /** The widths of a row's texts, in ems, so that the bars line up. */
-const COLUMN_EMS = { name: 6.9, mean: 3, lows: 4.9 };
+const COLUMN_EMS = { name: 7.4, mean: 2.9, lows: 4.8 };
 /** With less width than this, in ems, the bar and the lows take a second line. */
 const ONE_LINE_EMS = 20;
 
@@ -23,7 +24,9 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
   const details = statistics
     ? [
         `${t('charts.figure.mean.label')} ${format.glucoseWithUnit(statistics.meanMgdl)}`,
-        t('charts.byPart.inRange', { share: format.share(shareOf(statistics.rangeCounts.inRange, statistics.count)) }),
+        t('charts.byPart.inRange', {
+          share: format.share(shareOf(statistics.rangeCounts.inRange, statistics.count)),
+        }),
         readingCount(canvas, statistics.count),
       ]
     : [t('charts.byPart.none')];
@@ -47,7 +50,12 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
         {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
       </Text>
       {statistics && <RangeBar counts={statistics.rangeCounts} className="h-[12px] min-w-[40px] flex-1" />}
-      <Text size="small" tone="muted" className="ml-auto text-right" style={{ minWidth: COLUMN_EMS.lows * fontSize }}>
+      <Text
+        size="small"
+        tone="muted"
+        className="ml-auto text-right"
+        style={{ minWidth: COLUMN_EMS.lows * fontSize }}
+      >
         {`${statistics || lowCount > 0 ? lows : ''}\u00a0›`}
       </Text>
     </Pressable>
@@ -56,10 +64,16 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
 
 export function TimeOfDay({ review, canvas }: { review: Review; canvas: Canvas }): ReactElement {
   return (
-    <Card testID="time-of-day" title={titleWithSource(canvas, canvas.t('charts.byPart.title'), review)} className="gap-0.5 py-2">
-      {review.parts.map((figures) => (
-        <PartRow key={figures.part} figures={figures} canvas={canvas} />
-      ))}
+    <Card
+      testID="time-of-day"
+      title={titleWithSource(canvas, canvas.t('charts.byPart.title'), review)}
+      className="pt-2 pb-1"
+    >
+      <View className="-mt-1 gap-0.5">
+        {review.parts.map((figures) => (
+          <PartRow key={figures.part} figures={figures} canvas={canvas} />
+        ))}
+      </View>
     </Card>
   );
 }

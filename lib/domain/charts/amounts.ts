@@ -88,7 +88,12 @@ export function averageText(wording: Wording, totals: DayTotals[], amount: Amoun
 }
 
 /** "Carbs 115 g". */
-export function totalText(wording: Wording, totals: DayTotals[], amount: Amount): string {
+export function totalText(
+  wording: Wording,
+  totals: DayTotals[],
+  amount: Amount,
+  name = amountName(wording, amount),
+): string {
   const total = sum(totals, (day) => amountIn(day, amount));
-  return `${amountName(wording, amount)} ${amountText(wording, amount, total)}`;
+  return `${name} ${amountText(wording, amount, total)}`;
 }

@@ -13,6 +13,9 @@ const ROUND_VALUES = { mgdl: [120, 300, 350, 500], mmol: [7, 18, 26] };
 /** The least distance from one of those to another label, in ems. */
 const ROUND_VALUE_GAP = 1.4;
 
+/** A few very high readings would otherwise squeeze the part of a chart that is read most. */
+export const CEILING_MGDL = 400;
+
 export interface Axis {
   shapes: Shape[];
   labels: Label[];
@@ -79,9 +82,13 @@ export function glucoseAxis(
   };
 }
 
-/** The label of an edge that also holds higher readings. */
-export function andAbove({ format }: Canvas, mgdl: number): string {
+function andAbove({ format }: Canvas, mgdl: number): string {
   return `${format.glucose(mgdl)}+`;
+}
+
+/** For an axis that stops at `CEILING_MGDL`, whose top label is wider when readings pass it. */
+export function cappedPlotBox(canvas: Canvas, maxMgdl: number): Box {
+  return plotBox(canvas, maxMgdl > CEILING_MGDL ? [andAbove(canvas, CEILING_MGDL)] : []);
 }
 
 /** A row of labels whose top is at `top`, each under a small tick. */

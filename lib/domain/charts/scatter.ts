@@ -1,16 +1,21 @@
 import { GLUCOSE_RANGES, type GlucoseRange, VALID_MGDL } from '../glucose';
-import type { ReadingSeries } from '../readings';
 import { DAY_MS, MINUTE_MS } from '../time';
 import type { Canvas, Shape } from './drawing';
 import { type Box, dot, marksByRange, type Scale, tenth } from './plot';
+import type { GlucoseFigures } from './review';
 
-/** The more readings, the finer and fainter their dots. */
-const DOT_LOOKS = [
-  { upTo: 40, cell: 1, stroke: 6, opacity: 0.9, lowOpacity: 1 },
-  { upTo: 150, cell: 1, stroke: 4, opacity: 0.75, lowOpacity: 1 },
-  { upTo: 600, cell: 1, stroke: 3, opacity: 0.5, lowOpacity: 1 },
-  { upTo: Infinity, cell: 4, stroke: 1.6, opacity: 0.25, lowOpacity: 0.6 },
-];
+/** The more readings, the finer their dots. A sensor's are only a faint texture behind the bands. */
+const DOT_LOOKS = {
+  meter: [
+    { upTo: 40, cell: 1, stroke: 6, opacity: 0.9, lowOpacity: 1 },
+    { upTo: 150, cell: 1, stroke: 4, opacity: 0.75, lowOpacity: 1 },
+    { upTo: Infinity, cell: 2, stroke: 3, opacity: 0.5, lowOpacity: 1 },
+  ],
+  sensor: [
+    { upTo: 600, cell: 1, stroke: 3, opacity: 0.35, lowOpacity: 0.8 },
+    { upTo: Infinity, cell: 4, stroke: 1.6, opacity: 0.25, lowOpacity: 0.6 },
+  ],
+};
 
 interface Place {
   range: GlucoseRange;
@@ -21,13 +26,9 @@ interface Place {
 }
 
 /** Readings by time of day, in one path per range. Those of a range that share a cell share a dot. */
-export function scatter(
-  { atMs, offsetMin, mgdl }: ReadingSeries,
-  { format }: Canvas,
-  box: Box,
-  y: Scale,
-): Shape[] {
-  const { cell, stroke, opacity, lowOpacity } = DOT_LOOKS.find(({ upTo }) => mgdl.length <= upTo)!;
+export function scatter({ series, source }: GlucoseFigures, { format }: Canvas, box: Box, y: Scale): Shape[] {
+  const { atMs, offsetMin, mgdl } = series;
+  const { cell, stroke, opacity, lowOpacity } = DOT_LOOKS[source].find(({ upTo }) => mgdl.length <= upTo)!;
   const columns = Math.ceil(box.width / cell);
   const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));
   const places = new Array<Place>(VALID_MGDL.max + 1);

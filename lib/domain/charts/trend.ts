@@ -3,7 +3,7 @@ import { isolate } from '../format';
 import type { GlucoseRange } from '../glucose';
 import { tagsIn } from '../note';
 import { type Day, dayOf } from '../time';
-import { footAxis, glucoseAxis, plotBox, rowHeight } from './axes';
+import { cappedPlotBox, CEILING_MGDL, footAxis, glucoseAxis, rowHeight } from './axes';
 import { type Canvas, type Chart, type KeyItem, type Label, SWATCH_PATHS } from './drawing';
 import { keptBetween, withoutOverlaps } from './labels';
 import { isSeveralDays } from './period';
@@ -69,7 +69,7 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
   const { t, format, width, fontSize } = canvas;
   const { lastDay } = daysCovered(span, review);
   const notes = review.notes.filter((note) => dayOf(note) <= lastDay && tagsIn(note.note).length > 0);
-  const plot = plotBox(canvas);
+  const plot = cappedPlotBox(canvas, Math.max(...days.map(({ max }) => max)));
   const box = { ...plot, top: plot.top + (notes.length > 0 ? rowHeight(canvas) + 2 : 0) };
   const bottom = box.top + box.height;
   const slots = slotsOf(box, span, lastDay);
@@ -82,7 +82,7 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
 
   const measured = points.flatMap(({ glucose, x, lastDay: day }) => (glucose ? { ...glucose, x, day } : []));
   const [lowest = 0, highest = 0] = extent(measured.flatMap(({ min, max }) => [min, max]));
-  const { y, ...axis } = glucoseAxis(canvas, box, lowest, highest);
+  const { y, ...axis } = glucoseAxis(canvas, box, lowest, highest, CEILING_MGDL);
   const foot = footAxis(canvas, bottom + LOW_ROW, slotTicks(canvas, slots));
   const thickness = tenth(Math.min(8, slots.width * 0.6));
 
@@ -116,7 +116,12 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
       { text: medianName, shape: { path: SWATCH_PATHS.dot, ink: 'inRange', stroke: 8 } },
       { text: spanName, shape: { path: 'M8 3v6', ...SPAN, stroke: 6 } },
       ...(withLow.length > 0
-        ? [{ text: t(`charts.trend.${unit}.hadLow`), shape: { path: downTriangle(8, 2, 9), ink: 'low' } } as const]
+        ? [
+            {
+              text: t(`charts.trend.${unit}.hadLow`),
+              shape: { path: downTriangle(8, 2, 9), ink: 'low' },
+            } as const,
+          ]
         : []),
       ...(notes.length > 0 ? [noteKey] : []),
     ],

@@ -1,6 +1,6 @@
 import { greatest, least } from 'd3-array';
 import { RANGE_LIMITS_MGDL } from '../glucose';
-import { andAbove, footAxis, glucoseAxis, hourLabels, plotBox } from './axes';
+import { cappedPlotBox, CEILING_MGDL, footAxis, glucoseAxis, hourLabels } from './axes';
 import { type Canvas, type Chart, type KeyItem, type Shape, SWATCH_PATHS } from './drawing';
 import { across, type Scale, tenth } from './plot';
 import type { Review } from './review';
@@ -10,9 +10,7 @@ import { BLANK, glucoseSpan, readingCount, titleWithSource } from './wording';
 
 const MIN_BIN_READINGS = 2;
 /** Fewer hours in a row would make only a shard of a band, so each gets a box and whiskers. */
-const MIN_BAND_HOURS = 3;
-/** A few very high readings would otherwise squeeze the part of the chart that is read most. */
-const CEILING_MGDL = 400;
+const MIN_BAND_HOURS = 5;
 const OUTER = { ink: 'median', opacity: 0.14 } as const;
 const INNER = { ink: 'median', opacity: 0.28 } as const;
 const BOTH = { ink: 'median', opacity: 0.38 } as const;
@@ -94,10 +92,10 @@ function summaryOf(bins: HourSpread[], count: number, canvas: Canvas): string {
 
 /** Every reading on one 24-hour axis, with the hourly median and spread. Null without readings. */
 export function typicalDayChart(review: Review, canvas: Canvas): Chart | null {
-  const { series, statistics, hours } = review;
+  const { statistics, hours } = review;
   if (!statistics) return null;
   const { t, format, width, fontSize } = canvas;
-  const box = plotBox(canvas, statistics.maxMgdl > CEILING_MGDL ? [andAbove(canvas, CEILING_MGDL)] : []);
+  const box = cappedPlotBox(canvas, statistics.maxMgdl);
   const x = across(box, 0, 24);
   const axis = glucoseAxis(canvas, box, statistics.minMgdl, statistics.maxMgdl, CEILING_MGDL);
   const ticks = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ x: x(hour), text }));
@@ -106,7 +104,7 @@ export function typicalDayChart(review: Review, canvas: Canvas): Chart | null {
   const long = runs.filter((run) => run.length >= MIN_BAND_HOURS);
   const lone = runs.filter((run) => run.length < MIN_BAND_HOURS).flat();
   const [band, boxes] = [bands(long, x, axis.y), whiskers(lone, x, axis.y)];
-  const dots = scatter(series, canvas, box, axis.y);
+  const dots = scatter(review, canvas, box, axis.y);
   const spread = [band.outer, band.inner, boxes.inner];
   // The bands hide the in-range strip, so its edges are drawn again over them.
   const edges = [RANGE_LIMITS_MGDL.low, RANGE_LIMITS_MGDL.high].map(
