@@ -10,14 +10,37 @@ export const dayNumber = (date) => Date.parse(date) / 86_400_000;
 export const reading = (time, glucoseMgdl, values) => valuesAt(time, { glucoseMgdl, ...values });
 export const hoursAgo = (hours) => Date.parse(NOW) - hours * 3_600_000;
 
-/** What Charts would show of these entries: the last `length` days, or those up to the date `last`. */
-export async function reviewOf(entries, { length = 7, last, unit = 'mgdl' } = {}) {
-  const diary = await openTestDiary({ medications: MEDICATIONS });
+/** Readings at even steps from an ISO time, all at its offset. */
+export function everyMinutes(minutes, start, values) {
+  const first = valuesAt(start);
+  return values.map((glucoseMgdl, index) => ({
+    ...first,
+    glucoseMgdl,
+    atMs: first.atMs + Math.round(index * minutes * 60_000),
+  }));
+}
+
+/** What Charts would show of these entries and `imported` ones: the last `length` days, or those up to `last`. */
+export async function reviewOf(
+  entries,
+  { length = 7, last, days, unit = 'mgdl', imported = [], fill, now, zone } = {},
+) {
+  const diary = await openTestDiary({ medications: MEDICATIONS, now, zone });
   await addEntries(diary, entries);
-  const span = spanOf({ length, lastDay: last ? dayNumber(last) : null }, momentNow(diary.clock));
+  await addEntries(diary, imported, 'csv');
+  await fill?.(diary);
+  const span = spanOf({ length, lastDay: last ? dayNumber(last) : null, days }, momentNow(diary.clock));
   return readReview(diary.sql, span, unit);
 }
 
 export function testCanvas({ width = 330, fontSize = 14, ...conventions } = {}) {
   return { ...testFormat(conventions), width, fontSize, plotHeight: 180 };
+}
+
+/** The same figures, with room for the last digits of a sum. It takes the test runner's `expect`. */
+export function nearly(expect, value) {
+  if (typeof value === 'number') return expect.closeTo(value, 7);
+  if (Array.isArray(value)) return value.map((part) => nearly(expect, part));
+  if (value === null || typeof value !== 'object') return value;
+  return Object.fromEntries(Object.entries(value).map(([key, part]) => [key, nearly(expect, part)]));
 }

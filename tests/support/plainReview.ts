@@ -1,9 +1,21 @@
 // The rules for Charts, worked out the slow and obvious way from timestamps as text. It imports nothing of the app's.
+// A row is { time, mgdl, carbs, rapid, basal, context, isImported }, with null where a value is absent.
 
 const total = (values) => values.reduce((sum, value) => sum + value, 0);
 const dateOf = ({ time }) => time.slice(0, 10);
 const hourOf = ({ time }) => Number(time.slice(11, 13));
 const distinct = (values) => [...new Set(values)].sort((a, b) => (a < b ? -1 : 1));
+const minutesBetween = (a, b) => Math.abs(Date.parse(a.time) - Date.parse(b.time)) / 60_000;
+const dayOf = (date) => Date.parse(date) / 86_400_000;
+const dateAfter = (date, days) => new Date((dayOf(date) + days) * 86_400_000).toISOString().slice(0, 10);
+const on = (date, rows) => rows.filter((row) => dateOf(row) === date);
+
+const PARTS = ['night', 'morning', 'midday', 'evening', 'bedtime'];
+function partOf(row) {
+  const hour = hourOf(row);
+  if (hour < 6) return row.context === 'fasting' ? 'morning' : 'night';
+  return hour < 11 ? 'morning' : hour < 16 ? 'midday' : hour < 21 ? 'evening' : 'bedtime';
+}
 
 function spread(readings) {
   const sorted = readings.map(({ mgdl }) => mgdl).sort((a, b) => a - b);
@@ -16,7 +28,7 @@ function spread(readings) {
   return { count: sorted.length, min, p5, p25, median, p75, p95, max };
 }
 
-function statistics(readings) {
+function valueStatistics(readings) {
   if (readings.length === 0) return null;
   const values = readings.map(({ mgdl }) => mgdl);
   const count = values.length;
@@ -24,8 +36,6 @@ function statistics(readings) {
   const sdMgdl =
     count < 2 ? null : Math.sqrt(total(values.map((value) => (value - meanMgdl) ** 2)) / (count - 1));
   const between = (from, to) => values.filter((value) => value >= from && value <= to).length;
-  const continuesLow = (now, before) =>
-    before?.mgdl < 70 && Date.parse(now.time) - Date.parse(before.time) <= 15 * 60_000;
   return {
     count,
     meanMgdl,
@@ -40,34 +50,119 @@ function statistics(readings) {
       high: between(181, 250),
       veryHigh: between(251, 600),
     },
-    lowEpisodes: readings.filter((now, index) => now.mgdl < 70 && !continuesLow(now, readings[index - 1]))
-      .length,
-    daysWithReadings: distinct(readings.map(dateOf)).length,
   };
 }
 
-/** `rows` are { time, mgdl, carbs, rapid, basal }, null where absent. The dates are as in 2027-01-31. */
-export function plainReview(rows, firstDate, lastDate) {
-  const within = rows
-    .filter((row) => dateOf(row) >= firstDate && dateOf(row) <= lastDate)
-    .sort((a, b) => Date.parse(a.time) - Date.parse(b.time));
-  const readings = within.filter(({ mgdl }) => mgdl !== null);
-  const amounts = within.filter(({ carbs, rapid, basal }) => (carbs ?? rapid ?? basal) !== null);
-  const on = (date, some) => some.filter((row) => dateOf(row) === date);
+function statistics(readings) {
+  const figures = valueStatistics(readings);
+  return figures && { ...figures, daysWithReadings: distinct(readings.map(dateOf)).length };
+}
+
+/** Every reading in time order, with the kind of its day and whether it is a sensor's. */
+export function plainReadings(rows) {
+  const readings = rows
+    .filter(({ mgdl }) => mgdl !== null)
+    .sort((a, b) => Date.parse(a.time) - Date.parse(b.time))
+    .map((row, index, all) => ({
+      ...row,
+      isBare: !!row.isImported && (row.context ?? row.carbs ?? row.rapid ?? row.basal ?? null) === null,
+      hasNeighbour: [all[index - 1], all[index + 1]].some(
+        (other) => other && minutesBetween(row, other) <= 20,
+      ),
+    }));
+  const kindOf = (own) => {
+    const bare = own.filter(({ isBare }) => isBare).length;
+    if (bare > 24) return 'sensor';
+    return bare > 0 && own.every(({ hasNeighbour }) => hasNeighbour) ? 'sensorPart' : 'meter';
+  };
+  const kinds = Object.fromEntries(
+    distinct(readings.map(dateOf)).map((date) => [date, kindOf(on(date, readings))]),
+  );
+  return readings.map((row) => ({
+    ...row,
+    kind: kinds[dateOf(row)],
+    isSensor: row.isBare && kinds[dateOf(row)] !== 'meter',
+  }));
+}
+
+/** Each low of the whole diary, as the list of its readings. */
+export function plainLows(readings) {
+  const lows = [];
+  for (const [index, now] of readings.entries()) {
+    if (now.mgdl >= 70) continue;
+    const before = readings[index - 1];
+    const goesOn =
+      before?.mgdl < 70 && minutesBetween(now, before) <= (now.isSensor && before.isSensor ? 20 : 15);
+    if (goesOn) lows.at(-1).push(now);
+    else lows.push([now]);
+  }
+  return lows;
+}
+
+/** The readings behind each source's figures, the source with more days first. */
+function bySource(readings) {
+  const kinds = distinct(readings.map(dateOf)).map(
+    (date) => readings.find((row) => dateOf(row) === date).kind,
+  );
+  const meterDays = kinds.filter((kind) => kind === 'meter').length;
+  const [first, second] = meterDays > kinds.length - meterDays ? ['meter', 'sensor'] : ['sensor', 'meter'];
+  if (!kinds.includes('sensor') || meterDays < kinds.length / 5) return { [first]: readings };
+  const from = (source) => readings.filter(({ isSensor }) => isSensor === (source === 'sensor'));
+  return { [first]: from(first), [second]: from(second) };
+}
+
+/**
+ * The dates are as in 2027-01-31. `days` is weekdays or weekends, and `until` is the end of today, for a period
+ * that ends today.
+ */
+export function plainReview(rows, firstDate, lastDate, { days = 'all', until } = {}) {
+  const isAllowed = (row) =>
+    days === 'all' || [0, 6].includes(new Date(dateOf(row)).getUTCDay()) === (days === 'weekends');
+  const isBeforeEnd = (row) => (until ? Date.parse(row.time) < Date.parse(until) : dateOf(row) <= lastDate);
+  const isWithin = (row) => dateOf(row) >= firstDate && isBeforeEnd(row) && isAllowed(row);
+  const earlierFirst = dateAfter(firstDate, dayOf(firstDate) - dayOf(lastDate) - 1);
+  const isEarlier = (row) => dateOf(row) >= earlierFirst && dateOf(row) < firstDate && isAllowed(row);
+
+  const all = plainReadings(rows);
+  const readings = all.filter(isWithin);
+  const lows = plainLows(all).filter(([first]) => isWithin(first));
+  const earlier = bySource(all.filter(isEarlier));
+  const [main, other = null] = Object.entries(bySource(readings)).map(([source, own]) => {
+    const [now, was] = [statistics(own), statistics(earlier[source] ?? [])];
+    return {
+      source,
+      statistics: now,
+      previous: now && was?.count >= 3 && was.daysWithReadings >= now.daysWithReadings / 2 ? was : null,
+      hours: distinct(own.map(hourOf)).map((hour) => ({
+        hour,
+        ...spread(own.filter((row) => hourOf(row) === hour)),
+      })),
+      parts: PARTS.map((part) => ({
+        part,
+        statistics: valueStatistics(own.filter((row) => partOf(row) === part)),
+        lowCount: lows.filter(([first]) => partOf(first) === part).length,
+      })),
+    };
+  });
+
+  const amounts = rows.filter((row) => isWithin(row) && (row.carbs ?? row.rapid ?? row.basal) !== null);
   const dayTotal = (date, name) => {
     const values = on(date, amounts).flatMap((row) => row[name] ?? []);
     return values.length > 0 ? total(values) : null;
   };
-  const day = (date) => Date.parse(date) / 86_400_000;
   return {
-    statistics: statistics(readings),
-    hours: distinct(readings.map(hourOf)).map((hour) => ({
-      hour,
-      ...spread(readings.filter((row) => hourOf(row) === hour)),
+    ...main,
+    other,
+    lows: lows.map((low) => ({
+      day: dayOf(dateOf(low[0])),
+      part: partOf(low[0]),
+      start: { atMs: Date.parse(low[0].time) },
+      end: { atMs: Date.parse(low.at(-1).time) },
+      lowest: { mgdl: Math.min(...low.map(({ mgdl }) => mgdl)) },
     })),
-    days: distinct(readings.map(dateOf)).map((date) => ({ day: day(date), ...spread(on(date, readings)) })),
+    days: distinct(readings.map(dateOf)).map((date) => ({ day: dayOf(date), ...spread(on(date, readings)) })),
     totals: distinct(amounts.map(dateOf)).map((date) => ({
-      day: day(date),
+      day: dayOf(date),
       carbsGrams: dayTotal(date, 'carbs'),
       rapidUnits: dayTotal(date, 'rapid'),
       basalUnits: dayTotal(date, 'basal'),
