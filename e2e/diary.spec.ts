@@ -1,5 +1,6 @@
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
-import { button, field, openApp, radio } from './support/app';
+import { button, field, openApp, radio, setTextScale } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { pressKeys, saveAndClose } from './support/editor';
 import { entryRow, swipe, textsInView } from './support/list';
@@ -202,7 +203,7 @@ test('as a day passes with the screen open, the age, the strip and the groups mo
 test('an entry from Auckland keeps its day and time in Berlin', async ({ page }) => {
   const entry = valuesAt('2026-06-10T07:00:00+12:00', { glucoseMgdl: 101 });
   await openApp(page, { ...seeded(entry), now: '2026-06-14T12:00:00+02:00' });
-  await expect.poll(() => textsInView(page)).toEqual(['Wed 10 Jun', '07:00, 101 mg/dL, In range']);
+  await expect.poll(() => textsInView(page)).toEqual(['Wed 10 Jun', '07:00 UTC+12, 101 mg/dL, In range']);
 });
 
 test('the hour that a clock change repeats is listed in the order it was lived', async ({ page }) => {
@@ -235,3 +236,88 @@ for (const [part, index] of [
     await expect(page.getByText(EMPTY)).toHaveCount(0);
   });
 }
+
+test('what a clock set a year ahead saved is listed and marked, and the hero shows the real low', async ({
+  page,
+}) => {
+  const ahead = valuesAt('2028-01-06T12:20:00+01:00', {
+    glucoseMgdl: 250,
+    insulinUnits: 8,
+    medicationId: RAPID.id,
+  });
+  await openApp(page, seeded(ahead, today('12:25', { glucoseMgdl: 48 })));
+  await expect(hero(page)).toHaveAccessibleName(/48\smg\/dL, Very low, 4 min ago.*Follow your plan/);
+  await expect(page.getByTestId('last-doses')).toHaveCount(0);
+  await expect(entryRow(page, '250')).toContainText('Ahead of the clock');
+});
+
+test.describe('in Honolulu', () => {
+  test.use({ timezoneId: 'Pacific/Honolulu' });
+
+  test('what Tokyo dated tomorrow is under the one Today, with its date and offset', async ({ page }) => {
+    const entries = [
+      valuesAt('2027-01-06T20:00:00+09:00', { glucoseMgdl: 100, note: 'trip' }),
+      valuesAt('2027-01-07T08:00:00+09:00', { insulinUnits: 4, medicationId: RAPID.id, note: 'trip' }),
+      valuesAt('2027-01-06T21:00:00-10:00', { glucoseMgdl: 140, note: 'trip' }),
+    ];
+    await openApp(page, {
+      ...seeded(...entries),
+      now: '2027-01-06T22:00:00-10:00',
+      zone: 'Pacific/Honolulu',
+    });
+    await expect
+      .poll(() => textsInView(page))
+      .toEqual([
+        'Today',
+        '21:00, 140 mg/dL, In range, trip',
+        '08:00 UTC+9, Thu 7 Jan, Fiasp 4 units, trip',
+        '20:00 UTC+9, 100 mg/dL, In range, trip',
+      ]);
+    await expect(page.getByTestId('today')).toContainText('4Rapid');
+    await button(page, 'Search').click();
+    await field(page, 'Search notes').fill('trip');
+    await expect(page.getByTestId('results').getByRole('heading')).toHaveText(['Today']);
+  });
+});
+
+test('a change over hours gives its time and no arrow, and an old reading its date', async ({ page }) => {
+  const old = [
+    valuesAt('1990-11-08T21:00:00+01:00', { glucoseMgdl: 274 }),
+    valuesAt('1990-11-09T08:00:00+01:00', { glucoseMgdl: 56 }),
+  ];
+  await openApp(page, { ...seeded(...old), settings: { glucoseUnit: 'mmol' } });
+  await expect(hero(page)).toHaveText('Not recent · 9 Nov 1990Low3.1mmol/L−12.1 in 11 h');
+});
+
+test('a diary note is listed among the entries, opens, and is deleted with Undo', async ({ page }) => {
+  await openApp(page, {
+    async fill(diary) {
+      await addEntries(diary, MORNING);
+      await putDiaryNote(diary.sql, 'fever', today('08:00', { note: 'Fever #sick' }), 0);
+    },
+  });
+  await expect.poll(async () => (await textsInView(page))[2]).toBe('08:00, Diary note, Fever #sick');
+  await swipe(page, entryRow(page, 'Fever'), -200);
+  await expect(page.getByText('Diary note at 08:00 deleted')).toBeVisible();
+  await expect(entryRow(page, 'Fever')).toBeHidden();
+  await button(page, 'Undo').click();
+  await entryRow(page, 'Fever').click();
+  await expect(field(page, 'Note')).toHaveValue('Fever #sick');
+});
+
+test('at 175% text an entry is on the first screen, and figures with nothing logged take no room', async ({
+  page,
+}) => {
+  await setTextScale(page, 1.75);
+  const basal = valuesAt('2027-01-05T22:00:00+01:00', { insulinUnits: 14, medicationId: BASAL.id });
+  await openApp(page, seeded(basal, ...MORNING, today('12:17', { glucoseMgdl: 142, context: 'beforeMeal' })));
+  await expect(entryRow(page, '12:17').getByText('142')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('today')).not.toContainText('Basal');
+});
+
+test('the empty Diary offers a restore and an import, until it has an entry', async ({ page }) => {
+  await openApp(page);
+  for (const name of ['Restore a backup', 'Import CSV']) await expect(button(page, name)).toBeVisible();
+  await logReading(page, '99', 'Other');
+  await expect(button(page, 'Import CSV')).toBeHidden();
+});

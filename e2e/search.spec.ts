@@ -1,4 +1,3 @@
-import { dayOf } from '@/lib/domain/time';
 import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries, RAPID, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
@@ -58,27 +57,70 @@ test('a meal shows its highest and lowest but not its dose, and a search for ins
   await expect(page.getByTestId('meal-trace')).toHaveCount(0);
 });
 
-test('a result leads to its day in the Diary, time after time, and to its timeline', async ({ page }) => {
-  await openApp(page, {
-    fill: (diary) => fillDiary(diary, { count: 400 }).then(() => addEntries(diary, ENTRIES)),
-  });
-  for (let time = 0; time < 2; time++) {
-    await searchFor(page, 'cafe run');
-    await expect(count(page)).toHaveText('1 entry');
-    await button(page, 'Day, 1 Dec 2026').click();
-    await expect.poll(async () => (await textsInView(page))[0]).toBe('Tue 1 Dec 2026');
-    await scrollTo(page, 'Fri 20 Nov 2026');
+test('a result leads to its day, its timeline and Meals, and Back finds the search as it was', async ({
+  page,
+}) => {
+  await openApp(page, { fill: (diary) => fillDiary(diary, { count: 400 }) });
+  await searchFor(page, 'porridge');
+  await filter(page, 'With carbs').click();
+  await expect(count(page)).toBeVisible();
+  await button(page, 'Meals together').click();
+  await expect(page).toHaveURL('/meals?text=porridge');
+  await page.goBack();
+
+  await results(page).evaluate((list) => (list.scrollTop = 500));
+  const day = button(page, 'Day, 1 Jan 2027');
+  await day.evaluate((link) => link.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(500);
+  const { y } = await day.boundingBox();
+  async function expectAsItWas() {
+    await expect(field(page, 'Search notes')).toHaveValue('porridge');
+    await expect(filter(page, 'With carbs')).toBeChecked();
+    await expect.poll(async () => (await day.boundingBox())?.y).toBeCloseTo(y, -1);
   }
-  await searchFor(page, 'cafe run');
-  await expect(count(page)).toHaveText('1 entry');
-  await button(page, 'Timeline, 1 Dec 2026').click();
-  await expect(page.getByRole('heading', { name: 'Charts' })).toBeVisible();
-  await expect(
-    page
-      .getByText(/\b1 Dec/)
-      .filter({ visible: true })
-      .first(),
-  ).toBeVisible();
+
+  await day.click();
+  await expect.poll(async () => (await textsInView(page))[0]).toBe('Fri 1 Jan');
+  await scrollTo(page, 'Fri 25 Dec 2026');
+  await button(page, 'Back').click();
+  await expectAsItWas();
+  await button(page, 'Timeline, 1 Jan 2027').click();
+  await expect(page).toHaveURL(/\/day\?/);
+  await page.goBack();
+  await expectAsItWas();
+});
+
+test('in the sensor diary, "lasagne" with insulin finds the three meals and their doses', async ({
+  page,
+}) => {
+  test.skip(!hasPublicData);
+  await openApp(page, {
+    now: '2024-02-20T14:00:00Z',
+    fill: (diary) => importPublicDiary(diary, 't1d-sensor.csv'),
+  });
+  await searchFor(page, 'lasagne');
+  await filter(page, 'With insulin').click();
+  await expect(page.getByTestId('meal-dose')).toHaveCount(4);
+  await expect(count(page)).toHaveText('3 entries');
+});
+
+test('a typed tag finds itself alone, and offers the longer ones', async ({ page }) => {
+  const hut = at('22T19:00', { carbsGrams: 100, note: '#pizzahut' });
+  await openApp(page, { fill: (diary) => addEntries(diary, [...ENTRIES, hut]) });
+  await searchFor(page, '#pizza');
+  await expect(results(page).getByTestId('entry')).toHaveText([/with friends/]);
+  await filter(page, '#pizzahut').click();
+  await expect(results(page).getByTestId('entry')).toHaveText([/#pizzahut/]);
+  await expect(field(page, 'Search notes')).toHaveValue('');
+});
+
+test('a filter that is on stays in view when the others scroll', async ({ page }) => {
+  await openApp(page, { ...PIZZA_NIGHT, path: '/search' });
+  for (const name of ['Other', 'Lows', 'With a note']) await filter(page, name).click();
+  await filter(page, 'Bedtime').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  for (const name of ['Other', 'Lows', 'With a note'])
+    await expect(filter(page, name)).toBeInViewport({ ratio: 1 });
 });
 
 test('filters combine with each other and with the text', async ({ page }) => {
@@ -100,11 +142,21 @@ test('filters combine with each other and with the text', async ({ page }) => {
   await expect(page.getByText('Nothing found')).toBeVisible();
 });
 
-test('the lows of a period open with that period as a filter that can be taken off', async ({ page }) => {
-  const day = dayOf(ENTRIES[1]);
-  await openApp(page, { ...PIZZA_NIGHT, path: `/search?filter=lows&firstDay=${day - 6}&lastDay=${day}` });
+test('a period lists its entries under headers that stick, narrows a search, and can be taken off', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openApp(page, { ...PIZZA_NIGHT, path: '/search' });
+  for (const name of ['Period', 'Last month']) await button(page, name).click();
+  await expect(count(page)).toHaveText('7 entries');
+  await results(page).evaluate((list) => (list.scrollTop = 260));
+  await expect(page.getByTestId('stuck-day').last()).toContainText('Sun 20 Dec 2026');
+
+  await filter(page, 'Lows').click();
+  await button(page, 'Period').click();
+  for (const name of [/^Sun 20 Dec/, /^Mon 14 Dec/]) await page.getByRole('button', { name }).click();
   await expect(count(page)).toHaveText('1 entry');
-  await filter(page, '14 Dec – 20 Dec 2026').click();
+  await page.getByRole('checkbox', { name: /^14.*20 Dec/ }).click();
   await expect(count(page)).toHaveText('3 entries');
 });
 
@@ -154,12 +206,12 @@ test('filters that change while the list is resized and scrolled never crash it'
   await page.evaluate(async () => {
     const frame = () => new Promise(requestAnimationFrame);
     for (let turn = 0; turn < 120; turn++) {
-      const list = document.querySelector('[data-testid=results]');
-      if (!list) return;
-      const [lows, , carbs, , note] = document.querySelectorAll('[role=checkbox]');
+      const [lows, carbs, note] = ['Lows', 'With carbs', 'With a note'].map((name) =>
+        document.querySelector(`[role=checkbox][aria-label="${name}"]`),
+      );
       if (turn % 3 === 0) [carbs, carbs, lows, carbs, lows, carbs, note][turn % 7].click();
       document.querySelector('[role=main]').style.marginRight = `${(turn % 4) * 5}px`;
-      list.scrollTop += 60;
+      document.querySelector('[data-testid=results]')?.scrollBy(0, 60);
       await frame();
     }
   });

@@ -1,8 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { joinWords } from '@/lib/domain/diary/words';
 import type { Day } from '@/lib/domain/time';
-import { useToday } from '@/lib/hooks/core/now';
+import { showTimeline } from '@/lib/hooks/review/navigation';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
 
@@ -33,27 +36,45 @@ export function DayList<Listed extends Item>(
   );
 }
 
-interface HeaderProps {
-  day: Day;
-  /** The copy that sticks to the top, which a screen reader should not meet twice. */
-  isStuck?: boolean;
-  children: ReactNode;
+export function DayName({ children }: { children: string }): ReactElement {
+  return (
+    <Text heading={2} size="small" bold tone="muted" maxScale={1.5} className="tracking-[0.6px] uppercase">
+      {children}
+    </Text>
+  );
 }
 
-export function DayHeader({ day, isStuck, children }: HeaderProps): ReactElement {
-  const { format } = useRowTools();
-  const today = useToday();
+interface HeaderProps {
+  day: Day;
+  /** The copy that sticks to the top, which a screen reader or a keyboard should not meet twice. */
+  isStuck?: boolean;
+  totals?: string;
+}
+
+/** It opens the day's timeline. */
+export function DayHeader({ day, isStuck, totals = '' }: HeaderProps): ReactElement {
+  const { t, format, today } = useRowTools();
+  const name = format.dayName(day, today);
   return (
-    <View
+    <Pressable
+      role="button"
+      aria-label={joinWords([name, totals, t('diary.timeline')], ', ')}
       aria-hidden={isStuck}
+      tabIndex={isStuck ? -1 : undefined}
       testID={isStuck ? 'stuck-day' : 'day'}
-      className="min-h-[36px] flex-row flex-wrap content-center items-center justify-between gap-x-2 bg-page px-3 py-0.5"
+      onPress={() => showTimeline(day)}
+      className="min-h-tap flex-row flex-wrap content-center items-center justify-between gap-x-2 bg-page py-0.5 pr-[36px] pl-3 active:bg-well"
     >
-      <Text heading={2} size="small" bold tone="muted" maxScale={1.5} className="tracking-[0.6px] uppercase">
-        {format.dayName(day, today)}
-      </Text>
-      {children}
-    </View>
+      <DayName>{name}</DayName>
+      {totals !== '' && (
+        <Text size="small" tone="muted" maxScale={1.5}>
+          {totals}
+        </Text>
+      )}
+      <View className="absolute inset-y-0 right-[15px] justify-center">
+        <Icon name="chevron-forward" size={16} />
+      </View>
+    </Pressable>
   );
 }
 

@@ -4,6 +4,9 @@ import type { ListItem } from '@/lib/domain/diary/items';
 import { dayWords } from '@/lib/domain/diary/words';
 import type { Day } from '@/lib/domain/time';
 import { useSummary } from '@/lib/hooks/diary/summary';
+import { BackupCard } from '../backup/BackupCard';
+import { RestoreBackupButton } from '../backup/RestoreBackupButton';
+import { ImportCsvButton } from '../csv/ImportCsvButton';
 import { RecheckOffer } from '../reminders/RecheckOffer';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -16,25 +19,30 @@ import { TodayStrip } from './TodayStrip';
 
 export function DiaryTop(): ReactElement {
   return (
-    <Loaded query={useSummary()}>
-      {({ latest, last24Hours, today }) => (
-        <>
-          <Hero readings={latest} series={last24Hours} />
-          <RecheckOffer />
-          <TodayStrip today={today} />
-        </>
-      )}
-    </Loaded>
+    <>
+      <Loaded query={useSummary()}>
+        {({ latest, last24Hours, today }) => (
+          <>
+            <Hero readings={latest} series={last24Hours} />
+            <RecheckOffer />
+            <TodayStrip today={today} />
+          </>
+        )}
+      </Loaded>
+      <BackupCard />
+    </>
   );
 }
 
 interface Props {
   item: ListItem;
-  isStuck: boolean;
+  isStuck?: boolean;
+  /** The list holds one part of a day. */
+  isPart?: boolean;
   onToggleSensor(day: Day): void;
 }
 
-export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElement {
+export function DiaryItem({ item, isStuck, isPart, onToggleSensor }: Props): ReactElement {
   const tools = useRowTools();
   switch (item.kind) {
     case 'summary':
@@ -45,25 +53,40 @@ export function DiaryItem({ item, isStuck, onToggleSensor }: Props): ReactElemen
       );
     case 'day':
       return (
-        <DayHeader day={item.day} isStuck={isStuck}>
-          <Text size="small" tone="muted" maxScale={1.5}>
-            {item.totals && dayWords(item.totals, tools)}
+        <DayHeader
+          day={item.day}
+          isStuck={isStuck}
+          totals={item.totals ? dayWords(item.totals, tools) : ''}
+        />
+      );
+    case 'emptyDiary':
+      return (
+        <View className="gap-2 px-2 pt-2">
+          <Text tone="muted" className="text-center">
+            {tools.t('diary.bringDiary')}
           </Text>
-        </DayHeader>
+          <RestoreBackupButton />
+          <ImportCsvButton />
+        </View>
       );
     case 'entry':
       return <EntryRow entry={item.entry} isFirst={item.isFirst} isLast={item.isLast} />;
     case 'sensor':
       return (
         <CardRow isFirst={item.isFirst} isLast={!item.isOpen}>
-          <SensorRow series={item.series} isOpen={item.isOpen} onPress={() => onToggleSensor(item.day)} />
+          <SensorRow
+            day={item.day}
+            sensor={item.sensor}
+            isOpen={item.isOpen}
+            onToggle={() => onToggleSensor(item.day)}
+          />
         </CardRow>
       );
     case 'nothing':
       return (
         <CardRow isFirst isLast>
           <Text tone="muted" className="p-3">
-            {tools.t('diary.nothingThatDay')}
+            {tools.t(isPart ? 'diary.nothingThatPart' : 'diary.nothingThatDay')}
           </Text>
         </CardRow>
       );

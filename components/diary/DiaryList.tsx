@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { listedDay } from '@/lib/domain/diary/day';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { firstPage, nextPage } from '@/lib/domain/diary/paging';
-import { type Day, dayOf } from '@/lib/domain/time';
-import { useToday } from '@/lib/hooks/core/now';
+import type { Day } from '@/lib/domain/time';
 import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
-import { useDiaryPage } from '@/lib/hooks/diary/pages';
+import { useDiaryPage, useTodaySpan } from '@/lib/hooks/diary/pages';
 import type { SavedRow } from '@/lib/hooks/diary/saved';
 import { useSummary } from '@/lib/hooks/diary/summary';
 import { LoadFailed, Loading } from '../ui/Loaded';
@@ -14,8 +14,8 @@ import { DayList } from './DayList';
 import { DiaryItem, DiaryTop } from './DiaryItem';
 
 /** The floating button covers this much of the list's foot, and a stuck header this much of its top. */
-const COVERED = { foot: 80, top: 36 };
-const CONTENT = { paddingBottom: COVERED.foot + 16 };
+const COVERED = { foot: 80, top: 44 };
+export const CLEAR_OF_BUTTON = { paddingBottom: COVERED.foot + 16 };
 
 /** After new items arrive, the list corrects its scroll position. Until then it misreports what is on screen. */
 const SETTLE_MS = 120;
@@ -45,13 +45,15 @@ export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }
   const list = useRef<FlashListRef<ListItem>>(null);
   const [request, setRequest] = useState(() => firstPage(startDay));
   const [openDays, setOpenDays] = useState<Day[]>([]);
-  const today = useToday();
+  const todaySpan = useTodaySpan();
+  const today = todaySpan.lastDay;
   const summary = useSummary();
   // The list waits for its top, which would otherwise be measured twice and push the rows down.
   const isTopLoading = [summary, useLastDoses()].some(({ isPending, isFetched }) => isPending && !isFetched);
   const pageQuery = useDiaryPage(request, openDays);
   const { data: page, isPlaceholderData, error, refetch } = pageQuery;
-  const items = page ? listItems(page, startDay) : [];
+  // A day to come is never listed as empty: its entries may be under today.
+  const items = page ? listItems(page, startDay !== null && startDay > today ? null : startDay) : [];
 
   function toggleSensor(day: Day): void {
     setOpenDays((open) => (open.includes(day) ? open.filter((other) => other !== day) : [...open, day]));
@@ -71,7 +73,7 @@ export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }
     if (!list.current || pageQuery.isFetching || summary.isFetching) return;
     // A new reading is shown by the hero, which says what to do after a low.
     const isHero = row.isNew && row.id === summary.data?.latest[0]?.id;
-    const day = isHero ? null : dayOf(row);
+    const day = isHero ? null : listedDay(row, todaySpan);
     const index = items.findIndex(({ key, kind }) => (isHero ? kind === 'summary' : key === row.id));
     // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
     if (index < 0 && request.topDay !== day)
@@ -102,7 +104,7 @@ export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }
       renderItem={({ item, target }) => (
         <DiaryItem item={item} isStuck={target === 'StickyHeader'} onToggleSensor={toggleSensor} />
       )}
-      contentContainerStyle={CONTENT}
+      contentContainerStyle={CLEAR_OF_BUTTON}
       onScroll={followScroll}
     />
   );

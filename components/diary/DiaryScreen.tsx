@@ -2,9 +2,10 @@ import { router, useScrollToTop } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Day } from '@/lib/domain/time';
 import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
-import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
+import { type EditorRequest, useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useToday } from '@/lib/hooks/core/now';
 import { BesideEditor } from '../editor/BesideEditor';
@@ -18,6 +19,30 @@ import { RowsArea } from './RowsArea';
 
 const FLOATING_BUTTON_HEIGHT = 60;
 
+export function AddEntryButton({
+  isAboveTabs,
+  request,
+}: {
+  isAboveTabs?: boolean;
+  request?: EditorRequest;
+}): ReactElement {
+  const { t } = useTranslation();
+  const openEditor = useOpenEditor();
+  const { bottom } = useSafeAreaInsets();
+  useNoticeClearance(FLOATING_BUTTON_HEIGHT);
+  return (
+    <View className="absolute right-2" style={{ bottom: 12 + (isAboveTabs ? 0 : bottom) }}>
+      <Button
+        icon="add"
+        label={t(request ? 'diary.addHere' : 'diary.addEntry')}
+        maxScale={1.3}
+        onPress={() => openEditor(request)}
+        className="shadow-float"
+      />
+    </View>
+  );
+}
+
 interface Props {
   /** Opens on this day, over another screen, with a way back to it. */
   startDay?: Day;
@@ -27,7 +52,6 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
   const { t } = useTranslation();
   const isTab = startDay === undefined;
   const today = useToday();
-  const openEditor = useOpenEditor();
   // Each jump mounts a new list, which opens on that day, or at the top for null.
   const [jump, setJump] = useState<{ count: number; day: Day | null }>({ count: 0, day: startDay ?? null });
   const [dayOnScreen, setDayOnScreen] = useState(jump.day);
@@ -40,7 +64,6 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
     setIsChoosing(false);
   }
   useOnSaved(isTab ? '/' : '/entries', setSaved);
-  useNoticeClearance(FLOATING_BUTTON_HEIGHT);
   useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
 
   const isAway = dayOnScreen !== null;
@@ -70,13 +93,7 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
             onDayChange={setDayOnScreen}
           />
         </RowsArea>
-        <Button
-          icon="add"
-          label={t('diary.addEntry')}
-          maxScale={1.3}
-          onPress={() => openEditor()}
-          className="absolute right-2 bottom-2 shadow-float"
-        />
+        <AddEntryButton isAboveTabs={isTab} />
         {isChoosing && (
           <Sheet title={t('diary.calendar.title')} onClose={() => setIsChoosing(false)}>
             <MonthCalendar

@@ -2,13 +2,17 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { textParts } from '@/lib/domain/diary/highlight';
-import { type EntryWords, entryWords, joinWords } from '@/lib/domain/diary/words';
-import type { Entry } from '@/lib/domain/entry';
+import { isAhead } from '@/lib/domain/diary/latest';
+import { type EntryWords, entryWords, foreignOffset, joinWords } from '@/lib/domain/diary/words';
+import { type EntryOrNote, isDiaryNote } from '@/lib/domain/diaryNote';
+import { isolate } from '@/lib/domain/format';
+import { dayOf } from '@/lib/domain/time';
+import { useNow } from '@/lib/hooks/core/now';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import type { TextSize } from '../ui/typeScale';
 import { CardRow, type Place } from './DayList';
-import { useRowTools } from './RowsArea';
+import { type RowTools, useRowTools } from './RowsArea';
 import { SwipeContext, SwipeCover } from './Swipe';
 
 const CELLS = 'min-h-control flex-row flex-wrap content-center items-center gap-x-2 px-3 py-[9px]';
@@ -36,7 +40,7 @@ function marked(whole: string, size: TextSize, terms: string[] = []): ReactNode 
 }
 
 interface Props extends Place {
-  entry: Entry;
+  entry: EntryOrNote;
   /** In search results: what to highlight. The note then shows whole, so no match is hidden. */
   terms?: string[];
   /** Names the insulin without its amount. */
@@ -45,60 +49,96 @@ interface Props extends Place {
   children?: ReactNode;
 }
 
+interface RowWords extends EntryWords {
+  /** "UTC+9", for a time from another zone. */
+  offset: string;
+  /** What sets the row apart: it is a diary note, ahead of the clock, or dated tomorrow. */
+  remark: string;
+}
+
 /** The time, the glucose with its range, and the details. */
-function Cells({
-  entry,
-  words,
-  terms,
-}: Pick<Props, 'entry' | 'terms'> & { words: EntryWords }): ReactElement {
+function Cells({ entry, words, terms }: Pick<Props, 'entry' | 'terms'> & { words: RowWords }): ReactElement {
   const { format, columns, spareWidth } = useRowTools();
   const isStacked = spareWidth < (terms ? RESULT_BUTTON_WIDTH : 0);
-  const { glucoseMgdl, note } = entry;
-  const range = glucoseMgdl === null ? undefined : format.range(glucoseMgdl);
+  const isNote = isDiaryNote(entry);
+  const mgdl = isNote ? null : entry.glucoseMgdl;
+  const range = mgdl === null ? undefined : format.range(mgdl);
   const amounts = joinWords([words.carbs, words.insulin]);
   const context = amounts ? words.context : '';
+  const noteSize = isNote ? 'body' : 'small';
 
   return (
     <>
       <Text size="small" tone="muted" figures style={{ minWidth: columns.time }}>
-        {format.time(entry)}
+        {joinWords([format.time(entry), words.offset], isStacked ? ' ' : '\n')}
       </Text>
-      {glucoseMgdl !== null && (
+      {mgdl !== null && (
         <View
           className={isStacked ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : ''}
           style={isStacked ? undefined : { width: columns.glucose }}
         >
           <Text size="lead" bold figures tone={range}>
-            {format.glucose(glucoseMgdl)}
+            {format.glucose(mgdl)}
           </Text>
           <Text size="small" tone={range}>
             {words.range}
           </Text>
         </View>
       )}
-      <View className={isStacked ? 'w-full' : 'flex-1'}>
-        {amounts || words.context ? (
-          <Text>{amounts ? marked(amounts, 'body', terms) : words.context}</Text>
-        ) : null}
-        {context || note ? (
-          <Text size="small" tone="muted" numberOfLines={terms ? undefined : NOTE_LINES}>
-            {context && note ? `${context} · ` : context}
-            {marked(note, 'small', terms)}
-          </Text>
-        ) : null}
-      </View>
+      {amounts || words.context || entry.note || words.remark ? (
+        <View className={isStacked ? 'w-full' : 'flex-1'}>
+          {words.remark !== '' && (
+            <Text size="small" bold tone="accent">
+              {words.remark}
+            </Text>
+          )}
+          {amounts || words.context ? (
+            <Text>{amounts ? marked(amounts, 'body', terms) : words.context}</Text>
+          ) : null}
+          {context || entry.note ? (
+            <Text
+              size={noteSize}
+              tone={isNote ? 'ink' : 'muted'}
+              numberOfLines={terms ? undefined : NOTE_LINES}
+            >
+              {context && entry.note ? `${context} · ` : context}
+              {marked(isolate(entry.note), noteSize, terms)}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
     </>
   );
+}
+
+const NO_WORDS: EntryWords = { glucose: '', range: '', context: '', carbs: '', medication: '', insulin: '' };
+
+function rowWords(
+  entry: EntryOrNote,
+  tools: RowTools,
+  isAheadOfClock: boolean,
+  hidesDose?: boolean,
+): RowWords {
+  const { t, format, today, timeZone } = tools;
+  const words = isDiaryNote(entry) ? NO_WORDS : entryWords(entry, tools);
+  const date = dayOf(entry) > today && format.date(dayOf(entry), 'weekdayDayMonth');
+  return {
+    ...words,
+    insulin: hidesDose ? words.medication : words.insulin,
+    offset: foreignOffset(entry, timeZone),
+    remark: joinWords([isDiaryNote(entry) && t('diary.note'), isAheadOfClock ? t('diary.ahead') : date]),
+  };
 }
 
 export function EntryRow({ entry, isFirst, isLast, terms, hidesDose, children }: Props): ReactElement {
   const tools = useRowTools();
   const { onTouch } = use(SwipeContext)!;
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [entry.id]);
+  const isAheadOfClock = useNow(({ atMs }) => isAhead(entry, atMs));
   const row = { setIsSwiped, edit: () => tools.edit(entry), remove: () => tools.remove(entry) };
-  const all = entryWords(entry, tools);
-  const words = hidesDose ? { ...all, insulin: all.medication } : all;
-  const { glucose, range, context, carbs, insulin } = words;
+  const words = rowWords(entry, tools, isAheadOfClock, hidesDose);
+  const { offset, remark, glucose, range, context, carbs, insulin } = words;
+  const time = joinWords([tools.format.time(entry), offset], ' ');
   const cells = <Cells entry={entry} words={words} terms={terms} />;
   const layout = `${CELLS} ${terms ? 'pr-[50px]' : ''}`;
 
@@ -107,10 +147,7 @@ export function EntryRow({ entry, isFirst, isLast, terms, hidesDose, children }:
       <Pressable
         role="button"
         testID="entry"
-        aria-label={joinWords(
-          [tools.format.time(entry), glucose, range, context, carbs, insulin, entry.note],
-          ', ',
-        )}
+        aria-label={joinWords([time, remark, glucose, range, context, carbs, insulin, entry.note], ', ')}
         accessibilityActions={tools.actions}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? row.remove() : row.edit()

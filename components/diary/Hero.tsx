@@ -1,54 +1,40 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { deltaOf, isStale } from '@/lib/domain/diary/latest';
-import { entryWords, joinWords } from '@/lib/domain/diary/words';
-import type { Entry } from '@/lib/domain/entry';
-import { GLUCOSE_DECIMALS } from '@/lib/domain/glucose';
-import type { ReadingSeries } from '@/lib/domain/readings';
-import { DAY_MS } from '@/lib/domain/time';
+import { isStale, type Summary } from '@/lib/domain/diary/latest';
+import { ageWords, changeWords, entryWords, joinWords } from '@/lib/domain/diary/words';
+import { readingAt, type ReadingSeries } from '@/lib/domain/readings';
+import { DAY_MS, dayOf } from '@/lib/domain/time';
 import { useNow } from '@/lib/hooks/core/now';
+import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
-import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { RangePill } from '../ui/RangePill';
 import { Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
-import { SmallTrace } from './SmallTrace';
+import { CARD_INSETS, SmallTrace } from './SmallTrace';
 
-type ReadingEntry = Entry & { glucoseMgdl: number };
+const ARROW_TURNS = { up: '-45deg', flat: '0deg', down: '45deg' };
 
-const TRENDS = {
-  up: { sign: '+', turn: '-45deg' },
-  flat: { sign: '', turn: '0deg' },
-  down: { sign: '−', turn: '45deg' },
-};
-
-function LatestReading({
-  latest,
-  previous,
-}: {
-  latest: ReadingEntry;
-  previous?: ReadingEntry;
-}): ReactElement {
+function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElement {
   const tools = useRowTools();
-  const { t, format, edit } = tools;
+  const { t, format, edit, isLargeText } = tools;
   const nowMs = useNow(({ atMs }) => atMs);
+  const latest = readings[0]!;
   const words = entryWords(latest, tools);
   const range = format.range(latest.glucoseMgdl);
   const stale = isStale(latest, nowMs);
-  const when = [stale && t('diary.hero.stale'), format.age(latest.atMs, nowMs), words.context];
-  const delta = deltaOf(latest, previous, format.glucoseUnit);
-  const trend = delta === null ? null : delta > 0 ? 'up' : delta < 0 ? 'down' : 'flat';
-  const amount = format.number(Math.abs(delta ?? 0), GLUCOSE_DECIMALS[format.glucoseUnit]);
+  const when = [stale && t('diary.hero.stale'), ageWords(latest, nowMs, format), words.context];
+  const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');
-  const change = t(`diary.hero.${trend ?? 'noDelta'}`, { amount });
+  const pill = <RangePill range={range} compact={isLargeText} />;
 
   return (
     <Pressable
       role="button"
       testID="hero"
       aria-label={joinWords(
-        [t('diary.hero.latest'), words.glucose, words.range, ...when, change, warning],
+        [t('diary.hero.latest'), words.glucose, words.range, ...when, change.spoken, warning],
         ', ',
       )}
       onPress={() => edit(latest)}
@@ -58,24 +44,32 @@ function LatestReading({
         <Text size="small" tone={stale ? 'ink' : 'muted'} bold={stale} className="shrink">
           {joinWords(when)}
         </Text>
-        <RangePill range={range} />
+        {!isLargeText && pill}
       </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <Text size="giant" bold figures maxScale={1.6} tone={stale ? 'muted' : range}>
-          {format.glucose(latest.glucoseMgdl)}
-        </Text>
-        <Text tone="muted" className="grow">
-          {format.glucoseUnitName}
-        </Text>
-        <View className="flex-row items-center gap-0.5 self-end pb-[5px]">
-          {trend && (
-            <View style={{ transform: [{ rotate: TRENDS[trend].turn }] }}>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
+        <View
+          className={`max-w-full flex-row flex-wrap items-baseline gap-x-1 ${isLargeText ? 'w-full' : ''}`}
+        >
+          <Text size="giant" bold figures maxScale={1.4} tone={stale ? 'muted' : range}>
+            {format.glucose(latest.glucoseMgdl)}
+          </Text>
+          <Text tone="muted">{format.glucoseUnitName}</Text>
+        </View>
+        {isLargeText && pill}
+        <View className="max-w-full flex-row items-baseline">
+          {change.arrow && (
+            <View className="self-center" style={{ transform: [{ rotate: ARROW_TURNS[change.arrow] }] }}>
               <Icon name="arrow-forward" tone={stale ? 'muted' : 'ink'} />
             </View>
           )}
-          <Text size="title" bold figures tone={stale || !trend ? 'muted' : 'ink'}>
-            {trend ? TRENDS[trend].sign + amount : '—'}
+          <Text size="title" bold figures maxScale={1.4} tone={stale ? 'muted' : 'ink'}>
+            {change.amount}
           </Text>
+          {change.time !== '' && (
+            <Text size="small" tone="muted" className="shrink">
+              {` ${change.time}`}
+            </Text>
+          )}
         </View>
       </View>
       {warning && (
@@ -89,13 +83,12 @@ function LatestReading({
   );
 }
 
-/** The page's margins and the card's padding. */
-const INSETS = 60;
-
+/** It opens the timeline of its last reading's day. */
 function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
-  const { t, format, width } = useRowTools();
+  const { t, format, width, isLargeText } = useRowTools();
   const nowMs = useNow(({ atMs }) => atMs);
-  if (series.mgdl.length === 0) {
+  const count = series.mgdl.length;
+  if (count === 0) {
     return (
       <Text size="small" tone="muted">
         {t('diary.sparkline.empty')}
@@ -103,22 +96,29 @@ function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
     );
   }
   const spoken = t('diary.sparkline.spoken', {
-    count: series.mgdl.length,
+    count,
     lowest: format.glucose(Math.min(...series.mgdl)),
     highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
   });
+  const last = readingAt(series, count - 1);
   // A reading may be a few minutes ahead of the clock.
-  const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, series.atMs.at(-1)!) };
+  const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, last.atMs) };
   return (
-    <View accessible role="img" aria-label={spoken} className="flex-row flex-wrap justify-between gap-y-0.5">
-      <SmallTrace series={series} span={span} width={width - INSETS} height={56} />
-      <Text size="small" tone="muted">
-        {t('diary.sparkline.start')}
-      </Text>
-      <Text size="small" tone="muted">
-        {t('diary.sparkline.end')}
-      </Text>
-    </View>
+    <Pressable
+      role="button"
+      testID="sparkline"
+      aria-label={`${spoken}. ${t('diary.timeline')}`}
+      onPress={() => showTimeline(dayOf(last))}
+      className="flex-row flex-wrap justify-between gap-y-0.5 active:opacity-60"
+    >
+      <SmallTrace series={series} span={span} width={width - CARD_INSETS} height={isLargeText ? 44 : 56} />
+      {!isLargeText &&
+        (['start', 'end'] as const).map((end) => (
+          <Text key={end} size="small" tone="muted">
+            {t(`diary.sparkline.${end}`)}
+          </Text>
+        ))}
+    </Pressable>
   );
 }
 
@@ -126,14 +126,13 @@ export function Hero({
   readings,
   series,
 }: {
-  readings: ReadingEntry[];
+  readings: Summary['latest'];
   series: ReadingSeries;
 }): ReactElement {
   const { t } = useRowTools();
-  const [latest, previous] = readings;
-  return latest ? (
+  return readings.length > 0 ? (
     <Card flush className="gap-1 px-3 py-2">
-      <LatestReading latest={latest} previous={previous} />
+      <LatestReading readings={readings} />
       <Sparkline series={series} />
     </Card>
   ) : (

@@ -1,8 +1,11 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { EntryWording } from '@/lib/domain/diary/words';
-import type { Entry } from '@/lib/domain/entry';
+import { type EntryOrNote, isDiaryNote } from '@/lib/domain/diaryNote';
+import type { Day } from '@/lib/domain/time';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
+import { useDevice } from '@/lib/hooks/core/device';
+import { useToday } from '@/lib/hooks/core/now';
 import { useDeleteEntry } from '@/lib/hooks/diary/deleteEntry';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -11,9 +14,14 @@ import { SwipeArea } from './Swipe';
 
 /** The margins, and the narrowest details that still read well, at normal text size. */
 const DETAILS_WIDTH = 205;
+const LARGE_SCALE = 1.25;
 
-/** What every row needs. The list gathers it once, so that no row subscribes to anything itself. */
+/** What every row needs. The list gathers it once, which costs far less than each row asking for itself. */
 export interface RowTools extends EntryWording {
+  today: Day;
+  timeZone: string;
+  /** The text is so large that the top of the Diary must save space, to leave room for an entry. */
+  isLargeText: boolean;
   /** The list's width. */
   width: number;
   /** The widths of the time and glucose columns. */
@@ -22,8 +30,8 @@ export interface RowTools extends EntryWording {
   spareWidth: number;
   /** What a screen reader offers on a row. */
   actions: { name: 'edit' | 'delete'; label: string }[];
-  edit(entry: Entry): void;
-  remove(entry: Entry): Promise<boolean>;
+  edit(entry: EntryOrNote): void;
+  remove(entry: EntryOrNote): Promise<boolean>;
 }
 
 const RowToolsContext = createContext<RowTools | null>(null);
@@ -36,6 +44,8 @@ export function useRowTools(): RowTools {
 export function RowsArea({ children }: { children: ReactNode }): ReactElement {
   const { t, format } = useWording();
   const medications = useMedications();
+  const today = useToday();
+  const timeZone = useDevice((device) => device.timeZone);
   const scale = useTextScale();
   const openEditor = useOpenEditor();
   const remove = useDeleteEntry();
@@ -48,6 +58,9 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
     t,
     format,
     medications,
+    today,
+    timeZone,
+    isLargeText: scale > LARGE_SCALE,
     width,
     columns: { time, glucose },
     spareWidth: width - time - glucose - DETAILS_WIDTH * scale,
@@ -55,7 +68,7 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
       { name: 'edit', label: t('diary.edit') },
       { name: 'delete', label: t('common.delete') },
     ],
-    edit: ({ id }) => openEditor({ entryId: id }),
+    edit: (entry) => openEditor(isDiaryNote(entry) ? { noteId: entry.id } : { entryId: entry.id }),
     remove,
   };
   return (

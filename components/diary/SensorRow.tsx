@@ -1,57 +1,66 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { joinWords, sensorWords } from '@/lib/domain/diary/words';
-import type { ReadingSeries } from '@/lib/domain/readings';
-import { HOUR_MS } from '@/lib/domain/time';
-import { Pressable } from '../ui/Pressable';
+import type { SensorFold } from '@/lib/domain/diary/day';
+import { foldWords, joinWords } from '@/lib/domain/diary/words';
+import { type Day, HOUR_MS } from '@/lib/domain/time';
+import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
-import { SmallTrace } from './SmallTrace';
-
-const TRACE_HEIGHT = 36;
+import { CARD_INSETS, SmallTrace } from './SmallTrace';
 
 interface Props {
-  series: ReadingSeries;
+  day: Day;
+  sensor: SensorFold;
   isOpen: boolean;
-  onPress(): void;
+  onToggle(): void;
 }
 
-/** A day's sensor readings as one row. */
-export function SensorRow({ series, isOpen, onPress }: Props): ReactElement {
+/** A day's sensor readings as one row. Its words list them, and its trace opens the day's timeline. */
+export function SensorRow({ day, sensor, isOpen, onToggle }: Props): ReactElement {
   const tools = useRowTools();
-  const { count, span, lows } = sensorWords(series, tools);
-  const { atMs } = series;
-  const isStacked = tools.spareWidth < 0;
-  const size = { width: isStacked ? tools.width - 84 : tools.width / 4, height: TRACE_HEIGHT };
+  const { t, format, width, spareWidth } = tools;
+  const { count, span, lows, continued } = foldWords(sensor, tools);
+  const { atMs } = sensor;
+  const isStacked = spareWidth < 0;
   return (
-    <Pressable
-      role="button"
-      testID="sensor-day"
-      aria-label={joinWords([count, span, lows], ', ')}
-      aria-expanded={isOpen}
-      onPress={onPress}
-      className="min-h-control flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-[9px] pr-2 pl-3 active:opacity-60"
-    >
-      <View className={isStacked ? 'w-full' : 'flex-1'}>
-        <Text>{count}</Text>
-        <Text size="small" tone="muted" figures>
-          {span}
-        </Text>
-        {lows ? (
-          <Text size="small" bold tone="low">
-            {lows}
+    <View className={isStacked ? '' : 'flex-row'}>
+      <Pressable
+        role="button"
+        testID="sensor-day"
+        aria-label={joinWords([count, span, lows, continued], ', ')}
+        aria-expanded={isOpen}
+        onPress={onToggle}
+        className={`min-h-control flex-row items-center gap-1 py-[9px] pl-3 active:opacity-60 ${isStacked ? 'pr-3' : 'flex-1'}`}
+      >
+        <View className="flex-1">
+          <Text>{count}</Text>
+          <Text size="small" tone="muted" figures>
+            {span}
           </Text>
-        ) : null}
-      </View>
-      <View className="flex-row items-center gap-1">
-        <SmallTrace
-          series={series}
-          span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
-          {...size}
-        />
+          {lows || continued ? (
+            <Text size="small" bold tone="low">
+              {joinWords([lows, continued], '\n')}
+            </Text>
+          ) : null}
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />
-      </View>
-    </Pressable>
+      </Pressable>
+      <Pressable
+        role="button"
+        testID="sensor-trace"
+        aria-label={t('diary.timelineOf', { date: format.date(day, 'dayMonthYear') })}
+        onPress={() => showTimeline(day)}
+        className={`min-h-tap justify-center pr-3 active:opacity-60 ${isStacked ? 'pb-[9px] pl-3' : 'pl-2'}`}
+      >
+        <SmallTrace
+          series={sensor}
+          span={{ fromMs: atMs[0]!, toMs: Math.max(atMs.at(-1)!, atMs[0]! + HOUR_MS) }}
+          width={isStacked ? width - CARD_INSETS : width / 4}
+          height={36}
+        />
+      </Pressable>
+    </View>
   );
 }

@@ -6,6 +6,9 @@ import type { InstantSpan } from '@/lib/domain/time';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { usePalette } from '../ui/palette';
 
+/** The page's margins and a card's padding, which a trace across the card lies within. */
+export const CARD_INSETS = 60;
+
 interface Props {
   series: ReadingSeries;
   span: InstantSpan;

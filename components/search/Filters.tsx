@@ -1,68 +1,82 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { daysName } from '@/lib/domain/charts/wording';
 import { CONTEXTS } from '@/lib/domain/entry';
-import type { Formatter } from '@/lib/domain/format';
 import { NO_FILTERS, type SearchFilters } from '@/lib/domain/search/search';
-import { dayOf, type Span } from '@/lib/domain/time';
-import { momentIn } from '@/lib/domain/zone';
-import { useFormat } from '@/lib/hooks/core/contexts';
-import { useDevice } from '@/lib/hooks/core/device';
-import { useOfferedTags } from '@/lib/hooks/editor/hints';
+import { useWording } from '@/lib/hooks/core/contexts';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import { PeriodSheet } from './PeriodSheet';
 
-function spanName(span: Span, format: Formatter, timeZone: string): string {
-  if ('firstDay' in span) return daysName(format, span);
-  return [span.fromMs, span.toMs]
-    .map((atMs) => momentIn(timeZone, atMs))
-    .map((moment) => `${format.date(dayOf(moment), 'dayMonth')} ${format.time(moment)}`)
-    .join(' – ');
+interface Option {
+  label: string;
+  name: keyof SearchFilters;
+  value: SearchFilters[keyof SearchFilters];
 }
 
 interface Props {
   filters: SearchFilters;
+  tags: string[];
   onChange(change: Partial<SearchFilters>): void;
 }
 
-export function Filters({ filters, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const timeZone = useDevice((device) => device.timeZone);
-  const usualTags = useOfferedTags('');
-  // The chosen tag keeps its chip after its last entry is deleted, or it could never be taken off.
-  const tags =
-    filters.tag === null || usualTags.includes(filters.tag) ? usualTags : [filters.tag, ...usualTags];
+/** The filters on offer scroll sideways. Those that are on move to a row that wraps, so that none is out of sight. */
+export function Filters({ filters, tags, onChange }: Props): ReactElement {
+  const { t, format } = useWording();
+  const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
+  const option = (name: Option['name'], value: Option['value'], label: string): Option => ({
+    name,
+    value,
+    label,
+  });
+  const isOn = ({ name, value }: Option): boolean => filters[name] === value;
 
-  function chip<Name extends keyof SearchFilters>(
-    label: string,
-    name: Name,
-    value: SearchFilters[Name],
-  ): ReactElement {
-    const isOn = filters[name] === value;
-    return (
-      <Chip
-        key={label}
-        role="checkbox"
-        label={label}
-        selected={isOn}
-        onPress={() => onChange({ [name]: isOn ? NO_FILTERS[name] : value })}
-      />
-    );
-  }
+  const options = [
+    ...(['lows', 'highs'] as const).map((level) => option('level', level, t(`search.filter.${level}`))),
+    ...(['hasCarbs', 'hasInsulin', 'hasNote'] as const).map((name) =>
+      option(name, true, t(`search.filter.${name}`)),
+    ),
+    ...CONTEXTS.map((context) => option('context', context, format.contextName(context))),
+  ];
+  const offeredTags = tags.filter((tag) => tag !== filters.tag).map((tag) => option('tag', tag, tag));
+  const chosen = [
+    ...(filters.span ? [option('span', filters.span, daysName(format, filters.span))] : []),
+    ...options.filter(isOn),
+    ...(filters.tag ? [option('tag', filters.tag, filters.tag)] : []),
+  ];
+
+  const chip = (one: Option): ReactElement => (
+    <Chip
+      key={one.label}
+      role="checkbox"
+      label={one.label}
+      selected={isOn(one)}
+      onPress={() => onChange({ [one.name]: isOn(one) ? NO_FILTERS[one.name] : one.value })}
+    />
+  );
 
   return (
     <View role="group" aria-label={t('search.filters')} className="gap-0.5 px-2 pb-0.5">
       <ChipRow>
-        {filters.span && chip(spanName(filters.span, format, timeZone), 'span', filters.span)}
-        {(['lows', 'highs'] as const).map((level) => chip(t(`search.filter.${level}`), 'level', level))}
-        {(['hasCarbs', 'hasInsulin', 'hasNote'] as const).map((name) =>
-          chip(t(`search.filter.${name}`), name, true),
-        )}
-        {CONTEXTS.map((context) => chip(format.contextName(context), 'context', context))}
+        <Chip
+          icon="calendar-outline"
+          label={t('search.period.title')}
+          onPress={() => setIsChoosingPeriod(true)}
+        />
+        {options.filter((one) => !isOn(one)).map(chip)}
       </ChipRow>
-      {tags.length > 0 && <ChipRow>{tags.map((tag) => chip(tag, 'tag', tag))}</ChipRow>}
+      {offeredTags.length > 0 && <ChipRow>{offeredTags.map(chip)}</ChipRow>}
+      {chosen.length > 0 && <View className="flex-row flex-wrap gap-1 pb-0.5">{chosen.map(chip)}</View>}
+      {isChoosingPeriod && (
+        <PeriodSheet
+          span={filters.span}
+          onChoose={(span) => {
+            onChange({ span });
+            setIsChoosingPeriod(false);
+          }}
+          onClose={() => setIsChoosingPeriod(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ResultItem } from '@/lib/domain/search/search';
+import { entryWords } from '@/lib/domain/diary/words';
+import { isDiaryNote } from '@/lib/domain/diaryNote';
+import type { Entry } from '@/lib/domain/entry';
+import { isMeal, type ResultItem } from '@/lib/domain/search/search';
 import type { Day } from '@/lib/domain/time';
-import { showTimeline } from '@/lib/hooks/core/navigation';
 import { showDiaryDay } from '@/lib/hooks/diary/navigation';
-import { DayHeader } from '../diary/DayList';
+import { showTimeline } from '@/lib/hooks/review/navigation';
+import { DayName } from '../diary/DayList';
 import { EntryRow } from '../diary/EntryRow';
 import { useRowTools } from '../diary/RowsArea';
 import { IconButton } from '../ui/Button';
@@ -13,57 +16,69 @@ import { Text } from '../ui/Text';
 import { MealTrace } from './MealTrace';
 
 const DAY_LINKS = [
-  { name: 'openDay', show: showDiaryDay },
-  { name: 'openTimeline', show: showTimeline },
+  { name: 'search.openDay', show: showDiaryDay },
+  { name: 'diary.timeline', show: showTimeline },
 ] as const;
 
 function ResultDay({ day, isStuck }: { day: Day; isStuck: boolean }): ReactElement {
-  const { t, format } = useRowTools();
-  const links = DAY_LINKS.map(({ name, show }) => ({ label: t(`search.${name}`), show }));
+  const { t, format, today } = useRowTools();
   const date = format.date(day, 'dayMonthYear');
   return (
-    <DayHeader day={day} isStuck={isStuck}>
-      <View className="-my-0.5 flex-row gap-2">
-        {links.map(({ label, show }) => (
+    <View
+      aria-hidden={isStuck}
+      testID={isStuck ? 'stuck-day' : 'day'}
+      className="flex-row flex-wrap items-center justify-between gap-x-2 bg-page px-3"
+    >
+      <DayName>{format.dayName(day, today)}</DayName>
+      <View className="flex-row gap-2">
+        {DAY_LINKS.map(({ name, show }) => (
           <Pressable
-            key={label}
+            key={name}
             role="button"
-            aria-label={`${label}, ${date}`}
+            aria-label={`${t(name)}, ${date}`}
+            tabIndex={isStuck ? -1 : undefined}
             onPress={() => show(day)}
             className="min-h-tap min-w-tap items-center justify-center active:opacity-60"
           >
             <Text size="small" bold tone="accent" maxScale={1.5}>
-              {label}
+              {t(name)}
             </Text>
           </Pressable>
         ))}
       </View>
-    </DayHeader>
+    </View>
   );
 }
 
-export function Result({
-  item,
-  terms,
-  isStuck,
-}: {
+interface Props {
   item: ResultItem;
   terms: string[];
   isStuck: boolean;
-}): ReactElement {
-  const { t, format, remove } = useRowTools();
+  onCompare(meal: Entry): void;
+}
+
+export function Result({ item, terms, isStuck, onCompare }: Props): ReactElement {
+  const tools = useRowTools();
+  const { t, format, remove } = tools;
   if (item.kind === 'day') return <ResultDay day={item.day} isStuck={isStuck} />;
-  const { entry, kind, isFirst, isLast } = item;
+  const { entry, kind, doses, isFirst, isLast } = item;
   return (
     <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} terms={terms} hidesDose={kind === 'meal'}>
       <IconButton
         icon="trash-outline"
         tone="muted"
-        label={t('search.deleteAt', { time: format.time(entry) })}
+        label={t(isDiaryNote(entry) ? 'search.deleteNoteAt' : 'search.deleteAt', {
+          time: format.time(entry),
+        })}
         onPress={() => void remove(entry)}
         className="absolute top-1 right-1"
       />
-      {kind === 'meal' && <MealTrace mealMs={entry.atMs} />}
+      {doses.map((dose) => (
+        <Text key={dose.id} testID="meal-dose" size="small" className="px-3 pb-[9px]">
+          {t('search.doseAt', { dose: entryWords(dose, tools).insulin, time: format.time(dose) })}
+        </Text>
+      ))}
+      {kind === 'meal' && isMeal(entry) && <MealTrace mealMs={entry.atMs} onPress={() => onCompare(entry)} />}
     </EntryRow>
   );
 }

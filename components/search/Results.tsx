@@ -1,16 +1,27 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { joinWords } from '@/lib/domain/diary/words';
+import type { Entry } from '@/lib/domain/entry';
+import type { Wording } from '@/lib/domain/format';
 import {
-  markedTerms,
+  allTerms,
+  type Found,
+  isMeal,
+  isTag,
+  mealChoiceOf,
   MOST_COUNTED,
   type ResultItem,
   resultItems,
   type Search,
 } from '@/lib/domain/search/search';
+import { useTodaySpan } from '@/lib/hooks/diary/pages';
+import { showMeals } from '@/lib/hooks/review/navigation';
 import { useFound } from '@/lib/hooks/search/search';
 import { DayList } from '../diary/DayList';
 import { useRowTools } from '../diary/RowsArea';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
@@ -20,8 +31,20 @@ import { Result } from './Result';
 /** A new search starts from its top, not from a result that it shares with the last one. */
 const NO_ANCHOR = { disabled: true };
 
+/** "12 entries · 1 diary note". */
+function countWords({ count, noteCount }: Found, { t, format }: Wording): string {
+  const counted = Math.min(count, MOST_COUNTED);
+  return joinWords([
+    count > 0 &&
+      t('search.count', { count: counted, shown: format.count(counted) + (count > counted ? '+' : '') }),
+    noteCount > 0 && t('search.noteCount', { count: noteCount, shown: format.count(noteCount) }),
+  ]);
+}
+
 export function Results({ search }: { search: Search }): ReactElement {
-  const { t, format } = useRowTools();
+  const tools = useRowTools();
+  const { t } = tools;
+  const today = useTodaySpan();
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ResultItem>>(null);
   const { results, readMore } = useFound(search);
@@ -29,41 +52,57 @@ export function Results({ search }: { search: Search }): ReactElement {
   useEffect(() => list.current?.scrollToTop(), [found?.search]);
 
   if (found === undefined && !error) return <Loading />;
-  if (error || !found?.count) {
+  if (error || !found?.entries.length) {
     return (
       <Column>
         {error ? (
           <LoadFailed error={error} onRetry={() => void refetch()} />
         ) : (
           <Card role="status" title={t(found ? 'search.none' : 'search.hintTitle')}>
-            <Text tone="muted">{t(found ? 'search.noneHelp' : 'search.hint')}</Text>
+            <Text tone="muted">
+              {t(
+                found
+                  ? allTerms(found.search).some(isTag)
+                    ? 'search.noneTagged'
+                    : 'search.noneHelp'
+                  : 'search.hint',
+              )}
+            </Text>
           </Card>
         )}
       </Column>
     );
   }
 
-  const count = Math.min(found.count, MOST_COUNTED);
-  const terms = markedTerms(found.search);
-  return (
-    <>
-      <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5} className="px-3 pt-1">
-        {t('search.count', { count, shown: format.count(count) + (found.count > count ? '+' : '') })}
+  const terms = allTerms(found.search);
+  const compare = (meal: Entry): void =>
+    showMeals(mealChoiceOf(found.search, meal), found.mealDays ?? undefined);
+  const firstMeal = terms.length > 0 ? found.entries.find(isMeal) : undefined;
+  const header = (
+    <View className="min-h-tap flex-row flex-wrap content-center items-center justify-between gap-x-2 pr-2 pl-3">
+      <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5}>
+        {countWords(found, tools)}
       </Text>
-      <DayList
-        ref={list}
-        testID="results"
-        data={resultItems(found)}
-        renderItem={({ item, target }) => (
-          <Result item={item} terms={terms} isStuck={target === 'StickyHeader'} />
-        )}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        contentContainerStyle={{ paddingBottom: bottom + 24 }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onEndReached={readMore}
-        onEndReachedThreshold={1}
-      />
-    </>
+      {firstMeal && (
+        <Button look="quiet" maxScale={1.5} label={t('search.meals')} onPress={() => compare(firstMeal)} />
+      )}
+    </View>
+  );
+  return (
+    <DayList
+      ref={list}
+      testID="results"
+      ListHeaderComponent={header}
+      data={resultItems(found, today)}
+      renderItem={({ item, target }) => (
+        <Result item={item} terms={terms} isStuck={target === 'StickyHeader'} onCompare={compare} />
+      )}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      contentContainerStyle={{ paddingBottom: bottom + 24 }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={readMore}
+      onEndReachedThreshold={1}
+    />
   );
 }

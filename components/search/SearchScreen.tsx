@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { tagBeingTyped } from '@/lib/domain/note';
 import { NO_FILTERS, SEARCH_TEXT_MAX, type SearchFilters } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useCountVisit } from '@/lib/hooks/core/usage';
+import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
@@ -12,11 +14,19 @@ import { Page } from '../ui/Screen';
 import { Filters } from './Filters';
 import { Results } from './Results';
 
-export function SearchScreen({ start }: { start: Pick<SearchFilters, 'level' | 'span'> }): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState({ ...NO_FILTERS, ...start });
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const typedTag = tagBeingTyped(text);
+  const tags = useOfferedTags(typedTag?.tag ?? '');
   useCountVisit('searchOpened');
+
+  function changeFilters(change: Partial<SearchFilters>): void {
+    // An offered tag takes the place of the one that was being typed.
+    if (change.tag && typedTag) setText(text.slice(0, typedTag.start));
+    setFilters({ ...filters, ...change });
+  }
 
   return (
     <BesideEditor>
@@ -31,7 +41,7 @@ export function SearchScreen({ start }: { start: Pick<SearchFilters, 'level' | '
               onChangeText={setText}
               maxLength={SEARCH_TEXT_MAX}
               maxScale={1.5}
-              autoFocus={start.level === null}
+              autoFocus
               autoCapitalize="none"
               autoCorrect={false}
               returnKeyType="search"
@@ -48,7 +58,7 @@ export function SearchScreen({ start }: { start: Pick<SearchFilters, 'level' | '
             )}
           </View>
         </View>
-        <Filters filters={filters} onChange={(change) => setFilters({ ...filters, ...change })} />
+        <Filters filters={filters} tags={tags} onChange={changeFilters} />
         <RowsArea>
           <Results search={{ ...filters, text }} />
         </RowsArea>

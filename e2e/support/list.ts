@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { button } from './app';
 
+/** The one in front: a day opened from another screen has a list of its own. */
+export const diaryList = (page) => page.getByTestId('diary-list').last();
+
 export const entryRow = (page, name) => page.getByTestId('entry').and(page.getByRole('button', { name }));
 
 /** Drags a finger across a row: to the left for a negative distance. */
@@ -31,11 +34,14 @@ export async function goToDate(page, date) {
 
 /** The headers and rows in view, top to bottom. A recycling list keeps them in the page in any order. */
 export function rowsInView(page) {
-  return page.getByTestId('diary-list').evaluate((list) => {
+  return diaryList(page).evaluate((list) => {
     const frame = list.getBoundingClientRect();
     return [...list.querySelectorAll('[data-testid=day], [data-testid=entry], [data-testid=sensor-day]')]
       .map((row) => ({
-        text: (row.ariaLabel ?? row.firstChild.textContent).replaceAll('\u00a0', ' '),
+        text: (row.dataset.testid === 'day' ? row.firstChild.textContent : row.ariaLabel).replaceAll(
+          '\u00a0',
+          ' ',
+        ),
         top: Math.round(row.getBoundingClientRect().top - frame.top),
       }))
       .filter(({ top }) => top > -2 && top < frame.height)
@@ -47,7 +53,7 @@ export const textsInView = async (page) => (await rowsInView(page)).map(({ text 
 
 /** Scrolls on until a header or row with this text is in view. The steps overlap by more than is drawn late. */
 export async function scrollTo(page, text, direction = 1) {
-  const list = page.getByTestId('diary-list');
+  const list = diaryList(page);
   await expect(async () => {
     await list.evaluate((element, pixels) => (element.scrollTop += pixels), direction * 400);
     await page.evaluate(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));

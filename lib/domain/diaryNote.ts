@@ -10,11 +10,13 @@ export interface DiaryNote extends DiaryNoteValues {
   id: string;
   createdAt: number;
   updatedAt: number;
+  /** Tells it from an entry, which has all of the above too. */
+  source?: never;
 }
 
 /** What a row of the Diary or of Search shows. */
 export type EntryOrNote = Entry | DiaryNote;
 
 export function isDiaryNote(row: EntryOrNote): row is DiaryNote {
-  return !('source' in row);
+  return row.source === undefined;
 }

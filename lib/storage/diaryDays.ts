@@ -1,65 +1,116 @@
-import type { DiaryDay } from '../domain/diary/day';
+import type { PeriodDays } from '../domain/charts/period';
+import { type DiaryDay, listedDay, type SensorFold } from '../domain/diary/day';
 import { type Entry, SENSOR_DAY_READINGS } from '../domain/entry';
-import { type Day, dayOf, type DaySpan } from '../domain/time';
+import { lowsContinuedOn } from '../domain/lows';
+import { seriesWithin } from '../domain/readings';
+import type { Day, DaySpan, InstantSpan } from '../domain/time';
 import type { Sql } from './database';
+import { diaryNotesIn } from './diaryNotes';
 import { ENTRY_COLUMNS } from './entries';
-import { dailyTotals } from './logged';
+import { periodReadings } from './readings';
 
-export const ENTRIES_BY_DAY = 'entries INDEXED BY entries_by_day WHERE deleted_at IS NULL';
+const IS_LISTED = 'deleted_at IS NULL AND NOT is_duplicate';
+export const ENTRIES_BY_DAY = `entries INDEXED BY entries_by_day WHERE ${IS_LISTED}`;
 
 /** The folding rule, as an aggregate over one day's entries. */
 export const IS_SENSOR_DAY = `sum(is_bare) > ${SENSOR_DAY_READINGS}`;
 
-interface DayRow {
-  day: Day;
-  meanMgdl: number | null;
-  /** JSON: a `ReadingSeries`, and the `seq` of each entry that keeps its row. */
-  sensor: string | null;
+/** No two zones' dates are further apart than this. */
+export const MOST_DAYS_EAST = 2;
+
+/** `listedDay` in SQL, and the condition that it lies in a span. They take `listedParams` as ?1 to ?5. */
+const LISTED_DAY = 'iif(at_ms <= ?5, min(local_day, ?4), local_day)';
+const IS_LISTED_IN_SPAN = `local_day BETWEEN ?1 AND ?3 AND ${LISTED_DAY} BETWEEN ?1 AND ?2`;
+
+function datesOf({ firstDay, lastDay }: DaySpan, today?: PeriodDays): DaySpan {
+  const holdsToday = today && firstDay <= today.lastDay && today.lastDay <= lastDay;
+  return { firstDay, lastDay: holdsToday ? Math.max(lastDay, today.lastDay + MOST_DAYS_EAST) : lastDay };
+}
+
+function listedParams(span: DaySpan, today?: PeriodDays): number[] {
+  return [
+    span.firstDay,
+    span.lastDay,
+    datesOf(span, today).lastDay,
+    today?.lastDay ?? 0,
+    today?.untilMs ?? 0,
+  ];
+}
+
+interface DayRow extends Omit<DiaryDay, 'entries' | 'notes' | 'sensor'>, InstantSpan {
+  /** How many readings fold. The instants are the first and last of them. */
+  folded: number;
+  /** JSON: the `seq` of each entry that keeps its row. */
   ownRows: string;
 }
 
-const bareColumn = (column: string): string => `json_group_array(${column}) FILTER (WHERE is_bare)`;
+async function sensorFolds(sql: Sql, rows: DayRow[], today?: PeriodDays): Promise<Map<Day, SensorFold>> {
+  if (rows.length === 0) return new Map();
+  const span = datesOf({ firstDay: rows[0]!.day, lastDay: rows.at(-1)!.day }, today);
+  const { series, lows, continuedLows } = await periodReadings(sql, span);
+  const { atMs, offsetMin, mgdl } = series;
+  return new Map(
+    rows.map((row) => [
+      row.day,
+      {
+        ...seriesWithin({ atMs, offsetMin, mgdl }, row),
+        count: row.folded,
+        lows: lows.filter(({ start }) => listedDay(start, today) === row.day),
+        continuedLows: lowsContinuedOn([...continuedLows, ...lows], row.day),
+      },
+    ]),
+  );
+}
 
-/** The days that have entries, oldest first, with their sensor readings folded. */
-export async function diaryDays(sql: Sql, span: DaySpan): Promise<DiaryDay[]> {
-  const [rows, totals] = await Promise.all([
+/** The days that have entries or diary notes, oldest first, with their sensor readings folded. */
+export async function diaryDays(sql: Sql, span: DaySpan, today?: PeriodDays): Promise<DiaryDay[]> {
+  const [rows, notes] = await Promise.all([
     sql.all<DayRow>(
-      `SELECT local_day AS day, avg(glucose_mgdl) AS meanMgdl,
-         iif(${IS_SENSOR_DAY}, json_object('atMs', ${bareColumn('at_ms')},
-           'offsetMin', ${bareColumn('offset_min')}, 'mgdl', ${bareColumn('glucose_mgdl')}), NULL) AS sensor,
+      `SELECT ${LISTED_DAY} AS day, avg(glucose_mgdl) AS meanMgdl, sum(carbs_g) AS carbsGrams,
+         sum(insulin_units) FILTER (WHERE kind = 'rapid') AS rapidUnits,
+         sum(insulin_units) FILTER (WHERE kind = 'basal') AS basalUnits,
+         iif(${IS_SENSOR_DAY}, sum(is_bare), 0) AS folded,
+         min(at_ms) FILTER (WHERE is_bare) AS fromMs, max(at_ms) FILTER (WHERE is_bare) AS toMs,
          iif(${IS_SENSOR_DAY}, json_group_array(seq) FILTER (WHERE NOT is_bare), json_group_array(seq))
            AS ownRows
-       FROM ${ENTRIES_BY_DAY} AND local_day BETWEEN ? AND ? GROUP BY local_day ORDER BY local_day`,
-      [span.firstDay, span.lastDay],
+       FROM entries INDEXED BY entries_by_day LEFT JOIN medications ON medications.id = medication_id
+       WHERE ${IS_LISTED} AND ${IS_LISTED_IN_SPAN} GROUP BY day ORDER BY day`,
+      listedParams(span, today),
     ),
-    dailyTotals(sql, span),
+    diaryNotesIn(sql, datesOf(span, today)),
   ]);
-  const entries = await sql.all<Entry>(
-    `SELECT ${ENTRY_COLUMNS} FROM entries WHERE seq IN (SELECT value FROM json_each(?)) ORDER BY at_ms, seq`,
-    [JSON.stringify(rows.flatMap(({ ownRows }) => JSON.parse(ownRows)))],
-  );
+  const [entries, folds] = await Promise.all([
+    sql.all<Entry>(
+      `SELECT ${ENTRY_COLUMNS} FROM entries WHERE seq IN (SELECT value FROM json_each(?)) ORDER BY at_ms, seq`,
+      [JSON.stringify(rows.flatMap(({ ownRows }) => JSON.parse(ownRows)))],
+    ),
+    sensorFolds(
+      sql,
+      rows.filter(({ folded }) => folded > 0),
+      today,
+    ),
+  ]);
 
   const days = new Map<Day, DiaryDay>();
-  for (const { day, meanMgdl, sensor } of rows) {
-    const gaps = { carbsGrams: null, rapidUnits: null, basalUnits: null };
-    days.set(day, {
-      day,
-      meanMgdl,
-      ...gaps,
-      entries: [],
-      sensor: sensor === null ? null : JSON.parse(sensor),
-    });
+  function dayAt(day: Day): DiaryDay {
+    const gaps = { meanMgdl: null, carbsGrams: null, rapidUnits: null, basalUnits: null };
+    if (!days.has(day))
+      days.set(day, { day, ...gaps, entries: [], notes: [], sensor: folds.get(day) ?? null });
+    return days.get(day)!;
   }
-  for (const total of totals) Object.assign(days.get(total.day)!, total);
-  for (const entry of entries) days.get(dayOf(entry))!.entries.push(entry);
-  return [...days.values()];
+  for (const { folded, fromMs, toMs, ownRows, ...totals } of rows) Object.assign(dayAt(totals.day), totals);
+  for (const entry of entries) dayAt(listedDay(entry, today)).entries.push(entry);
+  for (const note of notes) dayAt(listedDay(note, today)).notes.push(note);
+  return [...days.values()]
+    .filter(({ day }) => day >= span.firstDay && day <= span.lastDay)
+    .sort((a, b) => a.day - b.day);
 }
 
 /** What a day's sensor row holds, oldest first. */
-export function sensorEntries(sql: Sql, day: Day): Promise<Entry[]> {
+export function sensorEntries(sql: Sql, day: Day, today?: PeriodDays): Promise<Entry[]> {
   return sql.all(
-    `SELECT ${ENTRY_COLUMNS} FROM ${ENTRIES_BY_DAY} AND local_day = ? AND is_bare ORDER BY at_ms, seq`,
-    [day],
+    `SELECT ${ENTRY_COLUMNS} FROM ${ENTRIES_BY_DAY} AND ${IS_LISTED_IN_SPAN} AND is_bare ORDER BY at_ms, seq`,
+    listedParams({ firstDay: day, lastDay: day }, today),
   );
 }
 

@@ -4,7 +4,7 @@ import type { Sql } from './database';
 import { noteCells } from './entries';
 import { IN_SPAN, spanParams } from './span';
 
-const NOTE_COLUMNS = `id, at_ms AS atMs, offset_min AS offsetMin, note, created_at AS createdAt,
+export const NOTE_COLUMNS = `id, at_ms AS atMs, offset_min AS offsetMin, note, created_at AS createdAt,
   updated_at AS updatedAt`;
 
 /** Oldest first. */

@@ -1,8 +1,16 @@
+import type { PeriodDays } from '../domain/charts/period';
 import type { DiaryPage } from '../domain/diary/items';
 import { type PageRequest, STEP_ROWS } from '../domain/diary/paging';
 import type { Day } from '../domain/time';
 import type { Sql } from './database';
-import { diaryDays, ENTRIES_BY_DAY, IS_SENSOR_DAY, nearestDay, sensorEntries } from './diaryDays';
+import {
+  diaryDays,
+  ENTRIES_BY_DAY,
+  IS_SENSOR_DAY,
+  MOST_DAYS_EAST,
+  nearestDay,
+  sensorEntries,
+} from './diaryDays';
 
 const BEYOND_EVERY_DAY = 10_000_000;
 
@@ -36,19 +44,24 @@ export async function readDiaryPage(
   sql: Sql,
   { topDay, rows }: PageRequest,
   openDays: Day[],
+  today: PeriodDays,
 ): Promise<DiaryPage> {
   const lastDay = topDay ?? BEYOND_EVERY_DAY;
   const [older, newer] = await Promise.all([
     walk(sql, 'before', lastDay + 1, rows),
     topDay === null ? null : walk(sql, 'after', topDay, STEP_ROWS),
   ]);
-  const days = await diaryDays(sql, { firstDay: older.day, lastDay });
+  // Tomorrow's entries may be listed under today, so a page never ends between the two.
+  const isTomorrow = older.day > today.lastDay && older.day <= today.lastDay + MOST_DAYS_EAST;
+  const days = await diaryDays(sql, { firstDay: isTomorrow ? today.lastDay : older.day, lastDay }, today);
   const open = days.filter(({ day, sensor }) => sensor && openDays.includes(day));
   return {
     topDay,
     days,
     hasOlder: older.hasMore === 1,
     above: newer && { topDay: newer.hasMore ? newer.day : null, rows: newer.rows },
-    opened: await Promise.all(open.map(async ({ day }) => ({ day, entries: await sensorEntries(sql, day) }))),
+    opened: await Promise.all(
+      open.map(async ({ day }) => ({ day, entries: await sensorEntries(sql, day, today) })),
+    ),
   };
 }

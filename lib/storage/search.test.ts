@@ -5,6 +5,7 @@ import { entryScans } from '@/tests/support/queryPlans';
 import { deleteEntry } from '../actions/deleteEntry';
 import { BLANK_SEARCH, SEARCH_TEXT_MAX } from '../domain/search/search';
 import { dayOf, HOUR_MS } from '../domain/time';
+import { putDiaryNote } from './diaryNotes';
 import { findEntries } from './search';
 
 const TUJEO = { ...BASAL, name: 'Туджео' };
@@ -58,6 +59,13 @@ const SEARCHES = [
   [{ text: 'pizza' }, ['pizzaNight', 'pizza']],
   [{ text: 'a '.repeat(SEARCH_TEXT_MAX / 2), level: 'highs' }, ['pizzaNight', 'pizza']],
   [{ tag: '#PIZZA' }, ['pizza']],
+  [{ text: '#pizza' }, ['pizza']],
+  [{ text: '#piz' }, []],
+  [{ text: 'cafe', hasInsulin: true }, []],
+  [
+    { span: { firstDay: dayOf(START) + 1, lastDay: dayOf(START) + 1 } },
+    ['bareLow', 'basal', 'pizzaNight', 'pizza'],
+  ],
   [{ tag: '#чай' }, ['hedgehog']],
   [{ level: 'lows' }, ['bareLow', 'hedgehog']],
   [{ level: 'highs' }, ['pizzaNight', 'pizza']],
@@ -95,4 +103,77 @@ test('counting stops past 1,000, and the results go on', async () => {
   const [first, all] = [await find(25), await find(1600)];
   expect([first.count, all.count, all.entries.length]).toEqual([1001, 1500, 1500]);
   expect(first.entries).toEqual(all.entries.slice(0, 25));
+});
+
+async function finderOver(fill) {
+  const other = await openTestDiary({ medications: [RAPID, BASAL] });
+  await fill(other);
+  return (search) => findEntries(other.sql, { ...BLANK_SEARCH, ...search }, SCOPE);
+}
+const at = (time, id, values) => valuesAt(`2027-01-${time}:00+01:00`, { id, ...values });
+const idsOf = ({ entries }) => entries.map(({ id }) => id);
+
+test('a meal is "with insulin" by a rapid dose of its own within 45 minutes', async () => {
+  const lasagne = { carbsGrams: 80, note: 'Lasagne' };
+  const rapid = { insulinUnits: 6, medicationId: RAPID.id };
+  const find = await finderOver((other) =>
+    addEntries(other, [
+      at('01T18:00', 'dosed', lasagne),
+      at('01T17:15', 'dose', rapid),
+      at('02T18:00', 'dosed late', lasagne),
+      at('02T18:46', 'late dose', rapid),
+      at('03T18:00', 'with basal', lasagne),
+      at('03T18:05', 'basal', { ...rapid, medicationId: BASAL.id }),
+      at('04T18:00', 'before cake', lasagne),
+      at('04T18:30', 'cake', { ...rapid, carbsGrams: 40 }),
+    ]),
+  );
+  expect(await find({ text: 'lasagne', hasInsulin: true })).toMatchObject({
+    count: 1,
+    entries: [{ id: 'dosed' }],
+    mealDoses: [{ id: 'dose' }],
+  });
+  expect(idsOf(await find({ hasInsulin: true }))).toEqual(['cake', 'basal', 'late dose', 'dose']);
+  const first = dayOf(at('01T18:00'));
+  expect((await find({ text: 'lasagne' })).mealDays).toEqual({ firstDay: first, lastDay: first + 3 });
+});
+
+test('diary notes are found by text, tag and period, and are in no count of entries', async () => {
+  const find = await finderOver(async (other) => {
+    await addEntries(other, [at('02T08:00', 'entry', { glucoseMgdl: 60, note: '#sick day' })]);
+    await putDiaryNote(other.sql, 'before', at('01T08:00', '', { note: 'Fièvre #Sick' }), 0);
+    await putDiaryNote(other.sql, 'after', at('03T08:00', '', { note: '#sickleave' }), 0);
+  });
+  expect(await find({ text: '#sick' })).toMatchObject({
+    count: 1,
+    noteCount: 1,
+    entries: [{ id: 'entry' }, { id: 'before' }],
+  });
+  expect(idsOf(await find({ text: 'fievre' }))).toEqual(['before']);
+  expect(idsOf(await find({ hasNote: true }))).toEqual(['after', 'entry', 'before']);
+  expect(idsOf(await find({ hasNote: true, level: 'lows' }))).toEqual(['entry']);
+  const firstDay = dayOf(at('02T08:00'));
+  expect(idsOf(await find({ span: { firstDay, lastDay: firstDay + 1 } }))).toEqual(['after', 'entry']);
+});
+
+test('a period alone finds the Diary’s rows, and no search finds a duplicate', async () => {
+  const sensor = Array.from({ length: 25 }, (_, minute) =>
+    at(`03T08:${10 + minute}`, `s${minute}`, { glucoseMgdl: 99 }),
+  );
+  const find = await finderOver(async (other) => {
+    const low = { glucoseMgdl: 60 };
+    await addEntries(
+      other,
+      [...sensor, at('02T08:00', 'meter', low), at('02T08:00', 'twin', low), at('04T08:00', 'later', low)],
+      'csv',
+    );
+    await addEntries(other, [at('03T09:00', 'meal', { carbsGrams: 30 })]);
+    await other.sql.run("UPDATE entries SET is_duplicate = 1 WHERE id = 'twin'");
+  });
+  const firstDay = dayOf(at('01T08:00'));
+  expect(idsOf(await find({ span: { firstDay, lastDay: firstDay + 2 } }))).toEqual(['meal', 'meter']);
+  expect(await find({ level: 'lows' })).toMatchObject({
+    count: 2,
+    entries: [{ id: 'later' }, { id: 'meter' }],
+  });
 });

@@ -1,17 +1,57 @@
+import type { PeriodDays } from '../charts/period';
+import { type DayPart, dayPartOf } from '../dayParts';
+import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
-import { type Reading, readingAt, type ReadingSeries } from '../readings';
+import type { Low } from '../lows';
+import { type Reading, readingAt, type ReadingSeries, seriesWithin } from '../readings';
 import { lowEpisodeStarts } from '../statistics';
+import { type Day, dayOf, type Moment } from '../time';
 import type { DayTotals } from '../totals';
 
-/** One local day as the list and the report's logbook show it. */
+/** A day's sensor row. Its series is every reading from the first folded one to the last. */
+export interface SensorFold extends ReadingSeries {
+  /** Of the folded readings. */
+  count: number;
+  /** All that start on the day, also among readings with a row of their own. */
+  lows: Low[];
+  continuedLows: Low[];
+}
+
+/** One day as the list shows it. */
 export interface DiaryDay extends DayTotals {
   /** Of all the day's readings, the sensor's too. */
   meanMgdl: number | null;
   /** Those that keep a row of their own, oldest first. */
   entries: Entry[];
-  /** The readings that fold into one row, on a day that has enough of them. */
-  sensor: ReadingSeries | null;
+  /** Oldest first. */
+  notes: DiaryNote[];
+  /** Only on a day with enough sensor readings to fold. */
+  sensor: SensorFold | null;
+}
+
+/** The day that a row is listed under: its own, except that today takes in what a zone further east dated tomorrow. */
+export function listedDay(moment: Moment, today?: PeriodDays): Day {
+  const day = dayOf(moment);
+  return today?.untilMs !== undefined && moment.atMs <= today.untilMs ? Math.min(day, today.lastDay) : day;
+}
+
+/** Keeps the rows of one part of the day. `folded` is the day's sensor readings that lie in that part. */
+export function partOfDay(day: DiaryDay, part: DayPart, folded: Entry[]): DiaryDay {
+  const isInPart = (row: Moment): boolean => dayPartOf(row) === part;
+  const rows = { ...day, entries: day.entries.filter(isInPart), notes: day.notes.filter(isInPart) };
+  if (!day.sensor || folded.length === 0) return { ...rows, sensor: null };
+
+  const { count, lows, continuedLows, ...series } = day.sensor;
+  const span = { fromMs: folded[0]!.atMs, toMs: folded.at(-1)!.atMs };
+  const others = [...continuedLows, ...lows.filter((low) => low.part !== part)];
+  const sensor = {
+    ...seriesWithin(series, span),
+    count: folded.length,
+    lows: lows.filter((low) => low.part === part),
+    continuedLows: others.filter(({ start, end }) => start.atMs < span.fromMs && end.atMs >= span.fromMs),
+  };
+  return { ...rows, sensor };
 }
 
 /** The lowest reading of each low, oldest first. */

@@ -1,7 +1,8 @@
+import { type DayPart, dayPartOf } from '../dayParts';
+import type { EntryOrNote } from '../diaryNote';
 import type { Entry } from '../entry';
-import type { ReadingSeries } from '../readings';
 import type { Day } from '../time';
-import type { DiaryDay } from './day';
+import { type DiaryDay, partOfDay, type SensorFold } from './day';
 
 /** The part of the diary that the list holds at one time. */
 export interface DiaryPage {
@@ -17,58 +18,81 @@ export interface DiaryPage {
 }
 
 export type ListItem = { key: string; day: Day } & (
-  | { kind: 'summary' | 'nothing' }
+  | { kind: 'summary' | 'emptyDiary' | 'nothing' }
   | { kind: 'day'; totals: DiaryDay | null }
-  | { kind: 'entry'; entry: Entry; isFirst: boolean; isLast: boolean }
-  | { kind: 'sensor'; series: ReadingSeries; isOpen: boolean; isFirst: boolean }
+  | { kind: 'entry'; entry: EntryOrNote; isFirst: boolean; isLast: boolean }
+  | { kind: 'sensor'; sensor: SensorFold; isOpen: boolean; isFirst: boolean }
 );
 
-function dayItems(diaryDay: DiaryDay, opened: DiaryPage['opened']): ListItem[] {
-  const { day, entries, sensor } = diaryDay;
-  const items: ListItem[] = [{ kind: 'day', key: `day ${day}`, day, totals: diaryDay }];
-  function addNewestFirst(rows: Entry[], endsDay: boolean): void {
+/** `readings` are those of the sensor row, if it is open. */
+function dayRows({ day, entries, notes, sensor }: DiaryDay, readings: Entry[] | undefined): ListItem[] {
+  const items: ListItem[] = [];
+  function addNewestFirst(rows: EntryOrNote[], endsDay: boolean): void {
     for (let index = rows.length - 1; index >= 0; index--) {
       const entry = rows[index]!;
-      const [isFirst, isLast] = [items.length === 1, endsDay && index === 0];
+      const [isFirst, isLast] = [items.length === 0, endsDay && index === 0];
       items.push({ kind: 'entry', key: entry.id, day, entry, isFirst, isLast });
     }
   }
 
-  addNewestFirst(entries, sensor === null);
+  addNewestFirst(
+    notes.length > 0 ? [...entries, ...notes].sort((a, b) => a.atMs - b.atMs) : entries,
+    !sensor,
+  );
   // The sensor comes last, so that opening it never pushes a meal or a dose out of sight.
   if (sensor) {
-    const readings = opened.find((open) => open.day === day)?.entries;
-    const isOpen = readings !== undefined;
     items.push({
       kind: 'sensor',
       key: `sensor ${day}`,
       day,
-      series: sensor,
-      isOpen,
-      isFirst: items.length === 1,
+      sensor,
+      isOpen: !!readings,
+      isFirst: items.length === 0,
     });
-    if (isOpen) addNewestFirst(readings, true);
+    if (readings) addNewestFirst(readings, true);
   }
   return items;
 }
 
+function dayItems(day: Day, totals: DiaryDay | null, rows: ListItem[]): ListItem[] {
+  const header: ListItem = { kind: 'day', key: `day ${day}`, day, totals };
+  return rows.length > 0 ? [header, ...rows] : [header, { kind: 'nothing', key: `nothing ${day}`, day }];
+}
+
 /** Newest first. The day that the user jumped to is listed even when empty, or its neighbour would pass for it. */
 export function listItems({ topDay, days, hasOlder, opened }: DiaryPage, startDay: Day | null): ListItem[] {
-  const items = days
-    .map((day) => dayItems(day, opened))
+  const items = [...days]
     .reverse()
-    .flat();
+    .flatMap((one) =>
+      dayItems(one.day, one, dayRows(one, opened.find(({ day }) => day === one.day)?.entries)),
+    );
   if (startDay !== null && startDay <= (topDay ?? Infinity)) {
     const place = items.findIndex(({ day }) => day <= startDay);
-    const day = startDay;
-    if (place >= 0 ? items[place]!.day < day : !hasOlder) {
-      items.splice(
-        place >= 0 ? place : items.length,
-        0,
-        { kind: 'day', key: `day ${day}`, day, totals: null },
-        { kind: 'nothing', key: `nothing ${day}`, day },
-      );
+    if (place >= 0 ? items[place]!.day < startDay : !hasOlder) {
+      items.splice(place >= 0 ? place : items.length, 0, ...dayItems(startDay, null, []));
     }
   }
-  return topDay === null ? [{ kind: 'summary', key: 'summary', day: Infinity }, ...items] : items;
+  if (topDay !== null) return items;
+  const summary: ListItem = { kind: 'summary', key: 'summary', day: Infinity };
+  return items.length > 0
+    ? [summary, ...items]
+    : [summary, { kind: 'emptyDiary', key: 'emptyDiary', day: Infinity }];
+}
+
+/** A day, with all of its sensor readings. */
+export interface WholeDay {
+  diaryDay: DiaryDay | undefined;
+  readings: Entry[];
+}
+
+/** One part of a day. Its header gives no totals, since the day's would pass for the part's. */
+export function partItems(
+  { diaryDay, readings }: WholeDay,
+  day: Day,
+  part: DayPart,
+  isSensorOpen: boolean,
+): ListItem[] {
+  const folded = readings.filter((reading) => dayPartOf(reading) === part);
+  const rows = diaryDay ? dayRows(partOfDay(diaryDay, part, folded), isSensorOpen ? folded : undefined) : [];
+  return dayItems(day, null, rows);
 }

@@ -1,6 +1,16 @@
-import { FUTURE_ALLOWANCE_MS } from '../entry';
+import { type Entry, FUTURE_ALLOWANCE_MS } from '../entry';
 import { glucoseOfSteps, glucoseSteps, type GlucoseUnit } from '../glucose';
+import type { ReadingSeries } from '../readings';
 import { DAY_MS, MINUTE_MS, startOfMinute } from '../time';
+import type { DayTotals } from '../totals';
+
+/** All that the top of the Diary shows. It is read as one, so that a Save draws it once. */
+export interface Summary {
+  /** The latest reading and the one before it. */
+  latest: (Entry & Timed)[];
+  last24Hours: ReadingSeries;
+  today: Omit<DayTotals, 'day'> & { mgdl: number[] };
+}
 
 interface Timed {
   atMs: number;

@@ -1,10 +1,15 @@
+import { SENSOR_GAP_MS } from '../charts/sensor';
 import type { EntryValues } from '../entry';
-import { isolate, type Wording } from '../format';
+import { type Formatter, isolate, type Wording } from '../format';
+import { GLUCOSE_DECIMALS } from '../glucose';
 import type { Medication } from '../medication';
 import { readingAt, type ReadingSeries } from '../readings';
-import type { Moment } from '../time';
+import { DAY_MS, dayOf, HOUR_MS, type Moment, startOfMinute } from '../time';
 import { momentIn } from '../zone';
-import { type DiaryDay, lowestOfEachLow } from './day';
+import type { DiaryDay, SensorFold } from './day';
+import { deltaOf, type Summary } from './latest';
+
+const DATED_AFTER_MS = 14 * DAY_MS;
 
 export interface EntryWording extends Wording {
   medications: Medication[];
@@ -60,24 +65,67 @@ export function dayWords(day: DiaryDay, { t, format }: Wording): string {
   ]);
 }
 
-export interface SensorWords {
+/** "12 min ago", or the date once counting days would say less than it. */
+export function ageWords(moment: Moment, nowMs: number, format: Formatter): string {
+  return nowMs - moment.atMs < DATED_AFTER_MS
+    ? format.age(moment.atMs, nowMs)
+    : format.date(dayOf(moment), 'dayMonthYear');
+}
+
+export interface ChangeWords {
+  /** "−12.1", or "—" with no reading in the 24 hours before. */
+  amount: string;
+  /** "in 11 h". Empty for two readings in one minute. */
+  time: string;
+  /** Only for readings as close as a sensor's. Over hours, an arrow would pass for a trend. */
+  arrow: 'up' | 'flat' | 'down' | null;
+  spoken: string;
+}
+
+export function changeWords([latest, previous]: Summary['latest'], { t, format }: Wording): ChangeWords {
+  const delta = deltaOf(latest!, previous, format.glucoseUnit);
+  if (delta === null) return { amount: '—', time: '', arrow: null, spoken: t('diary.hero.noDelta') };
+
+  const direction = delta > 0 ? 'up' : delta < 0 ? 'down' : 'flat';
+  const amount = format.number(Math.abs(delta), GLUCOSE_DECIMALS[format.glucoseUnit]);
+  const gapMs = startOfMinute(latest!.atMs) - startOfMinute(previous!.atMs);
+  const roundedMs = gapMs < 2 * HOUR_MS ? gapMs : Math.round(gapMs / HOUR_MS) * HOUR_MS;
+  const time = gapMs > 0 ? t('diary.hero.within', { duration: format.duration(roundedMs) }) : '';
+  return {
+    amount: { up: '+', flat: '', down: '−' }[direction] + amount,
+    time,
+    arrow: gapMs <= SENSOR_GAP_MS ? direction : null,
+    spoken: t(`diary.hero.${direction}`, { amount, time: time || t('diary.hero.sincePrevious') }),
+  };
+}
+
+export interface FoldWords {
   /** "288 sensor readings". */
   count: string;
   /** "00:02–23:57". */
   span: string;
   /** "2 lows, down to 54", or empty. */
   lows: string;
+  /** "Low continued until 00:35", or empty. */
+  continued: string;
 }
 
-export function sensorWords(series: ReadingSeries, { t, format }: Wording): SensorWords {
-  const count = series.mgdl.length;
-  const lows = lowestOfEachLow(series).map(({ mgdl }) => mgdl);
+export function foldWords(sensor: SensorFold, { t, format }: Wording): FoldWords {
+  const {
+    count,
+    lows,
+    continuedLows: [continued],
+  } = sensor;
+  const lowest = Math.min(...lows.map((low) => low.lowest.mgdl));
   return {
     count: t('diary.sensor.count', { count }),
-    span: `${format.time(readingAt(series, 0))}–${format.time(readingAt(series, count - 1))}`,
+    span: `${format.time(readingAt(sensor, 0))}–${format.time(readingAt(sensor, sensor.atMs.length - 1))}`,
     lows:
-      lows.length === 0
-        ? ''
-        : t('diary.sensor.lows', { count: lows.length, glucose: format.glucose(Math.min(...lows)) }),
+      lows.length > 0 ? t('diary.sensor.lows', { count: lows.length, glucose: format.glucose(lowest) }) : '',
+    continued: continued ? t('diary.sensor.continued', { time: format.time(continued.end) }) : '',
   };
+}
+
+export function sensorWords(series: ReadingSeries, wording: Wording): FoldWords {
+  return foldWords({ ...series, count: series.atMs.length, lows: [], continuedLows: [] }, wording);
 }

@@ -1,6 +1,14 @@
+import { greatest, least } from 'd3-array';
+import type { PeriodDays } from '../charts/period';
+import { dayPartOf } from '../dayParts';
+import { listedDay } from '../diary/day';
+import { type EntryOrNote, isDiaryNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import { foldText } from '../folding';
-import { type Day, dayOf, HOUR_MS, type InstantSpan, MINUTE_MS, type Span } from '../time';
+import { tagsIn } from '../note';
+import type { ReadingSeries } from '../readings';
+import type { MealChoice } from '../review/mealChoice';
+import { type Day, type DaySpan, HOUR_MS, type InstantSpan, MINUTE_MS } from '../time';
 
 /** An entry must meet all that are on. */
 export interface SearchFilters {
@@ -11,7 +19,7 @@ export interface SearchFilters {
   hasCarbs: boolean;
   hasInsulin: boolean;
   hasNote: boolean;
-  span: Span | null;
+  span: PeriodDays | null;
 }
 
 export interface Search extends SearchFilters {
@@ -34,14 +42,21 @@ export const BLANK_SEARCH: Search = { ...NO_FILTERS, text: '' };
 export const MOST_COUNTED = 1000;
 /** A pasted page of text would otherwise outgrow a query. */
 export const SEARCH_TEXT_MAX = 100;
+/** A rapid dose that is an entry of its own belongs to a meal this close to it. */
+export const MEAL_DOSE_MS = 45 * MINUTE_MS;
 
 export interface Found {
   /** What was looked for, which lags behind the field while the user types. */
   search: Search;
-  /** Newest first. */
-  entries: Entry[];
-  /** Anything above `MOST_COUNTED` means "at least". */
+  /** Entries and diary notes, newest first. */
+  entries: EntryOrNote[];
+  /** Of the entries. Anything above `MOST_COUNTED` means "at least". */
   count: number;
+  noteCount: number;
+  /** The days that the counted entries with carbs cover. */
+  mealDays: DaySpan | null;
+  /** In a search for insulin: the doses that were logged apart from the meals found, oldest first. */
+  mealDoses: Entry[];
 }
 
 /** The folded words of the text. Each must be in the note or in the medication's name. */
@@ -49,19 +64,33 @@ export function termsOf(text: string): string[] {
   return foldText(text).split(/\s+/).filter(Boolean);
 }
 
-/** What a result highlights. */
-export function markedTerms({ text, tag }: Search): string[] {
+/** A word that is a tag finds exactly that tag: #pizza does not find #pizzahut. */
+export function isTag(term: string): boolean {
+  return tagsIn(term)[0]?.tag === term;
+}
+
+/** The words and the chosen tag, which is also what a result highlights. */
+export function allTerms({ text, tag }: Search): string[] {
   return termsOf(`${text} ${tag ?? ''}`);
 }
 
-/** Whether it asks for something that a bare sensor reading cannot have. */
-export function asksForLogged({ text, tag, context, hasCarbs, hasInsulin, hasNote }: Search): boolean {
-  return termsOf(text).length > 0 || tag !== null || context !== null || hasCarbs || hasInsulin || hasNote;
+/** Whether it asks for something that a diary note cannot have. */
+export function asksForValues({ level, context, hasCarbs, hasInsulin }: Search): boolean {
+  return level !== null || context !== null || hasCarbs || hasInsulin;
 }
 
-/** A span only narrows a search, and does not make one. */
+/** Whether it asks for something that a bare sensor reading cannot have. */
+export function asksForLogged(search: Search): boolean {
+  return allTerms(search).length > 0 || search.hasNote || asksForValues({ ...search, level: null });
+}
+
 export function isBlank(search: Search): boolean {
-  return search.level === null && !asksForLogged(search);
+  return search.level === null && search.span === null && !asksForLogged(search);
+}
+
+/** Whether a meal counts as "with insulin" by a dose near it. On its own, that filter lists each dose once. */
+export function joinsMealDoses(search: Search): boolean {
+  return search.hasInsulin && !isBlank({ ...search, hasInsulin: false, span: null });
 }
 
 /** From just before a meal to five hours after it, since fat and protein act late. */
@@ -69,21 +98,49 @@ export function mealSpan(mealMs: number): InstantSpan {
   return { fromMs: mealMs - 30 * MINUTE_MS, toMs: mealMs + 5 * HOUR_MS };
 }
 
+/** Measured from the meal on: a low that the meal treated is drawn, but did not follow it. */
+export function mealExtremes(
+  { atMs, mgdl }: ReadingSeries,
+  mealMs: number,
+): { highest: number; lowest: number } | null {
+  if (!atMs.some((readingMs) => readingMs > mealMs)) return null;
+  const after = mgdl.filter((_, index) => atMs[index]! >= mealMs);
+  return { highest: greatest(after)!, lowest: least(after)! };
+}
+
+/** The meals to compare with this one: those that the words or the tag find, or else its like. */
+export function mealChoiceOf(search: Search, meal: Entry): MealChoice {
+  const terms = allTerms(search);
+  if (terms.length === 0) return meal.note ? { note: meal.note } : { part: dayPartOf(meal) };
+  const text = `${search.text} ${search.tag ?? ''}`.trim();
+  return terms.length === 1 && isTag(terms[0]!) ? { tag: text } : { text };
+}
+
+export function isMeal(row: EntryOrNote): row is Entry {
+  return !isDiaryNote(row) && Boolean(row.carbsGrams);
+}
+
 export type ResultItem = { key: string; day: Day } & (
-  { kind: 'day' } | { kind: 'entry' | 'meal'; entry: Entry; isFirst: boolean; isLast: boolean }
+  | { kind: 'day' }
+  | { kind: 'entry' | 'meal'; entry: EntryOrNote; doses: Entry[]; isFirst: boolean; isLast: boolean }
 );
 
 /**
- * Results under their days. A meal shows what followed it and never its dose, since the two side by side
- * would read as advice. A search for insulin shows the doses instead.
+ * Results under their days, as in the Diary. A meal shows what followed it and never its dose, since the two
+ * side by side would read as advice. A search for insulin shows the doses instead.
  */
-export function resultItems({ entries, search }: Found): ResultItem[] {
-  const days = entries.map(dayOf);
-  return entries.flatMap((entry, index) => {
-    const day = days[index]!;
-    const [isFirst, isLast] = [days[index - 1] !== day, days[index + 1] !== day];
-    const kind = entry.carbsGrams && !search.hasInsulin ? 'meal' : 'entry';
-    const row: ResultItem = { kind, key: entry.id, day, entry, isFirst, isLast };
-    return isFirst ? [{ kind: 'day', key: `day of ${entry.id}`, day }, row] : row;
+export function resultItems({ entries, search, mealDoses }: Found, today: PeriodDays): ResultItem[] {
+  // After a flight west a date comes round again, so the order of instants is not that of the days.
+  const rows = entries
+    .map((entry) => ({ entry, day: listedDay(entry, today) }))
+    .sort((a, b) => b.day - a.day);
+  return rows.flatMap(({ entry, day }, index) => {
+    const [isFirst, isLast] = [rows[index - 1]?.day !== day, rows[index + 1]?.day !== day];
+    const kind = isMeal(entry) && !search.hasInsulin ? 'meal' : 'entry';
+    const doses = isMeal(entry)
+      ? mealDoses.filter(({ atMs }) => Math.abs(atMs - entry.atMs) <= MEAL_DOSE_MS)
+      : [];
+    const row: ResultItem = { kind, key: entry.id, day, entry, doses, isFirst, isLast };
+    return isFirst ? [{ kind: 'day', key: `day ${day}`, day }, row] : row;
   });
 }

@@ -1,19 +1,38 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import type { DiaryPage } from '../../domain/diary/items';
+import { useShallow } from 'zustand/react/shallow';
+import { type PeriodDays, todaySpan } from '../../domain/charts/period';
+import type { DiaryPage, WholeDay } from '../../domain/diary/items';
 import type { PageRequest } from '../../domain/diary/paging';
 import type { Day, DaySpan } from '../../domain/time';
-import { daysWithEntries, yearsWithEntries } from '../../storage/diaryDays';
+import { daysWithEntries, diaryDays, sensorEntries, yearsWithEntries } from '../../storage/diaryDays';
 import { readDiaryPage } from '../../storage/diaryPages';
 import { type Live, useLiveQuery } from '../core/live';
+import { useNow } from '../core/now';
+
+export function useTodaySpan(): PeriodDays {
+  return useNow(useShallow(todaySpan));
+}
 
 /** The last page stays on screen until the next is read, and is then forgotten. */
 export function useDiaryPage(request: PageRequest, openDays: Day[]): Live<DiaryPage> {
+  const today = useTodaySpan();
   return useLiveQuery({
-    key: ['diaryPage', request, openDays],
+    key: ['diaryPage', request, openDays, today],
     topics: ['entries', 'medications'],
-    read: (sql) => readDiaryPage(sql, request, openDays),
+    read: (sql) => readDiaryPage(sql, request, openDays, today),
     placeholderData: keepPreviousData,
     gcTime: 0,
+  });
+}
+
+export function useWholeDay(day: Day): Live<WholeDay> {
+  return useLiveQuery({
+    key: ['wholeDay', day],
+    topics: ['entries', 'medications'],
+    async read(sql) {
+      const [diaryDay] = await diaryDays(sql, { firstDay: day, lastDay: day });
+      return { diaryDay, readings: diaryDay?.sensor ? await sensorEntries(sql, day) : [] };
+    },
   });
 }
 

@@ -27,7 +27,7 @@ export function useOnSaved(path: string, onSaved: (saved: SavedRow) => void): vo
       onSaved(row);
   });
   useEffect(() => {
-    if (saved && saved !== reported.current) report({ isNew: true, ...saved });
+    if (saved && saved !== reported.current) report(saved);
     reported.current = saved;
   }, [saved]);
 }

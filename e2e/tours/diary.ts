@@ -1,0 +1,53 @@
+import { dayOf, HOUR_MS } from '@/lib/domain/time';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { addEntries, NOW, RAPID, valuesAt } from '@/tests/support/diary';
+import { fillDiary } from '@/tests/support/generatedDiary';
+import { button, field, openApp } from '../support/app';
+
+const ago = (hours, values) => valuesAt(Date.parse(NOW) - hours * HOUR_MS, values);
+
+async function fill(diary) {
+  await fillDiary(diary, { count: 1500, sensor: true });
+  await addEntries(diary, [
+    ago(3, { glucoseMgdl: 400, carbsGrams: 125.5, note: 'Birthday #pizza' }),
+    ago(2.8, { insulinUnits: 12.5, medicationId: RAPID.id }),
+    { ...ago(2, { glucoseMgdl: 136, note: '#pizzahut' }), offsetMin: 330 },
+    ago(0, { glucoseMgdl: 50, context: 'beforeMeal' }),
+  ]);
+  await putDiaryNote(diary.sql, 'note', ago(1, { note: 'Fever since the #pizza' }), 0);
+}
+
+export async function tour(page, t, settings, look) {
+  const press = (key) => button(page, t(key)).click();
+  async function at(name, sign) {
+    await sign.filter({ visible: true }).first().waitFor();
+    await look(name);
+  }
+
+  await openApp(page, { settings });
+  await at('empty diary', page.getByText(t('diary.bringDiary')));
+
+  await openApp(page, { settings, fill });
+  await at('diary', page.getByTestId('today'));
+  await press('diary.calendar.title');
+  await at('calendar', page.getByRole('dialog'));
+  await page.getByRole('button', { name: t('diary.calendar.month', { name: '' }) }).click();
+  await look('calendar months');
+  await button(page.getByRole('dialog'), t('common.close')).click();
+
+  await press('search.title');
+  await at('blank search', page.getByText(t('search.hintTitle')));
+  await field(page, t('search.field')).fill('#pizza');
+  await at('search', page.getByTestId('result-count'));
+  await press('search.period.title');
+  await at('search period', page.getByRole('dialog'));
+  await press('search.period.week');
+  await page.getByRole('checkbox', { name: t('search.filter.hasInsulin') }).click();
+  await at('search for insulin', page.getByTestId('meal-dose'));
+
+  const today = dayOf(valuesAt(NOW));
+  await page.goto(`/entries?day=${today}`);
+  await at('a day', page.getByTestId('entry'));
+  await page.goto(`/entries?day=${today}&part=morning`);
+  await at('a part of a day', page.getByTestId('entry'));
+}
