@@ -72,7 +72,7 @@ function DayFigures({ records }: { records: DayRecords }): ReactElement | null {
 }
 
 function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElement {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const columns = useColumns(0.58);
   const openEditor = useOpenEditor();
   const items = listedItems(records);
@@ -83,7 +83,11 @@ function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElem
       </Card>
     ) : (
       <>
-        <TimelineCard records={records} width={columns.summaryWidth - CARD_INSETS} />
+        <TimelineCard
+          records={records}
+          width={columns.summaryWidth - CARD_INSETS}
+          title={`${t('common.glucose')}, ${format.glucoseUnitName}`}
+        />
         <DayFigures records={records} />
         <Button
           look="quiet"

@@ -50,12 +50,11 @@ function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElemen
   const { t, format } = canvas;
   const medications = useMedications();
   const date = format.dayName(slotDay.day, useToday());
-  const window = slotWindow(records.series, slot, slotDay);
   const { meanMgdl, details, amounts } = slotDayWords(
     canvas,
     records,
+    slot,
     slotDay,
-    window,
     medications,
     useTimeZone(),
   );
@@ -76,7 +75,9 @@ function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElemen
       className={ROW_CARD}
     >
       <RowHead title={date} details={joinWords([details, lowsText])} mgdl={meanMgdl} caption={range} />
-      <Picture drawing={smallTrace(records, window, medications, canvas)} />
+      <Picture
+        drawing={smallTrace(records, slotWindow(records.series, slot, slotDay), medications, canvas)}
+      />
       <AmountLines lines={amounts} />
     </Pressable>
   );

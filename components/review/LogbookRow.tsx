@@ -35,8 +35,8 @@ const MARKS: Record<GlucoseRange, string> = {
   veryLow: 'overflow-hidden rounded-[6px] bg-very-low px-[3px]',
   low: 'overflow-hidden rounded-[6px] bg-low px-[3px]',
   inRange: '',
-  high: 'overflow-hidden rounded-[6px] border border-high-mark bg-high-tint px-[2px]',
-  veryHigh: 'overflow-hidden rounded-[6px] border border-very-high-mark bg-very-high-tint px-[2px]',
+  high: '-my-px overflow-hidden rounded-[6px] border border-high-mark bg-high-tint px-[2px]',
+  veryHigh: '-my-px overflow-hidden rounded-[6px] border border-very-high-mark bg-very-high-tint px-[2px]',
 };
 
 export function MarkedValue({ text, range }: Pick<CellValue, 'text' | 'range'>): ReactElement {
@@ -118,7 +118,7 @@ function noteRows(
   });
 }
 
-const GRID_CELL = 'min-h-[48px] flex-1 basis-0 items-center justify-center gap-[2px] py-0.5';
+const GRID_CELL = 'min-h-[48px] flex-1 basis-0 items-center gap-[2px] py-1';
 
 /** A day across the grid. */
 export function GridRow({ day, tools }: RowProps): ReactElement {
@@ -128,13 +128,7 @@ export function GridRow({ day, tools }: RowProps): ReactElement {
   return (
     <View testID="logbook-day" className="border-b border-divider bg-card">
       <View className="flex-row">
-        <Text
-          aria-hidden
-          size="small"
-          tone="muted"
-          className="self-center text-center"
-          style={{ width: dayWidth }}
-        >
+        <Text aria-hidden size="small" tone="muted" className="pt-1 text-center" style={{ width: dayWidth }}>
           {`${format.date(day, 'weekday')}\n${format.date(day, 'dayMonth')}`}
         </Text>
         {cells.map((cell) =>
@@ -146,7 +140,7 @@ export function GridRow({ day, tools }: RowProps): ReactElement {
               role="button"
               aria-label={cellLabel(cell, date, tools)}
               onPress={() => openCell(cell)}
-              className={`${GRID_CELL} active:bg-well`}
+              className={`${GRID_CELL} active:bg-well ${cell.state === 'empty' ? 'justify-center' : ''}`}
             >
               {cell.state === 'filled' ? (
                 cellContents(cell, tools, true)

@@ -14,7 +14,7 @@ import { dayOf, HOUR_MS, wallMsOf } from '@/lib/domain/time';
 import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { useNow } from '@/lib/hooks/core/now';
-import { showDiaryDay } from '@/lib/hooks/diary/navigation';
+import { showEntries } from '@/lib/hooks/diary/navigation';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -161,7 +161,7 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
     >,
     openNote: ({ id }) => openEditor({ noteId: id }),
     openCell(cell: LogbookCell) {
-      if (cell.state === 'filled') showDiaryDay(cell.day);
+      if (cell.state === 'filled') showEntries(cell.day, cell.part);
       else openEditor({ day: cell.day, minuteOfDay: startingMinute(cell, useNow.getState()) });
     },
   };

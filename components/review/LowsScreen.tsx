@@ -80,27 +80,32 @@ function LowsByHour({ all, shown, part, canvas }: SummaryProps): ReactElement {
   const [isExplaining, setIsExplaining] = useState(false);
   const veryLow = shown.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
   const limit = format.glucose(RANGE_LIMITS_MGDL.veryLow);
-  const words = [
-    t('review.lows.noun', { count: shown.length }),
-    veryLow > 0 && t('review.lows.veryLow', { shown: format.count(veryLow), limit }),
-  ];
+  const count = format.count(shown.length);
+  const words = joinWords(
+    [
+      t('review.lows.noun', { count: shown.length }),
+      veryLow > 0 && t('review.lows.veryLow', { shown: format.count(veryLow), limit }),
+    ],
+    ', ',
+  );
   return (
     <Card>
       <View className="-my-1 -mr-2 flex-row items-center">
-        <Text
+        <View
           testID="low-count"
+          accessible
+          role="group"
           aria-live="polite"
-          size="headline"
-          bold
-          className="flex-1"
-          tone={shown.length > 0 ? 'low' : 'ink'}
+          aria-label={`${count} ${words}`}
+          className="flex-1 flex-row flex-wrap items-baseline gap-x-1"
         >
-          {format.count(shown.length)}
-          <Text size="small" tone="muted">
-            {' '}
-            {joinWords(words, ', ')}
+          <Text size="headline" bold tone={shown.length > 0 ? 'low' : 'ink'}>
+            {count}
           </Text>
-        </Text>
+          <Text size="small" tone="muted" className="max-w-full">
+            {words}
+          </Text>
+        </View>
         <IconButton
           icon="information-circle-outline"
           label={t('review.lows.about')}

@@ -77,7 +77,7 @@ export function MealsSummary({
       )}
       {remarks.some(Boolean) && (
         <Text size="small" tone="muted">
-          {joinWords(remarks, ' ')}
+          {joinWords(remarks, '\n')}
         </Text>
       )}
     </ChartCard>

@@ -8,13 +8,21 @@ import { useCanvas } from '../charts/canvas';
 import { ChartCard } from '../charts/ChartCard';
 import { Loaded } from '../ui/Loaded';
 
-/** `width` is the room inside the card's padding. */
-export function TimelineCard({ records, width }: { records: DayRecords; width: number }): ReactElement {
+interface CardProps {
+  records: DayRecords;
+  /** Inside the card's padding. */
+  width: number;
+  /** For a screen that is itself headed "Timeline". */
+  title?: string;
+}
+
+export function TimelineCard({ records, width, title }: CardProps): ReactElement {
+  const chart = timelineChart(records, useMedications(), useCanvas(width), useTimeZone());
   const openEditor = useOpenEditor();
   return (
     <ChartCard
       testID="timeline"
-      chart={timelineChart(records, useMedications(), useCanvas(width), useTimeZone())}
+      chart={chart && { ...chart, title: title ?? chart.title }}
       onOpen={(to) => ('entryId' in to || 'noteId' in to) && openEditor(to)}
     />
   );

@@ -1,6 +1,6 @@
 import { hourLabels, footAxis, rowHeight } from '../charts/axes';
 import { type Canvas, type Chart, type Label, rectangle } from '../charts/drawing';
-import { keptBetween, withoutOverlaps } from '../charts/labels';
+import { keptBetween, textWidth, withoutOverlaps } from '../charts/labels';
 import { across, tenth } from '../charts/plot';
 import { dayPartAt, type DayPart } from '../dayParts';
 import type { Entry } from '../entry';
@@ -93,9 +93,11 @@ export function lowsByHourChart(lows: Low[], canvas: Canvas, part: DayPart | nul
       .filter((hour) => (part === null || dayPartAt(hour) === part) === isChosen)
       .map((hour) => rectangle(x(hour + 0.11), topOf(hour), barWidth, tenth(bottom - topOf(hour))))
       .join('');
-  const numbers = busiestFirst.map((hour) => {
+  const numbers = busiestFirst.flatMap((hour) => {
     const label: Label = { text: format.count(counts[hour]!), x: x(hour + 0.5), y: topOf(hour) - 4 };
-    return keptBetween(0, width, label, fontSize);
+    // A number wider than its bar would run into a taller neighbour.
+    const isPeak = Math.max(...counts.slice(Math.max(hour - 1, 0), hour + 2)) === counts[hour];
+    return isPeak || textWidth(label.text, fontSize) <= x(1) ? keptBetween(0, width, label, fontSize) : [];
   });
   const ticks = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ x: x(hour), text }));
   const foot = footAxis(canvas, bottom - 5, ticks);

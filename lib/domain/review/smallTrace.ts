@@ -68,6 +68,7 @@ export function smallTrace(
       { path: edges.join(''), ink: 'line', stroke: 1, dashes: [3, 3] },
       { path: line, ink: 'line', stroke: 1 },
       ...marks.map(({ range, path }) => ({ path, ink: range, stroke: isDense ? 3.2 : 8 })),
+      { path: lanes.length > 0 ? `M0 ${PLOT_HEIGHT + 2 * MARGIN - 1}h${width}` : '', ink: 'grid', stroke: 1 },
       ...lanes,
     ],
     labels: [

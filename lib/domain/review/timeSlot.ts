@@ -7,7 +7,7 @@ import type { Wording } from '../format';
 import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { dayRuns, readingAt, type SourcedSeries } from '../readings';
-import { type Day, DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { type Day, DAY_MS, dayOf, HOUR_MS, instantsAround, MINUTE_MS } from '../time';
 import { type AmountLine, amountText, momentsWithin, totalOf, withOffset } from './logged';
 import { hourName, hourOf } from './lows';
 import { indexesBy, type PeriodRecords } from './records';
@@ -33,6 +33,10 @@ export function slotName(wording: Wording, slot: TimeSlot): string {
   return `${partName(wording, slot.part)}, ${partHours(wording, slot.part)}`;
 }
 
+function isInSlot(slot: TimeSlot, hour: number, context: Context | null): boolean {
+  return 'hour' in slot ? hour === slot.hour : dayPartAt(hour, context) === slot.part;
+}
+
 export interface SlotDay {
   day: Day;
   /** Of its readings in the slot. */
@@ -41,11 +45,9 @@ export interface SlotDay {
 
 /** The days with a reading in the slot, newest first. */
 export function daysInSlot(series: SourcedSeries, slot: TimeSlot): SlotDay[] {
-  const isInSlot = (hour: number, context: Context | null): boolean =>
-    'hour' in slot ? hour === slot.hour : dayPartAt(hour, context) === slot.part;
   return Array.from(dayRuns(series), ([day, runs]) => ({
     day,
-    indexes: indexesBy(series, runs, isInSlot).get(true) ?? [],
+    indexes: indexesBy(series, runs, (hour, context) => isInSlot(slot, hour, context)).get(true) ?? [],
   }))
     .filter(({ indexes }) => indexes.length > 0)
     .sort((a, b) => b.day - a.day);
@@ -81,22 +83,25 @@ export interface SlotDayWords {
   meanMgdl: number;
   /** "60 readings, 84–212", or the time of the only one. */
   details: string;
-  /** The totals of what the trace marks. */
+  /** The totals of what was logged in the slot. */
   amounts: AmountLine[];
 }
 
 export function slotDayWords(
   wording: Wording,
   { series, entriesAround }: PeriodRecords,
+  slot: TimeSlot,
   slotDay: SlotDay,
-  { from, to }: TraceWindow,
   medications: Medication[],
   timeZone: string,
 ): SlotDayWords {
   const { format } = wording;
+  const { day } = slotDay;
   const values = valuesOf(series, [slotDay]);
   const first = readingAt(series, slotDay.indexes[0]!);
-  const entries = momentsWithin(entriesAround, { fromMs: from.atMs, toMs: to.atMs });
+  const entries = momentsWithin(entriesAround, instantsAround({ firstDay: day, lastDay: day })).filter(
+    (entry) => dayOf(entry) === day && isInSlot(slot, hourOf(entry), entry.context),
+  );
   return {
     meanMgdl: mean(values)!,
     details:
