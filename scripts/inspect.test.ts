@@ -26,7 +26,19 @@ test('a refused file exits 1 with the user’s message', () => {
   writeFileSync(join(folder, 'other.csv'), 'name,price\ntea,3\n');
   const { status, stdout, stderr } = inspect('other.csv');
   expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
-  expect(stderr).toMatch(/^Nothing was imported\. The file has no header row/);
+  expect(stderr).toMatch(/^Nothing was imported\. This file does not look like a diary/);
+});
+
+test('a question with no proposal exits 1 and names the option that answers it', () => {
+  writeFileSync(join(folder, 'own.csv'), 'a,b,c,d\n01/02/2024,8:30,5.5,4\n');
+  const answers = ['--columns', 'date,time,glucose,insulin', '--dates', 'monthFirst', '--insulin', 'basal'];
+  for (const given of [0, 2, 4]) {
+    const { status, stderr } = inspect('own.csv', ...answers.slice(0, given));
+    expect([status, stderr]).toEqual([1, expect.stringContaining(answers[given])]);
+  }
+  expect(inspect('own.csv', ...answers, '--export').stdout).toMatch(
+    /2024-01-02T08:30.*,99,,,4,Basal insulin,basal,/,
+  );
 });
 
 describe.skipIf(!hasPublicData)('the public diaries', () => {
@@ -46,3 +58,21 @@ describe.skipIf(!hasPublicData)('the public diaries', () => {
     }
   });
 });
+
+test.skipIf(!hasPublicData)(
+  'other apps’ public files give their figures',
+  () => {
+    const samples = JSON.parse(readFileSync(publicDataPath('../imports/expected.json'), 'utf8'));
+    expect(Object.keys(samples)).toContain('clarity-mgdl.csv');
+    for (const [name, { mean_mgdl: mean, ...counts }] of Object.entries(samples)) {
+      const columns = name === 'sheet-own-names.csv' ? ['--columns', 'date,time,glucose'] : [];
+      const figures = JSON.parse(inspect(publicDataPath(`../imports/${name}`), ...columns).stdout);
+      expect(figures, name).toMatchObject({
+        ...counts,
+        mean_mgdl: expect.closeTo(mean, 2),
+        invalid_rows: [],
+      });
+    }
+  },
+  120_000,
+);

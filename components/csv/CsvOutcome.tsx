@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCsvStatus } from '@/lib/hooks/csv/status';
+import { canCancel, cancelImport, useCsvStatus } from '@/lib/hooks/csv/status';
 import { announce } from '@/lib/platform/screenReader';
+import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
@@ -43,7 +44,14 @@ function Report({ summary, details }: { summary: string; details: string[] }): R
 export function CsvOutcome(): ReactElement | null {
   const { t } = useTranslation();
   const status = useCsvStatus();
-  if ('percent' in status) return <Progress label={t(`csv.${status.phase}`)} percent={status.percent} />;
+  if ('percent' in status) {
+    return (
+      <>
+        <Progress label={t(`csv.${status.phase}`)} percent={status.percent} />
+        {canCancel(status) && <Button look="outline" label={t('csv.cancel')} onPress={cancelImport} />}
+      </>
+    );
+  }
   if (status.phase === 'failed') return <Problem text={status.message} />;
   return status.phase === 'done' ? <Report summary={status.summary} details={status.details} /> : null;
 }

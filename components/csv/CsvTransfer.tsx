@@ -1,50 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dayAndTime } from '@/lib/domain/format';
-import { momentIn } from '@/lib/domain/zone';
-import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
 import { useExportCsv } from '@/lib/hooks/csv/export';
-import { useImportCsv } from '@/lib/hooks/csv/import';
+import { useImportScreen } from '@/lib/hooks/csv/import';
 import { useCsvStatus } from '@/lib/hooks/csv/status';
-import { useDevice } from '@/lib/hooks/core/device';
-import { useToday } from '@/lib/hooks/core/now';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { CsvOutcome } from './CsvOutcome';
+import { ImportCsvButton } from './ImportCsvButton';
+import { UndoImport } from './UndoImport';
 
 export function CsvTransfer(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const { timeZone } = useDevice();
-  const { lastExport } = useSettings();
   const exportCsv = useExportCsv();
-  const importCsv = useImportCsv();
   const isBusy = useCsvStatus((status) => 'percent' in status);
+  // Or a screen reader would hear each outcome twice.
+  const isCovered = useImportScreen(({ isOpen }) => isOpen);
 
   return (
     <Card title={t('csv.title')}>
       <Text size="small" tone="muted">
-        {t('csv.help')}
+        {t('backup.csv.leavesOut')}
       </Text>
-      <Text size="small" bold>
-        {lastExport === null
-          ? t('csv.neverExported')
-          : t('csv.lastExport', { when: dayAndTime(format, momentIn(timeZone, lastExport), today) })}
+      <Text size="small" tone="muted">
+        {t('csv.importHelp')}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        <Button label={t('csv.export')} disabled={isBusy} onPress={exportCsv} className="grow" />
         <Button
           look="outline"
-          label={t('csv.import')}
+          label={t('csv.export')}
           disabled={isBusy}
-          onPress={importCsv}
+          onPress={exportCsv}
           className="grow"
         />
+        <ImportCsvButton hasOutcome className="grow" />
       </View>
-      <CsvOutcome />
+      {!isCovered && <CsvOutcome />}
+      {!isCovered && <UndoImport />}
     </Card>
   );
 }

@@ -4,15 +4,20 @@ import type { EntryToInsert } from '../storage/entries';
 /** The last group of a UUID. Each id is stored twice, so a whole one would be over half of a reading's size. */
 const PREFIX_LENGTH = 12;
 
+export const newImportId = (newId: () => string): string => newId().slice(-PREFIX_LENGTH);
+
 /**
  * Gives one import's entries their ids, in place. One random id and a counter cost far less than a random
  * id each, and ids that ascend sit side by side in their index, which keeps a long import linear.
  */
-export function importedIds(newId: () => string): (entries: EntryValues[]) => EntryToInsert[] {
-  const prefix = newId().slice(-PREFIX_LENGTH);
+export function idsUnder(importId: string): (entries: EntryValues[]) => EntryToInsert[] {
   let count = 0;
   return (entries) =>
     entries.map((entry) =>
-      Object.assign(entry, { id: `${prefix}.${(count++).toString(36).padStart(5, '0')}` }),
+      Object.assign(entry, { id: `${importId}.${(count++).toString(36).padStart(5, '0')}` }),
     );
+}
+
+export function importedIds(newId: () => string): ReturnType<typeof idsUnder> {
+  return idsUnder(newImportId(newId));
 }

@@ -1,4 +1,5 @@
-import type { Context } from '../domain/entry';
+import type { Addition } from '../domain/csv/duplicates';
+import type { DiaryNoteValues } from '../domain/diaryNote';
 import type { Sql } from './database';
 import { noteCells } from './entries';
 
@@ -32,11 +33,30 @@ export async function markWhole(sql: Sql, id: string, added: number): Promise<vo
   await sql.run('UPDATE imports SET is_whole = 1, added = ? WHERE id = ?', [added, id]);
 }
 
+export async function insertDiaryNotes(
+  sql: Sql,
+  notes: (DiaryNoteValues & { id: string })[],
+  nowMs: number,
+): Promise<void> {
+  // To SQLite a text that starts with a NUL is empty.
+  const rows = notes.map(({ id, atMs, offsetMin, note }) => [
+    id,
+    atMs,
+    offsetMin,
+    ...noteCells(note.replace(/^\0/, '\ufffd')),
+  ]);
+  await sql.run(
+    `INSERT INTO diary_notes (id, at_ms, offset_min, note, note_folded, note_tags, created_at, updated_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ?2, ?2 FROM json_each(?1)`,
+    [JSON.stringify(rows), nowMs],
+  );
+}
+
 /** Gives an entry the note and the context that it lacks, and records that for an undo. */
 export async function fillInEntry(
   sql: Sql,
   importId: string,
-  { seq, context, note }: { seq: number; context: Context | null; note: string },
+  { seq, context, note }: Addition,
   nowMs: number,
 ): Promise<void> {
   await sql.run(
@@ -92,4 +112,16 @@ export async function forgetImport(sql: Sql, id: string): Promise<number> {
     [id],
   );
   return row!.kept;
+}
+
+/** What the user answered the last time that a file had this header. */
+export async function rememberedAnswers(sql: Sql, header: string): Promise<unknown> {
+  const [row] = await sql.all<{ answers: string }>('SELECT answers FROM import_answers WHERE header = ?', [
+    header,
+  ]);
+  return row && JSON.parse(row.answers);
+}
+
+export async function rememberAnswers(sql: Sql, header: string, answers: object): Promise<void> {
+  await sql.run('INSERT OR REPLACE INTO import_answers VALUES (?, ?)', [header, JSON.stringify(answers)]);
 }

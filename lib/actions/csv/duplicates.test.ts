@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeImport } from '@/lib/domain/csv/report';
 import { ALL_TIME, HOUR_MS } from '@/lib/domain/time';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { entryById } from '@/lib/storage/entries';
 import { loggedEntries } from '@/lib/storage/logged';
 import { allMedications, putMedication } from '@/lib/storage/medications';
@@ -113,4 +114,84 @@ test('an entry keeps its own note and context, and the report says so', async ()
     '1 of those with another note in the file. The diary’s note was kept',
   ]);
   expect(await exportText(diary)).toBe(backup);
+});
+
+const HUMALOG = { ...RAPID, id: 'humalog', name: 'Humalog' };
+const dose = (medication, insulinUnits, time = AT) =>
+  valuesAt(time, { insulinUnits, medicationId: medication.id });
+
+test('an export doubles no dose when a deleted insulin and a renamed one share a name', async () => {
+  const typo = { ...RAPID, name: 'Humalg' };
+  const diary = await openTestDiary({ medications: [HUMALOG, typo] });
+  await addEntries(diary, [dose(HUMALOG, 6), dose(typo, 3, '2024-01-31T12:00:00+01:00')]);
+  await removeMedication(diary, HUMALOG.id);
+  await putMedication(diary.sql, { ...typo, name: 'Humalog' });
+  expect(await importText(diary, await exportText(diary))).toMatchObject({ imported: 0, alreadyPresent: 2 });
+});
+
+test.each([
+  ['its name and kind changed together', [{ ...RAPID, name: 'Lantus', kind: 'basal' }]],
+  [
+    'its old name went to another',
+    [
+      { ...RAPID, name: 'Old pen' },
+      { ...HUMALOG, name: RAPID.name },
+    ],
+  ],
+])('an older export doubles no dose after %s', async (_, changes) => {
+  const { diary, backup } = await diaryWith(dose(RAPID, 4));
+  for (const medication of changes) await putMedication(diary.sql, medication);
+  expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+});
+
+test('another insulin at the same time is another dose', async () => {
+  const { diary } = await diaryWith(dose(RAPID, 4));
+  expect(await importText(diary, csvOf(`${AT},,,,4,Humalog,rapid,`))).toMatchObject({ imported: 1 });
+});
+
+test('of two equal doses, the one that a typo skipped comes in once it is corrected', async () => {
+  const diary = await openTestDiary();
+  const row = `${AT},,,,4,Fiasp,rapid,`;
+  await importText(diary, csvOf(row, row.replace('rapid', 'rpaid')));
+  expect(await importText(diary, csvOf(row, row))).toMatchObject({ imported: 1, alreadyPresent: 1 });
+  expect(await importText(diary, csvOf(row, row))).toMatchObject({ imported: 0, alreadyPresent: 2 });
+});
+
+const sensorDay = (second, rise = 0, stepMs = 300_000) =>
+  Array.from({ length: 288 }, (_, index) =>
+    valuesAt(Date.parse('2024-01-31T00:00:00+01:00') + index * stepMs + second * 1000, {
+      glucoseMgdl: 100 + (index % 3) + rise,
+    }),
+  );
+const fileOf = (readings) =>
+  csvOf(...readings.map((one) => `${new Date(one.atMs).toISOString()},${one.glucoseMgdl}`));
+
+test.each([
+  ['the health store, 20 s earlier', 'health', sensorDay(7), sensorDay(27), 0],
+  ['another file, 3 s later', 'csv', sensorDay(10), sensorDay(7), 0],
+  ['another file, through mmol/L', 'csv', sensorDay(7, 2), sensorDay(7), 0],
+  ['a one-minute sensor’s other route', 'health', sensorDay(0, 0, 60_000), sensorDay(30, 0, 60_000), 0],
+  ['a whole minute away', 'health', sensorDay(0), sensorDay(60), 288],
+  ['3 mg/dL away', 'health', sensorDay(0), sensorDay(0, 3), 288],
+])('sensor readings that the diary has from %s', async (_, source, held, rows, imported) => {
+  const diary = await openTestDiary();
+  await addEntries(diary, held, source);
+  expect(await importText(diary, fileOf(rows))).toMatchObject({ imported, alreadyPresent: 288 - imported });
+});
+
+test('a sensor reading that got a meal on the old phone brings only the meal', async () => {
+  const { diary } = await diaryWith(valuesAt(AT, { glucoseMgdl: 55 }), 'health');
+  await importText(diary, csvOf(`${AT},55,,15,,,,Juice`));
+  expect(await loggedEntries(diary.sql, ALL_TIME)).toMatchObject([
+    { glucoseMgdl: null, carbsGrams: 15, note: 'Juice' },
+  ]);
+});
+
+test('an older export does not bring back a diary note’s earlier text', async () => {
+  const diary = await openTestDiary();
+  const file = csvOf(`${AT},,note,,,,,Fevr`);
+  await importText(diary, file);
+  const [{ id }] = await diary.sql.all('SELECT id FROM diary_notes');
+  await putDiaryNote(diary.sql, id, valuesAt(AT, { note: 'Fever' }), diary.clock.now);
+  expect(await importText(diary, file)).toMatchObject({ ...NOTHING_NEW, otherNotes: 1 });
 });

@@ -15,11 +15,14 @@ export async function takeBack(db: Database, id: string, onTaken?: (count: numbe
   }
 }
 
-/** Finishes off an import or an undo that a kill cut short. The diary must not be shown before it resolves. */
+/** Inside a long job. */
+export async function takeBackUnfinished(db: Database): Promise<void> {
+  for (const { id, isWhole } of await db.read(allImports)) if (!isWhole) await takeBack(db, id);
+}
+
+/** Clears up after an import or an undo that a kill cut short. The diary must not be shown before it resolves. */
 export function takeBackUnfinishedImports(db: Database): Promise<void> {
-  return db.longJob(async () => {
-    for (const { id, isWhole } of await db.read(allImports)) if (!isWhole) await takeBack(db, id);
-  });
+  return db.longJob(() => takeBackUnfinished(db));
 }
 
 /** Takes back the last import. Resolves to how many of its entries and notes stay, having been edited. */

@@ -1,42 +1,91 @@
 import { parseDecimal } from '../decimal';
-import { bareName } from './columns';
+import { type Context, CONTEXTS } from '../entry';
+import { foldText } from '../folding';
+import type { GlucoseUnit } from '../glucose';
+import type { InsulinKind } from '../medication';
 
 /** What spreadsheets and statistics programs write in place of nothing. */
-const NO_VALUE = /^(?:[-–—]|n\/?a|null)$/i;
-const NUMBER_PARTS = /^([\d.,]+)(?:e([-+]?\d\d?))?\s*(\D*)$/i;
+const NO_VALUE = /^(?:[-–—]|#?n\/?a|null|nan|none)$/i;
+const NUMBER_PARTS = /^\+?([\d.,]+)(?:e([-+]?\d\d?))?\s*(\D*)$/i;
 /** A cell may repeat its column's own unit, and no other. */
-export const UNITS = {
-  glucose: /^(?:mg\/dl|мг\/дл)?$/i,
-  carbs: /^(?:g|grams?|г)?$/i,
-  insulin: /^(?:i?u|units?|ед\.?)?$/i,
+const UNITS = {
+  mgdl: /^(?:mg\/dl|мг\/дл)?$/i,
+  mmol: /^(?:mmol(?:\/l)?|ммоль(?:\/л)?)?$/i,
+  grams: /^(?:g|grams?|гр?)?$/i,
+  breadUnits: /^(?:b[ue]|хе)?$/i,
+  insulin: /^(?:i?u|ie|units?|ед\.?)?$/i,
 };
 const LONGEST_NUMBER = 40;
 
-function valueText(cell = ''): string {
-  const text = cell.trim();
+/** A name without case, spaces or punctuation: "Glucose (mg/dL)" and "glucose_mgdl" are the same. */
+export function bareName(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** The words of a name or a label, without case or accents, between single spaces. */
+export function wordsOf(text: string): string {
+  return ` ${foldText(text.replace(/(\p{Ll})(\p{Lu}\p{Ll})/gu, '$1 $2'))} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
+}
+
+export function textIn(cell: string | undefined): string {
+  const text = cell ? cell.trim() : '';
   return text && NO_VALUE.test(text) ? '' : text;
 }
 
 /** Null for an empty cell, and NaN for one that holds no number. */
-export function numberIn(cell: string | undefined, ownUnit: RegExp): number | null {
-  const text = valueText(cell);
-  if (!text) return null;
-  const plain = parseDecimal(text);
+export function numberIn(cell: string | undefined, unit: keyof typeof UNITS): number | null {
+  if (!cell) return null;
+  const plain = parseDecimal(cell);
   if (plain !== null) return plain;
+  const text = textIn(cell);
+  if (!text) return null;
   if (text.length > LONGEST_NUMBER) return NaN;
-  const [, digits = '', exponent = 0, unit = ''] = NUMBER_PARTS.exec(text) ?? [];
-  return ownUnit.test(unit) && parseDecimal(digits) !== null
+  const [, digits = '', exponent = 0, written = ''] = NUMBER_PARTS.exec(text) ?? [];
+  return UNITS[unit].test(written) && parseDecimal(digits) !== null
     ? Number(`${digits.replace(',', '.')}e${exponent}`)
     : NaN;
 }
 
-/** Null for an empty cell, and undefined for one that holds none of the choices. */
-export function choiceIn<Choice extends string>(
-  cell: string | undefined,
-  choices: readonly Choice[],
-): Choice | null | undefined {
-  const text = valueText(cell);
+/** Like `numberIn`, for a column where 0 stands for nothing. */
+export function amountIn(cell: string | undefined, unit: keyof typeof UNITS): number | null {
+  const amount = numberIn(cell, unit);
+  return amount === 0 ? null : amount;
+}
+
+export function glucoseUnitIn(text = ''): GlucoseUnit | null {
+  if (/mg[ /_.]*dl|мг[ /_.]*дл/i.test(text)) return 'mgdl';
+  return /mmol|ммоль/i.test(text) ? 'mmol' : null;
+}
+
+// Matched against `wordsOf`, which turns й into и.
+const MEAL = '(?:the |a |dem )?(?:meal|food|eating|breakfast|lunch|dinner|supper|essen|ед|завтрак|обед|ужин)';
+const CONTEXT_WORDS: Record<Context, RegExp> = {
+  fasting: / (?:fasting|nuchtern|fastende|натощак)/,
+  beforeMeal: new RegExp(` (?:before|pre|vor|до|перед) ?${MEAL}| pre ?prandial`),
+  afterMeal: new RegExp(` (?:after|post|nach|после) ?${MEAL}| post ?prandial`),
+  bedtime: / (?:bed ?time|before (?:bed|sleep)|schlafenszeit|vor dem schlafen|перед сном|на ночь)/,
+  night: /^ (?:at )?(?:night|nachts?|ночью?) $/,
+  other: /^ (?:other|другое) $/,
+};
+
+/** Null for an empty cell, and undefined for one that names no context. */
+export function contextIn(cell: string | undefined): Context | null | undefined {
+  const text = textIn(cell);
   if (!text) return null;
-  const name = bareName(text);
-  return choices.find((choice) => choice.toLowerCase() === name);
+  if (CONTEXTS.includes(text as Context)) return text as Context;
+  const words = wordsOf(text);
+  return CONTEXTS.find((context) => CONTEXT_WORDS[context].test(words));
+}
+
+const KIND_WORDS: Record<InsulinKind, RegExp> = {
+  rapid: / (?:rapid|fast ?acting|fast $|short|quick|bolus|schnell|коротк|ультра|быстр|болюс)/,
+  basal: / (?:basal|long|slow|background|lang|prolongad|баз[аи]|продлен|длин|длител)/,
+};
+
+/** The kind that a label speaks of, if it speaks of just one. */
+export function kindIn(text: string): InsulinKind | null {
+  const words = wordsOf(text);
+  const [isRapid, isBasal] = [KIND_WORDS.rapid.test(words), KIND_WORDS.basal.test(words)];
+  if (isRapid === isBasal) return null;
+  return isRapid ? 'rapid' : 'basal';
 }

@@ -1,25 +1,36 @@
 import { type Day, DAY_MS } from '../time';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The day that a date names under each order, or null where it names none. */
-export type DateReadings = Record<DateOrder, Day | null>;
+export interface DateReadings extends Record<DateOrder, Day | null> {
+  isDotted: boolean;
+}
 
-const MONTH_STEMS = [
-  ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'],
-  ['янв', 'фев', 'мар', 'апр', 'мая', 'июн', 'июл', 'авг', 'сен', 'окт', 'ноя', 'дек'],
-];
+/** How each month's name begins in the languages of western Europe, and in Russian. */
+const MONTHS = [
+  'jan|ene|gen|янв',
+  'f[eé][bv]|фев',
+  'm[aä]r|mr[tz]|maa|мар',
+  'a[pvb]r|апр',
+  'ma[yijg]|mei|ма[йя]',
+  'jui?n|giu|июн',
+  'jui?l|lug|июл',
+  'aug|ao[uû]|ago|авг',
+  'se[pt]|сен',
+  'o[cktu]t|окт',
+  'nov|ноя',
+  'd[eéi][czs]|дек',
+].map((stems) => new RegExp(`^(?:${stems})`));
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|че?т|пя?т|сб|суб|вс|вос)\p{L}*\.?,? /u;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?)[-/. ](\d\d?)$/;
 // With dashes and a short year, 24-01-06 could begin with its year.
 const YEAR_LAST = /^(\d\d?)(?:[/.](\d\d?)[/.](\d\d)|[-/. ](\d\d?)[-/. ](\d{4}))$/;
-const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?(\p{L}{3,})[-/., ]*(\d\d|\d{4})(?: ?г\.?)?$/u;
+const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?(\p{L}{3,})[-/., ]*(\d\d|\d{4})$/u;
 const NAME_THEN_DAY = /^(\p{L}{3,})[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d\d|\d{4})$/u;
 
-function monthNamed(name: string): number {
-  const stem = name.slice(0, 3).replace('май', 'мая');
-  return Math.max(...MONTH_STEMS.map((stems) => stems.indexOf(stem))) + 1;
-}
+const monthNamed = (name: string): number => MONTHS.findIndex((month) => month.test(name)) + 1;
 
 function realDay(yearText: string, month: number, day: number): Day | null {
   const written = Number(yearText);
@@ -39,12 +50,18 @@ function dayInPlainOrder(date: string): Day | null {
 }
 
 export function readDate(text: string): DateReadings {
-  const date = text.toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY, '');
+  const date = text
+    .toLowerCase()
+    .replace(/\s+(?:de )?/g, ' ')
+    .replace(WEEKDAY, '')
+    .replace(/(\d\.) (?=\d)/g, '$1')
+    .replace(/(\d)(?: ?г)?\.?$/, '$1');
+  const isDotted = date.includes('.');
   const parts = YEAR_LAST.exec(date);
   if (!parts) {
     const day = dayInPlainOrder(date);
-    return { dayFirst: day, monthFirst: day };
+    return { dayFirst: day, monthFirst: day, isDotted };
   }
   const [first, second, year] = [Number(parts[1]), Number(parts[2] ?? parts[4]), parts[3] ?? parts[5]!];
-  return { dayFirst: realDay(year, second, first), monthFirst: realDay(year, first, second) };
+  return { dayFirst: realDay(year, second, first), monthFirst: realDay(year, first, second), isDotted };
 }

@@ -2,15 +2,19 @@ export type RefusalCause =
   | 'tooLarge'
   | 'empty'
   | 'workbook'
+  | 'pdf'
   | 'notUtf8'
-  | 'noHeader'
+  | 'notDiary'
+  | 'noTime'
+  | 'noValues'
   | 'repeatedColumn'
-  | 'misnamedColumn'
   | 'brokenQuote'
-  | 'ambiguousDates'
-  | 'mixedDates'
   | 'glucoseInMmol'
-  | 'tooManySkipped';
+  | 'tooManySkipped'
+  | 'tooManyEntries'
+  | 'tooManyInsulins'
+  | 'dateOrderNeeded'
+  | 'insulinNeeded';
 
 /** A fault of the whole file, so nothing is imported. `details` fill in the user's message. */
 export class CsvRefusal extends Error {

@@ -1,15 +1,23 @@
 import type { TFunction } from 'i18next';
-import type { Formatter } from '../format';
-import type { Leftovers } from './entries';
+import { type Formatter, isolate } from '../format';
+import type { GlucoseUnit } from '../glucose';
+import type { DaySpan } from '../time';
+import type { Leftovers } from './contents';
+import type { TidyCounts } from './days';
+import type { SortedRows } from './duplicates';
+import type { SkipReason } from './layouts/layout';
 import type { CsvRefusal } from './refusal';
-import type { SkipReason } from './row';
 
-export interface ImportReport extends Leftovers {
+export interface ImportReport extends Leftovers, TidyCounts, Omit<SortedRows<never>, 'fresh' | 'additions'> {
+  /** Entries and diary notes. */
   imported: number;
-  alreadyPresent: number;
-  /** Of those, the rows whose note is not their entry's. */
-  otherNotes: number;
+  /** Of the insulins that the user chose to leave out. */
+  dosesLeftOut: number;
+  /** The file's. */
+  glucoseUnit: GlucoseUnit;
 }
+
+type Counter = Pick<Formatter, 'count'>;
 
 const ROWS_IN_SUMMARY = 10;
 const RUNS_PER_REASON = 100;
@@ -30,36 +38,78 @@ function rowList(rows: number[], limit: number, shortestRun: number): string {
   return [...parts, ...(start < rows.length ? ['…'] : [])].join(', ');
 }
 
-/** "586 imported, 2 skipped (rows 63, 217)", then a line for each reason and whatever else was left out. */
-export function describeImport(
-  t: TFunction,
-  format: Pick<Formatter, 'count'>,
-  { imported, alreadyPresent, otherNotes, skipped, unreadColumns }: ImportReport,
-): { summary: string; details: string[] } {
+function countLines(t: TFunction, format: Counter, counts: Record<string, number | undefined>): string[] {
+  return Object.entries(counts).flatMap(([name, count]) =>
+    count ? [t(`csv.report.${name as 'alreadyPresent'}`, { number: format.count(count) })] : [],
+  );
+}
+
+/** A line for each way in which the diary has some of the file already. */
+export function describeHeld(t: TFunction, format: Counter, report: ImportReport): string[] {
+  const { alreadyPresent, otherNotes, loggedByHand } = report;
+  return countLines(t, format, { alreadyPresent, otherNotes, loggedByHand });
+}
+
+/** A line for each reason why something is not imported as it stands. */
+export function describeLeftovers(t: TFunction, format: Counter, report: ImportReport): string[] {
+  const { skipped, remarks, unreadColumns, nearScans, repeatedReadings, dosesLeftOut, glucoseUnit } = report;
   const byReason = new Map<SkipReason, number[]>();
   for (const { row, reason } of skipped) {
     if (!byReason.has(reason)) byReason.set(reason, []);
     byReason.get(reason)!.push(row);
   }
-  const details = Array.from(byReason, ([reason, rows]) =>
+  const reasonText = (reason: SkipReason | 'noAmount'): string =>
+    t(`csv.skipped.${reason === 'glucoseOutOfRange' && glucoseUnit === 'mmol' ? 'mmolOutOfRange' : reason}`);
+
+  const rowLines = Array.from(byReason, ([reason, rows]) =>
     t(`csv.report.${rowOrRows(rows)}Reason`, {
       rows: rowList(rows, RUNS_PER_REASON, 3),
-      reason: t(`csv.skipped.${reason}`),
+      reason: reasonText(reason),
     }),
   );
-  if (otherNotes > 0) details.unshift(t('csv.report.otherNotes', { number: format.count(otherNotes) }));
-  if (alreadyPresent > 0) details.unshift(t('csv.report.present', { number: format.count(alreadyPresent) }));
-  if (unreadColumns.length > 0) details.push(t('csv.report.unread', { columns: unreadColumns.join(', ') }));
+  const valueLines = Array.from(remarks).flatMap(([reason, { count, rows }]) =>
+    reason === 'atLimit'
+      ? countLines(t, format, { atLimit: count })
+      : t('csv.report.values', {
+          count,
+          number: format.count(count),
+          reason: reasonText(reason),
+          where: t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, 3) }),
+        }),
+  );
+  return [
+    ...rowLines,
+    ...valueLines,
+    ...countLines(t, format, { nearScans, repeatedReadings, dosesLeftOut }),
+    ...(unreadColumns.length > 0
+      ? [t('csv.report.unread', { columns: unreadColumns.map(isolate).join(', ') })]
+      : []),
+  ];
+}
 
+/** "586 imported, 2 skipped (rows 63, 217)", then a line for each reason and whatever else was left out. */
+export function describeImport(
+  t: TFunction,
+  format: Counter,
+  report: ImportReport,
+): { summary: string; details: string[] } {
+  const rows = report.skipped.map(({ row }) => row);
   const counts = t('csv.report.counts', {
-    imported: format.count(imported),
-    skipped: format.count(skipped.length),
+    imported: format.count(report.imported),
+    skipped: format.count(rows.length),
   });
-  const rows = skipped.map(({ row }) => row);
   const where = t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, ROWS_IN_SUMMARY) });
-  return { summary: rows.length > 0 ? `${counts} (${where})` : counts, details };
+  return {
+    summary: rows.length > 0 ? `${counts} (${where})` : counts,
+    details: [...describeHeld(t, format, report), ...describeLeftovers(t, format, report)],
+  };
 }
 
 export function describeRefusal(t: TFunction, { reason, details }: CsvRefusal): string {
   return t('csv.notImported', { cause: t(`csv.refused.${reason}`, { replace: details }) });
+}
+
+/** With the month named, so that a wrong order of day and month is plain to see. */
+export function describeSpan(format: Formatter, { firstDay, lastDay }: DaySpan): string {
+  return [...new Set([firstDay, lastDay])].map((day) => format.date(day, 'dayMonthYear')).join(' – ');
 }

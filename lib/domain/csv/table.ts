@@ -1,18 +1,31 @@
 import Papa, { type ParseStepResult } from 'papaparse';
-import { type Header, readHeader } from './columns';
-import { CsvRefusal } from './refusal';
+import { CsvRefusal, type RefusalCause } from './refusal';
 
 const MAX_FILE_MB = 250;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
-/** Small enough to read between two frames or so, and large enough that calls to SQLite stay few. */
+/** Small enough to read between two frames or so. */
 const CHUNK_BYTES = 128 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_WITHIN_ROWS = 50;
-const ZIP_SIGNATURE = 'PK\x03\x04';
+const OPENING_ROWS = 400;
+const SIGNATURES: Record<string, RefusalCause | undefined> = {
+  'PK\x03\x04': 'workbook',
+  '\xd0\xcf\x11\xe0': 'workbook',
+  '%PDF': 'pdf',
+};
 
 export interface ByteSource {
   size: number;
   read(start: number, length: number): Promise<Uint8Array>;
+}
+
+export interface Dialect {
+  delimiter: string;
+  newline: '\n' | '\r';
+}
+
+/** A file's first rows, as one dialect splits them. */
+export interface Opening extends Dialect {
+  rows: string[][];
 }
 
 export interface TableRow {
@@ -23,47 +36,57 @@ export interface TableRow {
   isCutShort: boolean;
 }
 
-export interface TableChunk {
-  header: Header;
-  /** Below the header, and not blank. */
-  rows: TableRow[];
-  /** How much of the file has been read, from 0 to 1. */
-  progress: number;
-}
+export const isBlank = (cells: string[]): boolean => !cells.some((cell) => cell.trim());
 
-interface Layout {
-  header: Header;
-  headerRow: number;
-  delimiter: string;
-  newline: '\n' | '\r';
-}
-
-function findLayout(start: string): Layout {
-  if (/^.*\0/.test(start)) throw new CsvRefusal('notUtf8');
-  const newline = /^[^\n\r]*\r+[^\n\r]/.test(start) ? '\r' : '\n';
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(start, { delimiter, newline, preview: HEADER_WITHIN_ROWS });
-    for (const [index, cells] of data.entries()) {
-      const header = readHeader(cells.map((cell) => cell.replace('\r', '')));
-      if (header) return { header, headerRow: index + 1, delimiter, newline };
+/** Gives the file's text a chunk at a time, in order. */
+function textReader(file: ByteSource): (start: number) => Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  return async (start) => {
+    const bytes = await file.read(start, CHUNK_BYTES);
+    try {
+      return decoder.decode(bytes, { stream: start + CHUNK_BYTES < file.size });
+    } catch {
+      throw new CsvRefusal('notUtf8');
     }
-  }
-  throw new CsvRefusal(start.trim() ? 'noHeader' : 'empty');
+  };
+}
+
+/** Quotes properly the cells that only begin with a quotation, such as "Big" pizza. */
+function mendQuotes(text: string, delimiter: string): string {
+  const ends = `${delimiter}\r\n`;
+  const quoted = `"[^"]*(?:""[^"]*)*" *(?![^${ends}])`;
+  const cells = new RegExp(`(^|[${ends}])(?:${quoted}|("[^"\r\n]*"[^${ends}]+))`, 'g');
+  return text.replace(cells, (whole, before: string, typed?: string) =>
+    typed ? `${before}"${typed.replace(/"/g, '""')}"` : whole,
+  );
+}
+
+/** One for each delimiter. Rejects with a `CsvRefusal` if the file is no text table. */
+export async function readOpenings(file: ByteSource): Promise<Opening[]> {
+  if (file.size > MAX_FILE_BYTES) throw new CsvRefusal('tooLarge', { limit: MAX_FILE_MB });
+  const otherFormat = SIGNATURES[String.fromCharCode(...(await file.read(0, 4)))];
+  if (typeof otherFormat === 'string') throw new CsvRefusal(otherFormat);
+  const text = await textReader(file)(0);
+  if (/^.*\0/.test(text)) throw new CsvRefusal('notUtf8');
+  if (!text.trim()) throw new CsvRefusal('empty');
+
+  const newline = /^[^\n\r]*\r+[^\n\r]/.test(text) ? '\r' : '\n';
+  const start = text.split(newline, OPENING_ROWS).join(newline);
+  return DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(mendQuotes(start, delimiter), { delimiter, newline });
+    return { delimiter, newline, rows: data.map((cells) => cells.map((cell) => cell.replace('\r', ''))) };
+  });
 }
 
 /** Splits text that arrives in pieces into rows. A row that a piece leaves open waits for the next. */
-function rowSplitter({
-  headerRow,
-  delimiter,
-  newline,
-}: Layout): (piece: string, isLast: boolean) => TableRow[] {
+function rowSplitter({ delimiter, newline }: Dialect): (piece: string, isLast: boolean) => TableRow[] {
   let text = '';
-  let number = 0;
+  let rowsBefore = 0;
   let lastWidth = 0;
   let rows: TableRow[] = [];
 
   function step({ data, errors, meta }: ParseStepResult<string[][]>): void {
-    number++;
+    const number = rowsBefore + rows.length + 1;
     if (errors.length > 0) throw new CsvRefusal('brokenQuote', { row: number });
     const cells = data[0]!;
     // Splitting at LF reads Windows and mixed files alike, but leaves the CR on an unquoted last cell.
@@ -73,43 +96,47 @@ function rowSplitter({
     }
     const isCutShort = text[meta.cursor - 1] !== newline && cells.length < lastWidth;
     lastWidth = cells.length;
-    if (number > headerRow && cells.some((cell) => cell.trim())) rows.push({ number, cells, isCutShort });
+    rows.push({ number, cells, isCutShort });
   }
 
   const parser = new Papa.Parser({ delimiter, newline, step });
-  return (piece, isLast) => {
-    if (text.length > CHUNK_BYTES) throw new CsvRefusal('brokenQuote', { row: number + 1 });
+  function parse(isLast: boolean, isMended: boolean): void {
     rows = [];
+    const { errors, meta } = parser.parse(text, 0, !isLast);
+    if (errors.length > 0 && !isMended) throw new CsvRefusal('brokenQuote');
+    text = text.slice(meta.cursor);
+    rowsBefore += rows.length;
+  }
+
+  return (piece, isLast) => {
+    if (text.length > CHUNK_BYTES) throw new CsvRefusal('brokenQuote', { row: rowsBefore + 1 });
     text += piece;
-    text = text.slice(parser.parse(text, 0, !isLast).meta.cursor);
+    try {
+      parse(isLast, false);
+    } catch {
+      // The last line may be half of one.
+      const end = isLast ? text.length : text.lastIndexOf(newline) + 1;
+      text = mendQuotes(text.slice(0, end), delimiter) + text.slice(end);
+      parse(isLast, true);
+    }
     return rows;
   };
 }
 
-/** Hands the file's rows to `take` a chunk at a time, or rejects with a `CsvRefusal`. */
-export async function readTable(
+/** Hands `take` the rows that are not blank, a chunk at a time, with how much of the file that makes. */
+export async function readRows(
   file: ByteSource,
-  take: (chunk: TableChunk) => Promise<void> | void,
+  table: Dialect & { headerRow: number },
+  take: (rows: TableRow[], progress: number) => void,
 ): Promise<void> {
-  if (file.size > MAX_FILE_BYTES) throw new CsvRefusal('tooLarge', { limit: MAX_FILE_MB });
-  if (String.fromCharCode(...(await file.read(0, 4))) === ZIP_SIGNATURE) throw new CsvRefusal('workbook');
-
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  async function textAt(start: number): Promise<string> {
-    const bytes = await file.read(start, CHUNK_BYTES);
-    try {
-      return decoder.decode(bytes, { stream: start + CHUNK_BYTES < file.size });
-    } catch {
-      throw new CsvRefusal('notUtf8');
-    }
-  }
-
-  const opening = await textAt(0);
-  const layout = findLayout(opening);
-  const split = rowSplitter(layout);
+  const textAt = textReader(file);
+  const split = rowSplitter(table);
   for (let start = 0; start < file.size; start += CHUNK_BYTES) {
     const progress = Math.min(1, (start + CHUNK_BYTES) / file.size);
-    const rows = split(start === 0 ? opening : await textAt(start), progress === 1);
-    await take({ header: layout.header, rows, progress });
+    const rows = split(await textAt(start), progress === 1);
+    take(
+      rows.filter(({ number, cells }) => number > table.headerRow && !isBlank(cells)),
+      progress,
+    );
   }
 }

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { valuesAt, ZONE } from '@/tests/support/diary';
-import { momentOn, readTimestamp } from './timestamp';
+import { clockText, momentOn, readTimestamp } from './timestamp';
 
 function read(text, order = 'dayFirst') {
   const time = readTimestamp(text);
-  return time && time[order] !== null ? momentOn(time[order], time, ZONE) : null;
+  return time && time.date[order] !== null ? momentOn(time.date[order], time, ZONE) : null;
 }
 
 function moment(iso) {
@@ -26,6 +26,9 @@ test.each([
   '31-May-24 20:30',
   'Friday, May 31st, 2024 at 8:30 pm',
   '31 мая 2024 г., 20:30',
+  '31. maj 2024 20:30',
+  '31 de mai. de 2024 20:30',
+  '2024. 05. 31. 20:30',
 ])('%s is half past eight on the last evening of May', (text) => {
   expect(read(text)).toEqual(moment('2024-05-31T20:30:00+02:00'));
 });
@@ -87,4 +90,13 @@ test('a mangled time gives a whole instant or nothing', () => {
     }),
     { numRuns: 5000 },
   );
+});
+
+test.each(['20:30', '20.30', '20.30.00', '2030', '20h30', '8.30 pm', '1899-12-30 20:30:00'])(
+  'a time column’s %s is half past eight in the evening',
+  (cell) => expect(read(`2024-05-31 ${clockText(cell)}`)).toEqual(moment('2024-05-31T20:30:00+02:00')),
+);
+
+test.each(['0.25', '8.5', '8', '20:3', 'noon'])('a time column’s %s is not guessed at', (cell) => {
+  expect(read(`2024-05-31 ${clockText(cell)}`)).toBeNull();
 });

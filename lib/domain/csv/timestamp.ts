@@ -1,5 +1,5 @@
 import { type Day, DAY_MS, MINUTE_MS, type Moment } from '../time';
-import { momentOfWallTime } from '../zone';
+import { momentIn, momentOfWallTime } from '../zone';
 import { type DateReadings, readDate } from './dates';
 
 const LONGEST_TEXT = 64;
@@ -10,7 +10,9 @@ const TIME = /(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:\s?([ap])\.?m
 const ZONE = /\s?(z|utc|gmt)?(?:([-+−])(\d\d?)(?::?([0-5]\d))?)?$/;
 const TIMESTAMP = new RegExp(DATE.source + TIME.source + ZONE.source, 'i');
 
-export interface WrittenTime extends DateReadings {
+export interface WrittenTime {
+  /** The same object for neighbouring rows of one date. */
+  date: DateReadings;
   msOfDay: number;
   /** Null where the text names no zone. */
   offsetMin: number | null;
@@ -34,16 +36,47 @@ export function readTimestamp(text: string): WrittenTime | null {
 
   if (date !== lastDate.text) lastDate = { text: date, readings: readDate(date) };
   return {
-    dayFirst: lastDate.readings.dayFirst,
-    monthFirst: lastDate.readings.monthFirst,
+    date: lastDate.readings,
     msOfDay: (hour * 60 + Number(minutes)) * MINUTE_MS + Number(seconds) * 1000 + milliseconds,
     offsetMin: sign === '+' ? offset : sign || utc ? 0 - offset : null,
   };
 }
 
-/** A time with no offset is in the given zone. */
-export function momentOn(day: Day, { msOfDay, offsetMin }: WrittenTime, timeZone: string): Moment {
-  const wallMs = day * DAY_MS + msOfDay;
-  if (offsetMin === null) return momentOfWallTime(timeZone, wallMs);
+/** A cell that holds a time of day, spelt as `readTimestamp` takes it. A date in front of it is dropped. */
+export function clockText(cell: string): string {
+  const text = cell.trim();
+  const colon = text.search(/\d\d?:/);
+  if (colon >= 0) return text.slice(colon);
+  // A lone 0 starts a spreadsheet's fraction of a day.
+  return text
+    .replace(/^(\d\d|[1-9])[.h-]?(\d\d)(?:[.-](\d\d))?(?!\d)/, (_, h, m, s = '00') => `${h}:${m}:${s}`)
+    .replace(/^(\d\d?)(?=\s?[ap]\.?m)/i, '$1:00');
+}
+
+/** A cell that holds a date, less any time of day after it. */
+export function dateText(cell: string): string {
+  const text = cell.trim();
+  return (text.includes(':') && text.length <= LONGEST_TEXT && TIMESTAMP.exec(text)?.[1]) || text;
+}
+
+let lastDay = { day: NaN, timeZone: '', offsetMin: null as number | null };
+
+/** Null on the day of a clock change. */
+function steadyOffsetOn(day: Day, timeZone: string): number | null {
+  if (day !== lastDay.day || timeZone !== lastDay.timeZone) {
+    const { offsetMin } = momentIn(timeZone, (day - 1) * DAY_MS);
+    const isSteady = offsetMin === momentIn(timeZone, (day + 2) * DAY_MS).offsetMin;
+    lastDay = { day, timeZone, offsetMin: isSteady ? offsetMin : null };
+  }
+  return lastDay.offsetMin;
+}
+
+/** A time with no offset is in the given zone. It keeps its wall time, even one that a clock change skipped. */
+export function momentOn(day: Day, time: WrittenTime, timeZone: string): Moment {
+  const wallMs = day * DAY_MS + time.msOfDay;
+  const offsetMin =
+    time.offsetMin ??
+    steadyOffsetOn(day, timeZone) ??
+    (wallMs - momentOfWallTime(timeZone, wallMs).atMs) / MINUTE_MS;
   return { atMs: wallMs - offsetMin * MINUTE_MS, offsetMin };
 }

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { DATE_ORDERS } from '@/lib/domain/csv/dates';
+import { type InsulinChoice, insulinKey, insulinOptions } from '@/lib/domain/csv/insulins';
+import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
+import { describeSpan } from '@/lib/domain/csv/report';
+import { isolate } from '@/lib/domain/format';
+import { useMedications, useWording } from '@/lib/hooks/core/contexts';
+import { type ReadFile, useImportCsv } from '@/lib/hooks/csv/import';
+import { Card } from '../ui/Card';
+import { ChipGroup } from '../ui/Chip';
+
+/** Each order is offered with the dates that it would give, which people know better than their file's format. */
+export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
+  const { t, format } = useWording();
+  const { setDateOrder } = useImportCsv();
+  const options = DATE_ORDERS.map((value) => {
+    const { span } = read.contents.dates[value];
+    return {
+      value,
+      label: t(`csv.preview.${value}`, {
+        span: span ? describeSpan(format, span) : t('csv.preview.noDates'),
+      }),
+    };
+  });
+  return (
+    <Card>
+      <ChipGroup
+        label={t('csv.preview.dateOrder')}
+        options={options}
+        value={read.answers.dateOrder ?? null}
+        onChange={(order) => setDateOrder(read, order)}
+      />
+    </Card>
+  );
+}
+
+const keyOf = (choice: InsulinChoice): string => (choice ? insulinKey(choice) : '');
+
+export function InsulinQuestions({ read }: { read: ReadFile }): ReactElement {
+  const { t, format } = useWording();
+  const medications = useMedications();
+  const { setInsulin } = useImportCsv();
+  const newNames = { rapid: t('csv.newInsulin.rapid'), basal: t('csv.newInsulin.basal') };
+
+  function titleOf({ name, kind, doses }: InsulinLabel & { doses: number }): string {
+    const number = format.count(doses);
+    return name || !kind
+      ? t('csv.preview.namedDoses', { name: isolate(name), number })
+      : t(`csv.preview.${kind}Doses`, { number });
+  }
+
+  function nameOf(choice: InsulinChoice): string {
+    if (!choice) return t('csv.preview.leaveOut');
+    const isHeld = medications.some((one) => insulinKey(one) === insulinKey(choice));
+    const kind = t(`common.kind.${choice.kind}`).toLowerCase();
+    const name = isolate(choice.name);
+    const full = choice.name === newNames[choice.kind] ? name : t('csv.preview.insulin', { name, kind });
+    return isHeld ? full : t('csv.preview.newInsulin', { name: full });
+  }
+
+  return (
+    <Card title={t('csv.preview.whichInsulin')}>
+      {Array.from(read.contents.insulins, ([key, label]) => {
+        const choices = [...insulinOptions(label, medications, newNames), null];
+        const chosen = read.answers.insulins[key];
+        return (
+          <ChipGroup
+            key={key}
+            label={titleOf(label)}
+            options={choices.map((choice) => ({ value: keyOf(choice), label: nameOf(choice) }))}
+            value={chosen === undefined ? null : keyOf(chosen)}
+            onChange={(value) =>
+              setInsulin(
+                read,
+                key,
+                choices.find((choice) => keyOf(choice) === value)!,
+              )
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}

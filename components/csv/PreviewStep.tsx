@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
+import { isDiaryNote } from '@/lib/domain/csv/days';
+import { describeHeld, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
+import { entryWords, joinWords } from '@/lib/domain/diary/words';
+import type { EntryValues } from '@/lib/domain/entry';
+import { isolate } from '@/lib/domain/format';
+import type { Medication } from '@/lib/domain/medication';
+import { dayOf } from '@/lib/domain/time';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { type Preview, type ReadFile, useImportCsv } from '@/lib/hooks/csv/import';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Figures } from '../ui/Figures';
+import { Text } from '../ui/Text';
+import { DateOrderQuestion, InsulinQuestions } from './PreviewQuestions';
+
+const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
+
+function Sample({ entry, medications }: { entry: EntryValues; medications: Medication[] }): ReactElement {
+  const { t, format } = useWording();
+  const { glucose, context, carbs, insulin } = entryWords(entry, { t, format, medications });
+  return (
+    <View accessible>
+      <Text size="small" tone="muted" figures>
+        {`${format.date(dayOf(entry), 'dayMonthYear')}, ${format.time(entry)}`}
+      </Text>
+      <Text bold>
+        {isDiaryNote(entry)
+          ? t('csv.preview.diaryNote')
+          : joinWords([glucose, context, carbs, insulin.trim()])}
+      </Text>
+      {entry.note !== '' && (
+        <Text size="small" numberOfLines={3}>
+          {isolate(entry.note)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Lines({ title, lines }: { title: string; lines: string[] }): ReactElement | null {
+  if (lines.length === 0) return null;
+  return (
+    <Card title={title}>
+      {lines.map((line) => (
+        <Text key={line} size="small">
+          {line}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+/** What an import would add and leave out, and the questions that the file cannot answer. */
+export function PreviewStep({ read, preview }: { read: ReadFile; preview: Preview }): ReactElement {
+  const { t, format } = useWording();
+  const { confirm, editColumns } = useImportCsv();
+  const { contents, answers, table } = read;
+  const { report, span, counts, samples, medications } = preview;
+  const asksDateOrder = dateOrderOf(contents.dates) === null;
+  if (asksDateOrder && !answers.dateOrder) return <DateOrderQuestion read={read} />;
+
+  const isAnswered = [...contents.insulins.keys()].every((key) => key in answers.insulins);
+  const figures = COUNTS.map((kind) => {
+    const [label, value] = [t(`csv.preview.${kind}`), format.count(counts[kind])];
+    return { label, value, spoken: `${label}: ${value}` };
+  });
+
+  return (
+    <>
+      {asksDateOrder && <DateOrderQuestion read={read} />}
+      <Card testID="import-preview" title={t(`csv.sources.${contents.layout.source}`)}>
+        <View>
+          <Text>{span ? describeSpan(format, span) : t('csv.preview.nothingRead')}</Text>
+          <Text size="small" tone="muted">
+            {t('csv.preview.unit', { unit: t(`common.glucoseUnit.${report.glucoseUnit}`) })}
+          </Text>
+        </View>
+        {span && <Text bold>{t(report.imported > 0 ? 'csv.preview.new' : 'csv.preview.nothingNew')}</Text>}
+        {report.imported > 0 && <Figures figures={figures} />}
+        {!table.layout && (
+          <Button look="outline" label={t('csv.columns.change')} onPress={() => editColumns(read)} />
+        )}
+      </Card>
+      {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
+      {samples.length > 0 && (
+        <Card title={t('csv.preview.samples')}>
+          {samples.map((entry, index) => (
+            <Sample key={index} entry={entry} medications={medications} />
+          ))}
+        </Card>
+      )}
+      <Lines title={t('csv.preview.held')} lines={describeHeld(t, format, report)} />
+      <Lines title={t('csv.preview.leftOut')} lines={describeLeftovers(t, format, report)} />
+      {!isAnswered && (
+        <Text size="small" bold className="px-1">
+          {t('csv.preview.answerFirst')}
+        </Text>
+      )}
+      {span && (
+        <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
+      )}
+    </>
+  );
+}

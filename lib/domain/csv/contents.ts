@@ -1,0 +1,270 @@
+import { type EntryProblem, entryProblems } from '../entry';
+import { toMgdl, VALID_MGDL } from '../glucose';
+import { memoize } from '../memoize';
+import { type Clock, type Day, dayOf, type Moment } from '../time';
+import { momentIn, momentNow } from '../zone';
+import { type DateEvidence, dateOrderOf, dateWatcher } from './dateOrder';
+import type { DateOrder } from './dates';
+import { type FileDays, type FileEntry, isReadingOnly, pack } from './days';
+import { insulinKey } from './insulins';
+import type { Table } from './layouts';
+import type { InsulinLabel, Layout, Remark, RowValues, SkipReason } from './layouts/layout';
+import { HIGHEST_MMOL } from './meanings';
+import { CsvRefusal } from './refusal';
+import { type ByteSource, isBlank, readRows, type TableRow } from './table';
+import { momentOn, readTimestamp } from './timestamp';
+
+/** Nobody corrects this many by hand, and a phone has to hold the list. */
+const MOST_SKIPPED = 100_000;
+/** A reading alone takes eight bytes until it is stored, and anything else some twenty times that. */
+const MOST_ENTRIES_WITH_MORE = 2_000_000;
+/** The preview asks about each. */
+const MOST_INSULINS = 20;
+const ROWS_NAMED = 1000;
+
+export interface SkippedRow {
+  row: number;
+  reason: SkipReason;
+}
+
+/** What the file has that does not come in as it stands. */
+export interface Leftovers {
+  /** Whole rows, in the file's order. */
+  skipped: SkippedRow[];
+  /** Single values, with the first of their rows. */
+  remarks: Map<SkipReason | Remark, { count: number; rows: number[] }>;
+  unreadColumns: string[];
+}
+
+/** A whole file, checked and ready to be compared with the diary. */
+export interface FileContents extends FileDays, Leftovers {
+  layout: Layout;
+  /** By the key that stands in each dose's `medicationId`. */
+  insulins: Map<string, InsulinLabel & { doses: number }>;
+  dates: DateEvidence;
+  dateOrder: DateOrder;
+}
+
+/** What only the whole file can tell. A first reading guesses, and a second is needed if it guessed wrong. */
+interface Assumptions {
+  dateOrder: DateOrder | undefined;
+  /** Where some readings are in mmol/L, a whole 21 is one of them too. */
+  hasMmol: boolean;
+}
+
+/** The field that another app's row loses, keeping the rest. */
+const LOST_BY: Partial<Record<EntryProblem, Partial<FileEntry>>> = {
+  glucoseOutOfRange: { glucoseMgdl: null },
+  carbsOutOfRange: { carbsGrams: null },
+  insulinOutOfRange: { insulinUnits: null, medicationId: null },
+  noteTooLong: { note: '' },
+};
+
+function isZone(name: string): boolean {
+  try {
+    return name !== '' && momentIn(name, 0) !== null;
+  } catch {
+    return false;
+  }
+}
+
+class FileReader {
+  readonly contents: FileContents;
+  readonly readings = { fractions: 0, underLimit: 0, doubtful: 0, higher: 0, firstInMmol: 0 };
+  private readonly dates;
+  private readonly nowMs;
+  private readonly isZone = memoize(isZone);
+  private readonly keyOf = memoize((kind: InsulinLabel['kind']) =>
+    memoize((name: string) => insulinKey({ name, kind })),
+  );
+  private unreadPlaces;
+  private entriesWithMore = 0;
+
+  constructor(
+    private readonly table: Table,
+    private readonly layout: Layout,
+    private readonly clock: Clock,
+    private readonly assumed: Assumptions,
+  ) {
+    this.nowMs = clock.nowMs();
+    this.dates = dateWatcher(dayOf(momentNow(clock)));
+    this.unreadPlaces = layout.unreadPlaces;
+    this.contents = {
+      layout,
+      isOwn: layout.source === 'diary',
+      timeZone: clock.timeZone(),
+      days: new Map(),
+      insulins: new Map(),
+      skipped: [],
+      remarks: new Map(),
+      unreadColumns: [],
+      dates: this.dates.evidence,
+      dateOrder: 'dayFirst',
+    };
+  }
+
+  readChunk(rows: TableRow[]): void {
+    const { contents, layout, table } = this;
+    contents.dateOrder = this.assumed.dateOrder ??= this.guessDateOrder(rows);
+    for (const row of rows) {
+      const reason = this.readRow(row);
+      if (reason) contents.skipped.push({ row: row.number, reason });
+    }
+    this.unreadPlaces = this.unreadPlaces.filter((place) => !rows.some(({ cells }) => cells[place]?.trim()));
+    contents.unreadColumns = layout.unreadPlaces
+      .filter((place) => !this.unreadPlaces.includes(place))
+      .map((place) => table.header[place]!.trim());
+
+    if (contents.skipped.length > MOST_SKIPPED)
+      throw new CsvRefusal('tooManySkipped', { ...contents.skipped[0] });
+    if (this.entriesWithMore > MOST_ENTRIES_WITH_MORE) throw new CsvRefusal('tooManyEntries');
+    if (!contents.isOwn && contents.insulins.size > MOST_INSULINS) throw new CsvRefusal('tooManyInsulins');
+  }
+
+  private guessDateOrder(rows: TableRow[]): DateOrder {
+    const { evidence, see } = dateWatcher(dayOf(momentNow(this.clock)));
+    for (const { cells } of rows) {
+      const time = readTimestamp(this.layout.timeOf(cells)?.trim() ?? '');
+      if (time) see(time.date);
+    }
+    return dateOrderOf(evidence) ?? 'dayFirst';
+  }
+
+  /** Returns why, if the whole row is skipped. */
+  private readRow({ number, cells, isCutShort }: TableRow): SkipReason | undefined {
+    const { layout, contents } = this;
+    const width = this.table.header.length;
+    const text = layout.timeOf(cells);
+    if (text === null) return;
+    if (isCutShort && cells.length <= layout.lastPlace + 1) return 'cutShort';
+    if (cells.length > width && !isBlank(cells.slice(width))) return 'extraCells';
+
+    const time = readTimestamp(text.trim());
+    if (time) this.dates.see(time.date);
+    const day = time ? time.date[contents.dateOrder] : null;
+    const values = layout.valuesOf(cells);
+    if (values.length === 0) return;
+    if (!time || day === null) return 'badTime';
+    if (typeof values === 'string') return values;
+
+    const zone = layout.zoneOf?.(cells);
+    const hasZone = zone !== undefined && this.isZone(zone);
+    const moment = momentOn(day, time, hasZone ? zone : contents.timeZone);
+    for (const one of values) {
+      const entry = this.entryOf(one, moment, time.offsetMin === null && !hasZone);
+      const reason = this.check(entry, one, number);
+      if (reason) return reason;
+      this.keep(day, entry, one.insulin);
+    }
+  }
+
+  private entryOf(values: RowValues, { atMs, offsetMin }: Moment, isLocalTime: boolean): FileEntry {
+    const {
+      glucose = null,
+      glucoseUnit = this.layout.glucoseUnit,
+      insulinUnits = null,
+      insulin,
+      note,
+    } = values;
+    return {
+      atMs,
+      offsetMin,
+      glucoseMgdl: glucose === null ? null : toMgdl(glucose, glucoseUnit),
+      context: values.context ?? null,
+      carbsGrams: values.carbsGrams ?? null,
+      insulinUnits,
+      medicationId: insulin && insulinUnits !== null ? this.keyOf(insulin.kind)(insulin.name) : null,
+      note: note ?? '',
+      reading: values.reading ?? 'meter',
+      isLocalTime,
+    };
+  }
+
+  /** 22.2 is a very high reading in mmol/L, and would be stored as a very low one. */
+  private isInMmol({ glucose, glucoseUnit = this.layout.glucoseUnit }: RowValues, row: number): boolean {
+    const { readings } = this;
+    if (!glucose || glucoseUnit === 'mmol') return false;
+    if (glucose > HIGHEST_MMOL) {
+      readings.higher++;
+      return false;
+    }
+    const isFraction = !Number.isInteger(glucose);
+    readings[isFraction ? 'fractions' : glucose < VALID_MGDL.min ? 'underLimit' : 'doubtful']++;
+    if (isFraction || glucose < VALID_MGDL.min) readings.firstInMmol ||= row;
+    return isFraction || this.assumed.hasMmol;
+  }
+
+  /** In the app's own format one bad cell skips the row. Another app's row only loses that value. */
+  private check(entry: FileEntry, values: RowValues, row: number): SkipReason | undefined {
+    const { isOwn } = this.contents;
+    if (this.isInMmol(values, row)) {
+      if (isOwn) return 'glucoseInMmol';
+      entry.glucoseMgdl = null;
+      this.remark('glucoseInMmol', row);
+    }
+    for (const problem of entryProblems(entry, this.nowMs)) {
+      if (problem === 'empty') continue;
+      const lost = LOST_BY[problem];
+      const isNoNumber = Object.keys(lost ?? {}).some((field) =>
+        Number.isNaN(entry[field as keyof FileEntry]),
+      );
+      const reason = isNoNumber ? 'badNumber' : problem;
+      if (isOwn || !lost) return reason;
+      Object.assign(entry, lost);
+      this.remark(reason, row);
+    }
+    if (!isOwn && entry.glucoseMgdl === null) entry.context = null;
+    if (values.remark) this.remark(values.remark, row);
+  }
+
+  private remark(reason: SkipReason | Remark, row: number): void {
+    const found = this.contents.remarks.get(reason) ?? { count: 0, rows: [] };
+    this.contents.remarks.set(reason, found);
+    if (found.count++ < ROWS_NAMED && found.rows.at(-1) !== row) found.rows.push(row);
+  }
+
+  private keep(day: Day, entry: FileEntry, label: InsulinLabel | undefined): void {
+    const { days, insulins } = this.contents;
+    const { glucoseMgdl, carbsGrams, insulinUnits, medicationId, note } = entry;
+    if ((glucoseMgdl ?? carbsGrams ?? insulinUnits) === null && !note) return;
+    if (medicationId !== null) {
+      if (!insulins.has(medicationId)) insulins.set(medicationId, { ...label!, doses: 0 });
+      insulins.get(medicationId)!.doses++;
+    }
+    const isSmall = isReadingOnly(entry);
+    if (!isSmall) this.entriesWithMore++;
+    const rows = days.get(day);
+    if (rows) rows.push(isSmall ? pack(entry) : entry);
+    else days.set(day, [entry]);
+  }
+}
+
+/**
+ * Reads and checks the whole file before anything is stored, or rejects with a `CsvRefusal`. `dateOrder` is the
+ * user's answer, if there is one. `onProgress` may throw, to stop.
+ */
+export async function readContents(
+  file: ByteSource,
+  { table, layout, clock, dateOrder }: { table: Table; layout: Layout; clock: Clock; dateOrder?: DateOrder },
+  onProgress?: (progress: number) => void,
+): Promise<FileContents> {
+  async function read(assumed: Assumptions): Promise<FileReader> {
+    const reader = new FileReader(table, layout, clock, assumed);
+    await readRows(file, table, (rows, progress) => {
+      reader.readChunk(rows);
+      onProgress?.(progress);
+    });
+    return reader;
+  }
+
+  const { contents, readings } = await read({ dateOrder, hasMmol: false });
+  const { fractions, underLimit, doubtful, higher, firstInMmol } = readings;
+  // One whole number under the limit is more likely a slip than another unit.
+  const hasMmol = fractions > 0 || underLimit > 1;
+  if (contents.isOwn && hasMmol && higher === 0 && fractions + underLimit + doubtful > 1) {
+    throw new CsvRefusal('glucoseInMmol', { row: firstInMmol });
+  }
+  const order = dateOrderOf(contents.dates) ?? dateOrder ?? contents.dateOrder;
+  const guessedRight = order === contents.dateOrder && !(hasMmol && underLimit + doubtful > 0);
+  return guessedRight ? contents : (await read({ dateOrder: order, hasMmol })).contents;
+}

@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+import { importedRows, readText } from '@/tests/support/csv';
+import { BASAL, openTestDiary, RAPID } from '@/tests/support/diary';
+
+const row = (time, cells) => `2024-01-24T${time}:00+01:00,${cells}`;
+const rowsOf = async (lines, answers) =>
+  (await importedRows(lines.join('\n'), { medications: [RAPID, BASAL] }, answers)).rows;
+
+test.each([
+  [
+    'Date,Time,Blood sugar,Bolus,Basal,Weight,Notes',
+    '24/01/2024,8:30,5.5,4,,81,',
+    'date time mmol rapid basal none note',
+  ],
+  [
+    'Дата;Время;Сахар;ХЕ;Короткий;Продлённый;Метка',
+    '24.01.2024;8.30;99;2;;;',
+    'date time mgdl breadUnits rapid basal context',
+  ],
+  [
+    'DAY;TIME;UDT_CGMS;BG_LEVEL;CH_GR;BOLUS;REMARK',
+    '24.01.2024;08:30;99;;;;',
+    'date time mgdl mgdl grams insulin note',
+  ],
+  [
+    'when,BG (mg/dL),Humalog,Lantus,BG target,Carb ratio',
+    '2024-01-24 08:30,99,4,,110,10',
+    'dateTime mgdl rapid basal none none',
+  ],
+  ['a,b,Value,Unit,c', '2024-01-24,08:30,5.5,mmol/L,Fasting', 'date time mmol none context'],
+  ['timestamp,glucose_mmol,carbs_g', '2024-01-24T08:30:00Z,5.5,30', 'dateTime mmol grams'],
+  ['Timestamp,Glucose (mg/dL),Bolus,Basal', '2024-01-24 08:30,99,4,', 'dateTime mgdl rapid basal'],
+  [
+    'Date of birth,Date,Time,Glucose,Long walk',
+    '1980-01-01,2024-01-24,8:30,99,30',
+    'none date time mgdl none',
+  ],
+])('the columns %s are proposed from their names and values', async (header, cells, meanings) => {
+  const { answers } = await readText(await openTestDiary(), `My diary, 2024\n\n${header}\n${cells}\n`);
+  expect(answers.columns.join(' ')).toBe(meanings);
+});
+
+test('a value outside the limits is left out, and the rest of its row is kept', async () => {
+  const text =
+    'Date,Time,Sugar mmol/L,Carbs,Rapid,Note\n2024-01-24,08:30,55,30,two,Tea\n2024-01-24,09:30,5.5,0,0,\n';
+  expect(await importedRows(text)).toEqual({
+    rows: [row('08:30', ',,30,,,,Tea'), row('09:30', '99,,,,,,')],
+    details: [
+      '1 value left out (row 2): Glucose is outside 1.1–33.3 mmol/L',
+      '1 value left out (row 2): Glucose, carbs or insulin is not a plain number',
+    ],
+  });
+});
+
+test('a date written once a day holds for its rows, and a label that is no context stays in the note', async () => {
+  expect(
+    await rowsOf(['Date,Time,Sugar,BU,Tag', '24.01.2024,08:30,99,2.5,After lunch', ',12:00,110,,Gym']),
+  ).toEqual([row('08:30', '99,afterMeal,30,,,,'), row('12:00', '110,,,,,,Gym')]);
+});
+
+test('one missing date among many is a fault, and takes no neighbour’s', async () => {
+  const days = [20, 21, 22, 23].map((day) => `${day}.01.2024,08:30,99`);
+  const { details } = await importedRows(['Date,Time,Sugar', ...days, ',08:40,99'].join('\n'));
+  expect(details).toEqual([expect.stringMatching(/^Row 6: Not a real date/)]);
+});
+
+test('a column of insulins’ names files each dose under its own', async () => {
+  const doses = ['08:30,4,fiasp', '09:30,5,Humalog', '22:00,14,long-acting'].map(
+    (cells) => `2024-01-24 ${cells}`,
+  );
+  expect(await rowsOf(['Time,Dose,Insulin type', ...doses])).toEqual([
+    row('08:30', ',,,4,Fiasp,rapid,'),
+    row('09:30', ',,,5,Humalog,rapid,'),
+    row('22:00', ',,,14,Tresiba,basal,'),
+  ]);
+});
+
+test('doses under BOLUS alone are asked about, and a meter reading beside a sensor’s keeps its row', async () => {
+  const lines = [
+    'DAY;TIME;UDT_CGMS;BG_LEVEL;CH_GR;BOLUS;REMARK',
+    '24.01.2024;08:30;99;;;;',
+    '24.01.2024;08:30;;104;;14;',
+  ];
+  await expect(rowsOf(lines)).rejects.toMatchObject({ reason: 'insulinNeeded' });
+  expect(await rowsOf(lines, { insulin: 'basal' })).toEqual([
+    row('08:30', '99,,,,,,'),
+    row('08:30', '104,other,,14,Basal insulin,basal,'),
+  ]);
+});
+
+test('a table with no header loses no row', async () => {
+  const lines = ['2024-01-24,08:30,5.5', '2024-01-24,09:30,6.1'];
+  await expect(rowsOf(lines)).rejects.toMatchObject({ reason: 'noValues' });
+  expect(await rowsOf(lines, { columns: ['date', 'time', 'glucose'] })).toEqual([
+    row('08:30', '99,,,,,,'),
+    row('09:30', '110,,,,,,'),
+  ]);
+});

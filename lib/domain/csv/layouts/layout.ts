@@ -1,0 +1,97 @@
+import type { Context, EntryProblem } from '../../entry';
+import type { GlucoseUnit } from '../../glucose';
+import type { InsulinKind, Medication } from '../../medication';
+import type { Settings } from '../../settings';
+import { wordsOf } from '../cells';
+
+export type Source = 'diary' | 'libreView' | 'clarity' | 'mySugr' | 'table';
+
+/** Why a row, or in another app's file one value of it, is not imported. */
+export type SkipReason =
+  | EntryProblem
+  | 'cutShort'
+  | 'extraCells'
+  | 'badTime'
+  | 'badNumber'
+  | 'glucoseInMmol'
+  | 'badContext'
+  | 'badMedication'
+  | 'badKind';
+
+/** What else the user is told of a row: a dose or food with no amount, or a reading past the sensor's limit. */
+export type Remark = 'noAmount' | 'atLimit';
+
+/** An insulin as the file knows it. The name is empty where it gives only the kind. */
+export interface InsulinLabel {
+  name: string;
+  kind: InsulinKind | null;
+}
+
+export const RAPID_LABEL: InsulinLabel = { name: '', kind: 'rapid' };
+export const BASAL_LABEL: InsulinLabel = { name: '', kind: 'basal' };
+
+/** Values as a row gives them, not yet checked. A cell that holds no number is NaN. */
+export interface RowValues {
+  glucose?: number | null;
+  /** The layout's own, if not given. */
+  glucoseUnit?: GlucoseUnit;
+  /** A scan is a sensor's reading that the user asked for. With none given, the reading is a meter's. */
+  reading?: 'sensor' | 'scan';
+  context?: Context | null;
+  carbsGrams?: number | null;
+  insulinUnits?: number | null;
+  insulin?: InsulinLabel;
+  /** Alone, it is a diary note. */
+  note?: string;
+  remark?: Remark;
+}
+
+/** How one kind of file turns a row into values. */
+export interface Layout {
+  source: Source;
+  glucoseUnit: GlucoseUnit;
+  /** The place of the last column that is read. */
+  lastPlace: number;
+  /** Columns that the user is told are not read, if they hold anything. */
+  unreadPlaces: number[];
+  /** The date and time, or null for a row that is no diary data. */
+  timeOf(cells: string[]): string | null;
+  /** The row's zone, for a time with no offset. */
+  zoneOf?(cells: string[]): string;
+  /** Those of one minute are put together later, so each holds at most one reading and one dose. */
+  valuesOf(cells: string[]): RowValues[] | SkipReason;
+}
+
+export interface Profile extends Pick<Settings, 'glucoseUnit' | 'gramsPerBU'> {
+  medications: Medication[];
+}
+
+/** Null unless `header`, above these rows, is this layout's. */
+export type Recogniser = (header: string[], rows: string[][], profile: Profile) => Layout | null;
+
+/** Each column's usual place, and words that its English name has. */
+export type Columns<Name extends string> = Record<Name, [place: number, words: RegExp]>;
+
+/**
+ * Finds English columns by name, so that they may have been moved or removed: one that is missing is at -1. In
+ * any other language they must be in their usual places, and the header must have the usual shape.
+ */
+export function placesOf<Name extends string>(
+  header: string[],
+  columns: Columns<Name>,
+  { named, hasShape }: { named: NoInfer<Name>[]; hasShape: boolean },
+): Record<Name, number> | null {
+  const words = header.map(wordsOf);
+  const placesBy = (find: (column: Columns<Name>[Name]) => number): Record<Name, number> =>
+    Object.fromEntries(Object.keys(columns).map((name) => [name, find(columns[name as Name])])) as never;
+  const byName = placesBy(([, pattern]) => words.findIndex((name) => pattern.test(name)));
+  if (named.every((name) => byName[name] >= 0)) return byName;
+  return hasShape ? placesBy(([place]) => place) : null;
+}
+
+/** The places of the header's named columns that are not among `known`. */
+export function otherPlaces(header: string[], known: number[]): number[] {
+  return header.flatMap((name, place) => (name.trim() && !known.includes(place) ? [place] : []));
+}
+
+export const joinNotes = (notes: string[]): string => [...new Set(notes.filter(Boolean))].join('; ');

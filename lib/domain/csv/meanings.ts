@@ -1,0 +1,174 @@
+import { median } from 'd3-array';
+import { type GlucoseUnit, shownGlucose, VALID_MGDL } from '../glucose';
+import { contextIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from './cells';
+import { readDate } from './dates';
+import { brandIn } from './insulins';
+import { clockText, dateText, readTimestamp } from './timestamp';
+
+/** What a column of any table can hold. `insulin` is a dose whose kind the column does not give. */
+export const MEANINGS = [
+  'date',
+  'time',
+  'dateTime',
+  'mgdl',
+  'mmol',
+  'grams',
+  'breadUnits',
+  'rapid',
+  'basal',
+  'insulin',
+  'insulinName',
+  'context',
+  'note',
+  'none',
+] as const;
+export type Meaning = (typeof MEANINGS)[number];
+
+/** These leave the unit, or the kind of time, to the column's values. */
+export type LooseMeaning = Meaning | 'glucose' | 'carbs' | 'when';
+
+export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
+
+// Matched against `wordsOf`, which turns й into и. The first that fits decides.
+const NAMES: [RegExp, LooseMeaning | null][] = [
+  // Settings, sums and other measures that borrow the diary's words.
+  [
+    / (?:target|goal|ratio|factor|sensitivity|rate|average|avg|mean|total|max|min|delta|trend|change|estimated?|suggested|recommended|calculated|programmed|selected|active|board|iob|cob|temp|temporary|duration|percent\S*|numeric|servings|ketones?|cholesterol|(?:hb )?\S*a1c|pressure|weight|zone|timezone|birth|id|u h|raw|цел[еь]\S*|коэф\S*|средн\S*|всего|итого|кетон\S*|давление|вес) /,
+    null,
+  ],
+  [/ (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/, 'note'],
+  [
+    / (?:context|tags?|label|timing|period|marker|slot|relation|meal ?time|метк\S*|контекст|когда|период) /,
+    'context',
+  ],
+  [/ (?:date|day|time|timestamp|datetime|clock|when|datum|zeit|uhrzeit|дата|день|время|число) /, 'when'],
+  [
+    / (?:medication|medicine|drug|препарат) |(?:insulin|инсулина?) (?:type|name|kind|brand) | (?:type|kind) of insulin|(?:тип|вид|название) инсулина/,
+    'insulinName',
+  ],
+  [/ (?:bu|be|bread units?|хе|хлебн\S*) /, 'breadUnits'],
+  [/ (?:carb|cho |ch |kh |kohlenhydrat|углев)/, 'carbs'],
+  [/ (?:insulin|bolus|basal|dos[ea]|units $|инсулин|болюс|доза)/, 'insulin'],
+  [
+    / (?:\S*gl[uy][ck]|(?:blood)?sugar|blutzucker|f?b[gs]l? |smbg |gl |sgv? |cgms? |mmol|mg ?dl |сахар|глюк|гликем|ск |гк |ммоль|мг дл )/,
+    'glucose',
+  ],
+  [/^ (?:food|meal|еда|блюдо|прием пищи) $/, 'note'],
+];
+
+export function meaningOfName(name: string): LooseMeaning | null {
+  const words = wordsOf(name);
+  const found = NAMES.find(([pattern]) => pattern.test(words));
+  if (found && found[1] !== 'insulin') return found[1];
+  const brand = brandIn(name);
+  // Alone, "long" and "short" are insulins. In "long walk" they are not.
+  const kind = found || /^ \S+ (?:acting )?(?:i?u |ед )?$/.test(words) ? kindIn(name) : null;
+  return brand?.kind ?? kind ?? (found || brand ? 'insulin' : null);
+}
+
+const isDate = (cell: string): boolean => {
+  const { dayFirst, monthFirst } = readDate(dateText(cell));
+  return (dayFirst ?? monthFirst) !== null;
+};
+const timeIn = (cell: string): number | undefined => readTimestamp(`2000-01-01 ${clockText(cell)}`)?.msOfDay;
+const isNumber = (cell: string): boolean => /^[-+]?[\d.,]/.test(cell) && !cell.includes(':') && !isDate(cell);
+
+/** No header has such a cell. */
+export const isDateOrTime = (cell: string): boolean =>
+  cell.length < 64 &&
+  (isDate(cell) || (cell.includes(':') && /^\s*\d/.test(cell) && timeIn(cell) !== undefined));
+
+const mostly = (values: string[], test: (cell: string) => boolean): boolean =>
+  values.filter(test).length * 2 > values.length;
+
+function timeMeaningOf(values: string[], isNamed: boolean): Meaning | null {
+  // A spreadsheet pads a date with midnight, and a time with its first day.
+  if (mostly(values, (cell) => isDate(cell) && !/1899|1900/.test(cell))) {
+    return values.some((cell) => cell.includes(':') && timeIn(cell)) ? 'dateTime' : 'date';
+  }
+  return mostly(values, (cell) => (isNamed || cell.includes(':')) && timeIn(cell) !== undefined)
+    ? 'time'
+    : null;
+}
+
+/** The values outweigh the name: nobody's readings are mostly under 34 mg/dL, or over 34 mmol/L. */
+function unitOf(name: string, values: string[]): GlucoseUnit | null {
+  const middle = median(values, (cell) => numberIn(cell, glucoseUnitIn(cell) ?? 'mgdl') || null);
+  if (middle === undefined || (values.length < 3 && glucoseUnitIn(name))) return glucoseUnitIn(name);
+  return middle <= HIGHEST_MMOL ? 'mmol' : 'mgdl';
+}
+
+interface Column {
+  name: string;
+  /** Its first cells that are not empty. */
+  values: string[];
+}
+
+export function columnsOf(header: string[], rows: string[][]): Column[] {
+  return header.map((name, place) => ({
+    name: name.trim(),
+    values: rows.map((cells) => textIn(cells[place])).filter(Boolean),
+  }));
+}
+
+function looseMeaningOf({ name, values }: Column, next: Column | undefined): LooseMeaning {
+  const named = meaningOfName(name);
+  if (named === 'when' || named === null || named === 'context') {
+    const time = /birth|рожд/i.test(name) ? null : timeMeaningOf(values, named === 'when');
+    if (time) return time;
+  }
+  if (named === 'when' || named === null || named === 'note') {
+    if (mostly(values, (cell) => !isNumber(cell) && !!contextIn(cell) && cell.length < 20)) return 'context';
+  }
+  if (named === 'when') return 'none';
+  const holdsText = mostly(values, (cell) => !isNumber(cell));
+  if (named === null) {
+    const hasUnit = (cell: string): boolean => glucoseUnitIn(cell) !== null;
+    const isUnitNext = !holdsText && next && mostly(next.values, (cell) => hasUnit(cell) && !isNumber(cell));
+    return isUnitNext || (!holdsText && mostly(values, hasUnit)) ? 'glucose' : 'none';
+  }
+  if (!holdsText || named === 'context' || named === 'note' || named === 'insulinName') return named;
+  return named === 'insulin' && !/unit/i.test(name) ? 'insulinName' : 'none';
+}
+
+/** Settles what `loose` leaves open. Without it, each column's name and values propose its meaning. */
+export function proposeMeanings(
+  columns: Column[],
+  usualUnit: GlucoseUnit,
+  loose?: LooseMeaning[],
+): Meaning[] {
+  const meanings = columns.map((column, place) =>
+    loose ? (loose[place] ?? 'none') : looseMeaningOf(column, columns[place + 1]),
+  );
+  const units = columns.map(
+    ({ name, values }, place) => meanings[place] === 'glucose' && unitOf(name, values),
+  );
+  const first = (meaning: LooseMeaning): number => meanings.indexOf(meaning);
+  const hasBoth = first('date') >= 0 && first('time') >= 0;
+
+  return meanings.map((meaning, place): Meaning => {
+    const { name, values } = columns[place]!;
+    if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
+    if (meaning === 'carbs') return 'grams';
+    if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';
+    if (loose) return meaning;
+    if (meaning === 'dateTime') return place === first(meaning) && !hasBoth ? meaning : 'none';
+    if (meaning === 'date' || meaning === 'time') {
+      return place === first(meaning) && (hasBoth || first('dateTime') < 0) ? meaning : 'none';
+    }
+    // Of grams and bread units side by side, one is worked out from the other.
+    if (meaning === 'breadUnits' && first('carbs') >= 0) return 'none';
+    // An app with no basal column, as xDrip+ is, writes every dose under "bolus".
+    if (meaning === 'rapid' && /bolus|болюс/i.test(name) && first('basal') < 0) return 'insulin';
+    const hasDoses = first('insulin') >= 0 || first('rapid') >= 0;
+    return meaning === 'insulinName' && !hasDoses ? 'none' : meaning;
+  });
+}
+
+/** What a table lacks before it can be read. */
+export function lackOf(meanings: Meaning[]): 'noDate' | 'noTime' | 'noValues' | null {
+  const has = (...wanted: Meaning[]): boolean => wanted.some((meaning) => meanings.includes(meaning));
+  if (!has('date', 'dateTime')) return 'noDate';
+  if (!has('time', 'dateTime')) return 'noTime';
+  return has('mgdl', 'mmol', 'grams', 'breadUnits', 'rapid', 'basal', 'insulin') ? null : 'noValues';
+}

@@ -1,0 +1,38 @@
+import { importCsv } from '../lib/actions/csv/importCsv';
+import { openFile, readFile } from '../lib/actions/csv/readFile';
+import type { Diary } from '../lib/actions/diary';
+import type { DateOrder } from '../lib/domain/csv/dates';
+import { columnsOf, type LooseMeaning, proposeMeanings } from '../lib/domain/csv/meanings';
+import type { ImportReport } from '../lib/domain/csv/report';
+import type { ByteSource } from '../lib/domain/csv/table';
+import type { InsulinKind } from '../lib/domain/medication';
+import { createTranslator } from '../locales';
+
+export interface GivenAnswers {
+  columns?: LooseMeaning[];
+  dateOrder?: DateOrder;
+  /** For doses whose kind the file does not give. */
+  insulin?: InsulinKind;
+}
+
+const { t } = createTranslator('en');
+export const NEW_INSULIN_NAMES = { rapid: t('csv.newInsulin.rapid'), basal: t('csv.newInsulin.basal') };
+
+/** Imports with the answers given, or else those that the preview would propose. A question with neither rejects. */
+export async function importUnasked(
+  diary: Diary,
+  file: ByteSource,
+  { columns, dateOrder, insulin }: GivenAnswers = {},
+): Promise<ImportReport> {
+  const opened = await openFile(diary, file);
+  const { table, profile, answers } = opened;
+  if (columns)
+    answers.columns = proposeMeanings(columnsOf(table.header, table.rows), profile.glucoseUnit, columns);
+  if (dateOrder) answers.dateOrder = dateOrder;
+
+  const read = await readFile(diary, opened, NEW_INSULIN_NAMES);
+  for (const key of read.contents.insulins.keys()) {
+    if (insulin) read.answers.insulins[key] ??= { name: NEW_INSULIN_NAMES[insulin], kind: insulin };
+  }
+  return importCsv(diary, read);
+}
