@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
-function Progress({ label, percent }: { label: string; percent: number }): ReactElement {
+export function Progress({ label, percent }: { label: string; percent: number }): ReactElement {
   return (
     <View
       accessible

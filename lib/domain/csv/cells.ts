@@ -40,7 +40,7 @@ export function numberIn(cell: string | undefined, unit: keyof typeof UNITS): nu
   const text = textIn(cell);
   if (!text) return null;
   if (text.length > LONGEST_NUMBER) return NaN;
-  const [, digits = '', exponent = 0, written = ''] = NUMBER_PARTS.exec(text) ?? [];
+  const [, digits = '', exponent = 0, written = ''] = NUMBER_PARTS.exec(text.normalize('NFKC')) ?? [];
   return UNITS[unit].test(written) && parseDecimal(digits) !== null
     ? Number(`${digits.replace(',', '.')}e${exponent}`)
     : NaN;
@@ -53,7 +53,7 @@ export function amountIn(cell: string | undefined, unit: keyof typeof UNITS): nu
 }
 
 export function glucoseUnitIn(text = ''): GlucoseUnit | null {
-  if (/mg[ /_.]*dl|мг[ /_.]*дл/i.test(text)) return 'mgdl';
+  if (/mg[ /_.]*d ?l|мг[ /_.]*дл/i.test(text)) return 'mgdl';
   return /mmol|ммоль/i.test(text) ? 'mmol' : null;
 }
 
