@@ -1,4 +1,5 @@
-import { type Context, entryProblems, type EntryValues } from './entry';
+import { SAME_READING } from './csv/duplicates';
+import { type Context, entryProblems, type EntryValues, FUTURE_ALLOWANCE_MS } from './entry';
 import type { InsulinKind } from './medication';
 import { DAY_MS, type Clock } from './time';
 import { momentIn } from './zone';
@@ -31,19 +32,39 @@ export type HealthEntry = EntryValues & { externalId: string };
 
 /** Health Connect lets an app read no further back than this from when it was first allowed. */
 const FIRST_IMPORT_MS = 30 * DAY_MS;
-/** Sensor apps write hours late, and later still after a spell without signal. */
+/** Sensor apps write hours late, and later still after a time without signal. */
 const OVERLAP_MS = 3 * DAY_MS;
 
+/** A `lastImportMs` ahead of the clock was noted under a wrong one, and says nothing of what has been read. */
 export function importStart(lastImportMs: number | null, nowMs: number): number {
-  if (lastImportMs === null) return nowMs - FIRST_IMPORT_MS;
-  return Math.min(lastImportMs, nowMs) - OVERLAP_MS;
+  const isKnown = lastImportMs !== null && lastImportMs <= nowMs + FUTURE_ALLOWANCE_MS;
+  return isKnown ? lastImportMs - OVERLAP_MS : nowMs - FIRST_IMPORT_MS;
 }
 
-/** Leaves out invalid readings, and the second of two that different apps wrote for one measurement. */
+/**
+ * How far an import that began at `sinceMs` has come. That is its newest reading and not the clock, which may
+ * be wrong. The next import never begins earlier than this one did.
+ */
+export function importedUntil(sinceMs: number, newestMs: number): number {
+  return Math.max(newestMs, sinceMs + OVERLAP_MS);
+}
+
+function isCopy(entry: HealthEntry, earlier: HealthEntry[]): boolean {
+  for (let index = earlier.length - 1; index >= 0; index--) {
+    const { atMs, glucoseMgdl } = earlier[index]!;
+    if (entry.atMs - atMs >= SAME_READING.underMsInHealthStore) break;
+    if (Math.abs(entry.glucoseMgdl! - glucoseMgdl!) <= SAME_READING.withinMgdl) return true;
+  }
+  return false;
+}
+
+/** Oldest first. Leaves out invalid readings, and the second of two that different apps wrote for one measurement. */
 export function entriesOfReadings(readings: HealthReading[], clock: Clock): HealthEntry[] {
   const [nowMs, timeZone] = [clock.nowMs(), clock.timeZone()];
-  const entries = new Map<string, HealthEntry>();
-  for (const { externalId, atMs, offsetMin, mgdl } of readings) {
+  const entries: HealthEntry[] = [];
+  for (const { externalId, atMs, offsetMin, mgdl } of [...readings].sort(
+    (one, other) => one.atMs - other.atMs,
+  )) {
     const entry = {
       externalId,
       atMs,
@@ -55,8 +76,7 @@ export function entriesOfReadings(readings: HealthReading[], clock: Clock): Heal
       medicationId: null,
       note: '',
     };
-    const key = `${Math.floor(atMs / 1000)} ${entry.glucoseMgdl}`;
-    if (!entries.has(key) && entryProblems(entry, nowMs).length === 0) entries.set(key, entry);
+    if (entryProblems(entry, nowMs).length === 0 && !isCopy(entry, entries)) entries.push(entry);
   }
-  return [...entries.values()];
+  return entries;
 }

@@ -8,6 +8,7 @@ const OWN_BUNDLE = 'app.glucosediary';
  */
 export function fakeHealthKitModule() {
   let lastId = 0;
+  const deletions = [];
   const asked = { toShare: [], toRead: [] };
 
   function checkUnit(type, unit) {
@@ -31,8 +32,15 @@ export function fakeHealthKitModule() {
     return kit.samples.at(-1);
   }
 
+  function remove(gone) {
+    kit.samples = kit.samples.filter((sample) => !gone.includes(sample));
+    for (const { uuid, type } of gone) deletions.push({ uuid, type, place: ++lastId });
+  }
+
   const kit = {
     samples: [],
+    /** As the user or another app would. */
+    remove,
     isRefusing: false,
     sensorWrites: (atMs, mgdl) =>
       add('HKQuantityTypeIdentifierBloodGlucose', mgdl, new Date(atMs), {}, 'sensor.app'),
@@ -64,19 +72,25 @@ export function fakeHealthKitModule() {
         (sample) => sample.type === type && sample.metadata[withMetadataKey] === value,
       );
       if (gone.length === 0) throw new Error('Error Domain=com.apple.healthkit Code=11');
-      kit.samples = kit.samples.filter((sample) => !gone.includes(sample));
+      remove(gone);
       return gone.length;
     },
     async queryQuantitySamplesWithAnchor(type, { unit, limit, anchor = '0', filter }) {
       checkUnit(type, unit);
       if (!asked.toRead.includes(type)) throw new Error('Authorization not determined');
-      const samples = kit.samples
-        .filter(
-          (sample) =>
-            sample.type === type && sample.place > +anchor && sample.startDate >= filter.date.startDate,
-        )
+      // A deletion has no date for the filter to read, and counts towards the limit as a sample does.
+      const page = [
+        ...kit.samples.filter(({ startDate }) => startDate >= filter.date.startDate),
+        ...deletions,
+      ]
+        .filter((change) => change.type === type && change.place > +anchor)
+        .sort((one, other) => one.place - other.place)
         .slice(0, limit || undefined);
-      return { samples, deletedSamples: [], newAnchor: `${samples.at(-1)?.place ?? anchor}` };
+      return {
+        samples: page.filter(({ startDate }) => startDate),
+        deletedSamples: page.filter(({ startDate }) => !startDate).map(({ uuid }) => ({ uuid })),
+        newAnchor: `${page.at(-1)?.place ?? anchor}`,
+      };
     },
   };
   return kit;

@@ -133,6 +133,19 @@ test('every page of other apps’ readings comes in, and nothing that this app w
   expect(readings[0]).toMatchObject({ atMs: NOW_MS - 5 * MINUTE_MS, offsetMin: 60, glucoseMgdl: 100 });
 });
 
+if (isIos) {
+  test('a page of nothing but deletions does not end an import, and deletes nothing in the diary', async () => {
+    const { diary, sync } = await openSyncedDiary(healthStore);
+    for (let count = 1; count <= 1001; count++) native.sensorWrites(NOW_MS - count * 2 * MINUTE_MS, 100);
+    await sync();
+    native.remove([...held()]);
+    native.sensorWrites(NOW_MS, 140);
+    await sync();
+    const readings = await newestReadings(diary.sql, 5000);
+    expect([readings.length, readings[0].glucoseMgdl]).toEqual([1002, 140]);
+  });
+}
+
 test('the switch stays off until access is allowed, and then a new entry is written', async () => {
   const diary = await renderApp({ path: '/profile' });
   const name = isIos ? 'Save to Apple Health' : 'Save to Health Connect';

@@ -28,7 +28,7 @@ export async function switchHealth(
     await store.requestAccess(access);
     if (!allows(await store.granted(), access)) return 'denied';
   }
-  // A new permission may not reach back to the last import, so reading starts afresh.
+  // A new permission may not cover the time since the last import, so reading starts afresh.
   await changeSettings(diary, {
     [SWITCHES[access]]: isOn,
     ...(access === 'read' && { lastHealthImport: null }),
@@ -49,7 +49,9 @@ export async function syncHealth(
       await changeSettings(diary, { [SWITCHES[access]]: false });
       return 'denied';
     }
-    await (access === 'write' ? sendSamples(diary, store, granted.writable) : importReadings(diary, store));
+    if (access === 'write') await sendSamples(diary, store, granted.writable);
+    // Beside a CSV import, it would skip readings that are taken back if that import is cancelled.
+    else await diary.db.longJob(() => importReadings(diary, store));
     return null;
   } catch {
     return 'failed';

@@ -3,10 +3,12 @@ import { DAY_MS, MINUTE_MS } from '@/lib/domain/time';
 import { queuedDatabase } from '@/lib/storage/database';
 import { updateEntry } from '@/lib/storage/entries';
 import { newestReadings } from '@/lib/storage/readings';
+import { importText } from '@/tests/support/csv';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { openSyncedDiary } from '@/tests/support/health';
 import { entryScans } from '@/tests/support/queryPlans';
 import { deleteEntry, purgeEntries } from '../deleteEntry';
+import { changeSettings } from '../settings';
 import { syncHealth } from './access';
 
 const today = (time) => `2027-01-06T${time}:00+01:00`;
@@ -101,5 +103,72 @@ test('an import with nothing new refreshes no list, and no sync scans the entrie
   const topics = [];
   diary.db.onChange((changed) => topics.push(...changed));
   await sync();
-  expect(topics).toEqual(['settings']);
+  expect(topics).toEqual([]);
+});
+
+test.each([
+  ['a year ahead', 365 * DAY_MS, true],
+  ['a year ahead from the first import', 365 * DAY_MS, false],
+  ['five days ahead', 5 * DAY_MS, true],
+  ['a year behind', -365 * DAY_MS, true],
+])('a week with the clock %s loses none of its 2,016 readings', async (_, errorMs, hasImported) => {
+  const { diary, store, sync } = await openSyncedDiary();
+  let trueMs = Date.parse(NOW);
+  if (hasImported) store.sensorWrites(trueMs, 100);
+  if (hasImported) await sync();
+  for (let day = 0; day < 7; day++) {
+    for (let count = 0; count < 288; count++) store.sensorWrites((trueMs += 5 * MINUTE_MS), 120);
+    diary.clock.now = trueMs + errorMs;
+    await sync();
+  }
+  diary.clock.now = trueMs;
+  await sync();
+  expect((await values(diary)).filter((mgdl) => mgdl === 120)).toHaveLength(2016);
+});
+
+test('a last import that version 1.0.0 noted a year ahead is not trusted', async () => {
+  const { diary, store, sync } = await openSyncedDiary();
+  await changeSettings(diary, { lastHealthImport: diary.clock.now + 365 * DAY_MS });
+  store.sensorWrites(diary.clock.now - 7 * DAY_MS, 120);
+  await sync();
+  expect(await values(diary)).toEqual([120]);
+});
+
+const DAY_OF_TIMES = Array.from(
+  { length: 288 },
+  (_, index) => Date.parse('2027-01-05T00:00:07Z') + index * 5 * MINUTE_MS,
+);
+
+test.each(['the file'])(
+  'a sensor’s day that comes by both routes is kept once, with %s first',
+  async (first) => {
+    const { diary, store, sync } = await openSyncedDiary();
+    for (const atMs of DAY_OF_TIMES) store.sensorWrites(atMs + 20_000, 120.7);
+    const rows = DAY_OF_TIMES.map((atMs) => `${new Date(atMs).toISOString()},119`);
+    if (first === 'the store') await sync();
+    await importText(diary, ['timestamp,glucose_mgdl', ...rows].join('\n'));
+    await sync();
+    expect(await values(diary)).toEqual(Array(288).fill(first === 'the store' ? 121 : 119));
+  },
+);
+
+test('two apps’ copies seconds apart are kept once, and a one-minute sensor keeps every reading', async () => {
+  const { diary, store, sync } = await openSyncedDiary();
+  const times = Array.from({ length: 10 }, (_, minute) => Date.parse(today('11:00')) + minute * 59_000);
+  for (const atMs of times) store.sensorWrites(atMs, 120);
+  for (const atMs of times) store.sensorWrites(atMs + 3000, 121);
+  await sync();
+  await sync();
+  expect(await values(diary)).toEqual(Array(10).fill(120));
+});
+
+test('a reading from a file that was deleted does not come back from the store, seconds off', async () => {
+  const { diary, store, sync } = await openSyncedDiary();
+  const [id] = await addEntries(diary, [valuesAt(today('11:00'), { glucoseMgdl: 45 })], 'csv');
+  await deleteEntry(diary, id);
+  await purgeEntries(diary);
+  store.sensorWrites(Date.parse(today('11:00')) + 3000, 45);
+  store.sensorWrites(today('11:01'), 90);
+  await sync();
+  expect(await values(diary)).toEqual([90]);
 });

@@ -5,7 +5,7 @@ import type { Diary } from '../diary';
 import { afterChanges } from '../sideEffects';
 import { type HealthProblem, syncHealth } from './access';
 
-/** The first screen has the phone to itself for this long. */
+/** Lets the first screen load first. */
 const START_DELAY_MS = 1500;
 const FIRST_RETRY_MS = MINUTE_MS;
 

@@ -3,7 +3,7 @@ import type { HealthStore } from '../../platform/health/healthStore.types';
 import { countFailure, type PendingSample, pendingSamples, settleSample } from '../../storage/health';
 import type { Diary } from '../diary';
 
-/** This many in one run point at the store and not at a sample, and the store has a quota of calls. */
+/** After this many failures the store itself is likely at fault, and more calls would only use up its quota. */
 const FAILURES_PER_RUN = 3;
 
 /** Brings the store up to date with the diary's changes. Rejects if any is left to be tried again. */
@@ -12,7 +12,7 @@ export async function sendSamples({ db }: Diary, store: HealthStore, writable: S
   async function send({ value, pending, isWritten, ...sample }: PendingSample): Promise<boolean> {
     if (!writable.includes(sample.kind)) return false;
     if (value !== null) await store.put({ ...sample, value });
-    // Even if it is not noted as written: the app may have stopped between the write and the note.
+    // Removed even if it is not marked as written, since the app may have stopped before marking it.
     else await store.remove(sample.entryId, sample.kind);
     return value !== null;
   }
@@ -20,7 +20,7 @@ export async function sendSamples({ db }: Diary, store: HealthStore, writable: S
   // These writes name no topic: no screen shows them, and a failure must not set off its own retry.
   const errors: unknown[] = [];
   for (const sample of await db.read(pendingSamples)) {
-    // What the store already holds is put right if its kind is allowed again.
+    // A change to a written sample stays pending until its kind is allowed again.
     if (sample.isWritten && !writable.includes(sample.kind)) continue;
     try {
       const isWritten = await send(sample);
