@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FONTS } from '@/lib/platform/fonts';
-import type { WallTimePickerProps } from './wallTimePickerProps';
+import type { WallTimePickerProps } from './WallTimePicker';
 
 function fieldsOf(wallMs: number): Record<WallTimePickerProps['part'], string> {
   const iso = new Date(wallMs).toISOString();
