@@ -63,6 +63,21 @@ describe('Android', () => {
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
 
+  test('gives both of Health Connect’s privacy links to an activity that opens the policy’s route', () => {
+    const parts = manifest().split(/(?=<activity[ -])/);
+    const holding = (action) => parts.filter((part) => part.includes(action));
+    const [rationale, usage] = [holding('SHOW_PERMISSIONS_RATIONALE'), holding('VIEW_PERMISSION_USAGE"')];
+    expect(rationale).toEqual([expect.stringContaining('android:name=".PrivacyPolicyActivity"')]);
+    expect(usage).toEqual([expect.stringContaining('android:targetActivity=".PrivacyPolicyActivity"')]);
+    // An alias must come after its target.
+    expect(parts.indexOf(usage[0])).toBeGreaterThan(parts.indexOf(rationale[0]));
+
+    const source = read('android/app/src/main/java/app/glucosediary/PrivacyPolicyActivity.kt');
+    const [, scheme, route] = /Uri.parse\("(\w+):\/\/(\w+)"\)/.exec(source);
+    expect(manifest()).toContain(`android:scheme="${scheme}"`);
+    expect(existsSync(`app/${route}.tsx`)).toBe(true);
+  });
+
   test.each([
     'mipmap-xxxhdpi/ic_launcher_foreground.webp',
     'mipmap-xxxhdpi/ic_launcher_monochrome.webp',
@@ -78,8 +93,11 @@ describe('iOS', () => {
   const keysOf = (name) => [...appFile(name).matchAll(/<key>(.+?)<\/key>/g)].map(([, key]) => key);
   const HEALTH_TEXTS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
 
-  test('is entitled to HealthKit alone: no push, no iCloud, no background work', () => {
-    expect(keysOf('GlucoseDiary.entitlements')).toEqual(['com.apple.developer.healthkit']);
+  test('is entitled to HealthKit and time-sensitive reminders alone: no push, no iCloud, no background work', () => {
+    expect(keysOf('GlucoseDiary.entitlements').sort()).toEqual([
+      'com.apple.developer.healthkit',
+      'com.apple.developer.usernotifications.time-sensitive',
+    ]);
     expect(keysOf('Info.plist')).not.toContain('UIBackgroundModes');
   });
 
