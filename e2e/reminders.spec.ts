@@ -1,6 +1,6 @@
 import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, valuesAt } from '@/tests/support/diary';
-import { BASAL_DOSE, basalAt, checkAt } from '@/tests/support/reminders';
+import { BASAL_DOSE, afterMeals, basalAt, checkAt, LEVEMIR } from '@/tests/support/reminders';
 import { button, field, openApp, radio, tab } from './support/app';
 import { pressKeys } from './support/editor';
 import { expect, test } from './support/test';
@@ -92,7 +92,7 @@ test('a reminder that would not fit is refused with the reason, and the form is 
   await button(page, 'Add reminder').click();
   await radio(page, 'Basal insulin').click();
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('no room for this reminder');
+  await expect(page.getByRole('alert')).toContainText('too many reminders');
   await expect(radio(page, 'Basal insulin')).toBeChecked();
 });
 
@@ -124,8 +124,9 @@ test('Snooze rings again after a reload, and Log now opens Insulin with no dose'
   await passMinutes(page, 15);
   await button(banner(page), 'Log now').click();
   await expect(field(page, 'Insulin')).toHaveValue('');
-  await button(page, '8').click();
-  await expect(field(page, 'Insulin')).toHaveValue('8');
+  await pressKeys(page, '14');
+  await save(page);
+  await expect(page.getByRole('button', { name: /Tresiba.? 14\sunits/ })).toBeVisible();
 });
 
 test('Log now keeps an open draft, and the banner goes once the reading is logged', async ({ page }) => {
@@ -136,12 +137,14 @@ test('Log now keeps an open draft, and the banner goes once the reading is logge
   await button(banner(page), 'Log now').click();
   await expect(field(page, 'Glucose')).toHaveValue('123');
   await expect(radio(page, 'Night')).toBeChecked();
-  await expect(banner(page)).toBeVisible();
   await save(page);
+  await passMinutes(page, 1);
   await expect(banner(page)).toBeHidden();
 });
 
-test('a low offers a recheck in one tap, which rings 15 minutes later', async ({ page }) => {
+test('a low offers a recheck in one tap, which rings 15 minutes later and is then offered again', async ({
+  page,
+}) => {
   await openApp(page);
   await log(page, 'Glucose', '62');
   await save(page);
@@ -150,6 +153,8 @@ test('a low offers a recheck in one tap, which rings 15 minutes later', async ({
   await passMinutes(page, 16);
   await expect(banner(page)).toContainText('check your glucose again');
   await expect(page.getByText(/recheck (at|in)/i)).toBeHidden();
+  await button(banner(page), 'Dismiss reminder').click();
+  await expect(button(page, 'Remind me to recheck in 15 min')).toBeVisible();
 });
 
 test('the offer of a recheck lapses when the low is half an hour old', async ({ page }) => {
@@ -157,4 +162,154 @@ test('the offer of a recheck lapses when the low is half an hour old', async ({ 
   await expect(button(page, 'Remind me to recheck in 15 min')).toBeVisible();
   await passMinutes(page, 7);
   await expect(button(page, 'Remind me to recheck in 15 min')).toBeHidden();
+});
+
+test('another low moves the recheck, and its card outlives the lows', async ({ page }) => {
+  await openWith(page, [], { entries: [valuesAt('2027-01-06T12:29+01:00', { glucoseMgdl: 60 })] });
+  await button(page, 'Remind me to recheck in 15 min').click();
+  await expect(page.getByText('Recheck at 12:44')).toBeVisible();
+  await passMinutes(page, 1);
+  await log(page, 'Glucose', '54');
+  await save(page);
+  await expect(page.getByText('Recheck at 12:45')).toBeVisible();
+  for (const mgdl of [54, 60]) {
+    await page.getByRole('button', { name: new RegExp(`^12:\\d\\d.*${mgdl}`) }).click();
+    await button(page, 'Delete').click();
+  }
+  await expect(page.getByText('Recheck at 12:44')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(page.getByText(/Recheck at/)).toBeHidden();
+  await passMinutes(page, 20);
+  await expect(banner(page)).toBeHidden();
+});
+
+const BEDTIME = [checkAt('22:00', { context: 'bedtime' }), basalAt('22:00')];
+
+async function logBoth(page) {
+  await openWith(page, BEDTIME, { now: EVENING });
+  await passMinutes(page, 10);
+  await expect(banner(page)).toContainText(/Scheduled check, 22:00\s*Basal insulin, 22:00/);
+  await button(banner(page), 'Log now').click();
+  await expect(banner(page)).toBeHidden();
+  await pressKeys(page, '142');
+  await expect(field(page, 'Glucose')).toHaveValue('142');
+}
+
+test('a check and a basal reminder share one banner and one entry', async ({ page }) => {
+  await logBoth(page);
+  await field(page, 'Insulin').click();
+  await pressKeys(page, '14');
+  await save(page);
+  await expect(page.getByRole('button', { name: /142.*Tresiba.? 14\sunits/ })).toBeVisible();
+  await passMinutes(page, 1);
+  await expect(banner(page)).toBeHidden();
+});
+
+test('if that entry is saved without the dose, the basal reminder shows again', async ({ page }) => {
+  await logBoth(page);
+  await save(page);
+  await expect(banner(page)).toContainText('Basal insulin, 22:00');
+  await expect(banner(page)).not.toContainText('Scheduled check');
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [375, 667],
+  [840, 700],
+]) {
+  test(`at ${width}×${height}, a ring during an entry covers none of it`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await openWith(page, BEDTIME, { now: EVENING });
+    await log(page, 'Glucose', '12');
+    await passMinutes(page, 10);
+    await expect(banner(page)).toBeVisible();
+    const box = await banner(page).boundingBox();
+    expect(box.height).toBeLessThanOrEqual(60);
+    for (const control of [
+      field(page, 'Glucose'),
+      field(page, 'Carbs'),
+      field(page, 'Insulin'),
+      button(page, 'Save'),
+    ]) {
+      await expect(control).toBeInViewport({ ratio: 1 });
+      await expect.poll(async () => (await control.boundingBox()).y).toBeGreaterThan(box.y + box.height);
+    }
+    await pressKeys(page, '3');
+    await expect(field(page, 'Glucose')).toHaveValue('123');
+  });
+}
+
+test('at 18:00 the 07:00 banner shows its time, and its entry is not Fasting', async ({ page }) => {
+  await openWith(page, [checkAt('07:00')], { now: '2027-01-06T06:59:00+01:00' });
+  await passMinutes(page, 11 * 60 + 1);
+  await expect(banner(page)).toContainText('Scheduled check, 07:00');
+  await button(banner(page), 'Log now').click();
+  await pressKeys(page, '120');
+  await expect(radio(page, 'Before meal')).toBeChecked();
+});
+
+test('Add entry answers a post-meal ring with After meal, and starts no other check', async ({ page }) => {
+  const entries = [valuesAt('2027-01-06T12:00+01:00', { glucoseMgdl: 100, context: 'beforeMeal' })];
+  await openWith(page, [afterMeals(90)], { entries });
+  await passMinutes(page, 62);
+  await expect(banner(page)).toContainText('Post-meal check, 13:30');
+  await log(page, 'Glucose', '150');
+  await expect(radio(page, 'After meal')).toBeChecked();
+  await save(page);
+  await expect(banner(page)).toBeHidden();
+  await passMinutes(page, 120);
+  await expect(banner(page)).toBeHidden();
+});
+
+test('the same reminder is not saved twice', async ({ page }) => {
+  await openWith(page, [checkAt('08:00')], { path: PAGE });
+  await button(page, 'Add reminder').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('already exists');
+  await expect(rows(page)).toHaveCount(1);
+});
+
+test('deleting an insulin says what becomes of its reminder', async ({ page }) => {
+  const reminders = [
+    basalAt('20:00', { medicationId: LEVEMIR.id }),
+    basalAt('22:00', { medicationId: BASAL.id }),
+  ];
+  await openWith(page, reminders, { path: '/profile/medications', medications: [BASAL, LEVEMIR] });
+  await page.getByRole('button', { name: /^Delete .?Tresiba/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Its reminder at 22:00 will be switched off');
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  await page.goto(PAGE);
+  await expect(rows(page)).toHaveText([/20:00.*Next: today/, /22:00.*Off/]);
+});
+
+test('reminders ring after the clock was set a year ahead and back', async ({ page }) => {
+  const entries = [valuesAt('2027-01-06T21:00+01:00', { carbsGrams: 40 })];
+  await openWith(page, [basalAt('22:00'), afterMeals(60)], { now: EVENING, entries });
+  await passMinutes(page, 1);
+  for (const time of ['2028-01-06T12:00:00+01:00', '2027-01-06T21:52:00+01:00']) {
+    await page.clock.setSystemTime(new Date(time));
+    await page.clock.runFor(61_000);
+    await expect(banner(page)).toHaveCount(time.startsWith('2028') ? 1 : 0);
+  }
+  await passMinutes(page, 8);
+  await expect(banner(page)).toContainText(/Post-meal check, 22:00\s*Basal insulin, 22:00/);
+});
+
+test('a test reminder rings in ten seconds, with nothing to log', async ({ page }) => {
+  await openApp(page, { path: PAGE });
+  await button(page, 'Send a test reminder').click();
+  await expect(page.getByText('It rings in 10 seconds')).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+  await page.clock.fastForward(10_000);
+  await expect(banner(page)).toContainText('Test reminder');
+  await expect(banner(page).getByRole('button')).toHaveCount(1);
+});
+
+test('the privacy policy shows before onboarding, and Back leads to the disclaimer', async ({ page }) => {
+  await page.goto('/privacy');
+  await expect(page.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
+  await expect(page.getByText(/Health Connect/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'I understand')).toBeVisible();
 });

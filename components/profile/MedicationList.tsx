@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Medication } from '@/lib/domain/medication';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useRemoveMedication } from '@/lib/hooks/profile/medications';
-import { ask } from '@/lib/hooks/core/questions';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -17,18 +16,6 @@ export function MedicationList(): ReactElement {
   const remove = useRemoveMedication();
   const [sheet, setSheet] = useState<{ medication?: Medication } | null>(null);
   const close = (): void => setSheet(null);
-
-  async function confirmRemoval({ id, name }: Medication): Promise<void> {
-    const answer = await ask({
-      title: t('profile.medications.deleteQuestion', { name }),
-      message: t('profile.medications.deleteHelp'),
-      choices: [
-        { answer: 'delete', label: t('common.delete'), look: 'danger' },
-        { answer: 'cancel', label: t('common.cancel') },
-      ],
-    });
-    if (answer === 'delete') await remove(id);
-  }
 
   return (
     <>
@@ -60,7 +47,7 @@ export function MedicationList(): ReactElement {
                   icon="trash-outline"
                   tone="muted"
                   label={t('profile.medications.deleteOne', { name: medication.name })}
-                  onPress={() => confirmRemoval(medication)}
+                  onPress={() => remove(medication)}
                 />
               </View>
             </View>

@@ -32,7 +32,7 @@ export function DeliveryWarning(): ReactElement | null {
       <Warning text={t('reminders.denied')} remedy={t('reminders.openSettings')} onPress={openSettings} />
     );
   }
-  if (permission === 'unasked') {
+  if (permission === 'askable') {
     return <Warning text={t('reminders.denied')} remedy={t('reminders.allow')} onPress={askToRing} />;
   }
   if (!hasFailed) return null;

@@ -9,10 +9,11 @@ const LOOKS: Record<Prompt['kind'], { name: IconName; tone: Tone }> = {
   scheduled: { name: 'water', tone: 'accent' },
   postMeal: { name: 'restaurant', tone: 'carbs' },
   basal: { name: 'medkit', tone: 'basal' },
+  test: { name: 'notifications', tone: 'accent' },
   recheck: { name: 'timer', tone: 'low' },
 };
 
-/** Decoration, which gives its room to the words when they are large. */
+/** Only decoration, so it is left out when large text needs the width. */
 export function KindBadge({ kind }: { kind: Prompt['kind'] }): ReactElement | null {
   if (useTextScale() > 1.3) return null;
   return (

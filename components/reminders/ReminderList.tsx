@@ -8,7 +8,7 @@ import { type Records, type Reminder, REMINDER_TYPES } from '@/lib/domain/remind
 import { useDevice } from '@/lib/hooks/core/device';
 import { useNow } from '@/lib/hooks/core/now';
 import { useReminderEditing, useReminderRecords } from '@/lib/hooks/reminders/list';
-import { openSystemPage } from '@/lib/hooks/reminders/permission';
+import { openSilencingSettings, openSystemPage, useSendTestReminder } from '@/lib/hooks/reminders/permission';
 import { scheduler } from '@/lib/platform/reminders/scheduler';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -58,13 +58,51 @@ function Rows({ records, onEdit }: { records: Records; onEdit(reminder: Reminder
   );
 }
 
+/** Ways to make sure that reminders get through. */
+function DeliveryLinks(): ReactElement {
+  const { t } = useTranslation();
+  const sendTest = useSendTestReminder();
+  const { openExactAlarmSettings, silencing } = scheduler;
+  return (
+    <Card flush>
+      <LinkRow
+        icon="notifications-outline"
+        label={t('reminders.test.send')}
+        caption={t('reminders.test.why')}
+        onPress={sendTest}
+      />
+      {silencing && (
+        <>
+          <Divider />
+          <LinkRow
+            icon="moon-outline"
+            label={t(`reminders.${silencing.by}.title`)}
+            caption={t(`reminders.${silencing.by}.how`)}
+            onPress={openSilencingSettings}
+          />
+        </>
+      )}
+      {openExactAlarmSettings && (
+        <>
+          <Divider />
+          <LinkRow
+            icon="alarm-outline"
+            label={t('reminders.exact.title')}
+            caption={t('reminders.exact.why')}
+            onPress={() => void openSystemPage(openExactAlarmSettings)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
 export function ReminderList(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useDevice();
   const query = useReminderRecords();
   const { newDraft } = useReminderEditing();
   const [form, setForm] = useState<{ initial: ReminderDraft; saved?: Reminder } | null>(null);
-  const { openExactAlarmSettings, outlivesApp } = scheduler;
 
   return (
     <>
@@ -78,18 +116,9 @@ export function ReminderList(): ReactElement {
         }
       </Loaded>
       <Button icon="add" label={t('reminders.add')} onPress={() => setForm({ initial: newDraft() })} />
-      {openExactAlarmSettings && (
-        <Card flush>
-          <LinkRow
-            icon="alarm-outline"
-            label={t('reminders.exact.title')}
-            caption={t('reminders.exact.why')}
-            onPress={() => void openSystemPage(openExactAlarmSettings)}
-          />
-        </Card>
-      )}
+      <DeliveryLinks />
       <View className="gap-1 px-1">
-        {!outlivesApp && (
+        {!scheduler.outlivesApp && (
           <Text size="small" bold>
             {t('reminders.onlyWhileOpen')}
           </Text>

@@ -6,6 +6,7 @@ import type { Reminder } from '@/lib/domain/reminders/reminder';
 import { describeOutlook, describeReminder } from '@/lib/domain/reminders/wording';
 import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
+import { useDelivery } from '@/lib/hooks/reminders/delivery';
 import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Pressable } from '../ui/Pressable';
@@ -26,7 +27,11 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
   const { change } = useReminderEditing();
   const { name, when, details } = describeReminder(reminder, useMedications(), t, format);
   const { enabled } = reminder;
-  const status = enabled ? describeOutlook(outlook, today, t, format) : [t('reminders.off')];
+  const isAllowed = useDelivery(({ permission }) => permission === null || permission === 'granted');
+  const willRing = enabled && isAllowed;
+  const status = willRing
+    ? describeOutlook(outlook, today, t, format)
+    : [t(enabled ? 'reminders.notAllowed' : 'reminders.off')];
   const isStacked = useTextScale() > 1.5;
 
   return (
@@ -47,7 +52,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
           <Text size="small" tone="muted">
             {details}
           </Text>
-          <Text size="small" bold tone={enabled ? 'accent' : 'muted'} className="pt-0.5">
+          <Text size="small" bold tone={willRing ? 'accent' : enabled ? 'low' : 'muted'} className="pt-0.5">
             {status.join('\n')}
           </Text>
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
-import { basalInsulins } from '@/lib/domain/reminders/quiet';
+import { basalInsulins } from '@/lib/domain/reminders/insulins';
 import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
 import { describeQuietRule } from '@/lib/domain/reminders/wording';
 import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';

@@ -1,58 +1,93 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Ring } from '@/lib/domain/reminders/reminder';
+import { describeRings } from '@/lib/domain/reminders/wording';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { useDevice } from '@/lib/hooks/core/device';
+import { useToday } from '@/lib/hooks/core/now';
+import { useIsEditorOpen } from '@/lib/hooks/editor/openEditor';
 import { useRingActions } from '@/lib/hooks/reminders/rings';
 import { announce } from '@/lib/platform/screenReader';
+import { useTextScale } from '@/lib/platform/textScale';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
 
-/** The banner floats over a screen and cannot scroll. */
+/** The banner cannot scroll, and its height is taken from the screen below. */
 const MAX_SCALE = 1.4;
+const COMPACT_MAX_SCALE = 1.15;
+const SHORT_WINDOW = 480;
 
-export function RingBanner({ ring }: { ring: Ring }): ReactElement {
-  const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+interface Props {
+  /** Oldest first. */
+  rings: Ring[];
+  onHeight(height: number): void;
+}
+
+/** One banner for all that is ringing. It shrinks to a row while the editor needs the height. */
+export function RingBanner({ rings, onHeight }: Props): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const { top, left, right } = useSafeAreaInsets();
   const { open, snooze, close } = useRingActions();
-  const title = t(`reminders.kind.${ring.prompt.kind}`);
-  const call = t(`reminders.call.${ring.prompt.kind}`);
-  useEffect(() => announce(`${title}. ${call}`), [title, call]);
+  const textScale = useTextScale();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW * Math.min(textScale, MAX_SCALE);
+  const isCompact = useIsEditorOpen() || isShortWindow;
+  const { titles, call } = describeRings(rings, useDevice().timeZone, useToday(), wording);
+  const spoken = `${titles.join('. ')}. ${call}`;
+  useEffect(() => announce(spoken), [spoken]);
+
+  const toAnswer = rings.filter(({ prompt }) => prompt.kind !== 'test');
+  const hasActions = toAnswer.length > 0;
+  const actions = {
+    snooze: { label: t('reminders.snooze'), onPress: () => snooze(toAnswer) },
+    log: { label: t('reminders.logNow'), onPress: () => open(toAnswer) },
+    dismiss: { label: t('reminders.dismiss'), onPress: () => close(rings) },
+  };
 
   return (
     <View
       role="alert"
       testID="reminder-banner"
-      className="absolute w-[94%] max-w-[520px] gap-2 self-center rounded-lg border border-accent bg-card p-2 shadow-float"
-      style={{ top: top + 6 }}
+      className="absolute px-2 py-0.5"
+      style={{ top, left, right }}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
-      <View className="flex-row items-start gap-2">
-        <KindBadge kind={ring.prompt.kind} />
-        <View className="flex-1">
-          <Text bold maxScale={MAX_SCALE}>
-            {title}
-          </Text>
-          <Text size="small" tone="muted" maxScale={MAX_SCALE}>
-            {call}
-          </Text>
-        </View>
-        <IconButton icon="close" tone="muted" label={t('reminders.dismiss')} onPress={() => close(ring)} />
-      </View>
-      <View className="flex-row flex-wrap gap-1">
-        <Button
-          look="outline"
-          label={t('reminders.snooze')}
-          maxScale={MAX_SCALE}
-          className="grow"
-          onPress={() => snooze(ring)}
-        />
-        <Button
-          label={t('reminders.logNow')}
-          maxScale={MAX_SCALE}
-          className="grow"
-          onPress={() => open(ring)}
-        />
+      <View
+        className={`w-full max-w-[696px] self-center border border-accent bg-card ${isCompact ? 'rounded-md pl-2' : 'gap-2 rounded-lg p-2'}`}
+      >
+        {isCompact ? (
+          <View className="flex-row items-center">
+            <Text size="small" bold maxScale={COMPACT_MAX_SCALE} numberOfLines={4} className="flex-1 py-0.5">
+              {titles.join('\n')}
+            </Text>
+            {hasActions && <Button look="quiet" maxScale={1} {...actions.log} />}
+            {hasActions && <IconButton icon="alarm-outline" {...actions.snooze} />}
+            <IconButton icon="close" tone="muted" {...actions.dismiss} />
+          </View>
+        ) : (
+          <>
+            <View className="flex-row items-start gap-2">
+              <KindBadge kind={rings.at(-1)!.prompt.kind} />
+              <View className="flex-1">
+                <Text bold maxScale={MAX_SCALE}>
+                  {titles.join('\n')}
+                </Text>
+                <Text size="small" tone="muted" maxScale={MAX_SCALE}>
+                  {call}
+                </Text>
+              </View>
+              <IconButton icon="close" tone="muted" {...actions.dismiss} />
+            </View>
+            {hasActions && (
+              <View className="flex-row flex-wrap gap-1">
+                <Button look="outline" maxScale={MAX_SCALE} className="grow" {...actions.snooze} />
+                <Button maxScale={MAX_SCALE} className="grow" {...actions.log} />
+              </View>
+            )}
+          </>
+        )}
       </View>
     </View>
   );

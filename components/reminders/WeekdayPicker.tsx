@@ -4,11 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAYS } from '@/lib/domain/reminders/reminder';
 import { shortWeekday } from '@/lib/domain/reminders/wording';
 import { useFormat } from '@/lib/hooks/core/contexts';
+import { useDevice } from '@/lib/hooks/core/device';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-/** The narrowest window with room for seven thumb-sized days side by side. */
+/** The narrowest window in which seven thumb-sized days fit side by side. */
 const ONE_ROW_WIDTH = 360;
 
 interface Props {
@@ -21,6 +22,8 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
   const format = useFormat();
   const textScale = useTextScale();
   const isOneRow = useWindowDimensions().width >= ONE_ROW_WIDTH && textScale <= 1.1;
+  const { firstWeekday } = useDevice();
+  const week = [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
   const toggle = (toggled: number): void =>
     onChange(WEEKDAYS.filter((day) => weekdays.includes(day) !== (day === toggled)));
 
@@ -32,7 +35,7 @@ export function WeekdayPicker({ weekdays, onChange }: Props): ReactElement {
         aria-label={t('reminders.form.days')}
         className={`flex-row flex-wrap ${isOneRow ? 'gap-[2px]' : 'gap-1'}`}
       >
-        {WEEKDAYS.map((day) => {
+        {week.map((day) => {
           const isOn = weekdays.includes(day);
           return (
             <Pressable

@@ -1,15 +1,19 @@
-import { type Context, FUTURE_ALLOWANCE_MS } from '../domain/entry';
+import { isAhead } from '../domain/diary/latest';
+import { type Context, type Entry, FUTURE_ALLOWANCE_MS } from '../domain/entry';
 import {
+  FOLLOW_UP_MS,
   type FollowUp,
   isTimed,
   type Prompt,
+  type RecentEntry,
   type Records,
   type Reminder,
+  type Situation,
   WEEKDAYS,
 } from '../domain/reminders/reminder';
-import { DAY_MS } from '../domain/time';
+import { type Clock, DAY_MS, MINUTE_MS } from '../domain/time';
 import type { Sql } from './database';
-import { loggedEntries } from './logged';
+import { ENTRY_COLUMNS } from './entries';
 import { allMedications } from './medications';
 
 const bitOf = (weekday: number): number => 1 << (weekday - 1);
@@ -83,6 +87,10 @@ export async function removeFollowUp(sql: Sql, sourceId: string): Promise<void> 
   await sql.run('DELETE FROM follow_ups WHERE source_id = ?', [sourceId]);
 }
 
+export async function removeRecheck(sql: Sql): Promise<void> {
+  await sql.run("DELETE FROM follow_ups WHERE kind = 'recheck'");
+}
+
 /** Resolves to true the first time only. */
 export async function recordEvent(sql: Sql, name: string, nowMs: number): Promise<boolean> {
   return (
@@ -94,12 +102,71 @@ export async function forgetEvents(sql: Sql, prefix: string, beforeMs: number): 
   await sql.run("DELETE FROM reminder_events WHERE name LIKE ? || '%' AND at_ms < ?", [prefix, beforeMs]);
 }
 
-export async function reminderRecords(sql: Sql, nowMs: number): Promise<Records> {
-  const [reminders, followUps, medications, entries] = await Promise.all([
+const TREATS_LOW = `EXISTS (
+  SELECT 1 FROM entries AS low INDEXED BY readings_by_time
+  WHERE low.deleted_at IS NULL AND low.glucose_mgdl < 70 AND low.at_ms BETWEEN entries.at_ms - 1800000 AND entries.at_ms
+)`;
+
+/** An entry that was once seen ahead of the clock is remembered by this event, until its time is changed. */
+const AHEAD_EVENT = "'ahead ' || entries.id || ' ' || entries.at_ms";
+
+/** The last day's entries, oldest first and without sensor readings. Those ahead of the clock are set apart. */
+export async function recentEntries(
+  sql: Sql,
+  nowMs: number,
+): Promise<{ entries: RecentEntry[]; ahead: Entry[] }> {
+  const rows = await sql.all<Entry & { treatsLow: number }>(
+    `SELECT ${ENTRY_COLUMNS}, carbs_g > 0 AND (${TREATS_LOW}) AS treatsLow FROM entries INDEXED BY logged_by_time
+     WHERE deleted_at IS NULL AND is_bare = 0 AND at_ms >= ?
+       AND NOT EXISTS (SELECT 1 FROM reminder_events WHERE name = ${AHEAD_EVENT})
+     ORDER BY at_ms, seq`,
+    [nowMs - DAY_MS],
+  );
+  // A user may time an entry a few minutes ahead, but only a wrong clock saves one in the future.
+  const isMisdated = (entry: Entry): boolean =>
+    isAhead(entry, nowMs) || Math.min(entry.atMs, entry.createdAt) > nowMs + MINUTE_MS;
+  return {
+    entries: rows
+      .filter((row) => !isMisdated(row))
+      .map((row) => ({ ...row, treatsLow: row.treatsLow === 1 })),
+    ahead: rows.filter(isMisdated),
+  };
+}
+
+/** What was saved while the clock was ahead. */
+interface Misdated {
+  entries: Entry[];
+  followUps: FollowUp[];
+}
+
+export async function reminderRecords(sql: Sql, nowMs: number): Promise<Records & { misdated: Misdated }> {
+  const [reminders, followUps, medications, { entries, ahead }] = await Promise.all([
     allReminders(sql),
     allFollowUps(sql),
     allMedications(sql),
-    loggedEntries(sql, { fromMs: nowMs - DAY_MS, toMs: nowMs + FUTURE_ALLOWANCE_MS }),
+    recentEntries(sql, nowMs),
   ]);
-  return { reminders, followUps, medications, entries };
+  const isMisdated = ({ dueMs }: FollowUp): boolean => dueMs > nowMs + FOLLOW_UP_MS + FUTURE_ALLOWANCE_MS;
+  return {
+    reminders,
+    followUps: followUps.filter((followUp) => !isMisdated(followUp)),
+    medications,
+    entries,
+    misdated: { entries: ahead, followUps: followUps.filter(isMisdated) },
+  };
+}
+
+export async function readSituation(sql: Sql, clock: Clock): Promise<Situation> {
+  const nowMs = clock.nowMs();
+  return { ...(await reminderRecords(sql, nowMs)), nowMs, timeZone: clock.timeZone() };
+}
+
+/** So that, when the clock catches up with them, the entries silence nothing and the follow-ups do not ring. */
+export async function setAsideMisdated(sql: Sql, { entries, followUps }: Misdated): Promise<void> {
+  await sql.run(
+    `INSERT OR IGNORE INTO reminder_events (name, at_ms)
+     SELECT ${AHEAD_EVENT}, at_ms FROM entries WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entries.map(({ id }) => id))],
+  );
+  for (const { prompt } of followUps) await removeFollowUp(sql, prompt.sourceId);
 }

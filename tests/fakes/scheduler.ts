@@ -11,7 +11,7 @@ export function fakeScheduler(clock, { system = 'ios', permission = 'granted', l
   const isIos = system === 'ios';
   const requests = new Map();
   const tray = new Map();
-  const audience = new Set();
+  const listeners = new Set();
 
   function arm(request, nowMs) {
     const dueMs = ringAfter(request.trigger, nowMs, clock.timeZone());
@@ -23,11 +23,12 @@ export function fakeScheduler(clock, { system = 'ios', permission = 'granted', l
     outlivesApp: true,
     needsRearming: !isIos,
     openExactAlarmSettings: null,
+    silencing: null,
     openSettings: async () => {},
     prepare: async () => {},
     permission: async () => fake.status,
     async askPermission() {
-      if (fake.status === 'unasked') fake.status = fake.answer;
+      if (fake.status === 'askable') fake.status = fake.answer;
       return fake.status;
     },
     pending: async () => fake.requests().map(({ id, fingerprint }) => ({ id, fingerprint })),
@@ -45,9 +46,9 @@ export function fakeScheduler(clock, { system = 'ios', permission = 'granted', l
     },
     shown: async () => [...tray.values()],
     dismiss: async (id) => void tray.delete(id),
-    listen(listeners) {
-      audience.add(listeners);
-      return () => audience.delete(listeners);
+    listen(added) {
+      listeners.add(added);
+      return () => listeners.delete(added);
     },
 
     // The rest is the test's side.
@@ -71,7 +72,7 @@ export function fakeScheduler(clock, { system = 'ios', permission = 'granted', l
         const ring = { requestId: request.id, prompt: request.prompt, atMs: dueMs };
         tray.set(request.id, ring);
         rings.push(ring);
-        for (const { onRing } of audience) onRing(ring);
+        for (const { onRing } of listeners) onRing(ring);
       }
     },
     /** Call it after changing the clock's zone. */

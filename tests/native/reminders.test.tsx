@@ -1,11 +1,16 @@
 import { beforeEach, expect, test } from '@jest/globals';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, Linking, Platform } from 'react-native';
-import { useEditor } from '@/lib/hooks/editor/session';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
+import { useQuestions } from '@/lib/hooks/core/questions';
 import { useDelivery } from '@/lib/hooks/reminders/delivery';
 import { putReminder } from '@/lib/storage/reminders';
-import { AndroidImportance, phone } from '@/tests/fakes/expoNotifications';
+import {
+  AndroidImportance,
+  phone,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from '@/tests/fakes/expoNotifications';
 import { addEntries, valuesAt } from '@/tests/support/diary';
 import { BASAL_DOSE, basalAt, checkAt } from '@/tests/support/reminders';
 import { renderApp } from './support/app';
@@ -19,13 +24,14 @@ jest.mock('expo-constants', () => ({
 const { startActivity } = jest.requireMock('expo-intent-launcher/build/ExpoIntentLauncher');
 const isAndroid = Platform.OS === 'android';
 const EVENING = '2027-01-06T21:50:00+01:00';
+const CHANNEL = 'reminders-2';
 const PAGE = '/profile/reminders';
 const appStateListeners = new Set();
 
 beforeEach(() => {
   phone.reset();
   useDelivery.setState(useDelivery.getInitialState());
-  useEditor.setState(useEditor.getInitialState());
+  useQuestions.setState(useQuestions.getInitialState());
   startActivity.mockClear();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isAndroid ? 34 : '18.0');
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
@@ -67,7 +73,7 @@ async function tap(ring, action) {
 test('a post-meal reminder fires 90 minutes after carbs, and a tap opens the editor at After meal', async () => {
   await renderApp({ path: PAGE });
   await settle();
-  expect(phone.scheduler.status).toBe('unasked');
+  expect(phone.scheduler.status).toBe('askable');
   await press('button', 'Add reminder');
   await press('radio', 'Post-meal check');
   await press('radio', '90 min');
@@ -93,14 +99,17 @@ test('a tap that starts the app opens the editor once, at Insulin with no dose',
   screen.unmount();
   const [ring] = phone.scheduler.deliverUntil(Date.parse(EVENING) + 600_000);
   phone.tap(ring);
-  const navigate = jest.spyOn(router, 'navigate');
 
-  await openWith([basalAt('22:00')], { now: '2027-01-06T22:01:00+01:00' });
-  expect(navigate.mock.calls).toEqual([['/entry']]);
+  const { sql } = await openWith([basalAt('22:00')], { now: '2027-01-06T22:01:00+01:00' });
+  expect(screen).toHavePathname('/entry');
   expect(screen.getByLabelText('Insulin')).toHaveDisplayValue('');
   await press('button', '8');
   expect(screen.getByLabelText('Insulin')).toHaveDisplayValue('8');
   expect(phone.lastResponse).toBeNull();
+  await press('button', 'Save');
+  expect(screen).toHavePathname('/');
+  expect(router.canGoBack()).toBe(false);
+  expect(await sql.all('SELECT medication_id AS id FROM entries')).toEqual([{ id: 'basal' }]);
 });
 
 test('Snooze on the notification rings again in 15 minutes, and opens no editor', async () => {
@@ -129,8 +138,8 @@ test('a dose saved just before leaving the app is acted on without waiting for a
 test('Sunday is the first day of the library’s week', async () => {
   await openWith([checkAt('07:30', { weekdays: [1, 7] })]);
   expect([...phone.inputs.values()].map(({ trigger }) => trigger)).toEqual([
-    { type: 'weekly', weekday: 2, hour: 7, minute: 30, channelId: 'reminders' },
-    { type: 'weekly', weekday: 1, hour: 7, minute: 30, channelId: 'reminders' },
+    { type: 'weekly', weekday: 2, hour: 7, minute: 30, channelId: CHANNEL },
+    { type: 'weekly', weekday: 1, hour: 7, minute: 30, channelId: CHANNEL },
   ]);
 });
 
@@ -141,12 +150,16 @@ test('a refusal shows a banner that opens the settings, and it goes on return wi
   await press('button', 'Add reminder');
   await press('radio', 'Basal insulin');
   await press('button', 'Save');
+  // Android asks a second time.
+  if (isAndroid) await press('button', 'Allow notifications');
+  expect(screen.getByText('Will not ring: notifications are off')).toBeTruthy();
+  expect(screen.queryByText(/^Next:/)).toBeNull();
   await press('button', 'Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
 
   phone.scheduler.status = 'granted';
   await setAppState('active');
-  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  expect(screen.queryByText(/otifications are off/)).toBeNull();
   expect(await passMinutes(10)).toHaveLength(1);
 });
 
@@ -172,11 +185,87 @@ test('a scheduler that fails is reported, and Try again mends it', async () => {
   expect(await passMinutes(10)).toHaveLength(1);
 });
 
+test('before the system has ever asked, the remedy is Allow and not the settings', async () => {
+  await renderApp({ path: PAGE, now: EVENING, fill: ({ sql }) => putReminder(sql, basalAt('22:00')) });
+  await settle();
+  expect(screen.queryByRole('button', { name: 'Open settings' })).toBeNull();
+  await press('button', 'Allow notifications');
+  expect(await passMinutes(10)).toHaveLength(1);
+});
+
+test('what version 1.0.0 scheduled is made again, to vibrate and to ring during Sleep on iOS', async () => {
+  const prompt = { kind: 'basal', sourceId: 'basal 22:00', context: 'bedtime' };
+  const texts = ['Basal insulin', 'Check your diary: is your basal insulin logged?'];
+  const fingerprint = JSON.stringify([
+    { kind: 'daily', minuteOfDay: 1320 },
+    prompt,
+    ...texts,
+    ['Europe/Berlin', 'granted'],
+  ]);
+  phone.scheduler.status = 'granted';
+  if (isAndroid) await setNotificationChannelAsync('reminders', { importance: AndroidImportance.HIGH });
+  await scheduleNotificationAsync({
+    identifier: 'basal 22:00/daily',
+    content: { sound: true, data: { prompt, fingerprint } },
+    trigger: { type: 'daily', hour: 22, minute: 0, channelId: 'reminders' },
+  });
+
+  await openWith([basalAt('22:00')]);
+  phone.isInFocus = !isAndroid;
+  const alerts = await Promise.all((await passMinutes(10)).map((ring) => phone.alertOf(ring)));
+  expect(alerts).toEqual([{ isRaised: true, sounds: true, vibrates: true }]);
+  expect([...phone.channels.keys()]).toEqual(isAndroid ? [CHANNEL] : []);
+});
+
+test('with the app open, its banner is the only alert, and it is heard and felt', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  await openWith([basalAt('22:00')]);
+  const [ring] = await passMinutes(10);
+  const { isRaised, sounds, vibrates } = await phone.alertOf(ring, { isAppOpen: true });
+  expect(screen.getByText('Basal insulin, 22:00')).toBeTruthy();
+  expect([isRaised, sounds, Number(vibrates) + vibrate.mock.calls.length]).toEqual([false, true, 1]);
+});
+
+test('a test reminder asks for permission, and in ten seconds the system shows it or holds it back', async () => {
+  await renderApp({ path: PAGE });
+  await press('button', 'Send a test reminder');
+  if (isAndroid) await press('button', 'Not now');
+  expect(screen.getByText(/rings in 10 seconds. Lock your phone/)).toBeTruthy();
+  await setAppState('background');
+  expect(await passMinutes(0.1)).toEqual([]);
+  const [ring] = await passMinutes(0.1);
+  expect((await phone.alertOf(ring, { isAppOpen: true })).isRaised).toBe(true);
+  expect([screen.queryByTestId('reminder-banner'), phone.actionsOf(ring)]).toEqual([null, undefined]);
+  await tap(ring);
+  expect(screen).toHavePathname(PAGE);
+});
+
+test('the page says how to let reminders through at night, and leads to where that is set', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+  await renderApp({ path: PAGE });
+  await press('button', isAndroid ? 'Ring during Do Not Disturb' : 'Ring during Sleep');
+  if (!isAndroid) return expect(openSettings).toHaveBeenCalledTimes(1);
+  const extra = {
+    'android.provider.extra.APP_PACKAGE': 'app.glucosediary',
+    'android.provider.extra.CHANNEL_ID': CHANNEL,
+  };
+  expect(startActivity.mock.calls).toEqual([['android.settings.CHANNEL_NOTIFICATION_SETTINGS', { extra }]]);
+  expect(phone.channels.has(CHANNEL)).toBe(true);
+});
+
+test('with no reminder set, a Save asks nothing of the system', async () => {
+  const diary = await openWith([checkAt('07:00', { enabled: false })]);
+  const listed = jest.spyOn(phone.scheduler, 'requests');
+  await act(() => addEntries(diary, [valuesAt(Date.now(), { carbsGrams: 40 })]));
+  await settle();
+  expect(listed).not.toHaveBeenCalled();
+});
+
 if (isAndroid) {
   test('a channel that the user has switched off counts as a refusal', async () => {
     await openWith([basalAt('22:00')], { path: PAGE });
-    expect(phone.channels.get('reminders').importance).toBe(AndroidImportance.HIGH);
-    phone.channels.set('reminders', { importance: AndroidImportance.NONE });
+    expect(phone.channels.get(CHANNEL).importance).toBe(AndroidImportance.HIGH);
+    phone.channels.set(CHANNEL, { importance: AndroidImportance.NONE });
     await setAppState('active');
     expect(screen.getByText(/Notifications are off/)).toBeTruthy();
   });

@@ -29,6 +29,7 @@ export function afterMeals(offsetMinutes, changes) {
   };
 }
 
+export const LEVEMIR = { ...BASAL, id: 'levemir', name: 'Levemir' };
 export const BASAL_DOSE = { insulinUnits: 14, medicationId: BASAL.id };
 
 /**

@@ -1,12 +1,14 @@
 import { expect, test } from 'vitest';
+import { describeHandover } from '@/lib/domain/reminders/wording';
 import { BASAL, RAPID } from '@/tests/support/diary';
-import { BASAL_DOSE, basalAt, phoneWith } from '@/tests/support/reminders';
+import { testFormat } from '@/tests/support/format';
+import { BASAL_DOSE, basalAt, LEVEMIR, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry, restoreEntry } from '../deleteEntry';
-import { removeMedication } from '../profile/medications';
+import { removeMedication, saveMedication } from '../profile/medications';
+import { readHandover } from './edit';
 
 const NIGHTLY = basalAt('22:00');
 const LANTUS = { ...BASAL, id: 'lantus', name: 'Lantus' };
-const LEVEMIR = { ...BASAL, id: 'levemir', name: 'Levemir' };
 
 test('a dose at 21:55 keeps tonight quiet, says why, and leaves tomorrow ringing', async () => {
   const phone = await phoneWith([NIGHTLY]);
@@ -101,4 +103,34 @@ test('logging the dose takes a reminder that has rung out of the tray, and a rap
   expect(await phone.scheduler.shown()).toHaveLength(1);
   await phone.log('22:05', BASAL_DOSE);
   expect(await phone.scheduler.shown()).toEqual([]);
+});
+
+const FOR_TRESIBA = basalAt('22:00', { medicationId: BASAL.id });
+const FOR_LEVEMIR = basalAt('20:00', { medicationId: LEVEMIR.id });
+
+test('another insulin’s reminder at 20:00 does not shorten the quiet window before 22:00', async () => {
+  const phone = await phoneWith([FOR_LEVEMIR, FOR_TRESIBA], { medications: [BASAL, LEVEMIR] });
+  expect(phone.waitUntil('20:30')).toEqual(['01-06 20:00']);
+  await phone.log('20:30', BASAL_DOSE);
+  expect(phone.waitUntil('23:59')).toEqual([]);
+});
+
+// prettier-ignore
+test.each([
+  [[FOR_LEVEMIR], [LEVEMIR], /at 22:00 will be switched off/, ['01-07 20:00']],
+  [[], [LEVEMIR], /at 22:00 will be for .?Levemir/, ['01-07 22:00']],
+  [[FOR_LEVEMIR], [LEVEMIR, LANTUS], /at 22:00 will keep ringing/, ['01-06 22:00', '01-07 20:00', '01-07 22:00']],
+])('deleting Tresiba does to its reminder what the question says: %#', async (others, insulins, words, rings) => {
+  const phone = await phoneWith([FOR_TRESIBA, ...others], { medications: [BASAL, ...insulins] });
+  expect(describeHandover(await readHandover(phone.diary.sql, BASAL.id), testFormat())).toMatch(words);
+  await phone.act(removeMedication, BASAL.id);
+  await phone.log('19:30', { insulinUnits: 10, medicationId: LEVEMIR.id });
+  expect(phone.waitUntil('01-07 23:00')).toEqual(rings);
+});
+
+test('an insulin that is changed to rapid leaves no second reminder for the other, and that is told', async () => {
+  const phone = await phoneWith([FOR_LEVEMIR, FOR_TRESIBA], { medications: [BASAL, LEVEMIR] });
+  const told = [];
+  await phone.act(saveMedication, { ...BASAL, kind: 'rapid' }, ({ outcome }) => told.push(outcome));
+  expect([told, phone.waitUntil('23:59')]).toEqual([['switchedOff'], ['01-06 20:00']]);
 });

@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { entryById, updateEntry } from '@/lib/storage/entries';
-import { afterMeals, checkAt, phoneWith } from '@/tests/support/reminders';
+import { afterMeals, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry, restoreEntry } from '../deleteEntry';
 
 const AFTER_90 = afterMeals(90);
 const CARBS = { carbsGrams: 45 };
 const BEFORE_MEAL = { glucoseMgdl: 110, context: 'beforeMeal' };
+const LOW = { glucoseMgdl: 60, context: 'beforeMeal' };
 const READING = { glucoseMgdl: 120 };
 
 async function ringsAfter(reminder, entries) {
@@ -21,6 +23,14 @@ test.each([
   ['one meal in two entries rings once, from the carbs', [['13:00', BEFORE_MEAL], ['13:10', CARBS]], ['14:40']],
   ['a dessert within 30 min shares it', [['13:00', CARBS], ['13:30', CARBS]], ['14:30']],
   ['the 30 min count from the first entry', [['13:00', CARBS], ['13:20', CARBS], ['13:31', CARBS]], ['14:30', '15:01']],
+  ['a reading waits 35 min for its carbs', [['13:00', BEFORE_MEAL], ['13:35', CARBS]], ['15:05']],
+  ['and 60 min', [['13:00', BEFORE_MEAL], ['14:00', CARBS]], ['15:30']],
+  ['but not 61', [['13:00', BEFORE_MEAL], ['14:01', CARBS]], ['14:30', '15:31']],
+  ['carbs with a low treat it', [['13:00', { ...LOW, ...CARBS }]], []],
+  ['so do carbs 30 min after a before-meal low', [['13:00', LOW], ['13:30', CARBS]], []],
+  ['or after a sensor’s low', [['13:00', { glucoseMgdl: 60 }, 'health'], ['13:10', CARBS]], []],
+  ['carbs 31 min after a low are a meal', [['13:00', LOW], ['13:31', CARBS]], ['15:01']],
+  ['a meal after a treated low is timed by itself', [['13:00', { ...LOW, ...CARBS }], ['13:40', CARBS]], ['15:10']],
   ['0 g starts nothing', [['13:00', { carbsGrams: 0 }]], []],
   ['a plain reading starts nothing', [['13:00', READING]], []],
   ['an import starts nothing', [['13:00', CARBS, 'csv']], []],
@@ -69,4 +79,20 @@ test('a check on some days rings on those only, and again a week after it was si
   await phone.log('17:50', READING);
   expect(await phone.status(reminder)).toEqual(['Logged at 17:50', 'Next: Sun 10 Jan, 18:00']);
   expect(phone.waitUntil('01-18 00:00')).toEqual(['01-10 18:00', '01-13 18:00', '01-17 18:00']);
+});
+
+test('on a day that is off, a post-meal row says that it will not ring', async () => {
+  const weekends = afterMeals(90, { weekdays: [6, 7] });
+  const phone = await phoneWith([weekends]);
+  expect(await phone.status(weekends)).toEqual(['Will not ring today. Starts with a meal on Sat 9 Jan']);
+});
+
+test('a diary note silences nothing and starts nothing', async () => {
+  const phone = await phoneWith([checkAt('13:00'), basalAt('13:05'), AFTER_90]);
+  phone.waitUntil('12:55');
+  const note = { ...phone.momentAt('12:55'), note: '120 before lunch, 45 g, Tresiba 14' };
+  await phone.act(({ db, clock }) =>
+    db.write(['entries'], (sql) => putDiaryNote(sql, 'note', note, clock.now)),
+  );
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 13:00', '01-06 13:05']);
 });

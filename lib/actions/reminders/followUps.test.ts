@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
-import { newestLow } from '@/lib/domain/reminders/followUps';
+import { recheckStatus } from '@/lib/domain/reminders/followUps';
+import { MINUTE_MS } from '@/lib/domain/time';
 import { RAPID } from '@/tests/support/diary';
-import { BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
-import { deleteEntry } from '../deleteEntry';
+import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
+import { deleteEntry, restoreEntry } from '../deleteEntry';
 import { deleteReminder, saveReminder } from './edit';
 import { cancelRecheck, snoozeRing, startRecheck } from './followUps';
 import { claimExactAlarmOffer, claimResponse } from './onlyOnce';
@@ -63,15 +64,41 @@ test('snoozing what is logged already says so, and stays quiet', async () => {
 
 test.each([
   ['switched off', saveReminder, { ...NIGHTLY, enabled: false }],
+  ['given another context', saveReminder, { ...NIGHTLY, context: 'night' }],
+  ['moved', saveReminder, { ...NIGHTLY, minuteOfDay: 21 * 60 }],
   ['deleted', deleteReminder, NIGHTLY.id],
 ])('a snooze ends when its reminder is %s', async (_, action, argument) => {
   const phone = await phoneWith([NIGHTLY]);
   await snoozeAt(phone, '22:02');
   await phone.act(action, argument);
-  expect(phone.scheduler.requests()).toEqual([]);
+  expect(phone.waitUntil('23:59')).toEqual([]);
 });
 
-const offeredLow = async (phone) => newestLow((await phone.replan()).situation.entries);
+test('a snooze outlives a Save that changes nothing', async () => {
+  const phone = await phoneWith([NIGHTLY]);
+  await snoozeAt(phone, '22:02');
+  await phone.act(saveReminder, NIGHTLY);
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 22:17']);
+});
+
+test.each([
+  ['rings', [], ['01-06 14:55']],
+  ['ends with its meal', [deleteEntry], []],
+  ['comes back with its meal', [deleteEntry, restoreEntry], ['01-06 14:55']],
+])('the snooze of a post-meal check that came late %s', async (_, actions, rings) => {
+  const phone = await phoneWith([afterMeals(90)], { system: 'android', lateByMs: 5 * MINUTE_MS });
+  const id = await phone.log('13:00', { carbsGrams: 40 });
+  await snoozeAt(phone, '14:35');
+  for (const action of actions) await phone.act(action, id);
+  expect(phone.waitUntil('23:59')).toEqual(rings);
+});
+
+/** What the Diary's card shows. */
+async function card(phone) {
+  const { followUps, entries, nowMs } = (await phone.replan()).situation;
+  return recheckStatus(followUps[0], entries, nowMs);
+}
+const offeredLow = async (phone) => (await card(phone))?.low;
 
 async function phoneAfterLow() {
   const phone = await phoneWith([]);
@@ -83,6 +110,7 @@ async function phoneAfterLow() {
 
 test.each([
   ['a later reading by hand', ['13:10', { glucoseMgdl: 85 }], []],
+  ['another low', ['13:01', { glucoseMgdl: 54 }], ['01-06 13:16']],
   ['a sensor reading', ['13:10', { glucoseMgdl: 85 }, 'health'], ['01-06 13:15']],
   ['a reading timed before the low', ['12:55', { glucoseMgdl: 85 }], ['01-06 13:15']],
   ['a reading timed with the low', ['13:00', { glucoseMgdl: 85 }], ['01-06 13:15']],
@@ -95,20 +123,53 @@ test.each([
 
 test('a recheck outlives an edit or a delete of its low, but not Cancel', async () => {
   const { phone, low } = await phoneAfterLow();
-  await phone.act(({ sql }) => sql.run('UPDATE entries SET at_ms = at_ms + 60000'));
+  await phone.act(({ sql }) => sql.run('UPDATE entries SET at_ms = at_ms + 60000, glucose_mgdl = 162'));
+  const set = { dueMs: phone.momentAt('13:15').atMs };
+  expect(await card(phone)).toEqual(set);
   await phone.act(deleteEntry, low.id);
+  expect(await card(phone)).toEqual(set);
   expect(phone.scheduler.requests()).toHaveLength(1);
-  await phone.act(cancelRecheck, low);
+  await phone.act(cancelRecheck);
   expect(phone.scheduler.requests()).toEqual([]);
 });
 
-test('a snoozed recheck rings again, and a second low takes its place', async () => {
+test('a snoozed recheck rings again, and a second low moves it', async () => {
   const { phone } = await phoneAfterLow();
   await snoozeAt(phone, '13:16');
   expect(phone.scheduler.requests()).toHaveLength(1);
   await phone.log('13:20', { glucoseMgdl: 66 });
-  await phone.act(startRecheck, await offeredLow(phone));
   expect(phone.waitUntil('23:59')).toEqual(['01-06 13:35']);
+});
+
+test('a recheck goes on ringing after each low, and leaves the tray, until a reading of 70', async () => {
+  const { phone } = await phoneAfterLow();
+  expect(phone.waitUntil('13:17')).toEqual(['01-06 13:15']);
+  await phone.log('13:17', { glucoseMgdl: 66 });
+  expect(await phone.scheduler.shown()).toEqual([]);
+  expect(await card(phone)).toEqual({ dueMs: phone.momentAt('13:32').atMs });
+  expect(phone.waitUntil('13:33')).toEqual(['01-06 13:32']);
+  await phone.replan();
+  expect(await phone.scheduler.shown()).toHaveLength(1);
+  await phone.log('13:33', { glucoseMgdl: 70 });
+  expect([await card(phone), phone.waitUntil('23:59')]).toEqual([null, []]);
+});
+
+test('deleting the low that moved a recheck takes the later ring away', async () => {
+  const { phone, low } = await phoneAfterLow();
+  phone.waitUntil('13:16');
+  await phone.act(deleteEntry, await phone.log('13:16', { glucoseMgdl: 50 }));
+  expect([await card(phone), phone.waitUntil('23:59')]).toEqual([{ low }, []]);
+});
+
+test('after its ring a recheck is offered again until the low is 30 min old, and hours later nothing revives it', async () => {
+  const { phone, low } = await phoneAfterLow();
+  phone.waitUntil('13:29');
+  expect(await card(phone)).toEqual({ low });
+  phone.waitUntil('13:30');
+  expect(await card(phone)).toBeNull();
+  const id = await phone.log('17:00', { glucoseMgdl: 60 });
+  expect(await offeredLow(phone)).toMatchObject({ id });
+  expect(phone.waitUntil('23:59')).toEqual([]);
 });
 
 test('only the newest reading by hand offers a recheck, and only under 70', async () => {

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { ringsSince } from '@/lib/domain/reminders/plan';
 import { MINUTE_MS } from '@/lib/domain/time';
-import { reminderRecords } from '@/lib/storage/reminders';
+import { allReminders, reminderRecords } from '@/lib/storage/reminders';
 import { testFormat } from '@/tests/support/format';
 import { entryScans } from '@/tests/support/queryPlans';
 import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
-import { saveReminder } from './edit';
+import { restoreReminders, saveReminder } from './edit';
 import { startRecheck } from './followUps';
-import { replanReminders } from './replan';
+import { replanReminders, sendTestReminder } from './replan';
 
 const NIGHTLY = basalAt('22:00');
 
@@ -89,7 +89,7 @@ test.each([
   expect(phone.waitUntil('23:59')).toEqual(rings);
 });
 
-test('a system that refuses the bridge is reported, and the reminder rings rather than stops', async () => {
+test('a system that refuses the dated requests is reported, and the reminder rings rather than stops', async () => {
   const phone = await phoneWith([NIGHTLY]);
   const { add } = phone.scheduler;
   phone.scheduler.add = () => Promise.reject(new Error('Refused'));
@@ -101,7 +101,8 @@ test('a system that refuses the bridge is reported, and the reminder rings rathe
 
 test('notifications hold no reading, dose or medication name, and follow the language', async () => {
   const phone = await phoneWith([NIGHTLY, checkAt('08:00'), afterMeals(90)]);
-  await phone.log('13:00', { glucoseMgdl: 62, carbsGrams: 15, ...BASAL_DOSE });
+  await phone.log('12:30', { carbsGrams: 15 });
+  await phone.log('13:00', { glucoseMgdl: 62, ...BASAL_DOSE });
   await phone.act(startRecheck, { id: 'low', ...phone.momentAt('13:00') });
   const texts = () => phone.scheduler.requests().map(({ title, body }) => `${title}: ${body}`);
   expect(texts()).toHaveLength(4);
@@ -134,4 +135,50 @@ test.each([
   ['a check with an insulin', checkAt('08:00', { medicationId: 'basal' })],
 ])('the table refuses %s', async (_, reminder) => {
   await expect(phoneWith([reminder])).rejects.toThrow('CHECK constraint');
+});
+
+test('a test reminder rings in ten seconds, whatever is replanned meanwhile', async () => {
+  const phone = await phoneWith([NIGHTLY]);
+  const sentMs = phone.diary.clock.now;
+  await sendTestReminder(phone.diary, phone.scheduler, testFormat().t);
+  await phone.open();
+  expect(phone.scheduler.deliverUntil(sentMs + MINUTE_MS)).toMatchObject([{ atMs: sentMs + 10_000 }]);
+});
+
+test.each([
+  ['the same check', checkAt('08:00'), 'exists'],
+  ['the same time with another context', checkAt('08:00', { context: 'night', weekdays: [5, 6] }), 'exists'],
+  ['the same post-meal check', afterMeals(90), 'exists'],
+  ['a basal reminder for the same insulin', basalAt('22:00', { medicationId: 'basal' }), 'exists'],
+  ['the same check on other days', checkAt('08:00', { weekdays: [6, 7] }), null],
+  ['the same check, switched off', checkAt('08:00', { enabled: false }), null],
+  ['a check beside a basal reminder', checkAt('22:00'), null],
+])('saving %s again', async (_, reminder, refusal) => {
+  const phone = await phoneWith([checkAt('08:00', { weekdays: [1, 2, 3, 4, 5] }), afterMeals(90), NIGHTLY]);
+  expect(await saveReminder(phone.diary, { ...reminder, id: 'second' })).toBe(refusal);
+});
+
+const restore = ({ db }, reminders) => db.write(['reminders'], (sql) => restoreReminders(sql, reminders));
+
+test('a restore sets its reminders again, and none rings twice', async () => {
+  const phone = await phoneWith([checkAt('08:00', { id: 'made here', weekdays: [4] }), NIGHTLY]);
+  const backedUp = [checkAt('08:00'), basalAt('22:00', { id: 'old' }), checkAt('18:00', { enabled: false })];
+  for (let time = 0; time < 2; time++) expect(await phone.act(restore, backedUp)).toBe(true);
+  expect(await allReminders(phone.diary.sql)).toHaveLength(4);
+  expect(phone.waitUntil('01-08 12:00')).toEqual([
+    '01-06 22:00',
+    '01-07 08:00',
+    '01-07 22:00',
+    '01-08 08:00',
+  ]);
+});
+
+test('restored reminders that would not fit come back switched off', async () => {
+  const phone = await phoneWith([]);
+  await phone.act(
+    restore,
+    Array.from({ length: 31 }, (_, minute) => checkAt(`08:${minute}`)),
+  );
+  const enabled = (await allReminders(phone.diary.sql)).map((reminder) => reminder.enabled);
+  expect(enabled).toEqual([...Array(29).fill(true), false, false]);
 });

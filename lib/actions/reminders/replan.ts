@@ -1,13 +1,19 @@
 import type { TFunction } from 'i18next';
-import { isSettled } from '../../domain/reminders/followUps';
 import { type PlannedRequest, planReminders } from '../../domain/reminders/plan';
 import { FOLLOW_UP_MINUTES, type Situation } from '../../domain/reminders/reminder';
-import { MAX_REQUESTS } from '../../domain/reminders/room';
+import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
+import { isSettled } from '../../domain/reminders/rings';
 import type { NotificationRequest, Permission, Scheduler } from '../../platform/reminders/contract';
-import { reminderRecords } from '../../storage/reminders';
+import { reminderRecords, setAsideMisdated } from '../../storage/reminders';
 import type { Diary } from '../diary';
 
-export interface Replanned {
+/** Raise it when the adapter starts to make its requests differently, and pending ones are made again. */
+const REQUEST_VERSION = 2;
+
+const TEST_ID = 'test';
+export const TEST_DELAY_SECONDS = 10;
+
+interface Replanned {
   permission: Permission;
   situation: Situation;
 }
@@ -27,8 +33,14 @@ function worded(planned: PlannedRequest, t: TFunction, circumstances: string[]):
     ...planned,
     title,
     body,
-    fingerprint: JSON.stringify([trigger, prompt, title, body, circumstances]),
+    fingerprint: JSON.stringify([REQUEST_VERSION, trigger, prompt, title, body, circumstances]),
   };
+}
+
+/** Goes the same way as a real reminder, so whatever would hold one back holds this back. */
+export function sendTestReminder({ clock }: Diary, scheduler: Scheduler, t: TFunction): Promise<void> {
+  const trigger = { kind: 'once', atMs: clock.nowMs() + TEST_DELAY_SECONDS * 1000 } as const;
+  return scheduler.add(worded({ id: TEST_ID, prompt: { kind: 'test', sourceId: TEST_ID }, trigger }, t, []));
 }
 
 /** Lets every call finish, so that none is still under way when the next replan lists the requests. */
@@ -43,7 +55,7 @@ async function reconcile(
   t: TFunction,
   rearm: boolean,
 ): Promise<Replanned> {
-  const [records, pending, permission] = await Promise.all([
+  const [{ misdated, ...records }, pending, permission] = await Promise.all([
     db.read((sql) => reminderRecords(sql, clock.nowMs())),
     scheduler.pending(),
     scheduler.permission(),
@@ -57,14 +69,14 @@ async function reconcile(
     .filter(
       ({ id, fingerprint }) => fingerprints.get(id) !== fingerprint || (rearm && !lateIds.includes(id)),
     );
-  const keptIds = new Set([...requests.map(({ id }) => id), ...lateIds]);
+  const keptIds = new Set([...requests.map(({ id }) => id), ...lateIds, TEST_ID]);
   const toCancel = pending.filter(({ id }) => !keptIds.has(id));
 
   // If the app is stopped halfway, a ring too many is better than none, so cancelling comes last if it can.
   const newCount = toAdd.filter(({ id }) => !fingerprints.has(id)).length;
-  const inTheWay = toCancel.splice(0, Math.max(0, pending.length + newCount - MAX_REQUESTS));
+  const overLimit = toCancel.splice(0, Math.max(0, pending.length + newCount - MAX_REQUESTS));
   if (toAdd.length > 0) await prepareScheduler(scheduler, t);
-  await finishAll(inTheWay.map(({ id }) => scheduler.cancel(id)));
+  await finishAll(overLimit.map(({ id }) => scheduler.cancel(id)));
   await finishAll(toAdd.map((request) => scheduler.add(request))).catch((error: unknown) => {
     // iOS may refuse requests until it has permission, and that has a banner of its own.
     if (permission === 'granted') throw error;
@@ -74,6 +86,10 @@ async function reconcile(
   // Left in the tray, a basal reminder would go on asking after the dose is logged.
   const settled = (await scheduler.shown()).filter((ring) => isSettled(ring, situation));
   await finishAll(settled.map(({ requestId }) => scheduler.dismiss(requestId)));
+
+  if (misdated.entries.length + misdated.followUps.length > 0) {
+    await db.write(['reminders'], (sql) => setAsideMisdated(sql, misdated));
+  }
   return { permission, situation };
 }
 

@@ -2,68 +2,110 @@ import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { updateEntry } from '@/lib/storage/entries';
-import { addEntries, RAPID, valuesAt } from '@/tests/support/diary';
+import { addEntries, BASAL, RAPID, valuesAt } from '@/tests/support/diary';
 import { seededRandom } from '@/tests/support/random';
-import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
+import { afterMeals, BASAL_DOSE, basalAt, checkAt, LEVEMIR, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry } from '../deleteEntry';
 import { saveReminder } from './edit';
-import { snoozeRing } from './followUps';
+import { cancelRecheck, snoozeRing, startRecheck } from './followUps';
 
 const STEP_MS = 5 * MINUTE_MS;
 const ZONES = ['Europe/Berlin', 'America/New_York', 'Asia/Kathmandu', 'Pacific/Auckland'];
+const LOW = { glucoseMgdl: 60 };
 const VALUES = [
   BASAL_DOSE,
+  { insulinUnits: 8, medicationId: LEVEMIR.id },
+  LOW,
   { glucoseMgdl: 120 },
   { glucoseMgdl: 100, context: 'beforeMeal' },
   { carbsGrams: 40 },
+  { carbsGrams: 60 },
   { carbsGrams: 0 },
   { insulinUnits: 4, medicationId: RAPID.id },
 ];
 
-/** The rules once more, plainly: walks the clock in steps and says which reminders are due at each. */
-function expectedRings({ reminders, entries, snoozes }, fromMs, toMs, zone) {
-  const isLogged = ({ type }, sinceMs) =>
-    entries.some(
-      ({ atMs, medicationId, glucoseMgdl }) =>
-        atMs >= sinceMs && (type === 'basal' ? medicationId === 'basal' : glucoseMgdl),
-    );
+// The rules once more, written plainly.
+
+const minutes = (count) => count * MINUTE_MS;
+const isLow = ({ glucoseMgdl }) => glucoseMgdl !== null && glucoseMgdl < 70;
+const quietMs = ({ type }) => (type === 'basal' ? 3 * HOUR_MS : minutes(20));
+
+function mealsOf(entries) {
   const meals = [];
-  for (const entry of entries.toSorted((a, b) => a.atMs - b.atMs)) {
-    if (!entry.carbsGrams && entry.context !== 'beforeMeal') continue;
-    if (!(entry.atMs - meals.at(-1)?.startMs <= 30 * MINUTE_MS)) meals.push({ startMs: entry.atMs });
-    if (entry.carbsGrams) meals.at(-1).carbsMs ??= entry.atMs;
+  for (const { atMs, carbsGrams, context } of entries) {
+    const followsLow = entries.some(
+      (low) => isLow(low) && low.atMs <= atMs && atMs - low.atMs <= minutes(30),
+    );
+    if (carbsGrams ? followsLow : context !== 'beforeMeal') continue;
+    const last = meals.at(-1);
+    if (!last || atMs - last.startMs > minutes(last.carbsMs ? 30 : 60)) meals.push({ startMs: atMs });
+    if (carbsGrams) meals.at(-1).carbsMs ??= atMs;
+  }
+  return meals.map(({ startMs, carbsMs = startMs }) => carbsMs);
+}
+
+function recheckTime({ id, lowMs, atMs }, entries) {
+  for (const reading of entries.filter(
+    (entry) => entry.glucoseMgdl && entry.atMs > lowMs && entry.id !== id,
+  )) {
+    if (!isLow(reading) || reading.atMs > atMs + HOUR_MS) return null;
+    atMs = Math.max(atMs, reading.atMs + minutes(15));
+  }
+  return atMs;
+}
+
+/** Walks the clock in steps, and says what is due at each. */
+function expectedRings({ reminders, snoozes, recheck, ...model }, fromMs, toMs, zone) {
+  const entries = model.entries.toSorted((a, b) => a.atMs - b.atMs);
+  const meals = mealsOf(entries);
+  const isLogged = ({ type, medicationId }, sinceMs) =>
+    entries.some(
+      (entry) =>
+        entry.atMs >= sinceMs && (type === 'basal' ? entry.medicationId === medicationId : entry.glucoseMgdl),
+    );
+  function isDue(reminder, atMs) {
+    const wall = new Date(atMs + minutes(momentIn(zone, atMs).offsetMin));
+    if (!reminder.weekdays.includes(wall.getUTCDay() || 7)) return false;
+    if (reminder.type === 'postMeal') return meals.includes(atMs - minutes(reminder.offsetMinutes));
+    return reminder.minuteOfDay === wall.getUTCHours() * 60 + wall.getUTCMinutes();
   }
 
   const rings = [];
+  const recheckMs = recheck && recheckTime(recheck, entries);
+  if (recheckMs > fromMs && recheckMs <= toMs) rings.push({ id: recheck.id, atMs: recheckMs });
   for (let atMs = fromMs + STEP_MS; atMs <= toMs; atMs += STEP_MS) {
-    const wall = new Date(atMs + momentIn(zone, atMs).offsetMin * MINUTE_MS);
     for (const reminder of reminders.filter(({ enabled }) => enabled)) {
-      const isDue =
-        reminder.type === 'postMeal'
-          ? meals.some(
-              ({ startMs, carbsMs = startMs }) => carbsMs + reminder.offsetMinutes * MINUTE_MS === atMs,
-            )
-          : reminder.minuteOfDay === wall.getUTCHours() * 60 + wall.getUTCMinutes();
-      const sinceMs = atMs - quietMs(reminder);
-      if (isDue && reminder.weekdays.includes(wall.getUTCDay() || 7) && !isLogged(reminder, sinceMs)) {
-        rings.push({ id: reminder.id, atMs, sinceMs });
+      if (isDue(reminder, atMs) && !isLogged(reminder, atMs - quietMs(reminder))) {
+        rings.push({ id: reminder.id, atMs, firstMs: atMs });
       }
       const snooze = snoozes.get(reminder.id);
-      if (snooze?.atMs === atMs && !isLogged(reminder, snooze.sinceMs)) rings.push(snooze);
+      if (snooze?.atMs !== atMs || isLogged(reminder, snooze.firstMs - quietMs(reminder))) continue;
+      if (reminder.type !== 'postMeal' || isDue(reminder, snooze.firstMs)) rings.push(snooze);
     }
   }
   return rings;
 }
 
-const quietMs = ({ type }) => (type === 'basal' ? 3 * HOUR_MS : 20 * MINUTE_MS);
 const listed = (rings) => rings.map(({ id, atMs }) => `${new Date(atMs).toISOString()} ${id}`).sort();
 
 async function simulation(system, seed) {
   const random = seededRandom(seed);
-  const usual = [basalAt('22:00'), basalAt('09:00'), checkAt('07:30'), checkAt('17:00'), afterMeals(90)];
-  const phone = await phoneWith(usual, { system, now: '2027-01-06T12:00+01:00' });
+  const usual = [
+    basalAt('22:00', { medicationId: BASAL.id }),
+    basalAt('09:00', { medicationId: BASAL.id }),
+    basalAt('20:00', { medicationId: LEVEMIR.id }),
+    checkAt('07:30'),
+    checkAt('17:00'),
+    afterMeals(90),
+  ];
+  const phone = await phoneWith(usual, {
+    system,
+    medications: [RAPID, BASAL, LEVEMIR],
+    now: '2027-01-06T12:00+01:00',
+  });
   const { clock } = phone.diary;
-  const model = { reminders: [...usual], entries: [], snoozes: new Map() };
+  const model = { reminders: [...usual], entries: [], snoozes: new Map(), recheck: null };
+  const counts = { rings: 0, silenced: 0, snoozes: 0, endedSnoozes: 0, movedRechecks: 0 };
   const steps = (min, max) => random.between(min, max) * STEP_MS;
   let lastRing;
 
@@ -82,6 +124,23 @@ async function simulation(system, seed) {
     const entry = valuesAt(atMs, values);
     const [id] = await phone.act(addEntries, [entry]);
     model.entries.push({ ...entry, id });
+    return model.entries.at(-1);
+  }
+
+  async function snooze({ ring, ...expected }) {
+    await phone.act(snoozeRing, ring);
+    const atMs = clock.now + minutes(15);
+    if (ring.prompt.kind === 'recheck') model.recheck.atMs = atMs;
+    else model.snoozes.set(expected.id, { ...expected, atMs });
+    counts.snoozes++;
+  }
+
+  async function change(index, reminder) {
+    const isChanged = JSON.stringify(reminder) !== JSON.stringify(model.reminders[index]);
+    if (isChanged && model.snoozes.get(reminder.id)?.atMs > clock.now) counts.endedSnoozes++;
+    if (isChanged) model.snoozes.delete(reminder.id);
+    model.reminders[index] = reminder;
+    expect(await phone.act(saveReminder, reminder)).toBeNull();
   }
 
   const moves = {
@@ -98,14 +157,32 @@ async function simulation(system, seed) {
       if (model.entries.length > 0) await phone.act(deleteEntry, model.entries.pop().id);
     },
     async changeReminder() {
-      const index = random.between(0, usual.length - 1);
+      // Half of the time it is the one that rang last, which may be snoozed.
+      const rung = usual.findIndex(({ id }) => id === lastRing?.id);
+      const index = rung >= 0 && random() < 0.5 ? rung : random.between(0, usual.length - 1);
       const { minuteOfDay, weekdays } = usual[index];
       const timing = minuteOfDay
         ? { minuteOfDay: minuteOfDay + 5 * random.between(-12, 12) }
         : { offsetMinutes: random.pick([60, 90, 120]) };
       const days = weekdays.filter((day) => day === 3 || random() < 0.85);
-      model.reminders[index] = { ...usual[index], ...timing, weekdays: days, enabled: random() < 0.9 };
-      expect(await phone.act(saveReminder, model.reminders[index])).toBeNull();
+      await change(index, { ...usual[index], ...timing, weekdays: days, enabled: random() < 0.9 });
+    },
+    async haveLows() {
+      const low = await log(LOW, clock.now);
+      await phone.act(startRecheck, low);
+      model.recheck = { id: low.id, lowMs: low.atMs, atMs: clock.now + minutes(15) };
+      while (random() < 0.6) {
+        wait(steps(1, 4));
+        const { atMs } = await log(
+          random.pick([LOW, LOW, { carbsGrams: 15 }, { glucoseMgdl: 70 }]),
+          clock.now,
+        );
+        if (recheckTime(model.recheck, model.entries) === atMs + minutes(15)) counts.movedRechecks++;
+      }
+    },
+    async cancelRecheck() {
+      await phone.act(cancelRecheck);
+      model.recheck = null;
     },
     restart: phone.open,
     async fly() {
@@ -114,17 +191,22 @@ async function simulation(system, seed) {
       await phone.open();
     },
   };
-  const ODDS = { save: 60, edit: 12, remove: 12, changeReminder: 6, restart: 9, fly: 1 };
+  const ODDS = {
+    save: 52,
+    edit: 12,
+    remove: 12,
+    changeReminder: 9,
+    haveLows: 6,
+    cancelRecheck: 2,
+    restart: 6,
+    fly: 1,
+  };
   const deck = Object.entries(ODDS).flatMap(([move, count]) => Array(count).fill(moves[move]));
 
   async function live(days) {
-    const counts = { rings: 0, silenced: 0 };
     for (const endMs = clock.now + days * DAY_MS; clock.now < endMs;) {
       counts.rings += wait(random.pick([steps(1, 6), steps(1, 36), steps(1, 100)])).length;
-      if (lastRing && random() < 0.3) {
-        await phone.act(snoozeRing, lastRing.ring);
-        model.snoozes.set(lastRing.id, { ...lastRing, atMs: clock.now + 15 * MINUTE_MS });
-      }
+      if (lastRing && random() < 0.5) await snooze(lastRing);
       await random.pick(deck)();
       if (phone.scheduler.requests().some(({ id }) => id.includes('/on/'))) counts.silenced++;
     }
@@ -133,7 +215,7 @@ async function simulation(system, seed) {
 
   /** Resolves to the nights on which the basal reminder rang. */
   async function silenceBasalAndLeave(days) {
-    await phone.act(saveReminder, (model.reminders[0] = usual[0]));
+    await change(0, usual[0]);
     wait(DAY_MS);
     wait((phone.momentAt('21:40').atMs - clock.now + DAY_MS) % DAY_MS);
     await log(BASAL_DOSE, clock.now);
@@ -150,8 +232,9 @@ test.each([
   const { phone, live, silenceBasalAndLeave } = await simulation(system, seed);
   await live(30);
   expect(await silenceBasalAndLeave(90)).toHaveLength(90);
-  const { rings, silenced } = await live(245);
+  const { rings, silenced, snoozes, endedSnoozes, movedRechecks } = await live(245);
   expect(rings).toBeGreaterThan(700);
-  expect(silenced).toBeGreaterThan(50);
+  expect(Math.min(silenced, snoozes, movedRechecks)).toBeGreaterThan(50);
+  expect(endedSnoozes).toBeGreaterThan(3);
   expect(phone.scheduler.mostPending).toBeLessThanOrEqual(60);
 });

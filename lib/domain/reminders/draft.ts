@@ -2,7 +2,7 @@ import { contextByTime } from '../editor/context';
 import type { Context } from '../entry';
 import type { Medication } from '../medication';
 import { MINUTE_MS } from '../time';
-import { insulinOf } from './quiet';
+import { insulinOf } from './insulins';
 import { isTimed, type Reminder, type ReminderType, WEEKDAYS } from './reminder';
 
 /** The form. A time or context that the user has not chosen follows the type. */
@@ -34,6 +34,14 @@ export function reminderOf(draft: ReminderDraft, medications: Medication[]): Rem
   const isBasal = type === 'basal';
   const minuteOfDay = draft.minuteOfDay ?? (isBasal ? USUAL_MINUTE.basal : USUAL_MINUTE.check);
   const context = draft.context ?? contextByTime({ atMs: minuteOfDay * MINUTE_MS, offsetMin: 0 }, []);
-  const insulin = isBasal ? insulinOf(draft.medicationId, medications) : undefined;
-  return { id, type, weekdays, minuteOfDay, context, medicationId: insulin?.id ?? null, enabled: true };
+  const reminder = {
+    id,
+    type,
+    weekdays,
+    minuteOfDay,
+    context,
+    medicationId: draft.medicationId,
+    enabled: true,
+  };
+  return { ...reminder, medicationId: insulinOf(reminder, medications)?.id ?? null };
 }

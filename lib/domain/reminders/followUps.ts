@@ -1,20 +1,20 @@
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
 import { MINUTE_MS } from '../time';
-import { answerTo, isHandReading, LATE_MS, quietFrom } from './quiet';
-import { FOLLOW_UP_MS, type FollowUp, isTimed, type Prompt, type Ring, type Situation } from './reminder';
-import { occurrenceAfter } from './triggers';
+import { postMealTimes } from './meals';
+import { answerTo, CHECK_QUIET_MS, isHandReading, LATE_MS } from './quiet';
+import { FOLLOW_UP_MS, type FollowUp, isTimed, type Prompt, type Situation, sourceOf } from './reminder';
 
-/** A low is current for this long. */
-export const CURRENT_LOW_MS = 30 * MINUTE_MS;
+/** A recheck is offered for this long after a low. */
+const CURRENT_LOW_MS = 30 * MINUTE_MS;
 
-export const followUpId = ({ sourceId }: Prompt): string => `${sourceId}/follow-up`;
+const idPrefix = ({ sourceId }: Prompt): string => `${sourceId}/follow-up`;
 
-/** The newest reading logged by hand, if it is low. */
-export function newestLow(oldestFirst: Entry[]): Entry | undefined {
-  const reading = oldestFirst.filter(isHandReading).at(-1);
-  return reading && isLow(reading.glucoseMgdl!) ? reading : undefined;
-}
+/** It holds the time, so that a recheck that has moved is never taken for one that Android has yet to deliver. */
+export const followUpId = (prompt: Prompt, dueMs: number): string => `${idPrefix(prompt)}/${dueMs}`;
+
+export const isFollowUpOf = (prompt: Prompt, requestId: string): boolean =>
+  requestId.startsWith(idPrefix(prompt));
 
 export function recheckOf(low: Entry, nowMs: number): FollowUp {
   return {
@@ -24,31 +24,36 @@ export function recheckOf(low: Entry, nowMs: number): FollowUp {
   };
 }
 
-/** A ring, however late or often snoozed, asks for what it asked for at first. */
-function askedSince({ requestId, prompt, atMs }: Ring, situation: Situation): number {
-  const followUp = situation.followUps.find((other) => followUpId(other.prompt) === requestId);
-  if (followUp) return followUp.sinceMs;
-  const reminder = situation.reminders.filter(isTimed).find(({ id }) => id === prompt.sourceId);
-  const dueMs = reminder ? occurrenceAfter(reminder, atMs - LATE_MS, situation.timeZone).atMs : atMs;
-  // A notification's own time can be a moment early.
-  return quietFrom(prompt.kind, dueMs < atMs + MINUTE_MS ? dueMs : atMs, situation);
+/** Each further low moves a recheck on. Null after a reading of 70 or more, or one long after the ring. */
+function recheckDue({ prompt, sinceMs, dueMs }: FollowUp, entries: Entry[]): number | null {
+  let movedMs = dueMs;
+  for (const { id, atMs, glucoseMgdl } of entries.filter(isHandReading)) {
+    if (atMs < sinceMs || id === prompt.sourceId) continue;
+    if (!isLow(glucoseMgdl!) || atMs > movedMs + LATE_MS) return null;
+    movedMs = Math.max(movedMs, atMs + FOLLOW_UP_MS);
+  }
+  return movedMs;
 }
 
-export function snoozeOf(ring: Ring, situation: Situation): FollowUp {
-  return { prompt: ring.prompt, sinceMs: askedSince(ring, situation), dueMs: situation.nowMs + FOLLOW_UP_MS };
+/** When it rings or rang. Null once what it asks for is logged, or its reminder or meal is gone. */
+export function followUpDue(followUp: FollowUp, situation: Situation): number | null {
+  const { prompt, sinceMs, dueMs } = followUp;
+  if (prompt.kind === 'recheck') return recheckDue(followUp, situation.entries);
+  const reminder = sourceOf(prompt, situation);
+  if (!reminder?.enabled || answerTo(prompt, sinceMs, situation)) return null;
+  // A post-meal snooze knows its meal by the start of the first ring's quiet window.
+  const hasCause = isTimed(reminder) || postMealTimes(reminder, situation).includes(sinceMs + CHECK_QUIET_MS);
+  return hasCause ? dueMs : null;
 }
 
-/** False once what it asks for is logged, or its reminder is off or gone. */
-export function isStillWanted({ prompt, sinceMs }: FollowUp, situation: Situation): boolean {
-  const isOn =
-    prompt.kind === 'recheck' ||
-    situation.reminders.some(
-      ({ id, type, enabled }) => id === prompt.sourceId && type === prompt.kind && enabled,
-    );
-  return isOn && !answerTo(prompt, sinceMs, situation);
-}
-
-/** A ring is settled when snoozing it would bring nothing back. */
-export function isSettled(ring: Ring, situation: Situation): boolean {
-  return !isStillWanted(snoozeOf(ring, situation), situation);
+/** A recheck that is still to ring, or else the low for which one can be set. */
+export function recheckStatus(
+  recheck: FollowUp | undefined,
+  entries: Entry[],
+  nowMs: number,
+): { dueMs: number } | { low: Entry } | null {
+  const dueMs = recheck ? recheckDue(recheck, entries) : null;
+  if (dueMs !== null && dueMs > nowMs) return { dueMs };
+  const low = entries.filter(isHandReading).at(-1);
+  return low && isLow(low.glucoseMgdl!) && nowMs < low.atMs + CURRENT_LOW_MS ? { low } : null;
 }

@@ -1,6 +1,6 @@
-import { DAY_MS, dayOf, type Moment } from '../time';
+import { type Day, DAY_MS, dayOf, type Moment, weekdayOf } from '../time';
 import { momentIn, momentOfWallTime } from '../zone';
-import { followUpId } from './followUps';
+import { isFollowUpOf } from './followUps';
 import { postMealTimes } from './meals';
 import type { Plan } from './plan';
 import { silencerOf } from './quiet';
@@ -10,6 +10,8 @@ import { occurrenceAfter, ringAfter } from './triggers';
 export interface Outlook {
   /** Null while a post-meal check waits for a meal. */
   next: Moment | null;
+  /** The first day, from today on, that the reminder is set for. */
+  nextDay: Day;
   /** The next ring is a snooze. */
   isSnoozed: boolean;
   /** The entry that answers the coming ring, or today's. */
@@ -18,8 +20,8 @@ export interface Outlook {
   ringsAnyway: boolean;
 }
 
-/** The rings that an entry may have answered, the coming one first. */
-function ringsInView(reminder: Reminder, situation: Situation): number[] {
+/** The coming ring and today's, either of which an entry may have answered. */
+function answerableRings(reminder: Reminder, situation: Situation): number[] {
   const { nowMs, timeZone } = situation;
   if (!isTimed(reminder)) return postMealTimes(reminder, situation).filter((dueMs) => dueMs > nowMs);
   const midnightMs = momentOfWallTime(timeZone, dayOf(momentIn(timeZone, nowMs)) * DAY_MS).atMs;
@@ -33,24 +35,15 @@ export function outlookOf(reminder: Reminder, plan: Plan, situation: Situation):
     .filter(({ prompt }) => prompt.sourceId === reminder.id)
     .map(({ id, trigger }) => ({ id, atMs: ringAfter(trigger, nowMs, timeZone) }));
   const [next] = rings.sort((one, other) => one.atMs - other.atMs);
-  const answered = ringsInView(reminder, situation)
+  const answered = answerableRings(reminder, situation)
     .map((dueMs) => ({ dueMs, entry: silencerOf(reminder, dueMs, situation) }))
     .find(({ entry }) => entry);
+  const today = dayOf(momentIn(timeZone, nowMs));
   return {
+    nextDay: today + Math.min(...reminder.weekdays.map((day) => (day - weekdayOf(today) + 7) % 7)),
     next: next ? momentIn(timeZone, next.atMs) : null,
-    isSnoozed: next?.id === followUpId(promptOf(reminder)),
+    isSnoozed: next !== undefined && isFollowUpOf(promptOf(reminder), next.id),
     logged: answered?.entry ?? null,
     ringsAnyway: answered !== undefined && answered.dueMs === next?.atMs,
   };
-}
-
-export function awaitsPostMealReading(atMs: number, situation: Situation): boolean {
-  return situation.reminders.some(
-    (reminder) =>
-      reminder.enabled &&
-      !isTimed(reminder) &&
-      postMealTimes(reminder, situation).some(
-        (dueMs) => dueMs <= atMs && atMs - dueMs <= 7_200_000 && !silencerOf(reminder, dueMs, situation),
-      ),
-  );
 }

@@ -1,6 +1,6 @@
-import { dayOf, type Moment, weekdayOf } from '../time';
-import { followUpId, isStillWanted } from './followUps';
-import { postMealTimes } from './meals';
+import { DAY_MS, dayOf, type Moment, weekdayOf } from '../time';
+import { followUpId, followUpDue } from './followUps';
+import { postMealId, postMealTimes } from './meals';
 import { LATE_MS, silencerOf } from './quiet';
 import {
   isDaily,
@@ -11,11 +11,11 @@ import {
   type Situation,
   type TimedReminder,
 } from './reminder';
-import { shareRoom } from './room';
+import { datedWeeksFor } from './requestLimit';
 import { occurrenceAfter, ringAfter, type Trigger } from './triggers';
 
 export interface PlannedRequest {
-  /** The same for as long as the request is, so that asking again replaces it. */
+  /** Derived from the reminder and its day, so that scheduling it again replaces it. */
   id: string;
   prompt: Prompt;
   trigger: Trigger;
@@ -24,7 +24,7 @@ export interface PlannedRequest {
 export interface Plan {
   /** What should be pending. */
   requests: PlannedRequest[];
-  /** Requests that have just fallen due. Android may be about to deliver them, and touching one loses it. */
+  /** Requests that have just fallen due. Android may still deliver them late, unless they are cancelled or set again. */
   lateIds: string[];
 }
 
@@ -38,14 +38,18 @@ function weekly(reminder: TimedReminder, weekday: number): PlannedRequest {
   return { id: `${reminder.id}/weekly/${weekday}`, prompt: promptOf(reminder), trigger };
 }
 
-function steady(reminder: TimedReminder): PlannedRequest[] {
+function repeatingRequests(reminder: TimedReminder): PlannedRequest[] {
   if (!isDaily(reminder)) return reminder.weekdays.map((weekday) => weekly(reminder, weekday));
   const trigger = { kind: 'daily', minuteOfDay: reminder.minuteOfDay } as const;
   return [{ id: `${reminder.id}/daily`, prompt: promptOf(reminder), trigger }];
 }
 
 /** Skips the next ring: its weekday gets dated requests for the following weeks, and the others repeat. */
-function bridged(reminder: TimedReminder, weeks: number, { nowMs, timeZone }: Situation): PlannedRequest[] {
+function skippingNext(
+  reminder: TimedReminder,
+  weeks: number,
+  { nowMs, timeZone }: Situation,
+): PlannedRequest[] {
   let moment = occurrenceAfter(reminder, nowMs, timeZone);
   const skipped = weekdayOf(dayOf(moment));
   const requests = reminder.weekdays.filter((day) => day !== skipped).map((day) => weekly(reminder, day));
@@ -67,12 +71,13 @@ function oneOffs(situation: Situation): PlannedRequest[] {
     reminder.enabled && reminder.type === 'postMeal'
       ? postMealTimes(reminder, situation)
           .filter((dueMs) => !silencerOf(reminder, dueMs, situation))
-          .map((dueMs) => once(`${reminder.id}/meal/${dueMs}`, promptOf(reminder), dueMs))
+          .map((dueMs) => once(postMealId(reminder, dueMs), promptOf(reminder), dueMs))
       : [],
   );
-  const followUps = situation.followUps
-    .filter((followUp) => isStillWanted(followUp, situation))
-    .map(({ prompt, dueMs }) => once(followUpId(prompt), prompt, dueMs));
+  const followUps = situation.followUps.flatMap((followUp) => {
+    const dueMs = followUpDue(followUp, situation);
+    return dueMs === null ? [] : once(followUpId(followUp.prompt, dueMs), followUp.prompt, dueMs);
+  });
   return [...afterMeals, ...followUps];
 }
 
@@ -85,10 +90,10 @@ export function planReminders(situation: Situation): Plan {
   const silenced = timed.filter((reminder) =>
     silencerOf(reminder, occurrenceAfter(reminder, nowMs, timeZone).atMs, situation),
   );
-  const bridgeWeeks = shareRoom(timed, silenced, upcoming.length);
+  const datedWeeks = datedWeeksFor(timed, silenced, upcoming.length);
   const repeating = timed.flatMap((reminder) => {
-    const weeks = bridgeWeeks.get(reminder);
-    return weeks ? bridged(reminder, weeks, situation) : steady(reminder);
+    const weeks = datedWeeks.get(reminder);
+    return weeks ? skippingNext(reminder, weeks, situation) : repeatingRequests(reminder);
   });
 
   const justDue = timed.flatMap((reminder) => {
@@ -111,4 +116,9 @@ export function ringsSince(sinceMs: number, situation: Situation): Ring[] {
       atMs: ringAfter(trigger, sinceMs, situation.timeZone),
     }))
     .filter(({ atMs }) => atMs <= situation.nowMs);
+}
+
+/** Whether the plan stays empty whatever is logged. */
+export function isIdle({ reminders, followUps, nowMs }: Situation): boolean {
+  return !reminders.some(({ enabled }) => enabled) && followUps.every(({ dueMs }) => dueMs < nowMs - DAY_MS);
 }

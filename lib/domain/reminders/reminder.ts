@@ -37,7 +37,7 @@ export const isDaily = ({ weekdays }: Reminder): boolean => weekdays.length === 
 
 /** What a notification asks for. It travels in the notification's data. */
 export interface Prompt {
-  kind: ReminderType | 'recheck';
+  kind: ReminderType | 'recheck' | 'test';
   /** The reminder, or for a recheck the low entry. */
   sourceId: string;
   context?: Context;
@@ -50,7 +50,7 @@ export function promptOf({ type, id, context }: Reminder): Prompt {
 export const FOLLOW_UP_MINUTES = 15;
 export const FOLLOW_UP_MS = FOLLOW_UP_MINUTES * MINUTE_MS;
 
-/** A snooze or a recheck: one ring, unless what it asks for is logged for `sinceMs` or later. */
+/** A snooze or a recheck. It rings once, at `dueMs`. Entries timed from `sinceMs` on can answer it. */
 export interface FollowUp {
   prompt: Prompt;
   sinceMs: number;
@@ -64,16 +64,26 @@ export interface Ring {
   atMs: number;
 }
 
-/** All that the diary has to say about reminders. */
+export interface RecentEntry extends Entry {
+  /** Its carbs were logged with a low or soon after one, and so are no meal. */
+  treatsLow: boolean;
+}
+
+/** What the plan needs from the diary. */
 export interface Records {
   reminders: Reminder[];
   followUps: FollowUp[];
   medications: Medication[];
   /** The last day's, oldest first. */
-  entries: Entry[];
+  entries: RecentEntry[];
 }
 
 export interface Situation extends Records {
   nowMs: number;
   timeZone: string;
+}
+
+/** The reminder behind a prompt, unless it has been deleted or given another type. */
+export function sourceOf({ sourceId, kind }: Prompt, { reminders }: Records): Reminder | undefined {
+  return reminders.find(({ id, type }) => id === sourceId && type === kind);
 }

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
-import { dayAndTime, type Formatter } from '../format';
+import { dayAndTime, type Formatter, isolate, type Wording } from '../format';
 import type { Medication } from '../medication';
-import { type Day, dayOf } from '../time';
+import { type Day, dayOf, type Moment } from '../time';
+import { momentIn } from '../zone';
+import { type Handover, insulinOf } from './insulins';
 import type { Outlook } from './outlook';
-import { insulinOf } from './quiet';
-import { isDaily, isTimed, type Reminder } from './reminder';
+import { isDaily, isTimed, type Reminder, type Ring } from './reminder';
 
 /** 4 January 1970. */
 const A_SUNDAY: Day = 3;
@@ -26,7 +27,8 @@ export function describeReminder(
 ): { name: string; when: string; details: string } {
   const details = [describeDays(reminder, t, format), format.contextName(reminder.context)];
   if (reminder.type === 'basal') {
-    details.push(insulinOf(reminder.medicationId, medications)?.name ?? t('reminders.alwaysRings'));
+    const insulin = insulinOf(reminder, medications);
+    details.push(insulin ? isolate(insulin.name) : t('reminders.alwaysRings'));
   }
   return {
     name: t(`reminders.kind.${reminder.type}`),
@@ -39,13 +41,14 @@ export function describeReminder(
 
 /** Why it is quiet, if it is, and when it rings next. */
 export function describeOutlook(outlook: Outlook, today: Day, t: TFunction, format: Formatter): string[] {
-  const { next, isSnoozed, logged, ringsAnyway } = outlook;
+  const { next, nextDay, isSnoozed, logged, ringsAnyway } = outlook;
   const lines: string[] = [];
   if (logged)
     lines.push(
       t(ringsAnyway ? 'reminders.ringsAnyway' : 'reminders.loggedAt', { time: format.time(logged) }),
     );
-  if (!next) lines.push(t('reminders.waitsForMeal'));
+  if (!next && nextDay === today) lines.push(t('reminders.waitsForMeal'));
+  else if (!next) lines.push(t('reminders.notToday', { day: format.date(nextDay, 'weekdayDayMonth') }));
   else if (isSnoozed) lines.push(t('reminders.snoozedUntil', { time: format.time(next) }));
   else if (dayOf(next) === today + 1) lines.push(t('reminders.nextTomorrow', { time: format.time(next) }));
   else if (dayOf(next) === today) lines.push(t('reminders.nextToday', { time: format.time(next) }));
@@ -55,6 +58,48 @@ export function describeOutlook(outlook: Outlook, today: Day, t: TFunction, form
 
 export function describeQuietRule(reminder: Reminder, medications: Medication[], t: TFunction): string {
   if (reminder.type !== 'basal') return t(`reminders.rule.${reminder.type}`);
-  const insulin = insulinOf(reminder.medicationId, medications);
-  return insulin ? t('reminders.rule.basal', { name: insulin.name }) : t('reminders.rule.noInsulin');
+  const insulin = insulinOf(reminder, medications);
+  return insulin ? t('reminders.rule.basal', { name: isolate(insulin.name) }) : t('reminders.rule.noInsulin');
+}
+
+/** A line for each ring, with its time, and what they ask for. */
+export function describeRings(
+  rings: Ring[],
+  timeZone: string,
+  today: Day,
+  { t, format }: Wording,
+): { titles: string[]; call: string } {
+  // Checks come first, as glucose does in the entry that answers them.
+  const checks = rings.filter(({ prompt }) => prompt.kind !== 'basal');
+  const basals = rings.filter(({ prompt }) => prompt.kind === 'basal');
+  const titles = [...checks, ...basals].map(({ prompt, atMs }) => {
+    const moment = momentIn(timeZone, atMs);
+    const when = dayOf(moment) === today ? format.time(moment) : dayAndTime(format, moment, today);
+    return `${t(`reminders.kind.${prompt.kind}`)}, ${when}`;
+  });
+  const calls = [checks.at(-1), basals[0]].flatMap((ring) =>
+    ring ? t(`reminders.call.${ring.prompt.kind}`) : [],
+  );
+  return { titles, call: calls.join(' ') };
+}
+
+export function describeSnooze(
+  until: Moment | null,
+  logged: Moment | undefined,
+  { t, format }: Wording,
+): string {
+  if (until) return t('reminders.snoozedUntil', { time: format.time(until) });
+  return logged ? t('reminders.alreadyLogged', { time: format.time(logged) }) : t('reminders.noLongerSet');
+}
+
+/** Null if none of the insulin's reminders is on. */
+export function describeHandover(
+  { ringing, outcome, other }: Handover,
+  { t, format }: Wording,
+): string | null {
+  if (ringing.length === 0) return null;
+  return t(`reminders.handover.${outcome}.${ringing.length === 1 ? 'single' : 'several'}`, {
+    times: ringing.map(({ minuteOfDay }) => format.timeOfDay(minuteOfDay)).join(', '),
+    name: other && isolate(other.name),
+  });
 }

@@ -1,38 +1,44 @@
 import { create } from 'zustand';
-import { awaitsPostMealReading } from '../../domain/reminders/outlook';
 import type { Ring, Situation } from '../../domain/reminders/reminder';
+import { awaitsPostMealReading } from '../../domain/reminders/rings';
 import type { Permission } from '../../platform/reminders/contract';
 
 interface Delivery {
-  /** Null until the system has been asked. */
+  /** Null until the first replan. */
   permission: Permission | null;
+  /** What the last replan read from the diary. */
+  situation: Situation | null;
   /** The last replan failed, so the system's list may not be the plan. */
   hasFailed: boolean;
   /** What has rung while the app was open and still waits for an answer, oldest first. */
   ringing: Ring[];
-  situation: Situation | null;
+  /** Rings that one open entry is to answer together. Any that it leaves unanswered shows again. */
+  answering: Ring[];
 }
 
 export const useDelivery = create<Delivery>(() => ({
   permission: null,
+  situation: null,
   hasFailed: false,
   ringing: [],
-  situation: null,
+  answering: [],
 }));
 
-/** Whether a post-meal check had rung by then and had no reading yet. */
+/** Whether a post-meal check had rung by then and has had no reading. */
 export function useAwaitsPostMealReading(atMs: number): boolean {
   return useDelivery(({ situation }) => situation !== null && awaitsPostMealReading(atMs, situation));
 }
 
-export function hideRing({ prompt }: Ring): void {
-  useDelivery.setState(({ ringing }) => ({
-    ringing: ringing.filter((other) => other.prompt.sourceId !== prompt.sourceId),
-  }));
+const without = (rings: Ring[], { prompt }: Ring): Ring[] =>
+  rings.filter((other) => other.prompt.sourceId !== prompt.sourceId);
+
+export function hideRing(ring: Ring): void {
+  useDelivery.setState(({ ringing }) => ({ ringing: without(ringing, ring) }));
 }
 
 /** Takes the place of an earlier ring of the same reminder. */
 export function showRing(ring: Ring): void {
-  hideRing(ring);
-  useDelivery.setState(({ ringing }) => ({ ringing: [...ringing, ring] }));
+  useDelivery.setState(({ ringing }) => ({
+    ringing: [...without(ringing, ring), ring].sort((one, other) => one.atMs - other.atMs),
+  }));
 }

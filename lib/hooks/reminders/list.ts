@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteReminder, saveReminder } from '../../actions/reminders/edit';
 import { blankDraft, type ReminderDraft } from '../../domain/reminders/draft';
 import type { Records, Reminder } from '../../domain/reminders/reminder';
-import { MAX_REQUESTS } from '../../domain/reminders/room';
+import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
 import { haptics } from '../../platform/haptics';
 import { reminderRecords } from '../../storage/reminders';
 import { useDiary, useFormat } from '../core/contexts';

@@ -1,6 +1,6 @@
 import type { Diary } from '../../actions/diary';
 import { claimExactAlarmOffer } from '../../actions/reminders/onlyOnce';
-import { prepareScheduler } from '../../actions/reminders/replan';
+import { prepareScheduler, sendTestReminder, TEST_DELAY_SECONDS } from '../../actions/reminders/replan';
 import { scheduler } from '../../platform/reminders/scheduler';
 import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
@@ -28,16 +28,34 @@ async function offerExactAlarms(diary: Diary): Promise<void> {
   if (answer === 'open') await openSystemPage(openExactAlarmSettings);
 }
 
-async function askToRing(diary: Diary): Promise<void> {
+/** Resolves to whether reminders are allowed. */
+async function askToRing(diary: Diary): Promise<boolean> {
   await prepareScheduler(scheduler, t);
-  const permission = await scheduler.askPermission();
+  const isAllowed = (await scheduler.askPermission()) === 'granted';
   await replan(diary);
-  if (permission === 'granted') await offerExactAlarms(diary);
+  if (isAllowed) await offerExactAlarms(diary);
+  return isAllowed;
 }
 
-/** For just after something is set to ring. The system prompts only if it has had no answer yet. */
+/** For just after something is set to ring. The system prompts only while it is willing to. */
 export function useAskToRing(): () => void {
   const diary = useDiary();
-  // Whatever went wrong, a replan shows where things stand.
+  // If asking fails, the replan finds out whether reminders can ring, and says so.
   return () => void askToRing(diary).catch(() => replan(diary));
+}
+
+export function useSendTestReminder(): () => void {
+  const diary = useDiary();
+  async function send(): Promise<void> {
+    if (!(await askToRing(diary))) return showNotice({ text: t('reminders.denied'), isFailure: true });
+    await sendTestReminder(diary, scheduler, t);
+    const advice = scheduler.outlivesApp ? 'lockPhone' : 'keepOpen';
+    showNotice({ text: t(`reminders.test.${advice}`, { seconds: TEST_DELAY_SECONDS }) });
+  }
+  return () => void send().catch(() => showNotice({ text: t('reminders.test.failed'), isFailure: true }));
+}
+
+/** Android has no settings page for the channel until the channel exists. */
+export function openSilencingSettings(): void {
+  void openSystemPage(() => prepareScheduler(scheduler, t).then(scheduler.silencing?.openSettings));
 }

@@ -1,54 +1,45 @@
 import { cancelRecheck, startRecheck } from '../../actions/reminders/followUps';
-import { FUTURE_ALLOWANCE_MS } from '../../domain/entry';
-import { CURRENT_LOW_MS, newestLow } from '../../domain/reminders/followUps';
+import { recheckStatus } from '../../domain/reminders/followUps';
 import type { Moment } from '../../domain/time';
 import { momentIn } from '../../domain/zone';
-import { loggedEntries } from '../../storage/logged';
-import { allFollowUps } from '../../storage/reminders';
+import { allFollowUps, recentEntries } from '../../storage/reminders';
 import { attempt } from '../core/attempt';
 import { useDiary } from '../core/contexts';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
+import { useDelivery } from './delivery';
 import { useAskToRing } from './permission';
 
-interface Recheck {
-  /** Null until the offer is taken. */
-  due: Moment | null;
-  start(): void;
-  cancel(): void;
-}
+type Recheck = { due: Moment; cancel(): void } | { due: null; start(): void };
 
-/** The recheck that a current low offers, until it has rung or a newer reading is logged by hand. */
+/** The recheck that is set, or the offer of one after a recent low. */
 export function useRecheck(): Recheck | null {
   const diary = useDiary();
   const { clock } = diary;
-  const now = useNow();
+  const minuteMs = useNow(({ atMs }) => atMs);
   const askToRing = useAskToRing();
-  const { data } = useLiveQuery({
-    key: ['recheck'],
+  const isRinging = useDelivery(({ ringing }) => ringing.some(({ prompt }) => prompt.kind === 'recheck'));
+  // A replan follows each ring, so its clock says that a recheck has rung before the minute is over.
+  const replannedMs = useDelivery(({ situation }) => situation?.nowMs ?? 0);
+  const { data: followUps } = useLiveQuery({ key: ['followUps'], topics: ['reminders'], read: allFollowUps });
+  const { data: entries } = useLiveQuery({
+    key: ['recheckEntries'],
     topics: ['entries', 'reminders'],
-    async read(sql) {
-      const nowMs = clock.nowMs();
-      // A recheck taken at the last moment is due well after its low has stopped being current.
-      const entries = await loggedEntries(sql, {
-        fromMs: nowMs - 2 * CURRENT_LOW_MS,
-        toMs: nowMs + FUTURE_ALLOWANCE_MS,
-      });
-      const low = newestLow(entries);
-      if (!low) return null;
-      return {
-        low,
-        dueMs: (await allFollowUps(sql)).find(({ prompt }) => prompt.sourceId === low.id)?.dueMs,
-      };
-    },
+    read: async (sql) => (await recentEntries(sql, clock.nowMs())).entries,
   });
-  if (!data) return null;
+  if (!followUps || !entries || isRinging) return null;
 
-  const { low, dueMs } = data;
-  if (now.atMs >= (dueMs ?? low.atMs + CURRENT_LOW_MS)) return null;
+  const recheck = followUps.find(({ prompt }) => prompt.kind === 'recheck');
+  const status = recheckStatus(recheck, entries, Math.max(minuteMs, replannedMs));
+  if (!status) return null;
+  if ('dueMs' in status) {
+    return {
+      due: momentIn(clock.timeZone(), status.dueMs),
+      cancel: () => void attempt(cancelRecheck(diary)),
+    };
+  }
   return {
-    due: dueMs === undefined ? null : momentIn(clock.timeZone(), dueMs),
-    start: () => void attempt(startRecheck(diary, low)).then((isSaved) => isSaved && askToRing()),
-    cancel: () => void attempt(cancelRecheck(diary, low)),
+    due: null,
+    start: () => void attempt(startRecheck(diary, status.low)).then((isSaved) => isSaved && askToRing()),
   };
 }

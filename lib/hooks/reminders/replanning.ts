@@ -2,28 +2,32 @@ import { useEffect } from 'react';
 import type { Diary } from '../../actions/diary';
 import { replanReminders } from '../../actions/reminders/replan';
 import { afterChanges } from '../../actions/sideEffects';
-import { isSettled } from '../../domain/reminders/followUps';
-import { ringsSince } from '../../domain/reminders/plan';
+import { isIdle, ringsSince } from '../../domain/reminders/plan';
+import { isSettled } from '../../domain/reminders/rings';
+import { MINUTE_MS } from '../../domain/time';
 import { onLeavingApp, onReturnToApp } from '../../platform/foreground';
 import { scheduler } from '../../platform/reminders/scheduler';
 import type { Topic } from '../../storage/database';
 import { useDiary } from '../core/contexts';
 import { translator, useDevice } from '../core/device';
 import { showNotice } from '../core/notices';
+import { useNow } from '../core/now';
 import { hideRing, showRing, useDelivery } from './delivery';
 
 const TOPICS: Topic[] = ['entries', 'medications', 'reminders'];
 
-/** Leaves the first screen's queries to go first. */
+/** Lets the first screen's queries go first. */
 const START_DELAY_MS = 500;
 
-/** A replan waits for the screen. What falls due in that wait, as when a laptop sleeps, rings in the app. */
-let waitingSinceMs: number | null = null;
+/** When a replan became due. What falls due before it runs, as when a laptop sleeps, rings in the app. */
+let neededSinceMs: number | null = null;
+let replansUnderWay = 0;
 
-/** Never rejects: a failure is told to the user, once for a run of them. */
+/** Never rejects: the user is told of a failure, but not again until a replan has succeeded. */
 export async function replan(diary: Diary, options?: { rearm: boolean }): Promise<void> {
-  const sinceMs = waitingSinceMs;
-  waitingSinceMs = null;
+  const sinceMs = neededSinceMs;
+  neededSinceMs = null;
+  replansUnderWay++;
   try {
     const { permission, situation } = await replanReminders(diary, scheduler, translator.t, options);
     useDelivery.setState({ permission, situation, hasFailed: false });
@@ -34,21 +38,34 @@ export async function replan(diary: Diary, options?: { rearm: boolean }): Promis
       showNotice({ text: translator.t('reminders.failed'), isFailure: true });
     useDelivery.setState({ hasFailed: true });
   }
+  replansUnderWay--;
+}
+
+/** With nothing set to ring, a Save costs no replan. */
+function needsReplan(topics: Topic[]): boolean {
+  if (topics.includes('reminders')) return true;
+  if (!topics.some((topic) => TOPICS.includes(topic))) return false;
+  const { situation, hasFailed } = useDelivery.getState();
+  return !situation || hasFailed || replansUnderWay > 0 || !isIdle(situation);
 }
 
 /** Returns how to stop. */
 function keepReplanning(diary: Diary): () => void {
-  const follow = (): void => void replan(diary);
   const rearm = (): void => void replan(diary, { rearm: true });
-  waitingSinceMs = diary.clock.nowMs();
+  neededSinceMs = diary.clock.nowMs();
   const start = setTimeout(rearm, START_DELAY_MS);
   const stops = [
     () => clearTimeout(start),
     diary.db.onChange((topics) => {
-      if (topics.some((topic) => TOPICS.includes(topic))) waitingSinceMs ??= diary.clock.nowMs();
+      if (needsReplan(topics)) neededSinceMs ??= diary.clock.nowMs();
     }),
-    afterChanges(diary, TOPICS, follow),
-    useDevice.subscribe(follow),
+    afterChanges(diary, TOPICS, () => neededSinceMs !== null && void replan(diary)),
+    useDevice.subscribe(() => void replan(diary)),
+    // A clock that was set back leaves alarms waiting for the old time.
+    useNow.subscribe(({ atMs }, previous) => {
+      const replannedMs = useDelivery.getState().situation?.nowMs ?? 0;
+      if (atMs < Math.max(previous.atMs, replannedMs - MINUTE_MS)) rearm();
+    }),
     onReturnToApp(rearm),
     // Timers stop with the app, so a dose saved on the way out cannot wait for `afterChanges`.
     onLeavingApp(rearm),

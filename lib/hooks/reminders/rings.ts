@@ -1,57 +1,80 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { snoozeRing } from '../../actions/reminders/followUps';
 import { claimResponse } from '../../actions/reminders/onlyOnce';
 import type { Ring } from '../../domain/reminders/reminder';
+import { answerOf, isSettled } from '../../domain/reminders/rings';
+import { describeSnooze } from '../../domain/reminders/wording';
 import type { RingResponse } from '../../platform/reminders/contract';
 import { scheduler } from '../../platform/reminders/scheduler';
+import { readSituation } from '../../storage/reminders';
 import { attempt } from '../core/attempt';
-import { useDiary, useFormat } from '../core/contexts';
-import { useOpenEditor } from '../editor/openEditor';
+import { useDiary, useWording } from '../core/contexts';
 import { showNotice } from '../core/notices';
-import { hideRing, showRing } from './delivery';
+import { useIsEditorOpen, useOpenEditor } from '../editor/openEditor';
+import { hideRing, showRing, useDelivery } from './delivery';
 import { replan } from './replanning';
 
-function close(ring: Ring): void {
-  hideRing(ring);
-  // If it stays in the tray, it goes when what it asks for is logged.
-  scheduler.dismiss(ring.requestId).catch(() => {});
+function close(rings: Ring[]): void {
+  for (const ring of rings) {
+    hideRing(ring);
+    // If this fails, it leaves the tray when what it asks for is logged.
+    scheduler.dismiss(ring.requestId).catch(() => {});
+  }
 }
 
-type RingActions = Record<RingResponse['action'] | 'close', (ring: Ring) => void>;
+type RingActions = Record<RingResponse['action'] | 'close', (rings: Ring[]) => void>;
 
 /** The same for the app's banner as for the system's notification. */
 export function useRingActions(): RingActions {
-  const { t } = useTranslation();
   const diary = useDiary();
-  const format = useFormat();
+  const { db, clock } = diary;
+  const wording = useWording();
   const openEditor = useOpenEditor();
 
-  async function snooze(ring: Ring): Promise<void> {
-    const { until, logged } = await snoozeRing(diary, ring);
-    close(ring);
-    const text = logged
-      ? t('reminders.alreadyLogged', { time: format.time(logged) })
-      : t('reminders.snoozedUntil', { time: format.time(until) });
-    showNotice({ text });
+  async function snooze(rings: Ring[]): Promise<void> {
+    const results = await Promise.all(rings.map((ring) => snoozeRing(diary, ring)));
+    close(rings);
+    const { until, logged } = results.find((result) => result.until) ?? results[0]!;
+    showNotice({ text: describeSnooze(until, logged, wording) });
   }
 
-  return {
-    close,
-    snooze: (ring) => void attempt(snooze(ring)),
-    open(ring) {
-      const { kind, context } = ring.prompt;
-      close(ring);
-      openEditor({ ...(context && { context }), ...(kind === 'basal' && { startAt: 'insulin' }) });
-    },
-  };
+  async function open(rings: Ring[]): Promise<void> {
+    close(rings);
+    const [nowMs, timeZone] = [clock.nowMs(), clock.timeZone()];
+    // The editor opens even if the diary cannot be read.
+    const situation = await db
+      .read((sql) => readSituation(sql, clock))
+      .catch(() => ({ reminders: [], followUps: [], medications: [], entries: [], nowMs, timeZone }));
+    if (rings.length > 1) useDelivery.setState({ answering: rings });
+    openEditor(answerOf(rings, situation));
+  }
+
+  return { close, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
+}
+
+/** An entry for a check and a dose may be saved with only one of them, and the other must not be forgotten. */
+function useUnansweredRings(): void {
+  const diary = useDiary();
+  const isEditorOpen = useIsEditorOpen();
+  useEffect(() => {
+    const { answering } = useDelivery.getState();
+    if (isEditorOpen || answering.length === 0) return;
+    useDelivery.setState({ answering: [] });
+    void replan(diary).then(() => {
+      const { situation } = useDelivery.getState();
+      answering.filter((ring) => !situation || !isSettled(ring, situation)).forEach(showRing);
+    });
+  }, [diary, isEditorOpen]);
 }
 
 /** Hears rings and taps, from a cold start too. */
 export function useRingListener(): void {
   const diary = useDiary();
   const actions = useRingActions();
-  const act = useEffectEvent(({ ring, action }: RingResponse) => actions[action](ring));
+  const act = useEffectEvent(({ ring, action }: RingResponse) =>
+    actions[ring.prompt.kind === 'test' ? 'close' : action]([ring]),
+  );
+  useUnansweredRings();
   useEffect(
     () =>
       scheduler.listen({

@@ -1,7 +1,8 @@
 import type { PlannedRequest } from '../../domain/reminders/plan';
 import type { Ring } from '../../domain/reminders/reminder';
 
-export type Permission = 'granted' | 'unasked' | 'denied';
+/** With `askable`, reminders cannot ring yet, but the system would still show its prompt. */
+export type Permission = 'granted' | 'askable' | 'denied';
 
 export interface NotificationRequest extends PlannedRequest {
   title: string;
@@ -37,6 +38,8 @@ export interface Scheduler {
   /** Null where there is no such page. */
   openExactAlarmSettings: (() => Promise<void>) | null;
   openSettings(): Promise<void>;
+  /** What can silence a reminder that is allowed, and the page on which to let it through. Null in a browser. */
+  silencing: { by: 'focus' | 'doNotDisturb'; openSettings(): Promise<void> } | null;
   /** Must come before `askPermission` and `add`. */
   prepare(labels: SchedulerLabels): Promise<void>;
   permission(): Promise<Permission>;

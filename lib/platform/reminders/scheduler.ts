@@ -1,29 +1,41 @@
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Vibration } from 'react-native';
 import type { Prompt, Ring } from '../../domain/reminders/reminder';
 import type { Trigger } from '../../domain/reminders/triggers';
 import type { Permission, Scheduler } from './contract';
 
 const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes: Types } = Notifications;
 
-const CHANNEL = 'reminders';
+/** A channel's sound and vibration are fixed once it exists, so changing them takes a new id. */
+const CHANNEL = 'reminders-2';
+const FIRST_CHANNEL = 'reminders';
 const CATEGORY = 'reminder';
 const SNOOZE = 'snooze';
 const ANDROID_12 = 31;
 
 const isAndroid = Platform.OS === 'android';
 
+let listenerCount = 0;
+
+/** A test is left to the system, because the app's banner would show even where the system holds it back. */
+function isForBanner(notification: Notifications.Notification): boolean {
+  return listenerCount > 0 && ringsOf(notification).some(({ prompt }) => prompt.kind !== 'test');
+}
+
 // With no handler, a notification that falls due while the app is open is thrown away.
-// The app shows a banner of its own, and the copy in the tray waits for a user who looks away.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification(notification) {
+    const hasOwnBanner = isForBanner(notification);
+    return {
+      shouldShowBanner: !hasOwnBanner,
+      // Android cannot list a notification with sound without also raising it over the app.
+      shouldShowList: !hasOwnBanner || !isAndroid,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    };
+  },
 });
 
 function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
@@ -46,16 +58,28 @@ function ringsOf({ request, date }: Notifications.Notification): Ring[] {
   return prompt ? [{ requestId: request.identifier, prompt, atMs }] : [];
 }
 
-async function permissionOf({ status }: Notifications.NotificationPermissionsStatus): Promise<Permission> {
-  if (status === PermissionStatus.UNDETERMINED) return 'unasked';
+async function permissionOf(answer: Notifications.NotificationPermissionsStatus): Promise<Permission> {
+  // Android 13 answers "denied" before its first prompt too.
+  if (!answer.granted && answer.canAskAgain) return 'askable';
   // Android lets the user switch off the channel alone.
   const channel = isAndroid ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
-  const isAllowed = status === PermissionStatus.GRANTED && channel?.importance !== AndroidImportance.NONE;
+  const isAllowed =
+    answer.status === PermissionStatus.GRANTED && channel?.importance !== AndroidImportance.NONE;
   return isAllowed ? 'granted' : 'denied';
 }
 
+const androidPackage = (): string | undefined => Constants.expoConfig?.android?.package;
+
+async function openChannelSettings(): Promise<void> {
+  const extra = {
+    'android.provider.extra.APP_PACKAGE': androidPackage(),
+    'android.provider.extra.CHANNEL_ID': CHANNEL,
+  };
+  await startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, { extra });
+}
+
 async function openExactAlarmSettings(): Promise<void> {
-  const data = `package:${Constants.expoConfig?.android?.package}`;
+  const data = `package:${androidPackage()}`;
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
 }
 
@@ -64,13 +88,18 @@ export const scheduler: Scheduler = {
   needsRearming: isAndroid,
   openExactAlarmSettings: isAndroid && Number(Platform.Version) >= ANDROID_12 ? openExactAlarmSettings : null,
   openSettings: () => Linking.openSettings(),
+  silencing: isAndroid
+    ? { by: 'doNotDisturb', openSettings: openChannelSettings }
+    : { by: 'focus', openSettings: () => Linking.openSettings() },
 
   async prepare({ channel, snooze }) {
     if (isAndroid) {
       await Notifications.setNotificationChannelAsync(CHANNEL, {
         name: channel,
         importance: AndroidImportance.HIGH,
+        enableVibrate: true,
       });
+      await Notifications.deleteNotificationChannelAsync(FIRST_CHANNEL);
     }
     // An app that has been killed hears of an action only if the action opens it.
     await Notifications.setNotificationCategoryAsync(CATEGORY, [
@@ -93,7 +122,15 @@ export const scheduler: Scheduler = {
   async add({ id, title, body, prompt, fingerprint, trigger }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, categoryIdentifier: CATEGORY, data: { prompt, fingerprint } },
+      content: {
+        title,
+        body,
+        sound: true,
+        // Without this, iOS's Sleep and Do Not Disturb hold it back.
+        interruptionLevel: 'timeSensitive',
+        ...(prompt.kind !== 'test' && { categoryIdentifier: CATEGORY }),
+        data: { prompt, fingerprint },
+      },
       trigger: nativeTrigger(trigger),
     });
   },
@@ -108,13 +145,20 @@ export const scheduler: Scheduler = {
       for (const ring of ringsOf(notification)) onResponse({ ring, action });
     }
     const subscriptions = [
-      Notifications.addNotificationReceivedListener((notification) =>
-        ringsOf(notification).forEach((ring) => onRing(ring)),
-      ),
+      Notifications.addNotificationReceivedListener((notification) => {
+        if (!isForBanner(notification)) return;
+        // Android vibrates only for a notification that it shows itself.
+        if (isAndroid) Vibration.vibrate();
+        for (const ring of ringsOf(notification)) onRing(ring);
+      }),
       Notifications.addNotificationResponseReceivedListener(respond),
     ];
+    listenerCount++;
     const atLaunch = Notifications.getLastNotificationResponse();
     if (atLaunch) respond(atLaunch);
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    return () => {
+      listenerCount--;
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
   },
 };

@@ -6,21 +6,29 @@ import type { NotificationRequest, Scheduler, SchedulerListeners } from './contr
 const LONGEST_WAIT_MS = 10_000;
 
 const waiting = new Map<string, { request: NotificationRequest; dueMs: number }>();
-const audience = new Set<SchedulerListeners>();
+const listeners = new Set<SchedulerListeners>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-function wait(request: NotificationRequest): void {
-  const dueMs = ringAfter(request.trigger, Date.now(), readDevice().timeZone);
+function wait(request: NotificationRequest, nowMs: number, timeZone: string): void {
+  const dueMs = ringAfter(request.trigger, nowMs, timeZone);
   if (dueMs < Infinity) waiting.set(request.id, { request, dueMs });
   else waiting.delete(request.id);
 }
 
 function ringWhatIsDue(): void {
+  if (waiting.size === 0) return;
+  const [nowMs, { timeZone }] = [Date.now(), readDevice()];
   for (const { request, dueMs } of [...waiting.values()]) {
-    if (dueMs > Date.now()) continue;
-    wait(request);
-    for (const { onRing } of audience) onRing({ requestId: request.id, prompt: request.prompt, atMs: dueMs });
+    // Worked out again each time, because the clock may have been set back.
+    wait(request, nowMs, timeZone);
+    if (dueMs > nowMs) continue;
+    for (const { onRing } of listeners)
+      onRing({ requestId: request.id, prompt: request.prompt, atMs: dueMs });
   }
+  startTimer();
+}
+
+function startTimer(): void {
   clearTimeout(timer);
   const waits = [...waiting.values()].map(({ dueMs }) => dueMs - Date.now());
   if (waits.length > 0) timer = setTimeout(ringWhatIsDue, Math.min(LONGEST_WAIT_MS, ...waits));
@@ -32,6 +40,7 @@ export const scheduler: Scheduler = {
   needsRearming: false,
   openExactAlarmSettings: null,
   openSettings: async () => {},
+  silencing: null,
   prepare: async () => {},
   permission: async () => 'granted',
   askPermission: async () => 'granted',
@@ -40,14 +49,14 @@ export const scheduler: Scheduler = {
     return [...waiting.values()].map(({ request }) => request);
   },
   async add(request) {
-    wait(request);
-    ringWhatIsDue();
+    wait(request, Date.now(), readDevice().timeZone);
+    startTimer();
   },
   cancel: async (id) => void waiting.delete(id),
   shown: async () => [],
   dismiss: async () => {},
-  listen(listeners) {
-    audience.add(listeners);
-    return () => audience.delete(listeners);
+  listen(added) {
+    listeners.add(added);
+    return () => listeners.delete(added);
   },
 };

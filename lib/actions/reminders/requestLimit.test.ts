@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { BASAL } from '@/tests/support/diary';
 import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
 import { saveReminder } from './edit';
 import { snoozeRing, startRecheck } from './followUps';
@@ -13,9 +14,9 @@ const datedFor = ({ scheduler }, { id }) =>
 test('a reminder that would not fit is refused, new or switched on, and the others are untouched', async () => {
   const phone = await phoneWith(morningChecks(8));
   const ninth = checkAt('18:00', SIX_DAYS);
-  expect(await phone.act(saveReminder, ninth)).toBe('noRoom');
+  expect(await phone.act(saveReminder, ninth)).toBe('tooMany');
   expect(await phone.act(saveReminder, { ...ninth, enabled: false })).toBeNull();
-  expect(await phone.act(saveReminder, ninth)).toBe('noRoom');
+  expect(await phone.act(saveReminder, ninth)).toBe('tooMany');
   expect(phone.scheduler.requests()).toHaveLength(48);
   expect(await phone.act(saveReminder, checkAt('18:00'))).toBeNull();
 });
@@ -25,7 +26,7 @@ test('a reminder needs a day', async () => {
   expect(await phone.act(saveReminder, checkAt('18:00', { weekdays: [] }))).toBe('noDays');
 });
 
-test('basal gets the room first, and the check that is left without any rings', async () => {
+test('basal reminders are skipped first, and a check with no requests left for that rings', async () => {
   const [check, basal] = [checkAt('21:50'), basalAt('22:00')];
   const phone = await phoneWith([...morningChecks(6), check, basal]);
   await phone.log('21:40', { glucoseMgdl: 120, ...BASAL_DOSE });
@@ -34,11 +35,12 @@ test('basal gets the room first, and the check that is left without any rings', 
   expect(phone.waitUntil('23:59')).toEqual(['01-06 21:50']);
 });
 
-test('bridges shrink to share the room, but never under 4 weeks', async () => {
-  const twins = ['one', 'two', 'three'].map((id) => basalAt('22:00', { id }));
-  const phone = await phoneWith([...morningChecks(6), ...twins]);
-  await phone.log('21:40', BASAL_DOSE);
-  expect(twins.map((twin) => datedFor(phone, twin)).sort()).toEqual([0, 5, 6]);
+test('skipped reminders share the dated requests, but never get under 4 weeks', async () => {
+  const insulins = ['one', 'two', 'three'].map((id) => ({ ...BASAL, id, name: id }));
+  const basals = insulins.map(({ id }) => basalAt('22:00', { id, medicationId: id }));
+  const phone = await phoneWith([...morningChecks(6), ...basals], { medications: insulins });
+  for (const { id } of insulins) await phone.log('21:40', { ...BASAL_DOSE, medicationId: id });
+  expect(basals.map((basal) => datedFor(phone, basal)).sort()).toEqual([0, 5, 6]);
   expect(phone.scheduler.mostPending).toBe(60);
   expect(phone.waitUntil('23:59')).toEqual(['01-06 22:00']);
 });
