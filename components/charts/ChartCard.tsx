@@ -11,7 +11,7 @@ import { TouchChart } from './TouchChart';
 interface Props {
   chart: Chart | null;
   testID: string;
-  onOpen(destination: Destination): void;
+  onOpen?(destination: Destination): void;
   children?: ReactNode;
 }
 

@@ -15,7 +15,7 @@ const MAX_SHARE = 20;
 
 interface Props {
   chart: Chart;
-  onOpen(destination: Destination): void;
+  onOpen?(destination: Destination): void;
 }
 
 /** Each column's share of the width, by its longest text. */
@@ -63,7 +63,7 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
         </View>
       )}
       {rows.map(({ stop, cells }, index) => {
-        const { opens } = stop;
+        const opens = onOpen && stop.opens;
         const Row = opens ? Pressable : View;
         const text = stopText(chart, stop);
         return (
@@ -72,7 +72,7 @@ export function ChartTable({ chart, onOpen }: Props): ReactElement {
             accessible
             role={opens ? 'button' : 'group'}
             aria-label={text}
-            {...(opens && { onPress: () => onOpen(opens) })}
+            {...(opens && { onPress: () => onOpen?.(opens) })}
             className={`flex-row items-center gap-0.5 border-t border-divider py-1 ${opens ? 'min-h-tap active:bg-well' : ''}`}
           >
             {hasColumns ? (

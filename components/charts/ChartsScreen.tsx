@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { PeriodSpan } from '@/lib/domain/charts/period';
 import { isEmpty, type Review, withSource } from '@/lib/domain/charts/review';
 import { PERIOD_LENGTHS } from '@/lib/domain/settings';
 import { useChooseLength, useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
@@ -19,7 +20,7 @@ import { Pane } from './Pane';
 import { PeriodBar } from './PeriodBar';
 import { PeriodCards, type Side } from './PeriodCards';
 
-function PeriodControls(): ReactElement {
+function PeriodControls({ shown }: { shown: PeriodSpan | undefined }): ReactElement {
   const { t } = useTranslation();
   const { length, since } = usePeriod();
   const options = PERIOD_LENGTHS.map((value) => ({
@@ -34,7 +35,7 @@ function PeriodControls(): ReactElement {
         value={PERIOD_LENGTHS.find((fixed) => fixed === length && since === undefined) ?? null}
         onChange={useChooseLength()}
       />
-      <PeriodBar />
+      <PeriodBar shown={shown} />
     </View>
   );
 }
@@ -72,7 +73,7 @@ export function ChartsScreen(): ReactElement {
       />
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
-          <Pane head={<PeriodControls />}>
+          <Pane head={<PeriodControls shown={query.data?.span} />}>
             {(width) => (
               <Loaded query={query}>{(review) => cards(review, width, isWide ? 'figures' : 'both')}</Loaded>
             )}

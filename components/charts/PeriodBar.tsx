@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { stepped } from '@/lib/domain/charts/period';
+import { type PeriodSpan, stepped } from '@/lib/domain/charts/period';
 import { periodName } from '@/lib/domain/charts/wording';
 import { setPeriod, usePeriod, usePeriodSpan } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
@@ -11,13 +11,19 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PeriodSheet } from './PeriodSheet';
 
+interface Props {
+  /** The span of the figures on screen, so that they never stand under the next period's name. */
+  shown?: PeriodSpan;
+}
+
 /** Steps through the shared period, and names it on a button that opens the picker. */
-export function PeriodBar(): ReactElement {
+export function PeriodBar({ shown }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const today = useToday();
   const period = usePeriod();
-  const name = periodName(wording, usePeriodSpan());
+  const span = usePeriodSpan();
+  const name = periodName(wording, shown ?? span);
   const [isPicking, setIsPicking] = useState(false);
   const isCurrent = period.lastDay === null;
   return (

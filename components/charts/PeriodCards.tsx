@@ -9,7 +9,7 @@ import { trendChart } from '@/lib/domain/charts/trend';
 import { typicalDayChart } from '@/lib/domain/charts/typicalDay';
 import { showDays, showTimeline } from '@/lib/hooks/review/navigation';
 import { PrintReport } from '../report/PrintReport';
-import { Timeline } from './PeriodCharts';
+import { Timeline } from '../review/Timeline';
 import { useCanvas } from './canvas';
 import { ChartCard } from './ChartCard';
 import { ContextAverages } from './ContextAverages';
@@ -38,7 +38,7 @@ export function PeriodCards({ review, width, side }: Props): ReactElement {
   const figures = hasFigures ? keyFigures(review, canvas) : null;
   return (
     <>
-      {hasCharts && !isSeveralDays(review.span) && <Timeline review={review} width={width} onOpen={open} />}
+      {hasCharts && !isSeveralDays(review.span) && <Timeline span={review.span} width={width} />}
       {hasFigures && (
         <View testID="statistics" className="gap-2">
           <Statistics review={review} figures={figures} canvas={canvas} />

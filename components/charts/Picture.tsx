@@ -4,6 +4,8 @@ import { type Drawing, type Ink, paintOf } from '@/lib/domain/charts/drawing';
 import { FONTS } from '@/lib/platform/fonts';
 import { type Palette, usePalette } from '../ui/palette';
 
+const NO_SHRINK = { flexShrink: 0 };
+
 function inksOf(palette: Palette): Record<Ink, string> {
   const { mark, tint, carbs, rapid, basal, divider, edge, accentDeep, ink } = palette;
   return {
@@ -25,7 +27,7 @@ export function Picture({ drawing }: { drawing: Drawing }): ReactElement {
   const palette = usePalette();
   const inks = inksOf(palette);
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg aria-hidden width={width} height={height} style={NO_SHRINK}>
       {shapes.map(
         (shape, index) =>
           shape.path !== '' && <Path key={index} d={shape.path} {...paintOf(shape, inks[shape.ink])} />,

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { type Chart, type Destination, type KeyItem, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
+import { type Chart, type Destination, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
 import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
 import { Text } from '../ui/Text';
 import { Picture } from './Picture';
@@ -12,24 +12,7 @@ const SLOP = 8;
 
 interface Props {
   chart: Chart;
-  onOpen(destination: Destination): void;
-}
-
-function Key({ items }: { items: KeyItem[] }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
-      {items.map(({ text, shape }) => (
-        <View key={text} className="max-w-full flex-row items-center gap-0.5">
-          <View>
-            <Picture drawing={swatchOf(shape)} />
-          </View>
-          <Text size="small" tone="muted" className="shrink">
-            {text}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
+  onOpen?(destination: Destination): void;
 }
 
 /** A sideways drag reads the chart, a tap opens what it lands on, and an upright drag still scrolls. */
@@ -42,7 +25,7 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
 
   function tap(finger: Point): void {
     const destination = stopTapped(stops, finger)?.opens;
-    if (destination) onOpen(destination);
+    if (destination && onOpen) onOpen(destination);
     else read(finger);
   }
 
@@ -58,12 +41,19 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
 
   return (
     <View className="gap-1">
-      <View className="z-10">
-        <Key items={chart.key} />
+      <View className="z-10 flex-row flex-wrap gap-x-2 gap-y-0.5">
+        {chart.key.map(({ text, shape }) => (
+          <View key={text} className="max-w-full flex-row items-center gap-0.5">
+            <Picture drawing={swatchOf(shape)} />
+            <Text size="small" tone="muted" className="shrink">
+              {text}
+            </Text>
+          </View>
+        ))}
         {stop && (
           <Readout
             text={stopText(chart, stop)}
-            onOpen={stop.opens && (() => onOpen(stop.opens!))}
+            onOpen={onOpen && stop.opens && (() => onOpen(stop.opens!))}
             onClose={() => setHeld(undefined)}
           />
         )}

@@ -20,7 +20,7 @@ export function amountName({ t }: Wording, amount: Amount): string {
   return t(amount === 'carbs' ? 'common.carbs' : `common.kind.${amount}`);
 }
 
-function amountText({ format }: Wording, amount: Amount, value: number): string {
+export function amountText({ format }: Wording, amount: Amount, value: number): string {
   return amount === 'carbs' ? format.carbsWithUnit(value) : format.dose(value);
 }
 

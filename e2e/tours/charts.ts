@@ -1,0 +1,47 @@
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { everyMinutes, hoursAgo } from '@/tests/support/charts';
+import { addEntries, valuesAt } from '@/tests/support/diary';
+import { fillDiary } from '@/tests/support/generatedDiary';
+import { button, openApp, radio } from '../support/app';
+import { expect } from '../support/test';
+
+/** Months with a meter, three days with a sensor as well, and a tagged diary note. */
+async function fill(diary) {
+  await fillDiary(diary, { count: 500 });
+  const curve = Array.from({ length: 288 }, (_, index) => Math.round(240 + 190 * Math.sin(index / 9)));
+  await addEntries(diary, everyMinutes(15, '2027-01-03T00:00:00+01:00', curve), 'csv');
+  await putDiaryNote(diary.sql, 'note', { ...valuesAt(hoursAgo(200)), note: 'Changed #basal' }, 1);
+}
+
+export async function tour(page, t, settings, look) {
+  const at = async (name, sign) => {
+    await sign.waitFor();
+    await look(name);
+  };
+  const dialog = page.getByRole('dialog');
+
+  await openApp(page, { path: '/charts', settings });
+  await at('empty charts', button(page, t('charts.empty.log')));
+
+  await openApp(page, { path: '/charts', fill, settings: { ...settings, chartPeriod: 30 } });
+  await at('charts', page.getByTestId('typical-day'));
+  await radio(page, t('charts.sources.sensor')).click();
+  await look('charts for the sensor');
+
+  await page.getByRole('button', { name: new RegExp(`^${t('charts.figure.inRange.label')},`) }).click();
+  await at('explanation', dialog);
+  await button(dialog, t('common.close')).click();
+  await expect(dialog).toHaveCount(0);
+
+  await page.getByTestId('period-name').click();
+  await at('period picker', dialog);
+  await button(dialog, t('charts.period.lastYear')).click();
+  await expect(dialog).toHaveCount(0);
+  const asTable = button(page, t('charts.asTable', { title: t('charts.trend.week.title') }));
+  await at('a year by week', asTable);
+  await asTable.click();
+  await look('chart table');
+
+  await radio(page, t('charts.period.hours')).click();
+  await at('24 hours', page.getByTestId('timeline'));
+}
