@@ -20,20 +20,17 @@ export default function ImportRoute(): ReactElement {
   const isDone = useCsvStatus(({ phase }) => phase === 'done');
   const step = useImportScreen((screen) => (isBusy ? null : screen.step));
 
-  // Each step starts at its top.
+  if (step?.name === 'columns') return <ColumnStep opened={step.opened} />;
+  if (step?.name === 'preview') return <PreviewStep read={step.read} preview={step.preview} />;
   return (
-    <Screen key={step?.name} title={t(step ? `csv.${step.name}.title` : 'csv.import')} onBack={goBack}>
-      {step?.name === 'columns' && <ColumnStep opened={step.opened} />}
-      {step?.name === 'preview' && <PreviewStep read={step.read} preview={step.preview} />}
-      {!step && (
-        <Card>
-          <CsvOutcome />
-          {!isBusy && !isDone && <Text>{t('csv.importHelp')}</Text>}
-          {!isBusy && !isDone && <ImportCsvButton />}
-          {isDone && <Button label={t('csv.done')} onPress={goBack} />}
-          {isDone && <UndoImport />}
-        </Card>
-      )}
+    <Screen title={t('csv.import')} onBack={goBack}>
+      <Card>
+        <CsvOutcome />
+        {!isBusy && !isDone && <Text>{t('csv.importHelp')}</Text>}
+        {!isBusy && !isDone && <ImportCsvButton />}
+        {isDone && <Button label={t('csv.done')} onPress={goBack} />}
+        {isDone && <UndoImport />}
+      </Card>
     </Screen>
   );
 }

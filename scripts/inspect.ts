@@ -65,6 +65,7 @@ async function inspect(): Promise<void> {
     newId: randomUUID,
   };
   const report = await importUnasked(diary, bytesAsFile(bytes), answers);
+  if (report.columns) console.error(`Columns read as ${report.columns.join()}`);
   for (const line of describeImport(t, { count: String }, report).details) console.error(line);
   if (!values.export) return console.log(JSON.stringify(await diaryFigures(diary, report, period), null, 2));
   const output = { append: async (text: string) => void process.stdout.write(text), share: async () => {} };

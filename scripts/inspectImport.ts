@@ -1,5 +1,5 @@
 import { importCsv } from '../lib/actions/csv/importCsv';
-import { openFile, readFile } from '../lib/actions/csv/readFile';
+import { type Answers, openFile, readFile } from '../lib/actions/csv/readFile';
 import type { Diary } from '../lib/actions/diary';
 import type { DateOrder } from '../lib/domain/csv/dates';
 import { columnsOf, type LooseMeaning, proposeMeanings } from '../lib/domain/csv/meanings';
@@ -23,7 +23,7 @@ export async function importUnasked(
   diary: Diary,
   file: ByteSource,
   { columns, dateOrder, insulin }: GivenAnswers = {},
-): Promise<ImportReport> {
+): Promise<ImportReport & Pick<Answers, 'columns'>> {
   const opened = await openFile(diary, file);
   const { table, profile, answers } = opened;
   if (columns)
@@ -34,5 +34,5 @@ export async function importUnasked(
   for (const key of read.contents.insulins.keys()) {
     if (insulin) read.answers.insulins[key] ??= { name: NEW_INSULIN_NAMES[insulin], kind: insulin };
   }
-  return importCsv(diary, read);
+  return { ...(await importCsv(diary, read)), ...(!table.layout && { columns: answers.columns }) };
 }

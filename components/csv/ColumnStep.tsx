@@ -13,6 +13,7 @@ import { Problem } from '../ui/Problem';
 import { Divider } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { StepPage } from './StepPage';
 
 const VALUES_SHOWN = 3;
 const LONGEST_VALUE = 40;
@@ -36,8 +37,19 @@ export function ColumnStep({ opened }: { opened: OpenedFile }): ReactElement {
   }));
   const open = openPlace === null ? undefined : columns[openPlace];
 
-  return (
+  const footer = (
     <>
+      {lack && <Problem text={t(`csv.columns.${lack}`)} />}
+      <Button
+        label={t('csv.columns.continue')}
+        disabled={lack !== null}
+        onPress={() => confirmColumns(opened)}
+      />
+    </>
+  );
+
+  return (
+    <StepPage title={t('csv.columns.title')} footer={footer}>
       <Text tone="muted" className="px-1">
         {t('csv.columns.help')}
       </Text>
@@ -76,12 +88,6 @@ export function ColumnStep({ opened }: { opened: OpenedFile }): ReactElement {
             </Fragment>
           ))}
       </Card>
-      {lack && <Problem text={t(`csv.columns.${lack}`)} />}
-      <Button
-        label={t('csv.columns.continue')}
-        disabled={lack !== null}
-        onPress={() => confirmColumns(opened)}
-      />
       {open && (
         <Sheet title={open.name} onClose={() => setOpenPlace(null)}>
           <Text size="small" tone="muted">
@@ -98,6 +104,6 @@ export function ColumnStep({ opened }: { opened: OpenedFile }): ReactElement {
           />
         </Sheet>
       )}
-    </>
+    </StepPage>
   );
 }

@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { Figures } from '../ui/Figures';
 import { Text } from '../ui/Text';
 import { DateOrderQuestion, InsulinQuestions } from './PreviewQuestions';
+import { StepPage } from './StepPage';
 
 const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
 
@@ -60,7 +61,14 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
   const { contents, answers, table } = read;
   const { report, span, counts, samples, medications } = preview;
   const asksDateOrder = dateOrderOf(contents.dates) === null;
-  if (asksDateOrder && !answers.dateOrder) return <DateOrderQuestion read={read} />;
+  const title = t('csv.preview.title');
+  if (asksDateOrder && !answers.dateOrder) {
+    return (
+      <StepPage title={title}>
+        <DateOrderQuestion read={read} />
+      </StepPage>
+    );
+  }
 
   const isAnswered = [...contents.insulins.keys()].every((key) => key in answers.insulins);
   const figures = COUNTS.map((kind) => {
@@ -68,8 +76,21 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
     return { label, value, spoken: `${label}: ${value}` };
   });
 
-  return (
+  const footer = span && (
     <>
+      {!isAnswered && (
+        <Text size="small" bold className="px-1">
+          {t('csv.preview.answerFirst')}
+        </Text>
+      )}
+      {span && (
+        <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
+      )}
+    </>
+  );
+
+  return (
+    <StepPage title={title} footer={footer}>
       {asksDateOrder && <DateOrderQuestion read={read} />}
       <Card testID="import-preview" title={t(`csv.sources.${contents.layout.source}`)}>
         <View>
@@ -94,14 +115,6 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
       )}
       <Lines title={t('csv.preview.held')} lines={describeHeld(t, format, report)} />
       <Lines title={t('csv.preview.leftOut')} lines={describeLeftovers(t, format, report)} />
-      {!isAnswered && (
-        <Text size="small" bold className="px-1">
-          {t('csv.preview.answerFirst')}
-        </Text>
-      )}
-      {span && (
-        <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
-      )}
-    </>
+    </StepPage>
   );
 }

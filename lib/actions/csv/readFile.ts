@@ -61,7 +61,7 @@ export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedF
     const proposed = proposeMeanings(columnsOf(table.header, table.rows), glucoseUnit);
     answers.columns = proposed.map((meaning, place) => remembered?.columns?.[place] ?? meaning);
     const lack = lackOf(answers.columns);
-    if (lack === 'noDate' || lack === 'noTime') throw new CsvRefusal(lack === 'noDate' ? 'notDiary' : lack);
+    if (lack === 'noDate' || lack === 'noTime') throw new CsvRefusal(lack);
   }
   return { file, table, profile, answers, isRemembered: remembered !== undefined };
 }
@@ -95,7 +95,7 @@ export async function readFile(
 ): Promise<ReadFile> {
   const { file, table, profile, answers } = opened;
   const lack = table.layout ? null : lackOf(answers.columns!);
-  if (lack) throw new CsvRefusal(lack === 'noDate' ? 'notDiary' : lack);
+  if (lack) throw new CsvRefusal(lack);
   const layout = table.layout ?? anyTable(table.header, table.rows, answers.columns!, profile);
   const contents = await readContents(
     file,

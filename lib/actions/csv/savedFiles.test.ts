@@ -77,6 +77,7 @@ describe('nothing is imported, and the message names the cause, for', () => {
     ['an old workbook', Buffer.from('d0cf11e0a1b1', 'hex'), /workbook/],
     ['a PDF', '%PDF-1.7', /PDF.*as CSV/],
     ['a price list', 'name,price\ntea,3\n', /not look like a diary/],
+    ['dates as serial numbers', 'Date,Sugar\n45321.35,5.5\n', /no rows with a date/],
     ['a table of days', 'Date,Breakfast sugar\n2024-01-31,5.5\n', /no time of day/],
     ['dates padded with midnight', 'Date,Sugar\n2024-01-31 00:00:00,5.5\n', /no time of day/],
     ['a column given twice', CLEAN.replace('note', 'Carbs g'), /two columns named carbs_g/],

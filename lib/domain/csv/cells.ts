@@ -78,7 +78,7 @@ export function contextIn(cell: string | undefined): Context | null | undefined 
 }
 
 const KIND_WORDS: Record<InsulinKind, RegExp> = {
-  rapid: / (?:rapid|fast ?acting|fast $|short|quick|bolus|schnell|коротк|ультра|быстр|болюс)/,
+  rapid: / (?:rapid|fast(?:acting)? |short|quick|bolus|schnell|коротк|ультра|быстр|болюс)/,
   basal: / (?:basal|long|slow|background|lang|prolongad|баз[аи]|продлен|длин|длител)/,
 };
 

@@ -144,6 +144,7 @@ class FileReader {
     const day = time ? time.date[contents.dateOrder] : null;
     const values = layout.valuesOf(cells);
     if (values.length === 0) return;
+    if (values === 'otherTable') return values;
     if (!time || day === null) return 'badTime';
     if (typeof values === 'string') return values;
 

@@ -33,7 +33,7 @@ export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
 const NAMES: [RegExp, LooseMeaning | null][] = [
   // Settings, sums and other measures that borrow the diary's words.
   [
-    / (?:target|goal|ratio|factor|sensitivity|rate|average|avg|mean|total|max|min|delta|trend|change|estimated?|suggested|recommended|calculated|programmed|selected|active|board|iob|cob|temp|temporary|duration|percent\S*|numeric|servings|ketones?|cholesterol|(?:hb )?\S*a1c|pressure|weight|zone|timezone|birth|id|u h|raw|цел[еь]\S*|коэф\S*|средн\S*|всего|итого|кетон\S*|давление|вес) /,
+    / (?:target|goal|ratio|factor|sensitivity|rate|average|avg|mean|total|max|min|delta|trend|change|estimated?|suggested|recommended|calculated|programmed|selected|active|board|iob|cob|temp|temporary|duration|percent\S*|numeric|servings|number|reason|source|status|preset|original|bolus type|bg input|ketones?|cholesterol|(?:hb )?\S*a1c|pressure|weight|zone|timezone|birth|id|u h|raw|цел[еь]\S*|коэф\S*|средн\S*|всего|итого|кетон\S*|давление|вес) /,
     null,
   ],
   [/ (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/, 'note'],
@@ -78,6 +78,13 @@ export const isDateOrTime = (cell: string): boolean =>
   cell.length < 64 &&
   (isDate(cell) || (cell.includes(':') && /^\s*\d/.test(cell) && timeIn(cell) !== undefined));
 
+/** Names a time and something else that a diary holds, and has no time of its own. */
+export function isHeader(cells: string[]): boolean {
+  if (cells.some((cell) => /^\s*\d/.test(cell))) return false;
+  const meanings = cells.map(meaningOfName).filter(Boolean);
+  return meanings.length > 1 && meanings.includes('when');
+}
+
 const mostly = (values: string[], test: (cell: string) => boolean): boolean =>
   values.filter(test).length * 2 > values.length;
 
@@ -117,7 +124,7 @@ function looseMeaningOf({ name, values }: Column, next: Column | undefined): Loo
     const time = /birth|рожд/i.test(name) ? null : timeMeaningOf(values, named === 'when');
     if (time) return time;
   }
-  if (named === 'when' || named === null || named === 'note') {
+  if (named === 'when' || named === null) {
     if (mostly(values, (cell) => !isNumber(cell) && !!contextIn(cell) && cell.length < 20)) return 'context';
   }
   if (named === 'when') return 'none';
@@ -148,6 +155,9 @@ export function proposeMeanings(
 
   return meanings.map((meaning, place): Meaning => {
     const { name, values } = columns[place]!;
+    // Scans beside a sensor's own record would skew the figures.
+    if (!loose && meaning === 'glucose' && /scan/i.test(name) && units.filter(Boolean).length > 1)
+      return 'none';
     if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
     if (meaning === 'carbs') return 'grams';
     if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';

@@ -5,6 +5,7 @@ export type RefusalCause =
   | 'pdf'
   | 'notUtf8'
   | 'notDiary'
+  | 'noDate'
   | 'noTime'
   | 'noValues'
   | 'repeatedColumn'

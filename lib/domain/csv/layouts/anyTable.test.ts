@@ -96,3 +96,11 @@ test('a table with no header loses no row', async () => {
     row('09:30', '110,,,,,,'),
   ]);
 });
+
+test('a second table’s doses are not read as the first one’s readings, and a repeated header is no fault', async () => {
+  const lines = ['Date,Time,Glucose', '2024-01-24,08:30,99', 'Date,Time,Glucose', '2024-01-24,09:30,110'];
+  expect(await importedRows([...lines, 'Date,Time,Insulin', '2024-01-24,22:00,24'].join('\n'))).toEqual({
+    rows: [row('08:30', '99,,,,,,'), row('09:30', '110,,,,,,')],
+    details: [expect.stringMatching(/^Row 6: The rows of another table/)],
+  });
+});

@@ -3,7 +3,7 @@ import type { GlucoseUnit } from '../../glucose';
 import { memoize } from '../../memoize';
 import { amountIn, contextIn, kindIn, numberIn, textIn, wordsOf } from '../cells';
 import { brandIn } from '../insulins';
-import type { Meaning } from '../meanings';
+import { isHeader, type Meaning } from '../meanings';
 import { clockText, dateText } from '../timestamp';
 import {
   type InsulinLabel,
@@ -14,7 +14,7 @@ import {
   type RowValues,
 } from './layout';
 
-const SENSOR_NAME = / (?:cgms?|sensor|sgv?|egv|historic|сенсор\S*) /;
+const SENSOR_NAME = / (?:cgms?|sensor|sgv?|egv|histori\S*|libre|dexcom|сенсор\S*) /;
 
 /** A table whose columns mean what the user has said. `rows` are its first few. */
 export function anyTable(header: string[], rows: string[][], meanings: Meaning[], profile: Profile): Layout {
@@ -32,6 +32,8 @@ export function anyTable(header: string[], rows: string[][], meanings: Meaning[]
   const undated = rows.filter((cells) => !textIn(cells[datePlace]) && textIn(cells[timePlace]));
   const carriesDates = undated.length * 4 > rows.length;
   let lastDate = '';
+  let hasBegun = false;
+  let isInOtherTable = false;
 
   const labelOf = memoize((text: string): InsulinLabel => {
     const name = text.split('\n')[0]!;
@@ -70,6 +72,14 @@ export function anyTable(header: string[], rows: string[][], meanings: Meaning[]
       return `${lastDate} ${clockText(cells[timePlace] ?? '')}`;
     },
     valuesOf(cells) {
+      // Some apps put several tables in one file, and the next one's columns mean something else.
+      if (/\d/.test(cells[timePlace] ?? '')) hasBegun = true;
+      else if (hasBegun && isHeader(cells)) {
+        isInOtherTable = read.some((place) => cells[place]?.trim() !== header[place]?.trim());
+        return [];
+      }
+      if (isInOtherTable) return 'otherTable';
+
       const labels = contexts.map((place) => textIn(cells[place]));
       const context = labels.map(contextIn).find(Boolean) ?? (sensors.length > 0 ? 'other' : null);
       const values = [

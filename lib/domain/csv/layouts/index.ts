@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { isDateOrTime, meaningOfName } from '../meanings';
+import { isDateOrTime, isHeader, meaningOfName } from '../meanings';
 import { CsvRefusal } from '../refusal';
 import { type Dialect, isBlank, type Opening } from '../table';
 import { clarity } from './clarity';
@@ -54,11 +54,14 @@ export function findTable(openings: Opening[], profile: Profile): Table {
   const likeness = ({ header }: Table): number =>
     header.filter(meaningOfName).length * MOST_COLUMNS + filled(header).length;
   const best = greatest(headed, likeness);
-  if (best) return best;
+  if (best) {
+    const next = best.rows.findIndex((cells, index) => index > 0 && isHeader(cells));
+    return next < 0 ? best : { ...best, rows: best.rows.slice(0, next) };
+  }
 
   const dated = tables.filter(({ header }) => isDated(header));
   const first = greatest(dated, ({ header, headerRow }) => header.length - headerRow / HEADER_WITHIN_ROWS);
-  if (!first) throw new CsvRefusal('notDiary');
+  if (!first) throw new CsvRefusal(tables.some(({ header }) => isHeader(header)) ? 'noDate' : 'notDiary');
   const { header, rows, headerRow } = first;
   return { ...first, headerRow: headerRow - 1, header: header.map(() => ''), rows: [header, ...rows] };
 }

@@ -11,6 +11,7 @@ export type SkipReason =
   | EntryProblem
   | 'cutShort'
   | 'extraCells'
+  | 'otherTable'
   | 'badTime'
   | 'badNumber'
   | 'glucoseInMmol'

@@ -1,0 +1,56 @@
+import { libreViewOf } from '@/tests/support/csv';
+import { addEntries, RAPID, valuesAt } from '@/tests/support/diary';
+import { button, openApp, radio } from '../support/app';
+
+const SHEET = [
+  'Date,Time,Blood sugar before breakfast (mmol/L),Insulin,Weight,Notes',
+  '01/02/2026,8:30,5.5,4,81,Porridge with blueberries and a long walk afterwards',
+  '01/02/2026,12:30,55,0.2,81,',
+].join('\n');
+const SENSOR = libreViewOf([
+  ['24-12-2026 08:00', 'historic', 120],
+  ['24-12-2026 08:05', 'scan', 124],
+  ['24-12-2026 08:10', 'rapid', 4],
+  ['24-12-2026 12:10', 'rapid', 6.5],
+  ['24-12-2026 12:10', 'carbs', 60],
+  ['24-12-2026 15:00', 'note', 'Fever'],
+  ['24-12-2026 22:00', 'basal', 14],
+]);
+const fill = (diary) =>
+  addEntries(diary, [valuesAt('2026-12-24T08:12:00+01:00', { insulinUnits: 4, medicationId: RAPID.id })]);
+
+export async function tour(page, t, settings, look) {
+  async function at(name, sign) {
+    await sign.waitFor();
+    await look(name);
+  }
+  async function pick(text) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      button(page, t('csv.import')).click(),
+    ]);
+    await chooser.setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  }
+
+  await openApp(page, { path: '/profile', settings, fill });
+  await pick(SHEET);
+  await at('import columns', button(page, t('csv.columns.continue')));
+  await page.getByRole('button', { name: /^Weight/ }).click();
+  await at('import column', page.getByRole('dialog'));
+  await radio(page, t('csv.meanings.none')).click();
+  await button(page, t('csv.columns.continue')).click();
+  await at('import date order', page.getByRole('radiogroup', { name: t('csv.preview.dateOrder') }));
+  await page.getByRole('radio').first().click();
+  await at('import table preview', page.getByTestId('import-preview'));
+  await button(page, t('common.back')).click();
+
+  await pick(SENSOR);
+  await at('import preview', page.getByTestId('import-preview'));
+  await button(page, t('csv.preview.confirm')).click();
+  await at('import report', button(page, t('csv.done')));
+  await button(page, t('csv.done')).click();
+  await pick('name,price\ntea,3\n');
+  await at('import refusal', page.getByRole('alert'));
+  await button(page, t('csv.undo.action')).click();
+  await at('undo import', page.getByRole('dialog'));
+}
