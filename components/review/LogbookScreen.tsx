@@ -19,15 +19,16 @@ import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
 import { PeriodBar } from '../charts/PeriodBar';
+import { RangeBar } from '../charts/RangeBar';
 import { SourceSwitch } from '../charts/SourceSwitch';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { GridRow, ListDay, type LogbookTools, MarkedValue } from './LogbookRow';
 import { ReviewPage, SummaryAndList, useColumns } from './ReviewPage';
 
-/** At normal text size. With less, the grid's numbers would touch, and it becomes a list. */
-const LEAST_GRID_WIDTH = 315;
-const DAY_WIDTH = 56;
+/** Widths are at normal text size. Where its cells would be narrower, the grid becomes a list. */
+const CELL_WIDTH = { usual: 51, forMmolMeans: 57 };
+const DAY_WIDTH = 60;
 /** From this width a column holds its part's name. A narrower one is headed by its hours. */
 const NAMED_COLUMN_WIDTH = 58;
 
@@ -93,6 +94,7 @@ function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
               <Text bold>{statistics ? format.glucose(statistics.meanMgdl) : BLANK}</Text>
               {lows > 0 && ` · ${lowCount(wording, lows)}`}
             </Text>
+            {statistics && <RangeBar counts={statistics.rangeCounts} className="mt-0.5 h-[8px]" />}
           </View>
         );
       })}
@@ -146,8 +148,10 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
   const { series, source } = figureSeries(records, useChosenSource());
   const { parts } = byTimeOfDay(series, records.lows, wording.format.glucoseUnit);
 
-  const isGrid = columns.listWidth >= LEAST_GRID_WIDTH * scale;
   const dayWidth = DAY_WIDTH * scale;
+  const cellRoom = (columns.listWidth - dayWidth) / parts.length / scale;
+  const hasMmolMeans = wording.format.glucoseUnit === 'mmol' && records.series.isSensor.includes(1);
+  const isGrid = cellRoom >= CELL_WIDTH[hasMmolMeans ? 'forMmolMeans' : 'usual'];
   const Row = isGrid ? GridRow : ListDay;
   const tools: LogbookTools = {
     ...wording,
@@ -169,7 +173,7 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
   const sourceSwitch = source && <SourceSwitch source={source} />;
   const key = <Key records={records} isGrid={isGrid} />;
   const fillsScreen = isGrid && !columns.isWide;
-  const hasNames = (columns.listWidth - dayWidth) / parts.length >= NAMED_COLUMN_WIDTH * scale;
+  const hasNames = cellRoom >= NAMED_COLUMN_WIDTH;
   return (
     <SummaryAndList
       columns={columns}

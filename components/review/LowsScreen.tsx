@@ -24,7 +24,7 @@ import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PartPicker } from './PartPicker';
-import { CARD_INSETS, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
+import { CARD_INSETS, NothingToShow, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
 import { AmountLines, RowHead } from './RowHead';
 
 const BARS_HEIGHT = 60;
@@ -138,22 +138,21 @@ function Lows({ records, part, onChange }: ListProps): ReactElement {
   const shown = records.lows.filter((low) => part === null || low.part === part).reverse();
   const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
 
-  const summary =
-    records.lows.length === 0 ? (
-      <Card title={t(records.series.mgdl.length > 0 ? 'review.lows.none' : 'review.lows.noReadings')}>
-        <Text tone="muted">{t('review.lows.noneHelp', { limit })}</Text>
-      </Card>
-    ) : (
-      <>
-        <LowsByHour all={records.lows} shown={shown} part={part} canvas={summaryCanvas} />
-        <PartPicker part={part} onChoose={onChange} onClear={() => onChange(null)} />
-        {shown.length === 0 && (
-          <Text tone="muted" className="px-1">
-            {t('review.lows.noneInPart')}
-          </Text>
-        )}
-      </>
-    );
+  if (records.lows.length === 0) {
+    const title = t(records.series.mgdl.length > 0 ? 'review.lows.none' : 'review.lows.noReadings');
+    return <NothingToShow title={title} help={t('review.lows.noneHelp', { limit })} />;
+  }
+  const summary = (
+    <>
+      <LowsByHour all={records.lows} shown={shown} part={part} canvas={summaryCanvas} />
+      <PartPicker part={part} onChoose={onChange} onClear={() => onChange(null)} />
+      {shown.length === 0 && (
+        <Text tone="muted" className="px-1">
+          {t('review.lows.noneInPart')}
+        </Text>
+      )}
+    </>
+  );
   return (
     <SummaryAndList
       columns={columns}

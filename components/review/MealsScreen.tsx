@@ -25,14 +25,21 @@ import { showTimeline } from '@/lib/hooks/review/navigation';
 import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
 import { PeriodBar } from '../charts/PeriodBar';
-import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { MealsSummary } from './MealsSummary';
 import { PartPicker } from './PartPicker';
-import { CARD_INSETS, ReviewPage, sliceClass, SummaryAndList, useColumns, useIsCramped } from './ReviewPage';
+import {
+  CARD_INSETS,
+  NothingToShow,
+  ReviewPage,
+  sliceClass,
+  SummaryAndList,
+  useColumns,
+  useIsCramped,
+} from './ReviewPage';
 
 /** Longer names are cut short on their chips. */
 const CHIP_LETTERS = 28;
@@ -128,24 +135,21 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
     .map((meal) => outcomeOf(meal, records.around))
     .reverse();
 
-  const summary =
-    meals.length === 0 ? (
-      <Card title={t('review.meals.none')}>
-        <Text tone="muted">{t('review.meals.noneHelp')}</Text>
-      </Card>
-    ) : (
-      <>
-        <PartPicker part={'part' in choice ? choice.part : null} onChoose={(part) => setPicked({ part })} />
-        {choices.length > 0 && <NamedChips choices={choices} chosen={choice} onChoose={setPicked} />}
-        {outcomes.length > 0 ? (
-          <MealsSummary outcomes={outcomes} canvas={canvas} />
-        ) : (
-          <Text tone="muted" className="px-1">
-            {t('review.meals.noneChosen')}
-          </Text>
-        )}
-      </>
-    );
+  if (meals.length === 0)
+    return <NothingToShow title={t('review.meals.none')} help={t('review.meals.noneHelp')} />;
+  const summary = (
+    <>
+      <PartPicker part={'part' in choice ? choice.part : null} onChoose={(part) => setPicked({ part })} />
+      {choices.length > 0 && <NamedChips choices={choices} chosen={choice} onChoose={setPicked} />}
+      {outcomes.length > 0 ? (
+        <MealsSummary outcomes={outcomes} canvas={canvas} />
+      ) : (
+        <Text tone="muted" className="px-1">
+          {t('review.meals.noneChosen')}
+        </Text>
+      )}
+    </>
+  );
   return (
     <SummaryAndList
       columns={columns}

@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Live } from '@/lib/hooks/core/live';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useTextScale } from '@/lib/platform/textScale';
+import { Card } from '../ui/Card';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Column, Header, Page } from '../ui/Screen';
+import { Text } from '../ui/Text';
 
 /** The page's margins and a card's padding. */
 export const CARD_INSETS = 60;
@@ -50,7 +52,7 @@ export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data
   return (
     <Page>
       <Header title={title} onBack={goBack} />
-      <View className="w-full max-w-[520px] self-center px-2 pb-0.5">{bar}</View>
+      <View className="w-full max-w-[520px] self-center px-2 pb-1">{bar}</View>
       {query.isSuccess ? (
         children(query.data)
       ) : (
@@ -95,7 +97,10 @@ export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
           <Column>{summary}</Column>
         </View>
       )}
-      <View className="flex-1" style={below ? { paddingBottom: bottom } : null}>
+      <View
+        className={columns.isWide ? 'flex-1 pt-0.5' : 'flex-1'}
+        style={below ? { paddingBottom: bottom } : null}
+      >
         {above}
         <FlashList
           ref={list}
@@ -114,6 +119,21 @@ export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
         {below}
       </View>
     </View>
+  );
+}
+
+interface EmptyProps {
+  title: string;
+  help: string;
+}
+
+export function NothingToShow({ title, help }: EmptyProps): ReactElement {
+  return (
+    <Column>
+      <Card title={title}>
+        <Text tone="muted">{help}</Text>
+      </Card>
+    </Column>
   );
 }
 

@@ -99,7 +99,11 @@ export function lowsByHourChart(lows: Low[], canvas: Canvas, part: DayPart | nul
     const isPeak = Math.max(...counts.slice(Math.max(hour - 1, 0), hour + 2)) === counts[hour];
     return isPeak || textWidth(label.text, fontSize) <= x(1) ? keptBetween(0, width, label, fontSize) : [];
   });
-  const ticks = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ x: x(hour), text }));
+  // Midnight's label is pushed inwards, and needs more room than the others.
+  const ticks = Array.from(hourLabels(canvas, { ...box, width: width * 0.72 }), ([hour, text]) => ({
+    x: x(hour),
+    text,
+  }));
   const foot = footAxis(canvas, bottom - 5, ticks);
   const title = t('review.lows.byHour');
 
