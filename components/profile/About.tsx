@@ -8,6 +8,17 @@ import { AppMark } from './AppMark';
 import { Disclaimers } from './Disclaimers';
 import { SourcesButton } from './SourcesButton';
 
+export function PrivacyPolicy(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('profile.about.privacy')}>
+      <Text tone="muted">{t('backup.privacy')}</Text>
+      <Text tone="muted">{t('backup.privacyCopies')}</Text>
+      <Text tone="muted">{t('profile.about.healthText')}</Text>
+    </Card>
+  );
+}
+
 export function About(): ReactElement {
   const { t } = useTranslation();
   return (
@@ -22,10 +33,7 @@ export function About(): ReactElement {
         </View>
       </View>
       <Disclaimers />
-      <Card title={t('profile.about.privacy')}>
-        <Text tone="muted">{t('profile.about.privacyText')}</Text>
-        <Text tone="muted">{t('profile.about.healthText')}</Text>
-      </Card>
+      <PrivacyPolicy />
       <SourcesButton />
     </>
   );

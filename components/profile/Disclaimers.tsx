@@ -6,16 +6,16 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const DISCLAIMERS = [
-  { name: 'doctor', icon: 'medkit-outline' },
-  { name: 'device', icon: 'alert-circle-outline' },
-  { name: 'phone', icon: 'phone-portrait-outline' },
+  { name: 'doctor', icon: 'medkit-outline', text: 'profile.disclaimers.doctor.text' },
+  { name: 'device', icon: 'alert-circle-outline', text: 'profile.disclaimers.device.text' },
+  { name: 'phone', icon: 'phone-portrait-outline', text: 'backup.disclaimer' },
 ] as const;
 
 export function Disclaimers(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card className="gap-3">
-      {DISCLAIMERS.map(({ name, icon }) => (
+      {DISCLAIMERS.map(({ name, icon, text }) => (
         <View key={name} className="gap-0.5">
           <View className="flex-row items-center gap-1">
             <Icon name={icon} size={22} />
@@ -23,7 +23,7 @@ export function Disclaimers(): ReactElement {
               {t(`profile.disclaimers.${name}.title`)}
             </Text>
           </View>
-          <Text tone="muted">{t(`profile.disclaimers.${name}.text`)}</Text>
+          <Text tone="muted">{t(text)}</Text>
         </View>
       ))}
     </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../ui/Card';
 import { useIsWide } from '../ui/layout';
 import { Column, Header } from '../ui/Screen';
+import { BackupSettings } from '../backup/BackupSettings';
 import { CsvTransfer } from '../csv/CsvTransfer';
 import { HealthSwitches } from './HealthSwitches';
 import { Preferences } from './Preferences';
@@ -21,6 +22,7 @@ export function ProfileHome(): ReactElement {
         <SectionLabel>{t('profile.sections.preferences')}</SectionLabel>
         <Preferences />
         <SectionLabel>{t('profile.sections.data')}</SectionLabel>
+        <BackupSettings />
         <CsvTransfer />
         <HealthSwitches />
         <UsageCard />

@@ -1,33 +1,80 @@
 import { SplashScreen } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureCause } from '@/lib/domain/failure';
+import type { FailureCause } from '@/lib/domain/failure';
+import { exportUnopened } from '@/lib/hooks/backup/repair';
+import { useBackupUpkeep } from '@/lib/hooks/backup/upkeep';
 import { DiaryProvider } from '@/lib/hooks/core/DiaryProvider';
-import { useStartup } from '@/lib/hooks/core/startup';
+import { tryOpeningAgain, useStartup } from '@/lib/hooks/core/startup';
+import { JobOutcome } from '../backup/JobOutcome';
+import { Choice, RepairChoices } from '../backup/RepairChoices';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { QuestionHost } from '../ui/QuestionHost';
 import { Screen } from '../ui/Screen';
+import { SheetHost } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 void SplashScreen.preventAutoHideAsync();
+
+function BackupUpkeep(): null {
+  useBackupUpkeep();
+  return null;
+}
+
+function Unopened({ cause, hasFile }: { cause: FailureCause; hasFile: boolean }): ReactElement {
+  const { t } = useTranslation();
+  // More space or an update opens the others whole.
+  const needsRepair = hasFile && (cause === 'damaged' || cause === 'unknown');
+  return (
+    <SheetHost>
+      <Screen title={t('common.appName')}>
+        <Card title={t('common.startup.failed')}>
+          <Text role="alert">{t(`common.failure.${cause}`)}</Text>
+          <Button look="outline" label={t('common.tryAgain')} onPress={tryOpeningAgain} />
+        </Card>
+        {needsRepair && (
+          <Card title={t('backup.damage.repair')}>
+            <RepairChoices />
+            <Choice label={t('csv.export')} help={t('backup.repair.exportHelp')} onPress={exportUnopened} />
+            <JobOutcome job="export" />
+          </Card>
+        )}
+      </Screen>
+      <QuestionHost />
+    </SheetHost>
+  );
+}
 
 /** Shows its children once the diary is open, and otherwise says why it is not. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
   const startup = useStartup();
-  const isOpening = startup.phase === 'opening';
+  const { phase } = startup;
+  const isOpening = phase === 'opening';
   useEffect(() => {
     if (!isOpening) void SplashScreen.hideAsync();
   }, [isOpening]);
 
   if (isOpening) return null;
-  if (startup.phase === 'ready') return <DiaryProvider opened={startup.opened}>{children}</DiaryProvider>;
-  const hasFailed = startup.phase === 'failed';
+  if (phase === 'failed') return <Unopened cause={startup.cause} hasFile={startup.db !== null} />;
+  if (phase === 'ready') {
+    return (
+      <DiaryProvider opened={startup.opened}>
+        {children}
+        <BackupUpkeep />
+      </DiaryProvider>
+    );
+  }
+  const isWaiting = phase === 'waitingForOtherTab';
   return (
     <Screen title={t('common.appName')}>
-      <Card role="alert" title={t(hasFailed ? 'common.startup.failed' : 'common.startup.waiting')}>
-        <Text>
-          {t(hasFailed ? `common.failure.${failureCause(startup.error)}` : 'common.startup.waitingHelp')}
-        </Text>
+      <Card
+        role={isWaiting ? 'alert' : 'status'}
+        title={t(isWaiting ? 'common.startup.waiting' : `backup.startup.${phase}`)}
+      >
+        <Text>{t(isWaiting ? 'common.startup.waitingHelp' : 'backup.startup.help')}</Text>
+        <JobOutcome job="repair" />
       </Card>
     </Screen>
   );

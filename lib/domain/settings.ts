@@ -14,6 +14,8 @@ export interface Settings extends CarbScale, TargetChoice {
   diabetesType: DiabetesType | null;
   disclaimerAccepted: boolean;
   onboarded: boolean;
+  /** Whether `targetSet` was chosen in set-up, and is not just the default. */
+  targetsChosen: boolean;
   healthWrite: boolean;
   healthRead: boolean;
   analyticsOn: boolean;

@@ -1,11 +1,13 @@
+import { completePool } from './sqlitePool';
+
 const LOCK = 'diary-file';
 /** A page that is reloading lets go sooner than this, so it never flashes the waiting message. */
 const PATIENCE_MS = 1000;
 
 /** Only one tab can hold the file, and a failed open cannot be tried again, so tabs take turns. */
-export function holdDiaryLock(onWaiting: () => void): Promise<void> {
+export async function holdDiaryLock(onWaiting: () => void): Promise<void> {
   const timer = setTimeout(onWaiting, PATIENCE_MS);
-  return new Promise((resolve, reject) => {
+  await new Promise<void>((resolve, reject) => {
     const holdUntilTabCloses = (): Promise<never> => {
       clearTimeout(timer);
       resolve();
@@ -13,4 +15,5 @@ export function holdDiaryLock(onWaiting: () => void): Promise<void> {
     };
     navigator.locks.request(LOCK, holdUntilTabCloses).catch(reject);
   });
+  await completePool();
 }

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
+import { openFormat1Diary } from '@/tests/backupSupport';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
+import { fillDiary } from '@/tests/support/generatedDiary';
 import { failureCause } from '../domain/failure';
 import { MIGRATIONS } from './migrations';
 import { openDiaryDatabase } from './open';
@@ -38,3 +40,35 @@ test.each([
   const sql = await openMemorySqlite(file);
   expect(await openDiaryDatabase(sql).catch(failureCause)).toBe(cause);
 });
+
+async function sensorDiaryOfFormat1() {
+  const diary = await openFormat1Diary(NOW);
+  await fillDiary(diary, { count: Number(process.env.MIGRATED_ENTRIES ?? 30_000), sensor: true });
+  return diary.sql;
+}
+
+test('a sensor diary of format 1 migrates whole', async () => {
+  const sql = await sensorDiaryOfFormat1();
+  const totals = () =>
+    sql.all(`SELECT count(*), sum(seq * glucose_mgdl), sum(at_ms % 1000003), sum(carbs_g), sum(insulin_units),
+      sum(length(id || note)) FROM entries`);
+  const before = await totals();
+  await openDiaryDatabase(sql);
+  expect(await totals()).toEqual(before);
+  expect(await sql.all('SELECT count(*) AS marked FROM entries WHERE is_duplicate')).toEqual([{ marked: 0 }]);
+  expect(await sql.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+});
+
+test.each([
+  ['its last statement fails', () => [MIGRATIONS[0], `${MIGRATIONS[1]}; SELECT no_such_column`]],
+  ['a later one fails', () => [...MIGRATIONS, 'SELECT no_such_column']],
+  ['the disk fills', (sql) => sql.exec('PRAGMA max_page_count = 1')],
+])(
+  'a file of format 1 stays as it was, byte for byte, if the migration stops because %s',
+  async (_, spoil) => {
+    const sql = await sensorDiaryOfFormat1();
+    const before = Buffer.from(sql.bytes());
+    await expect(openDiaryDatabase(sql, await spoil(sql))).rejects.toThrow();
+    expect(Buffer.from(sql.bytes()).equals(before)).toBe(true);
+  },
+);

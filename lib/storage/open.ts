@@ -1,20 +1,46 @@
+import { PAGE_BYTES } from '../domain/backup/sqliteFile';
 import { NewerDiaryError } from '../domain/failure';
 import { type Database, inTransaction, queuedDatabase, type Sql } from './database';
 import { MIGRATIONS } from './migrations';
 
-/** Brings the file up to date. A damaged file, or one from a newer version, rejects before any write. */
-export async function openDiaryDatabase(sql: Sql, migrations: string[] = MIGRATIONS): Promise<Database> {
-  const [file] = await sql.all<{ version: number }>(
-    'SELECT user_version AS version FROM pragma_user_version',
-  );
-  const version = file?.version ?? 0;
-  if (version > migrations.length) throw new NewerDiaryError();
+/** How many migrations the file has had. */
+export async function formatOf(sql: Sql): Promise<number> {
+  const [file] = await sql.all<{ format: number }>('SELECT user_version AS format FROM pragma_user_version');
+  return file!.format;
+}
+
+/**
+ * Brings the file up to date, all or nothing. One that SQLite cannot open, or from a newer version, rejects
+ * before any write. `beforeMigrating` gets a diary that is about to change format.
+ */
+export async function openDiaryDatabase(
+  sql: Sql,
+  migrations: string[] = MIGRATIONS,
+  beforeMigrating?: (db: Database) => Promise<void>,
+): Promise<Database> {
+  const format = await formatOf(sql);
+  if (format > migrations.length) throw new NewerDiaryError();
 
   // Large pages take a long import or a 90-day chart to the disk far less often. Only a new file heeds this.
-  await sql.exec('PRAGMA page_size = 16384');
-  await sql.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
-  for (let next = version; next < migrations.length; next++) {
-    await inTransaction(sql, () => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`));
-  }
-  return queuedDatabase(sql);
+  await sql.exec(
+    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+     PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`,
+  );
+  const db = queuedDatabase(sql);
+  if (format === migrations.length) return db;
+
+  if (format > 0) await beforeMigrating?.(db);
+  const script = [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`].join(';\n');
+  await inTransaction(sql, () => sql.exec(script));
+  return db;
+}
+
+/** `secure_delete` blanks what is deleted in the file, but the write-ahead log has older pages until this. */
+export function emptyLog(sql: Sql): Promise<void> {
+  return sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Rewrites the file without the deleted text that format 1 left in it. It takes the file's size in memory. */
+export function rewriteFile(sql: Sql): Promise<void> {
+  return sql.exec('VACUUM');
 }

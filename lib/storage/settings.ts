@@ -10,6 +10,7 @@ const COLUMNS: Record<keyof Settings, string> = {
   individualA1c: 'individual_a1c',
   disclaimerAccepted: 'disclaimer_accepted',
   onboarded: 'onboarded',
+  targetsChosen: 'targets_chosen',
   healthWrite: 'health_write',
   healthRead: 'health_read',
   analyticsOn: 'analytics_on',
@@ -18,7 +19,14 @@ const COLUMNS: Record<keyof Settings, string> = {
   chartPeriod: 'chart_period',
 };
 
-const SWITCHES = ['disclaimerAccepted', 'onboarded', 'healthWrite', 'healthRead', 'analyticsOn'] as const;
+const SWITCHES = [
+  'disclaimerAccepted',
+  'onboarded',
+  'targetsChosen',
+  'healthWrite',
+  'healthRead',
+  'analyticsOn',
+] as const;
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const columns = Object.entries(COLUMNS).map(([name, column]) => `${column} AS ${name}`);

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { exportCsv } from '@/lib/actions/csv/exportCsv';
-import { importCsv } from '@/lib/actions/csv/importCsv';
+import { importUnasked } from '@/scripts/inspectImport';
 import { csvFiles } from '@/lib/platform/files/csvFiles';
 import { clearSharedFiles } from '@/lib/platform/files/sharing';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
@@ -27,7 +27,7 @@ test('a shared export can be picked and imported, and both copies go at the next
   const picked = new File(Paths.cache, 'DocumentPicker', 'copy.csv');
   picked.write(await shared.bytes());
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri }] });
-  const report = await importCsv(await openTestDiary(), await csvFiles.pick());
+  const report = await importUnasked(await openTestDiary(), await csvFiles.pick());
   expect(report).toMatchObject({ imported: 1500, skipped: [] });
 
   await clearSharedFiles();

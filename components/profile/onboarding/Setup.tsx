@@ -2,11 +2,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 import { usualTargetSetIn } from '@/lib/domain/profile/region';
-import { lacksA1c } from '@/lib/domain/targets';
+import { lacksA1c, type TargetChoice } from '@/lib/domain/targets';
 import { useChangeSettings } from '@/lib/hooks/profile/settings';
+import { useSettings } from '@/lib/hooks/core/contexts';
 import { useDevice } from '@/lib/hooks/core/device';
 import { useTargetChooser } from '@/lib/hooks/profile/targets';
-import { SectionLabel } from '../../ui/Card';
+import { CopiesButton } from '../../backup/CopiesButton';
+import { RestoreBackupButton } from '../../backup/RestoreBackupButton';
+import { Card, SectionLabel } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Preferences } from '../Preferences';
 import { TargetPicker } from '../targets/TargetPicker';
@@ -15,9 +18,16 @@ import { Step } from './Step';
 export function Setup(): ReactElement {
   const { t } = useTranslation();
   const change = useChangeSettings();
-  const chooser = useTargetChooser(usualTargetSetIn(useDevice().regionCode));
+  const { regionCode } = useDevice();
+  const { targetsChosen } = useSettings();
+  const chooser = useTargetChooser(targetsChosen ? undefined : usualTargetSetIn(regionCode));
   const [wasRefused, setWasRefused] = useState(false);
   const column = useRef<ScrollView>(null);
+
+  async function choose(picked: Partial<TargetChoice>): Promise<void> {
+    await chooser.choose(picked);
+    if (!targetsChosen && !lacksA1c({ ...chooser.choice, ...picked })) await change({ targetsChosen: true });
+  }
 
   function start(): void {
     if (!lacksA1c(chooser.choice)) return void change({ ...chooser.choice, onboarded: true });
@@ -34,9 +44,17 @@ export function Setup(): ReactElement {
         </Text>
         <Text tone="muted">{t('profile.onboarding.setUpHelp')}</Text>
       </View>
+      <Card title={t('backup.setUp')}>
+        <RestoreBackupButton />
+        <CopiesButton onlyIfAny />
+      </Card>
       <Preferences />
       <SectionLabel>{t('profile.pages.targets')}</SectionLabel>
-      <TargetPicker {...chooser} a1cProblem={wasRefused ? t('profile.onboarding.a1cMissing') : undefined} />
+      <TargetPicker
+        choice={chooser.choice}
+        choose={choose}
+        a1cProblem={wasRefused ? t('profile.onboarding.a1cMissing') : undefined}
+      />
     </Step>
   );
 }

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CONTEXTS } from '@/lib/domain/entry';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { updateEntry } from '@/lib/storage/entries';
 import { readSettings, writeSettings } from '@/lib/storage/settings';
 import { CSV_HEADER, exportText, importText } from '@/tests/support/csv';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { deleteEntry } from '../deleteEntry';
-import { exportCsv } from './exportCsv';
+import { exportCsv, writeCsv } from './exportCsv';
 
 const AT = '2024-01-31T08:30:00+01:00';
 
@@ -99,4 +101,71 @@ test('only an export that reached the share sheet counts as the last one', async
   expect((await readSettings(diary.sql)).lastExport).toBeNull();
   await exportText(diary);
   expect((await readSettings(diary.sql)).lastExport).toBe(Date.parse(NOW));
+});
+
+test.each(['x;=1+1', 'x\t=1+1', 'x|=1+1'])(
+  'the note %j is quoted, whatever a spreadsheet splits at',
+  async (note) => {
+    const diary = await openTestDiary();
+    await addEntries(diary, [valuesAt(AT, { glucoseMgdl: 100, note })]);
+    expect(await exportText(diary)).toContain(`,"${note}"\r\n`);
+  },
+);
+
+test('diary notes are rows among the entries, also where a page ends between them', async () => {
+  const old = await openTestDiary();
+  await addEntries(old, [
+    ...Array(3999).fill(valuesAt(AT, { carbsGrams: 1 })),
+    valuesAt(NOW, { carbsGrams: 2 }),
+  ]);
+  for (const note of ['Fever', '=run']) await putDiaryNote(old.sql, note, { ...valuesAt(AT), note }, 0);
+  const text = await exportText(old);
+  expect(text.split('\r\n').slice(-5)).toEqual([
+    `${AT},,,1,,,,`,
+    `${AT},,note,,,,,Fever`,
+    `${AT},,note,,,,,"'=run"`,
+    `${NOW},,,2,,,,`,
+    '',
+  ]);
+  const fresh = await openTestDiary();
+  await importText(fresh, text);
+  expect(await exportText(fresh)).toBe(text);
+});
+
+function memoryFiles(onAppend) {
+  const texts = new Map();
+  async function create(name) {
+    texts.set(name, '');
+    return { append: async (text) => void (texts.set(name, texts.get(name) + text), await onAppend?.(text)) };
+  }
+  return { texts, create };
+}
+
+test('a diary too large for one import is written in parts that each import', async () => {
+  const old = await openTestDiary({ medications: [RAPID, BASAL] });
+  await fillDiary(old, { count: 13_000, sensor: true });
+  const [files, fresh] = [memoryFiles(), await openTestDiary()];
+  await writeCsv(old, files, undefined, 350_000);
+  expect([...files.texts.keys()]).toEqual([
+    'glucose-diary-2027-01-06.csv',
+    'glucose-diary-2027-01-06-part-2.csv',
+  ]);
+  for (const text of files.texts.values()) {
+    expect(Buffer.byteLength(text)).toBeLessThanOrEqual(350_000);
+    await importText(fresh, text);
+  }
+  expect(await exportText(fresh)).toBe(await exportText(old));
+});
+
+test('a Save goes through during an export, and an entry that it moves is written once', async () => {
+  const diary = await openTestDiary();
+  const [id] = await addEntries(diary, [valuesAt(AT, { glucoseMgdl: 77 })]);
+  await addEntries(diary, Array(5000).fill(valuesAt(AT, { carbsGrams: 1 })));
+  const moved = valuesAt(NOW, { glucoseMgdl: 77 });
+  const files = memoryFiles(
+    (text) =>
+      text.includes(`${AT},77`) && diary.db.write(['entries'], (sql) => updateEntry(sql, id, moved, 0)),
+  );
+  expect(await writeCsv(diary, files)).toMatchObject({ entries: 5001 });
+  expect([...files.texts.values()].join().match(/.*,77,/g)).toEqual([`${NOW},77,`]);
 });

@@ -1,33 +1,83 @@
-import { CSV_OPENING, csvLines } from '../../domain/csv/lines';
+import { CSV_OPENING, csvLines, isDiaryNote } from '../../domain/csv/lines';
+import { MAX_FILE_BYTES } from '../../domain/csv/table';
 import { dayOf, isoDate } from '../../domain/time';
 import { momentNow } from '../../domain/zone';
-import type { CsvFiles } from '../../platform/files/csvFiles.types';
-import { entryCount, forEachCsvPage } from '../../storage/csv';
+import type { CsvFiles, OutgoingFile } from '../../platform/files/csvFiles.types';
+import { BEFORE_ALL_ROWS, type CsvKey, csvRowsAfter } from '../../storage/backup/csvRows';
+import { entriesStored } from '../../storage/backup/damage';
+import type { OnProgress } from '../backup/backupFile';
 import type { Diary } from '../diary';
 import { changeSettings } from '../settings';
 import { countUse } from '../sideEffects';
 
-/** Writes the whole diary, as it stands at one moment, and offers the file. Resolves to its entry count. */
+export interface CsvExport {
+  entries: number;
+  notes: number;
+  /** More than one where a single file would be too large to import. */
+  parts: OutgoingFile[];
+}
+
+/** Writes the whole diary as it stands at one moment. For use inside a long job. */
+export async function writeCsv(
+  diary: Pick<Diary, 'db' | 'clock'>,
+  files: Pick<CsvFiles, 'create'>,
+  onProgress?: OnProgress,
+  maxBytes: number = MAX_FILE_BYTES,
+): Promise<CsvExport> {
+  const { db, clock } = diary;
+  const written: CsvExport = { entries: 0, notes: 0, parts: [] };
+  const encoder = new TextEncoder();
+  let bytesLeft = -1;
+
+  async function append(text: string): Promise<void> {
+    const { length } = encoder.encode(text);
+    if (length > bytesLeft) {
+      const suffix = written.parts.length > 0 ? `-part-${written.parts.length + 1}` : '';
+      written.parts.push(
+        await files.create(`glucose-diary-${isoDate(dayOf(momentNow(clock)))}${suffix}.csv`),
+      );
+      await written.parts.at(-1)!.append(CSV_OPENING);
+      bytesLeft = maxBytes - encoder.encode(CSV_OPENING).length;
+    }
+    await written.parts.at(-1)!.append(text);
+    bytesLeft -= length;
+  }
+
+  const total = await db.read(entriesStored);
+  let hasChanged = false;
+  const stopListening = db.onChange((topics) => (hasChanged ||= topics.includes('entries')));
+  try {
+    for (let after: CsvKey | null = BEFORE_ALL_ROWS; after && !hasChanged;) {
+      const start: CsvKey = after;
+      const { rows, last } = await db.read((sql) => csvRowsAfter(sql, start));
+      await append(csvLines(rows));
+      const notes = rows.filter(isDiaryNote).length;
+      written.notes += notes;
+      written.entries += rows.length - notes;
+      onProgress?.(written.entries / Math.max(total, 1));
+      if (!(after = last)) return written;
+    }
+  } finally {
+    stopListening();
+  }
+  // A Save went between two pages, and an entry that it moved in time would be missed or written twice.
+  return writeCsv(diary, files, onProgress, maxBytes);
+}
+
+export async function shareCsv({ parts }: CsvExport): Promise<void> {
+  for (const part of parts) await part.share();
+}
+
+/** Writes the whole diary and offers the file. */
 export async function exportCsv(
   diary: Diary,
   files: Pick<CsvFiles, 'create'>,
-  onProgress: (progress: number) => void = () => {},
-): Promise<number> {
-  const now = momentNow(diary.clock);
-  const file = await files.create(`glucose-diary-${isoDate(dayOf(now))}.csv`);
-  let written = 0;
-  await diary.db.read(async (sql) => {
-    const total = await entryCount(sql);
-    await file.append(CSV_OPENING);
-    await forEachCsvPage(sql, async (rows) => {
-      await file.append(csvLines(rows));
-      written += rows.length;
-      onProgress(written / Math.max(total, 1));
-    });
-  });
-  await file.share();
+  onProgress?: OnProgress,
+): Promise<CsvExport> {
+  const written = await diary.db.longJob(() => writeCsv(diary, files, onProgress));
+  await shareCsv(written);
   // A diary that can no longer be written to must still be able to leave.
-  await changeSettings(diary, { lastExport: now.atMs }).catch(() => {});
+  await changeSettings(diary, { lastExport: diary.clock.nowMs() }).catch(() => {});
   countUse(diary, 'csvExported');
   return written;
 }

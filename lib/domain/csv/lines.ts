@@ -6,16 +6,22 @@ import { NEEDS_ESCAPE } from './formulas';
 export type CsvCells = (string | number | null)[];
 
 const NEWLINE = '\r\n';
+const CONTEXT = CSV_COLUMNS.indexOf('context');
 const MEDICATION = CSV_COLUMNS.indexOf('medication');
 const NOTE = CSV_COLUMNS.indexOf('note');
 
 /** The byte order mark is what makes Excel read the file as UTF-8. */
 export const CSV_OPENING = Papa.BYTE_ORDER_MARK + CSV_COLUMNS.join() + NEWLINE;
 
+/** A spreadsheet may split at these too, and would then run what follows one as a formula. */
+const hasDelimiter = (cell: unknown): boolean => /[;\t|]/.test(String(cell));
+
+export const isDiaryNote = (cells: CsvCells): boolean => cells[CONTEXT] === 'note';
+
 function line(cells: CsvCells): string {
   // Most rows hold no text of the user's, and so nothing to quote.
   if (!cells[MEDICATION] && !cells[NOTE]) return cells.join();
-  return Papa.unparse([cells], { escapeFormulae: NEEDS_ESCAPE });
+  return Papa.unparse([cells], { escapeFormulae: NEEDS_ESCAPE, quotes: hasDelimiter });
 }
 
 export function csvLines(rows: CsvCells[]): string {

@@ -1,16 +1,24 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { openWithCopy } from '../../actions/backup/copies';
+import { finishRestore, hasRestoreUnderWay } from '../../actions/backup/restore';
+import { takeBackUnfinishedImports } from '../../actions/csv/undoImport';
 import type { Diary } from '../../actions/diary';
+import { type FailureCause, failureCause } from '../../domain/failure';
 import type { Medication } from '../../domain/medication';
 import type { Settings } from '../../domain/settings';
+import { backupFiles } from '../../platform/backup/backupFiles';
 import { holdDiaryLock } from '../../platform/diaryLock';
 import { loadFonts } from '../../platform/fonts';
 import { openSqlite } from '../../platform/sqlite';
+import { renewDraftTable, watchForDamage } from '../../storage/backup/damage';
+import { type Database, queuedDatabase, type Sql } from '../../storage/database';
 import { allMedications } from '../../storage/medications';
-import { openDiaryDatabase } from '../../storage/open';
 import { readSettings } from '../../storage/settings';
-import { deviceClock } from './device';
+import { useBackupStatus } from '../backup/status';
 import { restoreDraft } from '../editor/keepDraft';
+import { deviceClock } from './device';
 
 export interface OpenedDiary {
   diary: Diary;
@@ -19,28 +27,59 @@ export interface OpenedDiary {
 }
 
 type Startup =
-  | { phase: 'opening' | 'waitingForOtherTab' }
-  | { phase: 'failed'; error: unknown }
+  | { phase: 'opening' | 'waitingForOtherTab' | 'migrating' | 'restoring' | 'repairing' }
+  /** `db` is null if SQLite itself did not start. */
+  | { phase: 'failed'; cause: FailureCause; db: Database | null }
   | { phase: 'ready'; opened: OpenedDiary };
-
-async function openDiary(onWaiting: () => void): Promise<OpenedDiary> {
-  await holdDiaryLock(onWaiting);
-  const db = await openDiaryDatabase(await openSqlite());
-  const [settings, medications] = await Promise.all([
-    db.read(readSettings),
-    db.read(allMedications),
-    restoreDraft(db),
-  ]);
-  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
-}
 
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
 
-export function startOpening(): void {
-  const report = (startup: Startup): void => useStartup.setState(startup, true);
-  report({ phase: 'opening' });
-  Promise.all([openDiary(() => report({ phase: 'waitingForOtherTab' })), loadFonts()]).then(
+const report = (startup: Startup): void => useStartup.setState(startup, true);
+
+async function openDiary(file: Sql): Promise<OpenedDiary> {
+  useBackupStatus.setState({ isDamaged: false });
+  const sql = watchForDamage(file, () => useBackupStatus.setState({ isDamaged: true }));
+  const db = await openWithCopy(sql, backupFiles, deviceClock.nowMs(), () => report({ phase: 'migrating' }));
+  const readProfile = (): Promise<[Settings, Medication[]]> =>
+    Promise.all([db.read(readSettings), db.read(allMedications)]);
+
+  // The diary opens without either. Profile offers to undo an import that is left.
+  await takeBackUnfinishedImports(db).catch(() => {});
+  const draft = restoreDraft(db).catch(async (error: unknown) => {
+    if (failureCause(error) !== 'damaged') return;
+    await db.write([], renewDraftTable);
+    // No entry was lost. Any other damage is reported again when it is met.
+    useBackupStatus.setState({ isDamaged: false });
+  });
+  let [[settings, medications]] = await Promise.all([readProfile(), draft]);
+
+  // Set-up would ask for what such a restore is about to bring. Any other is finished behind the Diary.
+  if (!settings.onboarded && (await hasRestoreUnderWay(backupFiles).catch(() => false))) {
+    report({ phase: 'restoring' });
+    await finishRestore(db, backupFiles).catch(() => {});
+    [settings, medications] = await readProfile();
+  }
+  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
+}
+
+let lock: Promise<void> | undefined;
+
+/** Never rejects. */
+export async function startOpening(): Promise<void> {
+  if (useStartup.getState().phase !== 'repairing') report({ phase: 'opening' });
+  let file: Sql | undefined;
+  async function open(): Promise<OpenedDiary> {
+    await (lock ??= holdDiaryLock(() => report({ phase: 'waitingForOtherTab' })));
+    return openDiary((file = await openSqlite()));
+  }
+  await Promise.all([open(), loadFonts()]).then(
     ([opened]) => report({ phase: 'ready', opened }),
-    (error: unknown) => report({ phase: 'failed', error }),
+    (error: unknown) =>
+      report({ phase: 'failed', cause: failureCause(error), db: file ? queuedDatabase(file) : null }),
   );
+}
+
+/** The whole app, because a browser's SQLite cannot be started twice. */
+export function tryOpeningAgain(): void {
+  void reloadAppAsync();
 }

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
+import { appendBytes, bytesOf } from './bytes';
 import type { CsvFiles } from './csvFiles.types';
 import { fileToShare, shareFile } from './sharing';
 
@@ -7,29 +8,14 @@ export const csvFiles: CsvFiles = {
   async pick() {
     // Android gives CSV files all sorts of types, so the content decides.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    if (!assets?.[0]) return null;
-    const file = new File(assets[0].uri);
-    return {
-      size: file.size,
-      async read(start, length) {
-        // Reads are synchronous, so this is the screen's chance to draw between two of them.
-        await new Promise((resolve) => setTimeout(resolve));
-        const handle = file.open(FileMode.ReadOnly);
-        try {
-          handle.offset = start;
-          return handle.readBytes(Math.min(length, file.size - start));
-        } finally {
-          handle.close();
-        }
-      },
-    };
+    return assets?.[0] ? bytesOf(new File(assets[0].uri)) : null;
   },
 
   async create(name) {
     const file = fileToShare(name);
     file.create();
     return {
-      append: async (text) => file.write(text, { append: true }),
+      append: async (text) => appendBytes(file, new TextEncoder().encode(text)),
       share: () => shareFile(file, 'csv'),
     };
   },

@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../domain/csv/table';
 
-interface OutgoingFile {
+export interface OutgoingFile {
   append(text: string): Promise<void>;
   /** Also resolves when the user closes the share sheet without choosing. */
   share(): Promise<void>;

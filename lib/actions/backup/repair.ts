@@ -1,0 +1,172 @@
+import { copiesAmong, type Copy, copyName, latestCopy } from '../../domain/backup/copies';
+import { openRawFile } from '../../domain/backup/sqliteFile';
+import type { ByteSource } from '../../domain/csv/table';
+import type { BackupFiles } from '../../platform/backup/backupFiles.types';
+import type { CsvFiles } from '../../platform/files/csvFiles.types';
+import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../../storage/backup/damage';
+import type { Database, Sql } from '../../storage/database';
+import { newestSeq } from '../../storage/importHeld';
+import { MIGRATIONS } from '../../storage/migrations';
+import { type CsvExport, writeCsv } from '../csv/exportCsv';
+import { takeBackUnfinishedImports } from '../csv/undoImport';
+import type { Diary } from '../diary';
+import {
+  checkBackup,
+  type OnProgress,
+  partOf,
+  UNFINISHED,
+  withScratchDiary,
+  writeBackup,
+} from './backupFile';
+import { logName, removeCopy } from './copies';
+import { abandonRestore, commitToRestore, mergeBackup, stageBackup } from './restore';
+
+/** A diary whose `db` may refuse every statement, and what else it takes to get its entries out. */
+export interface DamagedDiary extends Pick<Diary, 'db' | 'clock'> {
+  files: BackupFiles;
+  /** For insulins whose own names are lost. */
+  unknownInsulin: string;
+}
+
+export interface Salvage {
+  entries: number;
+  /** Null if the file no longer tells how many it had. */
+  lost: number | null;
+  unknownInsulins: number;
+}
+
+const STAGED_COPY = 'staged';
+
+/** Lends `work` a sound diary with every row that can be read from the copy of a diary's file under `name`. */
+async function withReadableRows<Result>(
+  files: BackupFiles,
+  name: string,
+  onProgress: OnProgress,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const hasLog = (await files.list()).includes(logName(name));
+  const file = await openRawFile(await files.read(name), hasLog ? await files.read(logName(name)) : null);
+  async function fill(sql: Sql): Promise<void> {
+    const sink = await rawRowSink(sql);
+    await file.forEachRows(async (rows, progress) => {
+      await sink.add(rows);
+      onProgress(progress);
+    });
+    await sink.finish();
+  }
+  // Older rows fit today's tables too, which is all there is to go by without a header.
+  const format = Math.min(file.userVersion || Infinity, MIGRATIONS.length);
+  return withScratchDiary(files, format, fill, work);
+}
+
+/** The last steps of a salvage. `listed` is how many entries the damaged diary had. */
+async function settle(db: Database, listed: number | null, unknownInsulin: string): Promise<Salvage> {
+  const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
+  const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));
+  await takeBackUnfinishedImports(db);
+  return { entries: await db.read(entriesStored), lost, unknownInsulins };
+}
+
+/** Copies the diary's file while nothing writes to it. Resolves to how many entries it lists. */
+function copyDiary({ db, files }: DamagedDiary, name: string): Promise<number | null> {
+  return db.read(async (sql) => {
+    // Under its real name only when whole, since the diary is deleted on the strength of it.
+    await files.copyDiary(UNFINISHED, logName(name));
+    await files.rename(UNFINISHED, name);
+    return entriesListed(sql);
+  });
+}
+
+/** Writes every readable entry to a CSV file, and leaves the diary as it is. */
+export function salvageToCsv(
+  diary: DamagedDiary,
+  csvFiles: Pick<CsvFiles, 'create'>,
+  onProgress?: OnProgress,
+): Promise<CsvExport & Salvage> {
+  const { db, clock, files, unknownInsulin } = diary;
+  const name = 'exporting';
+  return db.longJob(async () => {
+    await removeCopy(files, name);
+    try {
+      const listed = await copyDiary(diary, name);
+      return await withReadableRows(files, name, partOf(onProgress, 0, 0.8), async (sound) => ({
+        ...(await settle(sound, listed, unknownInsulin)),
+        ...(await writeCsv({ db: sound, clock }, csvFiles, partOf(onProgress, 0.8, 1))),
+      }));
+    } finally {
+      await removeCopy(files, name);
+    }
+  });
+}
+
+/** Makes a backup, to be restored like any other, of what can be read from a damaged file that was kept. */
+export function backupFromDamagedCopy(
+  { db, files, unknownInsulin }: DamagedDiary,
+  copy: Copy,
+  onProgress: OnProgress,
+): Promise<ByteSource> {
+  return db.longJob(async () => {
+    await withReadableRows(files, copyName(copy), onProgress, async (sound) => {
+      await settle(sound, null, unknownInsulin);
+      await writeBackup(sound, files, { name: STAGED_COPY, createdAt: copy.atMs });
+    });
+    return files.read(STAGED_COPY);
+  });
+}
+
+/** What the next diary starts with: what can be read, that and the latest copy, or nothing. */
+export type RepairSource = 'readable' | 'latestCopy' | 'nothing';
+
+/**
+ * Keeps the damaged file among the copies, and deletes the diary once what is saved from it lies ready as a
+ * restore for the next opening to finish. A kill at any moment leaves either the old diary or that restore.
+ */
+export function repairDiary(
+  diary: DamagedDiary,
+  source: RepairSource,
+  onProgress?: OnProgress,
+): Promise<Salvage | null> {
+  const { db, clock, files, unknownInsulin } = diary;
+
+  async function salvage(name: string, listed: number | null, latestName: string | null): Promise<Salvage> {
+    if (latestName) {
+      const copy = await files.read(latestName);
+      await stageBackup(files, copy, await checkBackup(files, copy), STAGED_COPY);
+    }
+    return withReadableRows(files, name, partOf(onProgress, 0, 0.7), async (sound) => {
+      if (latestName) {
+        const [copy, heldSeq] = [await files.read(STAGED_COPY), await sound.read(newestSeq)];
+        await mergeBackup(sound, files, copy, heldSeq, partOf(onProgress, 0.7, 0.9));
+      }
+      const saved = await settle(sound, listed, unknownInsulin);
+      await writeBackup(
+        sound,
+        files,
+        { name: UNFINISHED, createdAt: clock.nowMs() },
+        partOf(onProgress, 0.9, 1),
+      );
+      await checkBackup(files, await files.read(UNFINISHED));
+      return saved;
+    });
+  }
+
+  return db.longJob(async () => {
+    const latest = latestCopy(copiesAmong(await files.list()));
+    const name = copyName({ kind: 'damaged', atMs: clock.nowMs() });
+    let saved: Salvage | null = null;
+    try {
+      const listed = await copyDiary(diary, name);
+      const latestName = source === 'latestCopy' && latest ? copyName(latest) : null;
+      if (source !== 'nothing') saved = await salvage(name, listed, latestName);
+    } catch (error) {
+      await removeCopy(files, name);
+      throw error;
+    }
+    await abandonRestore(files);
+    if (saved) await commitToRestore(files, UNFINISHED, 0);
+    // The new diary's daily copies must not push out the last one of the old.
+    if (latest?.kind === 'daily') await files.rename(copyName(latest), copyName({ ...latest, kind: 'kept' }));
+    await files.deleteDiary();
+    return saved;
+  });
+}

@@ -1,0 +1,66 @@
+import { backUpTo, putOffReminder, stopDailyBackups } from '../../actions/backup/folder';
+import { type BackupState, isReminderDue } from '../../domain/backup/state';
+import { backupFiles } from '../../platform/backup/backupFiles';
+import { countEntriesSince, readBackupState } from '../../storage/backup/state';
+import { attempt } from '../core/attempt';
+import { useDiary } from '../core/contexts';
+import { translator } from '../core/device';
+import { useLiveQuery } from '../core/live';
+import { showNotice } from '../core/notices';
+import { useNow } from '../core/now';
+import { counted, runJob, useBackupStatus } from './status';
+
+/** Whether a picked folder gets a backup each day. */
+export const HAS_DAILY_FOLDER = backupFiles.keepsFolders;
+
+export function useBackupState(): BackupState | undefined {
+  return useLiveQuery({ key: ['backupState'], topics: ['backup'], read: readBackupState }).data;
+}
+
+/** How many entries are in no backup outside the phone, while it is time to say so. Otherwise 0. */
+export function useEntriesAtRisk(): number {
+  const state = useBackupState();
+  const isDue = useNow(({ atMs }) => state !== undefined && isReminderDue(state, atMs));
+  const since = state?.lastBackupAt ?? null;
+  const { data = 0 } = useLiveQuery({
+    key: ['entriesAtRisk', since],
+    topics: ['entries'],
+    read: (sql) => countEntriesSince(sql, since),
+    enabled: isDue,
+  });
+  return isDue ? data : 0;
+}
+
+interface BackupActions {
+  /** To the daily folder, or else to one that the user picks. */
+  backUp(): void;
+  backUpElsewhere(): void;
+  stopDailyBackups(): void;
+  putOff(): void;
+}
+
+export function useBackupActions(): BackupActions {
+  const diary = useDiary();
+
+  function backUp(keepsFolder: boolean): Promise<void> {
+    return runJob('backUp', async (show) => {
+      const daily = keepsFolder ? (await diary.db.read(readBackupState)).folder : null;
+      const folder =
+        daily !== null && (await backupFiles.hasFolder(daily)) ? daily : await backupFiles.pickFolder();
+      if (folder === null) return;
+      show(0);
+      const { entries } = await backUpTo(diary, backupFiles, folder, show);
+      useBackupStatus.setState({ folderProblem: null });
+      showNotice({ text: translator.t('backup.backedUp', counted(entries)) });
+    });
+  }
+
+  return {
+    backUp: () => void backUp(true),
+    backUpElsewhere: () => void backUp(false),
+    async stopDailyBackups() {
+      if (await attempt(stopDailyBackups(diary))) useBackupStatus.setState({ folderProblem: null });
+    },
+    putOff: () => void attempt(putOffReminder(diary)),
+  };
+}

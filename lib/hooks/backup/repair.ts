@@ -1,0 +1,83 @@
+import {
+  type DamagedDiary,
+  repairDiary,
+  type RepairSource,
+  type Salvage,
+  salvageToCsv,
+} from '../../actions/backup/repair';
+import { shareCsv } from '../../actions/csv/exportCsv';
+import { backupFiles } from '../../platform/backup/backupFiles';
+import { csvFiles } from '../../platform/files/csvFiles';
+import type { Database } from '../../storage/database';
+import { deviceClock, translator } from '../core/device';
+import { ask } from '../core/questions';
+import { startOpening, useStartup } from '../core/startup';
+import { counted, runJob } from './status';
+
+const { t } = translator;
+
+export function damagedDiary(db: Database): DamagedDiary {
+  return { db, clock: deviceClock, files: backupFiles, unknownInsulin: t('backup.repair.unknownInsulin') };
+}
+
+/** What a salvage could not get. */
+function lossesOf({ lost, unknownInsulins }: Salvage): string[] {
+  const entries =
+    lost === null
+      ? t('backup.repair.lostUnknown')
+      : t(`backup.repair.${lost ? 'lost' : 'noneLost'}`, counted(lost));
+  return unknownInsulins > 0 ? [entries, t('backup.repair.insulinsLost')] : [entries];
+}
+
+/** Offers a CSV file of every readable entry. Resolves to what to tell the user. */
+export async function exportReadable(
+  db: Database,
+  onProgress: (progress: number) => void,
+): Promise<string[]> {
+  const written = await salvageToCsv(damagedDiary(db), csvFiles, onProgress);
+  await shareCsv(written);
+  return [t('csv.exported', counted(written.entries)), ...lossesOf(written)];
+}
+
+/** The diary that is open, or that failed to. */
+function currentDatabase(): Database {
+  const startup = useStartup.getState();
+  return startup.phase === 'ready' ? startup.opened.diary.db : (startup as { db: Database }).db;
+}
+
+export function exportUnopened(): void {
+  void runJob('export', async (show) => (await exportReadable(currentDatabase(), show)).join('. '));
+}
+
+async function confirmStartAgain(): Promise<boolean> {
+  const answer = await ask({
+    title: t('backup.repair.startAgainTitle'),
+    message: t('backup.repair.startAgainHelp'),
+    choices: [
+      { answer: 'start', label: t('backup.repair.startAgainConfirm'), look: 'danger' },
+      { answer: 'cancel', label: t('common.cancel') },
+    ],
+  });
+  return answer === 'start';
+}
+
+/** Closes every screen, since what they saved meanwhile would go to the old file, and then opens the new diary. */
+export function repair(source: RepairSource): void {
+  void runJob('repair', async (show) => {
+    if (source === 'nothing' && !(await confirmStartAgain())) return;
+    const db = currentDatabase();
+    show(0);
+    useStartup.setState({ phase: 'repairing' }, true);
+    const saved = await repairDiary(damagedDiary(db), source, show).catch((error: unknown) => {
+      useStartup.setState({ phase: 'failed', cause: 'damaged', db }, true);
+      throw error;
+    });
+    await startOpening();
+    if (!saved) return;
+    void ask({
+      title: t('backup.repair.done'),
+      message: [t('backup.repair.saved', counted(saved.entries)), ...lossesOf(saved)].join('. ') + '.',
+      choices: [{ answer: 'ok', label: t('backup.repair.continue'), look: 'primary' }],
+    });
+  });
+}

@@ -1,0 +1,55 @@
+import { type BackupState, MOST_COUNTED } from '../../domain/backup/state';
+import type { Sql } from '../database';
+
+export async function readBackupState(sql: Sql): Promise<BackupState> {
+  const [row] = await sql.all<Omit<BackupState, 'sent'> & { sent: string }>(
+    `SELECT last_backup_at AS lastBackupAt, put_off_at AS putOffAt, folder, sent,
+       changes_since_backup AS changesSinceBackup,
+       (SELECT created_at FROM entries ORDER BY seq LIMIT 1) AS startedAt
+     FROM backup_state`,
+  );
+  return { ...row!, sent: JSON.parse(row!.sent) };
+}
+
+/** `changesSinceBackup` are those that the backup holds: any made while it was written stay counted. */
+export async function recordBackup(
+  sql: Sql,
+  state: Pick<BackupState, 'lastBackupAt' | 'folder' | 'sent' | 'changesSinceBackup'>,
+): Promise<void> {
+  await sql.run(
+    `UPDATE backup_state SET last_backup_at = ?, folder = ?, sent = ?,
+       changes_since_backup = changes_since_backup - ?`,
+    [state.lastBackupAt, state.folder, JSON.stringify(state.sent), state.changesSinceBackup],
+  );
+}
+
+/** For a diary that has come whole from a backup made then. */
+export async function recordRestoredBackup(sql: Sql, createdAt: number): Promise<void> {
+  await sql.run('UPDATE backup_state SET last_backup_at = ?', [createdAt]);
+}
+
+export async function forgetFolder(sql: Sql): Promise<void> {
+  await sql.run("UPDATE backup_state SET folder = NULL, sent = '[]'");
+}
+
+export async function recordPutOff(sql: Sql, nowMs: number): Promise<void> {
+  await sql.run('UPDATE backup_state SET put_off_at = ?', [nowMs]);
+}
+
+export async function countChange(sql: Sql): Promise<void> {
+  await sql.run(
+    'UPDATE backup_state SET changes_since_backup = changes_since_backup + 1 WHERE folder IS NOT NULL',
+  );
+}
+
+/** Entries stored or edited since then, among the newest. Above `MOST_COUNTED` there may be any number. */
+export async function countEntriesSince(sql: Sql, sinceMs: number | null): Promise<number> {
+  const [row] = await sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM (
+       SELECT updated_at FROM entries NOT INDEXED WHERE deleted_at IS NULL
+       ORDER BY seq DESC LIMIT ${MOST_COUNTED + 1}
+     ) WHERE updated_at > ?`,
+    [sinceMs ?? 0],
+  );
+  return row!.count;
+}
