@@ -1,18 +1,31 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { checkBackup } from '@/lib/actions/backup/backupFile';
+import { MIGRATIONS } from '@/lib/storage/migrations';
+import { bytesAsFile } from '@/scripts/bytesAsFile';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { CSV_HEADER } from '@/tests/support/csv';
+import { backupOf, openFormat1Diary } from '@/tests/backupSupport';
+import { fakeBackupFiles } from '@/tests/fakes/backupFiles';
+import { CSV_HEADER, importText } from '@/tests/support/csv';
+import { addEntries, openTestDiary, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { seededRandom } from '@/tests/support/random';
+import { ownFileBytes, ownFiles, pickerOf, restoreFile } from './backupSupport';
 import { button, diaryBytes, field, installDiary, tab } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { saveAndClose } from './support/editor';
 import { launchOnDisk } from './support/phoneProfile';
 import { expect, test } from './support/test';
 
-const KILLS = Number(process.env.KILLS ?? 9);
-const ENTRIES_BEFORE = 300;
-/** Enough to overflow SQLite's cache, so that the file itself is half written. */
-const IMPORTED_ROWS = 30_000;
+const KILLS = Number(process.env.KILLS ?? 14);
+/** Enough for many transactions, and to overflow SQLite's cache so that the file itself is half written. */
+const MANY = 30_000;
+const SENSOR_CSV = [
+  CSV_HEADER,
+  ...Array.from(
+    { length: MANY },
+    (_, row) => `${new Date(1.5e12 + row * 3e5).toISOString()},${80 + (row % 200)},,,,,,`,
+  ),
+].join('\n');
 
 async function typeEntry(page, note) {
   await button(page, 'Add entry').tap();
@@ -40,20 +53,67 @@ const STEPS = {
   },
   async import(page) {
     await tab(page, 'Profile').tap();
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Import CSV').tap()]);
-    const rows = Array.from(
-      { length: IMPORTED_ROWS },
-      (_, row) => `${new Date(1.5e12 + row * 3e5).toISOString()},${80 + (row % 200)},,,,,,`,
-    );
-    const file = {
-      name: 'sensor.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from([CSV_HEADER, ...rows].join('\n')),
-    };
+    const picker = await pickerOf(page, 'Import CSV');
     const confirmation = page.getByTestId('csv-report').waitFor();
-    return { start: () => chooser.setFiles(file), confirmation, adds: IMPORTED_ROWS, lastsMs: 1200 };
+    const file = { name: 'sensor.csv', mimeType: 'text/csv', buffer: Buffer.from(SENSOR_CSV) };
+    return { start: () => picker.setFiles(file), confirmation, adds: MANY, lastsMs: 1200 };
+  },
+  async 'import undo'(page) {
+    const importing = await STEPS.import(page);
+    await importing.start();
+    await importing.confirmation;
+    const confirmation = page.getByText('Import undone').waitFor();
+    await button(page, 'Undo import').tap();
+    await button(page, 'Remove them').waitFor();
+    const start = () => button(page, 'Remove them').dispatchEvent('click');
+    return { start, confirmation, had: MANY, adds: -MANY, lastsMs: 800 };
+  },
+  async backup(page) {
+    await tab(page, 'Profile').tap();
+    const confirmation = page.getByText('entries backed up').waitFor();
+    const start = () => button(page, 'Back up now').dispatchEvent('click');
+    return { start, confirmation, adds: 0, lastsMs: 500 };
+  },
+  async restore(page) {
+    const old = await openTestDiary();
+    await importText(old, SENSOR_CSV);
+    await tab(page, 'Profile').tap();
+    await restoreFile(page, await backupOf(old));
+    await button(page, 'Restore').waitFor();
+    const confirmation = page.getByText('Backup restored').waitFor();
+    return {
+      start: () => button(page, 'Restore').dispatchEvent('click'),
+      confirmation,
+      adds: MANY,
+      lastsMs: 1500,
+    };
+  },
+  async migration(page) {
+    const confirmation = page.getByTestId('hero').waitFor();
+    const start = () => Promise.all([page.waitForEvent('worker'), page.goto('/', { waitUntil: 'commit' })]);
+    return { start, confirmation, adds: 0, lastsMs: 2000 };
   },
 };
+
+/** Leaves the page on a diary whose newest entry the user has seen saved. Resolves to how many it has. */
+async function prepare(page, step) {
+  const now = new Date().toISOString();
+  const count = step === 'backup' || step === 'migration' ? MANY : 300;
+  const fill = (diary) => fillDiary(diary, { count, sensor: count === MANY });
+  if (step === 'migration') {
+    const confirmed = (diary) =>
+      addEntries(diary, [valuesAt(Date.parse(now), { carbsGrams: 12, note: 'confirmed' })]);
+    const old = await openFormat1Diary(now);
+    await fill(old).then(() => confirmed(old));
+    await installDiary(page, old.sql.bytes());
+  } else {
+    await installDiary(page, await diaryBytes({ now, fill }));
+    await page.goto('/');
+    await typeEntry(page, 'confirmed');
+    await saveAndClose(page);
+  }
+  return count + 1;
+}
 
 async function browserProcessId(page) {
   const session = await page.context().browser().newBrowserCDPSession();
@@ -62,19 +122,15 @@ async function browserProcessId(page) {
 }
 
 for (let kill = 0; kill < KILLS; kill++) {
-  const [name, ready] = Object.entries(STEPS)[kill % 3];
+  const [name, ready] = Object.entries(STEPS)[kill % Object.keys(STEPS).length];
 
-  test(`kill ${kill + 1}, during a ${name}, leaves it whole or not begun`, async () => {
+  test(`kill ${kill + 1}, during one ${name}, leaves it whole or not begun`, async () => {
     const profile = test.info().outputPath('profile');
     let page = await launchOnDisk(profile);
-    const fill = (diary) => fillDiary(diary, { count: ENTRIES_BEFORE });
-    await installDiary(page, await diaryBytes({ now: new Date().toISOString(), fill }));
-    await page.goto('/');
-    await typeEntry(page, 'confirmed');
-    await saveAndClose(page);
+    const before = await prepare(page, name);
 
     const processId = await browserProcessId(page);
-    const { start, confirmation, adds, lastsMs } = await ready(page);
+    const { start, confirmation, had = 0, adds, lastsMs } = await ready(page);
     let isConfirmed = false;
     confirmation.then(() => (isConfirmed = true)).catch(() => {});
     await start();
@@ -88,16 +144,27 @@ for (let kill = 0; kill < KILLS; kill++) {
     page = await launchOnDisk(profile);
     await page.goto('/');
     await page.getByTestId('hero').waitFor({ state: 'attached' });
+    // A restore is finished, and whatever else was half written is gone.
+    const leftovers = async () => (await ownFiles(page)).filter((file) => !/^(daily|kept)-\d+$/.test(file));
+    await expect.poll(leftovers, { timeout: 60_000 }).toEqual([]);
+    for (const copy of (await ownFiles(page)).filter((file) => /^(daily|kept)-\d+$/.test(file))) {
+      const { entries } = await checkBackup(fakeBackupFiles(), bytesAsFile(await ownFileBytes(page, copy)));
+      expect([before - 1, before, before + had, before + had + adds]).toContain(entries);
+    }
     const sql = await openMemorySqlite(await readDiaryFile(page));
     await page.context().close();
     const [found] = await sql.all(
-      `SELECT count(*) - ${ENTRIES_BEFORE + 1} AS added, sum(note = 'confirmed') AS confirmed,
+      `SELECT count(*) - ${before + had} AS added, sum(note = 'confirmed') AS confirmed,
          sum(note = 'under way') + (SELECT count(*) FROM editor_draft) AS copies,
-         (SELECT group_concat(integrity_check) FROM pragma_integrity_check) AS integrity
+         (SELECT group_concat(integrity_check) FROM pragma_integrity_check) AS integrity,
+         (SELECT user_version FROM pragma_user_version) AS format
        FROM entries WHERE deleted_at IS NULL`,
     );
-    test.info().annotations.push({ type: 'outcome', description: found.added === 0 ? 'not begun' : 'whole' });
-    expect(found).toMatchObject({ confirmed: 1, integrity: 'ok' });
+    test.info().annotations.push({
+      type: 'outcome',
+      description: `${name}: ${isConfirmed ? 'confirmed' : 'cut short'}, ${found.added} added`,
+    });
+    expect(found).toMatchObject({ confirmed: 1, integrity: 'ok', format: MIGRATIONS.length });
     expect(allowed).toContain(found.added);
     // A draft left beside its own saved entry would invite a second dose.
     expect(found.copies).toBeLessThanOrEqual(1);

@@ -1,16 +1,23 @@
 import { button, radio, tab } from './support/app';
 import { expect, test } from './support/test';
 
+/** A choice shows before it is stored, and nothing on the page tells when it is. */
+const STORED_MS = 1000;
+
 test('the disclaimer comes first at any address, and the choices outlive a restart', async ({ page }) => {
   await page.goto('/profile/targets');
   await expect(page.getByText('Consult your doctor before')).toBeVisible();
   await expect(page.getByText('lives only on this phone')).toBeVisible();
-  await expect(page.getByText('export a CSV file')).toBeVisible();
+  await expect(page.getByText('Use Back up now')).toBeVisible();
   await expect(tab(page, 'Profile')).toBeHidden();
 
   await button(page, 'I understand').click();
   const choices = ['Type 2', 'mg/dL', 'Bread units', '10 g'];
+  await expect(page.getByText('Grams per bread unit')).toBeHidden();
   for (const name of [...choices, 'Older adults']) await radio(page, name).click();
+  await page.waitForTimeout(STORED_MS);
+  await page.reload();
+  await expect(radio(page, 'Older adults')).toBeChecked();
   await button(page, 'Start diary').click();
   await expect(page.getByTestId('hero')).toContainText('No readings yet');
 
@@ -36,6 +43,15 @@ for (const [locale, unit] of Object.entries({ 'en-US': 'mg/dL', 'en-GB': 'mmol/L
 
 test.describe('on a Russian phone', () => {
   test.use({ locale: 'ru-RU' });
+
+  test('choosing ADA in place of the region’s targets outlives a reload', async ({ page }) => {
+    await page.goto('/');
+    await button(page, 'Я понимаю').click();
+    await radio(page, 'ADA').click();
+    await page.waitForTimeout(STORED_MS);
+    await page.reload();
+    await expect(radio(page, 'ADA')).toBeChecked();
+  });
 
   test('the app is in Russian, and asks for the A1c target before it starts', async ({ page }) => {
     await page.goto('/');

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expo } from '@/app.json';
 import { SOURCES } from '@/lib/domain/sources';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
-import { button, field, openApp, radio, tab } from './support/app';
+import { button, field, openApp, radio, setTextScale, tab } from './support/app';
 import { expect, test } from './support/test';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -26,6 +26,9 @@ test('acceptance 5: in mmol/L, 150 shows as 8.3', async ({ page }) => {
 
 test('acceptance 6: 36 g shows as 3.0 BU, and follows the size of a bread unit', async ({ page }) => {
   await openApp(page, { fill: withEntry({ carbsGrams: 36 }) });
+  await tab(page, 'Profile').click();
+  await expect(radio(page, 'Grams')).toBeChecked();
+  await expect(page.getByText('Grams per bread unit')).toBeHidden();
   await choose(page, 'Bread units');
   await expect(page.getByRole('button', { name: /3\.0\sBU/ })).toBeVisible();
   await choose(page, '10 g');
@@ -107,3 +110,16 @@ for (const colorScheme of ['light', 'dark']) {
     await checkAt(button(page, 'Back'));
   });
 }
+
+test.describe('in Russian at 610 pt', () => {
+  test.use({ locale: 'ru-RU', viewport: { width: 610, height: 844 } });
+
+  for (const scale of [1, 1.4, 2]) {
+    test(`the menu keeps its longest name on one line at ${scale * 100}% text`, async ({ page }) => {
+      await setTextScale(page, scale);
+      await openApp(page, { path: '/profile' });
+      const height = async (name) => (await button(page, name).getByText(name).first().boundingBox()).height;
+      expect(await height('Напоминания')).toBe(await height('Цели'));
+    });
+  }
+});
