@@ -39,8 +39,9 @@ function Placement(): null {
     if (hasRouterMoved && isOnRoute && !isOpen(editorState())) openEditor();
     if (hasRouterMoved && !isOnRoute && needsRoute) dispatch({ type: 'close' });
     const wantsRoute = isOpen(editorState()) && place === 'screen';
-    if (wantsRoute && !isOnRoute)
-      router.push({ pathname: '/entry', params: pathname === '/' ? {} : { over: pathname } });
+    const params = pathname === '/' ? {} : { over: pathname };
+    // After the router has noted its own move, or a browser's history would lose the screen beneath.
+    if (wantsRoute && !isOnRoute) queueMicrotask(() => router.push({ pathname: '/entry', params }));
     if (!wantsRoute && isOnRoute) goBack();
   });
   useEffect(() => follow(), [needsRoute, isOnRoute]);

@@ -6,6 +6,8 @@ import { readDiaryFile } from './diaryFile';
 
 export const medication = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
 
+export const when = (page) => page.getByRole('button', { name: /^When/ });
+
 export async function pressKeys(page, keys) {
   for (const key of keys) await button(page, key === '.' ? 'Decimal point' : key).tap();
 }

@@ -284,7 +284,9 @@ function withAgeChecked(state: EditorState, clock: Clock): EditorState {
 
 /** The editor's whole life. It starts no work itself: lib/hooks/editor/writes.ts carries out each step. */
 export function reduceEditor(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
-  const next = withAgeChecked(apply(withAgeChecked(state, clock), event, clock), clock);
+  // A stray answer must not be taken for the answer to a question that nobody has seen yet.
+  const current = event.type === 'answer' ? state : withAgeChecked(state, clock);
+  const next = withAgeChecked(apply(current, event, clock), clock);
   const isFree = next.step.status === 'editing' || !isOpen(next);
   return next.waiting && isFree ? open(next, next.waiting, clock.nowMs()) : next;
 }

@@ -1,0 +1,235 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { BASAL, NOW, RAPID, valuesAt, ZONE } from '@/tests/support/diary';
+import { formatIn } from '@/tests/support/editor';
+import { HOUR_MS, MINUTE_MS } from '../time';
+import { blankDraft, DOSE_FIELDS, draftOf, originalsOf, withMedication } from './draft';
+import { INITIAL_STATE, isOpen, reduceEditor } from './reducer';
+
+const format = formatIn();
+const stored = (id, values) => ({
+  id,
+  source: 'manual',
+  updatedAt: 1,
+  ...valuesAt(Date.parse(NOW) - HOUR_MS, values),
+});
+const LOW = stored('low', { glucoseMgdl: 63, context: 'fasting' });
+const PAIR = [
+  stored('rapid dose', { carbsGrams: 30, insulinUnits: 4, medicationId: 'rapid' }),
+  stored('basal dose', { insulinUnits: 16, medicationId: 'basal' }),
+];
+
+const NEW = { type: 'openNew', draft: blankDraft(format) };
+const SAVE = { type: 'save', suggestion: 'beforeMeal', medications: [RAPID, BASAL] };
+const [YES, NO] = [true, false].map((isYes) => ({ type: 'answer', isYes }));
+const keys = (text) => Array.from(text, (key) => ({ type: 'key', key }));
+const opening = (entry, field = 'glucose') => ({
+  type: 'openStored',
+  draft: draftOf(entry, PAIR, format),
+  field,
+});
+const ring = (request) => ({ type: 'reminder', draft: blankDraft(format), request });
+const BASAL_RING = ring({ startAt: 'insulin', medicationId: 'basal' });
+const choose =
+  (field, id) =>
+  ({ draft }) => ({ type: 'edit', field, changes: withMedication(draft, field, id) });
+
+/** A number lets that much time pass, and a function makes its event from the state. */
+function startEditor() {
+  let nowMs = Date.parse(NOW);
+  const clock = { nowMs: () => nowMs, timeZone: () => ZONE };
+  const editor = {
+    state: INITIAL_STATE,
+    send(...events) {
+      for (const event of events.flat(2)) {
+        if (typeof event === 'number') nowMs += event;
+        else
+          editor.state = reduceEditor(
+            editor.state,
+            typeof event === 'function' ? event(editor.state) : event,
+            clock,
+          );
+      }
+      return editor.state;
+    },
+  };
+  return editor;
+}
+const after = (...events) => startEditor().send(...events);
+
+describe('asking for a new entry', () => {
+  const changedLow = [opening(LOW), { type: 'edit', changes: { pickedContext: 'night' } }];
+
+  test.each([NEW, ring({ startAt: 'glucose', context: 'afterMeal' })])(
+    'over a changed one asks first ($type)',
+    (event) => {
+      expect(after(changedLow, event, keys('140'), SAVE).step.question).toEqual({ kind: 'discard' });
+      const { step, draft } = after(changedLow, event, YES, keys('140'), SAVE);
+      expect([draft.original, step.entries]).toMatchObject([null, [{ glucoseMgdl: 140 }]]);
+      expect(after(changedLow, event, NO)).toMatchObject({
+        draft: { pickedContext: 'night' },
+        waiting: null,
+      });
+    },
+  );
+
+  test('during a Save waits for it', () => {
+    const saving = [NEW, keys('99'), SAVE, { type: 'checked', slips: [] }, BASAL_RING];
+    expect(after(saving).step.status).toBe('saving');
+    expect(after(saving, { type: 'done' })).toMatchObject({
+      activeField: 'insulin',
+      draft: { glucose: { text: '' } },
+    });
+  });
+});
+
+describe('a basal reminder', () => {
+  test('chooses its insulin and no dose, which alone is nothing to lose', () => {
+    expect(after(BASAL_RING, keys('14'), SAVE).step.entries).toMatchObject([
+      { medicationId: 'basal', insulinUnits: 14 },
+    ]);
+    expect(after(BASAL_RING, SAVE).problems).toEqual({ entry: 'empty' });
+    expect(isOpen(after(BASAL_RING, { type: 'close' }))).toBe(false);
+  });
+
+  test('gives its dose to an empty second insulin', () => {
+    expect(
+      after(NEW, choose('insulin', 'rapid'), keys('2'), BASAL_RING, keys('8'), SAVE).step.entries,
+    ).toMatchObject([
+      { medicationId: 'rapid', insulinUnits: 2 },
+      { medicationId: 'basal', insulinUnits: 8 },
+    ]);
+  });
+
+  test('never adds a digit to a dose of its own insulin', () => {
+    expect(after(NEW, choose('insulin', 'basal'), keys('2'), BASAL_RING, keys('8')).draft.insulin.text).toBe(
+      '8',
+    );
+  });
+
+  test('that rang with a check makes one entry, with or without the dose', () => {
+    const both = [ring({ startAt: 'glucose', context: 'bedtime', medicationId: 'basal' }), keys('142')];
+    expect(after(both, SAVE).step.entries).toMatchObject([{ glucoseMgdl: 142, medicationId: null }]);
+    expect(after(both, { type: 'next' }, { type: 'next' }, keys('14'), SAVE).step.entries).toMatchObject([
+      { glucoseMgdl: 142, medicationId: 'basal', insulinUnits: 14 },
+    ]);
+  });
+});
+
+describe('after a long pause', () => {
+  const questioned = [
+    NEW,
+    keys('600'),
+    SAVE,
+    { type: 'checked', slips: [{ kind: 'glucoseHigh' }] },
+    2 * HOUR_MS,
+  ];
+
+  test('at a question, the entry keeps its own time whatever the answer', () => {
+    expect(after(questioned, YES).step.entries[0].atMs).toBe(Date.parse(NOW));
+    expect(after(questioned, NO).step.question).toEqual({ kind: 'old' });
+    expect(after(questioned, NO, NO, keys('<'), SAVE).step.entries).toMatchObject([
+      { atMs: Date.parse(NOW), glucoseMgdl: 60 },
+    ]);
+  });
+
+  test('an untouched stored entry closes, so that a new reading cannot replace it', () => {
+    expect(isOpen(after(opening(LOW), HOUR_MS, keys('140')))).toBe(false);
+  });
+
+  test('a reminder’s context no longer holds', () => {
+    expect(
+      after(ring({ startAt: 'glucose', context: 'fasting' }), HOUR_MS, keys('1')).draft.reminderContext,
+    ).toBeNull();
+  });
+});
+
+test('either of two insulins opens both, and a dose that stands alone opens alone', () => {
+  for (const entry of PAIR) expect(originalsOf(draftOf(entry, PAIR, format))).toEqual(PAIR);
+  expect(originalsOf(draftOf(PAIR[1], [PAIR[1]], format))).toEqual([PAIR[1]]);
+  expect(originalsOf(draftOf(LOW, PAIR, format))).toEqual([LOW]);
+});
+
+test('whatever happens, only an opened entry is written, and nothing typed goes without a question', () => {
+  const FIELDS = ['glucose', 'carbs', 'insulin', 'note'];
+  const OPENINGS = [
+    NEW,
+    opening(LOW),
+    opening(PAIR[0], 'carbs'),
+    opening(PAIR[1], 'secondInsulin'),
+    BASAL_RING,
+    ring({ startAt: 'insulin' }),
+    ring({ startAt: 'glucose', context: 'night', medicationId: 'basal' }),
+  ];
+  const anyEvent = fc.oneof(
+    { weight: 2, arbitrary: fc.constantFrom(...OPENINGS) },
+    { weight: 4, arbitrary: fc.constantFrom(...keys('1579<.')) },
+    {
+      weight: 4,
+      arbitrary: fc.constantFrom(SAVE, YES, NO, { type: 'checked', slips: [] }, { type: 'done' }),
+    },
+    {
+      weight: 4,
+      arbitrary: fc.constantFrom(
+        ...['next', 'toggleTime', 'delete', 'close', 'tick'].map((type) => ({ type })),
+        ...FIELDS.map((field) => ({ type: 'focus', field })),
+        ...['column', 'screen'].map((place) => ({ type: 'fold', place })),
+        { type: 'idle', draft: blankDraft(format) },
+        { type: 'edit', field: 'note', changes: { note: 'typed' } },
+        { type: 'edit', changes: { pickedContext: 'other' } },
+        choose('insulin', 'rapid'),
+        { type: 'question', question: { kind: 'medication', field: 'insulin' } },
+        { type: 'medicationAdded', id: 'rapid' },
+        { type: 'checked', slips: [{ kind: 'glucoseLow' }] },
+        { type: 'fail', failure: 'full' },
+        5 * MINUTE_MS,
+        HOUR_MS,
+      ),
+    },
+  );
+  // Judged by what the form shows, apart from the reducer's own idea of a change.
+  const shown = (draft) =>
+    [
+      ...['glucose', 'carbs', ...DOSE_FIELDS].map((field) => draft[field].text),
+      draft.note,
+      draft.pickedContext,
+    ].join('|');
+  const asOpened = (draft) => (draft.original ? draftOf(draft.original, PAIR, format) : NEW.draft);
+  const idsOf = (draft) =>
+    originalsOf(draft)
+      .map(({ id }) => id)
+      .join();
+  const writes = { saving: 0, deleting: 0 };
+
+  fc.assert(
+    fc.property(fc.array(anyEvent, { minLength: 20, maxLength: 80 }), (events) => {
+      const editor = startEditor();
+      let askedFor = null;
+      for (const event of events) {
+        const before = editor.state;
+        const state = editor.send(event);
+        const asked = before.step.question?.kind;
+        if (OPENINGS.includes(event)) askedFor = idsOf(event.draft);
+        // Declining to discard withdraws the request.
+        if (event === NO && before.waiting && !state.waiting) askedFor = null;
+        if (isOpen(state) && !state.waiting && askedFor !== null) {
+          expect(idsOf(state.draft)).toBe(askedFor);
+          askedFor = null;
+        } else if (isOpen(state)) expect(idsOf(state.draft)).toBe(isOpen(before) ? idsOf(before.draft) : '');
+
+        if (state.step.status in writes && state.step !== before.step) writes[state.step.status]++;
+        const wasTyped =
+          isOpen(before) && shown(before.draft).replace(/\.(?=\|)/g, '') !== shown(asOpened(before.draft));
+        const isTyping = ['key', 'edit'].includes(event.type);
+        const wasAgreed = event === YES && ['discard', 'old', 'outdated'].includes(asked);
+        const wasWritten = event.type === 'done' && before.step.status in writes;
+        if (wasTyped && !wasAgreed && !wasWritten) {
+          expect(isOpen(state)).toBe(true);
+          if (!isTyping) expect(shown(state.draft)).toBe(shown(before.draft));
+        }
+      }
+    }),
+    { numRuns: 1000 },
+  );
+  expect(Math.min(writes.saving, writes.deleting)).toBeGreaterThan(30);
+});
