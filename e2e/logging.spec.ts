@@ -90,7 +90,7 @@ test('acceptance 7: insulin without a medication is blocked, and one can be adde
   await button(page, 'Save medication').tap();
   await expect(medication(page, 'My pen')).toBeChecked();
   await saveAndClose(page);
-  await expect(page.getByTestId('last-doses')).toContainText('My pen 4.5 units, just now');
+  await expect(page.getByTestId('last-doses')).toHaveAccessibleName(/My pen 4.5\sunits, just now/);
 });
 
 test('the limits in mmol/L: refused, questioned, saved', async ({ page }) => {
@@ -127,7 +127,7 @@ test('two insulins are saved together, and the same one again is questioned', as
   await saveAndClose(page);
 
   await button(page, 'Add entry').tap();
-  await expect(page.getByTestId('last-doses').last()).toContainText('Tresiba 14 units, just now');
+  await expect(page.getByTestId('last-doses').last()).toHaveAccessibleName(/Tresiba 14\sunits, just now/);
   await medication(page, 'Tresiba').tap();
   await pressKeys(page, '12');
   await button(page, 'Save').tap();

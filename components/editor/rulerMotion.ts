@@ -60,6 +60,7 @@ export function useRulerMotion(options: Options): { position: SharedValue<number
   );
 
   const drag = Gesture.Pan()
+    .withTestId('ruler')
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
     .onBegin(() => {

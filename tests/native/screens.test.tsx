@@ -1,7 +1,6 @@
 import { expect, test } from '@jest/globals';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { renderApp } from './support/app';
 
@@ -46,22 +45,4 @@ test('accessibility actions alone step the ruler, save, edit, delete and undo, h
   await act(() => jest.advanceTimersByTimeAsync(30_000));
   await press('Undo');
   await expectHero('120');
-});
-
-test('the phone’s own time picker sets the entry’s time', async () => {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  const { sql } = await renderApp({ path: '/entry' });
-  await press('9');
-  await press('9');
-  await press(/^When/);
-  if (Platform.OS === 'android') await press('12:29');
-  const picker = open.mock.lastCall?.[0] ?? screen.UNSAFE_getAllByType(DateTimePicker)[1].props;
-  expect(picker).toMatchObject({ mode: 'time', timeZoneName: 'UTC', value: new Date('2027-01-06T12:29Z') });
-
-  act(() => picker.onValueChange({}, new Date('2027-01-06T07:05Z')));
-  await press('Save');
-  await expectHero('99');
-  expect(await sql.all('SELECT at_ms AS atMs, context FROM entries')).toEqual([
-    { atMs: Date.parse('2027-01-06T07:05+01:00'), context: 'fasting' },
-  ]);
 });

@@ -211,7 +211,7 @@ test('whatever happens, only an opened entry is written, and nothing typed goes 
         const asked = before.step.question?.kind;
         if (OPENINGS.includes(event)) askedFor = idsOf(event.draft);
         // Declining to discard withdraws the request.
-        if (event === NO && before.waiting && !state.waiting) askedFor = null;
+        if (event === NO && asked && !['slips', 'medication'].includes(asked)) askedFor = null;
         if (isOpen(state) && !state.waiting && askedFor !== null) {
           expect(idsOf(state.draft)).toBe(askedFor);
           askedFor = null;
