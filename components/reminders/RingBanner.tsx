@@ -11,6 +11,7 @@ import { useRingActions } from '@/lib/hooks/reminders/rings';
 import { announce } from '@/lib/platform/screenReader';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button, IconButton } from '../ui/Button';
+import { useIsWide } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
 
@@ -33,7 +34,10 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
   const { open, snooze, close } = useRingActions();
   const textScale = useTextScale();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW * Math.min(textScale, MAX_SCALE);
-  const isCompact = useIsEditorOpen() || isShortWindow;
+  const isEditorOpen = useIsEditorOpen();
+  // A wide window has the editor beside the Diary all the time.
+  const isWide = useIsWide();
+  const isCompact = isEditorOpen || isWide || isShortWindow;
   const { titles, call } = describeRings(rings, useDevice().timeZone, useToday(), wording);
   const spoken = `${titles.join('. ')}. ${call}`;
   useEffect(() => announce(spoken), [spoken]);
@@ -55,20 +59,29 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       <View
-        className={`w-full max-w-[696px] self-center border border-accent bg-card ${isCompact ? 'rounded-md pl-2' : 'gap-2 rounded-lg p-2'}`}
+        className={`border border-accent bg-card ${isCompact ? 'rounded-md pl-2' : 'gap-2 rounded-lg p-2'}`}
       >
         {isCompact ? (
-          <View className="flex-row items-center">
-            <Text size="small" bold maxScale={COMPACT_MAX_SCALE} numberOfLines={4} className="flex-1 py-0.5">
-              {titles.join('\n')}
-            </Text>
-            {hasActions && <Button look="quiet" maxScale={1} {...actions.log} />}
-            {hasActions && <IconButton icon="alarm-outline" {...actions.snooze} />}
-            <IconButton icon="close" tone="muted" {...actions.dismiss} />
+          <View className="flex-row flex-wrap items-center justify-end">
+            <View className="min-w-[160px] flex-1 py-0.5 pr-0.5">
+              <Text size="small" bold maxScale={COMPACT_MAX_SCALE}>
+                {titles.join(isWide ? ' · ' : '\n')}
+              </Text>
+              {(isWide || !isEditorOpen) && (
+                <Text size="small" tone="muted" maxScale={COMPACT_MAX_SCALE}>
+                  {call}
+                </Text>
+              )}
+            </View>
+            <View className="flex-row">
+              {hasActions && <Button look="quiet" maxScale={COMPACT_MAX_SCALE} {...actions.log} />}
+              {hasActions && <IconButton icon="alarm-outline" {...actions.snooze} />}
+              <IconButton icon="close" tone="muted" {...actions.dismiss} />
+            </View>
           </View>
         ) : (
           <>
-            <View className="flex-row items-start gap-2">
+            <View className="flex-row items-start gap-1">
               <KindBadge kind={rings.at(-1)!.prompt.kind} />
               <View className="flex-1">
                 <Text bold maxScale={MAX_SCALE}>

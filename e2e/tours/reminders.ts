@@ -45,7 +45,7 @@ export async function tour(page, t, settings, look) {
   await at('new basal reminder', radio(dialog, t('reminders.form.alwaysRing')));
   await closeDialog();
 
-  await tab(page, t('common.tabs.diary')).click();
+  await tab(page, t('common.tabs.index')).click();
   await page.clock.fastForward(Date.parse('2027-01-06T12:40:01+01:00') - (await page.evaluate('Date.now()')));
   await at('reminder banner', named('reminders.logNow'));
   await named('diary.addEntry').click();

@@ -43,7 +43,7 @@ export function useRemoveMedication(): (medication: Medication) => void {
     const reminders = describeHandover(await diary.db.read((sql) => readHandover(sql, id)), wording);
     const answer = await ask({
       title: t('profile.medications.deleteQuestion', { name: isolate(name) }),
-      message: [t('profile.medications.deleteHelp'), reminders].filter(Boolean).join(' '),
+      message: [t('profile.medications.deleteHelp'), reminders].filter(Boolean).join('\n\n'),
       choices: [
         { answer: 'delete', label: t('common.delete'), look: 'danger' },
         { answer: 'cancel', label: t('common.cancel') },
