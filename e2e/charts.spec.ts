@@ -126,7 +126,8 @@ test('a sideways drag reads a chart, and an upright one scrolls the page', async
   await drag(page, middle, { dx: box.width / 2 - 10 });
   await expect(page.getByTestId('readout')).toContainText(/Wed 6 Jan · Median \d+/);
   expect((await chart(page, 'trend').boundingBox()).y).toBe(box.y);
-  await button(page.getByTestId('readout'), 'Close').tap();
+  // The drag ends in a fling, and Chromium would spend a tap on stopping it.
+  await button(page.getByTestId('readout'), 'Close').click();
   await expect(page.getByTestId('readout')).toBeHidden();
   await drag(page, middle, { dy: 150 });
   await expect.poll(async () => (await chart(page, 'trend').boundingBox()).y).toBeGreaterThan(box.y + 50);
