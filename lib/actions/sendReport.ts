@@ -1,24 +1,24 @@
-import { extent } from 'd3-array';
-import { type Period, spanOf } from '../domain/charts/period';
-import type { Review } from '../domain/charts/review';
-import type { DiaryDay } from '../domain/diary/day';
+import { lengthOf, type Period, spanOf } from '../domain/charts/period';
 import type { Wording } from '../domain/format';
-import { reportHtml } from '../domain/report/document';
-import { daysWithin } from '../domain/report/logbook';
+import { layOutPages, reportHtml } from '../domain/report/document';
 import type { Paper } from '../domain/report/options';
 import type { Report } from '../domain/report/report';
 import { targetsFor } from '../domain/targets';
-import { dayOf, isoDate, type Moment, startOfMinute } from '../domain/time';
+import { dayOf, isoDate, startOfMinute } from '../domain/time';
 import { momentIn } from '../domain/zone';
 import type { Printer } from '../platform/print/printer.types';
 import type { Sql } from '../storage/database';
-import { diaryDays } from '../storage/diaryDays';
 import { allMedications } from '../storage/medications';
+import { logbookEntries } from '../storage/report';
+import { readReportOptions } from '../storage/reportOptions';
 import { readReview } from '../storage/review';
 import { readSettings } from '../storage/settings';
 import { readCustomTargets } from '../storage/targets';
 import type { Diary } from './diary';
 import { countUse } from './sideEffects';
+
+/** Past this, the summary is offered first. */
+const MANY_PAGES = 40;
 
 export type Delivery = 'share' | 'print';
 
@@ -34,29 +34,46 @@ export interface ReportRequest extends Wording {
   onProgress(progress: ReportProgress | null): void;
 }
 
-async function readLogbook(sql: Sql, { span, entries }: Review): Promise<DiaryDay[]> {
-  if ('firstDay' in span) return diaryDays(sql, span);
-  const [firstDay, lastDay] = extent(entries ?? [], dayOf);
-  return firstDay === undefined ? [] : daysWithin(await diaryDays(sql, { firstDay, lastDay }), span);
-}
-
-async function readReport(sql: Sql, { t, format, period }: ReportRequest, madeAt: Moment): Promise<Report> {
-  const [review, settings, medications, custom] = await Promise.all([
+async function readReport(sql: Sql, { clock }: Diary, request: ReportRequest): Promise<Report> {
+  const { t, format, period, paper } = request;
+  const timeZone = clock.timeZone();
+  const madeAt = momentIn(timeZone, startOfMinute(clock.nowMs()));
+  const [review, settings, medications, custom, options] = await Promise.all([
     readReview(sql, spanOf(period, madeAt), format.glucoseUnit),
     readSettings(sql),
     allMedications(sql),
     readCustomTargets(sql),
+    readReportOptions(sql),
   ]);
-  const logbook = await readLogbook(sql, review);
-  return { t, format, review, logbook, settings, medications, targets: targetsFor(settings, custom), madeAt };
+  const unfoldedDays = [...review.dayKinds].flatMap(([day, kind]) => (kind === 'sensor' ? [] : day));
+  const entries = await logbookEntries(sql, review.span, unfoldedDays);
+  const targets = targetsFor(settings, custom);
+  return { t, format, review, entries, settings, medications, targets, options, paper, madeAt, timeZone };
+}
+
+function fileNameOf(period: Period, { review, madeAt }: Report): string {
+  const today = dayOf(madeAt);
+  const filter = 'days' in review.span ? `-${review.span.days}` : '';
+  return `glucose-report-${isoDate(period.lastDay ?? today)}-${lengthOf(period, today)}d${filter}.pdf`;
 }
 
 /** Builds the report from the diary as it stands at one moment, then shares or prints it. */
 export async function sendReport(diary: Diary, printer: Printer, request: ReportRequest): Promise<void> {
-  const { period, delivery } = request;
-  const now = momentIn(diary.clock.timeZone(), startOfMinute(diary.clock.nowMs()));
-  const report = await diary.db.read((sql) => readReport(sql, request, now));
-  const fileName = `glucose-report-${isoDate(period.lastDay ?? dayOf(now))}-${period.length}d.pdf`;
-  await printer[delivery](await printer.render(reportHtml(report), request.paper), fileName);
+  const { period, paper, delivery, chooseLength, onProgress } = request;
+  onProgress({ step: 'reading' });
+  const report = await diary.db.read((sql) => readReport(sql, diary, request));
+  let pages = layOutPages(report);
+  if (pages.length > MANY_PAGES) {
+    const summary = layOutPages({ ...report, options: { ...report.options, isSummaryOnly: true } });
+    onProgress(null);
+    const length = await chooseLength({ full: pages.length, summary: summary.length });
+    if (!length) return;
+    if (length === 'summary') pages = summary;
+  }
+
+  onProgress({ step: 'rendering', count: pages.length });
+  const uri = await printer.render(reportHtml(report, pages), paper);
+  onProgress(null);
+  await printer[delivery](uri, fileNameOf(period, report));
   countUse(diary, 'reportShared');
 }

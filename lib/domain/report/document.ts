@@ -1,28 +1,68 @@
+import { periodName } from '../charts/wording';
 import { joinWords } from '../diary/words';
+import { isolate } from '../format';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import { SOURCES } from '../sources';
 import { dayOf, type Moment } from '../time';
-import { dayByDay } from './dayByDay';
-import { markup, type Html } from './html';
+import {
+  type Block,
+  heading,
+  heightOf,
+  htmlOf,
+  paginate,
+  paragraph,
+  type Section,
+  tableOf,
+  withSpaceBelow,
+} from './blocks';
+import { dailyTotals } from './dailyTotals';
+import { markup } from './html';
 import { logbook } from './logbook';
+import { lowsAndDoses } from './lowsAndDoses';
 import { overview } from './overview';
-import type { Report } from './report';
-import { STYLES } from './styles';
+import { recentDays } from './recentDays';
+import { MARGINS, type Report, sheetSize } from './report';
+import { styles } from './styles';
+import { oneParagraph } from './text';
+
+/** To write a name on. */
+const BLANK_LINE = '_'.repeat(32);
+/** Wider than any real page number, so that the running head is measured once. */
+const WIDEST_NUMBER = 99_999;
+const DAYS_FOR_THREE_PAGES = 7;
+
+type Page = Block[];
 
 function stamp({ format }: Report, moment: Moment): string {
   return `${format.date(dayOf(moment), 'dayMonthYear')}, ${format.time(moment)}`;
 }
 
-function periodName(report: Report): string {
-  const { t, format, madeAt } = report;
+function periodOf(report: Report): string {
   const { span } = report.review;
-  if ('fromMs' in span) return t('report.hoursTo', { time: stamp(report, madeAt) });
-  return [...new Set([span.firstDay, span.lastDay])]
-    .map((day) => format.date(day, 'dayMonthYear'))
-    .join(' – ');
+  return 'fromMs' in span
+    ? report.t('report.hoursTo', { time: stamp(report, report.madeAt) })
+    : periodName(report, span);
 }
 
-function heading(report: Report): Html {
+function contentWidth({ paper }: Report): number {
+  return sheetSize(paper).width - 2 * MARGINS.side;
+}
+
+/** Makes the line at the top of each page. */
+function runningHead(report: Report): (page: number, pages: number) => Block {
+  const { t, options } = report;
+  const table = tableOf(contentWidth(report), [
+    ['', 42],
+    ['', 38],
+    ['', 20],
+  ]);
+  const name = `${t('report.name')}: ${isolate(oneParagraph(options.name)) || BLANK_LINE}`;
+  const period = { text: periodOf(report), isBold: true };
+  return (page, pages) =>
+    withSpaceBelow(table.row([name, period, t('report.page', { page, pages })], 'running'), 5);
+}
+
+function titleBlocks(report: Report, width: number): Block[] {
   const { t, format, settings, madeAt } = report;
   const facts = joinWords([
     settings.diabetesType &&
@@ -31,41 +71,77 @@ function heading(report: Report): Html {
     format.carbUnit === 'bu' && t('report.breadUnit', { grams: format.number(format.gramsPerBU) }),
     t('report.made', { time: stamp(report, madeAt) }),
   ]);
-  return markup`<header>
-    <p class="name">${t('report.name')}</p>
-    <h1>${t('report.title')}</h1>
-    <p><b>${periodName(report)}</b></p>
-    <p>${facts}</p>
-    <p class="aside">${t('report.disclaimer')}</p>
-  </header>`;
+  const title = t('report.title');
+  return [
+    { ...paragraph(title, width, 'title'), html: markup`<h1 class="title">${title}</h1>` },
+    paragraph(facts, width),
+    paragraph(t('report.disclaimer'), width, 'aside'),
+  ];
 }
 
 /** Addresses are printed in full, since a link in a PDF may not be clickable. */
-function sources({ t, format }: Report): Html {
-  const items = SOURCES.map(
-    ({ id, title, year, url }) =>
-      markup`<li><b>${t(`profile.sourceUse.${id}`)}</b><br />${title}, ${year}<br /><a href="${url}">${url}</a></li>`,
+function sources({ t, format }: Report, width: number): Block[] {
+  const references = SOURCES.flatMap(({ id, title, year, url }) => [
+    heading(t(`profile.sourceUse.${id}`), width, 'subheading'),
+    paragraph(`${title}, ${year}`, width),
+    { ...paragraph(url, width), html: markup`<p class="body"><a href="${url}">${url}</a></p>` },
+  ]);
+  const low = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
+  const method = (['figures', 'lows', 'sources', 'charts', 'times'] as const).map((topic) =>
+    paragraph(t(`report.method.${topic}`, { low }), width, 'note'),
   );
-  return markup`<h2>${t('common.sources')}</h2>
-    <ol>${items}</ol>
-    <h2>${t('report.methodTitle')}</h2>
-    <p>${t('report.method', { low: format.glucoseWithUnit(RANGE_LIMITS_MGDL.low) })}</p>`;
+  return [
+    heading(t('common.sources'), width),
+    ...references,
+    heading(t('report.method.title'), width),
+    ...method,
+  ];
 }
 
-/** The whole report as one static page, with nothing to fetch. */
-export function reportHtml(report: Report): string {
+/**
+ * The report's pages. They are laid out here, since a phone's print engine can neither number pages nor be
+ * relied on to repeat a table's head.
+ */
+export function layOutPages(report: Report): Page[] {
+  const width = contentWidth(report);
+  const head = runningHead(report)(WIDEST_NUMBER, WIDEST_NUMBER);
+  const height = sheetSize(report.paper).height - MARGINS.top - MARGINS.bottom - head.height;
+  const title = titleBlocks(report, width);
+  const { blocks, leftOver } = overview(report, { width, height: height - heightOf(title) });
+  // A few days' readings would leave most of three pages blank.
+  const hasOwnPage = report.review.days.length >= DAYS_FOR_THREE_PAGES;
+  const details: Section[] = report.options.isSummaryOnly
+    ? []
+    : [{ blocks: [...dailyTotals(report, width), ...logbook(report, width)], hasOwnPage }];
+  return paginate(
+    [
+      { blocks: [...title, ...blocks] },
+      {
+        blocks: [...leftOver, ...lowsAndDoses(report, { width, height: height - heightOf(leftOver) })],
+        hasOwnPage,
+      },
+      { blocks: recentDays(report, { width, height }), hasOwnPage },
+      ...details,
+      { blocks: sources(report, width), hasOwnPage: true },
+    ],
+    height,
+  );
+}
+
+/** One static document, with nothing to fetch. */
+export function reportHtml(report: Report, pages: Page[]): string {
+  const head = runningHead(report);
+  const sheets = pages.map(
+    (page, index) => markup`<section>${htmlOf([head(index + 1, pages.length), ...page])}</section>`,
+  );
   return markup`<!doctype html>
     <html lang="${report.format.language}">
       <head>
         <meta charset="utf-8" />
-        <meta name="viewport" content="width=740" />
-        <title>${report.t('report.title')}, ${periodName(report)}</title>
-        ${STYLES}
+        <meta name="viewport" content="width=${sheetSize(report.paper).width}" />
+        <title>${report.t('report.title')}, ${periodOf(report)}</title>
+        ${styles(report.paper)}
       </head>
-      <body>
-        <section>${heading(report)}${overview(report)}</section>
-        <section class="page">${dayByDay(report)}${logbook(report)}</section>
-        <section class="page">${sources(report)}</section>
-      </body>
+      <body>${sheets}</body>
     </html>`.source;
 }

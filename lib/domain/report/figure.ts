@@ -1,48 +1,95 @@
-import { type Canvas, type Chart, type Drawing, type Ink, paintOf, swatchOf } from '../charts/drawing';
+import {
+  type Canvas,
+  type Chart,
+  type Drawing,
+  type KeyItem,
+  paintOf,
+  type Shape,
+  swatchOf,
+} from '../charts/drawing';
 import type { Wording } from '../format';
-import { markup, type Html } from './html';
+import { type Block, heading, paragraph } from './blocks';
+import { type Html, markup } from './html';
 
-/** Greys, so that the report is the same from any printer. Darker is further from the range. */
-const GREYS: Record<Ink, string> = {
-  veryLow: '#000',
-  low: '#333',
-  inRange: '#777',
-  high: '#555',
-  veryHigh: '#222',
-  carbs: '#666',
-  rapid: '#777',
-  basal: '#000',
-  band: '#eee',
-  grid: '#ccc',
-  line: '#666',
-  median: '#000',
-  text: '#000',
+/** The app's light theme. Each ink of a chart is here under its own name. */
+export const COLOURS = {
+  veryLow: '#7f1420',
+  low: '#dc3b35',
+  inRange: '#2e9a5a',
+  high: '#bf8a00',
+  veryHigh: '#e2620e',
+  carbs: '#8656b8',
+  rapid: '#2678c9',
+  basal: '#3b4a7a',
+  band: '#e3f4e8',
+  grid: '#d8e7e3',
+  line: '#6e8f88',
+  median: '#155a4c',
+  text: '#17211f',
+  muted: '#53645f',
+  well: '#e8f4f1',
+  lowText: '#c62828',
 };
 
-export function pageCanvas({ t, format }: Wording, plotHeight: number): Canvas {
-  return { t, format, plotHeight, width: 680, fontSize: 11 };
+export function pageCanvas({ t, format }: Wording, width: number, plotHeight: number): Canvas {
+  return { t, format, width, plotHeight, fontSize: 10 };
 }
 
-function svg({ width, height, fontSize, shapes, labels }: Drawing): Html {
-  const paths = shapes.map((shape) => {
-    const style = Object.entries(paintOf(shape, GREYS[shape.ink]))
-      .filter(([, value]) => value !== undefined)
-      .map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}:${value}`);
-    return markup`<path d="${shape.path}" style="${style.join(';')}" />`;
+function path(shape: Shape, colour: string, outline = ''): Html {
+  const style = Object.entries(paintOf(shape, colour))
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}:${value};`);
+  return markup`<path d="${shape.path}" style="${style}${outline}" />`;
+}
+
+/** Carbs and rapid insulin are the same grey on a black and white printer, so carbs are drawn hollow. */
+function painted(shape: Shape): Html | Html[] {
+  const colour = COLOURS[shape.ink];
+  if (shape.ink !== 'carbs') return path(shape, colour);
+  if (shape.stroke === undefined) {
+    const outline = `stroke:${colour};stroke-opacity:${shape.opacity ?? 1}`;
+    return path({ ...shape, opacity: 0.15 * (shape.opacity ?? 1) }, colour, outline);
+  }
+  return [path(shape, colour), path({ ...shape, stroke: Math.max(0, shape.stroke - 2.5) }, '#fff')];
+}
+
+export function svg({ width, height, fontSize, shapes, labels }: Drawing, className = ''): Html {
+  const texts = labels.map(({ text, x, y, anchor = 'middle', ink, bold }) => {
+    const fill = ink && markup` fill="${COLOURS[ink]}"`;
+    return markup`<text x="${x}" y="${y}" text-anchor="${anchor}" class="${bold && 'bold'}"${fill}>${text}</text>`;
   });
-  const texts = labels.map(
-    ({ text, x, y, anchor = 'middle', bold }) =>
-      markup`<text x="${x}" y="${y}" text-anchor="${anchor}" font-weight="${bold ? 700 : 400}">${text}</text>`,
-  );
-  return markup`<svg aria-hidden="true" viewBox="0 0 ${width} ${height}" font-size="${fontSize}">${paths}${texts}</svg>`;
+  return markup`<svg aria-hidden="true" class="${className}" width="${width}" height="${height}" font-size="${fontSize}">${shapes.map(painted)}${texts}</svg>`;
 }
 
-export function chartFigure(chart: Chart | null): Html | null {
-  if (!chart) return null;
-  const key = chart.key.map(({ text, shape }) => markup`<span>${svg(swatchOf(shape))} ${text}</span>`);
-  return markup`<figure>
-    <h2>${chart.title}</h2>
-    <p class="key">${key}</p>
-    <div role="img" aria-label="${chart.summary}">${svg(chart)}</div>
-  </figure>`;
+export function picture(drawing: Drawing, summary: string): Block {
+  return {
+    html: markup`<div role="img" aria-label="${summary}">${svg(drawing)}</div>`,
+    height: Math.ceil(drawing.height),
+  };
+}
+
+/** Stands in for a swatch and the space around it, when a line is measured. */
+export const SWATCH_TEXT = 'MMM\u00a0';
+
+export function swatch(shape: Shape): Html {
+  return svg(swatchOf(shape), 'mark');
+}
+
+export function keyLine(key: KeyItem[], width: number): Block {
+  const items = key.map(
+    ({ text, shape }) => markup`<span class="item">${swatch(shape)}&nbsp;${text}</span> `,
+  );
+  return {
+    ...paragraph(key.map(({ text }) => SWATCH_TEXT + text).join(' '), width, 'aside'),
+    html: markup`<p class="aside">${items}</p>`,
+  };
+}
+
+export function chartBlocks(chart: Chart | null): Block[] {
+  if (!chart) return [];
+  return [
+    heading(chart.title, chart.width),
+    { ...keyLine(chart.key, chart.width), keepsWithNext: true },
+    picture(chart, chart.summary),
+  ];
 }

@@ -16,13 +16,3 @@ function sourceOf(content: Content): string {
 export function markup(parts: TemplateStringsArray, ...values: Content[]): Html {
   return { source: parts.reduce((source, part, index) => source + sourceOf(values[index - 1]) + part) };
 }
-
-export function row(cells: Content[]): Html {
-  return markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
-}
-
-/** Kept on one page. */
-export function table(columns: string[], rows: Content[][]): Html {
-  const head = columns.map((column) => markup`<th>${column}</th>`);
-  return markup`<table><thead><tr>${head}</tr></thead><tbody>${rows.map(row)}</tbody></table>`;
-}

@@ -1,66 +1,143 @@
+import { group } from 'd3-array';
 import { glucoseSpan } from '../charts/wording';
-import { type DiaryDay, lowestOfEachLow } from '../diary/day';
-import { entryWords, joinWords, sensorWords } from '../diary/words';
+import { entryWords, joinWords } from '../diary/words';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
-import { type ReadingSeries, seriesWithin } from '../readings';
-import { glucoseStatistics, rangeShares } from '../statistics';
-import type { InstantSpan } from '../time';
-import { markup, type Html, row } from './html';
+import { type Low, lowsContinuedOn } from '../lows';
+import { dayRuns, readingAt, type ReadingSeries, seriesFrom, seriesOfRuns } from '../readings';
+import { lastedMs, lowCount, lowTimes } from '../review/lows';
+import { rangeShares, valueStatistics } from '../statistics';
+import { type Day, dayOf, type Moment } from '../time';
+import { type Block, type Cell, heading, paragraph, piecesOf, type Table, tableOf, TYPE } from './blocks';
 import type { Report } from './report';
+import { lineCount } from './text';
+import { dayAndTimeOf, dayLabel, timeOf } from './wording';
 
-/** Whole days cut down to a period that starts and ends within them. */
-export function daysWithin(days: DiaryDay[], span: InstantSpan): DiaryDay[] {
-  return days.flatMap((day) => {
-    const entries = day.entries.filter(({ atMs }) => atMs >= span.fromMs && atMs <= span.toMs);
-    const series = day.sensor && seriesWithin(day.sensor, span);
-    const sensor = series?.atMs.length ? series : null;
-    return entries.length > 0 || sensor ? { ...day, entries, sensor } : [];
-  });
+const COLUMNS = 6;
+/** A longer note goes beneath its entry, across the page, where it takes far fewer lines. */
+const MAX_LINES_BESIDE = 2;
+
+/** Rows that stay together, and the instant by which they are sorted. */
+interface Item {
+  atMs: number;
+  rows: Block[];
 }
 
-function entryRow(entry: Entry, report: Report): Html {
-  const { glucose, range, context, carbs, insulin } = entryWords(entry, report);
-  const reading = joinWords([glucose, range]);
-  const wasLow = entry.glucoseMgdl !== null && isLow(entry.glucoseMgdl);
-  return row([
-    report.format.time(entry),
-    wasLow ? markup`<b>${reading}</b>` : reading,
+/** Users' text across every column but the time's. */
+function wideRows(table: Table, time: string, text: string, label = ''): Block[] {
+  return piecesOf(text, table.roomAt(1, COLUMNS - 1)).map((piece, index) =>
+    table.row([index === 0 ? time : '', { text: index === 0 ? label + piece : piece, span: COLUMNS - 1 }]),
+  );
+}
+
+function entryRows(entry: Entry, table: Table, report: Report): Block[] {
+  const { format } = report;
+  const { glucoseMgdl, note } = entry;
+  const { range, context, carbs, insulin } = entryWords(entry, report);
+  const reading = glucoseMgdl === null ? '' : `${format.glucose(glucoseMgdl)} · ${range}`;
+  const wasLow = glucoseMgdl !== null && isLow(glucoseMgdl);
+  const cells: Cell[] = [
+    timeOf(report, entry),
+    wasLow ? { text: reading, isBold: true, className: 'low' } : reading,
     context,
     carbs,
     insulin,
-    entry.note,
-  ]);
+  ];
+  const room = table.roomAt(COLUMNS - 1);
+  if (lineCount(note, { ...TYPE.body, width: room }) <= MAX_LINES_BESIDE) {
+    return [table.row([...cells, note && piecesOf(note, room).join('')])];
+  }
+  return [{ ...table.row([...cells, ''], 'open'), keepsWithNext: true }, ...wideRows(table, '', note)];
 }
 
-function sensorRow(series: ReadingSeries, report: Report): Html {
+function sensorText(series: ReadingSeries, report: Report): string {
   const { t, format } = report;
-  const statistics = glucoseStatistics(series, format.glucoseUnit)!;
-  const { count, span } = sensorWords(series, report);
-  const summary = t('report.sensorDay', {
-    mean: format.glucoseWithUnit(statistics.meanMgdl),
+  const statistics = valueStatistics(series.mgdl, format.glucoseUnit)!;
+  return t('report.sensorDay', {
+    count: statistics.count,
+    from: format.time(readingAt(series, 0)),
+    to: timeOf(report, readingAt(series, statistics.count - 1)),
+    mean: format.glucose(statistics.meanMgdl),
     span: glucoseSpan(format, statistics.minMgdl, statistics.maxMgdl),
     share: format.share(rangeShares(statistics).inRange),
   });
-  const lows = lowestOfEachLow(series).map((low) =>
-    t('report.lowAt', { glucose: format.glucose(low.mgdl), time: format.time(low) }),
-  );
-  const lowsText = lows.length > 0 && markup` · <b>${t('report.lows', { lows: lows.join('; ') })}</b>`;
-  return markup`<tr><td colspan="6">${count}, ${span} · ${summary}${lowsText}</td></tr>`;
 }
 
-/** A table for each day. Every value carries its unit, so a page needs no column heads. */
-export function logbook(report: Report): Html {
-  const { t, format } = report;
-  const days = report.logbook.map(
-    ({ day, sensor, entries }) => markup`<table>
-      <colgroup><col /><col /><col /><col /><col /><col /></colgroup>
-      <tr><th colspan="6">${format.date(day, 'full')}</th></tr>
-      ${sensor && sensorRow(sensor, report)}${entries.map((entry) => entryRow(entry, report))}
-    </table>`,
-  );
-  return markup`<div class="logbook">
-    <h2>${t('report.logbook')}</h2>
-    ${days.length > 0 ? days : markup`<p>${t('report.nothingLogged')}</p>`}
-  </div>`;
+function lowText(low: Low, report: Report): string {
+  const words = {
+    times: lowTimes(report, low, report.timeZone),
+    glucose: report.format.glucose(low.lowest.mgdl),
+  };
+  return report.t('review.timeline.low', words);
+}
+
+/** Every entry, diary note and low, by day. A sensor day's readings are one line. */
+export function logbook(report: Report, width: number): Block[] {
+  const { t, format, review } = report;
+  const title = heading(t('report.logbook'), width);
+  const table = tableOf(width, [
+    [t('charts.time'), 62],
+    [`${t('common.glucose')}, ${format.glucoseUnitName}`, 140],
+    [t('report.context'), 88],
+    [t('common.carbs'), 70],
+    [t('common.insulin'), 180],
+    [t('common.note'), 163],
+  ]);
+  const sensor = seriesFrom(review.allReadings, 'sensor');
+  const sensorRuns = dayRuns(sensor);
+  const entries = group(report.entries, dayOf);
+  const notes = group(review.notes, dayOf);
+  const lows = group(review.lows, ({ day }) => day);
+  const overMidnight = [...review.continuedLows, ...review.lows].filter((low) => dayOf(low.end) > low.day);
+  const days = [...new Set([...review.dayKinds.keys(), ...entries.keys(), ...notes.keys()])];
+  if (days.length === 0) return [title, paragraph(t('report.nothingLogged'), width)];
+
+  const acrossRow = (time: string, text: string, look = {}): Block =>
+    table.row([time, { text, span: COLUMNS - 1, ...look }]);
+  const itemAt = ({ atMs }: Moment, rows: Block[]): Item => ({ atMs, rows });
+
+  function dayRows(day: Day): Block[] {
+    const isSensorDay = review.dayKinds.get(day) === 'sensor';
+    const ownLows = lows.get(day) ?? [];
+    const runs = isSensorDay ? sensorRuns.get(day) : undefined;
+    const opening = [
+      ...(runs
+        ? [acrossRow('', sensorText(seriesOfRuns(sensor, runs), report), { className: 'muted' })]
+        : []),
+      ...lowsContinuedOn(overMidnight, day).map(({ start, end }) =>
+        acrossRow(
+          '',
+          t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) }),
+          {
+            className: 'low',
+          },
+        ),
+      ),
+    ];
+    const items = [
+      // A single low reading off a sensor day has its entry's row.
+      ...ownLows
+        .filter((low) => isSensorDay || lastedMs(low) > 0)
+        .map((low) =>
+          itemAt(low.start, [
+            acrossRow(timeOf(report, low.start), lowText(low, report), { isBold: true, className: 'low' }),
+          ]),
+        ),
+      ...(entries.get(day) ?? []).map((entry) => itemAt(entry, entryRows(entry, table, report))),
+      ...(notes.get(day) ?? []).map((note) =>
+        itemAt(note, wideRows(table, timeOf(report, note), note.note, `${t('review.diaryNote')}: `)),
+      ),
+    ].sort((a, b) => a.atMs - b.atMs);
+
+    const name = dayLabel(report, day, 'full');
+    const dayHead = (text: string): Block => table.row([{ text, isBold: true, span: COLUMNS }], 'shaded');
+    const count = ownLows.length > 0 && lowCount(report, ownLows.length);
+    const repeats = [table.head, dayHead(t('report.continued', { day: name }))];
+    return [
+      { ...dayHead(joinWords([name, count])), keepsWithNext: true },
+      ...[...opening, ...items.flatMap(({ rows }) => rows)].map((row) => ({ ...row, repeats })),
+    ];
+  }
+
+  return [title, table.head, ...days.sort((a, b) => a - b).flatMap(dayRows)];
 }

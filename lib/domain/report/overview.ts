@@ -1,45 +1,112 @@
-import { averageText, loggedAmounts, totalText } from '../charts/amounts';
+import { max, range } from 'd3-array';
 import { contextAverages, meanWithArrow, targetName, withoutContextNote } from '../charts/contexts';
-import { keyFigures, type RangeRow } from '../charts/figures';
-import { isSeveralDays } from '../charts/period';
+import { rectangle, type Shape } from '../charts/drawing';
+import { keyFigures } from '../charts/figures';
+import { tenth } from '../charts/plot';
+import { MIN_READINGS, type Review, withSource } from '../charts/review';
+import { READING_SOURCES } from '../charts/sensor';
 import { typicalDayChart } from '../charts/typicalDay';
-import { BLANK } from '../charts/wording';
+import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
 import { joinWords } from '../diary/words';
-import { chartFigure, pageCanvas } from './figure';
-import { markup, type Html, table } from './html';
-import type { Report } from './report';
+import { GLUCOSE_RANGES, RANGE_LIMITS_MGDL } from '../glucose';
+import { rangeShares, type ValueStatistics } from '../statistics';
+import {
+  type Block,
+  type Cell,
+  columnWidth,
+  heading,
+  heightOf,
+  paragraph,
+  piecesOf,
+  sideBySide,
+  tableOf,
+} from './blocks';
+import { chartBlocks, pageCanvas, svg } from './figure';
+import { keyNumbers } from './keyNumbers';
+import type { Report, Room } from './report';
 
-function rangeTable(ranges: RangeRow[], { t, format }: Report): Html {
-  return table(
-    [t('report.range'), format.glucoseUnitName, t('charts.count'), t('report.shareOfReadings')],
-    [...ranges]
-      .reverse()
-      .map((row) => [
-        format.rangeName(row.range),
-        row.limits,
-        format.count(row.count),
-        markup`<b class="share">${format.share(row)}</b><i class="bar" style="width:${row.percent * 0.75}%"></i>`,
-      ]),
-  );
+const PLOT_HEIGHT = { min: 110, max: 300 };
+/** More questions than this run on in one paragraph. */
+const MAX_QUESTION_LINES = 8;
+
+/** The sensor first, if the period is split. */
+function sourcesOf(review: Review): Review[] {
+  return review.other ? READING_SOURCES.map((source) => withSource(review, source)) : [review];
 }
 
-function keyNumbers(report: Report): Html {
-  const { t, review } = report;
-  const key = keyFigures(review, report);
-  if (!key) return markup`<p><b>${t('charts.notEnough')}</b></p>`;
-  const figures = Object.values(key.figures).map(
-    ({ label, value, remark, before, isFlagged }) =>
-      markup`<div>${label}<strong>${value}</strong>${isFlagged ? markup`<b>${remark}</b>` : remark}<small>${before}</small></div>`,
+function keyNotes(report: Report, width: number): Block[] {
+  const { t, format, review, settings } = report;
+  const sources = sourcesOf(review).filter(({ statistics }) => (statistics?.count ?? 0) >= MIN_READINGS);
+  if (sources.length === 0) return [];
+  const wasNote = sources.map((own) => keyFigures(own, report)!.wasNote).find(Boolean) ?? null;
+  const notes = joinWords(
+    [
+      t('report.readingsNotTime'),
+      sources.some(({ source }) => source === 'sensor') &&
+        t(`report.goals.${settings.targetSet === 'older' ? 'older' : 'adults'}`),
+      wasNote && `${wasNote}.`,
+    ],
+    ' ',
   );
-  return markup`<div class="figures">${figures}</div>
-    <div class="ranges">${rangeTable(key.ranges, report)}</div>
-    <p class="aside">${joinWords([t('report.readingsNotTime'), !!key.figures.mean.before && t('charts.wasMeaning')], ' ')}</p>`;
+  const lows = t('report.lowsOfBoth', {
+    limit: format.glucoseWithUnit(RANGE_LIMITS_MGDL.low),
+    lows: format.count(review.lows.length),
+  });
+  return [...(review.other ? [paragraph(lows, width, 'subheading')] : []), paragraph(notes, width, 'aside')];
 }
 
-function contexts(report: Report): Html | null {
+/** In range is pale, so that what lies below and above it stands out in black and white too. */
+function rangeBar({ rangeCounts, count }: ValueStatistics, width: number): Cell {
+  let left = 0;
+  const shapes = GLUCOSE_RANGES.flatMap((ink): Shape | [] => {
+    const [start, length] = [left, (width * rangeCounts[ink]) / count];
+    left += length;
+    const path = rectangle(tenth(start), 2, tenth(Math.max(1, length - 1)), 9);
+    return length > 0 ? { path, ink, opacity: ink === 'inRange' ? 0.35 : 1 } : [];
+  });
+  return { text: '', html: svg({ width, height: 12, fontSize: 0, shapes, labels: [] }) };
+}
+
+function partsOfDay(report: Report, width: number): Block[] {
+  const { t, format, review } = report;
+  if (!review.statistics) return [];
+  const sources = sourcesOf(review);
+  const table = tableOf(width, [
+    [t('review.partOfDay'), 19],
+    ...sources.flatMap((own): [string, number][] => [
+      [titleWithSource(report, t('charts.figure.mean.label'), own), own.other ? 15 : 11],
+      [t('charts.figure.inRange.label'), 12],
+      ['', own.other ? 10 : 36],
+      ...(own.other ? [] : [[t('charts.count'), 11] as [string, number]]),
+    ]),
+    [t('charts.figure.lows.label'), 9],
+  ]);
+  const rows = review.parts.map(({ part, lowCount }, index) =>
+    table.row([
+      `${partName(report, part)} ${partHours(report, part)}`,
+      ...sources.flatMap(({ parts, other }): Cell[] => {
+        const { statistics } = parts[index]!;
+        const count = other ? [] : [format.count(statistics?.count ?? 0)];
+        if (!statistics) return [BLANK, BLANK, '', ...count];
+        return [
+          { text: format.glucose(statistics.meanMgdl), isBold: true },
+          format.share(rangeShares(statistics).inRange),
+          rangeBar(statistics, table.roomAt(3) - 10),
+          ...count,
+        ];
+      }),
+      { text: format.count(lowCount), isBold: lowCount > 0, className: lowCount > 0 ? 'low' : '' },
+    ]),
+  );
+  return [heading(t('charts.byPart.title'), width), table.head, ...rows];
+}
+
+function contexts(report: Report, width: number): Block[] {
   const { t, format, review, targets, settings } = report;
-  const averages = contextAverages(review, targets, format.glucoseUnit);
-  if (averages.length === 0) return null;
+  const averages = contextAverages(review, targets, format.glucoseUnit).filter(
+    ({ count }) => count >= MIN_READINGS,
+  );
+  if (averages.length === 0) return [];
   const targetSet = joinWords(
     [
       t(`profile.targets.sets.${settings.targetSet}`),
@@ -47,39 +114,65 @@ function contexts(report: Report): Html | null {
     ],
     ', ',
   );
-  const columns = [
-    t('report.context'),
-    t('charts.figure.mean.label'),
-    t('report.target'),
-    t('report.withinTarget'),
-    t('charts.count'),
-  ];
-  const rows = averages.map((average) => [
-    format.contextName(average.context),
-    markup`<b>${meanWithArrow(average, report)}</b>`,
-    targetName(average, report),
-    average.against ? format.share(average.against.within) : BLANK,
-    format.count(average.count),
+  const table = tableOf(width, [
+    [t('report.context'), 19],
+    [t('charts.figure.mean.label'), 11],
+    [t('report.target'), 34],
+    [t('report.withinTarget'), 14],
+    [t('charts.count'), 20],
   ]);
-  return markup`<h2>${t('charts.contexts.title')}</h2>
-    ${table(columns, rows)}
-    <p class="aside">${t('report.targetSet', { targetSet })} ${withoutContextNote(review, report)}</p>`;
+  const rows = averages.map((average) =>
+    table.row([
+      format.contextName(average.context),
+      { text: meanWithArrow(average, report), isBold: true },
+      targetName(average, report, settings.targetSet),
+      average.against ? format.share(average.against.within) : BLANK,
+      format.count(average.count),
+    ]),
+  );
+  const notes = joinWords([t('report.targetSet', { targetSet }), withoutContextNote(review, report)], ' ');
+  return [heading(t('charts.contexts.title'), width), table.head, ...rows, paragraph(notes, width, 'aside')];
 }
 
-function amounts(report: Report): Html | null {
+function questions({ t, options }: Report, width: number): Block[] {
+  const lines = options.questions.split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  if (lines.length === 0) return [];
+  const texts = lines.length > MAX_QUESTION_LINES ? [lines.join(' • ')] : lines;
+  const pieces = texts.flatMap((text) => piecesOf(text, width));
+  return [heading(t('report.options.questions'), width), ...pieces.map((piece) => paragraph(piece, width))];
+}
+
+/** Page one, which must be enough for a doctor who reads no further, and what it has no room for. */
+export function overview(report: Report, { width, height }: Room): { blocks: Block[]; leftOver: Block[] } {
   const { t, review } = report;
-  const isAverage = isSeveralDays(review.span);
-  const describe = isAverage ? averageText : totalText;
-  const texts = loggedAmounts(review.totals).map((amount) => describe(report, review.totals, amount));
-  if (texts.length === 0) return null;
-  return markup`<h2>${t('report.amounts')}</h2>
-    <p>${joinWords(texts)}</p>
-    ${isAverage && markup`<p class="aside">${t('charts.daily.loggedDays')}</p>`}`;
-}
+  const sources = sourcesOf(review);
+  const column = columnWidth(width, sources.length);
+  const keys = sources.map((own) => [
+    [heading(titleWithSource(report, t('report.keyNumbers'), own), column)],
+    ...keyNumbers(own, report, column),
+  ]);
+  const top = [
+    ...range(max(keys, (bands) => bands.length)!).map((band) =>
+      sideBySide(
+        keys.map((bands) => bands[band] ?? []),
+        column,
+      ),
+    ),
+    ...keyNotes(report, width),
+  ];
+  const typicalDays = (plotHeight: number): Block =>
+    sideBySide(
+      sources.map((own) => chartBlocks(typicalDayChart(own, pageCanvas(report, column, plotHeight)))),
+      column,
+    );
 
-/** Page one, which must be enough for a doctor who reads no further. */
-export function overview(report: Report): Html {
-  return markup`<h2>${report.t('report.keyNumbers')}</h2>
-    ${keyNumbers(report)} ${chartFigure(typicalDayChart(report.review, pageCanvas(report, 210)))}
-    ${contexts(report)} ${amounts(report)}`;
+  const [bottom, leftOver] = [partsOfDay(report, width), [] as Block[]];
+  let spare = height - heightOf([...top, typicalDays(PLOT_HEIGHT.min), ...bottom]);
+  for (const blocks of [contexts(report, width), questions(report, width)]) {
+    const fits = heightOf(blocks) <= spare;
+    (fits ? bottom : leftOver).push(...blocks);
+    if (fits) spare -= heightOf(blocks);
+  }
+  const plotHeight = Math.min(PLOT_HEIGHT.min + Math.max(0, spare), PLOT_HEIGHT.max);
+  return { blocks: [...top, typicalDays(plotHeight), ...bottom], leftOver };
 }

@@ -18,7 +18,7 @@ export interface ReportSender {
 }
 
 /** For the period that Charts shows. */
-export function useReport(_period?: unknown): ReportSender {
+export function useReport(): ReportSender {
   const diary = useDiary();
   const period = usePeriod();
   const { t, format } = useWording();

@@ -1,0 +1,193 @@
+import { range, sum } from 'd3-array';
+import { isolate } from '../format';
+import { type Content, type Html, markup } from './html';
+import { lineCount, oneParagraph, wrap } from './text';
+
+/** In CSS pixels. The style sheet is made from these, so that a block's height is known before it is drawn. */
+export const TYPE = {
+  title: { fontSize: 22, lineHeight: 26, isBold: true, above: 2, below: 2 },
+  heading: { fontSize: 14, lineHeight: 18, isBold: true, above: 11, below: 3 },
+  subheading: { fontSize: 11, lineHeight: 14, isBold: true, above: 8, below: 1 },
+  figure: { fontSize: 21, lineHeight: 24, isBold: true, above: 0, below: 0 },
+  body: { fontSize: 11, lineHeight: 14, isBold: false, above: 1, below: 1 },
+  note: { fontSize: 11, lineHeight: 14, isBold: false, above: 1, below: 5 },
+  aside: { fontSize: 10, lineHeight: 13, isBold: false, above: 2, below: 0 },
+  flag: { fontSize: 10, lineHeight: 13, isBold: true, above: 2, below: 0 },
+} as const;
+type TypeName = keyof typeof TYPE;
+
+export const CELL = { above: 2, below: 1, rule: 1, right: 6 } as const;
+const COLUMN_GAP = 20;
+/** So that a page can end within even the longest text. */
+const MAX_LINES_TOGETHER = 20;
+
+const EMPTY_CELL = markup`<td></td>`;
+
+/** A piece of a page that is never split. */
+export interface Block {
+  html: Html;
+  /** At least what it takes in print. */
+  height: number;
+  keepsWithNext?: boolean;
+  /** The headings to give again when it opens a page. */
+  repeats?: Block[];
+  /** A row's column widths. Rows in a run that share them are one table. */
+  columns?: number[];
+}
+
+export function heightOf(blocks: Block[]): number {
+  return sum(blocks, ({ height }) => height);
+}
+
+export function htmlOf(blocks: Block[]): Html[] {
+  const runs: Block[][] = [];
+  for (const block of blocks) {
+    if (block.columns && block.columns === runs.at(-1)?.[0]!.columns) runs.at(-1)!.push(block);
+    else runs.push([block]);
+  }
+  return runs.map((run) => {
+    const { columns, html } = run[0]!;
+    if (!columns) return html;
+    const widths = columns.map((width) => markup`<col style="width:${width}px" />`);
+    return markup`<table><colgroup>${widths}</colgroup>${run.map((row) => row.html)}</table>`;
+  });
+}
+
+export function paragraph(text: string, width: number, type: TypeName = 'body', className = ''): Block {
+  const { lineHeight, above, below } = TYPE[type];
+  return {
+    html: markup`<p class="${type} ${className}">${text}</p>`,
+    height: above + lineCount(text, { ...TYPE[type], width }) * lineHeight + below,
+  };
+}
+
+export function heading(text: string, width: number, type: 'heading' | 'subheading' = 'heading'): Block {
+  const html =
+    type === 'heading'
+      ? markup`<h2 class="heading">${text}</h2>`
+      : markup`<h3 class="subheading">${text}</h3>`;
+  return { ...paragraph(text, width, type), html, keepsWithNext: true };
+}
+
+/** Users' text, isolated, in pieces that each fit on a page. Nearly always there is one. */
+export function piecesOf(text: string, width: number): string[] {
+  const lines = wrap(oneParagraph(text), { ...TYPE.body, width });
+  return range(0, lines.length, MAX_LINES_TOGETHER).map((start) =>
+    isolate(lines.slice(start, start + MAX_LINES_TOGETHER).join('')),
+  );
+}
+
+export function columnWidth(width: number, count: number, gap = COLUMN_GAP): number {
+  return Math.floor((width - gap * (count - 1)) / count);
+}
+
+export function withSpaceBelow(block: Block, space: number): Block {
+  return {
+    html: markup`<div style="padding-bottom:${space}px">${htmlOf([block])}</div>`,
+    height: block.height + space,
+  };
+}
+
+/** Columns of one width, spread across the page. */
+export function sideBySide(columns: Block[][], width: number, className = ''): Block {
+  const html = columns.map((blocks) => markup`<div style="width:${width}px">${htmlOf(blocks)}</div>`);
+  return {
+    html: markup`<div class="columns ${className}">${html}</div>`,
+    height: Math.max(...columns.map(heightOf)),
+  };
+}
+
+export interface RichCell {
+  text: string;
+  /** Drawn in place of the text, and no larger. */
+  html?: Content;
+  isBold?: boolean;
+  className?: string;
+  /** How many columns it takes. */
+  span?: number;
+}
+
+/** A list of cells is a line for each. */
+export type Cell = string | RichCell | RichCell[];
+
+export interface Table {
+  head: Block;
+  row(cells: Cell[], className?: string): Block;
+  /** The room for text in a cell that starts at this column. */
+  roomAt(column: number, span?: number): number;
+}
+
+/** Columns are pairs of a title and a share of the width. */
+export function tableOf(width: number, titles: [title: string, share: number][]): Table {
+  const total = sum(titles, ([, share]) => share);
+  const columns = titles.map(([, share]) => Math.floor((width * share) / total));
+  const roomAt = (column: number, span = 1): number => sum(columns.slice(column, column + span)) - CELL.right;
+
+  function row(cells: Cell[], className: string, isHead: boolean): Block {
+    let [column, mostLines] = [0, 1];
+    const html = cells.map((cell) => {
+      if (cell === '' && !isHead) {
+        column++;
+        return EMPTY_CELL;
+      }
+      const lines = Array.isArray(cell) ? cell : [typeof cell === 'string' ? { text: cell } : cell];
+      const span = lines[0]?.span ?? 1;
+      const box = { fontSize: TYPE.body.fontSize, width: roomAt(column, span) };
+      const count = sum(lines, ({ text, isBold = isHead }) => lineCount(text, { ...box, isBold }));
+      mostLines = Math.max(mostLines, count);
+      column += span;
+      const content = lines.map(({ text, html = text, isBold, className: look = '' }, index) => [
+        index > 0 && markup`<br />`,
+        isBold || look ? markup`<span class="${isBold && 'bold '}${look}">${html}</span>` : html,
+      ]);
+      const spans = span > 1 && markup` colspan="${span}"`;
+      return isHead ? markup`<th>${content}</th>` : markup`<td${spans}>${content}</td>`;
+    });
+    return {
+      html: markup`<tr class="${className}">${html}</tr>`,
+      height: CELL.above + mostLines * TYPE.body.lineHeight + CELL.below + CELL.rule,
+      columns,
+    };
+  }
+
+  const names = titles.map(([title]) => title);
+  const head = { ...row(names, 'head', true), keepsWithNext: true };
+  const repeats = [head];
+  return { head, roomAt, row: (cells, className = '') => ({ ...row(cells, className, false), repeats }) };
+}
+
+/** As many whole items as fit, and then a line that says how many do not. */
+export function cutToFit(items: Block[][], room: number, more: (count: number) => Block): Block[] {
+  if (heightOf(items.flat()) <= room) return items.flat();
+  let [count, left] = [0, room - more(items.length).height];
+  while ((left -= heightOf(items[count]!)) >= 0) count++;
+  return [...items.slice(0, count).flat(), more(items.length - count)];
+}
+
+/** Blocks that start a page, unless all of them fit on the page before. */
+export interface Section {
+  blocks: Block[];
+  hasOwnPage?: boolean;
+}
+
+export function paginate(sections: Section[], pageHeight: number): Block[][] {
+  const pages: Block[][] = [];
+  let room = 0;
+  for (const { blocks, hasOwnPage } of sections) {
+    if (hasOwnPage || heightOf(blocks) > room) room = 0;
+    let waiting: Block[] = [];
+    for (const block of blocks) {
+      waiting.push(block);
+      if (block.keepsWithNext) continue;
+      if (heightOf(waiting) > room) {
+        waiting = [...(waiting[0]!.repeats ?? []), ...waiting];
+        pages.push([]);
+        room = pageHeight;
+      }
+      pages.at(-1)!.push(...waiting);
+      room -= heightOf(waiting);
+      waiting = [];
+    }
+  }
+  return pages;
+}

@@ -1,0 +1,53 @@
+import { index, rollup } from 'd3-array';
+import { amountCell, amountName, loggedAmounts } from '../charts/amounts';
+import { dailyBarsChart } from '../charts/dailyBars';
+import { trendChart } from '../charts/trend';
+import { BLANK, glucoseSpan } from '../charts/wording';
+import { type Block, heading, paragraph, tableOf } from './blocks';
+import { chartBlocks, pageCanvas } from './figure';
+import type { Report } from './report';
+import { dayLabel } from './wording';
+
+/** The trend and the daily bars, then a row for each day with anything logged. */
+export function dailyTotals(report: Report, width: number): Block[] {
+  const { t, format, review } = report;
+  const title = heading(t('report.dailyTotals'), width);
+  const glucoseByDay = index(review.days, ({ day }) => day);
+  const totalsByDay = index(review.totals, ({ day }) => day);
+  const lowsByDay = rollup(
+    review.lows,
+    (lows) => lows.length,
+    ({ day }) => day,
+  );
+  const days = [...new Set([...glucoseByDay.keys(), ...totalsByDay.keys()])].sort((a, b) => a - b);
+  if (days.length === 0) return [title, paragraph(t('report.nothingLogged'), width)];
+
+  const amounts = loggedAmounts(review.totals);
+  const table = tableOf(width, [
+    [t('charts.day'), 160],
+    [t('charts.count'), 66],
+    [t('charts.median'), 66],
+    [t('charts.trend.span'), 74],
+    [t('charts.figure.lows.label'), 60],
+    ...amounts.map((amount): [string, number] => [amountName(report, amount), 90]),
+  ]);
+  const rows = days.map((day) => {
+    const [glucose, lows] = [glucoseByDay.get(day), lowsByDay.get(day)];
+    return table.row([
+      dayLabel(report, day, 'weekdayDayMonth'),
+      glucose ? format.count(glucose.count) : BLANK,
+      glucose ? format.glucose(glucose.median) : BLANK,
+      glucose ? glucoseSpan(format, glucose.min, glucose.max) : BLANK,
+      lows ? { text: format.count(lows), isBold: true, className: 'low' } : glucose ? '0' : BLANK,
+      ...amounts.map((amount) => amountCell(report, totalsByDay.get(day), amount)),
+    ]);
+  });
+  const canvas = pageCanvas(report, width, 130);
+  return [
+    ...chartBlocks(trendChart(review, canvas)),
+    ...chartBlocks(dailyBarsChart(review, canvas)),
+    title,
+    table.head,
+    ...rows,
+  ];
+}

@@ -1,0 +1,183 @@
+import { extent, group, range } from 'd3-array';
+import { AMOUNTS } from '../charts/amounts';
+import { CEILING_MGDL, glucoseAxis, hourLabels, plotBox } from '../charts/axes';
+import { hourTicks, instantsOf } from '../charts/dayAxis';
+import type { Canvas, Drawing, Label } from '../charts/drawing';
+import { keptBetween, overlap, textWidth, withoutOverlaps } from '../charts/labels';
+import { across, type Box, type Scale } from '../charts/plot';
+import { traceOf } from '../charts/trace';
+import { joinWords } from '../diary/words';
+import type { Entry } from '../entry';
+import { dayRuns, readingAt, type ReadingSeries, seriesOfRuns } from '../readings';
+import { amountOf } from '../review/logged';
+import { lowCount } from '../review/lows';
+import { rangeShares, valueStatistics } from '../statistics';
+import { type Day, DAY_MS, dayOf } from '../time';
+import { type Block, columnWidth, heightOf, paragraph, sideBySide } from './blocks';
+import { pageCanvas, picture, svg } from './figure';
+import type { Report, Room } from './report';
+import { amountsKey, dayLabel, moreInLogbook, signedAmount } from './wording';
+
+const COLUMNS = 2;
+const FONT_SIZE = 9;
+const MAX_PLOT_HEIGHT = 110;
+const AMOUNT_ROW = 10;
+/** Amounts that would touch go on further rows. */
+const AMOUNT_ROWS = 3;
+/** Above and beneath a plot, with its amounts. */
+const AROUND_PLOT = 6 + AMOUNT_ROWS * AMOUNT_ROW + 4;
+
+interface DayCurve extends Drawing {
+  /** The carbs and doses that had no room. */
+  leftOut: number;
+}
+
+/** Each amount's sign stands at its time, with its number after it. */
+function amountLabels(
+  entries: Entry[],
+  report: Report,
+  canvas: Canvas,
+  x: Scale,
+  top: number,
+): (Label | undefined)[] {
+  const placed: Label[] = [];
+  return AMOUNTS.flatMap((ink) =>
+    entries.flatMap((entry) => {
+      const value = amountOf(entry, ink, report.medications);
+      if (value === null) return [];
+      const text = signedAmount(report, ink, value);
+      const middle = x(entry.atMs) + textWidth(text.slice(1), FONT_SIZE) / 2;
+      const free = range(AMOUNT_ROWS)
+        .map((row) => ({ text, ink, x: middle, y: top + (row + 1) * AMOUNT_ROW }))
+        .map((label) => keptBetween(0, canvas.width, label, FONT_SIZE))
+        .find((label) => !placed.some((other) => overlap(label, other, FONT_SIZE)));
+      if (free) placed.push(free);
+      return [free];
+    }),
+  );
+}
+
+function boxOf(canvas: Canvas): Box {
+  return plotBox(canvas, [`${canvas.format.glucose(CEILING_MGDL)}+`]);
+}
+
+function dayCurve(
+  day: Day,
+  series: ReadingSeries,
+  entries: Entry[],
+  limits: [number, number],
+  report: Report,
+  canvas: Canvas,
+): DayCurve {
+  const { width, format } = canvas;
+  const box = boxOf(canvas);
+  const { y, shapes, labels } = glucoseAxis(canvas, box, ...limits, CEILING_MGDL);
+  const bottom = box.top + box.height;
+  const frame = { width, height: box.height + AROUND_PLOT, fontSize: FONT_SIZE };
+  const ends =
+    series.atMs.length > 0 ? [readingAt(series, 0), readingAt(series, series.atMs.length - 1)] : [];
+  const moments = [...ends, ...entries].sort((a, b) => a.atMs - b.atMs);
+  if (moments.length === 0) return { ...frame, shapes, labels, leftOut: 0 };
+
+  const whole = instantsOf({ firstDay: day, lastDay: day }, moments);
+  const span = {
+    fromMs: Math.min(whole.fromMs, moments[0]!.atMs),
+    toMs: Math.max(whole.toMs, moments.at(-1)!.atMs),
+  };
+  const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
+  const hours = hourTicks(span, hourLabels(canvas, box), moments);
+  // A flight or a clock change moves this day's hours from those above the column.
+  const ownHours =
+    span.toMs - span.fromMs === DAY_MS
+      ? []
+      : hours.map(({ atMs, text }) => ({ text, x: x(atMs), y: box.top + FONT_SIZE }));
+  const amounts = amountLabels(entries, report, canvas, x, bottom + 1);
+  return {
+    ...frame,
+    shapes: [
+      ...shapes,
+      { path: hours.map(({ atMs }) => `M${x(atMs)} ${box.top}V${bottom}`).join(''), ink: 'grid', stroke: 1 },
+      { path: line, ink: 'median', stroke: 1 },
+      ...marks.map(({ range: ink, path }) => {
+        const isLow = ink === 'low' || ink === 'veryLow';
+        return { path, ink, stroke: isDense ? (isLow ? 3.4 : 1.8) : 5 };
+      }),
+    ],
+    labels: [
+      ...labels,
+      ...withoutOverlaps(ownHours, FONT_SIZE),
+      ...amounts.filter((label) => label !== undefined),
+    ],
+    leftOut: amounts.filter((label) => !label).length,
+  };
+}
+
+/** The hours, once above and once beneath a column of days. */
+function hourStrip(canvas: Canvas): Block {
+  const box = boxOf(canvas);
+  const x = across(box, 0, 24);
+  const labels = Array.from(hourLabels(canvas, box), ([hour, text]) => ({ text, x: x(hour), y: 10 }));
+  const strip = { width: canvas.width, height: 12, fontSize: FONT_SIZE, shapes: [], labels };
+  return { html: svg(strip), height: strip.height };
+}
+
+/** A small curve for each day, all on one scale, with its carbs and doses beneath. */
+export function dayCurves(days: Day[], report: Report, { width, height }: Room): Block[] {
+  const { t, format, review } = report;
+  const column = columnWidth(width, COLUMNS);
+  const runs = dayRuns(review.allReadings);
+  const entries = group(report.entries, dayOf);
+  const shown = review.days.filter(({ day }) => days.includes(day));
+  const limits = extent(shown.flatMap(({ min, max }) => [min, max])) as [number, number];
+
+  const captioned = days.map((day) => {
+    const series = seriesOfRuns(review.allReadings, runs.get(day) ?? []);
+    const statistics = valueStatistics(series.mgdl, format.glucoseUnit);
+    const lows = review.lows.filter((low) => low.day === day).length;
+    const caption = joinWords([
+      dayLabel(report, day, 'weekdayDayMonth'),
+      statistics
+        ? t('report.dayFigures', {
+            mean: format.glucose(statistics.meanMgdl),
+            share: format.share(rangeShares(statistics).inRange),
+          })
+        : t('review.logbook.noReadings'),
+      lows > 0 && lowCount(report, lows),
+    ]);
+    return { day, series, caption, title: paragraph(caption, column, 'flag') };
+  });
+
+  const canvasOf = (plotHeight: number): Canvas => ({
+    ...pageCanvas(report, column, plotHeight),
+    fontSize: FONT_SIZE,
+  });
+  const strip = sideBySide(Array(COLUMNS).fill([hourStrip(canvasOf(0))]), column);
+  const key = (leftOut: number): Block =>
+    paragraph(
+      joinWords([amountsKey(report), leftOut > 0 && moreInLogbook(report, leftOut)], '. '),
+      width,
+      'aside',
+    );
+  const rows = range(0, days.length, COLUMNS).map((start) => captioned.slice(start, start + COLUMNS));
+  const titles = rows.map((row) =>
+    sideBySide(
+      row.map(({ title }) => [title]),
+      column,
+    ),
+  );
+  const spare = height - heightOf([strip, strip, key(1), ...titles]);
+  const canvas = canvasOf(Math.min(Math.floor(spare / rows.length) - AROUND_PLOT, MAX_PLOT_HEIGHT));
+
+  let leftOut = 0;
+  const drawn = rows.map((row) =>
+    sideBySide(
+      row.map(({ day, series, caption, title }) => {
+        const curve = dayCurve(day, series, entries.get(day) ?? [], limits, report, canvas);
+        leftOut += curve.leftOut;
+        return [title, picture(curve, caption)];
+      }),
+      column,
+    ),
+  );
+  return [strip, ...drawn, strip, key(leftOut)];
+}

@@ -1,0 +1,122 @@
+import { sort } from 'd3-array';
+import { AMOUNTS } from '../charts/amounts';
+import { byTimeOfDay, withSource } from '../charts/review';
+import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
+import { DAY_PARTS } from '../dayParts';
+import { joinWords } from '../diary/words';
+import { GLUCOSE_RANGES } from '../glucose';
+import { dayRuns, seriesOfRuns } from '../readings';
+import { type LogbookCell, logbookOf } from '../review/logbook';
+import { type CellValue, cellValues } from '../review/logbookWords';
+import type { Day } from '../time';
+import { type Block, heightOf, paragraph, type RichCell, type Table, tableOf } from './blocks';
+import { markup } from './html';
+import type { Report, Room } from './report';
+import { amountsKey, dayLabel, signedAmount } from './wording';
+
+/** The readings that a cell shows. Each number is tried in turn, until the days fit on the page. */
+const VALUES_IN_CELL = [12, 6, 3, 2];
+
+type Marked = Pick<CellValue, 'text' | 'range'>;
+
+/** Lows are filled and highs are outlined, as in the app. The spaces measured stand for a mark's padding. */
+function markedLine(values: Marked[], label = ''): RichCell {
+  return {
+    text: joinWords([label, ...values.map(({ text }) => `\u00a0${text}\u00a0`)], ' '),
+    html: [label && `${label} `, values.map(({ text, range }) => markup`<b class="${range}">${text}</b> `)],
+    isBold: !label,
+  };
+}
+
+function cellLines(cell: LogbookCell, report: Report, most: number): RichCell[] {
+  const { t, format } = report;
+  const values = cellValues(format, cell);
+  // The lowest are the last to be left out.
+  const kept = sort(values, ({ range }) => GLUCOSE_RANGES.indexOf(range)).slice(0, most);
+  const shown = (isAfterMeal: boolean): CellValue[] =>
+    values.filter((value) => value.isAfterMeal === isAfterMeal && kept.includes(value));
+  const [before, after] = [shown(false), shown(true)];
+  const amounts = AMOUNTS.flatMap((amount) => {
+    const value = cell[amount];
+    if (value === null) return [];
+    return { amount, text: signedAmount(report, amount, value) };
+  });
+  const lines: (RichCell | false)[] = [
+    before.length > 0 && markedLine(before),
+    amounts.length > 0 && {
+      text: amounts.map(({ text }) => text).join(' '),
+      html: amounts.map(({ amount, text }) => markup`<span class="${amount}">${text}</span> `),
+    },
+    after.length > 0 && markedLine(after, t('review.logbook.after')),
+    values.length > most && {
+      text: t('report.moreShort', { more: values.length - most }),
+      className: 'muted',
+    },
+  ];
+  return lines.filter((line) => line !== false);
+}
+
+/** Each column's mean and lows, over these days alone. */
+function columnFigures(days: Day[], table: Table, report: Report): Block[] {
+  const { t, format, review } = report;
+  const meter = withSource(review, 'meter');
+  const runs = dayRuns(meter.series);
+  const series = seriesOfRuns(
+    meter.series,
+    days.flatMap((day) => runs.get(day) ?? []),
+  );
+  const lows = review.lows.filter(({ day }) => days.includes(day));
+  const { parts } = byTimeOfDay(series, lows, format.glucoseUnit);
+  const means = parts.map(({ statistics }) => ({
+    text: statistics ? format.glucose(statistics.meanMgdl) : BLANK,
+    isBold: true,
+  }));
+  const counts = parts.map(({ lowCount }) => format.count(lowCount));
+  return [
+    table.row([titleWithSource(report, t('charts.figure.mean.label'), meter), ...means], 'shaded'),
+    table.row([t('charts.figure.lows.label'), ...counts], 'shaded'),
+  ];
+}
+
+/** The logbook grid: days down, and parts of the day across. */
+export function dayGrid(days: Day[], report: Report, { width, height }: Room): Block[] {
+  const { t, format, review, entries, medications, madeAt } = report;
+  const { rowOf } = logbookOf(
+    { ...review, series: review.allReadings, entriesAround: entries },
+    medications,
+    madeAt,
+  );
+  const rows = days.map(rowOf);
+  const table = tableOf(width, [
+    [t('charts.day'), 5],
+    ...DAY_PARTS.map((part): [string, number] => [`${partName(report, part)} ${partHours(report, part)}`, 6]),
+  ]);
+  const hasMeans = rows.some(({ cells }) => cells.some(({ meanMgdl }) => meanMgdl !== null));
+  const marks = markedLine(
+    (['high', 'low'] as const).map((range) => ({ text: format.rangeName(range), range })),
+  );
+  const signs = joinWords([
+    t('review.logbook.key.very'),
+    hasMeans && t('review.logbook.key.mean'),
+    hasMeans && t('review.logbook.key.continued'),
+    amountsKey(report),
+  ]);
+  const key = {
+    ...paragraph(`${marks.text} ${signs}`, width, 'flag'),
+    html: markup`<p class="aside">${marks.html} ${signs}</p>`,
+  };
+  const figures = columnFigures(days, table, report);
+
+  let blocks: Block[] = [];
+  for (const most of VALUES_IN_CELL) {
+    const dayRows = rows.map(({ day, cells }) =>
+      table.row([
+        dayLabel(report, day, 'weekdayDayMonth'),
+        ...cells.map((cell) => cellLines(cell, report, most)),
+      ]),
+    );
+    blocks = [table.head, ...figures, ...dayRows, key];
+    if (heightOf(blocks) <= height) break;
+  }
+  return blocks;
+}

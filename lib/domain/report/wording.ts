@@ -1,0 +1,55 @@
+import type { Amount } from '../charts/amounts';
+import { isWholeDay } from '../charts/period';
+import { joinWords } from '../diary/words';
+import { withOffset } from '../review/logged';
+import { AMOUNT_SIGNS } from '../review/smallTrace';
+import { type Day, dayOf, type Moment } from '../time';
+import { momentIn } from '../zone';
+import type { Report } from './report';
+
+/** "08:00", or "08:00 UTC+9" for a time on another zone's clock. */
+export function timeOf({ format, timeZone }: Report, moment: Moment): string {
+  return withOffset(format.time(moment), moment, timeZone);
+}
+
+/** "Wed 6 Jan, 08:00". */
+export function dayAndTimeOf(report: Report, moment: Moment): string {
+  return `${report.format.date(dayOf(moment), 'weekdayDayMonth')}, ${timeOf(report, moment)}`;
+}
+
+/** "from 08:00" or "until 08:00" for a day that the report holds only a part of. Empty for a whole day. */
+function partDayNote({ t, format, review, madeAt, timeZone }: Report, day: Day): string {
+  const { span } = review;
+  if (isWholeDay(span, day)) return '';
+  const today = dayOf(madeAt);
+  if (day === today) return t('report.until', { time: format.time(madeAt) });
+  const start = 'fromMs' in span && momentIn(timeZone, span.fromMs);
+  // Any other such day was dated by another zone's clock.
+  return start && day === dayOf(start) ? t('report.from', { time: format.time(start) }) : t('report.partDay');
+}
+
+/** "Wed 6 Jan", or "Wed 6 Jan, until 08:00". */
+export function dayLabel(report: Report, day: Day, style: 'weekdayDayMonth' | 'full'): string {
+  return joinWords([report.format.date(day, style), partDayNote(report, day)], ', ');
+}
+
+/** Ends a list that was cut short. */
+export function moreInLogbook({ t, options }: Report, count: number): string {
+  return t(options.isSummaryOnly ? 'report.moreInFull' : 'report.more', { count });
+}
+
+/** Hollow, since a small filled diamond passes for the dot of a rapid dose. */
+const SIGNS = { ...AMOUNT_SIGNS, carbs: '◇' };
+
+/** "◇45 g", "●6" or "■14". */
+export function signedAmount({ format }: Report, amount: Amount, value: number): string {
+  return SIGNS[amount] + (amount === 'carbs' ? format.carbsWithUnit(value) : format.number(value));
+}
+
+export function amountsKey({ t }: Report): string {
+  return joinWords([
+    `${SIGNS.carbs} ${t('common.carbs').toLowerCase()}`,
+    `${SIGNS.rapid} ${t('review.logbook.key.rapid')}`,
+    `${SIGNS.basal} ${t('review.logbook.key.basal')}`,
+  ]);
+}
