@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { entryById, updateEntry } from '@/lib/storage/entries';
+import { fakeHealthStore } from '@/tests/fakes/healthStore';
 import { csvOf, exportText, importText, readText } from '@/tests/support/csv';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
+import { importReadings } from '../health/importReadings';
 import { keepDraft, saveEntries } from '../saveEntries';
 import { importCsv } from './importCsv';
 import { takeBackUnfinishedImports, undoImport } from './undoImport';
@@ -60,7 +62,7 @@ test('a kill after any write of an import or of its undo leaves, at the next sta
   const files = [];
   const keepFile = () => files.push(diary.sql.bytes());
   await importCsv(diary, await readText(diary, LONG_FILE), keepFile);
-  await undoImport(diary.db, keepFile);
+  await undoImport(diary, keepFile);
   expect(files.length).toBeGreaterThan(8);
   for (const file of files) {
     const restarted = await openTestDiary({ file });
@@ -88,7 +90,7 @@ test('Undo takes back entries, notes, insulins and what was filled in, also afte
   const restarted = await openTestDiary({ file: diary.sql.bytes() });
   await takeBackUnfinishedImports(restarted.db);
   expect(await countOf(restarted.sql)).toBe(READINGS + 2);
-  expect(await undoImport(restarted.db)).toBe(0);
+  expect(await undoImport(restarted)).toBe(0);
   expect(await contentOf(restarted)).toEqual(before);
 });
 
@@ -103,7 +105,7 @@ test('Undo leaves what was edited since, with its insulin', async () => {
       diary.clock.now,
     );
   }
-  expect(await undoImport(diary.db)).toBe(1);
+  expect(await undoImport(diary)).toBe(1);
   expect((await exportText(diary)).split('\r\n').slice(1, -1)).toEqual([
     '2001-01-01T08:00:00+00:00,,,,4,Humalog,rapid,Edited',
     '2001-01-02T08:00:00+00:00,55,night,,,,,Edited',
@@ -115,7 +117,19 @@ test('only the last import that added something can be undone', async () => {
   for (const glucose of [100, 200, 200]) await importText(diary, csvOf(`${AT},${glucose}`));
   const cancel = () => expect.unreachable();
   await expect(importCsv(diary, await readText(diary, csvOf(`${AT},300`)), cancel)).rejects.toThrow();
-  await undoImport(diary.db);
-  await undoImport(diary.db);
+  await undoImport(diary);
+  await undoImport(diary);
   expect(await diary.sql.all('SELECT glucose_mgdl FROM entries')).toEqual([{ glucose_mgdl: 100 }]);
+});
+
+test('readings that the health store also has come from there once their file is undone', async () => {
+  const [diary, store] = [await openTestDiary(), fakeHealthStore()];
+  store.sensorWrites('2026-12-20T08:00:07+01:00', 110);
+  store.sensorWrites('2027-01-06T08:00:07+01:00', 120);
+  await importText(diary, csvOf('2026-12-20T08:00:00+01:00,110'));
+  await importReadings(diary, store);
+  expect(await countOf(diary.sql)).toBe(2);
+  await undoImport(diary);
+  await importReadings(diary, store);
+  expect(await countOf(diary.sql)).toBe(2);
 });

@@ -1,5 +1,8 @@
+import { importStart } from '../../domain/health';
 import type { Database, Topic } from '../../storage/database';
 import { allImports, forgetImport, markUnfinished, takeBackSome } from '../../storage/imports';
+import { readSettings, writeSettings } from '../../storage/settings';
+import type { Diary } from '../diary';
 
 /** Few enough that a Save behind them waits a fraction of a second. */
 export const ROWS_PER_WRITE = 3000;
@@ -26,11 +29,17 @@ export function takeBackUnfinishedImports(db: Database): Promise<void> {
 }
 
 /** Takes back the last import. Resolves to how many of its entries and notes stay, having been edited. */
-export function undoImport(db: Database, onProgress?: (progress: number) => void): Promise<number> {
+export function undoImport({ db, clock }: Diary, onProgress?: (progress: number) => void): Promise<number> {
   return db.longJob(async () => {
     const [last] = await db.read(allImports);
     if (!last) return 0;
     await db.write([], (sql) => markUnfinished(sql, last.id, last.atMs));
-    return takeBack(db, last.id, (count) => onProgress?.(count / Math.max(count, last.added)));
+    const kept = await takeBack(db, last.id, (count) => onProgress?.(count / Math.max(count, last.added)));
+    // The health import passed over readings that the file had brought, so it must look back as at first.
+    const { lastHealthImport } = await db.read(readSettings);
+    if (lastHealthImport !== null && lastHealthImport > importStart(null, clock.nowMs())) {
+      await db.write(['settings'], (sql) => writeSettings(sql, { lastHealthImport: null }));
+    }
+    return kept;
   });
 }

@@ -262,4 +262,4 @@ export function sortRows<Fresh extends Row>(
   return sorted;
 }
 
-export type HeldValues = unknown[];
+

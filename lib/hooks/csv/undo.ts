@@ -12,10 +12,10 @@ export function useLastImport(): ImportRecord | undefined {
 /** Never rejects: progress and the outcome go to `useCsvStatus`. */
 export function useUndoImport(): () => Promise<void> {
   const { t, format } = useWording();
-  const { db } = useDiary();
+  const diary = useDiary();
 
   async function undo(): Promise<CsvStatus> {
-    const kept = await undoImport(db, showProgress('undoing'));
+    const kept = await undoImport(diary, showProgress('undoing'));
     const details = kept > 0 ? [t('csv.undo.kept', { number: format.count(kept) })] : [];
     return { phase: 'done', summary: t('csv.undo.done'), details };
   }
