@@ -70,3 +70,15 @@ test('with reduced motion, a sheet is in its place at once', async ({ page }) =>
   await button(page, 'Add reminder').click();
   expect(await places).toBe(1);
 });
+
+test('a sheet whose field takes the focus still comes to rest at the foot of the screen', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/profile/medications' });
+  await button(page, 'Add medication').click();
+  await expect(field(page, 'Medication name')).toBeFocused();
+  const save = button(page, 'Save medication');
+  await centreOf(save);
+  const { y, height } = await save.boundingBox();
+  expect(Math.round(844 - y - height)).toBe(18);
+});

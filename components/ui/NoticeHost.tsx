@@ -11,6 +11,7 @@ import {
   useNotices,
 } from '@/lib/hooks/core/notices';
 import { announce, isScreenReaderOn } from '@/lib/platform/screenReader';
+import { useTextScale } from '@/lib/platform/textScale';
 import { IconButton } from './Button';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -21,12 +22,14 @@ const ABOVE_TAB_BAR = 80;
 const SHORT_ACTION_LENGTH = 10;
 
 /** Lifts the snackbar by this much while the calling screen is in front. */
-export function useNoticeClearance(clearance: number): void {
+export function useNoticeClearance(height: number): void {
   useFocusEffect(
     useCallback(() => {
-      useNotices.setState({ clearance });
-      return () => useNotices.setState({ clearance: 0 });
-    }, [clearance]),
+      const footer = { height };
+      useNotices.setState(({ footers }) => ({ footers: [...footers, footer] }));
+      return () =>
+        useNotices.setState(({ footers }) => ({ footers: footers.filter((other) => other !== footer) }));
+    }, [height]),
   );
 }
 
@@ -47,12 +50,13 @@ export function NoticeHost(): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const notice = useNotices(({ stack }) => stack.at(-1));
-  const clearance = useNotices((notices) => notices.clearance);
+  const clearance = useNotices(({ footers }) => Math.max(0, ...footers.map(({ height }) => height)));
+  const scale = useTextScale();
   useExpiry(notice);
   if (!notice) return null;
 
   const { text, action } = notice;
-  const isStacked = action && action.label.length > SHORT_ACTION_LENGTH;
+  const isStacked = action && action.label.length * scale > SHORT_ACTION_LENGTH;
   const button = action && (
     <Pressable
       role="button"
@@ -72,7 +76,7 @@ export function NoticeHost(): ReactElement | null {
       style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
     >
       <View className="flex-row items-center">
-        <Text tone="page" maxScale={1.5} className="flex-1 pr-1">
+        <Text tone="page" maxScale={1.5} className="min-w-0 flex-1 pr-1">
           {text}
         </Text>
         {!isStacked && button}

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type RefObject, useId, useLayoutEffect, useRef } from 'react';
-import { type FocusEvent, Platform, View } from 'react-native';
+import { type FocusEvent, Keyboard, Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { screenChanged } from './doubleTap';
 import { type SheetProps, SlidingSheet } from './SlidingSheet';
@@ -35,6 +35,7 @@ export function Sheet(props: SheetProps): null {
   });
   useLayoutEffect(() => {
     screenChanged();
+    Keyboard.dismiss();
     return () => {
       screenChanged();
       changeSheets((sheets) =>

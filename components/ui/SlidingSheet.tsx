@@ -9,7 +9,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
@@ -76,8 +76,8 @@ export function SlidingSheet(props: Props): ReactElement {
 
   useEffect(() => {
     if (!isFront) return;
-    if (Platform.OS === 'web') frontView.current?.focus();
-    else Keyboard.dismiss();
+    if (Platform.OS === 'web' && !document.activeElement?.closest('[role=dialog]'))
+      frontView.current?.focus();
     return onBackKey(() => close());
   }, [isFront, frontView]);
 
@@ -97,7 +97,7 @@ export function SlidingSheet(props: Props): ReactElement {
       testID={isOpen ? undefined : 'closing-sheet'}
       onAccessibilityEscape={onClose}
       pointerEvents={isOpen ? 'auto' : 'none'}
-      className="absolute inset-0 overflow-hidden web:outline-none"
+      className="absolute inset-0 overflow-hidden web:overflow-clip web:outline-none"
     >
       <Animated.View style={[StyleSheet.absoluteFill, fading]}>
         <Pressable aria-hidden focusable={false} onPress={onClose} className="flex-1 bg-scrim" />
@@ -110,6 +110,8 @@ export function SlidingSheet(props: Props): ReactElement {
         <View pointerEvents="box-none" className="flex-1">
           <BottomSheet
             ref={sheet}
+            // Otherwise its boxes clip, and a browser scrolls them to a field that takes the focus as it rises.
+            detached
             enablePanDownToClose
             enableOverDrag={false}
             accessible={false}

@@ -17,11 +17,11 @@ export interface Notice {
 interface Notices {
   /** Oldest first. The newest shows, and older ones with an action wait beneath it. */
   stack: Notice[];
-  /** The height of what the screen in front keeps at its foot, such as a floating button. */
-  clearance: number;
+  /** The heights of what the screen in front keeps at its foot, such as a floating button or the keypad. */
+  footers: { height: number }[];
 }
 
-export const useNotices = create<Notices>(() => ({ stack: [], clearance: 0 }));
+export const useNotices = create<Notices>(() => ({ stack: [], footers: [] }));
 
 function remove(notices: Notice[]): void {
   useNotices.setState(({ stack }) => ({ stack: stack.filter((notice) => !notices.includes(notice)) }));
