@@ -103,9 +103,9 @@ function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElem
       summary={summary}
       subject={String(day)}
       firstRows={columns.isWide ? 10 : 3}
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <ItemRow item={item} className={sliceClass(index, items.length)} />}
+      items={items}
+      keyOf={({ id }) => id}
+      row={(item, index) => <ItemRow item={item} className={sliceClass(index, items.length)} />}
     />
   );
 }

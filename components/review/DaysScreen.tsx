@@ -134,11 +134,9 @@ function Days({ records, start }: { records: PeriodRecords; start: TimeSlot }): 
       summary={summary}
       subject={JSON.stringify([period, columns.isWide && slot])}
       firstRows={3}
-      data={days}
-      keyExtractor={({ day }) => String(day)}
-      renderItem={({ item }) => (
-        <DayRow slotDay={item} slot={slot} lows={lows} records={records} canvas={canvas} />
-      )}
+      items={days}
+      keyOf={({ day }) => String(day)}
+      row={(item) => <DayRow slotDay={item} slot={slot} lows={lows} records={records} canvas={canvas} />}
     />
   );
 }

@@ -197,9 +197,9 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
       below={fillsScreen && key}
       subject={JSON.stringify(period)}
       firstRows={isGrid ? 10 : 1}
-      data={logbook.days}
-      keyExtractor={String}
-      renderItem={({ item }) => <Row day={item} tools={tools} />}
+      items={logbook.days}
+      keyOf={(day) => String(day)}
+      row={(item) => <Row day={item} tools={tools} />}
     />
   );
 }

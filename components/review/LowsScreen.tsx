@@ -159,9 +159,9 @@ function Lows({ records, part, onChange }: ListProps): ReactElement {
       summary={summary}
       subject={JSON.stringify([period, columns.isWide && part])}
       firstRows={3}
-      data={shown}
-      keyExtractor={({ start }, index) => `${start.atMs} ${shown.length - index}`}
-      renderItem={({ item }) => <LowRow low={item} records={records} canvas={canvas} />}
+      items={shown}
+      keyOf={({ start }, index) => `${start.atMs} ${shown.length - index}`}
+      row={(item) => <LowRow low={item} records={records} canvas={canvas} />}
     />
   );
 }

@@ -156,9 +156,9 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
       summary={summary}
       subject={JSON.stringify([period, columns.isWide && choice])}
       firstRows={columns.isWide ? 10 : 4}
-      data={outcomes}
-      keyExtractor={({ meal }) => meal.id}
-      renderItem={({ item, index }) => (
+      items={outcomes}
+      keyOf={({ meal }) => meal.id}
+      row={(item, index) => (
         <MealRow outcome={item} isStacked={isStacked} className={sliceClass(index, outcomes.length)} />
       )}
     />

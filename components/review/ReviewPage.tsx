@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,9 +64,10 @@ export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data
   );
 }
 
-type ListProps<Item> = Pick<FlashListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'>;
-
-interface Props<Item> extends ListProps<Item> {
+interface Props<Item> {
+  items: Item[];
+  keyOf(item: Item, index: number): string;
+  row(item: Item, index: number): ReactElement;
   columns: Columns;
   /** Above the rows, or in a column beside them. */
   summary: ReactNode;
@@ -81,9 +82,11 @@ interface Props<Item> extends ListProps<Item> {
 
 /** A summary and a list of which only the rows in view are drawn. */
 export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
-  const { columns, summary, subject, firstRows, above, below, data, keyExtractor, renderItem } = props;
+  const { columns, summary, subject, firstRows, above, below, items, keyOf, row } = props;
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlashListRef<Item | null>>(null);
+  // An item rather than a header, whose height FlashList would fill with rows out of sight at first.
+  const leading = !columns.isWide && summary ? 1 : 0;
   const shownSubject = useRef(subject);
   useEffect(() => {
     if (shownSubject.current !== subject) list.current?.scrollToTop();
@@ -105,15 +108,19 @@ export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
         <FlashList
           ref={list}
           testID="rows"
-          data={data}
-          keyExtractor={keyExtractor}
-          renderItem={renderItem}
-          ListHeaderComponent={
-            !columns.isWide && summary ? <View className="gap-2 px-2 pt-0.5 pb-2">{summary}</View> : null
+          data={leading > 0 ? [null, ...items] : items}
+          getItemType={(item) => (item === null ? 'summary' : 'row')}
+          keyExtractor={(item, index) => (item === null ? 'summary' : keyOf(item, index - leading))}
+          renderItem={({ item, index }) =>
+            item === null ? (
+              <View className="gap-2 px-2 pt-0.5 pb-2">{summary}</View>
+            ) : (
+              row(item, index - leading)
+            )
           }
           maintainVisibleContentPosition={NO_ANCHOR}
-          drawDistance={120}
-          overrideProps={{ initialDrawBatchSize: firstRows }}
+          drawDistance={100}
+          overrideProps={{ initialDrawBatchSize: leading + firstRows }}
           contentContainerStyle={{ paddingBottom: below ? 0 : bottom + 24 }}
         />
         {below}
