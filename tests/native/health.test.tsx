@@ -8,6 +8,7 @@ import { updateEntry } from '@/lib/storage/entries';
 import { pendingSamples } from '@/lib/storage/health';
 import { newestReadings } from '@/lib/storage/readings';
 import { putReminder } from '@/lib/storage/reminders';
+import { backupOf, restoreBytes } from '@/tests/backupSupport';
 import { phone } from '@/tests/fakes/expoNotifications';
 import { remoteError } from '@/tests/fakes/healthConnectModule';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';
@@ -87,6 +88,27 @@ test('an edit leaves one sample, and a purge none', async () => {
   await purgeEntries(diary);
   expect((await sync()).write).toBeNull();
   expect(held()).toEqual([]);
+});
+
+test('after a restore nothing is written twice or read back, and an edit replaces the old phone’s sample', async () => {
+  const old = await openSyncedDiary(healthStore);
+  const [id] = await addEntries(old.diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
+  native.sensorWrites(NOW_MS - 10 * MINUTE_MS, 100);
+  await old.sync();
+  const before = [...held()];
+
+  const { diary, sync } = await openSyncedDiary(healthStore);
+  await restoreBytes(diary, await backupOf(old.diary));
+  await sync();
+  expect(held()).toEqual(before);
+  expect(await newestReadings(diary.sql, 10)).toMatchObject([{ glucoseMgdl: 120 }, { glucoseMgdl: 100 }]);
+
+  await updateEntry(diary.sql, id, valuesAt(NOW, { glucoseMgdl: 130 }), NOW_MS);
+  await sync();
+  expect(held()).toHaveLength(2);
+  expect(held()).toContainEqual(
+    expect.objectContaining(isIos ? { quantity: 130 } : { level: expect.objectContaining({ value: 130 }) }),
+  );
 });
 
 async function purgeWrittenReading() {

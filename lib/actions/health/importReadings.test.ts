@@ -139,7 +139,7 @@ const DAY_OF_TIMES = Array.from(
   (_, index) => Date.parse('2027-01-05T00:00:07Z') + index * 5 * MINUTE_MS,
 );
 
-test.each(['the file'])(
+test.each(['the file', 'the store'])(
   'a sensor’s day that comes by both routes is kept once, with %s first',
   async (first) => {
     const { diary, store, sync } = await openSyncedDiary();

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { ringsSince } from '@/lib/domain/reminders/plan';
 import { MINUTE_MS } from '@/lib/domain/time';
 import { allReminders, reminderRecords } from '@/lib/storage/reminders';
+import { backupOf, restoreBytes } from '@/tests/backupSupport';
 import { testFormat } from '@/tests/support/format';
 import { entryScans } from '@/tests/support/queryPlans';
 import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
@@ -181,4 +182,12 @@ test('restored reminders that would not fit come back switched off', async () =>
   );
   const enabled = (await allReminders(phone.diary.sql)).map((reminder) => reminder.enabled);
   expect(enabled).toEqual([...Array(29).fill(true), false, false]);
+});
+
+test('on a new phone, a backup’s reminders ring, and its last dose keeps tonight quiet', async () => {
+  const old = await phoneWith([basalAt('22:00', { medicationId: 'basal' }), checkAt('08:00')]);
+  await old.log('21:00', BASAL_DOSE);
+  const phone = await phoneWith([], { medications: [], now: '2027-01-06T21:30+01:00' });
+  await phone.act(restoreBytes, await backupOf(old.diary));
+  expect(phone.waitUntil('01-07 23:00')).toEqual(['01-07 08:00', '01-07 22:00']);
 });
