@@ -67,9 +67,10 @@ test('a result leads to its day, its timeline and Meals, and Back finds the sear
   await button(page, 'Meals together').click();
   await expect(page).toHaveURL('/meals?text=porridge');
   await page.goBack();
+  await expect(count(page)).toBeVisible();
 
   await results(page).evaluate((list) => (list.scrollTop = 500));
-  const day = button(page, 'Day, 1 Jan 2027');
+  const day = button(page, 'Day, 31 Dec 2026');
   await day.evaluate((link) => link.scrollIntoView({ block: 'center' }));
   await page.waitForTimeout(500);
   const { y } = await day.boundingBox();
@@ -80,11 +81,11 @@ test('a result leads to its day, its timeline and Meals, and Back finds the sear
   }
 
   await day.click();
-  await expect.poll(async () => (await textsInView(page))[0]).toBe('Fri 1 Jan');
+  await expect.poll(async () => (await textsInView(page))[0]).toBe('Thu 31 Dec 2026');
   await scrollTo(page, 'Fri 25 Dec 2026');
   await button(page, 'Back').click();
   await expectAsItWas();
-  await button(page, 'Timeline, 1 Jan 2027').click();
+  await button(page, 'Timeline, 31 Dec 2026').click();
   await expect(page).toHaveURL(/\/day\?/);
   await page.goBack();
   await expectAsItWas();

@@ -98,7 +98,7 @@ export function MonthCalendar({ startDay, ...daysProps }: Props): ReactElement {
     year: ({ firstDay }: DaySpan) => String(yearOf(firstDay)),
   };
   const choices = {
-    month: monthsAround(month.firstDay).filter(({ firstDay }) => firstDay <= lastDay),
+    month: monthsAround(month.firstDay),
     year: [...years, ...(hasThisYear ? [] : [monthOf(today)])]
       .sort((a, b) => b.firstDay - a.firstDay)
       .map((logged) => monthInYear(month, logged)),
@@ -154,8 +154,9 @@ export function MonthCalendar({ startDay, ...daysProps }: Props): ReactElement {
                 key={name}
                 role="button"
                 aria-label={name}
+                disabled={choice.firstDay > lastDay}
                 onPress={() => show(choice)}
-                className={`h-control w-1/3 items-center justify-center rounded-sm active:opacity-60 ${isShown ? 'bg-well' : ''}`}
+                className={`h-control w-1/3 items-center justify-center rounded-sm active:opacity-60 ${isShown ? 'bg-well' : ''} ${choice.firstDay > lastDay ? 'opacity-40' : ''}`}
               >
                 <Text bold={isShown} figures maxScale={1.1} className="capitalize">
                   {name}

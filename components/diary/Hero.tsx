@@ -74,7 +74,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
       </View>
       {warning && (
         <View className="mt-1 rounded-sm bg-very-low-tint p-2">
-          <Text bold tone="veryLow">
+          <Text bold tone="veryLow" maxScale={1.75}>
             {warning}
           </Text>
         </View>

@@ -39,6 +39,11 @@ export function PeriodSheet({ span, onChoose, onClose }: Props): ReactElement {
           <Chip key={name} label={t(`search.period.${name}`)} onPress={() => choose(usualSpans[name])} />
         ))}
       </View>
+      <Text size="small" tone="muted" aria-live="polite">
+        {oneEnd === null
+          ? t('search.period.tapFirst')
+          : t('search.period.tapLast', { date: format.date(oneEnd, 'dayMonth') })}
+      </Text>
       <MonthCalendar
         startDay={span?.lastDay ?? today}
         marked={oneEnd === null ? span : { firstDay: oneEnd, lastDay: oneEnd }}
@@ -48,11 +53,6 @@ export function PeriodSheet({ span, onChoose, onClose }: Props): ReactElement {
             : choose({ firstDay: Math.min(oneEnd, day), lastDay: Math.max(oneEnd, day) })
         }
       />
-      <Text size="small" tone="muted" aria-live="polite">
-        {oneEnd === null
-          ? t('search.period.tapFirst')
-          : t('search.period.tapLast', { date: format.date(oneEnd, 'dayMonth') })}
-      </Text>
     </Sheet>
   );
 }
