@@ -1,1 +1,0 @@
-export { EditorHost as DraftKeeper } from './EditorHost';
