@@ -52,20 +52,18 @@ function Row({ average, target, x, wording }: RowProps): ReactElement {
       accessible
       role="group"
       aria-label={joinWords([name, format.glucoseWithUnit(meanMgdl), place, target, details], ', ')}
-      className="gap-0.5"
+      className="flex-row flex-wrap items-baseline gap-y-0.5"
     >
-      <View className="flex-row items-baseline gap-1">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1">
-          <Text className="shrink">{name}</Text>
-          <Text size="small" tone="muted" className="shrink">
-            {target}
-          </Text>
-        </View>
-        <Text bold figures>
-          {meanWithArrow(average, wording)}
+      <Text className="flex-1 pr-1">
+        {`${name}  `}
+        <Text size="small" tone="muted">
+          {target}
         </Text>
-      </View>
-      <View className="h-[16px] justify-center">
+      </Text>
+      <Text bold figures>
+        {meanWithArrow(average, wording)}
+      </Text>
+      <View className="h-[16px] w-full justify-center">
         <View className="h-[4px] rounded-full bg-divider" />
         {against && (
           <View
@@ -95,7 +93,13 @@ function Rows({ review, wording, custom }: Props & { custom: Targets }): ReactEl
   const averages = contextAverages(review, targetsFor(settings, custom), settings.glucoseUnit);
   const x = trackScale(averages);
   return averages.map((average) => (
-    <Row key={average.context} average={average} target={targetName(average, wording, settings.targetSet)} x={x} wording={wording} />
+    <Row
+      key={average.context}
+      average={average}
+      target={targetName(average, wording, settings.targetSet)}
+      x={x}
+      wording={wording}
+    />
   ));
 }
 

@@ -69,3 +69,14 @@ export function dayRuns({ atMs, offsetMin }: ReadingSeries): Map<Day, Run[]> {
   }
   return days;
 }
+
+/** Each reading's minute of the day, on its own wall clock. */
+export function minutesOfDay({ atMs, offsetMin }: ReadingSeries): Uint16Array {
+  // Metro turns each use of an import into a call, which a loop over every reading would feel.
+  const [minuteMs, dayMinutes] = [MINUTE_MS, DAY_MS / MINUTE_MS];
+  const minutes = new Uint16Array(atMs.length);
+  for (let index = 0; index < atMs.length; index++) {
+    minutes[index] = (atMs[index]! / minuteMs + offsetMin[index]!) % dayMinutes;
+  }
+  return minutes;
+}

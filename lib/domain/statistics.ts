@@ -50,7 +50,7 @@ export function valueStatistics(mgdl: number[], unit: GlucoseUnit): ValueStatist
   const ranges = rangesByMgdl(unit);
   const rangeCounts = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };
   let [minMgdl, maxMgdl, sum, squares] = [0, 0, 0, 0];
-  for (let value: number = VALID_MGDL.min; value <= VALID_MGDL.max; value++) {
+  for (let value = 0; value < tally.length; value++) {
     const times = tally[value]!;
     if (times === 0) continue;
     minMgdl ||= value;

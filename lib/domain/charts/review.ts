@@ -3,7 +3,7 @@ import type { DiaryNote } from '../diaryNote';
 import { type Context, CONTEXTS, type Entry } from '../entry';
 import type { GlucoseUnit } from '../glucose';
 import type { Low } from '../lows';
-import { seriesFrom, type SourcedSeries } from '../readings';
+import { minutesOfDay, seriesFrom, type SourcedSeries } from '../readings';
 import { type ReadingSource, sourceMix } from './sensor';
 import {
   type GlucoseStatistics,
@@ -11,7 +11,6 @@ import {
   type ValueStatistics,
   valueStatistics,
 } from '../statistics';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import type { DayTotals } from '../totals';
 import type { PeriodDays, PeriodSpan } from './period';
 import type { PeriodReadings } from './periodReadings';
@@ -64,7 +63,10 @@ export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes' | 
 }
 
 /** The readings that stand for one source in a period, or null if it has no figures for that source. */
-export function seriesFor({ series, dayKinds }: Pick<PeriodReadings, 'series' | 'dayKinds'>, source: ReadingSource): SourcedSeries | null {
+export function seriesFor(
+  { series, dayKinds }: Pick<PeriodReadings, 'series' | 'dayKinds'>,
+  source: ReadingSource,
+): SourcedSeries | null {
   const { main, isSplit } = sourceMix([...dayKinds.values()]);
   if (isSplit) return seriesFrom(series, source);
   return main === source ? series : null;
@@ -75,12 +77,13 @@ export function byTimeOfDay(
   lows: Low[],
   unit: GlucoseUnit,
 ): Pick<Review, 'hours' | 'parts'> {
-  const { atMs, offsetMin, mgdl, context } = series;
+  const { mgdl, context } = series;
+  const minutes = minutesOfDay(series);
   const byHour = Array.from({ length: 24 }, (): number[] => []);
   const byPart = Object.fromEntries(DAY_PARTS.map((part) => [part, [] as number[]]));
   const partByHour = byHour.map((_, hour) => byPart[dayPartAt(hour)]!);
   for (let index = 0; index < mgdl.length; index++) {
-    const hour = (((atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS) / HOUR_MS) | 0;
+    const hour = (minutes[index]! / 60) | 0;
     byHour[hour]!.push(mgdl[index]!);
     (context[index] ? byPart[dayPartAt(hour, context[index])]! : partByHour[hour]!).push(mgdl[index]!);
   }

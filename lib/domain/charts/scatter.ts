@@ -1,5 +1,5 @@
 import { GLUCOSE_RANGES, type GlucoseRange, VALID_MGDL } from '../glucose';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { minutesOfDay } from '../readings';
 import type { Canvas, Shape } from './drawing';
 import { type Box, dot, marksByRange, type Scale, tenth } from './plot';
 import type { GlucoseFigures } from './review';
@@ -17,6 +17,8 @@ const DOT_LOOKS = {
   ],
 };
 
+const DAY_MINUTES = 24 * 60;
+
 interface Place {
   range: GlucoseRange;
   /** Stands for the range among those that have a dot in a cell. */
@@ -27,7 +29,8 @@ interface Place {
 
 /** Readings by time of day, in one path per range. Those of a range that share a cell share a dot. */
 export function scatter({ series, source }: GlucoseFigures, { format }: Canvas, box: Box, y: Scale): Shape[] {
-  const { atMs, offsetMin, mgdl } = series;
+  const { mgdl } = series;
+  const minutes = minutesOfDay(series);
   const { cell, stroke, opacity, lowOpacity } = DOT_LOOKS[source].find(({ upTo }) => mgdl.length <= upTo)!;
   const columns = Math.ceil(box.width / cell);
   const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));
@@ -41,7 +44,7 @@ export function scatter({ series, source }: GlucoseFigures, { format }: Canvas, 
   const paths: Partial<Record<GlucoseRange, string>> = {};
   for (let index = 0; index < mgdl.length; index++) {
     const place = (places[mgdl[index]!] ??= placeOf(mgdl[index]!));
-    const shareOfDay = ((atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS) / DAY_MS;
+    const shareOfDay = minutes[index]! / DAY_MINUTES;
     const at = place.firstCell + ((shareOfDay * columns) | 0);
     if (taken[at]! & place.bit) continue;
     taken[at]! |= place.bit;

@@ -23,8 +23,11 @@ export interface DaySpread extends Spread {
   day: Day;
 }
 
-/** Sorting by comparison is slow without a JIT, and whole mg/dL can be sorted by counting. */
+const FEW_VALUES = 16;
+
+/** Sorting many values by comparison is slow without a JIT, and whole mg/dL can be sorted by counting. */
 function ascending(values: number[]): number[] {
+  if (values.length <= FEW_VALUES) return [...values].sort((a, b) => a - b);
   const tally = new Uint32Array(VALID_MGDL.max + 1);
   for (let index = 0; index < values.length; index++) tally[values[index]!]!++;
   const sorted = values.slice();
