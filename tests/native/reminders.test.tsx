@@ -90,7 +90,7 @@ test('a post-meal reminder fires 90 minutes after carbs, and a tap opens the edi
   const [ring] = await passMinutes(1);
   expect(control('button', 'Log now')).toBeTruthy();
   await tap(ring);
-  expect(control('radio', 'After meal')).toBeChecked();
+  expect(await screen.findByRole('radio', { name: 'After meal' })).toBeChecked();
   expect(screen.queryByRole('button', { name: 'Log now' })).toBeNull();
 });
 
