@@ -22,8 +22,6 @@ export interface ValueStatistics {
 
 export interface GlucoseStatistics extends ValueStatistics {
   daysWithReadings: number;
-  /** @deprecated Use the lows of `periodReadings`. */
-  lowEpisodes: number;
 }
 
 /** @deprecated Use the lows of `periodReadings`. */
@@ -68,13 +66,7 @@ export function valueStatistics(mgdl: number[], unit: GlucoseUnit): ValueStatist
 /** Null when there are no readings. */
 export function glucoseStatistics(series: ReadingSeries, unit: GlucoseUnit): GlucoseStatistics | null {
   const statistics = valueStatistics(series.mgdl, unit);
-  return (
-    statistics && {
-      ...statistics,
-      daysWithReadings: dayRuns(series).size,
-      lowEpisodes: lowEpisodeStarts(series).length,
-    }
-  );
+  return statistics && { ...statistics, daysWithReadings: dayRuns(series).size };
 }
 
 export interface Share {

@@ -1,4 +1,4 @@
-import { allowsDay, isSeveralDays, type PeriodSpan, spanBefore } from '../domain/charts/period';
+import { allowsDay, type PeriodSpan, spanBefore } from '../domain/charts/period';
 import { type Review, reviewOf } from '../domain/charts/review';
 import { type Entry, FUTURE_ALLOWANCE_MS } from '../domain/entry';
 import type { GlucoseUnit } from '../domain/glucose';
@@ -32,13 +32,12 @@ export async function latestDay(sql: Sql, nowMs: number): Promise<Day | null> {
 }
 
 export async function readReview(sql: Sql, span: PeriodSpan, unit: GlucoseUnit): Promise<Review> {
-  const [current, before, totals, notes, entries] = await Promise.all([
+  const [current, before, totals, notes] = await Promise.all([
     periodReadings(sql, span),
     periodReadings(sql, spanBefore(span)),
     dailyTotals(sql, span),
     diaryNotesIn(sql, span),
-    isSeveralDays(span) ? null : everyEntry(sql, span),
   ]);
   const allowedNotes = notes.filter((note) => allowsDay(span, dayOf(note)));
-  return reviewOf({ span, current, before, totals, notes: allowedNotes, entries }, unit);
+  return reviewOf({ span, current, before, totals, notes: allowedNotes }, unit);
 }

@@ -82,11 +82,6 @@ export function dailyAverageText(
   return wording.t(isOfWholeDays ? 'charts.daily.average' : 'charts.daily.onlyToday', words);
 }
 
-/** @deprecated Use `dailyAverageText`. */
-export function averageText(wording: Wording, totals: DayTotals[], amount: Amount): string {
-  return dailyAverageText(wording, { span: { firstDay: 0, lastDay: 0 }, totals }, amount);
-}
-
 /** "Carbs 115 g". */
 export function totalText(
   wording: Wording,

@@ -1,6 +1,6 @@
 import { DAY_PARTS, type DayPart, dayPartAt } from '../dayParts';
 import type { DiaryNote } from '../diaryNote';
-import { type Context, CONTEXTS, type Entry } from '../entry';
+import { type Context, CONTEXTS } from '../entry';
 import type { GlucoseUnit } from '../glucose';
 import type { Low } from '../lows';
 import { minutesOfDay, seriesFrom, type SourcedSeries } from '../readings';
@@ -52,12 +52,10 @@ export interface Review extends GlucoseFigures, Omit<PeriodReadings, 'series'> {
   byContext: Partial<Record<Context, number[]>>;
   totals: DayTotals[];
   notes: DiaryNote[];
-  /** @deprecated The timeline reads its own entries. */
-  entries: Entry[] | null;
 }
 
 /** What a review is worked out from. */
-export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes' | 'entries'> {
+export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes'> {
   current: PeriodReadings;
   before: PeriodReadings;
 }
