@@ -6,7 +6,7 @@ import { firstPage, nextPage } from '@/lib/domain/diary/paging';
 import type { Day } from '@/lib/domain/time';
 import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
 import { useDiaryPage, useTodaySpan } from '@/lib/hooks/diary/pages';
-import type { SavedRow } from '@/lib/hooks/diary/saved';
+import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
 import { useSummary } from '@/lib/hooks/diary/summary';
 import { LoadFailed, Loading } from '../ui/Loaded';
 import { Column } from '../ui/Screen';
@@ -25,23 +25,31 @@ function bringIntoView(list: FlashListRef<ListItem>, index: number): void {
   const offset = list.getAbsoluteLastScrollOffset();
   const clearHeight = list.getWindowSize().height - COVERED.foot;
   if (y >= offset + COVERED.top && y + height <= offset + clearHeight) return;
-  if (index === 0 || y + height <= clearHeight) list.scrollToTop();
-  else void list.scrollToIndex({ index, viewPosition: 0.5 });
+  if (index === 0 || y + height <= clearHeight) list.scrollToTop({ animated: false });
+  else void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+}
+
+export interface ListStart {
+  /** The day to open on, or null for the top. */
+  day: Day | null;
+  /** A row to bring into view there. */
+  saved?: SavedRow;
 }
 
 interface Props {
-  /** The day to open on, or null for the top. */
-  startDay: Day | null;
-  /** A row to bring into view. */
-  saved: SavedRow | null;
-  onSavedShown(): void;
-  /** Asks for a new list that opens on another day. */
-  onJump(day: Day | null): void;
+  /** The screen's. */
+  path: string;
+  start: ListStart;
+  /** Asks for a new list that opens elsewhere. */
+  onJump(start: ListStart): void;
   /** Reports the day at the top of the screen, or null while the hero is there. */
   onDayChange(day: Day | null): void;
 }
 
-export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }: Props): ReactElement {
+export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactElement {
+  const startDay = start.day;
+  const rowToShow = useRef(start.saved);
+  useOnSaved(path, (saved) => (rowToShow.current = saved));
   const list = useRef<FlashListRef<ListItem>>(null);
   const [request, setRequest] = useState(() => firstPage(startDay));
   const [openDays, setOpenDays] = useState<Day[]>([]);
@@ -77,13 +85,16 @@ export function DiaryList({ startDay, saved, onSavedShown, onJump, onDayChange }
     const index = items.findIndex(({ key, kind }) => (isHero ? kind === 'summary' : key === row.id));
     // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
     if (index < 0 && request.topDay !== day)
-      return onJump(day === today && request.topDay !== null ? null : day);
+      onJump({ day: day === today && request.topDay !== null ? null : day, saved: row });
     if (index >= 0) bringIntoView(list.current, index);
-    onSavedShown();
+    rowToShow.current = undefined;
   }
 
   useEffect(() => {
-    const timer = setTimeout(saved ? () => showSaved(saved) : followScroll, SETTLE_MS);
+    const timer = setTimeout(
+      () => (rowToShow.current ? showSaved(rowToShow.current) : followScroll()),
+      SETTLE_MS,
+    );
     return () => clearTimeout(timer);
   });
 

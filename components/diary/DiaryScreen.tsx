@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Day } from '@/lib/domain/time';
-import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
 import { type EditorRequest, useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useToday } from '@/lib/hooks/core/now';
@@ -14,7 +13,7 @@ import { useNoticeClearance } from '../ui/NoticeHost';
 import { Header, Page } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { MonthCalendar } from './Calendar';
-import { DiaryList } from './DiaryList';
+import { DiaryList, type ListStart } from './DiaryList';
 import { RowsArea } from './RowsArea';
 
 const FLOATING_BUTTON_HEIGHT = 60;
@@ -52,24 +51,24 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
   const { t } = useTranslation();
   const isTab = startDay === undefined;
   const today = useToday();
-  // Each jump mounts a new list, which opens on that day, or at the top for null.
-  const [jump, setJump] = useState<{ count: number; day: Day | null }>({ count: 0, day: startDay ?? null });
+  // Each jump mounts a new list.
+  const [jump, setJump] = useState<ListStart & { count: number }>({ count: 0, day: startDay ?? null });
   const [dayOnScreen, setDayOnScreen] = useState(jump.day);
-  const [saved, setSaved] = useState<SavedRow | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function goTo(day: Day | null): void {
-    setJump(({ count }) => ({ count: count + 1, day }));
-    setDayOnScreen(day);
+  function jumpTo(start: ListStart): void {
+    setJump(({ count }) => ({ ...start, count: count + 1 }));
+    setDayOnScreen(start.day);
     setIsChoosing(false);
   }
-  useOnSaved(isTab ? '/' : '/entries', setSaved);
-  useScrollToTop({ current: { scrollToTop: () => goTo(null) } });
+  useScrollToTop({ current: { scrollToTop: () => jumpTo({ day: null }) } });
 
   const isAway = dayOnScreen !== null;
   const actions = (
     <View className="flex-row items-center">
-      {isAway && <Button look="quiet" maxScale={1.3} label={t('common.today')} onPress={() => goTo(null)} />}
+      {isAway && (
+        <Button look="quiet" maxScale={1.3} label={t('common.today')} onPress={() => jumpTo({ day: null })} />
+      )}
       <IconButton
         icon="calendar-outline"
         label={t('diary.calendar.title')}
@@ -86,10 +85,9 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
         <RowsArea>
           <DiaryList
             key={jump.count}
-            startDay={jump.day}
-            saved={saved}
-            onSavedShown={() => setSaved(null)}
-            onJump={goTo}
+            path={isTab ? '/' : '/entries'}
+            start={jump}
+            onJump={jumpTo}
             onDayChange={setDayOnScreen}
           />
         </RowsArea>
@@ -98,9 +96,9 @@ export function DiaryScreen({ startDay }: Props): ReactElement {
           <Sheet title={t('diary.calendar.title')} onClose={() => setIsChoosing(false)}>
             <MonthCalendar
               startDay={dayOnScreen ?? today}
-              onChoose={(day) => goTo(day === today ? null : day)}
+              onChoose={(day) => jumpTo({ day: day === today ? null : day })}
             />
-            <Button look="outline" label={t('common.today')} onPress={() => goTo(null)} />
+            <Button look="outline" label={t('common.today')} onPress={() => jumpTo({ day: null })} />
           </Sheet>
         )}
       </Page>

@@ -49,7 +49,7 @@ export function Results({ search }: { search: Search }): ReactElement {
   const list = useRef<FlashListRef<ResultItem>>(null);
   const { results, readMore } = useFound(search);
   const { data: found, error, refetch } = results;
-  useEffect(() => list.current?.scrollToTop(), [found?.search]);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [found?.search]);
 
   if (found === undefined && !error) return <Loading />;
   if (error || !found?.entries.length) {
