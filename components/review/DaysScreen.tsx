@@ -1,10 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Canvas } from '@/lib/domain/charts/drawing';
+import { withSource } from '@/lib/domain/charts/review';
 import { joinWords } from '@/lib/domain/diary/words';
-import type { Low } from '@/lib/domain/lows';
-import { lowCount } from '@/lib/domain/review/lows';
-import { figureSeries, type PeriodRecords } from '@/lib/domain/review/records';
+import type { PeriodRecords, ReviewedRecords } from '@/lib/domain/review/records';
 import { smallTrace } from '@/lib/domain/review/smallTrace';
 import {
   daysInSlot,
@@ -40,17 +39,15 @@ import { Stepper } from './Stepper';
 interface RowProps {
   slotDay: SlotDay;
   slot: TimeSlot;
-  /** All of the slot's. */
-  lows: Low[];
   records: PeriodRecords;
   canvas: Canvas;
 }
 
-function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElement {
+function DayRow({ slotDay, slot, records, canvas }: RowProps): ReactElement {
   const { t, format } = canvas;
   const medications = useMedications();
   const date = format.dayName(slotDay.day, useToday());
-  const { meanMgdl, details, amounts } = slotDayWords(
+  const { meanMgdl, details, lows, amounts } = slotDayWords(
     canvas,
     records,
     slot,
@@ -58,8 +55,6 @@ function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElemen
     medications,
     useTimeZone(),
   );
-  const count = lows.filter(({ day }) => day === slotDay.day).length;
-  const lowsText = count > 0 && lowCount(canvas, count);
   const range = format.rangeName(format.range(meanMgdl));
   const mean = t('review.days.mean', { glucose: format.glucoseWithUnit(meanMgdl) });
   return (
@@ -67,14 +62,14 @@ function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElemen
       role="button"
       testID="slot-day"
       aria-label={joinWords(
-        [date, `${mean}, ${range}`, details, lowsText, ...amounts.map(({ text }) => text)],
+        [date, `${mean}, ${range}`, details, lows, ...amounts.map(({ text }) => text)],
         '. ',
       )}
       accessibilityHint={t('review.opensTimeline')}
       onPress={() => showTimeline(slotDay.day)}
       className={ROW_CARD}
     >
-      <RowHead title={date} details={joinWords([details, lowsText])} mgdl={meanMgdl} caption={range} />
+      <RowHead title={date} details={joinWords([details, lows])} mgdl={meanMgdl} caption={range} />
       <Picture
         drawing={smallTrace(records, slotWindow(records.series, slot, slotDay), medications, canvas)}
       />
@@ -83,16 +78,16 @@ function DayRow({ slotDay, slot, lows, records, canvas }: RowProps): ReactElemen
   );
 }
 
-function Days({ records, start }: { records: PeriodRecords; start: TimeSlot }): ReactElement {
+function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot }): ReactElement {
   const columns = useColumns();
   const canvas = useCanvas(columns.listWidth - CARD_INSETS);
   const { t, format } = canvas;
   const period = usePeriod();
   const [slot, setSlot] = useState(start);
-  const days = daysInSlot(records.series, slot);
+  const { series, source, other } = withSource(records.review, useChosenSource());
+  const days = useMemo(() => daysInSlot(records.series, slot), [records, slot]);
   const lows = lowsInSlot(records, slot);
-  const { series, source } = figureSeries(records, useChosenSource());
-  const counted = source ? daysInSlot(series, slot) : days;
+  const counted = other ? daysInSlot(series, slot) : days;
   const statistics = valueStatistics(valuesOf(series, counted), format.glucoseUnit);
 
   const summary = (
@@ -106,7 +101,7 @@ function Days({ records, start }: { records: PeriodRecords; start: TimeSlot }): 
           onStep={(direction) => setSlot({ hour: (slot.hour + direction + 24) % 24 })}
         />
       )}
-      {source && <SourceSwitch source={source} />}
+      {other && <SourceSwitch source={source} />}
       <Card testID="slot-figures" title={'part' in slot ? slotName(canvas, slot) : undefined}>
         {statistics && <GlucoseFigures statistics={statistics} lowCount={lows.length} />}
         <Text size="small" tone="muted">
@@ -136,7 +131,7 @@ function Days({ records, start }: { records: PeriodRecords; start: TimeSlot }): 
       firstRows={3}
       items={days}
       keyOf={({ day }) => String(day)}
-      row={(item) => <DayRow slotDay={item} slot={slot} lows={lows} records={records} canvas={canvas} />}
+      row={(item) => <DayRow slotDay={item} slot={slot} records={records} canvas={canvas} />}
     />
   );
 }

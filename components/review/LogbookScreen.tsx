@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { byTimeOfDay, type PartFigures } from '@/lib/domain/charts/review';
+import { type PartFigures, withSource } from '@/lib/domain/charts/review';
 import { BLANK, partHours, partName } from '@/lib/domain/charts/wording';
 import { DAY_PARTS, type DayPart } from '@/lib/domain/dayParts';
 import type { Wording } from '@/lib/domain/format';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
 import { type LogbookCell, logbookOf, startingMinute } from '@/lib/domain/review/logbook';
 import { lowCount } from '@/lib/domain/review/lows';
-import { figureSeries, type PeriodRecords } from '@/lib/domain/review/records';
+import type { PeriodRecords, ReviewedRecords } from '@/lib/domain/review/records';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import { dayOf, HOUR_MS, wallMsOf } from '@/lib/domain/time';
 import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
@@ -134,7 +134,7 @@ function Key({ records, isGrid }: { records: PeriodRecords; isGrid: boolean }): 
   );
 }
 
-function Logbook({ records }: { records: PeriodRecords }): ReactElement {
+function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
   const wording = useWording();
   const columns = useColumns(0.36);
   const scale = useTextScale();
@@ -143,10 +143,11 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
   const openEditor = useOpenEditor();
   // A new part of the day opens only on the hour.
   const hourMs = useNow((now) => now.atMs - (wallMsOf(now) % HOUR_MS));
-  const now = { atMs: hourMs, offsetMin: useNow(({ offsetMin }) => offsetMin) };
-  const logbook = logbookOf(records, useMedications(), now);
-  const { series, source } = figureSeries(records, useChosenSource());
-  const { parts } = byTimeOfDay(series, records.lows, wording.format.glucoseUnit);
+  const offsetMin = useNow((now) => now.offsetMin);
+  const medications = useMedications();
+  const { parts, source, other } = withSource(records.review, useChosenSource());
+  const now = { atMs: hourMs, offsetMin };
+  const logbook = logbookOf(records, medications, now);
 
   const dayWidth = DAY_WIDTH * scale;
   const cellRoom = (columns.listWidth - dayWidth) / parts.length / scale;
@@ -170,7 +171,7 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
     },
   };
 
-  const sourceSwitch = source && <SourceSwitch source={source} />;
+  const sourceSwitch = other && <SourceSwitch source={source} />;
   const key = <Key records={records} isGrid={isGrid} />;
   const fillsScreen = isGrid && !columns.isWide;
   const hasNames = cellRoom >= NAMED_COLUMN_WIDTH;
@@ -189,7 +190,7 @@ function Logbook({ records }: { records: PeriodRecords }): ReactElement {
       above={
         isGrid && (
           <>
-            {fillsScreen && source && <View className="px-2 pb-1">{sourceSwitch}</View>}
+            {fillsScreen && other && <View className="px-2 pb-1">{sourceSwitch}</View>}
             <ColumnHeads parts={parts} dayWidth={dayWidth} hasNames={hasNames} />
           </>
         )

@@ -114,10 +114,7 @@ function LowsByHour({ all, shown, part, canvas }: SummaryProps): ReactElement {
       </View>
       {isExplaining && <Explanation name="lows" onClose={() => setIsExplaining(false)} />}
       <View className="-mt-2">
-        <TouchChart
-          chart={lowsByHourChart(all, { ...canvas, plotHeight: BARS_HEIGHT }, part)}
-          onOpen={() => {}}
-        />
+        <TouchChart chart={lowsByHourChart(all, { ...canvas, plotHeight: BARS_HEIGHT }, part)} />
       </View>
     </Card>
   );
@@ -140,7 +137,14 @@ function Lows({ records, part, onChange }: ListProps): ReactElement {
 
   if (records.lows.length === 0) {
     const title = t(records.series.mgdl.length > 0 ? 'review.lows.none' : 'review.lows.noReadings');
-    return <NothingToShow title={title} help={t('review.lows.noneHelp', { limit })} />;
+    return (
+      <NothingToShow
+        title={title}
+        help={t(records.continuedLows.length > 0 ? 'review.lows.onlyContinued' : 'review.lows.noneHelp', {
+          limit,
+        })}
+      />
+    );
   }
   const summary = (
     <>

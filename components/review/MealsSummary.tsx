@@ -44,7 +44,7 @@ export function MealsSummary({
   ];
 
   return (
-    <ChartCard testID="meals-chart" chart={mealsChart(drawn, canvas)} onOpen={() => {}}>
+    <ChartCard testID="meals-chart" chart={mealsChart(drawn, canvas)}>
       {hasMedians && (
         <View
           testID="meal-medians"

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Live } from '@/lib/hooks/core/live';
@@ -49,13 +49,14 @@ interface PageProps<Data> {
 
 /** A screen pushed over Charts. Its title and dates stay in view. */
 export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data>): ReactElement {
+  const { data, isSuccess } = query;
+  // Apart from the query, which changes whenever another screen covers this one.
+  const body = useMemo(() => (isSuccess ? children(data!) : null), [isSuccess, children, data]);
   return (
     <Page>
       <Header title={title} onBack={goBack} />
       <View className="w-full max-w-[520px] self-center px-2 pb-1">{bar}</View>
-      {query.isSuccess ? (
-        children(query.data)
-      ) : (
+      {body ?? (
         <Column>
           <Loaded query={query}>{children}</Loaded>
         </Column>

@@ -1,6 +1,7 @@
-import { includesMoment, type PeriodSpan } from '../domain/charts/period';
+import type { PeriodSpan } from '../domain/charts/period';
+import type { Review } from '../domain/charts/review';
 import type { DayRecords } from '../domain/charts/timeline';
-import type { PeriodRecords } from '../domain/review/records';
+import type { ReviewedRecords } from '../domain/review/records';
 import { DAY_MS } from '../domain/time';
 import type { Sql } from './database';
 import { diaryNotesIn } from './diaryNotes';
@@ -14,13 +15,10 @@ function withDayEachSide(span: PeriodSpan): PeriodSpan {
   return { firstDay: span.firstDay - 1, lastDay: span.lastDay + (span.untilMs === undefined ? 1 : 2) };
 }
 
-export async function readPeriodRecords(sql: Sql, span: PeriodSpan): Promise<PeriodRecords> {
-  const [readings, entriesAround, notes] = await Promise.all([
-    periodReadings(sql, span),
-    loggedEntries(sql, withDayEachSide(span)),
-    diaryNotesIn(sql, span),
-  ]);
-  return { ...readings, span, entriesAround, notes: notes.filter((note) => includesMoment(span, note)) };
+/** Adds the entries to what Charts has read already. */
+export async function readPeriodRecords(sql: Sql, review: Review): Promise<ReviewedRecords> {
+  const entriesAround = await loggedEntries(sql, withDayEachSide(review.span));
+  return { ...review, series: review.allReadings, entriesAround, review };
 }
 
 /** For a span of about a day: it reads a row for each sensor reading. */

@@ -1,4 +1,4 @@
-import { amountName, AMOUNTS } from '../charts/amounts';
+import { amountName, AMOUNTS, amountText } from '../charts/amounts';
 import { joinWords } from '../diary/words';
 import type { Formatter, Wording } from '../format';
 import type { GlucoseRange } from '../glucose';
@@ -49,9 +49,8 @@ export function cellText(wording: Wording, cell: LogbookCell): string {
       ...AMOUNTS.map((amount) => {
         const value = cell[amount];
         if (value === null) return null;
-        return amount === 'carbs'
-          ? format.carbsWithUnit(value)
-          : `${amountName(wording, amount)} ${format.dose(value)}`;
+        const text = amountText(wording, amount, value);
+        return amount === 'carbs' ? text : `${amountName(wording, amount)} ${text}`;
       }),
     ],
     '. ',

@@ -2,7 +2,6 @@ import { bisector } from 'd3-array';
 import type { Amount } from '../charts/amounts';
 import { foreignOffset, joinWords } from '../diary/words';
 import type { EntryValues } from '../entry';
-import type { Wording } from '../format';
 import type { Medication } from '../medication';
 import type { InstantSpan, Moment } from '../time';
 
@@ -29,10 +28,6 @@ export function totalOf(entries: EntryValues[], amount: Amount, medications: Med
     if (value !== null) total = (total ?? 0) + value;
   }
   return total;
-}
-
-export function amountText({ format }: Wording, amount: Amount, value: number): string {
-  return amount === 'carbs' ? format.carbsWithUnit(value) : format.dose(value);
 }
 
 /** Words about one kind of mark under a trace. */

@@ -1,3 +1,4 @@
+import { amountText } from '../charts/amounts';
 import { hourLabels, footAxis, rowHeight } from '../charts/axes';
 import { type Canvas, type Chart, type Label, rectangle } from '../charts/drawing';
 import { keptBetween, textWidth, withoutOverlaps } from '../charts/labels';
@@ -8,7 +9,7 @@ import type { Wording } from '../format';
 import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { DAY_MS, HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../time';
-import { amountOf, amountText, momentsWithin, totalOf, withOffset } from './logged';
+import { amountOf, momentsWithin, totalOf, withOffset } from './logged';
 import type { TraceWindow } from './smallTrace';
 
 const TRACE_BEFORE_MS = 4 * HOUR_MS;

@@ -1,6 +1,6 @@
 import { groups, sort } from 'd3-array';
 import { includesMoment } from '../charts/period';
-import { type DayPart, dayPartOf } from '../dayParts';
+import type { DayPart } from '../dayParts';
 import { foldText } from '../folding';
 import { memoize } from '../memoize';
 import { tagsIn } from '../note';
@@ -45,7 +45,7 @@ function tagsOf({ notes }: Meal): string[] {
 }
 
 export function chosenMeals(meals: Meal[], choice: MealChoice): Meal[] {
-  if ('part' in choice) return meals.filter((meal) => dayPartOf(meal) === choice.part);
+  if ('part' in choice) return meals.filter((meal) => meal.part === choice.part);
   const fold = memoize(foldText);
   if ('text' in choice) {
     const terms = termsOf(choice.text);
@@ -82,5 +82,5 @@ export function namedChoices(meals: Meal[], start?: MealChoice | null, chosen?: 
 
 /** The first part of the day that has a meal. */
 export function firstChoice(meals: Meal[]): MealChoice {
-  return { part: FIRST_SHOWN.find((part) => meals.some((meal) => dayPartOf(meal) === part)) ?? 'morning' };
+  return { part: FIRST_SHOWN.find((part) => meals.some((meal) => meal.part === part)) ?? 'morning' };
 }

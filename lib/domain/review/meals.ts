@@ -1,4 +1,5 @@
 import { bisectLeft, bisectRight, least, median } from 'd3-array';
+import { type DayPart, dayPartOf } from '../dayParts';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
 import { type Reading, readingAt, type ReadingSeries, seriesWithin } from '../readings';
@@ -8,12 +9,10 @@ export const BEFORE_MEAL_MS = 30 * MINUTE_MS;
 export const AFTER_MEAL_MS = 4 * HOUR_MS;
 /** Carbs this soon after the first belong to the same meal. */
 const ONE_MEAL_MS = 30 * MINUTE_MS;
-/** A check before a meal stands for the meal itself unless carbs follow within this. */
-const CARBS_FOLLOW_MS = HOUR_MS;
 const USUAL_CHECK_MS = 2 * HOUR_MS;
 /** More readings than this around one meal come from a sensor. */
 const MOST_FINGER_STICKS = 6;
-export const LEAST_FOR_MEDIAN = 3;
+const LEAST_FOR_MEDIAN = 3;
 
 /** When the figures are taken, and how far off a reading may be. */
 export const CHECKPOINTS = [
@@ -25,6 +24,7 @@ export const CHECKPOINTS = [
 
 export interface Meal extends Moment {
   id: string;
+  part: DayPart;
   /** Null for a meal that is known only from the checks before and after it. */
   carbsGrams: number | null;
   notes: string[];
@@ -32,17 +32,18 @@ export interface Meal extends Moment {
   nextMs: number | null;
 }
 
-/** Without the other, a check before a meal says nothing of it. */
+function isCheckBefore({ glucoseMgdl, context }: Entry): boolean {
+  return glucoseMgdl !== null && (context === 'beforeMeal' || context === 'fasting');
+}
+
+/** For those who count no carbs: a check before a meal stands for the meal, if a check after it comes next. */
 function isCheckedMeal(entries: Entry[], index: number): boolean {
-  const { atMs, context, glucoseMgdl } = entries[index]!;
-  if (glucoseMgdl === null || (context !== 'beforeMeal' && context !== 'fasting')) return false;
+  if (!isCheckBefore(entries[index]!)) return false;
+  const { atMs } = entries[index]!;
   for (let at = index + 1; at < entries.length && entries[at]!.atMs <= atMs + AFTER_MEAL_MS; at++) {
     const later = entries[at]!;
-    if (later.carbsGrams && later.atMs - atMs <= CARBS_FOLLOW_MS) return false;
-    if (later.glucoseMgdl === null) continue;
-    if (later.context === 'afterMeal') return later.atMs > atMs;
-    if (later.context === 'beforeMeal' || later.context === 'fasting') return false;
-    if (later.carbsGrams) return false;
+    if (later.glucoseMgdl !== null && later.context === 'afterMeal') return later.atMs > atMs;
+    if (later.carbsGrams || isCheckBefore(later)) return false;
   }
   return false;
 }
@@ -61,7 +62,15 @@ export function mealsOf(entries: Entry[]): Meal[] {
       return;
     }
     if (last && atMs - last.atMs <= AFTER_MEAL_MS) last.nextMs = atMs;
-    meals.push({ id, atMs, offsetMin, carbsGrams, notes: note ? [note] : [], nextMs: null });
+    meals.push({
+      id,
+      atMs,
+      offsetMin,
+      part: dayPartOf(entry),
+      carbsGrams,
+      notes: note ? [note] : [],
+      nextMs: null,
+    });
   });
   return meals;
 }

@@ -1,7 +1,6 @@
 import type { PeriodSpan } from '../charts/period';
 import type { PeriodReadings } from '../charts/periodReadings';
-import { seriesFor } from '../charts/review';
-import { type ReadingSource, sourceMix } from '../charts/sensor';
+import type { Review } from '../charts/review';
 import type { DiaryNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import type { Run, SourcedSeries } from '../readings';
@@ -15,17 +14,9 @@ export interface PeriodRecords extends PeriodReadings {
   notes: DiaryNote[];
 }
 
-export interface FigureSeries {
-  series: SourcedSeries;
-  /** Null unless the period's figures are given apart for a sensor and a meter. */
-  source: ReadingSource | null;
-}
-
-/** The readings that Charts takes its glucose figures from. */
-export function figureSeries(readings: PeriodReadings, chosen: ReadingSource | null): FigureSeries {
-  const { main, isSplit } = sourceMix([...readings.dayKinds.values()]);
-  const source = isSplit ? (chosen ?? main) : null;
-  return { source, series: seriesFor(readings, source ?? main)! };
+export interface ReviewedRecords extends PeriodRecords {
+  /** The figures of Charts, so that no screen under it can disagree with them. */
+  review: Review;
 }
 
 /** Sorts the readings in these runs by something that their hour and context decide. */

@@ -1,15 +1,16 @@
 import { mean } from 'd3-array';
-import { amountName, AMOUNTS } from '../charts/amounts';
+import { amountName, AMOUNTS, amountText } from '../charts/amounts';
 import { glucoseSpan, partHours, partName, readingCount } from '../charts/wording';
 import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAt } from '../dayParts';
 import type { Context } from '../entry';
 import type { Wording } from '../format';
+import { isLow } from '../glucose';
 import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { dayRuns, readingAt, type SourcedSeries } from '../readings';
 import { type Day, DAY_MS, dayOf, HOUR_MS, instantsAround, MINUTE_MS } from '../time';
-import { type AmountLine, amountText, momentsWithin, totalOf, withOffset } from './logged';
-import { hourName, hourOf } from './lows';
+import { type AmountLine, momentsWithin, totalOf, withOffset } from './logged';
+import { hourName, hourOf, lowCount } from './lows';
 import { indexesBy, type PeriodRecords } from './records';
 import type { TraceWindow } from './smallTrace';
 
@@ -83,26 +84,31 @@ export interface SlotDayWords {
   meanMgdl: number;
   /** "60 readings, 84–212", or the time of the only one. */
   details: string;
+  /** "2 lows", "low continued", or empty. */
+  lows: string;
   /** The totals of what was logged in the slot. */
   amounts: AmountLine[];
 }
 
 export function slotDayWords(
   wording: Wording,
-  { series, entriesAround }: PeriodRecords,
+  records: PeriodRecords,
   slot: TimeSlot,
   slotDay: SlotDay,
   medications: Medication[],
   timeZone: string,
 ): SlotDayWords {
-  const { format } = wording;
+  const { t, format } = wording;
+  const { series, entriesAround } = records;
   const { day } = slotDay;
   const values = valuesOf(series, [slotDay]);
   const first = readingAt(series, slotDay.indexes[0]!);
   const entries = momentsWithin(entriesAround, instantsAround({ firstDay: day, lastDay: day })).filter(
     (entry) => dayOf(entry) === day && isInSlot(slot, hourOf(entry), entry.context),
   );
+  const lows = lowsInSlot(records, slot).filter((low) => low.day === day).length;
   return {
+    lows: lows > 0 ? lowCount(wording, lows) : values.some(isLow) ? t('review.days.continued') : '',
     meanMgdl: mean(values)!,
     details:
       values.length === 1

@@ -2,14 +2,26 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { PeriodSpan } from '../../domain/charts/period';
 import type { DayRecords } from '../../domain/charts/timeline';
-import type { PeriodRecords } from '../../domain/review/records';
+import type { ReviewedRecords } from '../../domain/review/records';
 import { readDayRecords, readPeriodRecords } from '../../storage/periodRecords';
-import { usePeriodQuery } from '../charts/period';
+import { useReview } from '../charts/review';
 import { useDevice } from '../core/device';
 import { type Live, useLiveQuery } from '../core/live';
 
-export function usePeriodRecords(): Live<PeriodRecords> {
-  return usePeriodQuery(['periodRecords'], readPeriodRecords);
+/** Opened from Charts, a screen finds the period's readings read and summed up already. */
+export function usePeriodRecords(): Live<ReviewedRecords> {
+  const review = useReview();
+  const { data, dataUpdatedAt, isSuccess, isPlaceholderData, isError } = review;
+  const records = useLiveQuery({
+    // A write brings a new review, and so a new key.
+    key: ['periodRecords', data?.span, dataUpdatedAt],
+    topics: [],
+    read: (sql) => readPeriodRecords(sql, data!),
+    enabled: isSuccess && !isPlaceholderData,
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+  return isError ? (review as Live<never>) : records;
 }
 
 /** Behind another screen it keeps its last answer, and holds up no Save. */
