@@ -136,19 +136,35 @@ test('a reading saved from far down the list brings the hero into view', async (
   await expect(page.getByText('Follow your plan for lows')).toBeInViewport();
 });
 
-test('a dose saved alone from far down the list comes into view', async ({ page }) => {
-  await openApp(page, A_YEAR);
-  for (const [units, goAway] of [
-    ['3.5', () => scrollTo(page, 'Sat 2 Jan')],
-    ['9.5', () => goToDate(page, '1 Dec 2026')],
-  ]) {
-    await goAway();
+for (const [where, goAway] of [
+  ['scrolled down', (page) => scrollTo(page, 'Sat 2 Jan')],
+  ['on another month', (page) => goToDate(page, '1 Dec 2026')],
+]) {
+  test(`a dose saved alone comes into view from a list that is ${where}`, async ({ page }) => {
+    await openApp(page, A_YEAR);
+    await goAway(page);
     await button(page, 'Add entry').click();
-    await field(page, 'Insulin').fill(units);
+    await field(page, 'Insulin').fill('3.5');
     await page.getByRole('radio', { name: /^Fiasp/ }).click();
     await button(page, 'Save').click();
-    await expect(entryRow(page, new RegExp(`^12:\\d\\d, Fiasp ${units}`))).toBeInViewport({ ratio: 1 });
-  }
+    await expect(entryRow(page, /^12:\d\d, Fiasp 3.5/)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('an edit made in Search leaves the Diary where it was', async ({ page }) => {
+  await openApp(page, A_YEAR);
+  await button(page, 'Search').click();
+  await field(page, 'Search notes').fill('porridge');
+  await page
+    .getByTestId('results')
+    .getByRole('button', { name: /^08:10, 186/ })
+    .click();
+  await field(page, 'Note').fill('Porridge with honey');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('results')).toContainText('with honey');
+  await page.waitForTimeout(500);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('hero')).toBeInViewport();
 });
 
 test('the list follows a reading that a note takes out of an open sensor day', async ({ page }) => {

@@ -78,15 +78,17 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   }
 
   function showSaved(row: SavedRow): void {
-    if (!list.current || pageQuery.isFetching || summary.isFetching) return;
-    // A new reading is shown by the hero, which says what to do after a low.
-    const isHero = row.isNew && row.id === summary.data?.latest[0]?.id;
+    if (!list.current?.getWindowSize().height || pageQuery.isFetching || summary.isFetching) return;
+    // The hero says what to do after a low, so it stands for its reading's row if that is new or it is in view.
+    const isHeroInView = items[list.current.computeVisibleIndices().startIndex]?.kind === 'summary';
+    const isHero = row.id === summary.data?.latest[0]?.id && (row.isNew || isHeroInView);
     const day = isHero ? null : listedDay(row, todaySpan);
     const index = items.findIndex(({ key, kind }) => (isHero ? kind === 'summary' : key === row.id));
-    // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
-    if (index < 0 && request.topDay !== day)
-      onJump({ day: day === today && request.topDay !== null ? null : day, saved: row });
     if (index >= 0) bringIntoView(list.current, index);
+    else if (request.topDay !== day && !items.some((item) => item.day === day)) {
+      // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
+      onJump({ day: day === today && request.topDay !== null ? null : day, saved: row });
+    }
     rowToShow.current = undefined;
   }
 

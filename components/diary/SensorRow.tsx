@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SensorFold } from '@/lib/domain/diary/day';
-import { foldWords, joinWords } from '@/lib/domain/diary/words';
+import { joinWords, sensorWords } from '@/lib/domain/diary/words';
 import { type Day, HOUR_MS } from '@/lib/domain/time';
 import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Icon } from '../ui/Icon';
@@ -21,7 +21,7 @@ interface Props {
 export function SensorRow({ day, sensor, isOpen, onToggle }: Props): ReactElement {
   const tools = useRowTools();
   const { t, format, width, spareWidth } = tools;
-  const { count, span, lows, continued } = foldWords(sensor, tools);
+  const { count, span, lows, continued } = sensorWords(sensor, tools);
   const { atMs } = sensor;
   const isStacked = spareWidth < 0;
   return (

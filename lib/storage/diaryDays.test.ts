@@ -3,7 +3,7 @@ import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/suppo
 import { testFormat } from '@/tests/support/format';
 import { deleteEntry, purgeEntries, restoreEntry } from '../actions/deleteEntry';
 import { partItems } from '../domain/diary/items';
-import { foldWords } from '../domain/diary/words';
+import { sensorWords } from '../domain/diary/words';
 import { dayOf, MINUTE_MS } from '../domain/time';
 import { daysWithEntries, diaryDays, sensorEntries, yearsWithEntries } from './diaryDays';
 import { putDiaryNote } from './diaryNotes';
@@ -93,7 +93,7 @@ test('the calendar knows each year and day that has an entry or a diary note', a
 const sensorFrom = (time, values) =>
   values.map((glucoseMgdl, index) => valuesAt(Date.parse(time) + index * 5 * MINUTE_MS, { glucoseMgdl }));
 const wordsOfDays = async ({ sql }) =>
-  (await diaryDays(sql, SPAN)).map(({ sensor }) => foldWords(sensor, testFormat()));
+  (await diaryDays(sql, SPAN)).map(({ sensor }) => sensorWords(sensor, testFormat()));
 
 test('a note on the lowest sensor reading leaves the low as it was', async () => {
   const diary = await openTestDiary();

@@ -89,3 +89,14 @@ test('a short swipe does nothing, one to the left deletes with Undo, and one to 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await row();
 });
+
+test('a day opened from Search goes back to the same search', async () => {
+  await renderApp({ fill });
+  fireEvent.press(screen.getByRole('button', { name: 'Search' }));
+  fireEvent.changeText(await screen.findByLabelText('Search notes'), 'juice');
+  fireEvent.press(await screen.findByRole('button', { name: 'Day, 6 Jan 2027' }));
+  expect(await screen.findByRole('button', { name: /^07:00, 150/ })).toBeTruthy();
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByDisplayValue('juice')).toBeTruthy();
+  expect(screen.getByText('1 entry')).toBeTruthy();
+});

@@ -2,10 +2,8 @@ import type { PeriodDays } from '../charts/period';
 import { type DayPart, dayPartOf } from '../dayParts';
 import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
-import { isLow } from '../glucose';
 import type { Low } from '../lows';
-import { type Reading, readingAt, type ReadingSeries, seriesWithin } from '../readings';
-import { lowEpisodeStarts } from '../statistics';
+import { type ReadingSeries, seriesWithin } from '../readings';
 import { type Day, dayOf, type Moment } from '../time';
 import type { DayTotals } from '../totals';
 
@@ -52,17 +50,4 @@ export function partOfDay(day: DiaryDay, part: DayPart, folded: Entry[]): DiaryD
     continuedLows: others.filter(({ start, end }) => start.atMs < span.fromMs && end.atMs >= span.fromMs),
   };
   return { ...rows, sensor };
-}
-
-/** The lowest reading of each low, oldest first. */
-export function lowestOfEachLow(series: ReadingSeries): Reading[] {
-  const { mgdl } = series;
-  return lowEpisodeStarts(series).map((start, position, starts) => {
-    const end = starts[position + 1] ?? mgdl.length;
-    let lowest = start;
-    for (let index = start; index < end && isLow(mgdl[index]!); index++) {
-      if (mgdl[index]! < mgdl[lowest]!) lowest = index;
-    }
-    return readingAt(series, lowest);
-  });
 }

@@ -3,7 +3,7 @@ import type { EntryValues } from '../entry';
 import { type Formatter, isolate, type Wording } from '../format';
 import { GLUCOSE_DECIMALS } from '../glucose';
 import type { Medication } from '../medication';
-import { readingAt, type ReadingSeries } from '../readings';
+import { readingAt } from '../readings';
 import { DAY_MS, dayOf, HOUR_MS, type Moment, startOfMinute } from '../time';
 import { momentIn } from '../zone';
 import type { DiaryDay, SensorFold } from './day';
@@ -99,7 +99,7 @@ export function changeWords([latest, previous]: Summary['latest'], { t, format }
   };
 }
 
-export interface FoldWords {
+export interface SensorWords {
   /** "288 sensor readings". */
   count: string;
   /** "00:02–23:57". */
@@ -110,7 +110,7 @@ export interface FoldWords {
   continued: string;
 }
 
-export function foldWords(sensor: SensorFold, { t, format }: Wording): FoldWords {
+export function sensorWords(sensor: SensorFold, { t, format }: Wording): SensorWords {
   const {
     count,
     lows,
@@ -124,8 +124,4 @@ export function foldWords(sensor: SensorFold, { t, format }: Wording): FoldWords
       lows.length > 0 ? t('diary.sensor.lows', { count: lows.length, glucose: format.glucose(lowest) }) : '',
     continued: continued ? t('diary.sensor.continued', { time: format.time(continued.end) }) : '',
   };
-}
-
-export function sensorWords(series: ReadingSeries, wording: Wording): FoldWords {
-  return foldWords({ ...series, count: series.atMs.length, lows: [], continuedLows: [] }, wording);
 }
