@@ -110,6 +110,7 @@ test('progress stays in view for as long as it takes, and a double tap makes one
   await page.clock.fastForward(20_000);
   await expect(progress).toBeVisible();
   await expect(button(page, 'Print report')).toBeDisabled();
+  await storage.mend();
   await reportAfter(page, () => page.clock.fastForward(60_000));
   await expect(page.getByText(/^Step \d of 2/)).toHaveCount(0);
   expect(page.context().pages()).toHaveLength(2);
