@@ -50,7 +50,9 @@ test('90 days of sensor readings and over 300 entries take under 30 pages, and a
   expect(await sheets(report).count()).toBeLessThan(30);
 });
 
-test('options outlast closing their sheet and the app, and shape the printed report', async ({ page }) => {
+test('options outlast unfolding the phone, closing their sheet and a restart, and shape the printed report', async ({
+  page,
+}) => {
   await openApp(page, { path: '/charts', fill: someEntries, settings: { chartPeriod: 30 } });
   await button(page, 'Report options').tap();
   await field(page, 'Name (optional)').fill('n'.repeat(81));
@@ -58,6 +60,8 @@ test('options outlast closing their sheet and the app, and shape the printed rep
   await expect(page.getByText('Shorten this to 80 characters')).toBeVisible();
   await field(page, 'Name (optional)').fill('Sam');
   await field(page, 'Questions for the doctor').fill('Why at night?');
+  await page.setViewportSize({ width: 840, height: 800 });
+  await expect(field(page, 'Questions for the doctor')).toHaveValue('Why at night?');
   await page.getByRole('switch', { name: 'Summary only' }).tap();
   await button(page, 'Close').tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
 import { isolate } from '@/lib/domain/format';
-import { useReportOptions } from '@/lib/hooks/report/options';
+import { setOptionsDraft, useOptionsDraft, useReportOptions } from '@/lib/hooks/report/options';
 import { useReport } from '@/lib/hooks/report/report';
 import { Button } from '../ui/Button';
-import { Loaded } from '../ui/Loaded';
+import { LoadFailed } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { ReportOptionsSheet } from './ReportOptionsSheet';
 
@@ -15,7 +15,7 @@ export function PrintReport(): ReactElement {
   const { t } = useTranslation();
   const { isBusy, send } = useReport();
   const options = useReportOptions();
-  const [isEditing, setIsEditing] = useState(false);
+  const { draft } = useOptionsDraft();
   // The options last from one visit to the next, so they are shown without being opened.
   const chosen =
     options.data &&
@@ -39,7 +39,8 @@ export function PrintReport(): ReactElement {
         <Button
           look="quiet"
           label={t('report.options.title')}
-          onPress={() => setIsEditing(true)}
+          disabled={!options.data}
+          onPress={() => setOptionsDraft(options.data!)}
           className="grow"
         />
       </View>
@@ -48,11 +49,8 @@ export function PrintReport(): ReactElement {
           {chosen}
         </Text>
       ) : null}
-      {isEditing && (
-        <Loaded query={options}>
-          {(saved) => <ReportOptionsSheet saved={saved} onClose={() => setIsEditing(false)} />}
-        </Loaded>
-      )}
+      {options.isError && <LoadFailed error={options.error} onRetry={() => void options.refetch()} />}
+      {draft && <ReportOptionsSheet options={draft} isChanged={draft !== options.data} />}
     </View>
   );
 }

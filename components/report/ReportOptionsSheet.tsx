@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isTooLong, MAX_CHARACTERS, type ReportOptions, type TextOption } from '@/lib/domain/report/options';
 import { useWording } from '@/lib/hooks/core/contexts';
-import { useSaveReportOptions } from '@/lib/hooks/report/options';
+import { setOptionsDraft, useSaveReportOptions } from '@/lib/hooks/report/options';
 import { Button } from '../ui/Button';
 import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
@@ -11,32 +11,32 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface Props {
-  saved: ReportOptions;
-  onClose(): void;
+  options: ReportOptions;
+  isChanged: boolean;
 }
 
 /** Closing it saves too, so that nothing typed is lost. */
-export function ReportOptionsSheet({ saved, onClose }: Props): ReactElement {
+export function ReportOptionsSheet({ options, isChanged }: Props): ReactElement {
   const { t, format } = useWording();
   const saving = useSaveReportOptions();
-  const [options, setOptions] = useState(saved);
+  const close = (): void => setOptionsDraft(null);
 
   const fieldProps = (field: TextOption): Parameters<typeof LabelledInput>[0] => ({
     label: t(`report.options.${field}`),
     value: options[field],
-    onChangeText: (text) => setOptions({ ...options, [field]: text }),
+    onChangeText: (text) => setOptionsDraft({ ...options, [field]: text }),
     problem: isTooLong(options, field) ? t('report.options.tooLong', { max: MAX_CHARACTERS[field] }) : null,
   });
 
   function save(): void {
-    if (options === saved) return onClose();
+    if (!isChanged) return close();
     if (saving.isPending || isTooLong(options, 'name') || isTooLong(options, 'questions')) return;
-    saving.mutate(options, { onSuccess: onClose });
+    saving.mutate(options, { onSuccess: close });
   }
 
   return (
     // Once a failed save has been shown, Close must be a way out.
-    <Sheet title={t('report.options.title')} onClose={saving.isError ? onClose : save}>
+    <Sheet title={t('report.options.title')} onClose={saving.isError ? close : save}>
       <LabelledInput
         {...fieldProps('name')}
         autoCapitalize="words"
@@ -57,7 +57,7 @@ export function ReportOptionsSheet({ saved, onClose }: Props): ReactElement {
           label={t('report.options.summaryOnly')}
           caption={t('report.options.summaryOnlyHelp')}
           isOn={options.isSummaryOnly}
-          onChange={(isSummaryOnly) => setOptions({ ...options, isSummaryOnly })}
+          onChange={(isSummaryOnly) => setOptionsDraft({ ...options, isSummaryOnly })}
         />
       </View>
       {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}

@@ -1,8 +1,16 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { create } from 'zustand';
 import type { ReportOptions } from '../../domain/report/options';
 import { readReportOptions, writeReportOptions } from '../../storage/reportOptions';
 import { useDiary } from '../core/contexts';
 import { type Live, useLiveQuery } from '../core/live';
+
+/** What the open sheet holds. It is kept above the screen, which is laid out afresh when a phone unfolds. */
+export const useOptionsDraft = create<{ draft: ReportOptions | null }>(() => ({ draft: null }));
+
+export function setOptionsDraft(draft: ReportOptions | null): void {
+  useOptionsDraft.setState({ draft });
+}
 
 export function useReportOptions(): Live<ReportOptions> {
   return useLiveQuery({ key: ['reportOptions'], topics: ['settings'], read: readReportOptions });
