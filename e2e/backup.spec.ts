@@ -46,7 +46,7 @@ test('a diary with entries is asked first, and keeps them', async ({ page }) => 
   await openApp(page, { path: '/profile', fill });
   await restoreFile(page, backup);
   await expect(page.getByRole('dialog')).toContainText(
-    /Today, 12:29: 20 entries.*Nothing is removed or doubled/s,
+    /20 entries \(Today, 12:29\).*Nothing is removed or doubled/s,
   );
   await button(page, 'Cancel').click();
   await restoreFile(page, backup);

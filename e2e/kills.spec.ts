@@ -63,9 +63,8 @@ const STEPS = {
     await importing.start();
     await importing.confirmation;
     const confirmation = page.getByText('Import undone').waitFor();
-    await button(page, 'Undo import').tap();
-    await button(page, 'Remove them').waitFor();
-    const start = () => button(page, 'Remove them').dispatchEvent('click');
+    await button(page, 'Undo import').waitFor();
+    const start = () => button(page, 'Undo import').dispatchEvent('click');
     return { start, confirmation, had: MANY, adds: -MANY, lastsMs: 800 };
   },
   async backup(page) {

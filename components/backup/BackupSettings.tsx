@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HAS_DAILY_FOLDER, useBackupActions, useBackupState } from '@/lib/hooks/backup/backUp';
 import { useBackupStatus, when } from '@/lib/hooks/backup/status';
-import { useToday } from '@/lib/hooks/core/now';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Problem } from '../ui/Problem';
@@ -20,8 +19,6 @@ export function BackupSettings(): ReactElement {
   const folderProblem = useBackupStatus((status) => status.folderProblem);
   const { backUp, backUpElsewhere, stopDailyBackups } = useBackupActions();
   const isRunning = useIsJobRunning();
-  // "Today" becomes "Yesterday" at midnight.
-  useToday();
 
   return (
     <>

@@ -5,7 +5,7 @@ import type { FailureCause } from '@/lib/domain/failure';
 import { exportUnopened } from '@/lib/hooks/backup/repair';
 import { useBackupUpkeep } from '@/lib/hooks/backup/upkeep';
 import { DiaryProvider } from '@/lib/hooks/core/DiaryProvider';
-import { tryOpeningAgain, useStartup } from '@/lib/hooks/core/startup';
+import { type OpenedDiary, tryOpeningAgain, useStartup } from '@/lib/hooks/core/startup';
 import { JobOutcome } from '../backup/JobOutcome';
 import { Choice, RepairChoices } from '../backup/RepairChoices';
 import { Button } from '../ui/Button';
@@ -17,8 +17,8 @@ import { Text } from '../ui/Text';
 
 void SplashScreen.preventAutoHideAsync();
 
-function BackupUpkeep(): null {
-  useBackupUpkeep();
+function BackupUpkeep({ opened }: { opened: OpenedDiary }): null {
+  useBackupUpkeep(opened);
   return null;
 }
 
@@ -62,7 +62,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
     return (
       <DiaryProvider opened={startup.opened}>
         {children}
-        <BackupUpkeep />
+        <BackupUpkeep opened={startup.opened} />
       </DiaryProvider>
     );
   }

@@ -20,6 +20,5 @@ export interface Settings extends CarbScale, TargetChoice {
   healthRead: boolean;
   analyticsOn: boolean;
   lastHealthImport: number | null;
-  lastExport: number | null;
   chartPeriod: PeriodLength;
 }

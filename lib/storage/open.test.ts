@@ -43,7 +43,7 @@ test.each([
 
 async function sensorDiaryOfFormat1() {
   const diary = await openFormat1Diary(NOW);
-  await fillDiary(diary, { count: Number(process.env.MIGRATED_ENTRIES ?? 30_000), sensor: true });
+  await fillDiary(diary, { count: 30_000, sensor: true });
   return diary.sql;
 }
 

@@ -15,7 +15,6 @@ const COLUMNS: Record<keyof Settings, string> = {
   healthRead: 'health_read',
   analyticsOn: 'analytics_on',
   lastHealthImport: 'last_health_import',
-  lastExport: 'last_export',
   chartPeriod: 'chart_period',
 };
 

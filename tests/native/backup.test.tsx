@@ -104,21 +104,22 @@ test('a backup is restored from the set-up page, and leads to the Diary', async 
   expect(await entryCount()).toBe(40);
 });
 
-test.each([
-  ['Save what can be read', ['damaged', 'kept']],
-  ['Restore the latest copy', ['damaged', 'kept']],
-])('after a bad header, %s brings the diary back and keeps the file', async (choice, kept) => {
-  await installDiary();
-  await start('/');
-  await until(() => expect(ownFiles()).toEqual(['daily']));
-  await restart('/', 0, () => diaryFile().write(diaryFile().bytesSync().fill(0, 0, 100)));
-  await shown('Your diary could not be opened');
-  await press(choice);
-  await shown(/^It holds 40 entries/);
-  expect(await entryCount()).toBe(40);
-  expect(ownFiles()).toEqual(expect.arrayContaining(kept));
-  expect(new Directory(Paths.document, 'SQLite').list().map(({ name }) => name)).toEqual(['diary.db']);
-});
+test.each(['Save what can be read', 'Restore the latest copy'])(
+  'after a bad header, %s brings the diary back and keeps the file',
+  async (choice) => {
+    await installDiary();
+    await start('/');
+    await until(() => expect(ownFiles()).toEqual(['daily']));
+    await restart('/', 0, () => diaryFile().write(diaryFile().bytesSync().fill(0, 0, 100)));
+    await shown('Your diary could not be opened');
+    await press(choice);
+    await shown(/^It holds 40 entries/);
+    await press('Continue');
+    expect(await entryCount()).toBe(40);
+    expect(ownFiles()).toEqual(expect.arrayContaining(['damaged', 'kept']));
+    expect(new Directory(Paths.document, 'SQLite').list().map(({ name }) => name)).toEqual(['diary.db']);
+  },
+);
 
 test('no copy is written where iCloud could take it', async () => {
   excludeFromCloudBackup.mockRejectedValueOnce(new Error('Operation not permitted'));

@@ -7,6 +7,7 @@ import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../.
 import type { Database, Sql } from '../../storage/database';
 import { newestSeq } from '../../storage/importHeld';
 import { MIGRATIONS } from '../../storage/migrations';
+import { readSettings } from '../../storage/settings';
 import { type CsvExport, writeCsv } from '../csv/exportCsv';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
@@ -33,6 +34,8 @@ export interface Salvage {
   /** Null if the file no longer tells how many it had. */
   lost: number | null;
   unknownInsulins: number;
+  /** No restore switches the health store on, a repair's included. */
+  usedHealthStore: boolean;
 }
 
 const STAGED_COPY = 'staged';
@@ -64,7 +67,13 @@ async function settle(db: Database, listed: number | null, unknownInsulin: strin
   const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
   const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));
   await takeBackUnfinishedImports(db);
-  return { entries: await db.read(entriesStored), lost, unknownInsulins };
+  const { healthRead, healthWrite } = await db.read(readSettings);
+  return {
+    entries: await db.read(entriesStored),
+    lost,
+    unknownInsulins,
+    usedHealthStore: healthRead || healthWrite,
+  };
 }
 
 /** Copies the diary's file while nothing writes to it. Resolves to how many entries it lists. */

@@ -7,7 +7,6 @@ import { BEFORE_ALL_ROWS, type CsvKey, csvRowsAfter } from '../../storage/backup
 import { entriesStored } from '../../storage/backup/damage';
 import type { OnProgress } from '../backup/backupFile';
 import type { Diary } from '../diary';
-import { changeSettings } from '../settings';
 import { countUse } from '../sideEffects';
 
 export interface CsvExport {
@@ -76,8 +75,6 @@ export async function exportCsv(
 ): Promise<CsvExport> {
   const written = await diary.db.longJob(() => writeCsv(diary, files, onProgress));
   await shareCsv(written);
-  // A diary that can no longer be written to must still be able to leave.
-  await changeSettings(diary, { lastExport: diary.clock.nowMs() }).catch(() => {});
   countUse(diary, 'csvExported');
   return written;
 }

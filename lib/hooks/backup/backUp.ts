@@ -7,14 +7,15 @@ import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
 import { useLiveQuery } from '../core/live';
 import { showNotice } from '../core/notices';
-import { useNow } from '../core/now';
+import { useNow, useToday } from '../core/now';
 import { counted, runJob, useBackupStatus } from './status';
 
 /** Whether a picked folder gets a backup each day. */
 export const HAS_DAILY_FOLDER = backupFiles.keepsFolders;
 
 export function useBackupState(): BackupState | undefined {
-  return useLiveQuery({ key: ['backupState'], topics: ['backup'], read: readBackupState }).data;
+  // Read each day, to see an empty diary's first entry without a query after every Save.
+  return useLiveQuery({ key: ['backupState', useToday()], topics: ['backup'], read: readBackupState }).data;
 }
 
 /** How many entries are in no backup outside the phone, while it is time to say so. Otherwise 0. */

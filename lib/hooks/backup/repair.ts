@@ -74,9 +74,11 @@ export function repair(source: RepairSource): void {
     });
     await startOpening();
     if (!saved) return;
+    const lines = [t('backup.repair.saved', counted(saved.entries)), ...lossesOf(saved)];
+    if (saved.usedHealthStore) lines.push(t('backup.repair.healthIsOff'));
     void ask({
       title: t('backup.repair.done'),
-      message: [t('backup.repair.saved', counted(saved.entries)), ...lossesOf(saved)].join('. ') + '.',
+      message: `${lines.join('. ')}.`,
       choices: [{ answer: 'ok', label: t('backup.repair.continue'), look: 'primary' }],
     });
   });

@@ -5,7 +5,8 @@ import { finishRestore, hasRestoreUnderWay } from '../../actions/backup/restore'
 import type { Diary } from '../../actions/diary';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { onReturnToApp } from '../../platform/foreground';
-import { useDiary, useSettings } from '../core/contexts';
+import { useSettings } from '../core/contexts';
+import type { OpenedDiary } from '../core/startup';
 import { useAskToRing } from '../reminders/permission';
 import { announceRestored } from './restore';
 import { explainFailure, runJob, useBackupStatus } from './status';
@@ -45,8 +46,7 @@ function scheduleUpkeep(diary: Diary): () => void {
 }
 
 /** Makes the backups that nobody asks for, and finishes a restore that was cut short. */
-export function useBackupUpkeep(): void {
-  const diary = useDiary();
+export function useBackupUpkeep({ diary, gotReminders }: OpenedDiary): void {
   const { onboarded } = useSettings();
   const askToRing = useEffectEvent(useAskToRing());
 
@@ -54,6 +54,7 @@ export function useBackupUpkeep(): void {
   useEffect(() => (backupFiles.keepsFolders ? countChanges(diary) : undefined), [diary]);
   useEffect(() => {
     async function resume(): Promise<void> {
+      if (gotReminders) askToRing();
       if (!(await hasRestoreUnderWay(backupFiles))) return;
       await runJob('restore', async (show) => {
         const report = await finishRestore(diary.db, backupFiles, show);
@@ -62,5 +63,5 @@ export function useBackupUpkeep(): void {
       });
     }
     resume().catch(() => {});
-  }, [diary]);
+  }, [diary, gotReminders]);
 }

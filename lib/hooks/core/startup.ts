@@ -24,6 +24,8 @@ export interface OpenedDiary {
   diary: Diary;
   settings: Settings;
   medications: Medication[];
+  /** Whether a restore that was finished during the opening set reminders, which may need permission. */
+  gotReminders: boolean;
 }
 
 type Startup =
@@ -53,13 +55,14 @@ async function openDiary(file: Sql): Promise<OpenedDiary> {
   });
   let [[settings, medications]] = await Promise.all([readProfile(), draft]);
 
+  let gotReminders = false;
   // Set-up would ask for what such a restore is about to bring. Any other is finished behind the Diary.
   if (!settings.onboarded && (await hasRestoreUnderWay(backupFiles).catch(() => false))) {
     report({ phase: 'restoring' });
-    await finishRestore(db, backupFiles).catch(() => {});
+    gotReminders = (await finishRestore(db, backupFiles).catch(() => null))?.setsReminders ?? false;
     [settings, medications] = await readProfile();
   }
-  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications };
+  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications, gotReminders };
 }
 
 let lock: Promise<void> | undefined;
