@@ -3,6 +3,7 @@ import { entryById, updateEntry } from '@/lib/storage/entries';
 import { fakeHealthStore } from '@/tests/fakes/healthStore';
 import { csvOf, exportText, importText, readText } from '@/tests/support/csv';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
+import { switchHealth } from '../health/access';
 import { importReadings } from '../health/importReadings';
 import { keepDraft, saveEntries } from '../saveEntries';
 import { importCsv } from './importCsv';
@@ -124,6 +125,7 @@ test('only the last import that added something can be undone', async () => {
 
 test('readings that the health store also has come from there once their file is undone', async () => {
   const [diary, store] = [await openTestDiary(), fakeHealthStore()];
+  await switchHealth(diary, store, 'read', true);
   store.sensorWrites('2026-12-20T08:00:07+01:00', 110);
   store.sensorWrites('2027-01-06T08:00:07+01:00', 120);
   await importText(diary, csvOf('2026-12-20T08:00:00+01:00,110'));

@@ -12,7 +12,7 @@ import type { InsulinLabel, Layout, Remark, RowValues, SkipReason } from './layo
 import { HIGHEST_MMOL } from './meanings';
 import { CsvRefusal } from './refusal';
 import { type ByteSource, isBlank, readRows, type TableRow } from './table';
-import { momentOn, readTimestamp } from './timestamp';
+import { momentOn, readClock, readTimestamp } from './timestamp';
 
 /** Nobody corrects this many by hand, and a phone has to hold the list. */
 const MOST_SKIPPED = 100_000;
@@ -150,9 +150,14 @@ class FileReader {
 
     const zone = layout.zoneOf?.(cells);
     const hasZone = zone !== undefined && this.isZone(zone);
-    const moment = momentOn(day, time, hasZone ? zone : contents.timeZone);
     for (const one of values) {
-      const entry = this.entryOf(one, moment, time.offsetMin === null && !hasZone);
+      const own = one.clock === undefined ? time : readClock(one.clock);
+      if (!own) {
+        this.remark('badTime', number);
+        continue;
+      }
+      const moment = momentOn(day, own, hasZone ? zone : contents.timeZone);
+      const entry = this.entryOf(one, moment, own.offsetMin === null && !hasZone);
       const reason = this.check(entry, one, number);
       if (reason) return reason;
       this.keep(day, entry, one.insulin);

@@ -124,6 +124,7 @@ function merge(entry: FileEntry, part: FileEntry): boolean {
 
 /** A meter reading, carbs, a dose and a note of one minute are one entry. A meal goes with its rapid dose. */
 function mergeMinutes(parts: FileEntry[]): FileEntry[] {
+  // A dose's id is still its label's key, which starts with the kind.
   const rank = (part: FileEntry): number => Number(part.medicationId?.startsWith('basal') ?? false);
   parts.sort((one, other) => startOfMinute(one.atMs) - startOfMinute(other.atMs) || rank(one) - rank(other));
   const entries: FileEntry[] = [];

@@ -7,7 +7,7 @@ import type { InsulinMatcher } from './insulins';
 export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };
 const LOGGED_BY_HAND_MS = 5 * MINUTE_MS;
 /** More than one minute ever holds, except in a file that would take hours to compare. */
-const TRIED_PER_MINUTE = 200;
+const TRIED_PER_MINUTE = 64;
 
 /** Something in the diary that a row may stand for. */
 export interface Held extends EntryValues {
@@ -66,15 +66,13 @@ function isSameSecond(row: Row, held: Held): boolean {
 
 function isSameEntry(row: Row, held: Held, insulins: InsulinMatcher): boolean {
   if (!hasSameAmounts(row, held) || held.origin === 'dismissed') return false;
-  if (held.origin === 'copy') return isReadingOnly(row);
+
   if (isDiaryNote(row)) return row.note === held.note;
   return row.medicationId === null || insulins.isSame(row.medicationId, held.medicationId!);
 }
 
 const isSameReading = (row: Row, held: Held): boolean =>
-  held.origin !== 'copy' &&
-  held.glucoseMgdl !== null &&
-  Math.abs(row.glucoseMgdl! - held.glucoseMgdl) <= SAME_READING.withinMgdl;
+  held.glucoseMgdl !== null && Math.abs(row.glucoseMgdl! - held.glucoseMgdl) <= SAME_READING.withinMgdl;
 const isSameMeal = (row: Row, held: Held): boolean => isSameAmount(row.carbsGrams, held.carbsGrams);
 const isSameDose: Pass['fits'] = (row, held, insulins) =>
   isSameAmount(row.insulinUnits, held.insulinUnits) &&
@@ -164,8 +162,10 @@ function claimer(held: Held[], timeOf: TimeOf, { insulins, claimed }: Matching) 
       for (let index = list.length - 1; index >= 0 && index >= list.length - TRIED_PER_MINUTE; index--) {
         const one = list[index]!;
         const claim = one.seq * 4 + PARTS[part].turn;
-        if (claimed.has(claim) || Math.abs(timeOf(one) - timeMs) > withinMs || !fits(row, one, insulins))
-          continue;
+        const apartMs = Math.abs(timeOf(one) - timeMs);
+        if (apartMs > withinMs || claimed.has(claim) || !fits(row, one, insulins)) continue;
+        // A hidden copy stands only for its own row, or it would keep a deleted reading from coming back.
+        if (one.origin === 'copy' && (apartMs >= 1000 || !isReadingOnly(row))) continue;
         claimed.add(claim);
         if (list.length > TRIED_PER_MINUTE) list.splice(index, 1);
         return one;
@@ -223,9 +223,9 @@ export function sortRows<Fresh extends Row>(
     }
     const { lost } = PARTS[part];
     const isWhole = !lost || isDiaryNote(Object.assign(row, lost));
-    const hasText = twin.origin !== 'dismissed';
+    const isEntry = twin.origin !== 'dismissed';
     const addsNote = isWhole && note !== '' && twin.note === '';
-    if (hasText && (addsNote || (context !== null && twin.context === null))) {
+    if (isEntry && (addsNote || (context !== null && twin.context === null))) {
       sorted.additions.push({ seq: twin.seq, context, note: addsNote ? note : '' });
     }
     if (!isWhole) {
@@ -237,7 +237,8 @@ export function sortRows<Fresh extends Row>(
     return true;
   }
 
-  function compare(timeOf: TimeOf, candidates: Held[]): void {
+  function compare(timeOf: TimeOf, except: Held['origin'] | null): void {
+    const candidates = held.filter(({ origin }) => origin !== except);
     const claim = claimer(candidates, timeOf, matching);
     for (const pass of matching.isOwn ? OWN_PASSES : OTHER_PASSES) {
       const { isIn } = PARTS[pass.part];
@@ -250,16 +251,8 @@ export function sortRows<Fresh extends Row>(
 
   // A time with no offset was read in the zone that the phone is in now, which need not be where it was lived.
   const hasLocalTimes = rows.some(({ isLocalTime }) => isLocalTime);
-  if (hasLocalTimes)
-    compare(
-      wallMsOf,
-      held.filter(({ origin }) => origin !== 'dismissed'),
-    );
+  if (hasLocalTimes) compare(wallMsOf, 'dismissed');
   // An earlier file's instants may have been assumed too, in another zone, and then only agree by chance.
-  const skipsFiles = hasLocalTimes && !matching.isOwn;
-  if (sorted.fresh.length > 0)
-    compare(instantOf, skipsFiles ? held.filter(({ origin }) => origin !== 'csv') : held);
+  if (sorted.fresh.length > 0) compare(instantOf, hasLocalTimes && !matching.isOwn ? 'csv' : null);
   return sorted;
 }
-
-

@@ -3,7 +3,7 @@ import { type GlucoseUnit, shownGlucose, VALID_MGDL } from '../glucose';
 import { contextIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from './cells';
 import { readDate } from './dates';
 import { brandIn } from './insulins';
-import { clockText, dateText, readTimestamp } from './timestamp';
+import { dateText, readClock } from './timestamp';
 
 /** What a column of any table can hold. `insulin` is a dose whose kind the column does not give. */
 export const MEANINGS = [
@@ -26,6 +26,18 @@ export type Meaning = (typeof MEANINGS)[number];
 
 /** These leave the unit, or the kind of time, to the column's values. */
 export type LooseMeaning = Meaning | 'glucose' | 'carbs' | 'when';
+
+export const AMOUNTS: LooseMeaning[] = [
+  'mgdl',
+  'mmol',
+  'glucose',
+  'grams',
+  'breadUnits',
+  'carbs',
+  'rapid',
+  'basal',
+  'insulin',
+];
 
 export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
 
@@ -70,7 +82,7 @@ const isDate = (cell: string): boolean => {
   const { dayFirst, monthFirst } = readDate(dateText(cell));
   return (dayFirst ?? monthFirst) !== null;
 };
-const timeIn = (cell: string): number | undefined => readTimestamp(`2000-01-01 ${clockText(cell)}`)?.msOfDay;
+const timeIn = (cell: string): number | undefined => readClock(cell)?.msOfDay;
 const isNumber = (cell: string): boolean => /^[-+]?[\d.,]/.test(cell) && !cell.includes(':') && !isDate(cell);
 
 /** No header has such a cell. */
@@ -132,7 +144,8 @@ function looseMeaningOf({ name, values }: Column, next: Column | undefined): Loo
   if (named === null) {
     const hasUnit = (cell: string): boolean => glucoseUnitIn(cell) !== null;
     const isUnitNext = !holdsText && next && mostly(next.values, (cell) => hasUnit(cell) && !isNumber(cell));
-    return isUnitNext || (!holdsText && mostly(values, hasUnit)) ? 'glucose' : 'none';
+    const isReading = !holdsText && (mostly(values, hasUnit) || (values.length > 0 && !!contextIn(name)));
+    return isUnitNext || isReading ? 'glucose' : 'none';
   }
   if (!holdsText || named === 'context' || named === 'note' || named === 'insulinName') return named;
   return named === 'insulin' && !/unit/i.test(name) ? 'insulinName' : 'none';
@@ -163,6 +176,11 @@ export function proposeMeanings(
     if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';
     if (loose) return meaning;
     if (meaning === 'dateTime') return place === first(meaning) && !hasBoth ? meaning : 'none';
+    // A sheet with a row for each day has a time before each meal's columns.
+    if (meaning === 'time' && place > first('time')) {
+      const since = meanings.slice(meanings.lastIndexOf('time', place - 1), place);
+      return hasBoth && since.some((other) => AMOUNTS.includes(other)) ? meaning : 'none';
+    }
     if (meaning === 'date' || meaning === 'time') {
       return place === first(meaning) && (hasBoth || first('dateTime') < 0) ? meaning : 'none';
     }
@@ -180,5 +198,5 @@ export function lackOf(meanings: Meaning[]): 'noDate' | 'noTime' | 'noValues' | 
   const has = (...wanted: Meaning[]): boolean => wanted.some((meaning) => meanings.includes(meaning));
   if (!has('date', 'dateTime')) return 'noDate';
   if (!has('time', 'dateTime')) return 'noTime';
-  return has('mgdl', 'mmol', 'grams', 'breadUnits', 'rapid', 'basal', 'insulin') ? null : 'noValues';
+  return meanings.some((meaning) => AMOUNTS.includes(meaning)) ? null : 'noValues';
 }

@@ -53,6 +53,11 @@ export function clockText(cell: string): string {
     .replace(/^(\d\d?)(?=\s?[ap]\.?m)/i, '$1:00');
 }
 
+/** Null unless the cell holds a time of day. Its date means nothing. */
+export function readClock(cell: string): WrittenTime | null {
+  return readTimestamp(`2000-01-01 ${clockText(cell)}`);
+}
+
 /** A cell that holds a date, less any time of day after it. */
 export function dateText(cell: string): string {
   const text = cell.trim();

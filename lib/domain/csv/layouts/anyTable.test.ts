@@ -104,3 +104,13 @@ test('a second table’s doses are not read as the first one’s readings, and a
     details: [expect.stringMatching(/^Row 6: The rows of another table/)],
   });
 });
+
+test.each([
+  ['Date,Time,Fasting,Time,After dinner', '24.01.2024,7:30,99,21:00,150', '25.01.2024,,101,21:10,'],
+  ['Date,Fasting,Time,After dinner,Time', '24.01.2024,99,7:30,150,21:00', '25.01.2024,101,,,21:10'],
+])('in the sheet %s each reading has its own time, and its column’s context', async (...lines) => {
+  expect(await importedRows(lines.join('\n'))).toEqual({
+    rows: [row('07:30', '99,fasting,,,,,'), row('21:00', '150,afterMeal,,,,,')],
+    details: [expect.stringMatching(/^1 value left out \(row 3\): Not a real date and time/)],
+  });
+});

@@ -3,7 +3,7 @@ import type { GlucoseUnit } from '../../glucose';
 import { memoize } from '../../memoize';
 import { amountIn, contextIn, kindIn, numberIn, textIn, wordsOf } from '../cells';
 import { brandIn } from '../insulins';
-import { isHeader, type Meaning } from '../meanings';
+import { AMOUNTS, isHeader, type Meaning } from '../meanings';
 import { clockText, dateText } from '../timestamp';
 import {
   type InsulinLabel,
@@ -16,86 +16,137 @@ import {
 
 const SENSOR_NAME = / (?:cgms?|sensor|sgv?|egv|histori\S*|libre|dexcom|сенсор\S*) /;
 
-/** A table whose columns mean what the user has said. `rows` are its first few. */
+interface Column {
+  place: number;
+  name: string;
+  meaning: Meaning;
+}
+
+const having = (columns: Column[], ...wanted: Meaning[]): Column[] =>
+  columns.filter(({ meaning }) => wanted.includes(meaning));
+const textsIn = (cells: string[], columns: Column[]): string[] =>
+  columns.map(({ place }) => textIn(cells[place])).filter(Boolean);
+
+function labelOfColumn({ name, meaning }: Column): InsulinLabel {
+  if (meaning !== 'rapid' && meaning !== 'basal') return { name, kind: null };
+  return { name: brandIn(name)?.name ?? '', kind: meaning };
+}
+
+/** Returns how to read a row's values in these columns, which share one time. */
+function valueReader(columns: Column[], { gramsPerBU }: Profile): (cells: string[]) => RowValues[] {
+  const readings = having(columns, 'mgdl', 'mmol').map((column) => ({
+    ...column,
+    isSensor: SENSOR_NAME.test(wordsOf(column.name)),
+    context: contextIn(column.name),
+  }));
+  const meterContext = readings.some(({ isSensor }) => isSensor) ? 'other' : null;
+  const carbs = having(columns, 'grams', 'breadUnits');
+  const doses = having(columns, 'rapid', 'basal', 'insulin').map((column) => ({
+    ...column,
+    label: labelOfColumn(column),
+  }));
+  const [names, contexts, notes] = [
+    having(columns, 'insulinName'),
+    having(columns, 'context'),
+    having(columns, 'note'),
+  ];
+  // One column may give the name and another the kind.
+  const labelNamed = memoize((lines: string): InsulinLabel => {
+    const name = lines.split('\n')[0]!;
+    return { name, kind: brandIn(name)?.kind ?? kindIn(lines) };
+  });
+
+  return (cells) => {
+    const values: RowValues[] = [];
+    const tags = textsIn(cells, contexts);
+    for (const { place, meaning, isSensor, context } of readings) {
+      const glucoseUnit = meaning as GlucoseUnit;
+      const glucose = numberIn(cells[place], glucoseUnit);
+      if (glucose === null) continue;
+      if (isSensor) values.push({ glucose, glucoseUnit, reading: 'sensor' });
+      else
+        values.push({
+          glucose,
+          glucoseUnit,
+          context: tags.map(contextIn).find(Boolean) ?? context ?? meterContext,
+        });
+    }
+    for (const { place, meaning } of carbs) {
+      const amount = amountIn(cells[place], meaning as 'grams' | 'breadUnits');
+      const carbUnit = meaning === 'grams' ? 'g' : 'bu';
+      if (amount !== null) values.push({ carbsGrams: toGrams(amount, { carbUnit, gramsPerBU }) });
+    }
+    for (const { place, meaning, label } of doses) {
+      const insulinUnits = amountIn(cells[place], 'insulin');
+      if (insulinUnits === null) continue;
+      const named = meaning === 'insulin' && textsIn(cells, names).join('\n');
+      values.push({ insulinUnits, insulin: named ? labelNamed(named) : label });
+    }
+    // A tag that is none of the diary's contexts, such as "Lunch", is kept in the note.
+    const otherTags = values.length > 0 ? tags.filter((tag) => !contextIn(tag)) : [];
+    const note = joinNotes([...otherTags, ...textsIn(cells, notes)]);
+    return note ? [...values, { note }] : values;
+  };
+}
+
+/** Each time column with its own: those that follow it, or those before it in a table that starts with a value. */
+function groupByTime(columns: Column[], times: Column[]): { time: Column; columns: Column[] }[] {
+  const isTimeFirst = !columns.some(
+    ({ place, meaning }) => AMOUNTS.includes(meaning) && place < times[0]!.place,
+  );
+  const timeFor = ({ place }: Column): Column =>
+    isTimeFirst
+      ? (times.findLast((time) => time.place < place) ?? times[0]!)
+      : (times.find((time) => time.place > place) ?? times.at(-1)!);
+  return times.map((time) => ({ time, columns: columns.filter((column) => timeFor(column) === time) }));
+}
+
+/** A table whose columns mean what the user has said, and include a date and a time. `rows` are its first few. */
 export function anyTable(header: string[], rows: string[][], meanings: Meaning[], profile: Profile): Layout {
-  const placesOf = (...wanted: Meaning[]): number[] =>
-    meanings.flatMap((meaning, place) => (wanted.includes(meaning) ? [place] : []));
-  const [datePlace = -1] = [...placesOf('date'), ...placesOf('dateTime')];
-  const [timePlace = -1] = [...placesOf('time'), ...placesOf('dateTime')];
-  const [readings, carbs] = [placesOf('mgdl', 'mmol'), placesOf('grams', 'breadUnits')];
-  const [doses, names] = [placesOf('rapid', 'basal', 'insulin'), placesOf('insulinName')];
-  const [contexts, notes] = [placesOf('context'), placesOf('note')];
-  const sensors = readings.filter((place) => SENSOR_NAME.test(wordsOf(header[place] ?? '')));
-  const read = meanings.flatMap((meaning, place) => (meaning === 'none' ? [] : [place]));
+  const columns = meanings
+    .map((meaning, place) => ({ place, meaning, name: header[place]?.trim() ?? '' }))
+    .filter(({ meaning }) => meaning !== 'none');
+  const [both] = having(columns, 'dateTime');
+  const [date = both!] = having(columns, 'date');
+  const times = meanings.includes('time') ? having(columns, 'time') : [both!];
+  const groups = groupByTime(columns, times).map((group) => ({
+    ...group,
+    read: valueReader(group.columns, profile),
+  }));
 
   // A sheet kept by hand often gives the date only on each day's first row.
-  const undated = rows.filter((cells) => !textIn(cells[datePlace]) && textIn(cells[timePlace]));
+  const undated = rows.filter((cells) => !textIn(cells[date.place]) && textsIn(cells, times).length > 0);
   const carriesDates = undated.length * 4 > rows.length;
   let lastDate = '';
   let hasBegun = false;
   let isInOtherTable = false;
 
-  const labelOf = memoize((text: string): InsulinLabel => {
-    const name = text.split('\n')[0]!;
-    return { name, kind: brandIn(name)?.kind ?? kindIn(text) };
-  });
-  const columnLabels = header.map((name, place): InsulinLabel => {
-    const meaning = meanings[place];
-    if (meaning !== 'rapid' && meaning !== 'basal') return { name: name.trim(), kind: null };
-    return { name: brandIn(name)?.name ?? '', kind: meaning };
-  });
-
-  function doseOf(cells: string[], place: number): RowValues {
-    const named = meanings[place] === 'insulin' ? names.map((other) => textIn(cells[other])) : [];
-    const text = named.filter(Boolean).join('\n');
-    return {
-      insulinUnits: amountIn(cells[place], 'insulin'),
-      insulin: text ? labelOf(text) : columnLabels[place],
-    };
-  }
-
-  function carbsOf(cells: string[], place: number): RowValues {
-    const isGrams = meanings[place] === 'grams';
-    const amount = amountIn(cells[place], isGrams ? 'grams' : 'breadUnits');
-    const scale = { carbUnit: isGrams ? 'g' : 'bu', gramsPerBU: profile.gramsPerBU } as const;
-    return { carbsGrams: amount === null ? null : toGrams(amount, scale) };
-  }
-
   return {
     source: 'table',
-    glucoseUnit: (meanings[readings[0]!] as GlucoseUnit | undefined) ?? profile.glucoseUnit,
-    lastPlace: Math.max(...read),
-    unreadPlaces: otherPlaces(header, read),
+    glucoseUnit:
+      (having(columns, 'mgdl', 'mmol')[0]?.meaning as GlucoseUnit | undefined) ?? profile.glucoseUnit,
+    lastPlace: columns.at(-1)!.place,
+    unreadPlaces: otherPlaces(
+      header,
+      columns.map(({ place }) => place),
+    ),
     timeOf(cells) {
-      if (datePlace === timePlace) return cells[datePlace] ?? '';
-      lastDate = dateText(cells[datePlace] ?? '') || (carriesDates ? lastDate : '');
-      return `${lastDate} ${clockText(cells[timePlace] ?? '')}`;
+      if (date === times[0]) return cells[date.place] ?? '';
+      lastDate = dateText(cells[date.place] ?? '') || (carriesDates ? lastDate : '');
+      return `${lastDate} ${clockText(textsIn(cells, times)[0] ?? '')}`;
     },
     valuesOf(cells) {
       // Some apps put several tables in one file, and the next one's columns mean something else.
-      if (/\d/.test(cells[timePlace] ?? '')) hasBegun = true;
+      if (/\d/.test(cells[date.place] ?? '')) hasBegun = true;
       else if (hasBegun && isHeader(cells)) {
-        isInOtherTable = read.some((place) => cells[place]?.trim() !== header[place]?.trim());
+        isInOtherTable = columns.some(({ place, name }) => cells[place]?.trim() !== name);
         return [];
       }
       if (isInOtherTable) return 'otherTable';
-
-      const labels = contexts.map((place) => textIn(cells[place]));
-      const context = labels.map(contextIn).find(Boolean) ?? (sensors.length > 0 ? 'other' : null);
-      const values = [
-        ...readings.map((place): RowValues => {
-          const glucoseUnit = meanings[place] as GlucoseUnit;
-          const glucose = numberIn(cells[place], glucoseUnit);
-          return { glucose, glucoseUnit, ...(sensors.includes(place) ? { reading: 'sensor' } : { context }) };
-        }),
-        ...carbs.map((place) => carbsOf(cells, place)),
-        ...doses.map((place) => doseOf(cells, place)),
-      ].filter((found) => (found.glucose ?? found.carbsGrams ?? found.insulinUnits ?? null) !== null);
-
-      // A label that is none of the diary's contexts, such as "Lunch", is kept in the note.
-      const otherLabels = values.length > 0 ? labels.filter((label) => !contextIn(label)) : [];
-      const note = joinNotes([...otherLabels, ...notes.map((place) => textIn(cells[place]))]);
-      return note ? [...values, { note }] : values;
+      if (groups.length === 1) return groups[0]!.read(cells);
+      return groups.flatMap(({ time, read }) =>
+        read(cells).map((one) => ({ ...one, clock: cells[time.place] ?? '' })),
+      );
     },
   };
 }

@@ -45,6 +45,8 @@ export interface RowValues {
   /** Alone, it is a diary note. */
   note?: string;
   remark?: Remark;
+  /** The time of day, in a row that has several. */
+  clock?: string;
 }
 
 /** How one kind of file turns a row into values. */

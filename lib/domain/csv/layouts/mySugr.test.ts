@@ -20,7 +20,7 @@ const row = (cells) => `2024-01-24T08:30:00+01:00,${cells}`;
 test('one row gives its reading, meal, both insulins and notes, and never its place', async () => {
   const values = { 2: 'Tired,Before the meal', 3: '5,5', 4: 9, 5: 17, 7: '0,1', 8: '2,2', 11: '1,5' };
   expect(await importedRows(fileOf({ ...WHEN, ...values, 12: 'Soup', 17: 'Late', 18: 'Home' }))).toEqual({
-    rows: [row('99,beforeMeal,18,2.3,Rapid insulin,rapid,Soup; Late'), row(',,,17,Basal insulin,basal,')],
+    rows: [row('99,beforeMeal,18,2.3,Rapid insulin,rapid,"Soup; Late"'), row(',,,17,Basal insulin,basal,')],
     details: ['Columns not read: Sted'],
   });
 });
