@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { CARB_UNITS } from '@/lib/domain/carbs';
 import { valueOf, withCarbUnit } from '@/lib/domain/editor/draft';
-import { type UsualMeal, withMeal } from '@/lib/domain/editor/shortcuts';
-import { createFormatter } from '@/lib/domain/format';
-import { useWording } from '@/lib/hooks/core/contexts';
-import { editDraft, useDraft, useDraftFormat } from '@/lib/hooks/editor/store';
+import { withMeal } from '@/lib/domain/editor/shortcuts';
+import { createFormatter, type Wording } from '@/lib/domain/format';
+import { useUsualMeals } from '@/lib/hooks/editor/hints';
+import { editDraft, useDraft } from '@/lib/hooks/editor/store';
 import { Chip } from '../ui/Chip';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
@@ -20,8 +20,8 @@ function shortened(note: string): string {
     : characters.join('');
 }
 
-function UsualMeals({ meals }: { meals: UsualMeal[] }): ReactElement | null {
-  const format = useDraftFormat();
+function UsualMeals({ format }: Pick<Wording, 'format'>): ReactElement | null {
+  const meals = useUsualMeals() ?? [];
   const chosen = useDraft((draft) =>
     meals.find(
       ({ note, carbsGrams }) => carbsGrams === valueOf(draft, 'carbs') && draft.note.startsWith(note),
@@ -42,9 +42,8 @@ function UsualMeals({ meals }: { meals: UsualMeal[] }): ReactElement | null {
   );
 }
 
-export function CarbsCard({ meals }: { meals: UsualMeal[] }): ReactElement {
-  const { t, format } = useWording();
-  const carbUnit = useDraft((draft) => draft.units.carbUnit);
+export function CarbsCard({ t, format }: Wording): ReactElement {
+  const { carbUnit } = format;
   return (
     <FieldCard field="carbs">
       <AmountRow field="carbs" label={t('common.carbs')} unit={t(`common.carbUnit.${carbUnit}`)}>
@@ -61,7 +60,7 @@ export function CarbsCard({ meals }: { meals: UsualMeal[] }): ReactElement {
           }
         />
       </AmountRow>
-      <UsualMeals meals={meals} />
+      <UsualMeals format={format} />
     </FieldCard>
   );
 }

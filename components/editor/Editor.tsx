@@ -1,10 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { isOpen } from '@/lib/domain/editor/reducer';
-import { useMedications } from '@/lib/hooks/core/contexts';
-import { useHints } from '@/lib/hooks/editor/hints';
-import { dispatch, editorState, useEditor } from '@/lib/hooks/editor/store';
-import { haptics } from '@/lib/platform/haptics';
+import { dispatch, editorState, useDraftWording, useEditor } from '@/lib/hooks/editor/store';
 import { Page } from '../ui/Screen';
 import { CarbsCard } from './CarbsCard';
 import { EditorHeader } from './EditorHeader';
@@ -26,32 +23,26 @@ function onAndroidBack(): boolean {
 /** One form for adding and editing. The cards scroll where they must; the keypad and Save never do. */
 export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): ReactElement {
   const { isSideways, keyHeight } = useEditorLayout();
-  const { meals, lastMgdl, suggestion } = useHints();
-  const medications = useMedications();
+  const wording = useDraftWording();
   const hasTimeCard = useEditor(({ fieldBeforeTime }) => fieldBeforeTime !== null);
   useEffect(() => {
     if (Platform.OS === 'android')
       return BackHandler.addEventListener('hardwareBackPress', onAndroidBack).remove;
   }, []);
 
-  function save(): void {
-    dispatch({ type: 'save', suggestion, medications });
-    if (Object.keys(editorState().problems).length > 0) haptics.refused();
-  }
-
   return (
     <Page>
       <View className={`w-full flex-1 self-center ${isSideways ? 'max-w-[840px]' : 'max-w-[600px]'}`}>
-        <EditorHeader />
+        <EditorHeader {...wording} />
         <View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
           <CardScroller>
-            {hasTimeCard && <TimeCard />}
-            <GlucoseCard lastMgdl={lastMgdl} suggestion={suggestion} />
-            <CarbsCard meals={meals} />
-            <InsulinCard />
-            <NoteCard />
+            {hasTimeCard && <TimeCard {...wording} />}
+            <GlucoseCard {...wording} />
+            <CarbsCard {...wording} />
+            <InsulinCard {...wording} />
+            <NoteCard {...wording} />
           </CardScroller>
-          <Keypad isSideways={isSideways} isAboveTabs={isAboveTabs} keyHeight={keyHeight} onSave={save} />
+          <Keypad {...wording} isSideways={isSideways} isAboveTabs={isAboveTabs} keyHeight={keyHeight} />
         </View>
       </View>
     </Page>

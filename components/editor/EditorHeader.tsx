@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Wording } from '@/lib/domain/format';
 import { dayOf } from '@/lib/domain/time';
-import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
@@ -10,8 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-export function EditorHeader(): ReactElement {
-  const { t, format } = useWording();
+export function EditorHeader({ t, format }: Wording): ReactElement {
   const today = useToday();
   const moment = useDraftMoment();
   const isNow = useDraft((draft) => draft.moment === null);

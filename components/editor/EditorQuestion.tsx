@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOpen, type Question } from '@/lib/domain/editor/reducer';
 import type { Slip } from '@/lib/domain/editor/slips';
@@ -8,7 +7,7 @@ import type { Medication } from '@/lib/domain/medication';
 import { useToday } from '@/lib/hooks/core/now';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
-import { dispatch, editorState, useDraft, useDraftFormat, useEditor } from '@/lib/hooks/editor/store';
+import { dispatch, editorState, useDraft, useDraftWording, useEditor } from '@/lib/hooks/editor/store';
 import { MedicationSheet } from '../profile/MedicationSheet';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -18,8 +17,7 @@ const yes = (): void => dispatch({ type: 'answer', isYes: true });
 const no = (): void => dispatch({ type: 'answer', isYes: false });
 
 function SlipQuestion({ slips }: { slips: Slip[] }): ReactElement {
-  const { t } = useTranslation();
-  const format = useDraftFormat();
+  const { t, format } = useDraftWording();
 
   function describe(slip: Slip): string {
     if ('mgdl' in slip) return t(`editor.slip.${slip.kind}`, { glucose: format.glucoseWithUnit(slip.mgdl) });
@@ -50,8 +48,7 @@ function DiscardQuestion({
 }: {
   kind: Exclude<Question['kind'], 'slips' | 'medication'>;
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useDraftFormat();
+  const { t, format } = useDraftWording();
   const moment = useDraftMoment();
   const openEditor = useOpenEditor();
   const what = useDraft((draft) => (draft.original ? 'changes' : 'entry'));

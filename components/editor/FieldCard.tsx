@@ -7,7 +7,6 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { VALID_GRAMS } from '@/lib/domain/carbs';
 import type { EditorField } from '@/lib/domain/editor/draft';
@@ -15,10 +14,22 @@ import type { DraftProblem, ProblemPlace } from '@/lib/domain/editor/resolve';
 import { VALID_UNITS } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
 import { NOTE_MAX } from '@/lib/domain/note';
-import { onEditorChange, useDraftFormat, useEditor } from '@/lib/hooks/editor/store';
+import { onEditorChange, useDraftWording, useEditor } from '@/lib/hooks/editor/store';
 import { Problem } from '../ui/Problem';
 
 const ScrollerContext = createContext<{ activeCard: RefObject<View | null>; reveal(): void } | null>(null);
+
+/** What stands in the way of Save and belongs to no one field. */
+function SaveProblem(): ReactElement | null {
+  const failure = useEditor((state) => state.failure);
+  const isEmpty = useEditor(({ problems }) => problems.entry !== undefined);
+  if (failure === null && !isEmpty) return null;
+  return (
+    <View className="border-t border-divider bg-card px-2 py-1.5">
+      {failure === null ? <FieldProblem place="entry" /> : <Problem text={failure} />}
+    </View>
+  );
+}
 
 /** Keeps the active card in view, so that no key changes a number that cannot be seen. */
 export function CardScroller({ children }: { children: ReactNode }): ReactElement {
@@ -45,19 +56,21 @@ export function CardScroller({ children }: { children: ReactNode }): ReactElemen
   );
 
   return (
-    <ScrollView
-      ref={scroller}
-      className="flex-1"
-      keyboardShouldPersistTaps="always"
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}
-      onContentSizeChange={(_width, contentHeight) => reveal({ contentHeight })}
-    >
-      <View ref={cards} collapsable={false} className="gap-1 px-2 pb-1">
-        <ScrollerContext value={{ activeCard, reveal }}>{children}</ScrollerContext>
-      </View>
-    </ScrollView>
+    <View className="flex-1">
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="always"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => reveal({ contentHeight })}
+      >
+        <View ref={cards} collapsable={false} className="gap-1 px-2 pb-1">
+          <ScrollerContext value={{ activeCard, reveal }}>{children}</ScrollerContext>
+        </View>
+      </ScrollView>
+      <SaveProblem />
+    </View>
   );
 }
 
@@ -78,8 +91,7 @@ export function FieldCard({ field, children }: { field: EditorField; children: R
 }
 
 function ProblemText({ problem }: { problem: DraftProblem }): ReactElement {
-  const { t } = useTranslation();
-  const format = useDraftFormat();
+  const { t, format } = useDraftWording();
   // In bread units the limit is rounded down, so that the number in the message is itself accepted.
   const mostCarbs = format.carbUnit === 'g' ? VALID_GRAMS.max : VALID_GRAMS.max - format.gramsPerBU / 20;
   const limits = {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { valueOf } from '@/lib/domain/editor/draft';
-import { type Context, CONTEXTS, isOutside } from '@/lib/domain/entry';
+import { CONTEXTS, isOutside } from '@/lib/domain/entry';
+import type { Wording } from '@/lib/domain/format';
 import { VALID_MGDL } from '@/lib/domain/glucose';
-import { dispatch, useDraft, useDraftFormat } from '@/lib/hooks/editor/store';
+import { useSuggestedContext } from '@/lib/hooks/editor/hints';
+import { dispatch, useDraft } from '@/lib/hooks/editor/store';
 import { useTextScale } from '@/lib/platform/textScale';
 import { RangePill } from '../ui/RangePill';
 import { Segments } from '../ui/Segments';
@@ -14,17 +15,22 @@ import { Ruler } from './Ruler';
 
 const PILL_WIDTH = 84;
 
-export function GlucoseCard({
-  lastMgdl,
-  suggestion,
-}: {
-  lastMgdl: number | null;
-  suggestion: Context | null;
-}): ReactElement {
-  const { t } = useTranslation();
-  const format = useDraftFormat();
+function ContextChoice({ t, format }: Wording): ReactElement {
+  const suggestion = useSuggestedContext();
+  return (
+    <Segments
+      label={t('editor.context')}
+      size="small"
+      stacked
+      options={CONTEXTS.map((value) => ({ value, label: format.contextName(value) }))}
+      value={useDraft((draft) => draft.pickedContext) ?? suggestion}
+      onChange={(pickedContext) => dispatch({ type: 'edit', changes: { pickedContext } })}
+    />
+  );
+}
+
+export function GlucoseCard({ t, format }: Wording): ReactElement {
   const scale = useTextScale();
-  const picked = useDraft((draft) => draft.pickedContext);
   const mgdl = useDraft((draft) => {
     const value = valueOf(draft, 'glucose');
     return isOutside(value, VALID_MGDL) ? null : value;
@@ -41,15 +47,8 @@ export function GlucoseCard({
           {range && <RangePill range={range} compact />}
         </View>
       </AmountRow>
-      <Ruler mgdl={mgdl} lastMgdl={lastMgdl} format={format} />
-      <Segments
-        label={t('editor.context')}
-        size="small"
-        stacked
-        options={CONTEXTS.map((value) => ({ value, label: format.contextName(value) }))}
-        value={picked ?? suggestion}
-        onChange={(pickedContext) => dispatch({ type: 'edit', changes: { pickedContext } })}
-      />
+      <Ruler mgdl={mgdl} t={t} format={format} />
+      <ContextChoice t={t} format={format} />
     </FieldCard>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type DoseField, NO_AMOUNT, originalsOf, valueOf, withMedication } from '@/lib/domain/editor/draft';
-import { isolate } from '@/lib/domain/format';
+import { isolate, type Wording } from '@/lib/domain/format';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { dispatch, editDraft, useDraft } from '@/lib/hooks/editor/store';
 import { Button, IconButton } from '../ui/Button';
@@ -11,8 +10,9 @@ import { LastDoses } from '../ui/LastDoses';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
 
-function MedicationChoice({ field }: { field: DoseField }): ReactElement {
-  const { t } = useTranslation();
+type DoseProps = Pick<Wording, 't'> & { field: DoseField };
+
+function MedicationChoice({ t, field }: DoseProps): ReactElement {
   const chosenId = useDraft((draft) => draft.medicationIds[field]);
   const storedId = useDraft((draft) => originalsOf(draft)[field === 'insulin' ? 0 : 1]?.medicationId);
   const offered = useMedications().filter(
@@ -40,8 +40,7 @@ function MedicationChoice({ field }: { field: DoseField }): ReactElement {
   );
 }
 
-function Dose({ field }: { field: DoseField }): ReactElement {
-  const { t } = useTranslation();
+function Dose({ t, field }: DoseProps): ReactElement {
   const isSecond = field === 'secondInsulin';
   const unit = t('common.insulinUnits', { count: useDraft((draft) => valueOf(draft, field)) || 0 });
   const isStarted = useDraft((draft) => draft[field].text !== '' || draft.medicationIds[field] !== null);
@@ -66,19 +65,18 @@ function Dose({ field }: { field: DoseField }): ReactElement {
           />
         )}
       </AmountRow>
-      <MedicationChoice field={field} />
+      <MedicationChoice t={t} field={field} />
     </>
   );
 }
 
-export function InsulinCard(): ReactElement {
-  const { t } = useTranslation();
+export function InsulinCard({ t }: Wording): ReactElement {
   const hasSecond = useDraft((draft) => draft.hasSecondInsulin);
   const hasFirst = useDraft((draft) => draft.medicationIds.insulin !== null);
   return (
     <>
       <FieldCard field="insulin">
-        <Dose field="insulin" />
+        <Dose t={t} field="insulin" />
         <LastDoses />
         {hasFirst && !hasSecond && (
           <Button
@@ -92,7 +90,7 @@ export function InsulinCard(): ReactElement {
       </FieldCard>
       {hasSecond && (
         <FieldCard field="secondInsulin">
-          <Dose field="secondInsulin" />
+          <Dose t={t} field="secondInsulin" />
         </FieldCard>
       )}
     </>

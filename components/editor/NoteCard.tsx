@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { withTag } from '@/lib/domain/editor/shortcuts';
+import type { Wording } from '@/lib/domain/format';
 import { characterCount, NOTE_MAX } from '@/lib/domain/note';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
@@ -37,8 +37,7 @@ function OfferedTags({ note, onAdded }: { note: string; onAdded(): void }): Reac
 }
 
 /** The field has no maximum length: a long paste is kept whole, and Save says what is too much. */
-export function NoteCard(): ReactElement {
-  const { t } = useTranslation();
+export function NoteCard({ t }: Wording): ReactElement {
   const note = useDraft((draft) => draft.note);
   const isActive = useEditor(({ activeField }) => activeField === 'note');
   const input = useFieldFocus('note');

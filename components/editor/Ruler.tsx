@@ -1,81 +1,116 @@
-import { type KeyboardEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { range } from 'd3-array';
+import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Formatter } from '@/lib/domain/format';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path, Text as Label } from 'react-native-svg';
+import type { Formatter, Wording } from '@/lib/domain/format';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
+import { useSummary } from '@/lib/hooks/diary/summary';
 import { editDraft } from '@/lib/hooks/editor/store';
+import { FONTS } from '@/lib/platform/fonts';
 import { haptics } from '@/lib/platform/haptics';
-import { useRulerMotion } from './rulerMotion';
-import { RulerScale } from './RulerScale';
+import { useTextScale } from '@/lib/platform/textScale';
+import { usePalette } from '../ui/palette';
+import { TYPE_SCALE } from '../ui/typeScale';
+import { STEP_WIDTH, useRulerMotion } from './rulerMotion';
 
 const RESTING_MGDL = 120;
-const STEP_BY: Record<string, number> = {
-  increment: 1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  decrement: -1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
+/** Steps drawn on each side of the needle: more than the widest editor shows. */
+const SIDE = 40;
+const STEP_BY: Record<string, number> = { increment: 1, Right: 1, Up: 1, decrement: -1, Left: -1, Down: -1 };
 
-interface Props {
-  /** The field's value, where that is a valid one. */
-  mgdl: number | null;
-  lastMgdl: number | null;
-  format: Formatter;
+/** The part of the scale around a multiple of ten steps, in place of a strip 5,000 points long. */
+function Scale({
+  middle,
+  first,
+  last,
+  format,
+}: Record<'middle' | 'first' | 'last', number> & { format: Formatter }): ReactElement {
+  const { edge, muted, mark } = usePalette();
+  const fontSize = TYPE_SCALE.small.fontSize * Math.min(useTextScale(), 1.3);
+  const shown = (step: number): number => glucoseOfSteps(step, format.glucoseUnit);
+  const x = (step: number): number => (step - middle + SIDE) * STEP_WIDTH;
+  const bands: Record<string, string> = {};
+  const steps = range(Math.max(middle - SIDE, first), Math.min(middle + SIDE, last) + 1);
+  for (const step of steps) {
+    const colour = mark[format.range(toMgdl(shown(step), format.glucoseUnit))];
+    bands[colour] = `${bands[colour] ?? `M${x(step - 0.5)} 2`}h${STEP_WIDTH}`;
+  }
+  const ticks = steps.map((step) => `M${x(step)} 4v${step % 10 === 0 ? 18 : step % 5 === 0 ? 13 : 8}`);
+  return (
+    <Svg width={2 * SIDE * STEP_WIDTH} height={48} style={{ marginLeft: (middle - SIDE) * STEP_WIDTH }}>
+      <Path d={ticks.join('')} stroke={edge} strokeWidth={1.5} />
+      {Object.entries(bands).map(([colour, path]) => (
+        <Path key={colour} d={path} stroke={colour} strokeWidth={4} />
+      ))}
+      {steps
+        .filter((step) => step % 10 === 0)
+        .map((step, index) => (
+          <Label
+            key={index}
+            x={x(step)}
+            y={24 + fontSize}
+            textAnchor="middle"
+            fill={muted}
+            fontFamily={FONTS.regular}
+            fontSize={fontSize}
+          >
+            {format.number(shown(step))}
+          </Label>
+        ))}
+    </Svg>
+  );
 }
 
-/** Rests at the last reading, and holds no value until it is moved. */
-export function Ruler({ mgdl, lastMgdl, format }: Props): ReactElement {
-  const { t } = useTranslation();
+/** Rests at the last reading, and holds no value until it is moved. `mgdl` is the field's, where that is valid. */
+export function Ruler({ mgdl, t, format }: Wording & { mgdl: number | null }): ReactElement {
   const unit = format.glucoseUnit;
+  const lastMgdl = useSummary().data?.latest[0]?.glucoseMgdl;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
   const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];
 
   function choose(chosen: number): void {
-    const exact = toMgdl(glucoseOfSteps(Math.min(Math.max(chosen, first), last), unit), unit);
+    const exact = toMgdl(glucoseOfSteps(clamp(chosen, first, last), unit), unit);
     haptics.tick();
     editDraft('glucose', () => ({ glucose: { text: format.glucose(exact), exact } }));
   }
 
   function stepBy(command: string): void {
-    const by = STEP_BY[command];
+    const by = STEP_BY[command.replace('Arrow', '')];
     if (by) choose(step + by);
   }
 
-  const { position, drag } = useRulerMotion({ step, first, last, onStep: choose });
-  const spoken =
-    mgdl === null
-      ? t('editor.ruler.unset')
-      : `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+  const { position, drag } = useRulerMotion(step, first, last, choose);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * STEP_WIDTH }] }));
+  const spoken = mgdl !== null && `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={t('editor.ruler.name')}
-      aria-valuemin={first}
-      aria-valuemax={last}
-      aria-valuenow={step}
-      aria-valuetext={spoken}
-      accessibilityActions={[
-        { name: 'increment', label: t('editor.ruler.higher') },
-        { name: 'decrement', label: t('editor.ruler.lower') },
-      ]}
-      onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
-      {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
-      className="h-ruler overflow-hidden"
-    >
-      {/* Inside, so that a new value does not set the gesture up again. */}
-      <GestureDetector gesture={drag} touchAction="pan-y">
-        <View collapsable={false} className="absolute inset-0">
-          <RulerScale position={position} nearestTen={Math.round(step / 10) * 10} format={format} />
-        </View>
-      </GestureDetector>
+    <GestureDetector gesture={drag} touchAction="pan-y">
       <View
-        className={`pointer-events-none relative h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
-      />
-    </View>
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('editor.ruler.name')}
+        aria-valuemin={first}
+        aria-valuemax={last}
+        aria-valuenow={step}
+        aria-valuetext={spoken || t('editor.ruler.unset')}
+        accessibilityActions={[
+          { name: 'increment', label: t('editor.ruler.higher') },
+          { name: 'decrement', label: t('editor.ruler.lower') },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
+        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
+        className="h-ruler flex-row justify-between overflow-hidden"
+      >
+        <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
+          <Scale middle={Math.round(step / 10) * 10} first={first} last={last} format={format} />
+        </Animated.View>
+        {/* The ends fade, where a cut label would read as another number: 120 as 20. */}
+        <View className="w-1/8 bg-linear-to-r from-card from-30% to-card/0" />
+        <View className={`h-4 w-[4px] rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`} />
+        <View className="w-1/8 bg-linear-to-l from-card from-30% to-card/0" />
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { withWallTime } from '@/lib/domain/editor/draft';
+import type { Wording } from '@/lib/domain/format';
 import { MINUTE_MS, wallMsOf } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
 import { deviceClock } from '@/lib/hooks/core/device';
@@ -14,8 +14,7 @@ import { FieldCard, FieldProblem } from './FieldCard';
 
 const MINUTES_AGO = [0, 15, 30, 60];
 
-export function TimeCard(): ReactElement {
-  const { t } = useTranslation();
+export function TimeCard({ t }: Wording): ReactElement {
   const now = useNow();
   const isNow = useDraft((draft) => draft.moment === null);
   const wallMs = wallMsOf(useDraftMoment());

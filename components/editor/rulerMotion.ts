@@ -16,17 +16,13 @@ import { useIsMotionReduced } from '@/lib/platform/reducedMotion';
 export const STEP_WIDTH = 9;
 const SNAP_MS = 90;
 
-interface Options {
-  /** The step to show, whenever the ruler did not choose it itself. */
-  step: number;
-  first: number;
-  last: number;
-  onStep(step: number): void;
-}
-
-/** The ruler's position in steps, dragged, flung and snapped on the UI thread. */
-export function useRulerMotion(options: Options): { position: SharedValue<number>; drag: PanGesture } {
-  const { step, first, last, onStep } = options;
+/** The ruler's position in steps, dragged, flung and snapped on the UI thread. It shows `step` at other times. */
+export function useRulerMotion(
+  step: number,
+  first: number,
+  last: number,
+  onStep: (step: number) => void,
+): { position: SharedValue<number>; drag: PanGesture } {
   const position = useSharedValue(step);
   const isDragged = useSharedValue(false);
   // Reanimated's own default reads the setting only once, at the start.
@@ -71,18 +67,13 @@ export function useRulerMotion(options: Options): { position: SharedValue<number
       position.set(clamp(position.get() - changeX / STEP_WIDTH, first, last));
     })
     .onEnd(({ velocityX }) => {
-      const glide = {
-        velocity: -velocityX / STEP_WIDTH,
-        deceleration: 0.99,
-        reduceMotion,
-        clamp: [first, last] as [number, number],
+      const snap = (hasStopped?: boolean): void => {
+        'worklet';
+        if (hasStopped)
+          position.set(withTiming(Math.round(position.get()), { duration: SNAP_MS, reduceMotion }));
       };
-      position.set(
-        withDecay(glide, (hasStopped) => {
-          if (hasStopped)
-            position.set(withTiming(Math.round(position.get()), { duration: SNAP_MS, reduceMotion }));
-        }),
-      );
+      const velocity = -velocityX / STEP_WIDTH;
+      position.set(withDecay({ velocity, deceleration: 0.99, reduceMotion, clamp: [first, last] }, snap));
     });
 
   return { position, drag };

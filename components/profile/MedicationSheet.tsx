@@ -1,18 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { INSULIN_KINDS, type Medication, MEDICATION_NAME_MAX } from '@/lib/domain/medication';
 import { type MedicationForm, nameProblem } from '@/lib/domain/profile/medicationForm';
 import type { KnownInsulin } from '@/lib/domain/profile/medicationNames';
 import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
-import { useSaveMedication } from '@/lib/hooks/profile/medications';
+import { useInsulinsLike, useSaveMedication } from '@/lib/hooks/profile/medications';
 import { Button } from '../ui/Button';
-import { ChipGroup } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { InsulinMatches } from './InsulinMatches';
 
 interface Props {
   /** The one to change. Without it, the sheet adds one. */
@@ -38,6 +37,7 @@ export function MedicationSheet({
     medication ?? { name: startName, kind: null, rxcui: null },
   );
   const [lookUp, setLookUp] = useState('');
+  const matches = useInsulinsLike(lookUp);
   const [picked, setPicked] = useState<KnownInsulin | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
   const problem = nameProblem(form, medications);
@@ -81,7 +81,18 @@ export function MedicationSheet({
           wasRefused && problem ? t(`profile.medications.${problem}`, { max: MEDICATION_NAME_MAX }) : null
         }
       />
-      <InsulinMatches typed={lookUp} onPick={pick} />
+      {matches.length > 0 && (
+        <View role="group" aria-label={t('profile.medications.matches')} className="flex-row flex-wrap gap-1">
+          {matches.map((insulin) => (
+            <Chip
+              key={insulin.name}
+              icon="search"
+              label={`${insulin.name} · ${t(insulin.kind ? `common.kind.${insulin.kind}` : 'profile.medications.premixed')}`}
+              onPress={() => pick(insulin)}
+            />
+          ))}
+        </View>
+      )}
       <ChipGroup
         label={t('profile.medications.kind')}
         options={INSULIN_KINDS.map((kind) => ({ value: kind, label: t(`common.kind.${kind}`) }))}

@@ -191,31 +191,23 @@ function save(state: EditorState, circumstances: Circumstances): EditorState {
 
 /** What the form does while nothing else is going on. */
 function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
-  const { draft, activeField } = state;
+  const { draft, activeField: field } = state;
+  const nowMs = clock.nowMs();
   switch (event.type) {
     case 'edit':
-      return edit(state, event.changes, event.field, clock.nowMs());
+      return edit(state, event.changes, event.field, nowMs);
     case 'key':
-      if (activeField === 'note' || activeField === 'time') return state;
-      return edit(
-        state,
-        { [activeField]: withKey(draft[activeField], event.key) },
-        activeField,
-        clock.nowMs(),
-      );
+      if (field === 'note' || field === 'time') return state;
+      return edit(state, { [field]: withKey(draft[field], event.key) }, field, nowMs);
     case 'focus':
-      return event.field === activeField ? state : { ...state, activeField: event.field };
+      return event.field === field ? state : { ...state, activeField: event.field };
     case 'next':
       return { ...state, activeField: nextField(state) };
     case 'toggleTime':
       if (state.fieldBeforeTime === null) return withTimeCard(state);
-      return {
-        ...state,
-        activeField: activeField === 'time' ? nextField(state) : activeField,
-        fieldBeforeTime: null,
-      };
+      return { ...state, activeField: field === 'time' ? nextField(state) : field, fieldBeforeTime: null };
     case 'question':
-      return ask(edit(state, {}, undefined, clock.nowMs()), event.question);
+      return ask({ ...state, changedAtMs: nowMs }, event.question);
     case 'save':
       return save(state, { ...event, now: momentNow(clock) });
     case 'delete':
@@ -249,11 +241,7 @@ function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorStat
     case 'medicationAdded': {
       if (step.status !== 'asking' || step.question.kind !== 'medication') return state;
       const { field } = step.question;
-      const aged = withAgeChecked(
-        { ...state, step: EDITING, draft: withMedication(state.draft, field, event.id) },
-        clock,
-      );
-      return aged.step === EDITING ? edit(aged, {}, field, clock.nowMs()) : aged;
+      return edit(state, withMedication(state.draft, field, event.id), field, state.changedAtMs);
     }
     case 'checked':
       if (step.status !== 'checking') return state;

@@ -3,9 +3,8 @@ import { MEALS_MATTER_MS, suggestedContext } from '../../domain/editor/context';
 import { tagsToOffer, type UsualMeal } from '../../domain/editor/shortcuts';
 import type { Context } from '../../domain/entry';
 import { HOUR_MS, minuteOfDay, type Moment } from '../../domain/time';
+import type { Sql } from '../../storage/database';
 import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
-import { newestReadings } from '../../storage/readings';
-import { deviceClock } from '../core/device';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
 import { useAwaitsPostMealReading } from '../reminders/delivery';
@@ -19,41 +18,35 @@ export function useDraftMoment(): Moment {
   return useDraft((draft) => draft.moment) ?? now;
 }
 
-interface Habits {
-  meals: UsualMeal[];
-  mealTimes: number[];
-  lastMgdl: number | null;
-}
-
-const NO_HABITS: Habits = { meals: [], mealTimes: [], lastMgdl: null };
-
-export function useHints(): Habits & { suggestion: Context | null } {
-  const moment = useDraftMoment();
-  const isInUse = useEditor(({ step }) => step.status === 'editing' || step.status === 'idle');
+/** Keyed by the hour of the entry, so that the chips hold still while the minutes pass. */
+function useHint<Row>(
+  name: string,
+  read: (sql: Sql, hour: Moment, editedId: string | null) => Promise<Row[]>,
+): Row[] | undefined {
+  const { atMs, offsetMin } = useDraftMoment();
+  const hour = { atMs: atMs - (atMs % HOUR_MS), offsetMin };
   const editedId = useDraft((draft) => draft.original?.id ?? null);
-  // Keyed by the hour, so that the chips hold still while the minutes pass.
-  const hourMs = moment.atMs - (moment.atMs % HOUR_MS);
-  const midHour = minuteOfDay({ ...moment, atMs: hourMs + HOUR_MS / 2 });
-  const { data: habits = NO_HABITS } = useLiveQuery<Habits>({
-    key: ['editorHints', hourMs, midHour, editedId],
+  return useLiveQuery<Row[]>({
+    key: [name, hour, editedId],
     topics: ['entries'],
     placeholderData: keepPreviousData,
     // An editor that is saving is about to go, and must not hold up the Diary's own queries.
-    enabled: isInUse,
-    async read(sql) {
-      const [meals, times, [last]] = await Promise.all([
-        usualMeals(sql, midHour),
-        mealTimes(sql, { fromMs: hourMs - MEALS_MATTER_MS, toMs: hourMs + HOUR_MS }, editedId),
-        newestReadings(sql, 1, deviceClock.nowMs()),
-      ]);
-      return { meals, mealTimes: times, lastMgdl: last?.glucoseMgdl ?? null };
-    },
-  });
-  const isAwaited = useAwaitsPostMealReading(moment.atMs);
-  return {
-    ...habits,
-    suggestion: useDraft((draft) => suggestedContext(draft, moment, habits.mealTimes, isAwaited)),
-  };
+    enabled: useEditor(({ step }) => step.status === 'editing' || step.status === 'idle'),
+    read: (sql) => read(sql, hour, editedId),
+  }).data;
+}
+
+export function useUsualMeals(): UsualMeal[] | undefined {
+  return useHint('usualMeals', (sql, hour) => usualMeals(sql, minuteOfDay(hour) + 30));
+}
+
+export function useSuggestedContext(): Context | null {
+  const moment = useDraftMoment();
+  const isPostMealDue = useAwaitsPostMealReading(moment.atMs);
+  const meals = useHint('mealTimes', (sql, { atMs }, editedId) =>
+    mealTimes(sql, { fromMs: atMs - MEALS_MATTER_MS, toMs: atMs + HOUR_MS }, editedId),
+  );
+  return useDraft((draft) => suggestedContext(draft, moment, meals ?? [], isPostMealDue));
 }
 
 export function useOfferedTags(note: string): string[] {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
-import type { Draft, EditorField } from '../../domain/editor/draft';
+import { shallow } from 'zustand/shallow';
+import { blankDraft, type Draft, type EditorField } from '../../domain/editor/draft';
 import { type EditorEvent, type EditorState, INITIAL_STATE, reduceEditor } from '../../domain/editor/reducer';
-import { createFormatter, type Formatter } from '../../domain/format';
-import { useFormat } from '../core/contexts';
+import { createFormatter, type Wording } from '../../domain/format';
+import { useWording } from '../core/contexts';
 import { deviceClock } from '../core/device';
 
 /** It lives above the screens, so folding and rotating never touch it. */
@@ -34,11 +34,9 @@ export function useDraft<Part>(select: (draft: Draft) => Part): Part {
   return useStore(store, ({ draft }) => select(draft));
 }
 
-/** The formatter for the units that the draft is typed in. */
-export function useDraftFormat(): Formatter {
-  const { t } = useTranslation();
-  const format = useFormat();
+/** In the units that the draft is typed in. */
+export function useDraftWording(): Wording {
+  const { t, format } = useWording();
   const units = useDraft((draft) => draft.units);
-  const isSame = Object.entries(units).every(([name, value]) => format[name as keyof typeof units] === value);
-  return isSame ? format : createFormatter(t, format, units);
+  return { t, format: shallow(units, blankDraft(format).units) ? format : createFormatter(t, format, units) };
 }
