@@ -1,9 +1,6 @@
-import { GLUCOSE_RANGES, type GlucoseRange, type GlucoseUnit, isLow, rangeOf, VALID_MGDL } from './glucose';
+import { GLUCOSE_RANGES, type GlucoseRange, type GlucoseUnit, rangeOf, VALID_MGDL } from './glucose';
 import { memoize } from './memoize';
 import { dayRuns, type ReadingSeries } from './readings';
-import { MINUTE_MS } from './time';
-
-const LOW_CONTINUES_MS = 15 * MINUTE_MS;
 
 const rangesByMgdl = memoize((unit: GlucoseUnit) =>
   Array.from({ length: VALID_MGDL.max + 1 }, (_, mgdl) => rangeOf(mgdl, unit)),
@@ -22,18 +19,6 @@ export interface ValueStatistics {
 
 export interface GlucoseStatistics extends ValueStatistics {
   daysWithReadings: number;
-}
-
-/** @deprecated Use the lows of `periodReadings`. */
-export function lowEpisodeStarts({ atMs, mgdl }: ReadingSeries): number[] {
-  const starts: number[] = [];
-  for (let index = 0; index < mgdl.length; index++) {
-    if (!isLow(mgdl[index]!)) continue;
-    const continues =
-      index > 0 && isLow(mgdl[index - 1]!) && atMs[index]! - atMs[index - 1]! <= LOW_CONTINUES_MS;
-    if (!continues) starts.push(index);
-  }
-  return starts;
 }
 
 /** Null when there are no values. */
