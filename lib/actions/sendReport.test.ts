@@ -142,14 +142,16 @@ describe('page one', () => {
 
   test('never pools 76 days of finger sticks with 14 of a sensor', async () => {
     const typed = Array.from({ length: 76 * 4 }, (_, index) =>
-      reading(Date.parse('2026-10-03T03:00+01:00') + (index * DAY) / 4, 219),
+      reading(Date.parse('2026-10-03T03:00+01:00') + (index * DAY) / 4, index % 8 < 4 ? 119 : 319),
     );
     const period = { length: 90, lastDay: dayNumber('2026-12-31') };
     const [page] = (await reportOf({ typed, imported: sensorDays('2026-12-18', 14), period })).pages;
     expect(page).toMatch(
-      /Key numbers · Sensor Key numbers · Meter In range 100% Mean 120 mg\/dL eA1c 5\.8% estimate In range 0% Mean 219 mg\/dL eA1c 9\.3%/,
+      /Key numbers · Sensor Key numbers · Meter In range 100% Mean 120 mg\/dL eA1c 5\.8% estimate In range 50% Mean 219 mg\/dL eA1c 9\.3%/,
     );
-    expect(page).toMatch(/Typical day · Sensor.*Typical day · Meter.*Night 00–06 120 100% 219 0% 0/);
+    expect(page).toMatch(/Typical day · Sensor.*Typical day · Meter.*Night 00–06 120 100% 219 50% 0/);
+    const axes = [...page.matchAll(/5–95% ([\d +]+) 00:00/g)].map(([, labels]) => labels);
+    expect(axes).toEqual([expect.stringContaining('350'), axes[0]]);
     expect(page.match(/Goal /g)).toHaveLength(1);
   });
 
@@ -194,7 +196,17 @@ describe('lows', () => {
 
   test('one that started before the period is shown and not counted', async () => {
     const { text } = await reportOf({ imported, period: { length: 1, lastDay: dayNumber('2026-12-11') } });
-    expect(text).toMatch(/Lows 1 under 70.*1 low ran on from a day outside.*Low continued from Thu 10 Dec/);
+    expect(text).toMatch(/Lows 1 under 70.*1 low started outside the period.*Low continued from Thu 10 Dec/);
+  });
+
+  test('so is one that was under way when the last 24 hours began', async () => {
+    const { text, logbook } = await reportOf({
+      imported,
+      now: '2026-12-11T23:00+01:00',
+      period: { length: 1 },
+    });
+    expect(text).toMatch(/Lows 1 under 70.*1 low started outside/);
+    expect(logbook).toMatch(/from 23:00 .*?Low continued from Thu 10 Dec, 22:00/);
   });
 
   test.skipIf(!hasPublicData)(
@@ -249,7 +261,7 @@ describe('page three', () => {
     const { pages } = await reportOf({ typed, imported: sensorDays('2026-12-10', 20) });
     expect(pages[2]).toContain('The last 14 days: 16 Dec – 29 Dec 2026');
     expect(pages[2].match(/mean 120 · 100% in range/g)).toHaveLength(14);
-    expect(pages[2]).toMatch(/Sun 20 Dec.*?◇45 g ●6\.5 Mon 21 Dec/);
+    expect(pages[2]).toMatch(/Sun 20 Dec.*?●6\.5 ◇45 g Mon 21 Dec/);
   });
 
   test('lays a meter’s out as a grid, with readings after a meal told apart', async () => {

@@ -6,7 +6,7 @@ import { BLANK, glucoseSpan } from '../charts/wording';
 import { type Block, heading, paragraph, tableOf } from './blocks';
 import { chartBlocks, pageCanvas } from './figure';
 import type { Report } from './report';
-import { dayLabel } from './wording';
+import { dayWithPart } from './wording';
 
 /** The trend and the daily bars, then a row for each day with anything logged. */
 export function dailyTotals(report: Report, width: number): Block[] {
@@ -34,7 +34,7 @@ export function dailyTotals(report: Report, width: number): Block[] {
   const rows = days.map((day) => {
     const [glucose, lows] = [glucoseByDay.get(day), lowsByDay.get(day)];
     return table.row([
-      dayLabel(report, day, 'weekdayDayMonth'),
+      dayWithPart(report, day, 'weekdayDayMonth'),
       glucose ? format.count(glucose.count) : BLANK,
       glucose ? format.glucose(glucose.median) : BLANK,
       glucose ? glucoseSpan(format, glucose.min, glucose.max) : BLANK,

@@ -1,5 +1,4 @@
 import { extent, group, range } from 'd3-array';
-import { AMOUNTS } from '../charts/amounts';
 import { CEILING_MGDL, glucoseAxis, hourLabels, plotBox } from '../charts/axes';
 import { hourTicks, instantsOf } from '../charts/dayAxis';
 import type { Canvas, Drawing, Label } from '../charts/drawing';
@@ -8,6 +7,7 @@ import { across, type Box, type Scale } from '../charts/plot';
 import { traceOf } from '../charts/trace';
 import { joinWords } from '../diary/words';
 import type { Entry } from '../entry';
+import { INSULIN_KINDS } from '../medication';
 import { dayRuns, readingAt, type ReadingSeries, seriesOfRuns } from '../readings';
 import { amountOf } from '../review/logged';
 import { lowCount } from '../review/lows';
@@ -16,7 +16,7 @@ import { type Day, DAY_MS, dayOf } from '../time';
 import { type Block, columnWidth, heightOf, paragraph, sideBySide } from './blocks';
 import { pageCanvas, picture, svg } from './figure';
 import type { Report, Room } from './report';
-import { amountsKey, dayLabel, moreInLogbook, signedAmount } from './wording';
+import { amountsKey, dayWithPart, moreInLogbook, signedAmount } from './wording';
 
 const COLUMNS = 2;
 const FONT_SIZE = 9;
@@ -41,7 +41,8 @@ function amountLabels(
   top: number,
 ): (Label | undefined)[] {
   const placed: Label[] = [];
-  return AMOUNTS.flatMap((ink) =>
+  // Doses come first, so they are the last to be left out.
+  return [...INSULIN_KINDS, 'carbs' as const].flatMap((ink) =>
     entries.flatMap((entry) => {
       const value = amountOf(entry, ink, report.medications);
       if (value === null) return [];
@@ -90,7 +91,9 @@ function dayCurve(
   const ownHours =
     span.toMs - span.fromMs === DAY_MS
       ? []
-      : hours.map(({ atMs, text }) => ({ text, x: x(atMs), y: box.top + FONT_SIZE }));
+      : hours.map(({ atMs, text }) =>
+          keptBetween(box.left, width, { text, x: x(atMs), y: box.top + FONT_SIZE }, FONT_SIZE),
+        );
   const amounts = amountLabels(entries, report, canvas, x, bottom + 1);
   return {
     ...frame,
@@ -135,7 +138,7 @@ export function dayCurves(days: Day[], report: Report, { width, height }: Room):
     const statistics = valueStatistics(series.mgdl, format.glucoseUnit);
     const lows = review.lows.filter((low) => low.day === day).length;
     const caption = joinWords([
-      dayLabel(report, day, 'weekdayDayMonth'),
+      dayWithPart(report, day, 'weekdayDayMonth'),
       statistics
         ? t('report.dayFigures', {
             mean: format.glucose(statistics.meanMgdl),

@@ -12,7 +12,7 @@ import type { Day } from '../time';
 import { type Block, heightOf, paragraph, type RichCell, type Table, tableOf } from './blocks';
 import { markup } from './html';
 import type { Report, Room } from './report';
-import { amountsKey, dayLabel, signedAmount } from './wording';
+import { amountsKey, dayWithPart, signedAmount } from './wording';
 
 /** The readings that a cell shows. Each number is tried in turn, until the days fit on the page. */
 const VALUES_IN_CELL = [12, 6, 3, 2];
@@ -111,7 +111,7 @@ export function dayGrid(days: Day[], report: Report, { width, height }: Room): B
   for (const most of VALUES_IN_CELL) {
     const dayRows = rows.map(({ day, cells }) =>
       table.row([
-        dayLabel(report, day, 'weekdayDayMonth'),
+        dayWithPart(report, day, 'weekdayDayMonth'),
         ...cells.map((cell) => cellLines(cell, report, most)),
       ]),
     );

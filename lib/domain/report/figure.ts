@@ -69,13 +69,13 @@ export function picture(drawing: Drawing, summary: string): Block {
 }
 
 /** Stands in for a swatch and the space around it, when a line is measured. */
-export const SWATCH_TEXT = 'MMM\u00a0';
+const SWATCH_TEXT = 'MMM\u00a0';
 
-export function swatch(shape: Shape): Html {
+function swatch(shape: Shape): Html {
   return svg(swatchOf(shape), 'mark');
 }
 
-export function keyLine(key: KeyItem[], width: number): Block {
+function keyLine(key: KeyItem[], width: number): Block {
   const items = key.map(
     ({ text, shape }) => markup`<span class="item">${swatch(shape)}&nbsp;${text}</span> `,
   );

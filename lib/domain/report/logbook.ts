@@ -11,7 +11,7 @@ import { type Day, dayOf, type Moment } from '../time';
 import { type Block, type Cell, heading, paragraph, piecesOf, type Table, tableOf, TYPE } from './blocks';
 import type { Report } from './report';
 import { lineCount } from './text';
-import { dayAndTimeOf, dayLabel, timeOf } from './wording';
+import { dayAndTimeOf, dayWithPart, timeOf } from './wording';
 
 const COLUMNS = 6;
 /** A longer note goes beneath its entry, across the page, where it takes far fewer lines. */
@@ -88,7 +88,7 @@ export function logbook(report: Report, width: number): Block[] {
   const entries = group(report.entries, dayOf);
   const notes = group(review.notes, dayOf);
   const lows = group(review.lows, ({ day }) => day);
-  const overMidnight = [...review.continuedLows, ...review.lows].filter((low) => dayOf(low.end) > low.day);
+  const overMidnight = review.lows.filter((low) => dayOf(low.end) > low.day);
   const days = [...new Set([...review.dayKinds.keys(), ...entries.keys(), ...notes.keys()])];
   if (days.length === 0) return [title, paragraph(t('report.nothingLogged'), width)];
 
@@ -100,11 +100,15 @@ export function logbook(report: Report, width: number): Block[] {
     const isSensorDay = review.dayKinds.get(day) === 'sensor';
     const ownLows = lows.get(day) ?? [];
     const runs = isSensorDay ? sensorRuns.get(day) : undefined;
+    const continued = [
+      ...review.continuedLows.filter((low) => low.day <= day && dayOf(low.end) >= day),
+      ...lowsContinuedOn(overMidnight, day),
+    ];
     const opening = [
       ...(runs
         ? [acrossRow('', sensorText(seriesOfRuns(sensor, runs), report), { className: 'muted' })]
         : []),
-      ...lowsContinuedOn(overMidnight, day).map(({ start, end }) =>
+      ...continued.map(({ start, end }) =>
         acrossRow(
           '',
           t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) }),
@@ -129,7 +133,7 @@ export function logbook(report: Report, width: number): Block[] {
       ),
     ].sort((a, b) => a.atMs - b.atMs);
 
-    const name = dayLabel(report, day, 'full');
+    const name = dayWithPart(report, day, 'full');
     const dayHead = (text: string): Block => table.row([{ text, isBold: true, span: COLUMNS }], 'shaded');
     const count = ownLows.length > 0 && lowCount(report, ownLows.length);
     const repeats = [table.head, dayHead(t('report.continued', { day: name }))];

@@ -34,6 +34,14 @@ function sourcesOf(review: Review): Review[] {
   return review.other ? READING_SOURCES.map((source) => withSource(review, source)) : [review];
 }
 
+/** Two charts side by side are read against each other, so the axis of each holds both sources' readings. */
+function onSharedScale(review: Review): Review {
+  const [own, other] = [review.statistics, review.other?.statistics];
+  if (!own || !other) return review;
+  const [minMgdl, maxMgdl] = [Math.min(own.minMgdl, other.minMgdl), Math.max(own.maxMgdl, other.maxMgdl)];
+  return { ...review, statistics: { ...own, minMgdl, maxMgdl } };
+}
+
 function keyNotes(report: Report, width: number): Block[] {
   const { t, format, review, settings } = report;
   const sources = sourcesOf(review).filter(({ statistics }) => (statistics?.count ?? 0) >= MIN_READINGS);
@@ -162,7 +170,9 @@ export function overview(report: Report, { width, height }: Room): { blocks: Blo
   ];
   const typicalDays = (plotHeight: number): Block =>
     sideBySide(
-      sources.map((own) => chartBlocks(typicalDayChart(own, pageCanvas(report, column, plotHeight)))),
+      sources.map((own) =>
+        chartBlocks(typicalDayChart(onSharedScale(own), pageCanvas(report, column, plotHeight))),
+      ),
       column,
     );
 

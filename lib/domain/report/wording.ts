@@ -29,7 +29,7 @@ function partDayNote({ t, format, review, madeAt, timeZone }: Report, day: Day):
 }
 
 /** "Wed 6 Jan", or "Wed 6 Jan, until 08:00". */
-export function dayLabel(report: Report, day: Day, style: 'weekdayDayMonth' | 'full'): string {
+export function dayWithPart(report: Report, day: Day, style: 'weekdayDayMonth' | 'full'): string {
   return joinWords([report.format.date(day, style), partDayNote(report, day)], ', ');
 }
 
@@ -47,9 +47,5 @@ export function signedAmount({ format }: Report, amount: Amount, value: number):
 }
 
 export function amountsKey({ t }: Report): string {
-  return joinWords([
-    `${SIGNS.carbs} ${t('common.carbs').toLowerCase()}`,
-    `${SIGNS.rapid} ${t('review.logbook.key.rapid')}`,
-    `${SIGNS.basal} ${t('review.logbook.key.basal')}`,
-  ]);
+  return t('report.signs', SIGNS);
 }
