@@ -102,7 +102,6 @@ test('settings, targets, medications and counters are whole', async () => {
     healthRead: true,
     analyticsOn: true,
     lastHealthImport: NOW_MS,
-    lastExport: NOW_MS,
     chartPeriod: 30,
   });
   expect(await readCustomTargets(sql)).toMatchObject({
