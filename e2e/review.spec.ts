@@ -166,7 +166,7 @@ test('a year draws only the rows in view', async ({ page }) => {
   await inFront(page, 'period-name').tap();
   await page.getByRole('dialog').getByRole('button', { name: /year$/ }).last().tap();
   await expect(inFront(page, 'period-name')).toHaveText('7 Jan 2026 – 6 Jan 2027');
-  await page.mouse.move(160, 500);
+  await page.getByTestId('logbook-day').first().hover();
   await page.mouse.wheel(0, 20_000);
   await expect(page.getByTestId('logbook-day').first()).toContainText(/Feb|Mar|Apr|May|Jun|Jul/);
   expect(await page.getByTestId('logbook-day').count()).toBeLessThan(30);
