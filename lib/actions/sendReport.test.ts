@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { dayNumber, hoursAgo, MEDICATIONS, reading } from '@/tests/support/charts';
 import { importPublicDiary } from '@/tests/support/csv';
@@ -64,7 +65,7 @@ async function generated(count, sensor = false) {
 }
 
 const lowsInDayHeadings = (logbook) =>
-  [...logbook.matchAll(/\d{4}(?:, until \S+)? · (\d+) lows?/g)].reduce((sum, [, count]) => sum + +count, 0);
+  [...logbook.matchAll(/\d{4}(?:, [^·]{1,16})? · (\d+) lows?/g)].reduce((sum, [, count]) => sum + +count, 0);
 
 test('has the screen’s figures, each part, every source’s address, and months by name', async () => {
   const { text, fileName } = await reportOf({
@@ -416,3 +417,42 @@ describe('pages', () => {
     expect(onProgress).toHaveBeenLastCalledWith(null);
   });
 });
+
+test('a messy diary gives whole pages, on which the lows add up', async () => {
+  const burst = fc.record({
+    hours: fc.integer({ min: 0, max: 400 }),
+    offsetMin: fc.constantFrom(60, 60, -600, 540),
+    values: fc.array(fc.constantFrom(20, 65, 65, 120, 600), { maxLength: 60, size: 'max' }),
+    kind: fc.constantFrom('sensor', 'sensor', 'meter', 'meal', 'note'),
+  });
+  const periods = fc.record({
+    length: fc.constantFrom(1, 2, 14, 120),
+    lastDay: fc.constantFrom(null, dayNumber('2027-01-01')),
+    days: fc.constantFrom('all', 'weekdays', 'weekends'),
+  });
+  const entriesOf = (bursts, wanted, minutesApart, more) =>
+    bursts
+      .filter(({ kind }) => kind === wanted)
+      .flatMap(({ hours, offsetMin, values }) =>
+        values.map((mgdl, index) =>
+          reading(hoursAgo(hours) - index * minutesApart * MINUTE, mgdl, { offsetMin, ...more }),
+        ),
+      );
+  const meal = { glucoseMgdl: null, carbsGrams: 0, insulinUnits: 0.5, medicationId: BASAL.id };
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(burst, { maxLength: 8 }), periods, async (bursts, period) => {
+      const { html, text, logbook, pages } = await reportOf({
+        imported: entriesOf(bursts, 'sensor', 10),
+        typed: [...entriesOf(bursts, 'meter', 200), ...entriesOf(bursts, 'meal', 300, meal)],
+        notes: entriesOf(bursts, 'note', 500, { note: 'ill #flu' }),
+        period,
+      });
+      expect(html).not.toMatch(/NaN|undefined|Infinity|{{|report\.\w|review\.\w|charts\.\w/);
+      expect(pages.at(-1)).toContain(`Page ${pages.length} of ${pages.length} Sources`);
+      const [, total = 0] = /(\d+) lows? under 70 mg\/dL,/.exec(text) ?? [];
+      expect(lowsInDayHeadings(logbook)).toBe(+total);
+    }),
+    { numRuns: 40 },
+  );
+}, 60_000);

@@ -4,7 +4,7 @@ import { rectangle } from '../charts/drawing';
 import type { Review } from '../charts/review';
 import { type GlucoseRange, RANGE_LIMITS_MGDL } from '../glucose';
 import { type Share, shareOf } from '../statistics';
-import { type Block, CELL, type Cell, paragraph, sideBySide, tableOf, withSpaceBelow } from './blocks';
+import { type Block, type Cell, paragraph, sideBySide, tableOf, withSpaceBelow } from './blocks';
 import { svg } from './figure';
 import type { Report } from './report';
 import { type GoalName, sensorCoverage, sensorGoals } from './sensorGoals';
@@ -45,7 +45,7 @@ function rangeTable({ ranges }: KeyFigures, review: Review, report: Report, widt
     [t('report.range'), 100],
     [format.glucoseUnitName, 64],
     [t('report.shareOfReadings'), 90],
-    goals ? [t('report.goal'), 44] : ['', CELL.right],
+    [goals ? t('report.goal') : '', 44],
   ];
   const table = tableOf(width, [...columns, ['', width - sum(columns, ([, taken]) => taken)]]);
   const goal = (name: GoalName): string => goals?.[name] ?? '';
