@@ -1,14 +1,18 @@
 import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
-import type { AmountField, EditorField } from '@/lib/domain/editor/draft';
+import type { EditorField } from '@/lib/domain/editor/draft';
+import { textIn } from '@/lib/domain/editor/typing';
 import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Input } from '../ui/Input';
+import { usePalette } from '../ui/palette';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tones';
 import { TYPE_SCALE } from '../ui/typeScale';
 import { FieldProblem } from './FieldCard';
+
+export const NO_TIME = '––:––';
 
 /** Inter's bold tabular digit, in ems. */
 const DIGIT_WIDTH = 0.66;
@@ -31,28 +35,41 @@ export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
   return input;
 }
 
-interface InputProps {
-  field: AmountField;
+interface Props {
+  field: Exclude<EditorField, 'note'>;
   label: string;
+  /** For a screen reader, where the label alone would be ambiguous. */
+  name?: string;
   unit: string;
   tone?: Tone;
+  /** Stands for the value while the box is empty. */
+  placeholder?: string;
+  /** What a sum comes to. It takes the unit's place, beneath smaller digits. */
+  total?: string;
+  /** Stands at the row's end. */
+  children?: ReactNode;
 }
 
 /** A real text field that the app's keypad, a hardware keyboard and paste all write to. */
-function AmountInput({ field, label, unit, tone }: InputProps): ReactElement {
-  const text = useDraft((draft) => draft[field].text);
+function AmountInput({ field, label, name = label, unit, tone, placeholder, total }: Props): ReactElement {
+  const text = useDraft((draft) => textIn(draft, field));
   const input = useFieldFocus(field);
-  const digitWidth = TYPE_SCALE.headline.fontSize * useTextScale() * DIGIT_WIDTH;
-  const digits = Math.max((text.length + text.replace(/[.,]/g, '').length) / 2, 1);
+  const { ink, muted } = usePalette();
+  const [size, maxScale] = total ? (['lead', 1.3] as const) : (['headline', undefined] as const);
+  const digitWidth = TYPE_SCALE[size].fontSize * Math.min(useTextScale(), maxScale ?? Infinity) * DIGIT_WIDTH;
+  const shown = text || placeholder || '0';
+  const digits = (shown.length + shown.replace(/[.,: ]/g, '').length) / 2;
 
   return (
     <Input
       ref={input}
-      label={label}
-      accessibilityHint={unit}
+      label={name}
+      accessibilityHint={total ?? unit}
       value={text}
-      placeholder="–"
-      size="headline"
+      placeholder={placeholder ?? '–'}
+      placeholderTextColor={placeholder && placeholder !== NO_TIME ? ink : muted}
+      size={size}
+      maxScale={maxScale}
       bold
       figures
       tone={tone}
@@ -60,24 +77,17 @@ function AmountInput({ field, label, unit, tone }: InputProps): ReactElement {
       autoCorrect={false}
       submitBehavior="submit"
       onFocus={() => dispatch({ type: 'focus', field })}
-      onChangeText={(typed) =>
-        dispatch({ type: 'edit', field, changes: { [field]: { text: typed, exact: null } } })
-      }
+      onChangeText={(typed) => dispatch({ type: 'text', field, text: typed })}
       onSubmitEditing={() => dispatch({ type: 'next' })}
-      className="min-h-tap max-w-full p-0 web:outline-none"
+      className={`max-w-full p-0 web:outline-none ${total ? '' : 'min-h-tap'}`}
       style={{ width: digits * digitWidth + 4 }}
     />
   );
 }
 
-/** A labelled amount, with `children` at the row's end and its problem beneath. */
-export function AmountRow({
-  field,
-  label,
-  unit,
-  tone,
-  children,
-}: InputProps & { children?: ReactNode }): ReactElement {
+/** A labelled value with its problem beneath. A tap anywhere on it sends the keys there. */
+export function AmountRow({ children, ...props }: Props): ReactElement {
+  const { field, label, unit, total } = props;
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
@@ -85,15 +95,22 @@ export function AmountRow({
           accessible={false}
           tabIndex={-1}
           onPress={() => dispatch({ type: 'focus', field })}
-          className="max-w-full grow flex-row flex-wrap items-center gap-x-1"
+          className="min-h-tap max-w-full grow flex-row flex-wrap items-center gap-x-1"
         >
           <Text aria-hidden bold className="min-w-[74px]">
             {label}
           </Text>
-          <AmountInput field={field} label={label} unit={unit} tone={tone} />
-          <Text size="small" tone="muted">
-            {unit}
-          </Text>
+          <View className={total ? 'max-w-full' : 'max-w-full flex-row flex-wrap items-center gap-x-1'}>
+            <AmountInput {...props} />
+            <Text
+              size="small"
+              bold={Boolean(total)}
+              tone={total ? 'accent' : 'muted'}
+              aria-live={total ? 'polite' : undefined}
+            >
+              {total ?? unit}
+            </Text>
+          </View>
         </Pressable>
         {children}
       </View>

@@ -1,41 +1,67 @@
 import type { ReactElement } from 'react';
 import { CARB_UNITS } from '@/lib/domain/carbs';
-import { valueOf, withCarbUnit } from '@/lib/domain/editor/draft';
-import { withMeal } from '@/lib/domain/editor/shortcuts';
-import { createFormatter, type Wording } from '@/lib/domain/format';
-import { useUsualMeals } from '@/lib/hooks/editor/hints';
+import { type UsualMeal, withCarbUnit, withMealToggled } from '@/lib/domain/editor/carbSum';
+import { valueOf } from '@/lib/domain/editor/draft';
+import { createFormatter, type Formatter, isolate, type Wording } from '@/lib/domain/format';
+import { useOfferedMeals } from '@/lib/hooks/editor/hints';
 import { editDraft, useDraft } from '@/lib/hooks/editor/store';
-import { Chip } from '../ui/Chip';
-import { Segments } from '../ui/Segments';
-import { AmountRow } from './AmountRow';
 import { ChipRow } from '../ui/ChipRow';
+import { Pressable } from '../ui/Pressable';
+import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
+import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
 
-const CHIP_CHARACTERS = 28;
+const NAME_CHARACTERS = 14;
 
-function shortened(note: string): string {
-  const characters = Array.from(note.replace(/\s+/g, ' '));
-  return characters.length > CHIP_CHARACTERS
-    ? `${characters.slice(0, CHIP_CHARACTERS - 1).join('')}…`
-    : characters.join('');
+interface MealProps {
+  meal: UsualMeal;
+  format: Formatter;
+  isChosen?: boolean;
+  onPress(): void;
 }
 
-function UsualMeals({ format }: Pick<Wording, 'format'>): ReactElement | null {
-  const meals = useUsualMeals() ?? [];
-  const chosen = useDraft((draft) =>
-    meals.find(
-      ({ note, carbsGrams }) => carbsGrams === valueOf(draft, 'carbs') && draft.note.startsWith(note),
-    ),
+/** The name stands over the amount, so that about three fit across a phone. */
+export function MealChip({ meal, format, isChosen = false, onPress }: MealProps): ReactElement {
+  const name = meal.note.replace(/\s+/g, ' ');
+  const characters = Array.from(name);
+  const short =
+    characters.length > NAME_CHARACTERS
+      ? `${characters
+          .slice(0, NAME_CHARACTERS - 1)
+          .join('')
+          .trim()}…`
+      : name;
+  const amount = format.carbsWithUnit(meal.carbsGrams);
+  return (
+    <Pressable
+      role="button"
+      aria-label={name ? `${isolate(name)} · ${amount}` : amount}
+      aria-pressed={isChosen}
+      accessibilityState={{ selected: isChosen }}
+      onPress={onPress}
+      className={`min-h-tap min-w-[76px] justify-center rounded-md border px-1.5 active:opacity-70 ${isChosen ? 'border-accent bg-accent' : 'border-edge'}`}
+    >
+      <Text size="small" bold tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
+        {`${name && `${isolate(short)}\n`}${isChosen ? '✓ ' : ''}${amount}`}
+      </Text>
+    </Pressable>
   );
+}
+
+function UsualMeals({ format }: { format: Formatter }): ReactElement | null {
+  const { meals, isLow } = useOfferedMeals();
   if (meals.length === 0) return null;
   return (
-    <ChipRow>
-      {meals.map((meal) => (
-        <Chip
+    // A new row starts at its first chip, however far the last one was scrolled.
+    <ChipRow key={String(isLow)}>
+      {meals.map(({ meal, isChosen }) => (
+        <MealChip
           key={`${meal.carbsGrams} ${meal.note}`}
-          label={`${shortened(meal.note)} · ${format.carbsWithUnit(meal.carbsGrams)}`}
-          selected={meal === chosen}
-          onPress={() => editDraft('carbs', (draft) => withMeal(draft, meal, meals, format))}
+          meal={meal}
+          format={format}
+          isChosen={isChosen}
+          onPress={() => editDraft('carbs', (draft) => withMealToggled(draft, meal, format))}
         />
       ))}
     </ChipRow>
@@ -43,16 +69,20 @@ function UsualMeals({ format }: Pick<Wording, 'format'>): ReactElement | null {
 }
 
 export function CarbsCard({ t, format }: Wording): ReactElement {
-  const { carbUnit } = format;
+  const total = useDraft((draft) => {
+    if (draft.addedCarbs.length === 0) return undefined;
+    const grams = valueOf(draft, 'carbs') ?? NaN;
+    return `= ${Number.isNaN(grams) ? '?' : format.carbsWithUnit(grams)}`;
+  });
   return (
     <FieldCard field="carbs">
-      <AmountRow field="carbs" label={t('common.carbs')} unit={t(`common.carbUnit.${carbUnit}`)}>
+      <AmountRow field="carbs" label={t('common.carbs')} unit={format.carbUnitName} total={total}>
         <Segments
           label={t('editor.carbUnit')}
           size="small"
           snug
           options={CARB_UNITS.map((value) => ({ value, label: t(`common.carbUnit.${value}`) }))}
-          value={carbUnit}
+          value={format.carbUnit}
           onChange={(unit) =>
             editDraft('carbs', (draft) =>
               withCarbUnit(draft, unit, (units) => createFormatter(t, format, units)),

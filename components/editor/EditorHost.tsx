@@ -5,7 +5,7 @@ import { goBack } from '@/lib/hooks/core/navigation';
 import { useDraftKeeping } from '@/lib/hooks/editor/keepDraft';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { dispatch, editorState, useEditor } from '@/lib/hooks/editor/store';
-import { useEditorWrites } from '@/lib/hooks/editor/writes';
+import { useEditorWrites, useStoredEntryWatch } from '@/lib/hooks/editor/writes';
 import { EditorQuestion } from './EditorQuestion';
 import { useEditorLayout } from './layout';
 
@@ -52,6 +52,7 @@ function Placement(): null {
 export function EditorHost(): ReactElement {
   useDraftKeeping();
   useEditorWrites();
+  useStoredEntryWatch();
   return (
     <>
       <Placement />

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { storedOf } from '@/lib/domain/editor/draft';
 import { isOpen, type Question } from '@/lib/domain/editor/reducer';
 import type { Slip } from '@/lib/domain/editor/slips';
 import { dayAndTime, isolate } from '@/lib/domain/format';
@@ -51,7 +52,7 @@ function DiscardQuestion({
   const { t, format } = useDraftWording();
   const moment = useDraftMoment();
   const openEditor = useOpenEditor();
-  const what = useDraft((draft) => (draft.original ? 'changes' : 'entry'));
+  const what = useDraft((draft) => (storedOf(draft) ? 'changes' : 'entry'));
   const when = dayAndTime(format, moment, useToday());
   const isOldEntry = kind === 'old' && what === 'entry';
 

@@ -11,6 +11,7 @@ import { ScrollView, View } from 'react-native';
 import { VALID_GRAMS } from '@/lib/domain/carbs';
 import type { EditorField } from '@/lib/domain/editor/draft';
 import type { DraftProblem, ProblemPlace } from '@/lib/domain/editor/resolve';
+import { textIn } from '@/lib/domain/editor/typing';
 import { VALID_UNITS } from '@/lib/domain/entry';
 import { VALID_MGDL } from '@/lib/domain/glucose';
 import { NOTE_MAX } from '@/lib/domain/note';
@@ -18,18 +19,6 @@ import { onEditorChange, useDraftWording, useEditor } from '@/lib/hooks/editor/s
 import { Problem } from '../ui/Problem';
 
 const ScrollerContext = createContext<{ activeCard: RefObject<View | null>; reveal(): void } | null>(null);
-
-/** What stands in the way of Save and belongs to no one field. */
-function SaveProblem(): ReactElement | null {
-  const failure = useEditor((state) => state.failure);
-  const isEmpty = useEditor(({ problems }) => problems.entry !== undefined);
-  if (failure === null && !isEmpty) return null;
-  return (
-    <View className="border-t border-divider bg-card px-2 py-1.5">
-      {failure === null ? <FieldProblem place="entry" /> : <Problem text={failure} />}
-    </View>
-  );
-}
 
 /** Keeps the active card in view, so that no key changes a number that cannot be seen. */
 export function CardScroller({ children }: { children: ReactNode }): ReactElement {
@@ -50,27 +39,25 @@ export function CardScroller({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() =>
     onEditorChange(({ activeField: field, draft, problems }, before) => {
-      const isTypedInto = field !== 'time' && draft[field] !== before.draft[field];
+      const isTypedInto = textIn(draft, field) !== textIn(before.draft, field);
       if (field === before.activeField && (isTypedInto || problems !== before.problems)) reveal();
     }),
   );
 
   return (
-    <View className="flex-1">
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="always"
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
-        onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}
-        onContentSizeChange={(_width, contentHeight) => reveal({ contentHeight })}
-      >
-        <View ref={cards} collapsable={false} className="gap-1 px-2 pb-1">
-          <ScrollerContext value={{ activeCard, reveal }}>{children}</ScrollerContext>
-        </View>
-      </ScrollView>
-      <SaveProblem />
-    </View>
+    <ScrollView
+      ref={scroller}
+      className="flex-1"
+      keyboardShouldPersistTaps="always"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}
+      onContentSizeChange={(_width, contentHeight) => reveal({ contentHeight })}
+    >
+      <View ref={cards} collapsable={false} className="gap-1 px-2 pb-1">
+        <ScrollerContext value={{ activeCard, reveal }}>{children}</ScrollerContext>
+      </View>
+    </ScrollView>
   );
 }
 

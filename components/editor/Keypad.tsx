@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BACKSPACE } from '@/lib/domain/editor/draft';
+import { BACKSPACE, PLUS } from '@/lib/domain/editor/draft';
 import type { EditorEvent } from '@/lib/domain/editor/reducer';
 import type { Wording } from '@/lib/domain/format';
+import { dayOf } from '@/lib/domain/time';
 import { useMedications } from '@/lib/hooks/core/contexts';
+import { useToday } from '@/lib/hooks/core/now';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
-import { dispatch, editorState, useEditor } from '@/lib/hooks/editor/store';
+import { dispatch, editorState, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { haptics } from '@/lib/platform/haptics';
 import { Icon } from '../ui/Icon';
 import { useNoticeClearance } from '../ui/NoticeHost';
@@ -42,7 +44,9 @@ function press(event: EditorEvent): void {
   dispatch(event);
 }
 
-function SaveKey({ label, className }: { label: string; className: string }): ReactElement {
+function SaveKey({ t, format, className }: Wording & { className: string }): ReactElement {
+  const today = useToday();
+  const day = useDraft(({ moment }) => (moment ? dayOf(moment) : today));
   const suggestion = useSuggestedContext();
   const medications = useMedications();
 
@@ -52,10 +56,22 @@ function SaveKey({ label, className }: { label: string; className: string }): Re
   }
 
   return (
-    <Key label={label} onPress={save} className={`bg-accent px-1 ${className}`}>
+    <Key label={t('common.save')} onPress={save} className={`bg-accent px-1 ${className}`}>
       <Text bold tone="onAccent" maxScale={1.2}>
-        {label}
+        {t('common.save')}
       </Text>
+      {day !== today && (
+        <Text
+          size="small"
+          bold
+          tone="onAccent"
+          maxScale={1.2}
+          numberOfLines={2}
+          className="w-0 min-w-full text-center"
+        >
+          {format.date(day, 'dayMonth')}
+        </Text>
+      )}
     </Key>
   );
 }
@@ -65,6 +81,7 @@ type Props = Wording & { isSideways: boolean; isAboveTabs: boolean; keyHeight: n
 /** The keys, or Save alone while the system's keyboard is up for the note. Save stays on the right. */
 export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props): ReactElement {
   const isWriting = useEditor(({ activeField }) => activeField === 'note');
+  const isInCarbs = useEditor(({ activeField }) => activeField === 'carbs');
   const { bottom } = useSafeAreaInsets();
   const height = 4 * keyHeight + 3 * GAP;
   useNoticeClearance(isAboveTabs ? height : height - 54);
@@ -92,7 +109,7 @@ export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props)
       style={{ paddingBottom: isAboveTabs ? 9 : Math.max(bottom, 9) }}
     >
       {isWriting ? (
-        <SaveKey label={t('common.save')} className="min-h-control min-w-2/5" />
+        <SaveKey t={t} format={format} className="min-h-control min-w-2/5" />
       ) : (
         <>
           <View className="w-[144px] grow-3 gap-1" style={{ height }}>
@@ -104,7 +121,12 @@ export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props)
                 {t('editor.key.next')}
               </Text>
             </Key>
-            <SaveKey label={t('common.save')} className="h-3/4" />
+            <Key label={t('editor.key.plus')} onPress={() => press({ type: 'key', key: PLUS })}>
+              <Icon name="add" tone={isInCarbs ? 'ink' : 'muted'} size={isInCarbs ? 28 : 20} />
+            </Key>
+            <View style={{ height: 2 * keyHeight + GAP }}>
+              <SaveKey t={t} format={format} className="flex-1" />
+            </View>
           </View>
         </>
       )}

@@ -1,43 +1,60 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { withTag } from '@/lib/domain/editor/shortcuts';
-import type { Wording } from '@/lib/domain/format';
+import { withFoundMeal } from '@/lib/domain/editor/carbSum';
+import type { Draft } from '@/lib/domain/editor/draft';
+import { withTag } from '@/lib/domain/editor/tags';
+import type { Formatter, Wording } from '@/lib/domain/format';
 import { characterCount, NOTE_MAX } from '@/lib/domain/note';
-import { useOfferedTags } from '@/lib/hooks/editor/hints';
-import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
+import { useFoundMeals, useOfferedTags } from '@/lib/hooks/editor/hints';
+import { dispatch, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { Chip } from '../ui/Chip';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { ChipRow } from '../ui/ChipRow';
 import { useFieldFocus } from './AmountRow';
+import { MealChip } from './CarbsCard';
 import { FieldCard, FieldProblem } from './FieldCard';
 
 const COUNTER_FROM = 400;
 
-function writeNote(note: string): void {
-  dispatch({ type: 'edit', field: 'note', changes: { note } });
-}
-
-function OfferedTags({ note, onAdded }: { note: string; onAdded(): void }): ReactElement | null {
+/** Earlier meals whose name is being typed, then the user's own tags. */
+function Offers({
+  note,
+  format,
+  onAdded,
+}: {
+  note: string;
+  format: Formatter;
+  onAdded(): void;
+}): ReactElement | null {
+  const meals = useFoundMeals();
   const tags = useOfferedTags(note);
-  if (tags.length === 0) return null;
+  if (meals.length + tags.length === 0) return null;
 
-  function add(tag: string): void {
-    writeNote(withTag(note, tag));
+  function add(change: (draft: Draft) => Partial<Draft>): void {
+    editDraft('note', change);
     onAdded();
   }
 
   return (
     <ChipRow>
+      {meals.map((meal) => (
+        <MealChip
+          key={`${meal.carbsGrams} ${meal.note}`}
+          meal={meal}
+          format={format}
+          onPress={() => add((draft) => withFoundMeal(draft, meal, format))}
+        />
+      ))}
       {tags.map((tag) => (
-        <Chip key={tag} label={tag} onPress={() => add(tag)} />
+        <Chip key={tag} label={tag} onPress={() => add(() => ({ note: withTag(note, tag) }))} />
       ))}
     </ChipRow>
   );
 }
 
 /** The field has no maximum length: a long paste is kept whole, and Save says what is too much. */
-export function NoteCard({ t }: Wording): ReactElement {
+export function NoteCard({ t, format }: Wording): ReactElement {
   const note = useDraft((draft) => draft.note);
   const isActive = useEditor(({ activeField }) => activeField === 'note');
   const input = useFieldFocus('note');
@@ -57,7 +74,7 @@ export function NoteCard({ t }: Wording): ReactElement {
           multiline
           scrollEnabled={false}
           onFocus={() => dispatch({ type: 'focus', field: 'note' })}
-          onChangeText={writeNote}
+          onChangeText={(text) => dispatch({ type: 'text', field: 'note', text })}
           className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:resize-none web:outline-none"
         />
       </View>
@@ -67,7 +84,7 @@ export function NoteCard({ t }: Wording): ReactElement {
         </Text>
       )}
       <FieldProblem place="note" />
-      {isActive && <OfferedTags note={note} onAdded={() => input.current?.focus()} />}
+      {isActive && <Offers note={note} format={format} onAdded={() => input.current?.focus()} />}
     </FieldCard>
   );
 }

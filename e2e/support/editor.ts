@@ -9,7 +9,7 @@ export const medication = (page, name) => page.getByRole('radio', { name: new Re
 export const when = (page) => page.getByRole('button', { name: /^When/ });
 
 export async function pressKeys(page, keys) {
-  for (const key of keys) await button(page, key === '.' ? 'Decimal point' : key).tap();
+  for (const key of keys) await button(page, { '.': 'Decimal point', '+': 'Plus' }[key] ?? key).tap();
 }
 
 export async function saveAndClose(page, label = 'Save') {

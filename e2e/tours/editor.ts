@@ -57,4 +57,28 @@ export async function tour(page, t, settings, look) {
   await field(page, t('common.carbs')).fill('4');
   await press('common.save');
   await at('saved edit', named('common.undo'));
+  await press('common.dismiss');
+
+  await press('diary.addEntry');
+  await field(page, t('common.carbs')).fill('6+1.5+18');
+  await field(page, t('common.note')).fill('le');
+  await at('a sum and a found meal', page.getByRole('button', { name: /^Lentil/ }));
+  await page.getByRole('button', { name: t('editor.time.button', { when: '' }) }).click();
+  await press('common.yesterday');
+  await at('another day', named('editor.time.dayBack'));
+  await press('common.save');
+  const another = page.getByRole('button', { name: t('editor.addAnother', { day: '' }) });
+  await at('add another', another);
+  await another.click();
+  await at('at the time', named('editor.time.dayBack'));
+  await field(page, t('editor.time.typed')).fill('1930');
+  await field(page, t('common.note')).fill('Changed basal #basal');
+  await press('common.save');
+  await at('only a note', named('editor.note.keep'));
+  await press('editor.note.keep');
+  await page
+    .getByRole('button', { name: /Changed basal/ })
+    .first()
+    .click();
+  await at('diary note', named('editor.note.chartsSince'));
 }

@@ -1,12 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { typedDraft } from '@/tests/support/editor';
 import { hasPublicData } from '@/tests/support/publicData';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
+import { readDraft } from '../storage/draft';
 import { entryById } from '../storage/entries';
 import { allMedications } from '../storage/medications';
 import { deleteEntry, purgeEntries } from './deleteEntry';
-import { findSlips, saveEntries } from './saveEntries';
+import { findSlips, keepDraft, saveEntries, undoEdit } from './saveEntries';
 
 const medications = [RAPID, BASAL];
 const dose = (medicationId, insulinUnits, agoMs = 0) =>
@@ -93,3 +95,50 @@ test.each([false, true])(
     expect(await live(diary)).toEqual([{ units: 5 }]);
   },
 );
+
+test.each([
+  ['adds a second dose', [4], [5, 14]],
+  ['removes the second dose', [4, 14], [5]],
+  ['changes both', [4, 14], [5, 12]],
+])('an edit that %s is undone whole', async (_, before, after) => {
+  const diary = await openTestDiary({ medications });
+  const doses = (units) => units.map((count, index) => dose(medications[index].id, count));
+  const ids = await addEntries(diary, doses(before));
+  const originals = await Promise.all(ids.map((id) => entryById(diary.sql, id)));
+  const savedIds = await saveEntries(diary, doses(after), ...originals);
+  expect(await live(diary)).toEqual(after.map((units) => ({ units })));
+  await undoEdit(diary, originals, savedIds);
+  expect(await live(diary)).toEqual(before.map((units) => ({ units })));
+  expect(await entryById(diary.sql, ids[0])).toEqual({ ...originals[0], updatedAt: expect.any(Number) });
+});
+
+describe('the stored draft', () => {
+  const draft = {
+    ...typedDraft({ glucose: '142' }),
+    addedCarbs: [{ text: '45', exact: 45, meal: { note: 'Soup', wroteNote: true } }],
+    typedTime: { text: '73', half: 'PM', problem: 'notATime' },
+  };
+
+  test('reads back whole', async () => {
+    const diary = await openTestDiary();
+    await keepDraft(diary, { draft, changedAtMs: 1 });
+    expect(await readDraft(diary.sql)).toEqual({ draft, changedAtMs: 1 });
+  });
+
+  test.each([
+    '{"glucose": ',
+    'null',
+    '[]',
+    ...[
+      { note: null },
+      { medicationIds: null },
+      { moment: { atMs: 1e18, offsetMin: 0 } },
+      { original: {} },
+    ].map((damage) => JSON.stringify({ ...draft, ...damage })),
+  ])('is dropped where it is damaged (%#)', async (text) => {
+    const { sql } = await openTestDiary();
+    await sql.exec('PRAGMA ignore_check_constraints = ON');
+    await sql.run('INSERT INTO editor_draft VALUES (1, ?, 1)', [text]);
+    expect(await readDraft(sql)).toBeNull();
+  });
+});

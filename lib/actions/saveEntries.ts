@@ -1,7 +1,9 @@
+import type { DiaryNote, DiaryNoteValues } from '../domain/diaryNote';
 import { doseHistorySpan, type Slip, slipsIn } from '../domain/editor/slips';
 import type { Entry, EntryValues } from '../domain/entry';
 import type { Medication } from '../domain/medication';
 import type { Sql } from '../storage/database';
+import { putDiaryNote } from '../storage/diaryNotes';
 import { dosesOf } from '../storage/doses';
 import { type KeptDraft, writeDraft } from '../storage/draft';
 import { insertEntries, setDeletedAt, updateEntry } from '../storage/entries';
@@ -65,6 +67,18 @@ export async function saveEntries(
 export async function undoEdit(diary: Diary, originals: Entry[], savedIds: string[]): Promise<void> {
   const ids = [...originals.map(({ id }) => id), ...savedIds.slice(originals.length)];
   await diary.db.write(['entries'], (sql) => replaceEntries(sql, diary, originals, ids));
+}
+
+/** Stores a diary note and clears the draft, all or nothing. */
+export async function saveDiaryNote({ db, clock }: Diary, id: string, note: DiaryNoteValues): Promise<void> {
+  await db.write(['entries'], async (sql) => {
+    await writeDraft(sql, null);
+    await putDiaryNote(sql, id, note, clock.nowMs());
+  });
+}
+
+export function undoNoteEdit({ db, clock }: Diary, original: DiaryNote): Promise<void> {
+  return db.write(['entries'], (sql) => putDiaryNote(sql, original.id, original, clock.nowMs()));
 }
 
 /** Null forgets the draft. */

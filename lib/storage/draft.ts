@@ -20,33 +20,45 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
   const instant = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
   const moment = { atMs: instant, offsetMin: z.number().check(z.gte(-1080), z.lte(1080)) };
   const amount = z.object({ text: z.string(), exact: number });
-  const entry = z.object({
+  const term = z.extend(amount, { meal: z.optional(z.object({ note: z.string(), wroteNote: z.boolean() })) });
+  const typedTime = z.object({
+    text: z.string(),
+    half: z.nullable(z.enum(['AM', 'PM'])),
+    problem: z.nullable(z.enum(['timeMissing', 'notATime', 'halfMissing'])),
+  });
+  const diaryNote = z.object({
     ...moment,
     id: z.string(),
+    note: z.string(),
+    createdAt: z.number(),
+    updatedAt: z.number(),
+  });
+  const entry = z.extend(diaryNote, {
     glucoseMgdl: number,
     context,
     carbsGrams: number,
     insulinUnits: number,
     medicationId: text,
-    note: z.string(),
     source: z.enum(['manual', 'health', 'csv']),
-    createdAt: z.number(),
-    updatedAt: z.number(),
   });
   const draft = z.object({
     original: z.nullable(entry),
-    secondOriginal: z.catch(z.nullable(entry), null),
+    secondOriginal: z.prefault(z.nullable(entry), null),
+    originalNote: z.prefault(z.nullable(diaryNote), null),
     units: z.object({
       glucoseUnit: z.enum(GLUCOSE_UNITS),
       carbUnit: z.enum(CARB_UNITS),
       gramsPerBU: z.number(),
     }),
     moment: z.nullable(z.object(moment)),
+    presetAtMs: z.prefault(number, null),
+    typedTime: z.prefault(z.nullable(typedTime), null),
     glucose: amount,
     pickedContext: context,
     reminderContext: context,
-    reminderMedicationId: z.catch(text, null),
-    carbs: amount,
+    reminderMedicationId: z.prefault(text, null),
+    addedCarbs: z.prefault(z.array(term), []),
+    carbs: term,
     insulin: amount,
     secondInsulin: amount,
     medicationIds: z.object({ insulin: text, secondInsulin: text }),

@@ -1,26 +1,30 @@
+import type { DiaryNoteValues } from '../diaryNote';
 import type { EntryValues } from '../entry';
 import { dayAndTime, isolate, type Wording } from '../format';
 import type { Medication } from '../medication';
 import type { Day } from '../time';
 
-/** What an edit changed, one sentence for each field. Both lists are an entry and perhaps its second dose. */
+type Saved = DiaryNoteValues & Partial<EntryValues>;
+
+/** What an edit changed, one sentence for each field. Each list is a diary note, or an entry and any second dose. */
 export function describeChanges(
-  [before, after]: [EntryValues[], EntryValues[]],
+  [before, after]: [Saved[], Saved[]],
   medications: Medication[],
   today: Day,
   { t, format }: Wording,
 ): string {
-  function fieldsOf(entries: EntryValues[]): Record<string, string | false> {
-    const [main] = entries as [EntryValues];
-    const doses = entries.flatMap(({ medicationId, insulinUnits }) => {
+  function fieldsOf(entries: Saved[]): Record<string, string | false> {
+    const [main] = entries as [Saved];
+    const { glucoseMgdl = null, context = null, carbsGrams = null } = main;
+    const doses = entries.flatMap(({ medicationId, insulinUnits = null }) => {
       const name = medications.find(({ id }) => id === medicationId)?.name ?? '';
       return insulinUnits === null ? [] : `${isolate(name)} ${format.dose(insulinUnits)}`;
     });
     return {
       [t('editor.time.time')]: dayAndTime(format, main, today),
-      [t('common.glucose')]: main.glucoseMgdl !== null && format.glucoseWithUnit(main.glucoseMgdl),
-      [t('editor.context')]: main.context !== null && format.contextName(main.context),
-      [t('common.carbs')]: main.carbsGrams !== null && format.carbsWithUnit(main.carbsGrams),
+      [t('common.glucose')]: glucoseMgdl !== null && format.glucoseWithUnit(glucoseMgdl),
+      [t('editor.context')]: context !== null && format.contextName(context),
+      [t('common.carbs')]: carbsGrams !== null && format.carbsWithUnit(carbsGrams),
       [t('common.insulin')]: doses.length > 0 && doses.join(' + '),
     };
   }

@@ -34,3 +34,18 @@ test('a reminder’s context comes first, and a stored reading gets no suggestio
   expect(suggest({ reminderContext: 'afterMeal' })).toBe('afterMeal');
   expect(suggest({ original: { ...at('07:00'), glucoseMgdl: 100 } })).toBeNull();
 });
+
+test('carbs that treat a low end a fast, but make nothing after meal', () => {
+  const suggest = (time, treatsLow) =>
+    suggestedContext(typedDraft(), at(time), [{ atMs: at(time).atMs - 3_600_000, treatsLow }], false);
+  expect([suggest('03:30', true), suggest('07:00', true), suggest('03:30', false)]).toEqual([
+    'night',
+    'beforeMeal',
+    'afterMeal',
+  ]);
+});
+
+test('an unanswered post-meal ring makes it after meal, unless a reminder brought another context', () => {
+  const suggest = (fields) => suggestedContext(typedDraft(fields), at('15:00'), [], true);
+  expect([suggest({}), suggest({ reminderContext: 'bedtime' })]).toEqual(['afterMeal', 'bedtime']);
+});

@@ -10,14 +10,23 @@ const BEDTIME_STARTS = 21 * 60 + 30;
 /** No meal further back than this changes a suggestion. */
 export const MEALS_MATTER_MS = (MORNING_ENDS - MORNING_STARTS) * MINUTE_MS;
 
-export function contextByTime(moment: Moment, mealTimes: number[]): Context {
+/** Carbs logged with a low, or this soon after one, treat it. */
+export const TREATS_LOW_MS = 30 * MINUTE_MS;
+
+export interface LoggedCarbs {
+  atMs: number;
+  /** Such carbs end a fast, but make nothing "after meal". */
+  treatsLow: boolean;
+}
+
+export function contextByTime(moment: Moment, mealTimes: number[], carbTimes = mealTimes): Context {
   const minute = minuteOfDay(moment);
-  const mealAges = mealTimes
-    .map((atMs) => startOfMinute(moment.atMs) - startOfMinute(atMs))
-    .filter((age) => age >= 0);
-  if (mealAges.some((age) => age >= AFTER_MEAL_MS.from && age <= AFTER_MEAL_MS.to)) return 'afterMeal';
+  const agesOf = (times: number[]): number[] =>
+    times.map((atMs) => startOfMinute(moment.atMs) - startOfMinute(atMs)).filter((age) => age >= 0);
+  if (agesOf(mealTimes).some((age) => age >= AFTER_MEAL_MS.from && age <= AFTER_MEAL_MS.to))
+    return 'afterMeal';
   if (minute < MORNING_STARTS) return 'night';
-  const hasEaten = mealAges.some((age) => age <= (minute - MORNING_STARTS) * MINUTE_MS);
+  const hasEaten = agesOf(carbTimes).some((age) => age <= (minute - MORNING_STARTS) * MINUTE_MS);
   if (minute < MORNING_ENDS && !hasEaten) return 'fasting';
   return minute >= BEDTIME_STARTS ? 'bedtime' : 'beforeMeal';
 }
@@ -26,9 +35,15 @@ export function contextByTime(moment: Moment, mealTimes: number[]): Context {
 export function suggestedContext(
   draft: Draft,
   moment: Moment,
-  mealTimes: number[],
+  carbs: LoggedCarbs[],
   isPostMealDue: boolean,
 ): Context | null {
   if (draft.original && draft.original.glucoseMgdl !== null) return null;
-  return draft.reminderContext ?? (isPostMealDue ? 'afterMeal' : contextByTime(moment, mealTimes));
+  const mealTimes = carbs.flatMap(({ atMs, treatsLow }) => (treatsLow ? [] : atMs));
+  const byTime = contextByTime(
+    moment,
+    mealTimes,
+    carbs.map(({ atMs }) => atMs),
+  );
+  return draft.reminderContext ?? (isPostMealDue ? 'afterMeal' : byTime);
 }

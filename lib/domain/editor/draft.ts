@@ -1,10 +1,10 @@
-import { type CarbUnit, toGrams } from '../carbs';
+import { toGrams } from '../carbs';
 import { parseDecimal } from '../decimal';
+import type { DiaryNote, EntryOrNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import type { Formatter, Units } from '../format';
 import { toMgdl } from '../glucose';
-import { type Clock, MINUTE_MS, type Moment } from '../time';
-import { momentIn, momentNow, momentOfWallTime } from '../zone';
+import type { Moment } from '../time';
 
 export const DOSE_FIELDS = ['insulin', 'secondInsulin'] as const;
 export type DoseField = (typeof DOSE_FIELDS)[number];
@@ -19,15 +19,37 @@ export interface Amount {
 
 export const NO_AMOUNT: Amount = { text: '', exact: null };
 
+/** One number of the sum in Carbs. */
+export interface CarbTerm extends Amount {
+  /** Set where a usual meal filled it. `wroteNote` is false if the note had the meal's name already. */
+  meal?: { note: string; wroteNote: boolean };
+}
+
+/** A time that is being typed. */
+export interface TypedTime {
+  text: string;
+  half: 'AM' | 'PM' | null;
+  /** Null where the draft's moment already follows the text. */
+  problem: 'timeMissing' | 'notATime' | 'halfMissing' | null;
+}
+
 /** What is in the editor. It is stored as JSON: a new field needs a default in storage/draft.ts. */
 export interface Draft extends Record<AmountField, Amount> {
   /** The stored entry that is being edited, and the second dose that was logged with it. */
   original: Entry | null;
   secondOriginal: Entry | null;
+  /** The diary note that is being edited, in place of an entry. */
+  originalNote: DiaryNote | null;
   /** Its texts are in these units, whatever the settings have become since. */
   units: Units;
   /** Null means the moment of Save. */
   moment: Moment | null;
+  /** The time that a new entry for another day opened with. */
+  presetAtMs: number | null;
+  typedTime: TypedTime | null;
+  /** The sum's last term is `carbs`, where the keys go, and these stand before it. */
+  addedCarbs: CarbTerm[];
+  carbs: CarbTerm;
   pickedContext: Context | null;
   reminderContext: Context | null;
   reminderMedicationId: string | null;
@@ -40,12 +62,16 @@ export function blankDraft({ glucoseUnit, carbUnit, gramsPerBU }: Units): Draft 
   return {
     original: null,
     secondOriginal: null,
+    originalNote: null,
     units: { glucoseUnit, carbUnit, gramsPerBU },
     moment: null,
+    presetAtMs: null,
+    typedTime: null,
     glucose: NO_AMOUNT,
     pickedContext: null,
     reminderContext: null,
     reminderMedicationId: null,
+    addedCarbs: [],
     carbs: NO_AMOUNT,
     insulin: NO_AMOUNT,
     secondInsulin: NO_AMOUNT,
@@ -76,7 +102,7 @@ export function draftOf(entry: Entry, doses: Entry[], format: Formatter): Draft 
     moment: { atMs: original.atMs, offsetMin: original.offsetMin },
     glucose: shownAs(original.glucoseMgdl, format.glucose),
     pickedContext: original.context,
-    carbs: shownAs(original.carbsGrams, format.carbs),
+    carbs: { ...shownAs(original.carbsGrams, format.carbs), meal: { note: original.note, wroteNote: true } },
     insulin: shownAs(original.insulinUnits, format.number),
     secondInsulin: shownAs(second?.insulinUnits ?? null, format.number),
     medicationIds: { insulin: original.medicationId, secondInsulin: second?.medicationId ?? null },
@@ -85,17 +111,42 @@ export function draftOf(entry: Entry, doses: Entry[], format: Formatter): Draft 
   };
 }
 
+export function draftOfNote(originalNote: DiaryNote, units: Units): Draft {
+  const { atMs, offsetMin, note } = originalNote;
+  return { ...blankDraft(units), originalNote, moment: { atMs, offsetMin }, note };
+}
+
+/** Null for a new entry. */
+export function storedOf({ original, originalNote }: Draft): EntryOrNote | null {
+  return original ?? originalNote;
+}
+
 export function originalsOf({ original, secondOriginal }: Draft): Entry[] {
   return [original, secondOriginal].filter((entry) => entry !== null);
 }
 
-/** In mg/dL, grams or units. Null where the field is empty, and NaN where it holds no number. */
+export function carbTerms({ addedCarbs, carbs }: Pick<Draft, 'addedCarbs' | 'carbs'>): CarbTerm[] {
+  return [...addedCarbs, carbs];
+}
+
+/** In mg/dL, grams or units. Null where it is empty, and NaN where it holds no number. */
+export function amountValue({ text, exact }: Amount, field: AmountField, units: Units): number | null {
+  if (exact !== null || text.trim() === '') return exact;
+  const typed = parseDecimal(text) ?? NaN;
+  if (field === 'glucose') return toMgdl(typed, units.glucoseUnit);
+  return field === 'carbs' ? toGrams(typed, units) : typed;
+}
+
+/** As `amountValue`, with carbs added up. A sum may end in a +, but has no other gap. */
 export function valueOf(draft: Draft, field: AmountField): number | null {
-  const amount = draft[field];
-  if (amount.exact !== null || amount.text.trim() === '') return amount.exact;
-  const typed = parseDecimal(amount.text) ?? NaN;
-  if (field === 'glucose') return toMgdl(typed, draft.units.glucoseUnit);
-  return field === 'carbs' ? toGrams(typed, draft.units) : typed;
+  const last = amountValue(draft[field], field, draft.units);
+  if (field !== 'carbs' || draft.addedCarbs.length === 0) return last;
+  const sum = draft.addedCarbs.reduce(
+    (total, term) => total + (amountValue(term, field, draft.units) ?? NaN),
+    last ?? 0,
+  );
+  // Sheds floating-point dust: 0.1 + 0.2 is not quite 0.3.
+  return Number(sum.toPrecision(12));
 }
 
 /** Whether the user chose this dose's medication, as against a reminder or the stored entry. */
@@ -107,14 +158,16 @@ export function isMedicationPicked(draft: Draft, field: DoseField): boolean {
 /** Whether closing the editor would lose anything. */
 export function isChanged(draft: Draft): boolean {
   const { original, secondOriginal } = draft;
+  const stored = storedOf(draft);
   const pairs = [
-    [draft.moment?.atMs, original?.atMs],
+    [draft.moment?.atMs, stored?.atMs ?? draft.presetAtMs],
+    [draft.typedTime?.text ?? '', ''],
     [valueOf(draft, 'glucose'), original?.glucoseMgdl],
     [draft.pickedContext, original?.context],
     [valueOf(draft, 'carbs'), original?.carbsGrams],
     [valueOf(draft, 'insulin'), original?.insulinUnits],
     [valueOf(draft, 'secondInsulin'), secondOriginal?.insulinUnits],
-    [draft.note, original?.note ?? ''],
+    [draft.note, stored?.note ?? ''],
   ];
   return (
     pairs.some(([now, before]) => (now ?? null) !== (before ?? null)) ||
@@ -126,38 +179,20 @@ export function isChanged(draft: Draft): boolean {
 const MOST_CHARACTERS = 7;
 
 export const BACKSPACE = '<';
+export const PLUS = '+';
 
-/** A digit or the decimal mark replaces a value that was not typed, as on a calculator. */
+/**
+ * A digit or the decimal mark replaces a value that was not typed, as on a calculator. A + is typed and then
+ * refused, since ignoring it would turn 4 + 2 into 42.
+ */
 export function withKey({ text, exact }: Amount, key: string): Amount {
   if (key === BACKSPACE) return { text: text.slice(0, -1), exact: null };
+  if (key === PLUS) return { text: text + key, exact: null };
   const typed = exact === null ? text : '';
   const needsZero = typed === '' && !/\d/.test(key);
   return { text: typed.length >= MOST_CHARACTERS ? typed : `${needsZero ? '0' : typed}${key}`, exact: null };
 }
 
-/** Keeps the quantity: 36 g becomes 3.0 BU, never 36 BU. */
-export function withCarbUnit(draft: Draft, carbUnit: CarbUnit, formatIn: (units: Units) => Formatter): Draft {
-  const units = { ...draft.units, carbUnit };
-  const grams = valueOf(draft, 'carbs');
-  return {
-    ...draft,
-    units,
-    carbs: Number.isNaN(grams) ? draft.carbs : shownAs(grams, formatIn(units).carbs),
-  };
-}
-
 export function withMedication(draft: Draft, field: DoseField, id: string | null): Draft {
   return { ...draft, medicationIds: { ...draft.medicationIds, [field]: id } };
-}
-
-/** A picked time is on the phone's clock, except for an entry logged abroad, which keeps its own. */
-export function withWallTime(draft: Draft, wallMs: number, clock: Clock): Draft {
-  const zone = clock.timeZone();
-  const { original } = draft;
-  const { offsetMin } = draft.moment ?? momentNow(clock);
-  const atMs = wallMs - offsetMin * MINUTE_MS;
-  const wasAbroad = original && momentIn(zone, original.atMs).offsetMin !== original.offsetMin;
-  // In the hour that autumn repeats, a correction stays on its own side of the clock change.
-  const keepsOffset = wasAbroad || momentIn(zone, atMs).offsetMin === offsetMin;
-  return { ...draft, moment: keepsOffset ? { atMs, offsetMin } : momentOfWallTime(zone, wallMs) };
 }

@@ -1,3 +1,4 @@
+import type { DiaryNoteValues } from '../diaryNote';
 import type { Context, EntryValues } from '../entry';
 import { type Clock, MINUTE_MS, type Moment } from '../time';
 import { momentIn, momentNow } from '../zone';
@@ -8,12 +9,15 @@ import {
   type Draft,
   type EditorField,
   isChanged,
+  PLUS,
+  storedOf,
   valueOf,
-  withKey,
   withMedication,
 } from './draft';
-import { type Circumstances, type DraftProblems, resolveDraft } from './resolve';
+import { type Circumstances, type DraftProblems, isOnlyNote, resolveDraft, resolveNote } from './resolve';
 import type { Slip } from './slips';
+import { type Phone, withHalf } from './time';
+import { withKeyIn, withTextIn } from './typing';
 
 /** Past this age a draft is no longer taken to be about "now". */
 const DRAFT_FRESH_MS = 15 * MINUTE_MS;
@@ -34,7 +38,8 @@ export type Question =
 export type Step =
   | { status: 'closed' | 'idle' | 'editing' | 'deleting' }
   | { status: 'asking'; question: Question }
-  | { status: 'checking' | 'saving'; entries: EntryValues[] };
+  | { status: 'checking' | 'saving'; entries: EntryValues[] }
+  | { status: 'savingNote'; note: DiaryNoteValues };
 
 type OpenEvent =
   | { type: 'openNew'; draft: Draft }
@@ -48,6 +53,8 @@ export type EditorEvent =
   | { type: 'fold'; place: EditorState['place'] }
   | { type: 'edit'; changes: Partial<Draft>; field?: EditorField }
   | { type: 'key'; key: string }
+  | { type: 'text'; field: EditorField; text: string }
+  | { type: 'half'; half: 'AM' | 'PM' }
   | { type: 'focus'; field: EditorField }
   | { type: 'question'; question: Question }
   | { type: 'answer'; isYes: boolean }
@@ -56,7 +63,7 @@ export type EditorEvent =
   | { type: 'checked'; slips: Slip[] }
   | { type: 'done'; saved?: EditorState['lastSaved'] }
   | { type: 'fail'; failure: string | null }
-  | { type: 'next' | 'toggleTime' | 'delete' | 'close' | 'tick' };
+  | { type: 'next' | 'toggleTime' | 'keepAsNote' | 'delete' | 'close' | 'tick' };
 
 export interface EditorState {
   step: Step;
@@ -91,6 +98,10 @@ export const INITIAL_STATE: EditorState = {
 
 export function isOpen({ step }: EditorState): boolean {
   return step.status !== 'closed' && step.status !== 'idle';
+}
+
+export function isWriting({ step }: EditorState): boolean {
+  return step.status === 'saving' || step.status === 'savingNote' || step.status === 'deleting';
 }
 
 /** The draft, if closing the editor now would lose anything. */
@@ -129,9 +140,11 @@ function open(state: EditorState, event: OpenEvent, nowMs: number): EditorState 
   if (!unsaved) {
     const fresh = { ...shown, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: nowMs };
     if (event.type === 'reminder') return withReminder(fresh, event.request)!;
-    return event.type === 'openStored' ? { ...fresh, activeField: event.field } : fresh;
+    if (event.type === 'openStored') return { ...fresh, activeField: event.field };
+    if (event.draft.moment === null) return fresh;
+    return event.draft.typedTime ? withTimeCard(fresh) : { ...fresh, fieldBeforeTime: 'glucose' };
   }
-  if (event.type === 'openStored' && unsaved.original?.id === event.draft.original?.id) return shown;
+  if (event.type === 'openStored' && storedOf(unsaved)?.id === storedOf(event.draft)?.id) return shown;
   // A reminder joins only a new entry for now. Anything else is another entry, and takes its place.
   const joined = event.type === 'reminder' && unsaved.moment === null && withReminder(shown, event.request);
   return joined || ask({ ...shown, waiting: event }, { kind: 'discard' });
@@ -155,8 +168,8 @@ function edit(
   const isMended = (place: string): boolean => place === 'entry' || place === field;
   const problems = Object.entries(state.problems);
   // No edit can change which entry is being edited.
-  const { original, secondOriginal } = state.draft;
-  const draft = { ...state.draft, ...changes, original, secondOriginal };
+  const { original, secondOriginal, originalNote } = state.draft;
+  const draft = { ...state.draft, ...changes, original, secondOriginal, originalNote };
   return {
     ...state,
     step: EDITING,
@@ -180,25 +193,49 @@ function nextField({ activeField, fieldBeforeTime, draft }: EditorState): Editor
   return next === 'secondInsulin' && !draft.hasSecondInsulin ? 'note' : next;
 }
 
-function save(state: EditorState, circumstances: Circumstances): EditorState {
-  if (state.draft.original && !isChanged(state.draft)) return { ...state, step: CLOSED };
-  const { entries, problems } = resolveDraft(state.draft, circumstances);
+/** Goes on to `step`, or else to the first field that is wrong. */
+function proceed(state: EditorState, problems: DraftProblems, step: Step): EditorState {
   const checked = { ...state, problems, failure: null };
-  if (Object.keys(problems).length === 0) return { ...checked, step: { status: 'checking', entries } };
+  if (Object.keys(problems).length === 0) return { ...checked, step };
   const wrong = FIELDS_TOP_DOWN.find((field) => problems[field]) ?? state.activeField;
   return wrong === 'time' ? withTimeCard(checked) : { ...checked, activeField: wrong };
 }
 
+function saveNote(state: EditorState, now: Moment): EditorState {
+  const { note, problems } = resolveNote(state.draft, now);
+  return proceed(state, problems, { status: 'savingNote', note });
+}
+
+function save(state: EditorState, circumstances: Circumstances): EditorState {
+  const { draft } = state;
+  if (storedOf(draft) && !isChanged(draft)) return { ...state, step: CLOSED };
+  if (draft.originalNote) return saveNote(state, circumstances.now);
+  const { entries, problems } = resolveDraft(draft, circumstances);
+  return proceed(state, problems, { status: 'checking', entries });
+}
+
+/** A time that is whole hands the keys on, and a + outside Carbs is refused at once. */
+function type(state: EditorState, draft: Draft, field: EditorField, nowMs: number): EditorState {
+  const typed = edit(state, draft, field, nowMs);
+  if (field === 'time') return draft.typedTime ? typed : { ...typed, activeField: nextField(typed) };
+  if (field === 'note' || !draft[field].text.includes(PLUS)) return typed;
+  return { ...typed, problems: { ...typed.problems, [field]: 'onlyCarbsAddUp' } };
+}
+
 /** What the form does while nothing else is going on. */
-function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+function onInput(state: EditorState, event: EditorEvent, clock: Phone): EditorState {
   const { draft, activeField: field } = state;
   const nowMs = clock.nowMs();
   switch (event.type) {
     case 'edit':
       return edit(state, event.changes, event.field, nowMs);
     case 'key':
-      if (field === 'note' || field === 'time') return state;
-      return edit(state, { [field]: withKey(draft[field], event.key) }, field, nowMs);
+      return type(state, withKeyIn(draft, field, event.key, clock), field, nowMs);
+    case 'text':
+      return type(state, withTextIn(draft, event.field, event.text, clock), event.field, nowMs);
+    case 'half':
+      // It hands the keys on only where it finishes a time that was being typed.
+      return (draft.typedTime ? type : edit)(state, withHalf(draft, event.half, clock), 'time', nowMs);
     case 'focus':
       return event.field === field ? state : { ...state, activeField: event.field };
     case 'next':
@@ -210,8 +247,10 @@ function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorSt
       return ask({ ...state, changedAtMs: nowMs }, event.question);
     case 'save':
       return save(state, { ...event, now: momentNow(clock) });
+    case 'keepAsNote':
+      return isOnlyNote(draft) ? saveNote(state, momentNow(clock)) : state;
     case 'delete':
-      if (!draft.original) return state;
+      if (!storedOf(draft)) return state;
       return isChanged(draft) ? ask(state, { kind: 'delete' }) : { ...state, step: { status: 'deleting' } };
     case 'close':
       return isChanged(draft) ? ask(state, { kind: 'discard' }) : { ...state, step: CLOSED };
@@ -220,9 +259,8 @@ function onInput(state: EditorState, event: EditorEvent, clock: Clock): EditorSt
   }
 }
 
-function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+function apply(state: EditorState, event: EditorEvent, clock: Phone): EditorState {
   const { step } = state;
-  const isWriting = step.status === 'saving' || step.status === 'deleting';
   switch (event.type) {
     case 'openNew':
     case 'openStored':
@@ -248,9 +286,9 @@ function apply(state: EditorState, event: EditorEvent, clock: Clock): EditorStat
       if (event.slips.length === 0) return { ...state, step: { ...step, status: 'saving' } };
       return ask(state, { kind: 'slips', slips: event.slips, entries: step.entries });
     case 'done':
-      return isWriting ? { ...state, step: CLOSED, lastSaved: event.saved ?? state.lastSaved } : state;
+      return isWriting(state) ? { ...state, step: CLOSED, lastSaved: event.saved ?? state.lastSaved } : state;
     case 'fail':
-      return isWriting || step.status === 'checking'
+      return isWriting(state) || step.status === 'checking'
         ? { ...state, step: EDITING, failure: event.failure }
         : state;
     default:
@@ -271,7 +309,7 @@ function withAgeChecked(state: EditorState, clock: Clock): EditorState {
 }
 
 /** The editor's whole life. It starts no work itself: lib/hooks/editor/writes.ts carries out each step. */
-export function reduceEditor(state: EditorState, event: EditorEvent, clock: Clock): EditorState {
+export function reduceEditor(state: EditorState, event: EditorEvent, clock: Phone): EditorState {
   // A stray answer must not be taken for the answer to a question that nobody has seen yet.
   const current = event.type === 'answer' ? state : withAgeChecked(state, clock);
   const next = withAgeChecked(apply(current, event, clock), clock);

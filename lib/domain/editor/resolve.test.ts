@@ -4,8 +4,10 @@ import { NOW, valuesAt } from '@/tests/support/diary';
 import { formatIn, resolved, typedDraft } from '@/tests/support/editor';
 import { testFormat } from '@/tests/support/format';
 import { MINUTE_MS } from '../time';
-import { BACKSPACE, isChanged, withCarbUnit, withKey, withWallTime } from './draft';
+import { withCarbUnit } from './carbSum';
+import { BACKSPACE, isChanged, withKey } from './draft';
 import { resolveDraft } from './resolve';
+import { withWallTime } from './time';
 
 const CLOCK = { nowMs: () => Date.parse(NOW), timeZone: () => 'Europe/Berlin' };
 const MMOL = { glucoseUnit: 'mmol' };
@@ -64,6 +66,8 @@ test.each([
   [{ carbs: '0' }, {}],
   [{ glucose: '1,1,8' }, { glucose: 'notANumber' }],
   [{ glucose: '99abc' }, { glucose: 'notANumber' }],
+  [{ glucose: '100+42' }, { glucose: 'onlyCarbsAddUp' }],
+  [{ insulin: '4+2', medication: 'rapid' }, { insulin: 'onlyCarbsAddUp' }],
   [{ carbs: '1e2' }, { carbs: 'notANumber' }],
   [{ carbs: '-5' }, { carbs: 'notANumber' }],
   [{ glucose: '19' }, { glucose: 'glucoseOutOfRange' }],
@@ -95,7 +99,8 @@ test('whatever is typed is saved as the number it spells, or refused', () => {
       const { entries, problems } = save({ carbs });
       if (Object.keys(problems).length === 0)
         expect(entries[0].carbsGrams).toBe(Number(carbs.replace(',', '.')));
-      else expect(problems.carbs ?? problems.entry).toMatch(/notANumber|carbsOutOfRange|empty/);
+      else
+        expect(problems.carbs ?? problems.entry).toMatch(/notANumber|onlyCarbsAddUp|carbsOutOfRange|empty/);
     }),
     { numRuns: 3000 },
   );

@@ -1,19 +1,31 @@
+import type { DiaryNoteValues } from '../diaryNote';
 import { type Context, type EntryProblem, entryProblems, type EntryValues } from '../entry';
 import type { Medication } from '../medication';
 import type { Moment } from '../time';
 import {
   type AmountField,
+  DOSE_FIELDS,
   type DoseField,
   type Draft,
   type EditorField,
   isMedicationPicked,
   originalsOf,
+  PLUS,
+  storedOf,
+  type TypedTime,
   valueOf,
 } from './draft';
 
 const DOSE_STEP = 0.5;
 
-export type DraftProblem = EntryProblem | 'notANumber' | 'doseNotInSteps' | 'doseMissing';
+export type DraftProblem =
+  | EntryProblem
+  | NonNullable<TypedTime['problem']>
+  | 'notANumber'
+  | 'onlyCarbsAddUp'
+  | 'doseNotInSteps'
+  | 'doseMissing'
+  | 'noteMissing';
 export type ProblemPlace = EditorField | 'entry';
 export type DraftProblems = Partial<Record<ProblemPlace, DraftProblem>>;
 
@@ -37,12 +49,12 @@ export function resolveDraft(
   draft: Draft,
   { now, suggestion, medications }: Circumstances,
 ): { entries: EntryValues[]; problems: DraftProblems } {
-  const { original } = draft;
-  const problems: DraftProblems = {};
+  const problems: DraftProblems = draft.typedTime?.problem ? { time: draft.typedTime.problem } : {};
 
   function amount(field: AmountField): number | null {
     const value = valueOf(draft, field);
-    if (Number.isNaN(value)) problems[field] = 'notANumber';
+    if (Number.isNaN(value))
+      problems[field] = draft[field].text.includes(PLUS) ? 'onlyCarbsAddUp' : 'notANumber';
     return value;
   }
 
@@ -67,7 +79,7 @@ export function resolveDraft(
     context: draft.pickedContext ?? (glucoseMgdl === null ? null : suggestion),
     carbsGrams: amount('carbs'),
     ...dose('insulin'),
-    note: draft.note === original?.note ? draft.note : draft.note.trim(),
+    note: draft.note === storedOf(draft)?.note ? draft.note : draft.note.trim(),
   };
   const secondDose = dose('secondInsulin');
   const parts: [DoseField, EntryValues][] = [['insulin', main]];
@@ -84,4 +96,21 @@ export function resolveDraft(
     }
   }
   return { entries: parts.map(([, values]) => values), problems };
+}
+
+/** The draft as a diary note, which keeps an entry's rules for its time and its text. */
+export function resolveNote(draft: Draft, now: Moment): { note: DiaryNoteValues; problems: DraftProblems } {
+  const { entries, problems } = resolveDraft(draft, { now, suggestion: null, medications: [] });
+  const { atMs, offsetMin, note } = entries[0]!;
+  delete problems.entry;
+  if (note.trim() === '') problems.note = 'noteMissing';
+  return { note: { atMs, offsetMin, note }, problems };
+}
+
+/** A new draft with words and no number, which Save refuses as an entry. */
+export function isOnlyNote(draft: Draft): boolean {
+  const hasNumber = (['glucose', 'carbs', ...DOSE_FIELDS] as const).some(
+    (field) => valueOf(draft, field) !== null,
+  );
+  return storedOf(draft) === null && !hasNumber && draft.note.trim() !== '';
 }

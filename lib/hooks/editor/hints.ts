@@ -1,12 +1,16 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { MEALS_MATTER_MS, suggestedContext } from '../../domain/editor/context';
-import { tagsToOffer, type UsualMeal } from '../../domain/editor/shortcuts';
+import { chosenMeals, isSameMeal, nameBeingTyped, type UsualMeal } from '../../domain/editor/carbSum';
+import { MEALS_MATTER_MS, suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
+import { valueOf } from '../../domain/editor/draft';
+import { tagsToOffer } from '../../domain/editor/tags';
 import type { Context } from '../../domain/entry';
-import { HOUR_MS, minuteOfDay, type Moment } from '../../domain/time';
+import { isLow, VALID_MGDL } from '../../domain/glucose';
+import { HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../../domain/time';
 import type { Sql } from '../../storage/database';
-import { mealTimes, recentTaggedNotes, usualMeals } from '../../storage/habits';
+import { loggedCarbs, lowTreatments, mealsNamed, recentTaggedNotes, usualMeals } from '../../storage/habits';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
+import { useSummary } from '../diary/summary';
 import { useAwaitsPostMealReading } from '../reminders/delivery';
 import { useDraft, useEditor } from './store';
 
@@ -18,35 +22,71 @@ export function useDraftMoment(): Moment {
   return useDraft((draft) => draft.moment) ?? now;
 }
 
-/** Keyed by the hour of the entry, so that the chips hold still while the minutes pass. */
-function useHint<Row>(
-  name: string,
-  read: (sql: Sql, hour: Moment, editedId: string | null) => Promise<Row[]>,
-): Row[] | undefined {
-  const { atMs, offsetMin } = useDraftMoment();
-  const hour = { atMs: atMs - (atMs % HOUR_MS), offsetMin };
-  const editedId = useDraft((draft) => draft.original?.id ?? null);
-  return useLiveQuery<Row[]>({
-    key: [name, hour, editedId],
-    topics: ['entries'],
-    placeholderData: keepPreviousData,
-    // An editor that is saving is about to go, and must not hold up the Diary's own queries.
-    enabled: useEditor(({ step }) => step.status === 'editing' || step.status === 'idle'),
-    read: (sql) => read(sql, hour, editedId),
-  }).data;
+const SHORTEST_SEARCH = 2;
+
+function useHint<Row>(key: [string, ...unknown[]], read: (sql: Sql) => Promise<Row[]>): Row[] {
+  // An editor that is saving is about to go, and must not hold up the Diary's own queries.
+  const enabled = useEditor(({ step }) => step.status === 'editing' || step.status === 'idle');
+  return (
+    useLiveQuery<Row[]>({ key, topics: ['entries'], placeholderData: keepPreviousData, enabled, read })
+      .data ?? []
+  );
 }
 
-export function useUsualMeals(): UsualMeal[] | undefined {
-  return useHint('usualMeals', (sql, hour) => usualMeals(sql, minuteOfDay(hour) + 30));
+/** Hints are read by the hour, so that the chips hold still while the minutes pass. */
+const hourOf = ({ atMs }: Moment): number => atMs - (atMs % HOUR_MS);
+
+/** Whether the entry's reading is low or, where it has none, a low has just been logged. */
+function useIsAtLow({ atMs }: Moment): boolean {
+  const last = useSummary().data?.latest[0];
+  const sinceMs = last ? startOfMinute(atMs) - startOfMinute(last.atMs) : NaN;
+  const justLogged = sinceMs >= 0 && sinceMs <= TREATS_LOW_MS ? last?.glucoseMgdl : null;
+  return useDraft((draft) => {
+    const mgdl = valueOf(draft, 'glucose') ?? justLogged ?? NaN;
+    return mgdl >= VALID_MGDL.min && isLow(mgdl);
+  });
+}
+
+/** What was logged with earlier lows comes first at a low. A chosen meal is always there, to be taken out again. */
+export function useOfferedMeals(): { meals: { meal: UsualMeal; isChosen: boolean }[]; isLow: boolean } {
+  const moment = useDraftMoment();
+  const isAtLow = useIsAtLow(moment);
+  const minute = minuteOfDay({ ...moment, atMs: hourOf(moment) + HOUR_MS / 2 });
+  const usual = useHint(['usualMeals', minute, isAtLow], async (sql) => [
+    ...(isAtLow ? await lowTreatments(sql) : []),
+    ...(await usualMeals(sql, minute)),
+  ]);
+  const carbs = useDraft((draft) => draft.carbs);
+  const addedCarbs = useDraft((draft) => draft.addedCarbs);
+  const chosen = chosenMeals({ addedCarbs, carbs });
+  // A stored entry's carbs and note count as a chosen meal only where they are a usual one.
+  const storedNote = useDraft((draft) => draft.original?.note);
+  const meals = [...usual, ...chosen.filter(({ note }) => note !== storedNote)]
+    .filter((meal, index, all) => all.findIndex((other) => isSameMeal(meal, other)) === index)
+    .map((meal) => ({ meal, isChosen: chosen.some((other) => isSameMeal(meal, other)) }));
+  return { meals, isLow: isAtLow };
+}
+
+/** Earlier meals, not yet chosen, whose name is being typed at the end of the note. */
+export function useFoundMeals(): UsualMeal[] {
+  const draft = useDraft((whole) => whole);
+  const name = nameBeingTyped(draft.note).trim();
+  const isSought = name.length >= SHORTEST_SEARCH && draft.originalNote === null;
+  const found = useHint(['mealsNamed', isSought && name], async (sql) =>
+    isSought ? mealsNamed(sql, name) : [],
+  );
+  return found.filter((meal) => !chosenMeals(draft).some(({ note }) => note === meal.note));
 }
 
 export function useSuggestedContext(): Context | null {
   const moment = useDraftMoment();
+  const hourMs = hourOf(moment);
+  const editedId = useDraft((draft) => draft.original?.id ?? null);
   const isPostMealDue = useAwaitsPostMealReading(moment.atMs);
-  const meals = useHint('mealTimes', (sql, { atMs }, editedId) =>
-    mealTimes(sql, { fromMs: atMs - MEALS_MATTER_MS, toMs: atMs + HOUR_MS }, editedId),
+  const carbs = useHint(['loggedCarbs', hourMs, editedId], (sql) =>
+    loggedCarbs(sql, { fromMs: hourMs - MEALS_MATTER_MS, toMs: hourMs + HOUR_MS }, editedId),
   );
-  return useDraft((draft) => suggestedContext(draft, moment, meals ?? [], isPostMealDue));
+  return useDraft((draft) => suggestedContext(draft, moment, carbs, isPostMealDue));
 }
 
 export function useOfferedTags(note: string): string[] {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { Diary } from '../../actions/diary';
 import { keepDraft } from '../../actions/saveEntries';
-import { unsavedDraft } from '../../domain/editor/reducer';
+import { isWriting, unsavedDraft } from '../../domain/editor/reducer';
 import { onLeavingApp } from '../../platform/foreground';
 import type { Database } from '../../storage/database';
 import { readDraft } from '../../storage/draft';
@@ -21,7 +21,7 @@ function mirrorDraft(diary: Diary): () => void {
     const state = editorState();
     const draft = unsavedDraft(state);
     // Queued behind a Save, a write would bring back the draft that the Save has just cleared.
-    if (draft === stored || state.step.status === 'saving') return;
+    if (draft === stored || isWriting(state)) return;
     stored = draft;
     // The form itself is unharmed, and Save will name the cause if it lasts.
     keepDraft(diary, draft && { draft, changedAtMs: state.changedAtMs }).catch(() => {});

@@ -1,6 +1,8 @@
-import { blankDraft, draftOf } from '../../domain/editor/draft';
+import { blankDraft, draftOf, draftOfNote } from '../../domain/editor/draft';
 import { type EditorState, isOpen, type ReminderRequest } from '../../domain/editor/reducer';
+import { draftForDay } from '../../domain/editor/time';
 import type { Day } from '../../domain/time';
+import { diaryNoteById } from '../../storage/diaryNotes';
 import { dosesAt } from '../../storage/doses';
 import { entryById } from '../../storage/entries';
 import { useDiary, useFormat } from '../core/contexts';
@@ -22,7 +24,7 @@ export function useLastSaved(): EditorState['lastSaved'] {
 
 /** Opens an entry, or a new one. A draft that is already open is never dropped without a question. */
 export function useOpenEditor(): (request?: EditorRequest) => void {
-  const { db } = useDiary();
+  const { db, clock } = useDiary();
   const format = useFormat();
 
   async function openEntry(id: string): Promise<void> {
@@ -35,6 +37,11 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
     dispatch({ type: 'openStored', draft, field });
   }
 
+  async function openNote(id: string): Promise<void> {
+    const note = await db.read((sql) => diaryNoteById(sql, id));
+    if (note) dispatch({ type: 'openStored', draft: draftOfNote(note, format), field: 'note' });
+  }
+
   function sayWhy(error: unknown): void {
     showNotice({ text: `${translator.t('common.notLoaded')}. ${format.failure(error)}`, isFailure: true });
   }
@@ -42,8 +49,11 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
   return (request = {}) => {
     const draft = blankDraft(format);
     if ('entryId' in request) openEntry(request.entryId).catch(sayWhy);
-    else if ('day' in request || 'noteId' in request || !(request.startAt ?? request.context))
-      dispatch({ type: 'openNew', draft });
-    else dispatch({ type: 'reminder', draft, request: { startAt: 'glucose', ...request } });
+    else if ('noteId' in request) openNote(request.noteId).catch(sayWhy);
+    else if ('day' in request)
+      dispatch({ type: 'openNew', draft: draftForDay(draft, request.day, request.minuteOfDay, clock) });
+    else if (request.startAt)
+      dispatch({ type: 'reminder', draft, request: { ...request, startAt: request.startAt } });
+    else dispatch({ type: 'openNew', draft });
   };
 }

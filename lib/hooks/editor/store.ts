@@ -2,9 +2,12 @@ import { createStore, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { blankDraft, type Draft, type EditorField } from '../../domain/editor/draft';
 import { type EditorEvent, type EditorState, INITIAL_STATE, reduceEditor } from '../../domain/editor/reducer';
+import type { Phone } from '../../domain/editor/time';
 import { createFormatter, type Wording } from '../../domain/format';
 import { useWording } from '../core/contexts';
-import { deviceClock } from '../core/device';
+import { deviceClock, useDevice } from '../core/device';
+
+const phone: Phone = { ...deviceClock, uses24Hours: () => useDevice.getState().uses24Hours };
 
 /** It lives above the screens, so folding and rotating never touch it. */
 const store = createStore<EditorState>(() => INITIAL_STATE);
@@ -13,7 +16,7 @@ export const { getState: editorState, subscribe: onEditorChange } = store;
 
 /** The only way to change the editor. */
 export function dispatch(event: EditorEvent): void {
-  store.setState((state) => reduceEditor(state, event, deviceClock), true);
+  store.setState((state) => reduceEditor(state, event, phone), true);
 }
 
 /** An `edit` event whose changes follow from the draft as it is at that moment. */
