@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { button } from './app';
 
 /** The one in front: a day opened from another screen has a list of its own. */
-export const diaryList = (page) => page.getByTestId('diary-list').last();
+const diaryList = (page) => page.getByTestId('diary-list').last();
 
 export const entryRow = (page, name) => page.getByTestId('entry').and(page.getByRole('button', { name }));
 
