@@ -43,7 +43,7 @@ function ItemRow({ item, className }: { item: Entry | DiaryNote; className: stri
           <Text bold tone={wording.format.range(item.glucoseMgdl)}>{`  ${glucose}`}</Text>
         )}
       </Text>
-      {logged !== BLANK && <Text numberOfLines={6}>{logged}</Text>}
+      {logged !== BLANK && <Text>{logged}</Text>}
     </Pressable>
   );
 }

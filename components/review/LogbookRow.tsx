@@ -2,12 +2,12 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DayPart } from '@/lib/domain/dayParts';
 import type { DiaryNote } from '@/lib/domain/diaryNote';
-import { isolate, type Wording } from '@/lib/domain/format';
+import type { Wording } from '@/lib/domain/format';
 import type { GlucoseRange } from '@/lib/domain/glucose';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
 import type { Logbook, LogbookCell } from '@/lib/domain/review/logbook';
 import { cellText, type CellValue, cellValues } from '@/lib/domain/review/logbookWords';
-import { withOffset } from '@/lib/domain/review/logged';
+import { excerpt, withOffset } from '@/lib/domain/review/logged';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import type { Day } from '@/lib/domain/time';
 import { Icon } from '../ui/Icon';
@@ -99,7 +99,7 @@ function noteRows(
   { t, format, timeZone, openNote }: LogbookTools,
 ): ReactElement[] {
   return notes.map((note) => {
-    const text = `${withOffset(format.time(note), note, timeZone)} · ${isolate(note.note)}`;
+    const text = `${withOffset(format.time(note), note, timeZone)} · ${excerpt(note.note)}`;
     return (
       <Pressable
         key={note.id}
@@ -110,7 +110,7 @@ function noteRows(
         className="mx-1 mb-0.5 min-h-tap flex-row items-center gap-1 rounded-sm bg-well px-2 py-0.5 active:opacity-70"
       >
         <Icon name="document-text-outline" tone="muted" size={18} />
-        <Text size="small" numberOfLines={3} className="flex-1">
+        <Text size="small" className="flex-1">
           {text}
         </Text>
       </Pressable>

@@ -126,8 +126,11 @@ function Key({ records, isGrid }: { records: PeriodRecords; isGrid: boolean }): 
       {isGrid &&
         hasDoses &&
         INSULIN_KINDS.map((kind) => (
-          <Text key={kind} size="small" tone={kind}>
-            {`${AMOUNT_SIGNS[kind]} ${t(`review.logbook.key.${kind}`)}`}
+          <Text key={kind} size="small" tone="muted">
+            <Text size="small" tone={kind}>
+              {AMOUNT_SIGNS[kind]}
+            </Text>
+            {` ${t(`review.logbook.key.${kind}`)}`}
           </Text>
         ))}
     </View>

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
-import { dayAndTime, isolate } from '@/lib/domain/format';
-import { withOffset } from '@/lib/domain/review/logged';
+import { dayAndTime } from '@/lib/domain/format';
+import { excerpt, withOffset } from '@/lib/domain/review/logged';
 import {
   choiceName,
   chosenMeals,
@@ -68,7 +68,7 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
       className={`${className} flex-row flex-wrap content-center items-center gap-x-2`}
     >
       <View className={isStacked ? 'w-full' : 'flex-1'}>
-        <Text numberOfLines={3}>{title}</Text>
+        <Text>{title}</Text>
         <Text size="small" tone="muted">
           {when}
         </Text>
@@ -103,19 +103,15 @@ function NamedChips({ choices, chosen, onChoose }: ChipsProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={t('review.meals.named')} className="-mb-0.5">
       <ChipRow>
-        {choices.map((choice) => {
-          const letters = Array.from(choiceName(choice).replaceAll('\n', ', '));
-          const name = letters.slice(0, CHIP_LETTERS).join('') + (letters.length > CHIP_LETTERS ? '…' : '');
-          return (
-            <Chip
-              key={JSON.stringify(choice)}
-              role="radio"
-              label={isolate(name)}
-              selected={isSameChoice(choice, chosen)}
-              onPress={() => onChoose(choice)}
-            />
-          );
-        })}
+        {choices.map((choice) => (
+          <Chip
+            key={JSON.stringify(choice)}
+            role="radio"
+            label={excerpt(choiceName(choice), CHIP_LETTERS)}
+            selected={isSameChoice(choice, chosen)}
+            onPress={() => onChoose(choice)}
+          />
+        ))}
       </ChipRow>
     </View>
   );

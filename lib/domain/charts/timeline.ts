@@ -28,7 +28,7 @@ export interface TimelineInput extends Pick<PeriodReadings, 'lows'> {
   span: PeriodSpan;
   series: ReadingSeries;
   /** Oldest first. The finger stops only at the sensor readings that are among them. */
-  entries: Entry[] | null;
+  entries: Entry[];
   notes: DiaryNote[];
   totals: DayTotals[];
 }
@@ -152,7 +152,6 @@ export function timelineChart(
   timeZone?: string,
 ): Chart | null {
   const { entries, notes, totals } = input;
-  if (!entries) return null;
   const { t } = canvas;
   const items = sort([...entries, ...notes], ({ atMs }) => atMs);
   const curve = curveOf(

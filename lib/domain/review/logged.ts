@@ -2,6 +2,7 @@ import { bisector } from 'd3-array';
 import type { Amount } from '../charts/amounts';
 import { foreignOffset, joinWords } from '../diary/words';
 import type { EntryValues } from '../entry';
+import { isolate } from '../format';
 import type { Medication } from '../medication';
 import type { InstantSpan, Moment } from '../time';
 
@@ -39,4 +40,10 @@ export interface AmountLine {
 /** A text that gives a time, then "UTC+9" if the phone's zone had another offset at that moment. */
 export function withOffset(text: string, moment: Moment, timeZone: string | undefined): string {
   return timeZone ? joinWords([text, foreignOffset(moment, timeZone)], ' ') : text;
+}
+
+/** Users' text on one line, cut short if it is long, and safe to stand beside a number. */
+export function excerpt(text: string, mostLetters = 100): string {
+  const letters = Array.from(text.replaceAll('\n', ', '));
+  return isolate(letters.slice(0, mostLetters).join('')) + (letters.length > mostLetters ? '…' : '');
 }

@@ -1,6 +1,7 @@
 import { joinWords } from '../diary/words';
-import { isolate, type Wording } from '../format';
+import type { Wording } from '../format';
 import { startOfMinute } from '../time';
+import { excerpt } from './logged';
 import { cameWithLow, highestAfter, type MealOutcome, pairOf } from './meals';
 
 export interface MealWords {
@@ -38,7 +39,7 @@ export function mealWords({ t, format }: Wording, outcome: MealOutcome): MealWor
     ];
   }
 
-  const names = meal.notes.map((note) => isolate(note.replaceAll('\n', ', '))).join(', ');
+  const names = meal.notes.map((note) => excerpt(note)).join(', ');
   return {
     title: joinWords([
       names || t('review.meals.meal'),
