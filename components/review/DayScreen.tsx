@@ -101,7 +101,7 @@ function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElem
     <SummaryAndList
       columns={columns}
       summary={summary}
-      subject={String(day)}
+      filter={day}
       firstRows={columns.isWide ? 10 : 3}
       items={items}
       keyOf={({ id }) => id}

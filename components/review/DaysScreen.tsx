@@ -17,7 +17,7 @@ import {
 } from '@/lib/domain/review/timeSlot';
 import { readingCount } from '@/lib/domain/charts/wording';
 import { valueStatistics } from '@/lib/domain/statistics';
-import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
+import { useChosenSource } from '@/lib/hooks/charts/period';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showLows, showTimeline } from '@/lib/hooks/review/navigation';
@@ -82,7 +82,6 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
   const columns = useColumns();
   const canvas = useCanvas(columns.listWidth - CARD_INSETS);
   const { t, format } = canvas;
-  const period = usePeriod();
   const [slot, setSlot] = useState(start);
   const { series, source, other } = withSource(records.review, useChosenSource());
   const days = useMemo(() => daysInSlot(records.series, slot), [records, slot]);
@@ -127,7 +126,7 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
     <SummaryAndList
       columns={columns}
       summary={summary}
-      subject={JSON.stringify([period, columns.isWide && slot])}
+      filter={slot}
       firstRows={3}
       items={days}
       keyOf={({ day }) => String(day)}

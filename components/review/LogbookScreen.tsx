@@ -11,7 +11,7 @@ import { lowCount } from '@/lib/domain/review/lows';
 import type { PeriodRecords, ReviewedRecords } from '@/lib/domain/review/records';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import { dayOf, HOUR_MS, wallMsOf } from '@/lib/domain/time';
-import { useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
+import { useChosenSource } from '@/lib/hooks/charts/period';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { useNow } from '@/lib/hooks/core/now';
 import { showEntries } from '@/lib/hooks/diary/navigation';
@@ -142,7 +142,6 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
   const columns = useColumns(0.36);
   const scale = useTextScale();
   const timeZone = useTimeZone();
-  const period = usePeriod();
   const openEditor = useOpenEditor();
   // A new part of the day opens only on the hour.
   const hourMs = useNow((now) => now.atMs - (wallMsOf(now) % HOUR_MS));
@@ -199,7 +198,6 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
         )
       }
       below={fillsScreen && key}
-      subject={JSON.stringify(period)}
       firstRows={isGrid ? 10 : 1}
       items={logbook.days}
       keyOf={(day) => String(day)}

@@ -9,7 +9,6 @@ import type { Low } from '@/lib/domain/lows';
 import { LEAD_UP, leadUpText, lowsByHourChart, lowTimes, lowWindow } from '@/lib/domain/review/lows';
 import type { PeriodRecords } from '@/lib/domain/review/records';
 import { smallTrace } from '@/lib/domain/review/smallTrace';
-import { usePeriod } from '@/lib/hooks/charts/period';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
@@ -131,7 +130,6 @@ function Lows({ records, part, onChange }: ListProps): ReactElement {
   const summaryCanvas = useCanvas(columns.summaryWidth - CARD_INSETS);
   const canvas = useCanvas(columns.listWidth - CARD_INSETS);
   const { t, format } = canvas;
-  const period = usePeriod();
   const shown = records.lows.filter((low) => part === null || low.part === part).reverse();
   const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
 
@@ -161,7 +159,7 @@ function Lows({ records, part, onChange }: ListProps): ReactElement {
     <SummaryAndList
       columns={columns}
       summary={summary}
-      subject={JSON.stringify([period, columns.isWide && part])}
+      filter={part}
       firstRows={3}
       items={shown}
       keyOf={({ start }, index) => `${start.atMs} ${shown.length - index}`}

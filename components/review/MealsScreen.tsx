@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
 import { dayAndTime } from '@/lib/domain/format';
-import { excerpt, withOffset } from '@/lib/domain/review/logged';
+import { excerpt, spokenGlucose, withOffset } from '@/lib/domain/review/logged';
 import {
   choiceName,
   chosenMeals,
@@ -18,7 +18,6 @@ import { type MealOutcome, outcomeOf } from '@/lib/domain/review/meals';
 import { mealWords } from '@/lib/domain/review/mealWords';
 import type { PeriodRecords } from '@/lib/domain/review/records';
 import { dayOf } from '@/lib/domain/time';
-import { usePeriod } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
@@ -55,9 +54,7 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
   const { t, format } = wording;
   const { title, figures, remarks } = mealWords(wording, outcome);
   const when = withOffset(dayAndTime(format, outcome.meal, useToday()), outcome.meal, useTimeZone());
-  const spoken = figures.map(
-    ({ label, mgdl }) => `${label} ${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`,
-  );
+  const spoken = figures.map(({ label, mgdl }) => `${label} ${spokenGlucose(format, mgdl)}`);
   return (
     <Pressable
       role="button"
@@ -122,7 +119,6 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
   const canvas = useCanvas(columns.summaryWidth - CARD_INSETS);
   const { t } = canvas;
   const isStacked = useIsCramped(columns.listWidth - CARD_INSETS);
-  const period = usePeriod();
   const [picked, setPicked] = useState(start);
   const meals = mealsInPeriod(records);
   const choice = picked ?? firstChoice(meals);
@@ -150,7 +146,7 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
     <SummaryAndList
       columns={columns}
       summary={summary}
-      subject={JSON.stringify([period, columns.isWide && choice])}
+      filter={choice}
       firstRows={columns.isWide ? 10 : 4}
       items={outcomes}
       keyOf={({ meal }) => meal.id}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Canvas } from '@/lib/domain/charts/drawing';
 import { BLANK } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
+import { spokenGlucose } from '@/lib/domain/review/logged';
 import { checkpointMedians, CHECKPOINTS, type MealOutcome, pairMedians } from '@/lib/domain/review/meals';
 import { checkpointName, mealsChart } from '@/lib/domain/review/mealsChart';
 import { mealCount } from '@/lib/domain/review/mealWords';
@@ -55,7 +56,7 @@ export function MealsSummary({
             const spoken =
               mgdl === null
                 ? t('review.meals.noMedian')
-                : `${t('charts.median')} ${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+                : `${t('charts.median')} ${spokenGlucose(format, mgdl)}`;
             return (
               <View
                 key={name}

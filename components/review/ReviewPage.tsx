@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePeriod } from '@/lib/hooks/charts/period';
 import type { Live } from '@/lib/hooks/core/live';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -72,8 +73,8 @@ interface Props<Item> {
   columns: Columns;
   /** Above the rows, or in a column beside them. */
   summary: ReactNode;
-  /** The list returns to its top when this changes. */
-  subject: string;
+  /** What chose the items, besides the period. */
+  filter?: unknown;
   /** About how many rows fill the first screen. They are drawn in one pass. */
   firstRows: number;
   /** They stay put while the rows scroll. */
@@ -83,11 +84,13 @@ interface Props<Item> {
 
 /** A summary and a list of which only the rows in view are drawn. */
 export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
-  const { columns, summary, subject, firstRows, above, below, items, keyOf, row } = props;
+  const { columns, summary, filter, firstRows, above, below, items, keyOf, row } = props;
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Item | null>>(null);
   // An item rather than a header, whose height FlashList would fill with rows out of sight at first.
   const leading = !columns.isWide && summary ? 1 : 0;
+  // In one column the filters scroll with the rows, and must stay under the finger.
+  const subject = JSON.stringify([usePeriod(), columns.isWide && filter]);
   const shownSubject = useRef(subject);
   useEffect(() => {
     if (shownSubject.current !== subject) list.current?.scrollToTop();

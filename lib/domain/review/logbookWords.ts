@@ -3,6 +3,7 @@ import { joinWords } from '../diary/words';
 import type { Formatter, Wording } from '../format';
 import type { GlucoseRange } from '../glucose';
 import type { LogbookCell } from './logbook';
+import { spokenGlucose } from './logged';
 import { lowCount } from './lows';
 
 /** One line of glucose in a cell. Highs are outlined and lows are filled: an arrow would pass for a trend. */
@@ -31,8 +32,6 @@ export function cellValues(format: Formatter, { readings, meanMgdl, low }: Logbo
 export function cellText(wording: Wording, cell: LogbookCell): string {
   const { t, format } = wording;
   const { readings, meanMgdl, low } = cell;
-  const ranged = (mgdl: number): string =>
-    `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
   const lowText =
     low &&
     t(low.count === 0 ? 'review.logbook.continued' : 'review.logbook.lowsDownTo', {
@@ -42,9 +41,9 @@ export function cellText(wording: Wording, cell: LogbookCell): string {
   return joinWords(
     [
       ...readings.map(({ mgdl, context }) =>
-        joinWords([context && format.contextName(context), ranged(mgdl)], ' '),
+        joinWords([context && format.contextName(context), spokenGlucose(format, mgdl)], ' '),
       ),
-      meanMgdl !== null && t('review.logbook.sensorMean', { glucose: ranged(meanMgdl) }),
+      meanMgdl !== null && t('review.logbook.sensorMean', { glucose: spokenGlucose(format, meanMgdl) }),
       lowText,
       ...AMOUNTS.map((amount) => {
         const value = cell[amount];

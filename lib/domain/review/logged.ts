@@ -2,7 +2,7 @@ import { bisector } from 'd3-array';
 import type { Amount } from '../charts/amounts';
 import { foreignOffset, joinWords } from '../diary/words';
 import type { EntryValues } from '../entry';
-import { isolate } from '../format';
+import { type Formatter, isolate } from '../format';
 import type { Medication } from '../medication';
 import type { InstantSpan, Moment } from '../time';
 
@@ -46,4 +46,9 @@ export function withOffset(text: string, moment: Moment, timeZone: string | unde
 export function excerpt(text: string, mostLetters = 100): string {
   const letters = Array.from(text.replaceAll('\n', ', '));
   return isolate(letters.slice(0, mostLetters).join('')) + (letters.length > mostLetters ? '…' : '');
+}
+
+/** "142 mg/dL, In range". */
+export function spokenGlucose(format: Formatter, mgdl: number): string {
+  return `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
 }
