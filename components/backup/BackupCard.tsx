@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MOST_COUNTED } from '@/lib/domain/backup/state';
-import { useBackupActions, useEntriesAtRisk } from '@/lib/hooks/backup/backUp';
+import { HAS_DAILY_FOLDER, useBackupActions, useEntriesAtRisk } from '@/lib/hooks/backup/backUp';
 import { counted, useBackupStatus } from '@/lib/hooks/backup/status';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -61,7 +61,10 @@ function Reminder({ count }: { count: number }): ReactElement {
     counted(Math.min(count, MOST_COUNTED)),
   );
   return (
-    <Prompt title={title} help={t('backup.reminder.help')}>
+    <Prompt
+      title={title}
+      help={[t('backup.reminder.help'), ...(HAS_DAILY_FOLDER ? [t('backup.folder.offer')] : [])].join(' ')}
+    >
       <Button look="quiet" label={t('backup.backUp')} disabled={isRunning} onPress={backUp} />
       <Button look="quiet" label={t('backup.later')} disabled={isRunning} onPress={putOff} />
     </Prompt>

@@ -13,14 +13,14 @@ const SPARE_BYTES = 50 * 2 ** 20;
 /** A diary up to this size, which is about 100,000 entries, can be gone through in a moment. */
 const SMALL_BYTES = 24 * 2 ** 20;
 
-/** For use inside a long job. Resolves to false if space is short. */
-async function makeCopy(db: Database, files: BackupFiles, copy: Copy): Promise<boolean> {
-  if ((await files.freeBytes()) < (await db.read(diaryBytes)) + SPARE_BYTES) return false;
+/** For use inside a long job. Does nothing if space is short. */
+async function makeCopy(db: Database, files: BackupFiles, copy: Copy): Promise<void> {
+  if ((await files.freeBytes()) < (await db.read(diaryBytes)) + SPARE_BYTES) return;
   try {
     await writeBackup(db, files, { name: UNFINISHED, createdAt: copy.atMs });
     await checkBackup(files, await files.read(UNFINISHED));
     await files.rename(UNFINISHED, copyName(copy));
-    return true;
+    await removeOutdatedCopies(files, copy.atMs);
   } finally {
     await files.remove(UNFINISHED);
   }
@@ -70,9 +70,8 @@ export async function keepDailyCopy({ db, clock }: Diary, files: BackupFiles): P
   if (!isDailyCopyDue(copiesAmong(await files.list()), clock.nowMs())) return;
   await onWholeDiary(db, async () => {
     await checkDiary(db);
-    if ((await isDiaryEmpty(db)) || (await makeCopy(db, files, { kind: 'daily', atMs: clock.nowMs() }))) {
-      await removeOutdatedCopies(files, clock.nowMs());
-    }
+    if (await isDiaryEmpty(db)) await removeOutdatedCopies(files, clock.nowMs());
+    else await makeCopy(db, files, { kind: 'daily', atMs: clock.nowMs() });
   });
 }
 

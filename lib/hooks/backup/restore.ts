@@ -1,7 +1,12 @@
 import { checkBackup, partOf } from '../../actions/backup/backupFile';
 import { removeCopy } from '../../actions/backup/copies';
 import { backupFromDamagedCopy } from '../../actions/backup/repair';
-import { isDiaryEmpty, restoreBackup, type RestoreReport } from '../../actions/backup/restore';
+import {
+  hasRestoreUnderWay,
+  isDiaryEmpty,
+  restoreBackup,
+  type RestoreReport,
+} from '../../actions/backup/restore';
 import { type Copy, copyName } from '../../domain/backup/copies';
 import type { BackupSummary } from '../../domain/backup/format';
 import type { ByteSource } from '../../domain/csv/table';
@@ -58,9 +63,10 @@ export function useRestore(): RestoreActions {
     show(CHECKING);
     const source = { file, summary, isOffPhone: isPicked };
     const report = await restoreBackup(diary.db, backupFiles, source, partOf(show, CHECKING, 1)).catch(
-      (error: unknown) => {
+      async (error: unknown) => {
         // Its button may have gone with the empty Diary.
-        showNotice({ text: t('backup.restoreStopped'), isFailure: true });
+        if (await hasRestoreUnderWay(backupFiles))
+          showNotice({ text: t('backup.restoreStopped'), isFailure: true });
         throw error;
       },
     );

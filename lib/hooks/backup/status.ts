@@ -70,7 +70,7 @@ export async function runJob(
 }
 
 /** Needs no open diary, since nothing about backups has a unit. */
-export function plainFormat(): Formatter {
+function plainFormat(): Formatter {
   return createFormatter(t, useDevice.getState(), { glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 });
 }
 

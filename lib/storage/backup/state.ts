@@ -46,7 +46,7 @@ export async function countChange(sql: Sql): Promise<void> {
 export async function countEntriesSince(sql: Sql, sinceMs: number | null): Promise<number> {
   const [row] = await sql.all<{ count: number }>(
     `SELECT count(*) AS count FROM (
-       SELECT updated_at FROM entries NOT INDEXED WHERE deleted_at IS NULL
+       SELECT updated_at FROM entries NOT INDEXED WHERE deleted_at IS NULL AND NOT is_duplicate
        ORDER BY seq DESC LIMIT ${MOST_COUNTED + 1}
      ) WHERE updated_at > ?`,
     [sinceMs ?? 0],
