@@ -51,14 +51,11 @@ export function DiaryItem({ item, isStuck, isPart, onToggleSensor }: Props): Rea
           <DiaryTop />
         </View>
       );
-    case 'day':
-      return (
-        <DayHeader
-          day={item.day}
-          isStuck={isStuck}
-          totals={item.totals ? dayWords(item.totals, tools) : ''}
-        />
-      );
+    case 'day': {
+      // At large text, today's totals would repeat the card above and push the first entry off the screen.
+      const totals = tools.isLargeText && item.day === tools.today ? null : item.totals;
+      return <DayHeader day={item.day} isStuck={isStuck} totals={totals ? dayWords(totals, tools) : ''} />;
+    }
     case 'emptyDiary':
       return (
         <View className="gap-2 px-2 pt-2">
