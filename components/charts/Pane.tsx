@@ -25,9 +25,7 @@ export function Pane({ head, children }: Props): ReactElement {
         testID="pane"
         className="gap-2"
         // A covered screen can be laid out with no width. Its charts, and so its scroll position, stay.
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && layout.width !== width && setMeasured(layout.width)
-        }
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
       >
         {head}
         {width > 0 && children(Math.floor(width) - 2 * CARD_PADDING)}

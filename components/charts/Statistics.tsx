@@ -51,7 +51,7 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
         )}
         accessibilityHint={hint}
         onPress={() => setExplained('inRange')}
-        className="flex-row flex-wrap items-baseline justify-between gap-x-1 active:opacity-60"
+        className={`flex-row flex-wrap items-baseline active:opacity-60 ${hasRangeColumns ? 'justify-between gap-x-1' : 'gap-x-1.5'}`}
       >
         <Text size="figure" bold tone="inRange" maxScale={1.5}>
           {inRange.value}
@@ -86,7 +86,7 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
               aria-label={spoken(figure)}
               accessibilityHint={hint}
               onPress={() => setExplained(name)}
-              className={`min-h-tap min-w-tap active:opacity-60 ${isOneRow ? '' : 'max-w-full min-w-[47%]'}`}
+              className={`min-h-tap active:opacity-60 ${isOneRow ? 'min-w-tap' : 'max-w-full min-w-[47%]'}`}
             >
               <Text size="small" tone="muted">
                 {label}

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { RangeBar } from './RangeBar';
 
 /** The widths of a row's texts, in ems, so that the bars line up. */
-const COLUMN_EMS = { name: 7.4, mean: 2.9, lows: 4.8 };
+const COLUMN_EMS = { name: 7.7, mean: 2.9, lows: 4.8 };
 /** With less width than this, in ems, the bar and the lows take a second line. */
 const ONE_LINE_EMS = 20;
 
@@ -38,7 +38,7 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
       aria-label={joinWords([name, hours, ...details, lows], ', ')}
       accessibilityHint={t('charts.byPart.hint')}
       onPress={() => showDays({ part })}
-      className={`min-h-tap flex-row items-center active:opacity-60 ${isOneLine ? '' : 'flex-wrap py-1'}`}
+      className={`min-h-tap flex-row items-center active:opacity-60 ${isOneLine ? '' : 'flex-wrap py-0.5'}`}
     >
       <Text style={{ width: isOneLine ? COLUMN_EMS.name * fontSize : width - meanWidth - 1 }}>
         {`${name}\n`}
@@ -56,7 +56,7 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
         className="ml-auto text-right"
         style={{ minWidth: COLUMN_EMS.lows * fontSize }}
       >
-        {`${statistics || lowCount > 0 ? lows : ''}\u00a0›`}
+        {`${statistics || lowCount > 0 ? lows : details[0]}\u00a0›`}
       </Text>
     </Pressable>
   );
@@ -67,9 +67,9 @@ export function TimeOfDay({ review, canvas }: { review: Review; canvas: Canvas }
     <Card
       testID="time-of-day"
       title={titleWithSource(canvas, canvas.t('charts.byPart.title'), review)}
-      className="pt-2 pb-1"
+      className="py-2"
     >
-      <View className="-mt-1 gap-0.5">
+      <View className="-mt-0.5 gap-1">
         {review.parts.map((figures) => (
           <PartRow key={figures.part} figures={figures} canvas={canvas} />
         ))}
