@@ -162,7 +162,15 @@ test('the tiles, a part of the day and an hour each open their screen', async ({
   await expect(page).toHaveURL(/\/days\?hour=7/);
 });
 
-test('Charts is current after a Save on another screen', async ({ page }) => {
+test('a Save elsewhere does not read the charts again until they are in front', async ({ page }) => {
+  await page.addInitScript(() => {
+    const send = Worker.prototype.postMessage;
+    window.periodReads = 0;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.includes('AS isImported')) window.periodReads++;
+      send.call(this, message);
+    };
+  });
   await openCharts(page, these([1, 2, 3].map((hours) => reading(hoursAgo(hours), 100))));
   await expect(figure(page, 'Mean')).toContainText('100');
   await tab(page, 'Diary').tap();
@@ -170,6 +178,8 @@ test('Charts is current after a Save on another screen', async ({ page }) => {
   await field(page, 'Glucose').fill('140');
   await button(page, 'Save').tap();
   await expect(page.getByTestId('hero')).toContainText('140');
+  // The period and the one before it.
+  expect(await page.evaluate(() => window.periodReads)).toBe(2);
   await tab(page, 'Charts').tap();
   await expect(figure(page, 'Mean')).toContainText('110');
 });

@@ -3,7 +3,7 @@ import { useWording } from '@/lib/hooks/core/contexts';
 import { useTextScale } from '@/lib/platform/textScale';
 import { TYPE_SCALE } from '../ui/typeScale';
 
-/** `width` is the room inside a card's padding. */
+/** `width` is the space inside a card's padding. */
 export function useCanvas(width: number): Canvas {
   const fontSize = TYPE_SCALE.small.fontSize * useTextScale();
   // Larger text needs a taller plot to keep the labels of the limits apart.

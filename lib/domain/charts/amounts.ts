@@ -38,7 +38,7 @@ export function averageTotals(totals: DayTotals[]): DayTotals {
   };
 }
 
-export interface DailyAverage {
+interface DailyAverage {
   average: number;
   dayCount: number;
   /** False if the amount was logged only today, whose total so far then stands in. */
@@ -46,10 +46,7 @@ export interface DailyAverage {
 }
 
 /** Over the whole days on which the amount was logged. There must be some day with it. */
-export function dailyAverage(
-  { span, totals }: Pick<Review, 'span' | 'totals'>,
-  amount: Amount,
-): DailyAverage {
+function dailyAverage({ span, totals }: Pick<Review, 'span' | 'totals'>, amount: Amount): DailyAverage {
   const logged = totals.filter((day) => amountIn(day, amount) !== null);
   const whole = logged.filter(({ day }) => isWholeDay(span, day));
   const days = whole.length > 0 ? whole : logged;

@@ -36,7 +36,7 @@ export interface Drawing {
   labels: Label[];
 }
 
-/** The room that a chart is given. */
+/** The size and the wording that a chart is given. */
 export interface Canvas extends Wording {
   width: number;
   plotHeight: number;

@@ -48,7 +48,7 @@ export function todaySpan(now: Moment): PeriodDays {
   return { firstDay: today, lastDay: today, untilMs: (today + 1) * DAY_MS - now.offsetMin * MINUTE_MS - 1 };
 }
 
-export function isLast24Hours({ length, lastDay, since }: Period): boolean {
+function isLast24Hours({ length, lastDay, since }: Period): boolean {
   return length === 1 && lastDay === null && since === undefined;
 }
 

@@ -61,7 +61,7 @@ export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes'> {
 }
 
 /** The readings that stand for one source in a period, or null if it has no figures for that source. */
-export function seriesFor(
+function seriesFor(
   { series, dayKinds }: Pick<PeriodReadings, 'series' | 'dayKinds'>,
   source: ReadingSource,
 ): SourcedSeries | null {
