@@ -54,7 +54,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
     <View
       role="alert"
       testID="reminder-banner"
-      className="absolute px-2 py-0.5"
+      className={`absolute py-0.5 ${isCompact ? 'px-1' : 'px-2'}`}
       style={{ top, left, right }}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
@@ -63,7 +63,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
       >
         {isCompact ? (
           <View className="flex-row flex-wrap items-center justify-end">
-            <View className="min-w-[160px] flex-1 py-0.5 pr-0.5">
+            <View className="min-w-[160px] flex-1 py-0.5">
               <Text size="small" bold maxScale={COMPACT_MAX_SCALE}>
                 {titles.join(isWide ? ' · ' : '\n')}
               </Text>

@@ -14,6 +14,7 @@ import {
 import { type Clock, DAY_MS, MINUTE_MS } from '../domain/time';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
+import { TREATS_LOW } from './habits';
 import { allMedications } from './medications';
 
 const bitOf = (weekday: number): number => 1 << (weekday - 1);
@@ -101,11 +102,6 @@ export async function recordEvent(sql: Sql, name: string, nowMs: number): Promis
 export async function forgetEvents(sql: Sql, prefix: string, beforeMs: number): Promise<void> {
   await sql.run("DELETE FROM reminder_events WHERE name LIKE ? || '%' AND at_ms < ?", [prefix, beforeMs]);
 }
-
-const TREATS_LOW = `EXISTS (
-  SELECT 1 FROM entries AS low INDEXED BY readings_by_time
-  WHERE low.deleted_at IS NULL AND low.glucose_mgdl < 70 AND low.at_ms BETWEEN entries.at_ms - 1800000 AND entries.at_ms
-)`;
 
 /** An entry that was once seen ahead of the clock is remembered by this event, until its time is changed. */
 const AHEAD_EVENT = "'ahead ' || entries.id || ' ' || entries.at_ms";

@@ -1,3 +1,4 @@
+import { TREATS_LOW_MS } from '../editor/context';
 import { isLow } from '../glucose';
 import { dayOf, MINUTE_MS, weekdayOf } from '../time';
 import { momentIn } from '../zone';
@@ -15,7 +16,7 @@ function isPartOfMeal(entry: RecentEntry, entries: RecentEntry[]): boolean {
   if (entry.context !== 'beforeMeal') return false;
   // The editor suggests "Before meal" for most of the day, so a low that is then treated announces no meal.
   const isTreatment = (other: RecentEntry): boolean =>
-    other.treatsLow && other.atMs >= entry.atMs && other.atMs - entry.atMs <= ONE_MEAL_MS;
+    other.treatsLow && other.atMs >= entry.atMs && other.atMs - entry.atMs <= TREATS_LOW_MS;
   return !(entry.glucoseMgdl !== null && isLow(entry.glucoseMgdl) && entries.some(isTreatment));
 }
 
