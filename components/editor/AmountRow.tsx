@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
-import type { EditorField } from '@/lib/domain/editor/draft';
+import { type EditorField, glucoseRange } from '@/lib/domain/editor/draft';
 import { textIn } from '@/lib/domain/editor/typing';
 import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -8,11 +8,10 @@ import { Input } from '../ui/Input';
 import { usePalette } from '../ui/palette';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import type { Tone } from '../ui/tones';
 import { TYPE_SCALE } from '../ui/typeScale';
 import { FieldProblem } from './FieldCard';
 
-export const NO_TIME = '––:––';
+export const NO_TIME = '--:--';
 
 /** Inter's bold tabular digit, in ems. */
 const DIGIT_WIDTH = 0.66;
@@ -41,7 +40,6 @@ interface Props {
   /** For a screen reader, where the label alone would be ambiguous. */
   name?: string;
   unit: string;
-  tone?: Tone;
   /** Stands for the value while the box is empty. */
   placeholder?: string;
   /** What a sum comes to. It takes the unit's place, beneath smaller digits. */
@@ -51,8 +49,9 @@ interface Props {
 }
 
 /** A real text field that the app's keypad, a hardware keyboard and paste all write to. */
-function AmountInput({ field, label, name = label, unit, tone, placeholder, total }: Props): ReactElement {
+function AmountInput({ field, label, name = label, unit, placeholder, total }: Props): ReactElement {
   const text = useDraft((draft) => textIn(draft, field));
+  const tone = useDraft((draft) => (field === 'glucose' ? glucoseRange(draft) : undefined));
   const input = useFieldFocus(field);
   const { ink, muted } = usePalette();
   const [size, maxScale] = total ? (['lead', 1.3] as const) : (['headline', undefined] as const);

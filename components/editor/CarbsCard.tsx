@@ -18,7 +18,7 @@ interface MealProps {
   meal: UsualMeal;
   format: Formatter;
   isChosen?: boolean;
-  onPress(): void;
+  onPress(meal: UsualMeal): void;
 }
 
 /** The name stands over the amount, so that about three fit across a phone. */
@@ -39,7 +39,7 @@ export function MealChip({ meal, format, isChosen = false, onPress }: MealProps)
       aria-label={name ? `${isolate(name)} · ${amount}` : amount}
       aria-pressed={isChosen}
       accessibilityState={{ selected: isChosen }}
-      onPress={onPress}
+      onPress={() => onPress(meal)}
       className={`min-h-tap min-w-[76px] justify-center rounded-md border px-1.5 active:opacity-70 ${isChosen ? 'border-accent bg-accent' : 'border-edge'}`}
     >
       <Text size="small" bold tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
@@ -50,18 +50,19 @@ export function MealChip({ meal, format, isChosen = false, onPress }: MealProps)
 }
 
 function UsualMeals({ format }: { format: Formatter }): ReactElement | null {
-  const { meals, isLow } = useOfferedMeals();
+  const meals = useOfferedMeals();
+  const toggle = (meal: UsualMeal): void =>
+    editDraft('carbs', (draft) => withMealToggled(draft, meal, format));
   if (meals.length === 0) return null;
   return (
-    // A new row starts at its first chip, however far the last one was scrolled.
-    <ChipRow key={String(isLow)}>
+    <ChipRow>
       {meals.map(({ meal, isChosen }) => (
         <MealChip
           key={`${meal.carbsGrams} ${meal.note}`}
           meal={meal}
           format={format}
           isChosen={isChosen}
-          onPress={() => editDraft('carbs', (draft) => withMealToggled(draft, meal, format))}
+          onPress={toggle}
         />
       ))}
     </ChipRow>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { valueOf } from '@/lib/domain/editor/draft';
-import { CONTEXTS, isOutside } from '@/lib/domain/entry';
+import { glucoseRange } from '@/lib/domain/editor/draft';
+import { CONTEXTS } from '@/lib/domain/entry';
 import type { Wording } from '@/lib/domain/format';
-import { VALID_MGDL } from '@/lib/domain/glucose';
 import { useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { dispatch, useDraft } from '@/lib/hooks/editor/store';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -29,25 +28,26 @@ function ContextChoice({ t, format }: Wording): ReactElement {
   );
 }
 
+/** The slot is always there, so that the ruler never jumps under the finger. */
+function RangeSlot(): ReactElement {
+  const range = useDraft(glucoseRange);
+  return (
+    <View
+      className="min-h-[28px] max-w-full shrink grow-[100] items-end justify-center"
+      style={{ flexBasis: PILL_WIDTH * useTextScale() }}
+    >
+      {range && <RangePill range={range} compact />}
+    </View>
+  );
+}
+
 export function GlucoseCard({ t, format }: Wording): ReactElement {
-  const scale = useTextScale();
-  const mgdl = useDraft((draft) => {
-    const value = valueOf(draft, 'glucose');
-    return isOutside(value, VALID_MGDL) ? null : value;
-  });
-  const range = mgdl === null ? undefined : format.range(mgdl);
   return (
     <FieldCard field="glucose">
-      <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName} tone={range}>
-        {/* The slot is always there, so that the ruler never jumps under the finger. */}
-        <View
-          className="min-h-[28px] max-w-full shrink grow-[100] items-end justify-center"
-          style={{ flexBasis: PILL_WIDTH * scale }}
-        >
-          {range && <RangePill range={range} compact />}
-        </View>
+      <AmountRow field="glucose" label={t('common.glucose')} unit={format.glucoseUnitName}>
+        <RangeSlot />
       </AmountRow>
-      <Ruler mgdl={mgdl} t={t} format={format} />
+      <Ruler t={t} format={format} />
       <ContextChoice t={t} format={format} />
     </FieldCard>
   );

@@ -4,10 +4,11 @@ import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path, Text as Label } from 'react-native-svg';
+import { validGlucose } from '@/lib/domain/editor/draft';
 import type { Formatter, Wording } from '@/lib/domain/format';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
 import { useSummary } from '@/lib/hooks/diary/summary';
-import { editDraft } from '@/lib/hooks/editor/store';
+import { editDraft, useDraft } from '@/lib/hooks/editor/store';
 import { FONTS } from '@/lib/platform/fonts';
 import { haptics } from '@/lib/platform/haptics';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -63,8 +64,9 @@ function Scale({
   );
 }
 
-/** Rests at the last reading, and holds no value until it is moved. `mgdl` is the field's, where that is valid. */
-export function Ruler({ mgdl, t, format }: Wording & { mgdl: number | null }): ReactElement {
+/** Rests at the last reading, and holds no value until it is moved. */
+export function Ruler({ t, format }: Wording): ReactElement {
+  const mgdl = useDraft(validGlucose);
   const unit = format.glucoseUnit;
   const lastMgdl = useSummary().data?.latest[0]?.glucoseMgdl;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
@@ -86,31 +88,33 @@ export function Ruler({ mgdl, t, format }: Wording & { mgdl: number | null }): R
   const spoken = mgdl !== null && `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('editor.ruler.name')}
-        aria-valuemin={first}
-        aria-valuemax={last}
-        aria-valuenow={step}
-        aria-valuetext={spoken || t('editor.ruler.unset')}
-        accessibilityActions={[
-          { name: 'increment', label: t('editor.ruler.higher') },
-          { name: 'decrement', label: t('editor.ruler.lower') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
-        className="h-ruler flex-row justify-between overflow-hidden"
-      >
-        <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
-          <Scale middle={Math.round(step / 10) * 10} first={first} last={last} format={format} />
-        </Animated.View>
-        {/* The ends fade, where a cut label would read as another number: 120 as 20. */}
-        <View className="w-1/8 bg-linear-to-r from-card from-30% to-card/0" />
-        <View className={`h-4 w-[4px] rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`} />
-        <View className="w-1/8 bg-linear-to-l from-card from-30% to-card/0" />
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('editor.ruler.name')}
+      aria-valuemin={first}
+      aria-valuemax={last}
+      aria-valuenow={step}
+      aria-valuetext={spoken || t('editor.ruler.unset')}
+      accessibilityActions={[
+        { name: 'increment', label: t('editor.ruler.higher') },
+        { name: 'decrement', label: t('editor.ruler.lower') },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
+      {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
+      className="h-ruler flex-row justify-between overflow-hidden"
+    >
+      <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
+        <Scale middle={Math.round(step / 10) * 10} first={first} last={last} format={format} />
+      </Animated.View>
+      {/* The ends fade, where a cut label would read as another number: 120 as 20. */}
+      <View className="w-1/8 bg-linear-to-r from-card from-30% to-card/0" />
+      <View className={`h-4 w-[4px] rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`} />
+      <View className="w-1/8 bg-linear-to-l from-card from-30% to-card/0" />
+      {/* A layer of its own, so that a new value does not set the gesture up again. */}
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View collapsable={false} className="absolute inset-0" />
+      </GestureDetector>
+    </View>
   );
 }

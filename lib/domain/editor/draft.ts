@@ -1,9 +1,9 @@
 import { toGrams } from '../carbs';
 import { parseDecimal } from '../decimal';
 import type { DiaryNote, EntryOrNote } from '../diaryNote';
-import type { Context, Entry } from '../entry';
+import { type Context, type Entry, isOutside } from '../entry';
 import type { Formatter, Units } from '../format';
-import { toMgdl } from '../glucose';
+import { type GlucoseRange, rangeOf, toMgdl, VALID_MGDL } from '../glucose';
 import type { Moment } from '../time';
 
 export const DOSE_FIELDS = ['insulin', 'secondInsulin'] as const;
@@ -147,6 +147,17 @@ export function valueOf(draft: Draft, field: AmountField): number | null {
   );
   // Sheds floating-point dust: 0.1 + 0.2 is not quite 0.3.
   return Number(sum.toPrecision(12));
+}
+
+/** Null until the field holds a reading that could be saved. */
+export function validGlucose(draft: Draft): number | null {
+  const mgdl = valueOf(draft, 'glucose');
+  return isOutside(mgdl, VALID_MGDL) ? null : mgdl;
+}
+
+export function glucoseRange(draft: Draft): GlucoseRange | undefined {
+  const mgdl = validGlucose(draft);
+  return mgdl === null ? undefined : rangeOf(mgdl, draft.units.glucoseUnit);
 }
 
 /** Whether the user chose this dose's medication, as against a reminder or the stored entry. */

@@ -1,10 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { chosenMeals, isSameMeal, nameBeingTyped, type UsualMeal } from '../../domain/editor/carbSum';
 import { MEALS_MATTER_MS, suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
-import { valueOf } from '../../domain/editor/draft';
+import { validGlucose } from '../../domain/editor/draft';
 import { tagsToOffer } from '../../domain/editor/tags';
 import type { Context } from '../../domain/entry';
-import { isLow, VALID_MGDL } from '../../domain/glucose';
+import { isLow } from '../../domain/glucose';
 import { HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../../domain/time';
 import type { Sql } from '../../storage/database';
 import { loggedCarbs, lowTreatments, mealsNamed, recentTaggedNotes, usualMeals } from '../../storage/habits';
@@ -23,14 +23,23 @@ export function useDraftMoment(): Moment {
 }
 
 const SHORTEST_SEARCH = 2;
+const NONE: never[] = [];
 
-function useHint<Row>(key: [string, ...unknown[]], read: (sql: Sql) => Promise<Row[]>): Row[] {
+function useHint<Row>(
+  key: [string, ...unknown[]],
+  read: (sql: Sql) => Promise<Row[]>,
+  isWanted = true,
+): Row[] {
   // An editor that is saving is about to go, and must not hold up the Diary's own queries.
-  const enabled = useEditor(({ step }) => step.status === 'editing' || step.status === 'idle');
-  return (
-    useLiveQuery<Row[]>({ key, topics: ['entries'], placeholderData: keepPreviousData, enabled, read })
-      .data ?? []
-  );
+  const enabled = useEditor(({ step }) => isWanted && (step.status === 'editing' || step.status === 'idle'));
+  const { data } = useLiveQuery<Row[]>({
+    key,
+    topics: ['entries'],
+    placeholderData: keepPreviousData,
+    enabled,
+    read,
+  });
+  return (isWanted && data) || NONE;
 }
 
 /** Hints are read by the hour, so that the chips hold still while the minutes pass. */
@@ -41,30 +50,24 @@ function useIsAtLow({ atMs }: Moment): boolean {
   const last = useSummary().data?.latest[0];
   const sinceMs = last ? startOfMinute(atMs) - startOfMinute(last.atMs) : NaN;
   const justLogged = sinceMs >= 0 && sinceMs <= TREATS_LOW_MS ? last?.glucoseMgdl : null;
-  return useDraft((draft) => {
-    const mgdl = valueOf(draft, 'glucose') ?? justLogged ?? NaN;
-    return mgdl >= VALID_MGDL.min && isLow(mgdl);
-  });
+  return useDraft((draft) => isLow((draft.glucose.text === '' ? justLogged : validGlucose(draft)) ?? NaN));
 }
 
 /** What was logged with earlier lows comes first at a low. A chosen meal is always there, to be taken out again. */
-export function useOfferedMeals(): { meals: { meal: UsualMeal; isChosen: boolean }[]; isLow: boolean } {
+export function useOfferedMeals(): { meal: UsualMeal; isChosen: boolean }[] {
   const moment = useDraftMoment();
   const isAtLow = useIsAtLow(moment);
   const minute = minuteOfDay({ ...moment, atMs: hourOf(moment) + HOUR_MS / 2 });
-  const usual = useHint(['usualMeals', minute, isAtLow], async (sql) => [
-    ...(isAtLow ? await lowTreatments(sql) : []),
-    ...(await usualMeals(sql, minute)),
-  ]);
+  const treatments = useHint(['lowTreatments'], lowTreatments, isAtLow);
+  const usual = useHint(['usualMeals', minute], (sql) => usualMeals(sql, minute));
   const carbs = useDraft((draft) => draft.carbs);
   const addedCarbs = useDraft((draft) => draft.addedCarbs);
   const chosen = chosenMeals({ addedCarbs, carbs });
   // A stored entry's carbs and note count as a chosen meal only where they are a usual one.
   const storedNote = useDraft((draft) => draft.original?.note);
-  const meals = [...usual, ...chosen.filter(({ note }) => note !== storedNote)]
+  return [...treatments, ...usual, ...chosen.filter(({ note }) => note !== storedNote)]
     .filter((meal, index, all) => all.findIndex((other) => isSameMeal(meal, other)) === index)
     .map((meal) => ({ meal, isChosen: chosen.some((other) => isSameMeal(meal, other)) }));
-  return { meals, isLow: isAtLow };
 }
 
 /** Earlier meals, not yet chosen, whose name is being typed at the end of the note. */
@@ -72,9 +75,7 @@ export function useFoundMeals(): UsualMeal[] {
   const draft = useDraft((whole) => whole);
   const name = nameBeingTyped(draft.note).trim();
   const isSought = name.length >= SHORTEST_SEARCH && draft.originalNote === null;
-  const found = useHint(['mealsNamed', isSought && name], async (sql) =>
-    isSought ? mealsNamed(sql, name) : [],
-  );
+  const found = useHint(['mealsNamed', name], (sql) => mealsNamed(sql, name), isSought);
   return found.filter((meal) => !chosenMeals(draft).some(({ note }) => note === meal.note));
 }
 
