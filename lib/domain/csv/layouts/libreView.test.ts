@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { importedRows, libreViewOf } from '@/tests/support/csv';
-import { BASAL, RAPID } from '@/tests/support/diary';
+import { importedRows, libreViewOf, readText } from '@/tests/support/csv';
+import { BASAL, openTestDiary, RAPID } from '@/tests/support/diary';
 
 const at = (time) => `24-01-2024 ${time}`;
 const row = (time, cells) => `2024-01-24T${time}:00+01:00,${cells}`;
@@ -65,6 +65,17 @@ test('a header in any language is known by its shape, and gives the unit', async
   );
   const file = libreViewOf([['01-24-2024 08:00 PM', 'historic', '"5,5"']], names.join());
   expect((await importedRows(file)).rows).toEqual([row('20:00', '99,,,,,,')]);
+});
+
+test('a translated header with a column put in is not read by place', async () => {
+  const names = Array.from({ length: 20 }, (_, place) =>
+    [4, 5, 15].includes(place) ? `${place}x mg/dL` : `x${place}`,
+  );
+  const { table } = await readText(
+    await openTestDiary(),
+    libreViewOf([[at('08:00'), 'historic', 99]], names.join()),
+  );
+  expect(table.layout).toBeNull();
 });
 
 test('older English names are found wherever their columns stand', async () => {

@@ -31,8 +31,10 @@ const WIDTH = 19;
 export const libreView: Recogniser = (header, rows) => {
   const isRecord = (cells: string[]): boolean =>
     /^\s*\d(?:[.,]0+)?\s*$/.test(cells[3] ?? '') && readTimestamp(cells[2]!.trim()) !== null;
+  // Those that name a unit are the two of the sensor, then the strip's. A column put in between moves that one.
+  const [historic, scan, strip = 14] = header.flatMap((name, place) => (glucoseUnitIn(name) ? [place] : []));
   const hasShape =
-    header.length >= WIDTH && !!glucoseUnitIn(header[4]) && !!glucoseUnitIn(header[5]) && rows.some(isRecord);
+    header.length >= WIDTH && historic === 4 && scan === 5 && strip === 14 && rows.some(isRecord);
   const at = placesOf(header, COLUMNS, { named: ['time', 'type', 'historic'], hasShape });
   const glucoseUnit = at && glucoseUnitIn(header[at.historic]);
   if (!glucoseUnit) return null;
