@@ -16,7 +16,7 @@ import { momentOn, readClock, readTimestamp } from './timestamp';
 
 /** Nobody corrects this many by hand, and a phone has to hold the list. */
 const MOST_SKIPPED = 100_000;
-/** A reading alone takes eight bytes until it is stored, and anything else some twenty times that. */
+/** Until it is stored, a reading alone is held as one number, and anything else as a whole object. */
 const MOST_ENTRIES_WITH_MORE = 2_000_000;
 /** The preview asks about each. */
 const MOST_INSULINS = 20;
@@ -239,9 +239,8 @@ class FileReader {
     }
     const isSmall = isReadingOnly(entry);
     if (!isSmall) this.entriesWithMore++;
-    const rows = days.get(day);
-    if (rows) rows.push(isSmall ? pack(entry) : entry);
-    else days.set(day, [entry]);
+    if (!days.has(day)) days.set(day, []);
+    days.get(day)!.push(isSmall ? pack(entry) : entry);
   }
 }
 
