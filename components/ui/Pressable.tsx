@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { Pressable as NativePressable, type PressableProps, View } from 'react-native';
+import { type KeyboardEvent, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { Platform, Pressable as NativePressable, type PressableProps, View } from 'react-native';
 import {
   acceptTap,
   type Control,
@@ -9,6 +9,15 @@ import {
   screenChanged,
   useTapShield,
 } from './doubleTap';
+
+/** react-native-web presses only buttons by Space, and a keyboard's user expects it of choices too. */
+const PRESSED_BY_SPACE = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
 
 /** React Native's, behind the guard against double taps. A control whose meaning changes must change its label. */
 export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
@@ -24,6 +33,7 @@ export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
   return (
     <NativePressable
       {...props}
+      {...(role !== 'button' && PRESSED_BY_SPACE)}
       ref={view}
       onPress={onPress && ((event) => acceptTap(control.current!, event) && onPress(event))}
     />

@@ -13,6 +13,13 @@ function isLanguage(code: string | null): code is Language {
   return code === 'en' || code === 'ru';
 }
 
+function firstWeekdayOf(languageTag: string, countedFromSunday: number | null): number {
+  if (Platform.OS !== 'web') return (countedFromSunday ?? 2) - 1 || 7;
+  // eslint-disable-next-line no-restricted-properties -- expo-localization asks a browser by a name that is gone.
+  const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(languageTag);
+  return locale.getWeekInfo?.().firstDay ?? 1;
+}
+
 /** The phone's settings as they are now. */
 export function readDevice(): Device {
   const locales = getLocales();
@@ -26,7 +33,6 @@ export function readDevice(): Device {
       uses24hourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
     timeZone: timeZone ?? 'UTC',
     regionCode,
-    // A phone counts from Sunday, and a browser from Monday.
-    firstWeekday: firstWeekday && Platform.OS !== 'web' ? firstWeekday - 1 || 7 : (firstWeekday ?? 1),
+    firstWeekday: firstWeekdayOf(languageTag, firstWeekday),
   };
 }
