@@ -1,5 +1,7 @@
+import { saveReminder } from '@/lib/actions/reminders/edit';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';
-import { button, field, openApp, radio, setTextScale } from './support/app';
+import { basalAt } from '@/tests/support/reminders';
+import { button, field, openApp, radio, setTextScale, tab } from './support/app';
 import { medication, pressKeys, saveAndClose, storedEntries, when } from './support/editor';
 import { expect, test } from './support/test';
 import { centreOf, doubleTap, drag } from './support/touch';
@@ -85,13 +87,12 @@ test('keys go to the value that an entry has, and the edit says what changed, wi
 });
 
 test('two insulins logged together open together, and move together', async ({ page }) => {
-  await openApp(page, { now: '2027-01-06T00:09:00+01:00', path: '/entry' });
-  await medication(page, 'Fiasp').tap();
-  await pressKeys(page, '2');
-  await button(page, 'Add another insulin').tap();
-  await medication(page, 'Tresiba').last().tap();
-  await pressKeys(page, '14');
-  await saveAndClose(page);
+  const now = '2027-01-06T00:09:00+01:00';
+  const doses = [
+    ['rapid', 2],
+    ['basal', 14],
+  ].map(([medicationId, insulinUnits]) => valuesAt(now, { medicationId, insulinUnits }));
+  await openApp(page, { now, fill: (diary) => addEntries(diary, doses) });
   await row(page, 'Fiasp').tap();
   await expect(field(page, 'Second insulin')).toHaveValue('14');
   await when(page).tap();
@@ -194,4 +195,42 @@ test('beside the Diary, nothing of one entry is left for the next', async ({ pag
   await expect(page.getByRole('heading', { name: 'Edit entry' })).toBeVisible();
   await drag(page, await centreOf(row(page, '99')), { dx: -200 });
   await expect(page.getByRole('heading', { name: 'New entry' })).toBeVisible();
+});
+
+test('deleting an entry from the list while it has changes asks, and Save brings it back once', async ({
+  page,
+}) => {
+  await page.setViewportSize(WIDE);
+  await openApp(page, { fill: holding({ glucoseMgdl: 99 }) });
+  await row(page, '99').tap();
+  await expect(field(page, 'Glucose')).toHaveValue('99');
+  await pressKeys(page, '98');
+  await drag(page, await centreOf(row(page, '99')), { dx: -200 });
+  await expect(page.getByRole('dialog')).toContainText('has just been deleted');
+  await page.waitForTimeout(600);
+  await button(page, 'Keep editing').tap();
+  await button(page, 'Save').tap();
+  await expect(row(page, '98')).toBeVisible();
+  expect(await storedEntries(page)).toMatchObject([{ glucoseMgdl: 98 }]);
+});
+
+test('a draft waits in its column while another tab is shown, until a reminder calls for it', async ({
+  page,
+}) => {
+  await page.setViewportSize(WIDE);
+  const fill = (diary) => saveReminder(diary, { ...basalAt('12:35'), medicationId: 'basal' });
+  await openApp(page, { fill });
+  await medication(page, 'Fiasp').tap();
+  await pressKeys(page, '2');
+  await tab(page, 'Profile').tap();
+  await expect(button(page, 'Save')).toBeHidden();
+  await page.clock.fastForward('06:30');
+  await button(page, 'Log now').tap();
+  await pressKeys(page, '8');
+  await saveAndClose(page);
+  await expect(page).toHaveURL(/profile/);
+  expect(await storedEntries(page)).toMatchObject([
+    { medicationId: 'rapid', insulinUnits: 2 },
+    { medicationId: 'basal', insulinUnits: 8 },
+  ]);
 });

@@ -1,9 +1,9 @@
 import { range } from 'd3-array';
-import type { KeyboardEvent, ReactElement } from 'react';
+import { type KeyboardEvent, type ReactElement, useId } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path, Text as Label } from 'react-native-svg';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { LinearGradient, Path, Rect, Stop, Text as Label } from 'react-native-svg';
 import { validGlucose } from '@/lib/domain/editor/draft';
 import type { Formatter, Wording } from '@/lib/domain/format';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
@@ -64,6 +64,22 @@ function Scale({
   );
 }
 
+/** A label cut at the ruler's end would read as another number: 120 as 20. */
+function FadedEnds(): ReactElement {
+  const id = useId();
+  const { card } = usePalette();
+  return (
+    <Svg width="100%" height="100%">
+      <LinearGradient id={id}>
+        {[0.03, 0.13, 0.87, 0.97].map((offset, index) => (
+          <Stop key={offset} offset={offset} stopColor={card} stopOpacity={index % 3 === 0 ? 1 : 0} />
+        ))}
+      </LinearGradient>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
 /** Rests at the last reading, and holds no value until it is moved. */
 export function Ruler({ t, format }: Wording): ReactElement {
   const mgdl = useDraft(validGlucose);
@@ -73,7 +89,7 @@ export function Ruler({ t, format }: Wording): ReactElement {
   const [first, last] = [glucoseSteps(VALID_MGDL.min, unit), glucoseSteps(VALID_MGDL.max, unit)];
 
   function choose(chosen: number): void {
-    const exact = toMgdl(glucoseOfSteps(clamp(chosen, first, last), unit), unit);
+    const exact = toMgdl(glucoseOfSteps(Math.min(Math.max(chosen, first), last), unit), unit);
     haptics.tick();
     editDraft('glucose', () => ({ glucose: { text: format.glucose(exact), exact } }));
   }
@@ -102,19 +118,20 @@ export function Ruler({ t, format }: Wording): ReactElement {
       ]}
       onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
       {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
-      className="h-ruler flex-row justify-between overflow-hidden"
+      className="h-ruler overflow-hidden"
     >
       <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
         <Scale middle={Math.round(step / 10) * 10} first={first} last={last} format={format} />
       </Animated.View>
-      {/* The ends fade, where a cut label would read as another number: 120 as 20. */}
-      <View className="w-1/8 bg-linear-to-r from-card from-30% to-card/0" />
-      <View className={`h-4 w-[4px] rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`} />
-      <View className="w-1/8 bg-linear-to-l from-card from-30% to-card/0" />
       {/* A layer of its own, so that a new value does not set the gesture up again. */}
       <GestureDetector gesture={drag} touchAction="pan-y">
-        <View collapsable={false} className="absolute inset-0" />
+        <View collapsable={false} className="absolute inset-0">
+          <FadedEnds />
+        </View>
       </GestureDetector>
+      <View
+        className={`pointer-events-none h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
+      />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  clamp,
   ReduceMotion,
   type SharedValue,
   useAnimatedReaction,
@@ -64,7 +63,7 @@ export function useRulerMotion(
     })
     .onChange(({ changeX }) => {
       isDragged.set(true);
-      position.set(clamp(position.get() - changeX / STEP_WIDTH, first, last));
+      position.set(Math.min(Math.max(position.get() - changeX / STEP_WIDTH, first), last));
     })
     .onEnd(({ velocityX }) => {
       const snap = (hasStopped?: boolean): void => {

@@ -62,9 +62,9 @@ export function useOfferedMeals(): { meal: UsualMeal; isChosen: boolean }[] {
   const usual = useHint(['usualMeals', minute], (sql) => usualMeals(sql, minute));
   const carbs = useDraft((draft) => draft.carbs);
   const addedCarbs = useDraft((draft) => draft.addedCarbs);
-  const chosen = chosenMeals({ addedCarbs, carbs });
   // A stored entry's carbs and note count as a chosen meal only where they are a usual one.
   const storedNote = useDraft((draft) => draft.original?.note);
+  const chosen = chosenMeals({ addedCarbs, carbs });
   return [...treatments, ...usual, ...chosen.filter(({ note }) => note !== storedNote)]
     .filter((meal, index, all) => all.findIndex((other) => isSameMeal(meal, other)) === index)
     .map((meal) => ({ meal, isChosen: chosen.some((other) => isSameMeal(meal, other)) }));
