@@ -34,6 +34,7 @@ export function Routes(): ReactElement {
           <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
         ))}
         <Stack.Screen name="days" />
+        <Stack.Screen name="import" />
         <Stack.Screen name="logbook" />
         <Stack.Screen name="sources" />
       </Stack.Protected>
