@@ -23,9 +23,11 @@ function installProbe(selector) {
       aimed = control && { control, name: nameOf(control), x: x + width / 2, y: y + height / 2 };
       return aimed && probe.isStillThere() ? { x: aimed.x, y: aimed.y } : null;
     },
+    // After a reload there is no second control to land on.
     isStillThere: () =>
-      aimed.control.contains(document.elementFromPoint(aimed.x, aimed.y)) &&
-      nameOf(aimed.control) === aimed.name,
+      !aimed ||
+      (aimed.control.contains(document.elementFromPoint(aimed.x, aimed.y)) &&
+        nameOf(aimed.control) === aimed.name),
     state: () => ({
       address: location.href,
       typed: inFront('input, textarea').map((input) => [input.value, input === document.activeElement]),
