@@ -1,4 +1,4 @@
-import { SAME_READING } from './csv/duplicates';
+import { SAME_READING } from './csv/days';
 import { type Context, entryProblems, type EntryValues, FUTURE_ALLOWANCE_MS } from './entry';
 import type { InsulinKind } from './medication';
 import { DAY_MS, type Clock } from './time';

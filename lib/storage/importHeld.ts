@@ -1,5 +1,6 @@
-import { type Held, SAME_READING, sortRows } from '../domain/csv/duplicates';
-import { type EarlierName, insulinMatcher } from '../domain/csv/insulins';
+import { SAME_READING } from '../domain/csv/days';
+import { type Held, sortRows } from '../domain/csv/duplicates';
+import { type EarlierName, insulinMatcher, type TimedDose } from '../domain/csv/insulins';
 import type { EntryValues } from '../domain/entry';
 import { type Day, dayOf } from '../domain/time';
 import type { Sql } from './database';
@@ -13,6 +14,16 @@ export async function newestSeq(sql: Sql): Promise<number> {
 
 export function earlierNames(sql: Sql): Promise<EarlierName[]> {
   return sql.all('SELECT medication_id AS medicationId, name, kind FROM earlier_names');
+}
+
+/** The doses of insulins that version 1 may have renamed without a record. */
+export function dosesFromVersion1(sql: Sql): Promise<TimedDose[]> {
+  return sql.all(
+    `SELECT at_ms AS atMs, glucose_mgdl AS glucoseMgdl, insulin_units AS insulinUnits, medication_id AS medicationId
+     FROM entries INDEXED BY doses_by_medication
+     WHERE medication_id IN (SELECT medication_id FROM earlier_names WHERE name IS NULL)
+       AND medication_id IS NOT NULL AND deleted_at IS NULL`,
+  );
 }
 
 /** Keeps dismissed readings, which have no `seq`, clear of entries and diary notes. */
@@ -55,17 +66,24 @@ export async function heldAround(sql: Sql, days: Day[], upToSeq: number): Promis
   }));
 }
 
-/** Those that the diary lacked at `upToSeq`, by the rules for the app's own CSV. One job shares one `claimed`. */
-export async function unheldEntries<Values extends EntryValues>(
+/**
+ * Those that the diary had at `upToSeq` by the rules for the app's own CSV, each with the `seq` of the entry that
+ * stands for it. One job shares one `claimed`.
+ */
+export async function heldTwins<Values extends EntryValues>(
   sql: Sql,
   entries: Values[],
   upToSeq: number,
   claimed: Set<number>,
-): Promise<Values[]> {
+): Promise<Map<Values, number>> {
   const held = await heldAround(sql, [...new Set(entries.map(dayOf))], upToSeq);
   const insulins = insulinMatcher(await allMedications(sql), [], await earlierNames(sql));
   const rows = entries.map((original) => ({ ...original, original }));
-  return sortRows(rows, held, { isOwn: true, insulins, claimed }).fresh.map(({ original }) => original);
+  const twins = new Map<Values, number>();
+  sortRows(rows, held, { isOwn: true, insulins, claimed }, ({ original }, { seq }) =>
+    twins.set(original, seq),
+  );
+  return twins;
 }
 
 /**

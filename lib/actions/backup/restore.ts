@@ -1,5 +1,6 @@
 import { groups } from 'd3-array';
 import type { BackupSummary, Page } from '../../domain/backup/format';
+import { claimOn } from '../../domain/csv/duplicates';
 import type { ByteSource } from '../../domain/csv/table';
 import { failureCause } from '../../domain/failure';
 import type { Medication } from '../../domain/medication';
@@ -7,18 +8,23 @@ import { twinsOf } from '../../domain/profile/medicationForm';
 import { dayOf } from '../../domain/time';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import {
-  addEntryPage,
   addPage,
   type IncomingPage,
-  notesHeldAlike,
   remindersIn,
   rowsOf,
-  sortEntriesById,
   takeLaterEdits,
+  withoutHealthQueue,
 } from '../../storage/backup/addPages';
 import { recordRestoredBackup } from '../../storage/backup/state';
+import {
+  dropOutdatedTwins,
+  mergeIntoNoteTwins,
+  mergeIntoTwins,
+  sortEntriesById,
+  type Twin,
+} from '../../storage/backup/twins';
 import type { Database, Sql, Topic } from '../../storage/database';
-import { newestSeq, unheldEntries } from '../../storage/importHeld';
+import { heldTwins, newestSeq } from '../../storage/importHeld';
 import { allMedications } from '../../storage/medications';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readSettings } from '../../storage/settings';
@@ -117,28 +123,44 @@ export async function mergeBackup(
     await addPage(sql, { ...page, skipped });
   }
 
-  async function entriesHeldAlike(page: IncomingPage): Promise<number[]> {
-    const { heldSeqs, unknown } = await db.read((sql) => sortEntriesById(sql, page));
-    if (unknown.length === 0) return [];
-    matched = new Set([...matched, ...heldSeqs].slice(-MATCHES_REMEMBERED));
-    const held = new Set(unknown);
+  async function twinsIn(page: IncomingPage): Promise<Twin[]> {
+    const { heldSeqs, twins, unknown } = await db.read((sql) => sortEntriesById(sql, page));
+    if (unknown.length === 0) return twins;
+    const taken = [...heldSeqs, ...twins.map(([, seq]) => seq)].map((seq) => claimOn(seq));
+    matched = new Set([...matched, ...taken].slice(-MATCHES_REMEMBERED));
     for (const [, entries] of groups(unknown, (entry) => Math.floor(dayOf(entry) / DAYS_COMPARED))) {
-      for (const entry of await db.read((sql) => unheldEntries(sql, entries, heldSeq, matched)))
-        held.delete(entry);
+      for (const [{ place }, seq] of await db.read((sql) => heldTwins(sql, entries, heldSeq, matched)))
+        twins.push([place, seq]);
     }
-    return Array.from(held, ({ place }) => place);
+    return twins;
   }
 
-  async function add(sql: Sql, page: IncomingPage): Promise<unknown> {
+  async function addEntries(sql: Sql, page: IncomingPage, twins: Twin[]): Promise<void> {
+    if (heldSeq > 0) report.updated += await takeLaterEdits(sql, page);
+    await withoutHealthQueue(sql, async () => {
+      await mergeIntoTwins(sql, page, twins);
+      report.added += await addPage(sql, { ...page, skipped: twins.map(([place]) => place) });
+    });
+  }
+
+  async function add(sql: Sql, page: IncomingPage, twins: Twin[]): Promise<unknown> {
     switch (page.table) {
       case 'medications':
         return addMedications(sql, page);
       case 'entries':
-        if (heldSeq > 0) report.updated += await takeLaterEdits(sql, page);
-        return (report.added += await addEntryPage(sql, page));
+        return addEntries(sql, page, twins);
+      case 'earlier_values': {
+        const outdated = await dropOutdatedTwins(sql, page, heldSeq);
+        report.added = Math.max(0, report.added - outdated);
+        report.updated += outdated;
+        return addPage(sql, page);
+      }
       case 'diary_notes':
         report.updated += await takeLaterEdits(sql, page);
-        return (report.added += await addPage(sql, { ...page, skipped: await notesHeldAlike(sql, page) }));
+        return (report.added += await addPage(sql, {
+          ...page,
+          skipped: await mergeIntoNoteTwins(sql, page),
+        }));
       case 'reminders':
         return (report.setsReminders = await restoreReminders(sql, await remindersIn(sql, page)));
       case 'report_options':
@@ -152,9 +174,9 @@ export async function mergeBackup(
   try {
     await forEachPage(files, file, async (read, progress) => {
       const page: IncomingPage = { ...read, medicationIds };
-      if (page.table === 'entries' && heldSeq > 0) page.skipped = await entriesHeldAlike(page);
+      const twins = page.table === 'entries' && heldSeq > 0 ? await twinsIn(page) : [];
       // A screen must know an insulin before it meets a dose of it. The rest can wait for the end.
-      await db.write(page.table === 'medications' ? ['medications'] : [], (sql) => add(sql, page));
+      await db.write(page.table === 'medications' ? ['medications'] : [], (sql) => add(sql, page, twins));
       onProgress?.(progress);
     });
   } finally {

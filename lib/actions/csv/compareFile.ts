@@ -1,11 +1,12 @@
 import { entriesOn, type FileEntry, isDiaryNote } from '../../domain/csv/days';
 import { type Addition, sortRows } from '../../domain/csv/duplicates';
-import { insulinKey, insulinMatcher } from '../../domain/csv/insulins';
+import { type EarlierName, inferEarlierNames, insulinKey, insulinMatcher } from '../../domain/csv/insulins';
 import type { ImportReport } from '../../domain/csv/report';
 import type { EntryValues } from '../../domain/entry';
 import type { Medication } from '../../domain/medication';
 import type { Day, DaySpan } from '../../domain/time';
-import { earlierNames, heldAround, newestSeq } from '../../storage/importHeld';
+import type { Database } from '../../storage/database';
+import { dosesFromVersion1, earlierNames, heldAround, newestSeq } from '../../storage/importHeld';
 import { allMedications } from '../../storage/medications';
 import type { Diary } from '../diary';
 import type { ReadFile } from './readFile';
@@ -42,6 +43,23 @@ function medicationsFor({ answers }: ReadFile, held: Medication[], importId: str
   return { added, idOf };
 }
 
+/** Those on record, and those that an export from version 1 shows. */
+async function earlierNamesFor(
+  db: Database,
+  { contents }: ReadFile,
+  held: Medication[],
+): Promise<EarlierName[]> {
+  const recorded = await db.read(earlierNames);
+  if (!contents.isOwn || contents.insulins.size === 0) return recorded;
+  const doses = Array.from(contents.days.values()).flatMap((rows) =>
+    rows.filter((row): row is FileEntry => typeof row !== 'number' && row.medicationId !== null),
+  );
+  return [
+    ...recorded,
+    ...inferEarlierNames(doses, contents.insulins, await db.read(dosesFromVersion1), held),
+  ];
+}
+
 /** Goes through the file day by day, and hands `take` what the diary lacks. Inside a long job. */
 export async function compareFile(
   { db }: Diary,
@@ -62,7 +80,7 @@ export async function compareFile(
   const { added, idOf } = medicationsFor(read, held, importId);
   const matching = {
     isOwn,
-    insulins: insulinMatcher(held, added, await db.read(earlierNames)),
+    insulins: insulinMatcher(held, added, await earlierNamesFor(db, read, held)),
     claimed: new Set<number>(),
   };
 

@@ -5,6 +5,13 @@ import { type Day, DAY_MS, MINUTE_MS, startOfMinute, wallMsOf } from '../time';
 import { momentIn } from '../zone';
 import { joinNotes } from './layouts/layout';
 
+/** One reading that came by two routes. */
+export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };
+/** Less than a five-minute sensor leaves between one pair of twins and the next. */
+const BETWEEN_PAIRS_MS = 3 * MINUTE_MS;
+/** More than anybody's double checks with a meter in a day. */
+const FEWEST_PAIRS = 12;
+
 const READINGS = ['meter', 'sensor', 'scan'] as const;
 const SCAN_NEAR_MS = 15 * MINUTE_MS;
 /** Nearer than any sensor's own readings are. */
@@ -138,6 +145,31 @@ function mergeMinutes(parts: FileEntry[]): FileEntry[] {
   return entries;
 }
 
+/**
+ * Version 1.0.0 could store a sensor's readings twice, by two routes, and its export does not say which came by
+ * which. Such a day runs in pairs that are seconds apart, with minutes between them, as no sensor's own readings
+ * do. Rows at the same time and value are no such pair, since 1.0.0 never added those to each other.
+ */
+function withoutSecondRoute(rows: FileEntry[]): FileEntry[] {
+  const readings = rows.filter(({ glucoseMgdl }) => glucoseMgdl !== null);
+  const apartMs = (one: FileEntry, other: FileEntry | undefined): number =>
+    other ? Math.abs(one.atMs - other.atMs) : Infinity;
+  const copies = new Set<FileEntry>();
+  for (let start = 0, end = 1; start < readings.length; start = end++) {
+    const first = readings[start]!;
+    while (apartMs(first, readings[end]) < SAME_READING.underMs) end++;
+    if (end - start === 1 || apartMs(readings[end - 1]!, readings[end]) < BETWEEN_PAIRS_MS) continue;
+    const close = readings.slice(start, end);
+    const kept = close.find((one) => !isReadingOnly(one)) ?? first;
+    for (const one of close) {
+      const rise = Math.abs(one.glucoseMgdl! - kept.glucoseMgdl!);
+      const isIdentical = rise === 0 && one.atMs === kept.atMs;
+      if (!isIdentical && rise <= SAME_READING.withinMgdl && isReadingOnly(one)) copies.add(one);
+    }
+  }
+  return copies.size < FEWEST_PAIRS ? rows : rows.filter((row) => !copies.has(row));
+}
+
 export interface TidyCounts {
   nearScans: number;
   repeatedReadings: number;
@@ -146,7 +178,11 @@ export interface TidyCounts {
 /** One day's entries as they would be stored. They are the caller's to change. */
 export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEntry[] {
   const rows = rowsOn(file, day);
-  if (file.isOwn) return rows;
+  if (file.isOwn) {
+    const once = withoutSecondRoute(rows);
+    counts.repeatedReadings += rows.length - once.length;
+    return once;
+  }
   placeRepeatedHour(rows, day, file.timeZone);
   const kept = withoutNearScans(rows, file, day);
   counts.nearScans += rows.length - kept.length;

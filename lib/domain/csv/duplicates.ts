@@ -1,10 +1,8 @@
 import type { Context, EntrySource, EntryValues } from '../entry';
 import { MINUTE_MS, wallMsOf } from '../time';
-import { isDiaryNote, isReadingOnly } from './days';
+import { isDiaryNote, isReadingOnly, SAME_READING } from './days';
 import type { InsulinMatcher } from './insulins';
 
-/** One reading that came by two routes. */
-export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };
 const LOGGED_BY_HAND_MS = 5 * MINUTE_MS;
 /** More than one minute ever holds, except in a file that would take hours to compare. */
 const TRIED_PER_MINUTE = 64;
@@ -38,6 +36,10 @@ const PARTS = {
   },
   note: { turn: 3, isIn: isDiaryNote, lost: null },
 };
+
+/** What `claimed` holds once that part of a held entry is taken. */
+export const claimOn = (seq: number, part: keyof typeof PARTS = 'whole'): number =>
+  seq * 4 + PARTS[part].turn;
 
 /** One try at pairing rows with what is held. The surest come first, so that a near match takes no other's twin. */
 interface Pass {
@@ -92,16 +94,6 @@ const OWN_PASSES: Pass[] = [
       isSameEntry(row, held, insulins),
   },
   { part: 'whole', withinMs: 0, fits: isSameEntry },
-  // No two doses are equal and logged in the same millisecond, unless the time was picked.
-  {
-    part: 'whole',
-    withinMs: 0,
-    fits: (row, held, insulins) =>
-      row.medicationId !== null &&
-      row.atMs % MINUTE_MS !== 0 &&
-      hasSameAmounts(row, held) &&
-      insulins.learnRenaming(row.medicationId, held.medicationId!),
-  },
   {
     part: 'whole',
     withinMs: SAME_MINUTE_MS,
@@ -161,7 +153,7 @@ function claimer(held: Held[], timeOf: TimeOf, { insulins, claimed }: Matching) 
       const list = byMinute.get(minute) ?? [];
       for (let index = list.length - 1; index >= 0 && index >= list.length - TRIED_PER_MINUTE; index--) {
         const one = list[index]!;
-        const claim = one.seq * 4 + PARTS[part].turn;
+        const claim = claimOn(one.seq, part);
         const apartMs = Math.abs(timeOf(one) - timeMs);
         if (apartMs > withinMs || claimed.has(claim) || !fits(row, one, insulins)) continue;
         // A hidden copy stands only for its own row, or it would keep a deleted reading from coming back.
@@ -203,6 +195,7 @@ export function sortRows<Fresh extends Row>(
   rows: Fresh[],
   held: Held[],
   matching: Matching,
+  onPair?: (row: Fresh, twin: Held) => void,
 ): SortedRows<Fresh> {
   const sorted: SortedRows<Fresh> = {
     fresh: rows,
@@ -216,6 +209,7 @@ export function sortRows<Fresh extends Row>(
   const byHand = new Set<Fresh>();
 
   function settle(row: Fresh, twin: Held, { part }: Pass): boolean {
+    onPair?.(row, twin);
     const { context, note } = row;
     if (twin.origin === 'manual' && (part === 'carbs' || part === 'dose')) {
       sorted.loggedByHand++;

@@ -1,6 +1,9 @@
+import { group } from 'd3-array';
+import type { EntryValues } from '../entry';
 import { INSULIN_KINDS, type InsulinKind, type Medication } from '../medication';
 import insulins from '../profile/insulins.json';
 import { nameKey } from '../profile/medicationForm';
+import { startOfMinute } from '../time';
 import { wordsOf } from './cells';
 import type { InsulinLabel } from './layouts/layout';
 
@@ -64,13 +67,47 @@ export interface EarlierName {
   kind: InsulinKind | null;
 }
 
+/** A dose in a file or in the diary. In a file, `medicationId` is its label's key. */
+export type TimedDose = Pick<EntryValues, 'atMs' | 'glucoseMgdl' | 'insulinUnits' | 'medicationId'>;
+
+/** One dose at a time that was picked may be another insulin's. Two are no chance. */
+const ENOUGH_SIGNS = 2;
+
+/**
+ * The names that a file gives to insulins whose renamings went unrecorded. `held` are the diary's doses of those.
+ * A sign of a renaming is a dose that the file has at the same time and amount, but only under another name.
+ */
+export function inferEarlierNames(
+  rows: TimedDose[],
+  labels: Map<string, InsulinLabel>,
+  held: TimedDose[],
+  medications: Medication[],
+): EarlierName[] {
+  const placeOf = ({ atMs, insulinUnits }: TimedDose): string => `${startOfMinute(atMs)} ${insulinUnits}`;
+  const rowsAt = group(rows, placeOf);
+  return medications.flatMap((medication) => {
+    const ownKey = insulinKey(medication);
+    const signs = new Map<string, number>();
+    for (const dose of held) {
+      const alike = (dose.medicationId === medication.id && rowsAt.get(placeOf(dose))) || [];
+      if (alike.some(({ medicationId }) => medicationId === ownKey)) continue;
+      for (const [key, [row]] of group(alike, ({ medicationId }) => medicationId!)) {
+        const isSameInstant = row!.atMs === dose.atMs && dose.atMs !== startOfMinute(dose.atMs);
+        const isSameReading = row!.glucoseMgdl !== null && row!.glucoseMgdl === dose.glucoseMgdl;
+        signs.set(key, (signs.get(key) ?? 0) + (isSameInstant || isSameReading ? ENOUGH_SIGNS : 1));
+      }
+    }
+    return Array.from(signs)
+      .filter(([, count]) => count >= ENOUGH_SIGNS)
+      .map(([key]) => ({ ...labels.get(key)!, medicationId: medication.id }));
+  });
+}
+
 /** Compares a row's medication with a held entry's, each by its id. */
 export interface InsulinMatcher {
-  /** Under its name now or an earlier one. */
+  /** Under their names now or earlier ones. */
   isSame(rowId: string, heldId: string): boolean;
   isSameKind(rowId: string, heldId: string): boolean;
-  /** For doses that can only be one and the same: whether an unrecorded renaming explains it. It is remembered. */
-  learnRenaming(rowId: string, heldId: string): boolean;
 }
 
 export function insulinMatcher(
@@ -78,25 +115,21 @@ export function insulinMatcher(
   added: Medication[],
   earlier: EarlierName[],
 ): InsulinMatcher {
-  const byId = new Map([...held, ...added].map((one) => [one.id, { ...one, key: insulinKey(one) }]));
-  const keysOf = new Map(held.map((one) => [one.id, new Set([insulinKey(one)])]));
-  const unrecorded = new Set<string>();
+  const byId = new Map([...held, ...added].map((one) => [one.id, one]));
+  const keysOf = new Map(Array.from(byId, ([id, one]) => [id, [insulinKey(one)]]));
   for (const { medicationId, name, kind } of earlier) {
-    if (name === null) unrecorded.add(medicationId);
-    else keysOf.get(medicationId)?.add(insulinKey({ name, kind }));
+    if (name !== null) keysOf.get(medicationId)?.push(insulinKey({ name, kind }));
   }
+  const hasHadNameOf = (id: string, otherId: string): boolean =>
+    keysOf.get(id)?.includes(keysOf.get(otherId)?.[0] ?? '') ?? false;
 
   return {
     // An edited entry's earlier insulin may have been deleted since, and then it could have been any.
     isSame: (rowId, heldId) =>
-      rowId === heldId || (keysOf.get(heldId)?.has(byId.get(rowId)?.key ?? '') ?? true),
+      !byId.has(heldId) || hasHadNameOf(heldId, rowId) || hasHadNameOf(rowId, heldId),
     isSameKind(rowId, heldId) {
       const [one, other] = [byId.get(rowId), byId.get(heldId)];
       return !one || !other || one.kind === other.kind;
-    },
-    learnRenaming(rowId, heldId) {
-      const key = byId.get(rowId)?.key;
-      return key !== undefined && unrecorded.has(heldId) && keysOf.get(heldId)?.add(key) !== undefined;
     },
   };
 }

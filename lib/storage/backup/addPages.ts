@@ -1,5 +1,4 @@
 import { BackupRefusal, type Page } from '../../domain/backup/format';
-import type { EntryValues } from '../../domain/entry';
 import type { Reminder } from '../../domain/reminders/reminder';
 import type { SqlParams } from '../../platform/sqlConnection';
 import type { Sql } from '../database';
@@ -21,7 +20,14 @@ interface Incoming {
   params: SqlParams;
 }
 
-function incoming({ table, same, columns, rows, medicationIds = {}, skipped = [] }: IncomingPage): Incoming {
+export function incoming({
+  table,
+  same,
+  columns,
+  rows,
+  medicationIds = {},
+  skipped = [],
+}: IncomingPage): Incoming {
   const names = [...columns, ...Object.keys(same)];
   // These go into the query's text.
   if (
@@ -67,11 +73,10 @@ export function addPage(sql: Sql, page: IncomingPage): Promise<number> {
 }
 
 /** The restored entries were sent to the health store when they were logged, so they must not queue for it. */
-export async function addEntryPage(sql: Sql, page: IncomingPage): Promise<number> {
+export async function withoutHealthQueue(sql: Sql, work: () => Promise<void>): Promise<void> {
   const wasOn = await sql.run('UPDATE settings SET health_write = 0 WHERE health_write = 1');
-  const added = await addPage(sql, page);
+  await work();
   if (wasOn) await sql.run('UPDATE settings SET health_write = 1');
-  return added;
 }
 
 /** For entries and diary notes. Resolves to how many the backup had in a later version. */
@@ -89,40 +94,6 @@ export function takeLaterEdits(sql: Sql, page: IncomingPage): Promise<number> {
 export function rowsOf<Row>(sql: Sql, page: IncomingPage): Promise<(Row & { place: number })[]> {
   const { table, params } = incoming(page);
   return sql.all(`${table} SELECT * FROM incoming`, params);
-}
-
-export interface EntriesById {
-  heldSeqs: number[];
-  unknown: (EntryValues & { place: number })[];
-}
-
-/** Tells the page's entries that the diary has by their ids from the others. */
-export async function sortEntriesById(sql: Sql, page: IncomingPage): Promise<EntriesById> {
-  const { table, params } = incoming(page);
-  const [row] = await sql.all<{ heldSeqs: string; unknown: string }>(
-    `${table} SELECT json_group_array(seq) FILTER (WHERE seq IS NOT NULL) AS heldSeqs,
-       json_group_array(json_object(
-         'place', place, 'atMs', at_ms, 'offsetMin', offset_min, 'glucoseMgdl', glucose_mgdl, 'context', context,
-         'carbsGrams', carbs_g, 'insulinUnits', insulin_units, 'medicationId', medication_id, 'note', note
-       )) FILTER (WHERE seq IS NULL) AS unknown
-     FROM (SELECT *, (SELECT seq FROM entries WHERE entries.id = incoming.id) AS seq FROM incoming)`,
-    params,
-  );
-  return { heldSeqs: JSON.parse(row!.heldSeqs), unknown: JSON.parse(row!.unknown) };
-}
-
-/** The places of diary notes that came by a CSV file too, and so are held under another id. */
-export async function notesHeldAlike(sql: Sql, page: IncomingPage): Promise<number[]> {
-  const { table, params } = incoming(page);
-  const rows = await sql.all<{ place: number }>(
-    `${table} SELECT place FROM incoming WHERE EXISTS (
-       SELECT 1 FROM diary_notes AS held
-       WHERE deleted_at IS NULL AND held.at_ms BETWEEN incoming.at_ms - 59999 AND incoming.at_ms + 59999
-         AND held.note = incoming.note AND held.id NOT IN (SELECT id FROM incoming)
-     )`,
-    params,
-  );
-  return rows.map(({ place }) => place);
 }
 
 /** Inside a write, which it leaves as it was: the page stands in for the table while it is read. */

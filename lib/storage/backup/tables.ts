@@ -18,10 +18,11 @@ const LIVE_ROWS = { omitted: ['seq', 'deleted_at'], where: 'deleted_at IS NULL' 
 /** What a backup holds, in the order in which it is restored, with every column that is not omitted. */
 export const CARRIED_TABLES: CarriedTable[] = [
   { name: 'medications' },
+  // Before the doses, which a CSV file may have brought under such a name.
+  { name: 'earlier_names', isKeyless: true },
   { name: 'entries', ...LIVE_ROWS },
   { name: 'diary_notes', ...LIVE_ROWS },
   { name: 'earlier_values', isKeyless: true },
-  { name: 'earlier_names', isKeyless: true },
   { name: 'dismissed_readings' },
   // So that editing or deleting a restored entry still puts the health store right.
   { name: 'health_samples', where: 'is_written = 1', key: ['entry_id', ''] },

@@ -92,3 +92,54 @@ test('an export from before a renaming that version 1 did not record doubles no 
   });
   expect(await importText(diary, csvOf(`${picked},Humalog,rapid`))).toMatchObject({ imported: 1 });
 });
+
+test.each([
+  ['two doses at picked times', 2, null, 0],
+  ['one dose with its reading', 1, 100, 0],
+  ['one dose at a picked time, which may be another insulin’s', 1, null, 1],
+])('an export from before an unrecorded renaming, with %s', async (_, count, glucoseMgdl, imported) => {
+  // Months apart, so that they are not compared together.
+  const doses = route('a', 'manual', { stepS: 6e6, glucoseMgdl, insulinUnits: 4, medicationId: RAPID.id });
+  doses.entries.length = count;
+  const diary = await upgraded(doses);
+  const file = (await exportText(diary)).replaceAll(RAPID.name, 'Fisp');
+  expect(await importText(diary, file)).toMatchObject({ imported });
+});
+
+test('two insulins that were always logged together are not taken for a renaming', async () => {
+  const doses = route('a', 'manual', {
+    second: 7,
+    glucoseMgdl: null,
+    insulinUnits: 4,
+    medicationId: RAPID.id,
+  });
+  const diary = await upgraded(doses);
+  const rows = (await exportText(diary)).split('\r\n').slice(1, -1);
+  const file = csvOf(...rows.flatMap((row) => [row.replace('Fiasp,rapid', 'Tresiba,basal'), row]));
+  expect(await importText(diary, file)).toMatchObject({ imported: 48 });
+  expect(await exportText(diary)).toContain('Tresiba');
+});
+
+test.each([
+  ['two routes', [route('a'), route('b', '', { second: 3, glucoseMgdl: 102 })], 48],
+  ['two routes at one time, one through mmol/L', [route('a'), route('b', '', { glucoseMgdl: 101 })], 48],
+  ['three routes', [route('a'), route('b', '', { second: 3 }), route('c', '', { second: 59 })], 48],
+  ['a second route with notes', [route('a'), route('b', '', { second: 3, note: 'Shaky' })], 48],
+  ['identical rows', [route('a'), route('b')], 96],
+  ['two sensors', [route('a'), route('b', '', { second: 3, glucoseMgdl: 103 })], 96],
+  ['a one-minute sensor that runs fast', [route('a', '', { stepS: 58 })], 48],
+  ['a meter’s double checks', [0, 40].map((second) => route('a', '', { second, stepS: 14_400 })), 96],
+])('an export by version 1 with readings from %s counts right', async (_, routes, count) => {
+  const rows = routes.flatMap(({ entries }) => entries).sort((one, other) => one.atMs - other.atMs);
+  const file = csvOf(
+    ...rows.map(
+      ({ atMs, glucoseMgdl, note }) => `${new Date(atMs).toISOString()},${glucoseMgdl},,,,,,${note}`,
+    ),
+  );
+  const diary = await openTestDiary();
+  expect(await importText(diary, file)).toMatchObject({
+    imported: count,
+    repeatedReadings: rows.length - count,
+  });
+  expect(await importText(diary, file)).toMatchObject({ imported: 0 });
+});

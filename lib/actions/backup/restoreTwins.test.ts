@@ -1,0 +1,116 @@
+import { expect, test } from 'vitest';
+import { ALL_TIME, DAY_MS, MINUTE_MS } from '@/lib/domain/time';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { entryById, updateEntry } from '@/lib/storage/entries';
+import { putMedication } from '@/lib/storage/medications';
+import { readingSeries } from '@/lib/storage/readings';
+import { backupOf, openFormat1Diary, openUsedDiary, restoreBytes } from '@/tests/backupSupport';
+import { exportText, importText } from '@/tests/support/csv';
+import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { undoImport } from '../csv/undoImport';
+import { deleteEntry, purgeEntries } from '../deleteEntry';
+import { changeSettings } from '../settings';
+
+const NOW_MS = Date.parse(NOW);
+const DOSE = valuesAt(NOW, { insulinUnits: 4, medicationId: RAPID.id });
+
+const openOldPhone = () => openTestDiary({ medications: [RAPID, BASAL] });
+
+async function openNewPhone() {
+  let lastId = 0;
+  const phone = { ...(await openTestDiary()), newId: () => `new-${++lastId}` };
+  phone.clock.now += DAY_MS;
+  return phone;
+}
+
+const edit = async (diary, id, changes) =>
+  updateEntry(diary.sql, id, { ...(await entryById(diary.sql, id)), ...changes }, diary.clock.now);
+
+const sensor = (count, { second = 0, hasIds = true } = {}) =>
+  Array.from({ length: count }, (_, index) => ({
+    ...valuesAt(NOW_MS - (index + 1) * 5 * MINUTE_MS + second * 1000, { glucoseMgdl: 110 }),
+    ...(hasIds && { externalId: `store-${index}` }),
+  }));
+
+test('Undo import after a restore takes back only what the backup lacks', async () => {
+  const [old, phone] = [await openUsedDiary(60), await openNewPhone()];
+  await addEntries(old, sensor(30), 'health');
+  const file = await exportText(old);
+  await importText(phone, `${file}2020-01-01T08:00:00Z,99,,,,,,\r\n`);
+  expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0, updated: 0 });
+  expect(await undoImport(phone)).toBe(0);
+  expect(await exportText(phone)).toBe(file);
+});
+
+test('of two equal doses, the one that was deleted comes back', async () => {
+  const diary = await openOldPhone();
+  const [first] = await addEntries(diary, [DOSE, DOSE]);
+  const backup = await backupOf(diary);
+  await deleteEntry(diary, first);
+  await purgeEntries(diary);
+  expect(await restoreBytes(diary, backup)).toMatchObject({ added: 1 });
+});
+
+test.each([
+  ['the same ids', true],
+  ['other ids', false],
+])(
+  'readings that the health store brought with %s get their notes, doses and corrections',
+  async (_, hasIds) => {
+    const [old, phone] = [await openOldPhone(), await openNewPhone()];
+    const ids = await addEntries(old, sensor(30), 'health');
+    await edit(old, ids[0], { note: 'Shaky #low' });
+    await edit(old, ids[1], { carbsGrams: 45, insulinUnits: 4, medicationId: RAPID.id });
+    if (hasIds) await edit(old, ids[2], { glucoseMgdl: 180 });
+    await addEntries(phone, sensor(30, { hasIds }), 'health');
+    await changeSettings(phone, { healthWrite: true });
+
+    for (const _again of [false, true]) {
+      expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
+      expect(await exportText(phone)).toBe(await exportText(old));
+    }
+    expect(await phone.sql.all('SELECT * FROM health_samples')).toEqual([]);
+  },
+);
+
+test('a twin keeps what only it has, and one that was edited here stays as it is', async () => {
+  const [old, phone] = [await openOldPhone(), await openNewPhone()];
+  const [noted, edited] = await addEntries(old, sensor(2, { hasIds: false }), 'csv');
+  for (const id of [noted, edited]) await edit(old, id, { note: 'Old phone' });
+  const [one, other] = sensor(2, { hasIds: false });
+  const ids = await addEntries(phone, [{ ...one, carbsGrams: 15 }, other], 'csv');
+  await edit(phone, ids[1], { note: 'New phone' });
+  await restoreBytes(phone, await backupOf(old));
+  expect(await phone.sql.all('SELECT carbs_g AS grams, note FROM entries ORDER BY seq')).toEqual([
+    { grams: 15, note: 'Old phone' },
+    { grams: null, note: 'New phone' },
+  ]);
+});
+
+test('a reading that 1.0.0 stored twice counts once beside the health store’s', async () => {
+  const first = await openFormat1Diary();
+  await addEntries(first, sensor(30, { hasIds: false }), 'csv');
+  await addEntries(first, sensor(30, { second: 3 }), 'health');
+  const [old, phone] = [await openTestDiary({ file: first.sql.bytes() }), await openNewPhone()];
+  await addEntries(phone, sensor(20, { second: 3 }), 'health');
+  await restoreBytes(phone, await backupOf(old));
+  expect((await readingSeries(phone.sql, ALL_TIME)).mgdl).toHaveLength(30);
+});
+
+test.each([
+  ['its amount was corrected', (old, id) => edit(old, id, { insulinUnits: 5 })],
+  ['its time was corrected', (old, id) => edit(old, id, { atMs: NOW_MS - 90 * MINUTE_MS })],
+  ['its insulin was renamed', (old) => putMedication(old.sql, { ...RAPID, name: 'Fiasp pen' })],
+  ['it got a note', (old, id) => edit(old, id, { note: 'Pizza' })],
+])('a dose that an older CSV file brought is not doubled after %s', async (_, change) => {
+  const [old, phone] = [await openOldPhone(), await openNewPhone()];
+  const [id] = await addEntries(old, [DOSE, DOSE]);
+  await putDiaryNote(old.sql, 'fever', valuesAt(NOW, { note: 'Fever' }), NOW_MS);
+  await importText(phone, await exportText(old));
+  await change(old, id);
+  const sortedLines = async (diary) => (await exportText(diary)).split('\r\n').sort();
+  for (const _again of [false, true]) {
+    expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
+    expect(await sortedLines(phone)).toEqual(await sortedLines(old));
+  }
+});
