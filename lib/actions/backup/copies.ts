@@ -1,6 +1,6 @@
 import { copiesAmong, type Copy, copyName, isDailyCopyDue, outdatedCopies } from '../../domain/backup/copies';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
-import { diaryBytes, soundnessQueries } from '../../storage/backup/damage';
+import { checkAtOnce, diaryBytes, soundnessQueries } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
 import { emptyLog, formatOf, openDiaryDatabase, rewriteFile } from '../../storage/open';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
@@ -56,7 +56,7 @@ async function checkDiary(db: Database): Promise<void> {
 
 /** A longer diary is checked only before its daily copy. */
 export async function checkSmallDiary(db: Database): Promise<void> {
-  if ((await db.read(diaryBytes)) <= SMALL_BYTES) await checkDiary(db);
+  if ((await db.read(diaryBytes)) <= SMALL_BYTES) await db.read(checkAtOnce);
 }
 
 /** A long job that sees no part of an import, not even of one that could not be taken back at the start. */

@@ -31,6 +31,12 @@ export async function soundnessQueries(sql: Sql): Promise<string[]> {
   });
 }
 
+/** All of `soundnessQueries` in one statement, for a diary so small that no Save would wait long behind it. */
+export async function checkAtOnce(sql: Sql): Promise<void> {
+  const counts = (await soundnessQueries(sql)).map((query) => `(${query})`);
+  await sql.all(`SELECT ${counts.join(' + ')}`);
+}
+
 export async function diaryBytes(sql: Sql): Promise<number> {
   const [row] = await sql.all<{ bytes: number }>(
     'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
