@@ -40,6 +40,7 @@ test('Undo import after a restore takes back only what the backup lacks', async 
   expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0, updated: 0 });
   expect(await undoImport(phone)).toBe(0);
   expect(await exportText(phone)).toBe(file);
+  expect(await phone.sql.all('SELECT * FROM dismissed_readings')).toEqual([]);
 });
 
 test('of two equal doses, the one that was deleted comes back', async () => {

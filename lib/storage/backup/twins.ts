@@ -66,10 +66,15 @@ export async function mergeIntoTwins(sql: Sql, page: IncomingPage, twins: Twin[]
   const isBare = `held.is_bare AND ${isAsImported}
     AND coalesce(incoming.context, incoming.carbs_g, incoming.insulin_units, incoming.note) = ''`;
   await update(['id = incoming.id'], `${isBare} AND held.source = 'csv'`);
+  // Writing these two counts as dismissing the reading, which would keep its neighbours from the health import.
+  const reading = ['at_ms', 'glucose_mgdl'];
+  const take = (name: string): string => `${name} = incoming.${name}`;
+  const isReplaced = `${holdsNoMore} AND NOT (${isBare})`;
   await update(
-    names.map((name) => `${name} = incoming.${name}`),
-    `${holdsNoMore} AND NOT (${isBare})`,
+    reading.map(take),
+    `${isReplaced} AND (held.at_ms, held.glucose_mgdl) IS NOT (incoming.at_ms, incoming.glucose_mgdl)`,
   );
+  await update(names.filter((name) => !reading.includes(name)).map(take), isReplaced);
   await update(
     [
       'context = coalesce(held.context, incoming.context)',
