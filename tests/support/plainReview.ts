@@ -78,10 +78,19 @@ export function plainReadings(rows) {
   const kinds = Object.fromEntries(
     distinct(readings.map(dateOf)).map((date) => [date, kindOf(on(date, readings))]),
   );
-  return readings.map((row) => ({
+  // Goes from reading to reading, 20 minutes at most, until it meets a sensor day. A part day's sensor ends the search.
+  const leadsToSensorDay = (index, step) => {
+    const [row, next] = [readings[index], readings[index + step]];
+    if (!next || minutesBetween(row, next) > 20) return false;
+    if (kinds[dateOf(next)] === 'sensor') return true;
+    return !(kinds[dateOf(next)] === 'sensorPart' && next.isBare) && leadsToSensorDay(index + step, step);
+  };
+  return readings.map((row, index) => ({
     ...row,
     kind: kinds[dateOf(row)],
-    isSensor: row.isBare && kinds[dateOf(row)] !== 'meter',
+    isSensor:
+      row.isBare &&
+      (kinds[dateOf(row)] !== 'meter' || leadsToSensorDay(index, -1) || leadsToSensorDay(index, 1)),
   }));
 }
 

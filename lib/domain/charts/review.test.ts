@@ -123,3 +123,11 @@ test('a reading that was stored twice counts once', async () => {
   const review = await reviewOf([], { imported: [...sensor(1, 1), ...sensor(1, 1, 61)], fill });
   expect(review).toMatchObject({ statistics: { count: 48, meanMgdl: 120 }, lows: [], days: [{ count: 48 }] });
 });
+
+test('a sensor’s first and last hour stay the sensor’s on days that also have finger sticks', async () => {
+  const imported = everyMinutes(5, '2027-01-04T23:00:00+01:00', Array(12 + 288 + 12).fill(120));
+  const sticks = [reading('2027-01-04T08:00:00+01:00', 300), reading('2027-01-06T07:30:00+01:00', 200)];
+  const { statistics, other } = await reviewOf(sticks, { imported });
+  expect(statistics).toMatchObject({ count: 2, meanMgdl: 250 });
+  expect(other.statistics).toMatchObject({ count: 312, meanMgdl: 120 });
+});

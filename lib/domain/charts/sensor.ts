@@ -33,6 +33,19 @@ function dayKind(series: StoredSeries, runs: Run[]): DayKind {
   return imported > 0 && runs.every((run) => eachHasNeighbour(series, run)) ? 'sensorPart' : 'meter';
 }
 
+/** A sensor that starts before midnight, or stops after it, leaves a few readings on a meter day. */
+function followSensor(
+  { atMs, isImported }: StoredSeries,
+  isSensor: number[],
+  from: number,
+  step: 1 | -1,
+): void {
+  const follows = (index: number): boolean => Math.abs(atMs[index]! - atMs[index - step]!) <= SENSOR_GAP_MS;
+  for (let index = from + step; !isSensor[index] && follows(index); index += step) {
+    isSensor[index] = isImported[index]!;
+  }
+}
+
 /** Tells a sensor's readings from the others. The series must hold whole days. */
 export function findSensorReadings(stored: StoredSeries): {
   series: SourcedSeries;
@@ -41,11 +54,14 @@ export function findSensorReadings(stored: StoredSeries): {
 } {
   const { isImported, ...columns } = stored;
   const isSensor = isImported.slice();
-  const dayKinds = new Map<Day, DayKind>();
   const runs = dayRuns(stored);
-  for (const [day, own] of runs) {
-    dayKinds.set(day, dayKind(stored, own));
-    if (dayKinds.get(day) === 'meter') for (const { start, end } of own) isSensor.fill(0, start, end);
+  const dayKinds = new Map(Array.from(runs, ([day, own]) => [day, dayKind(stored, own)]));
+  const runsOf = (kind: DayKind): Run[] =>
+    [...runs].flatMap(([day, own]) => (dayKinds.get(day) === kind ? own : []));
+  for (const { start, end } of runsOf('meter')) isSensor.fill(0, start, end);
+  for (const { start, end } of runsOf('sensor')) {
+    followSensor(stored, isSensor, start, -1);
+    followSensor(stored, isSensor, end - 1, 1);
   }
   return { series: { ...columns, isSensor }, runs, dayKinds };
 }
