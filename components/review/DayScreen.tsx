@@ -8,8 +8,8 @@ import { lowTimes } from '@/lib/domain/review/lows';
 import { valueStatistics } from '@/lib/domain/statistics';
 import type { Day } from '@/lib/domain/time';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
-import { useToday } from '@/lib/hooks/core/now';
 import { showDiaryDay } from '@/lib/hooks/diary/navigation';
+import { useTodaySpan } from '@/lib/hooks/diary/pages';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useDayRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { Button } from '../ui/Button';
@@ -113,7 +113,8 @@ function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElem
 /** One day's timeline. It leaves the period of Charts as it is. */
 export function DayScreen({ startDay }: { startDay: Day | null }): ReactElement {
   const { t, format } = useWording();
-  const today = useToday();
+  const todaySpan = useTodaySpan();
+  const today = todaySpan.lastDay;
   const [day, setDay] = useState(startDay ?? today);
   const bar = (
     <Stepper
@@ -127,7 +128,7 @@ export function DayScreen({ startDay }: { startDay: Day | null }): ReactElement 
     <ReviewPage
       title={t('review.timeline.title')}
       bar={bar}
-      query={useDayRecords({ firstDay: day, lastDay: day })}
+      query={useDayRecords(day === today ? todaySpan : { firstDay: day, lastDay: day })}
     >
       {(records) => <DayBody records={records} day={day} />}
     </ReviewPage>

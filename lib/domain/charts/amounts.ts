@@ -38,25 +38,6 @@ export function averageTotals(totals: DayTotals[]): DayTotals {
   };
 }
 
-interface DailyAverage {
-  average: number;
-  dayCount: number;
-  /** False if the amount was logged only today, whose total so far then stands in. */
-  isOfWholeDays: boolean;
-}
-
-/** Over the whole days on which the amount was logged. There must be some day with it. */
-function dailyAverage({ span, totals }: Pick<Review, 'span' | 'totals'>, amount: Amount): DailyAverage {
-  const logged = totals.filter((day) => amountIn(day, amount) !== null);
-  const whole = logged.filter(({ day }) => isWholeDay(span, day));
-  const days = whole.length > 0 ? whole : logged;
-  return {
-    average: amountIn(averageTotals(days), amount)!,
-    dayCount: days.length,
-    isOfWholeDays: whole.length > 0,
-  };
-}
-
 /** A table's cell for one day. */
 export function amountCell(wording: Wording, day: DayTotals | undefined, amount: Amount): string {
   const value = day ? amountIn(day, amount) : null;
@@ -67,16 +48,19 @@ export function loggedAmounts(totals: DayTotals[]): Amount[] {
   return AMOUNTS.filter((amount) => totals.some((day) => amountIn(day, amount) !== null));
 }
 
-/** "Rapid 16 units a day, over 5 days". */
+/** "Rapid 16 units a day, over 5 days", of the whole days on which it was logged. With none, today's total so far. */
 export function dailyAverageText(
   wording: Wording,
-  review: Pick<Review, 'span' | 'totals'>,
+  { span, totals }: Pick<Review, 'span' | 'totals'>,
   amount: Amount,
   name = amountName(wording, amount),
 ): string {
-  const { average, dayCount, isOfWholeDays } = dailyAverage(review, amount);
-  const words = { name, amount: amountText(wording, amount, average), count: dayCount };
-  return wording.t(isOfWholeDays ? 'charts.daily.average' : 'charts.daily.onlyToday', words);
+  const whole = totals.filter((day) => amountIn(day, amount) !== null && isWholeDay(span, day.day));
+  // After a flight west, today's entries can lie on two dates.
+  const value =
+    whole.length > 0 ? amountIn(averageTotals(whole), amount)! : sum(totals, (day) => amountIn(day, amount));
+  const words = { name, amount: amountText(wording, amount, value), count: whole.length };
+  return wording.t(whole.length > 0 ? 'charts.daily.average' : 'charts.daily.onlyToday', words);
 }
 
 /** "Carbs 115 g". */

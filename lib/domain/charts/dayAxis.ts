@@ -7,9 +7,11 @@ import { DAY_MS, HOUR_MS, type InstantSpan, MINUTE_MS, type Moment, type Span } 
  */
 export function instantsOf(span: Span, moments: Moment[]): InstantSpan {
   if ('fromMs' in span) return span;
+  const [first, last] = [moments[0]!, moments.at(-1)!];
+  // After a flight, a date can hold instants that neither its first offset nor its last accounts for.
   return {
-    fromMs: span.firstDay * DAY_MS - moments[0]!.offsetMin * MINUTE_MS,
-    toMs: (span.lastDay + 1) * DAY_MS - moments.at(-1)!.offsetMin * MINUTE_MS,
+    fromMs: Math.min(span.firstDay * DAY_MS - first.offsetMin * MINUTE_MS, first.atMs),
+    toMs: Math.max((span.lastDay + 1) * DAY_MS - last.offsetMin * MINUTE_MS, last.atMs),
   };
 }
 

@@ -104,6 +104,15 @@ describe('daily averages', () => {
   test('never pass today’s part off as a whole day', async () => {
     expect(await averageOf([carbs(0, 40)])).toBe('Carbs 40 g so far today');
   });
+
+  test('give all of today after a flight west, as the Diary does', async () => {
+    const entries = [
+      valuesAt('2027-01-07T01:00:00+09:00', { carbsGrams: 15 }),
+      valuesAt('2027-01-06T12:00:00-10:00', { carbsGrams: 100 }),
+    ];
+    const inHonolulu = { now: '2027-01-06T20:00:00-10:00', zone: 'Pacific/Honolulu' };
+    expect(await averageOf(entries, inHonolulu)).toBe('Carbs 115 g so far today');
+  });
 });
 
 test('after Tokyo to Honolulu, 7 d holds every past entry, and none that is ahead of the clock', async () => {

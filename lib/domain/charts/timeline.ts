@@ -64,12 +64,7 @@ function curveOf(input: TimelineInput, lanes: Lane[], canvas: Canvas): Curve | n
     lanes.map(({ name }) => name),
   );
   const box = named.left <= width * MAX_GUTTER_SHARE ? named : plotBox(canvas);
-  const day = instantsOf(input.span, moments);
-  // After a flight, a date can hold instants that neither its first offset nor its last accounts for.
-  const span = {
-    fromMs: Math.min(day.fromMs, moments[0]!.atMs),
-    toMs: Math.max(day.toMs, moments.at(-1)!.atMs),
-  };
+  const span = instantsOf(input.span, moments);
   const [minMgdl = RANGE_LIMITS_MGDL.low, maxMgdl = RANGE_LIMITS_MGDL.high] = extent(series.mgdl);
   const { y, ...axis } = glucoseAxis(canvas, box, minMgdl, maxMgdl);
   const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });

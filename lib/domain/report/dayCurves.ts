@@ -80,11 +80,7 @@ function dayCurve(
   const moments = [...ends, ...entries].sort((a, b) => a.atMs - b.atMs);
   if (moments.length === 0) return { ...frame, shapes, labels, leftOut: 0 };
 
-  const whole = instantsOf({ firstDay: day, lastDay: day }, moments);
-  const span = {
-    fromMs: Math.min(whole.fromMs, moments[0]!.atMs),
-    toMs: Math.max(whole.toMs, moments.at(-1)!.atMs),
-  };
+  const span = instantsOf({ firstDay: day, lastDay: day }, moments);
   const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const hours = hourTicks(span, hourLabels(canvas, box), moments);
   // A flight or a clock change moves this day's hours from those above the column.
