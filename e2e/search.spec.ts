@@ -55,6 +55,12 @@ test('a meal shows its highest and lowest but not its dose, and a search for ins
   await filter(page, 'With insulin').click();
   await expect(results(page)).toContainText('Fiasp 7.5 units');
   await expect(page.getByTestId('meal-trace')).toHaveCount(0);
+
+  await filter(page, 'With insulin').click();
+  await field(page, 'Search notes').fill('fiasp');
+  await expect(button(page, 'Meals together')).toHaveCount(0);
+  await expect(results(page)).toContainText('Fiasp 7.5 units');
+  await expect(page.getByTestId('meal-trace')).toHaveCount(0);
 });
 
 test('a result leads to its day, its timeline and Meals, and Back finds the search as it was', async ({

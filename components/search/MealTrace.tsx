@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
-import { mealExtremes, mealSpan } from '@/lib/domain/search/search';
+import { spokenGlucose } from '@/lib/domain/review/logged';
+import { mealExtremes } from '@/lib/domain/review/meals';
+import { mealSpan } from '@/lib/domain/search/search';
 import { useMealReadings } from '@/lib/hooks/search/search';
 import { useRowTools } from '../diary/RowsArea';
 import { CARD_INSETS, SmallTrace } from '../diary/SmallTrace';
@@ -30,9 +32,7 @@ export function MealTrace({ mealMs, onPress }: { mealMs: number; onPress(): void
     label: t(`search.meal.${name}`),
     mgdl: extremes[name],
   }));
-  const spoken = figures.map(
-    ({ label, mgdl }) => `${label} ${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`,
-  );
+  const spoken = figures.map(({ label, mgdl }) => `${label} ${spokenGlucose(format, mgdl)}`);
   return (
     <Pressable
       role="button"

@@ -61,9 +61,9 @@ export function Result({ item, terms, isStuck, onCompare }: Props): ReactElement
   const tools = useRowTools();
   const { t, format, remove } = tools;
   if (item.kind === 'day') return <ResultDay day={item.day} isStuck={isStuck} />;
-  const { entry, kind, doses, isFirst, isLast } = item;
+  const { entry, kind, doses, hidesDose, isFirst, isLast } = item;
   return (
-    <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} terms={terms} hidesDose={kind === 'meal'}>
+    <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} terms={terms} hidesDose={hidesDose}>
       <IconButton
         icon="trash-outline"
         tone="muted"

@@ -12,6 +12,7 @@ import {
   isTag,
   mealChoiceOf,
   MOST_COUNTED,
+  notesHave,
   type ResultItem,
   resultItems,
   type Search,
@@ -77,7 +78,9 @@ export function Results({ search }: { search: Search }): ReactElement {
   const terms = allTerms(found.search);
   const compare = (meal: Entry): void =>
     showMeals(mealChoiceOf(found.search, meal), found.mealDays ?? undefined);
-  const firstMeal = terms.length > 0 ? found.entries.find(isMeal) : undefined;
+  // Meals knows a meal by its note, not by its insulin.
+  const firstMeal =
+    terms.length > 0 && found.entries.filter(isMeal).find(({ note }) => notesHave([note], terms));
   const header = (
     <View className="min-h-tap flex-row flex-wrap content-center items-center justify-between gap-x-2 pr-2 pl-3">
       <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5}>

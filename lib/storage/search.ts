@@ -1,6 +1,5 @@
 import type { DiaryNote } from '../domain/diaryNote';
 import { type Entry, SENSOR_DAY_READINGS } from '../domain/entry';
-import { foldText } from '../domain/folding';
 import { type GlucoseUnit, RANGE_LIMITS_MGDL, rangeOf } from '../domain/glucose';
 import type { Medication } from '../domain/medication';
 import {
@@ -12,8 +11,10 @@ import {
   isTag,
   joinsMealDoses,
   MEAL_DOSE_MS,
+  medicationsNamed,
   MOST_COUNTED,
   type Search,
+  showsOutcomes,
 } from '../domain/search/search';
 import { ALL_TIME, type Day } from '../domain/time';
 import type { SqlValue } from '../platform/sqlConnection';
@@ -75,7 +76,7 @@ function matchingEntries(search: Search, { medications, unit }: SearchScope, bin
 
   const { low, high } = RANGE_LIMITS_MGDL;
   function hasTerm(term: string): string {
-    const ids = medications.filter(({ name }) => foldText(name).includes(term)).map(({ id }) => bind(id));
+    const ids = medicationsNamed(medications, term).map(({ id }) => bind(id));
     return `(${noteHas(term, bind)} OR medication_id IN (${ids.join()}))`;
   }
   const conditions = [
@@ -153,5 +154,6 @@ export async function findEntries(sql: Sql, search: Search, scope: SearchScope):
     noteCount: notes[0]?.count ?? 0,
     mealDays: firstDay === null || lastDay === null ? null : { firstDay, lastDay },
     mealDoses: joinsMealDoses(search) ? await dosesNear(sql, entries.filter(isMeal)) : [],
+    showsOutcomes: showsOutcomes(search, scope.medications),
   };
 }

@@ -4,7 +4,7 @@ import type { DayPart } from '../dayParts';
 import { foldText } from '../folding';
 import { memoize } from '../memoize';
 import { tagsIn } from '../note';
-import { termsOf } from '../search/search';
+import { notesHave, termsOf } from '../search/search';
 import { type Meal, mealsOf } from './meals';
 import type { PeriodRecords } from './records';
 import { partParam } from './timeSlot';
@@ -46,13 +46,11 @@ function tagsOf({ notes }: Meal): string[] {
 
 export function chosenMeals(meals: Meal[], choice: MealChoice): Meal[] {
   if ('part' in choice) return meals.filter((meal) => meal.part === choice.part);
-  const fold = memoize(foldText);
   if ('text' in choice) {
     const terms = termsOf(choice.text);
-    return meals.filter(({ notes }) =>
-      terms.every((term) => notes.some((note) => fold(note).includes(term))),
-    );
+    return meals.filter(({ notes }) => notesHave(notes, terms));
   }
+  const fold = memoize(foldText);
   const wanted = foldText(choiceName(choice).trim());
   const textsOf = 'tag' in choice ? tagsOf : (meal: Meal) => [...meal.notes, ...namesIn(meal)];
   return meals.filter((meal) => textsOf(meal).some((text) => fold(text.trim()) === wanted));

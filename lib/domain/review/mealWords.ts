@@ -2,7 +2,7 @@ import { joinWords } from '../diary/words';
 import type { Wording } from '../format';
 import { startOfMinute } from '../time';
 import { excerpt } from './logged';
-import { cameWithLow, highestAfter, type MealOutcome, pairOf } from './meals';
+import { cameWithLow, mealExtremes, type MealOutcome, pairOf } from './meals';
 
 export interface MealWords {
   /** "Pancakes · 108 g". */
@@ -26,7 +26,7 @@ export function mealWords({ t, format }: Wording, outcome: MealOutcome): MealWor
 
   function figures(): MealWords['figures'] {
     if (isSensor) {
-      const highest = hasReadings ? highestAfter(outcome) : null;
+      const highest = mealExtremes(outcome.series, meal.atMs)?.highest;
       return [
         ...figure(t('review.meals.start'), checkpoints[0]),
         ...figure(t('review.meals.highest'), highest),

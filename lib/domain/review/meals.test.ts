@@ -143,6 +143,7 @@ test('meals are chosen by part of the day, usual meal, exact tag or words', asyn
   expect(grams({ note: 'cafe\nToast' })).toEqual([2]);
   expect(grams({ tag: '#pizza' })).toEqual([3]);
   expect(grams({ text: 'latte CAF' })).toEqual([5]);
+  expect(grams({ text: 'pi #pizza' })).toEqual([3]);
   expect(namedChoices(meals, { text: 'latte' }, { tag: '#pizza' })).toEqual([
     { text: 'latte' },
     { note: 'cafe' },

@@ -1,4 +1,4 @@
-import { bisectLeft, bisectRight, least, median } from 'd3-array';
+import { bisectLeft, bisectRight, greatest, least, median } from 'd3-array';
 import { type DayPart, dayPartOf } from '../dayParts';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
@@ -111,10 +111,14 @@ export function outcomeOf(meal: Meal, readings: ReadingSeries): MealOutcome {
   };
 }
 
-/** Null without readings from the meal on. */
-export function highestAfter({ meal, series }: MealOutcome): number | null {
-  const after = series.mgdl.slice(bisectLeft(series.atMs, meal.atMs));
-  return after.length > 0 ? Math.max(...after) : null;
+/** Measured from the meal on: a low that the meal treated is drawn, but did not follow it. */
+export function mealExtremes(
+  { atMs, mgdl }: ReadingSeries,
+  mealMs: number,
+): { highest: number; lowest: number } | null {
+  if (!atMs.some((readingMs) => readingMs > mealMs)) return null;
+  const after = mgdl.filter((_, index) => atMs[index]! >= mealMs);
+  return { highest: greatest(after)!, lowest: least(after)! };
 }
 
 /** Such carbs may have treated the low. */

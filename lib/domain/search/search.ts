@@ -1,12 +1,12 @@
-import { greatest, least } from 'd3-array';
 import type { PeriodDays } from '../charts/period';
 import { dayPartOf } from '../dayParts';
 import { listedDay } from '../diary/day';
 import { type EntryOrNote, isDiaryNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import { foldText } from '../folding';
+import type { Medication } from '../medication';
 import { tagsIn } from '../note';
-import type { ReadingSeries } from '../readings';
+import { momentsWithin } from '../review/logged';
 import type { MealChoice } from '../review/mealChoice';
 import { type Day, type DaySpan, HOUR_MS, type InstantSpan, MINUTE_MS } from '../time';
 
@@ -57,6 +57,7 @@ export interface Found {
   mealDays: DaySpan | null;
   /** In a search for insulin: the doses that were logged apart from the meals found, oldest first. */
   mealDoses: Entry[];
+  showsOutcomes: boolean;
 }
 
 /** The folded words of the text. Each must be in the note or in the medication's name. */
@@ -67,6 +68,18 @@ export function termsOf(text: string): string[] {
 /** A word that is a tag finds exactly that tag: #pizza does not find #pizzahut. */
 export function isTag(term: string): boolean {
   return tagsIn(term)[0]?.tag === term;
+}
+
+/** Whether each term is in one of these notes. */
+export function notesHave(notes: string[], terms: string[]): boolean {
+  const folded = foldText(notes.join('\n'));
+  return terms.every((term) =>
+    isTag(term) ? tagsIn(folded).some(({ tag }) => tag === term) : folded.includes(term),
+  );
+}
+
+export function medicationsNamed(medications: Medication[], term: string): Medication[] {
+  return medications.filter(({ name }) => foldText(name).includes(term));
 }
 
 /** The words and the chosen tag, which is also what a result highlights. */
@@ -93,19 +106,18 @@ export function joinsMealDoses(search: Search): boolean {
   return search.hasInsulin && !isBlank({ ...search, hasInsulin: false, span: null });
 }
 
+/**
+ * Results show either what followed each meal or the doses, since the two side by side would read as advice.
+ * A search for insulin shows the doses, and so does a period by itself, which lists the diary.
+ */
+export function showsOutcomes(search: Search, medications: Medication[]): boolean {
+  const namesInsulin = allTerms(search).some((term) => medicationsNamed(medications, term).length > 0);
+  return !search.hasInsulin && !namesInsulin && !isBlank({ ...search, span: null });
+}
+
 /** From just before a meal to five hours after it, since fat and protein act late. */
 export function mealSpan(mealMs: number): InstantSpan {
   return { fromMs: mealMs - 30 * MINUTE_MS, toMs: mealMs + 5 * HOUR_MS };
-}
-
-/** Measured from the meal on: a low that the meal treated is drawn, but did not follow it. */
-export function mealExtremes(
-  { atMs, mgdl }: ReadingSeries,
-  mealMs: number,
-): { highest: number; lowest: number } | null {
-  if (!atMs.some((readingMs) => readingMs > mealMs)) return null;
-  const after = mgdl.filter((_, index) => atMs[index]! >= mealMs);
-  return { highest: greatest(after)!, lowest: least(after)! };
 }
 
 /** The meals to compare with this one: those that the words or the tag find, or else its like. */
@@ -122,25 +134,30 @@ export function isMeal(row: EntryOrNote): row is Entry {
 
 export type ResultItem = { key: string; day: Day } & (
   | { kind: 'day' }
-  | { kind: 'entry' | 'meal'; entry: EntryOrNote; doses: Entry[]; isFirst: boolean; isLast: boolean }
+  | {
+      kind: 'entry' | 'meal';
+      entry: EntryOrNote;
+      doses: Entry[];
+      hidesDose: boolean;
+      isFirst: boolean;
+      isLast: boolean;
+    }
 );
 
-/**
- * Results under their days, as in the Diary. A meal shows what followed it and never its dose, since the two
- * side by side would read as advice. A search for insulin shows the doses instead.
- */
-export function resultItems({ entries, search, mealDoses }: Found, today: PeriodDays): ResultItem[] {
+/** Results under their days, as in the Diary. */
+export function resultItems({ entries, mealDoses, showsOutcomes }: Found, today: PeriodDays): ResultItem[] {
+  const tracedMeals = showsOutcomes ? entries.filter(isMeal).reverse() : [];
   // After a flight west a date comes round again, so the order of instants is not that of the days.
   const rows = entries
     .map((entry) => ({ entry, day: listedDay(entry, today) }))
     .sort((a, b) => b.day - a.day);
   return rows.flatMap(({ entry, day }, index) => {
     const [isFirst, isLast] = [rows[index - 1]?.day !== day, rows[index + 1]?.day !== day];
-    const kind = isMeal(entry) && !search.hasInsulin ? 'meal' : 'entry';
-    const doses = isMeal(entry)
-      ? mealDoses.filter(({ atMs }) => Math.abs(atMs - entry.atMs) <= MEAL_DOSE_MS)
-      : [];
-    const row: ResultItem = { kind, key: entry.id, day, entry, doses, isFirst, isLast };
+    const kind = isMeal(entry) && showsOutcomes ? 'meal' : 'entry';
+    const near = { fromMs: entry.atMs - MEAL_DOSE_MS, toMs: entry.atMs + MEAL_DOSE_MS };
+    const doses = isMeal(entry) ? momentsWithin(mealDoses, near) : [];
+    const hidesDose = momentsWithin(tracedMeals, near).length > 0;
+    const row: ResultItem = { kind, key: entry.id, day, entry, doses, hidesDose, isFirst, isLast };
     return isFirst ? [{ kind: 'day', key: `day ${day}`, day }, row] : row;
   });
 }
