@@ -84,7 +84,8 @@ export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props)
   const isInCarbs = useEditor(({ activeField }) => activeField === 'carbs');
   const { bottom } = useSafeAreaInsets();
   const height = 4 * keyHeight + 3 * GAP;
-  useNoticeClearance(isAboveTabs ? height : height - 54);
+  // Sideways there is no room above the keys.
+  useNoticeClearance(isSideways ? 0 : isAboveTabs ? height : height - 54);
   const labels = { [format.decimalMark]: t('editor.key.decimal'), [BACKSPACE]: t('editor.key.backspace') };
   const rows = ['123', '456', '789', `${format.decimalMark}0${BACKSPACE}`].map((row) => (
     <View key={row} className="flex-1 flex-row gap-1">

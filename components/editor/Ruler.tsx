@@ -1,8 +1,6 @@
 import { range } from 'd3-array';
 import { type KeyboardEvent, type ReactElement, useId } from 'react';
 import { Platform, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { LinearGradient, Path, Rect, Stop, Text as Label } from 'react-native-svg';
 import { validGlucose } from '@/lib/domain/editor/draft';
 import type { Formatter, Wording } from '@/lib/domain/format';
@@ -14,7 +12,7 @@ import { haptics } from '@/lib/platform/haptics';
 import { useTextScale } from '@/lib/platform/textScale';
 import { usePalette } from '../ui/palette';
 import { TYPE_SCALE } from '../ui/typeScale';
-import { STEP_WIDTH, useRulerMotion } from './rulerMotion';
+import { RulerMotion, STEP_WIDTH } from './RulerMotion';
 
 const RESTING_MGDL = 120;
 /** Steps drawn on each side of the needle: more than the widest editor shows. */
@@ -99,8 +97,6 @@ export function Ruler({ t, format }: Wording): ReactElement {
     if (by) choose(step + by);
   }
 
-  const { position, drag } = useRulerMotion(step, first, last, choose);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * STEP_WIDTH }] }));
   const spoken = mgdl !== null && `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
 
   return (
@@ -120,15 +116,9 @@ export function Ruler({ t, format }: Wording): ReactElement {
       {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent) => stepBy(key) })}
       className="h-ruler overflow-hidden"
     >
-      <Animated.View style={[{ position: 'absolute', left: '50%' }, slide]}>
+      <RulerMotion step={step} first={first} last={last} onStep={choose} cover={<FadedEnds />}>
         <Scale middle={Math.round(step / 10) * 10} first={first} last={last} format={format} />
-      </Animated.View>
-      {/* A layer of its own, so that a new value does not set the gesture up again. */}
-      <GestureDetector gesture={drag} touchAction="pan-y">
-        <View collapsable={false} className="absolute inset-0">
-          <FadedEnds />
-        </View>
-      </GestureDetector>
+      </RulerMotion>
       <View
         className={`pointer-events-none h-4 w-[4px] self-center rounded-full ${mgdl === null ? 'bg-edge opacity-60' : 'bg-ink'}`}
       />

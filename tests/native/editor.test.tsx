@@ -84,6 +84,7 @@ test('dragging the ruler sets Glucose from the last reading, and takes the keys 
       { translationX: -90 },
     ]),
   );
+  await waitFor(() => expect(reactions).toHaveBeenCalled());
   const [read, react] = reactions.mock.lastCall;
   await act(async () => react(read(), null));
   await waitFor(() => expect(typed('Glucose')).toBe('130'), PATIENT);
