@@ -1,4 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format as formatDate } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
@@ -87,10 +86,9 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     number(shownCarbs(grams, units), carbUnit === 'bu' ? 1 : undefined);
   // Every row of a list asks for these words again, and a translation is slow to look up.
   const datePattern = memoize((style: DateStyle) => t(`common.datePattern.${style}`));
+  // date-fns reads a Date's local fields, so it gets one built from them. No zone moves a noon to another day.
   const date = (day: Day, style: DateStyle): string =>
-    formatDate(new UTCDateMini(day * DAY_MS), datePattern(style), {
-      locale: DATE_LOCALES[language](),
-    });
+    formatDate(new Date(1970, 0, 1 + day, 12), datePattern(style), { locale: DATE_LOCALES[language]() });
   const yearOf = (day: Day): number => new Date(day * DAY_MS).getUTCFullYear();
 
   function timeOfDay(minutes: number): string {
