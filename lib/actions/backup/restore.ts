@@ -17,6 +17,7 @@ import {
 } from '../../storage/backup/addPages';
 import { recordRestoredBackup } from '../../storage/backup/state';
 import {
+  archiveTwinInsulin,
   dropOutdatedTwins,
   mergeIntoNoteTwins,
   mergeIntoTwins,
@@ -119,6 +120,8 @@ export async function mergeBackup(
       if (!twin) continue;
       medicationIds[medication.id] = twin.id;
       skipped.push(medication.place);
+      if ([medication, ...twinsOf(medication, restored)].every(({ archived }) => archived))
+        await archiveTwinInsulin(sql, twin.id);
     }
     await addPage(sql, { ...page, skipped });
   }

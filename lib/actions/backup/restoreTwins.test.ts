@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { ALL_TIME, DAY_MS, MINUTE_MS } from '@/lib/domain/time';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { entryById, updateEntry } from '@/lib/storage/entries';
-import { putMedication } from '@/lib/storage/medications';
+import { allMedications, putMedication } from '@/lib/storage/medications';
 import { readingSeries } from '@/lib/storage/readings';
 import { backupOf, openFormat1Diary, openUsedDiary, restoreBytes } from '@/tests/backupSupport';
 import { exportText, importText } from '@/tests/support/csv';
@@ -114,4 +114,15 @@ test.each([
     expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
     expect(await sortedLines(phone)).toEqual(await sortedLines(old));
   }
+});
+
+test('an archived insulin that a CSV file brought first is archived again, unless it has been used here', async () => {
+  const old = await openTestDiary({ medications: [RAPID, BASAL].map((one) => ({ ...one, archived: true })) });
+  await addEntries(old, [DOSE, { ...DOSE, medicationId: BASAL.id }]);
+  const phone = await openNewPhone();
+  await importText(phone, await exportText(old));
+  const [rapid] = await allMedications(phone.sql);
+  await addEntries(phone, [{ ...DOSE, insulinUnits: 9, medicationId: rapid.id }]);
+  await restoreBytes(phone, await backupOf(old));
+  expect(await allMedications(phone.sql)).toMatchObject([{ archived: false }, { archived: true }]);
 });

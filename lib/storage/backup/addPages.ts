@@ -82,7 +82,9 @@ export async function withoutHealthQueue(sql: Sql, work: () => Promise<void>): P
 /** For entries and diary notes. Resolves to how many the backup had in a later version. */
 export function takeLaterEdits(sql: Sql, page: IncomingPage): Promise<number> {
   const { names, table, params } = incoming(page);
-  const values = names.filter((name) => name !== 'id').map((name) => `${name} = incoming.${name}`);
+  const values = names
+    .filter((name) => name !== 'id' && name !== 'external_id')
+    .map((name) => `${name} = incoming.${name}`);
   return sql.run(
     `${table} UPDATE ${page.table} AS held SET ${values.join()} FROM incoming
      WHERE held.id = incoming.id AND incoming.updated_at > held.updated_at`,

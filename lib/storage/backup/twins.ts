@@ -125,3 +125,13 @@ export async function mergeIntoNoteTwins(sql: Sql, page: IncomingPage): Promise<
   );
   return rows.map(({ place }) => place);
 }
+
+/** A CSV file does not say that an insulin was archived, so one that only an import has used follows the backup. */
+export async function archiveTwinInsulin(sql: Sql, id: string): Promise<void> {
+  await sql.run(
+    `UPDATE medications SET archived = 1 WHERE id = ?1 AND instr(id, '.')
+       AND NOT EXISTS (SELECT 1 FROM entries WHERE medication_id = ?1 AND source = 'manual')
+       AND NOT EXISTS (SELECT 1 FROM reminders WHERE medication_id = ?1)`,
+    [id],
+  );
+}
