@@ -8,20 +8,20 @@ export interface DateReadings extends Record<DateOrder, Day | null> {
   isDotted: boolean;
 }
 
-/** How each month's name begins in the languages of western Europe, and in Russian. */
+/** How each month's name begins in the languages of western Europe, and in Polish, Turkish and Russian. */
 const MONTHS = [
-  'jan|ene|gen|янв',
-  'f[eé][bv]|фев',
-  'm[aä]r|mr[tz]|maa|мар',
-  'a[pvb]r|апр',
+  'jan|ene|gen|sty|oca|янв',
+  'f[eé][bv]|lut|şub|фев',
+  'm[aä]r(?!r)|mr[tz]|maa|мар',
+  'a[pvb]r|kwi|nis|апр',
   'ma[yijg]|mei|ма[йя]',
-  'jui?n|giu|июн',
-  'jui?l|lug|июл',
-  'aug|ao[uû]|ago|авг',
-  'se[pt]|сен',
-  'o[cktu]t|окт',
-  'nov|ноя',
-  'd[eéi][czs]|дек',
+  'jui?n|giu|cze|haz|июн',
+  'jui?l|lug|lip|tem|июл',
+  'aug|ao[uû]|ago|sie|ağu|авг',
+  'se[pt]|wrz|eyl|сен',
+  'o[cktu]t|paź|eki|окт',
+  'nov|marr|lis|kas|ноя',
+  'd[eéi][czs]|gru|ara|дек',
 ].map((stems) => new RegExp(`^(?:${stems})`));
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|че?т|пя?т|сб|суб|вс|вос)\p{L}*\.?,? /u;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?)[-/. ](\d\d?)$/;
@@ -43,7 +43,8 @@ function realDay(yearText: string, month: number, day: number): Day | null {
 function dayInPlainOrder(date: string): Day | null {
   let parts = YEAR_FIRST.exec(date);
   if (parts) return realDay(parts[1]!, Number(parts[2]), Number(parts[3]));
-  parts = DAY_THEN_NAME.exec(date);
+  // Croatian, which dots the day, has these two of the Polish names for other months.
+  parts = /\.\s?li[ps]/.test(date) ? null : DAY_THEN_NAME.exec(date);
   if (parts) return realDay(parts[3]!, monthNamed(parts[2]!), Number(parts[1]));
   parts = NAME_THEN_DAY.exec(date);
   return parts && realDay(parts[3]!, monthNamed(parts[1]!), Number(parts[2]));
@@ -52,6 +53,7 @@ function dayInPlainOrder(date: string): Day | null {
 export function readDate(text: string): DateReadings {
   const date = text
     .toLowerCase()
+    .replace(/^(\d{4})年(\d\d?)月(\d\d?)日$/, '$1-$2-$3')
     .replace(/\s+(?:de )?/g, ' ')
     .replace(WEEKDAY, '')
     .replace(/(\d\.) (?=\d)/g, '$1')

@@ -164,6 +164,7 @@ export function proposeMeanings(
     ({ name, values }, place) => meanings[place] === 'glucose' && unitOf(name, values),
   );
   const first = (meaning: LooseMeaning): number => meanings.indexOf(meaning);
+  const isFoodLog = columns.some(({ name }) => / (?:proteins?|fib(?:er|re)|белки) /.test(wordsOf(name)));
   const hasBoth = first('date') >= 0 && first('time') >= 0;
 
   return meanings.map((meaning, place): Meaning => {
@@ -171,6 +172,8 @@ export function proposeMeanings(
     // Scans beside a sensor's own record would skew the figures.
     if (!loose && meaning === 'glucose' && /scan/i.test(name) && units.filter(Boolean).length > 1)
       return 'none';
+    // In a food log, beside protein and fat, it is the sugar that was eaten.
+    if (!loose && isFoodLog && /^ (?:sugars?|сахара?) (?:g |г )?$/.test(wordsOf(name))) return 'none';
     if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
     if (meaning === 'carbs') return 'grams';
     if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';

@@ -5,7 +5,7 @@ import type { DaySpan } from '../time';
 import type { Leftovers } from './contents';
 import type { TidyCounts } from './days';
 import type { SortedRows } from './duplicates';
-import type { SkipReason } from './layouts/layout';
+import type { Remark, SkipReason } from './layouts/layout';
 import type { CsvRefusal } from './refusal';
 
 export interface ImportReport extends Leftovers, TidyCounts, Omit<SortedRows<never>, 'fresh' | 'additions'> {
@@ -58,7 +58,7 @@ export function describeLeftovers(t: TFunction, format: Counter, report: ImportR
     if (!byReason.has(reason)) byReason.set(reason, []);
     byReason.get(reason)!.push(row);
   }
-  const reasonText = (reason: SkipReason | 'noAmount'): string =>
+  const reasonText = (reason: SkipReason | Exclude<Remark, 'atLimit'>): string =>
     t(`csv.skipped.${reason === 'glucoseOutOfRange' && glucoseUnit === 'mmol' ? 'mmolOutOfRange' : reason}`);
 
   const rowLines = Array.from(byReason, ([reason, rows]) =>

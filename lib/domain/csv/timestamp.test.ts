@@ -92,11 +92,36 @@ test('a mangled time gives a whole instant or nothing', () => {
   );
 });
 
-test.each(['20:30', '20.30', '20.30.00', '2030', '20h30', '8.30 pm', '1899-12-30 20:30:00'])(
-  'a time column’s %s is half past eight in the evening',
-  (cell) => expect(read(`2024-05-31 ${clockText(cell)}`)).toEqual(moment('2024-05-31T20:30:00+02:00')),
+test.each([
+  '20:30',
+  '20.30',
+  '20.30.00',
+  '2030',
+  '20h30',
+  '8.30 pm',
+  '1899-12-30 20:30:00',
+  '8:30:00 p.\u00a0m.',
+  'PM 8:30',
+  '오후 8:30:00',
+  '下午8:30',
+  '8:30 μ.μ.',
+  '20 h 30 min 00 s',
+  '8:30 PM +02:00',
+])('a time column’s %s is half past eight in the evening', (cell) =>
+  expect(read(`2024-05-31 ${clockText(cell)}`)).toEqual(moment('2024-05-31T20:30:00+02:00')),
 );
 
 test.each(['0.25', '8.5', '8', '20:3', 'noon'])('a time column’s %s is not guessed at', (cell) => {
   expect(read(`2024-05-31 ${clockText(cell)}`)).toBeNull();
+});
+
+test.each(['14 lis 2023', '14 Kas 2023', '14. marrask. 2023', '2023年11月14日'])(
+  '%s is in November',
+  (date) => {
+    expect(read(`${date} 08:30`)).toEqual(moment('2023-11-14T08:30:00+01:00'));
+  },
+);
+
+test('Croatian October is not taken for Polish November', () => {
+  expect(read('14. lis 2023. 08:30')).toBeNull();
 });

@@ -5,10 +5,16 @@ import { type DateReadings, readDate } from './dates';
 const LONGEST_TEXT = 64;
 const LARGEST_OFFSET_MIN = 18 * 60;
 
-const DATE = /^(.*?[\dг.])(?:t|,?\s+(?:(?:at|в)\s+)?)/;
-const TIME = /(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:\s?([ap])\.?m\.?)?/;
+const DATE = /^(.*?[\dг日.])(?:t|,?\s+(?:(?:at|в)\s+)?)/;
+const TIME = /(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:\s?([ap])\.?\s?m\.?)?/;
 const ZONE = /\s?(z|utc|gmt)?(?:([-+−])(\d\d?)(?::?([0-5]\d))?)?$/;
 const TIMESTAMP = new RegExp(DATE.source + TIME.source + ZONE.source, 'i');
+
+/** AM and PM where they stand before the time, as in east Asia. */
+const HALVES: [RegExp, string][] = [
+  [/(?:^am|오전|上午|凌晨|早上|午前)\s?$/i, 'am'],
+  [/(?:^pm|오후|下午|晚上|午後)\s?$/i, 'pm'],
+];
 
 export interface WrittenTime {
   /** The same object for neighbouring rows of one date. */
@@ -44,9 +50,18 @@ export function readTimestamp(text: string): WrittenTime | null {
 
 /** A cell that holds a time of day, spelt as `readTimestamp` takes it. A date in front of it is dropped. */
 export function clockText(cell: string): string {
-  const text = cell.trim();
+  const text = cell
+    .trim()
+    .replace(/^(\d\d?)\sh\s(\d\d)(?:\smin\s(\d\d)\ss)?$/, (_, h, m, s = '00') => `${h}:${m}:${s}`);
   const colon = text.search(/\d\d?:/);
-  if (colon >= 0) return text.slice(colon);
+  if (colon >= 0) {
+    const time = text.slice(colon);
+    const before = text.slice(0, colon);
+    const [, half] = HALVES.find(([words]) => words.test(before)) ?? [];
+    return half
+      ? time.replace(/^[\d:.,]+/, `$&${half}`)
+      : time.replace(/π\.?μ\.?/, 'am').replace(/μ\.?μ\.?/, 'pm');
+  }
   // A lone 0 starts a spreadsheet's fraction of a day.
   return text
     .replace(/^(\d\d|[1-9])[.h-]?(\d\d)(?:[.-](\d\d))?(?!\d)/, (_, h, m, s = '00') => `${h}:${m}:${s}`)

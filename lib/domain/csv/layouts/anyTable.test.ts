@@ -27,6 +27,7 @@ test.each([
     '2024-01-24 08:30,99,4,,110,10',
     'dateTime mgdl rapid basal none none',
   ],
+  ['Date,Time,Carbs,Sugar,Protein', '2024-01-24,08:30,60,40,12', 'date time grams none none'],
   ['a,b,Value,Unit,c', '2024-01-24,08:30,5.5,mmol/L,Fasting', 'date time mmol none context'],
   ['timestamp,glucose_mmol,carbs_g', '2024-01-24T08:30:00Z,5.5,30', 'dateTime mmol grams'],
   ['Timestamp,Glucose (mg/dL),Bolus,Basal', '2024-01-24 08:30,99,4,', 'dateTime mgdl rapid basal'],
@@ -113,4 +114,40 @@ test.each([
     rows: [row('07:30', '99,fasting,,,,,'), row('21:00', '150,afterMeal,,,,,')],
     details: [expect.stringMatching(/^1 value left out \(row 3\): Not a real date and time/)],
   });
+});
+
+test('AM and PM are read from a column of their own', async () => {
+  const text = 'Date,Time,AM/PM,Glucose\n2024-01-24,12:30,AM,90\n2024-01-24,6:30,PM,150';
+  expect(await importedRows(text)).toEqual({
+    rows: [row('00:30', '90,,,,,,'), row('18:30', '150,,,,,,')],
+    details: [],
+  });
+});
+
+test('times are in UTC if their column says so', async () => {
+  expect(await rowsOf(['Timestamp (UTC),Glucose', '2024-01-24 08:00,110'])).toEqual([
+    '2024-01-24T08:00:00+00:00,110,,,,,,',
+  ]);
+});
+
+test('in one column for every kind of value, carbs, doses and weights are no readings', async () => {
+  const lines = [
+    'Item Type,Date and Time,Value,Unit',
+    ...['06', '07', '08', '09'].map((hour) => `Blood Sugar Reading,2024-01-24 ${hour}:00,110,mg/dL`),
+    'Sensor,2024-01-24 10:00,6.1,mmol/L',
+    'Carbs,2024-01-24 11:00,45,g',
+    'Long-acting insulin,2024-01-24 12:00,24,U',
+    'Weight,2024-01-24 13:00,62,kg',
+    'Ketones,2024-01-24 14:00,1.5,mmol/L',
+  ];
+  const { rows, details } = await importedRows(lines.join('\n'), { medications: [RAPID, BASAL] });
+  expect(rows.slice(3)).toEqual([
+    row('09:00', '110,,,,,,'),
+    row('10:00', '110,,,,,,'),
+    row('11:00', ',,45,,,,'),
+    row('12:00', ',,,24,Tresiba,basal,'),
+  ]);
+  expect(details).toEqual([
+    '2 values left out (rows 9, 10): Its type or unit is not that of glucose, carbs or insulin',
+  ]);
 });

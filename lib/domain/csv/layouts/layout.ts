@@ -19,8 +19,8 @@ export type SkipReason =
   | 'badMedication'
   | 'badKind';
 
-/** What else the user is told of a row: a dose or food with no amount, or a reading past the sensor's limit. */
-export type Remark = 'noAmount' | 'atLimit';
+/** What else the user is told of a row: a dose or food with no amount, a reading past the sensor's limit, or a weight or the like. */
+export type Remark = 'noAmount' | 'atLimit' | 'otherMeasure';
 
 /** An insulin as the file knows it. The name is empty where it gives only the kind. */
 export interface InsulinLabel {
