@@ -66,7 +66,7 @@ test.each([
     await addEntries(phone, sensor(30, { hasIds }), 'health');
     await changeSettings(phone, { healthWrite: true });
 
-    for (const _again of [false, true]) {
+    for (let run = 0; run < 2; run++) {
       expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
       expect(await exportText(phone)).toBe(await exportText(old));
     }
@@ -110,7 +110,7 @@ test.each([
   await importText(phone, await exportText(old));
   await change(old, id);
   const sortedLines = async (diary) => (await exportText(diary)).split('\r\n').sort();
-  for (const _again of [false, true]) {
+  for (let run = 0; run < 2; run++) {
     expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
     expect(await sortedLines(phone)).toEqual(await sortedLines(old));
   }
