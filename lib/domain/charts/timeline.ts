@@ -67,7 +67,7 @@ function curveOf(input: TimelineInput, lanes: Lane[], canvas: Canvas): Curve | n
   const span = instantsOf(input.span, moments);
   const [minMgdl = RANGE_LIMITS_MGDL.low, maxMgdl = RANGE_LIMITS_MGDL.high] = extent(series.mgdl);
   const { y, ...axis } = glucoseAxis(canvas, box, minMgdl, maxMgdl);
-  const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
+  const { x, line, marks, isDense, meterMarks } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const drawn = drawLanes(lanes, box, x, canvas);
   const ticks = hourTicks(span, hourLabels(canvas, box), moments).map(({ atMs, text }) => ({
     x: x(atMs),
@@ -88,6 +88,7 @@ function curveOf(input: TimelineInput, lanes: Lane[], canvas: Canvas): Curve | n
       ...foot.shapes,
       { path: line, ink: 'line', stroke: 1.3 },
       ...marks.map(({ range, path }) => ({ path, ink: range, stroke: isDense ? 3.2 : 9 })),
+      ...meterMarks.map(({ range, path }) => ({ path, ink: range, stroke: 9 })),
     ],
     labels: [...axis.labels, ...drawn.labels, ...foot.labels],
   };

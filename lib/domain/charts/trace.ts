@@ -40,6 +40,8 @@ export interface Trace {
   marks: RangeMarks[];
   /** Sensor readings: thinned, and best drawn with smaller dots. */
   isDense: boolean;
+  /** The finger sticks among them, which keep their large dots. Only where the series tells them apart. */
+  meterMarks: RangeMarks[];
 }
 
 /** The indexes to draw: every low, the ends of each run, and each column's lowest and highest. */
@@ -61,8 +63,8 @@ function thinned({ atMs, mgdl }: ReadingSeries, x: Scale, startsRun: (index: num
 }
 
 /** Glucose on a true time axis. */
-export function traceOf(series: ReadingSeries, frame: TraceFrame): Trace {
-  const { atMs, mgdl } = series;
+export function traceOf(series: ReadingSeries & { isSensor?: number[] }, frame: TraceFrame): Trace {
+  const { atMs, mgdl, isSensor } = series;
   const { span, box, unit, y = glucoseScale(box, Math.min(...mgdl), Math.max(...mgdl)) } = frame;
   const x = across(box, span.fromMs, span.toMs);
   const isDense = frame.isDense ?? mgdl.length > SENSOR_DAY_READINGS;
@@ -70,13 +72,25 @@ export function traceOf(series: ReadingSeries, frame: TraceFrame): Trace {
   const startsRun = (index: number): boolean =>
     index === 0 || index === atMs.length || atMs[index]! - atMs[index - 1]! > joinedMs;
 
-  let line = '';
-  const paths: Partial<Record<GlucoseRange, string>> = {};
-  for (const index of isDense ? thinned(series, x, startsRun) : mgdl.keys()) {
-    const [left, top] = [x(atMs[index]!), y(mgdl[index]!)];
-    const range = rangeOf(mgdl[index]!, unit);
-    line += `${startsRun(index) ? 'M' : 'L'}${left} ${top}`;
-    paths[range] = (paths[range] ?? '') + dot(left, top);
+  function draw(indexes: Iterable<number>): Pick<Trace, 'line' | 'marks'> {
+    let line = '';
+    const paths: Partial<Record<GlucoseRange, string>> = {};
+    for (const index of indexes) {
+      const [left, top] = [x(atMs[index]!), y(mgdl[index]!)];
+      const range = rangeOf(mgdl[index]!, unit);
+      line += `${startsRun(index) ? 'M' : 'L'}${left} ${top}`;
+      paths[range] = (paths[range] ?? '') + dot(left, top);
+    }
+    return { line, marks: marksByRange(paths) };
   }
-  return { x, y, band: inRangeStrip(y), line, marks: marksByRange(paths), isDense };
+
+  const isMixed = isDense && isSensor?.includes(0) && isSensor.includes(1);
+  return {
+    x,
+    y,
+    band: inRangeStrip(y),
+    ...draw(isDense ? thinned(series, x, startsRun) : mgdl.keys()),
+    isDense,
+    meterMarks: isMixed ? draw([...mgdl.keys()].filter((index) => !isSensor![index])).marks : [],
+  };
 }

@@ -81,7 +81,7 @@ function dayCurve(
   if (moments.length === 0) return { ...frame, shapes, labels, leftOut: 0 };
 
   const span = instantsOf({ firstDay: day, lastDay: day }, moments);
-  const { x, line, marks, isDense } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
+  const { x, line, marks, isDense, meterMarks } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const hours = hourTicks(span, hourLabels(canvas, box), moments);
   // A flight or a clock change moves this day's hours from those above the column.
   const ownHours =
@@ -101,6 +101,7 @@ function dayCurve(
         const isLow = ink === 'low' || ink === 'veryLow';
         return { path, ink, stroke: isDense ? (isLow ? 3.4 : 1.8) : 5 };
       }),
+      ...meterMarks.map(({ range: ink, path }) => ({ path, ink, stroke: 5 })),
     ],
     labels: [
       ...labels,

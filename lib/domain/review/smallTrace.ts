@@ -48,7 +48,13 @@ export function smallTrace(
     Math.max(RANGE_LIMITS_MGDL.veryHigh, ...series.mgdl),
   );
   const isDense = series.isSensor.includes(1);
-  const { x, band, line, marks } = traceOf(series, { span, box, y, isDense, unit: format.glucoseUnit });
+  const { x, band, line, marks, meterMarks } = traceOf(series, {
+    span,
+    box,
+    y,
+    isDense,
+    unit: format.glucoseUnit,
+  });
 
   let bottom = PLOT_HEIGHT + 2 * MARGIN;
   const lanes = AMOUNTS.flatMap((amount): Shape | [] => {
@@ -68,6 +74,7 @@ export function smallTrace(
       { path: edges.join(''), ink: 'line', stroke: 1, dashes: [3, 3] },
       { path: line, ink: 'line', stroke: 1 },
       ...marks.map(({ range, path }) => ({ path, ink: range, stroke: isDense ? 3.2 : 8 })),
+      ...meterMarks.map(({ range, path }) => ({ path, ink: range, stroke: 8 })),
       { path: lanes.length > 0 ? `M0 ${PLOT_HEIGHT + 2 * MARGIN - 1}h${width}` : '', ink: 'grid', stroke: 1 },
       ...lanes,
     ],
