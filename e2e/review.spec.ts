@@ -206,3 +206,15 @@ test.describe('after a flight from Tokyo to Honolulu', () => {
     await expect(page.getByTestId('timeline-entry')).toHaveText([/^01:00 UTC\+9\s+50/, /^10:00\s+200/]);
   });
 });
+
+test('the days behind a part of the day are those of the chosen source', async ({ page }) => {
+  await openCharts(page, {
+    entries: [1, 2, 5].map((date) => reading(at(date, '08:02'), 220)),
+    imported: everyMinutes(5, at(5, '06:00'), Array(60).fill(120)),
+  });
+  await starting(page, 'Morning').tap();
+  const rows = page.getByTestId('slot-day');
+  await expect(rows).toHaveText([/220/, /220/, /220/]);
+  await radio(page, 'Sensor').tap();
+  await expect(rows).toHaveText([/60\sreadings, 120120/]);
+});

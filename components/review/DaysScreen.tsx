@@ -21,9 +21,8 @@ import { useChosenSource } from '@/lib/hooks/charts/period';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showLows, showTimeline } from '@/lib/hooks/review/navigation';
-import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
-import { PeriodBar } from '../charts/PeriodBar';
 import { Picture } from '../charts/Picture';
 import { SourceSwitch } from '../charts/SourceSwitch';
 import { Button } from '../ui/Button';
@@ -32,7 +31,7 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { GlucoseFigures } from './GlucoseFigures';
 import { PartPicker } from './PartPicker';
-import { CARD_INSETS, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
+import { CARD_INSETS, PeriodPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
 import { AmountLines, RowHead } from './RowHead';
 import { Stepper } from './Stepper';
 
@@ -84,10 +83,9 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
   const { t, format } = canvas;
   const [slot, setSlot] = useState(start);
   const { series, source, other } = withSource(records.review, useChosenSource());
-  const days = useMemo(() => daysInSlot(records.series, slot), [records, slot]);
+  const days = useMemo(() => daysInSlot(series, slot), [series, slot]);
   const lows = lowsInSlot(records, slot);
-  const counted = other ? daysInSlot(series, slot) : days;
-  const statistics = valueStatistics(valuesOf(series, counted), format.glucoseUnit);
+  const statistics = valueStatistics(valuesOf(series, days), format.glucoseUnit);
 
   const summary = (
     <>
@@ -107,7 +105,7 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
           {statistics
             ? t('review.days.summary', {
                 readings: readingCount(canvas, statistics.count),
-                days: t('review.days.count', { count: counted.length }),
+                days: t('review.days.count', { count: days.length }),
               })
             : t('review.days.none')}
         </Text>
@@ -126,11 +124,11 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
     <SummaryAndList
       columns={columns}
       summary={summary}
-      filter={slot}
+      filter={[slot, source]}
       firstRows={3}
       items={days}
       keyOf={({ day }) => String(day)}
-      row={(item) => <DayRow slotDay={item} slot={slot} records={records} canvas={canvas} />}
+      row={(item) => <DayRow slotDay={item} slot={slot} records={{ ...records, series }} canvas={canvas} />}
     />
   );
 }
@@ -139,8 +137,8 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
 export function DaysScreen({ start }: { start: TimeSlot }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ReviewPage title={t('review.days.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+    <PeriodPage title={t('review.days.title')}>
       {(records) => <Days records={records} start={start} />}
-    </ReviewPage>
+    </PeriodPage>
   );
 }

@@ -16,15 +16,14 @@ import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { useNow } from '@/lib/hooks/core/now';
 import { showEntries } from '@/lib/hooks/diary/navigation';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
-import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useTimeZone } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
-import { PeriodBar } from '../charts/PeriodBar';
 import { RangeBar } from '../charts/RangeBar';
 import { SourceSwitch } from '../charts/SourceSwitch';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { GridRow, ListDay, type LogbookTools, MarkedValue } from './LogbookRow';
-import { ReviewPage, SummaryAndList, useColumns } from './ReviewPage';
+import { PeriodPage, SummaryAndList, useColumns } from './ReviewPage';
 
 /** Widths are at normal text size. Where its cells would be narrower, the grid becomes a list. */
 const CELL_WIDTH = { usual: 51, forMmolMeans: 57 };
@@ -209,8 +208,6 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
 export function LogbookScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ReviewPage title={t('review.logbook.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
-      {(records) => <Logbook records={records} />}
-    </ReviewPage>
+    <PeriodPage title={t('review.logbook.title')}>{(records) => <Logbook records={records} />}</PeriodPage>
   );
 }

@@ -6,16 +6,22 @@ import type { DayPart } from '@/lib/domain/dayParts';
 import { joinWords } from '@/lib/domain/diary/words';
 import { RANGE_LIMITS_MGDL } from '@/lib/domain/glucose';
 import type { Low } from '@/lib/domain/lows';
-import { LEAD_UP, leadUpText, lowsByHourChart, lowTimes, lowWindow } from '@/lib/domain/review/lows';
+import {
+  LEAD_UP,
+  leadUpText,
+  lowsByHourChart,
+  lowTimes,
+  lowWindow,
+  veryLowCount,
+} from '@/lib/domain/review/lows';
 import type { PeriodRecords } from '@/lib/domain/review/records';
 import { smallTrace } from '@/lib/domain/review/smallTrace';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
-import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
 import { Explanation } from '../charts/Explanation';
-import { PeriodBar } from '../charts/PeriodBar';
 import { Picture } from '../charts/Picture';
 import { TouchChart } from '../charts/TouchChart';
 import { IconButton } from '../ui/Button';
@@ -23,7 +29,7 @@ import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { PartPicker } from './PartPicker';
-import { CARD_INSETS, NothingToShow, ReviewPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
+import { CARD_INSETS, NothingToShow, PeriodPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
 import { AmountLines, RowHead } from './RowHead';
 
 const BARS_HEIGHT = 60;
@@ -77,7 +83,7 @@ interface SummaryProps {
 function LowsByHour({ all, shown, part, canvas }: SummaryProps): ReactElement {
   const { t, format } = canvas;
   const [isExplaining, setIsExplaining] = useState(false);
-  const veryLow = shown.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
+  const veryLow = veryLowCount(canvas, shown);
   const limit = format.glucose(RANGE_LIMITS_MGDL.veryLow);
   const count = format.count(shown.length);
   const words = joinWords(
@@ -172,8 +178,8 @@ export function LowsScreen({ startPart }: { startPart: DayPart | null }): ReactE
   const { t } = useTranslation();
   const [part, setPart] = useState(startPart);
   return (
-    <ReviewPage title={t('review.lows.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+    <PeriodPage title={t('review.lows.title')}>
       {(records) => <Lows records={records} part={part} onChange={setPart} />}
-    </ReviewPage>
+    </PeriodPage>
   );
 }

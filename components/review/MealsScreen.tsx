@@ -21,9 +21,8 @@ import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
-import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
-import { PeriodBar } from '../charts/PeriodBar';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Pressable } from '../ui/Pressable';
@@ -33,7 +32,7 @@ import { PartPicker } from './PartPicker';
 import {
   CARD_INSETS,
   NothingToShow,
-  ReviewPage,
+  PeriodPage,
   sliceClass,
   SummaryAndList,
   useColumns,
@@ -160,8 +159,8 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
 export function MealsScreen({ start }: { start: MealChoice | null }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ReviewPage title={t('review.meals.title')} bar={<PeriodBar />} query={usePeriodRecords()}>
+    <PeriodPage title={t('review.meals.title')}>
       {(records) => <Meals records={records} start={start} />}
-    </ReviewPage>
+    </PeriodPage>
   );
 }

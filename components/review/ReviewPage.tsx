@@ -2,10 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReviewedRecords } from '@/lib/domain/review/records';
 import { usePeriod } from '@/lib/hooks/charts/period';
 import type { Live } from '@/lib/hooks/core/live';
 import { goBack } from '@/lib/hooks/core/navigation';
+import { usePeriodRecords } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
+import { PeriodBar } from '../charts/PeriodBar';
 import { Card } from '../ui/Card';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
@@ -63,6 +66,21 @@ export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data
         </Column>
       )}
     </Page>
+  );
+}
+
+interface PeriodPageProps {
+  title: string;
+  children(records: ReviewedRecords): ReactNode;
+}
+
+/** One that shares the period of Charts. */
+export function PeriodPage({ title, children }: PeriodPageProps): ReactElement {
+  const query = usePeriodRecords();
+  return (
+    <ReviewPage title={title} bar={<PeriodBar shown={query.data?.span} />} query={query}>
+      {children}
+    </ReviewPage>
   );
 }
 

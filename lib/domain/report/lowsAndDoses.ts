@@ -8,7 +8,7 @@ import { isolate } from '../format';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Low } from '../lows';
 import { totalOf } from '../review/logged';
-import { lastedMs, lowCount, lowsByHourChart } from '../review/lows';
+import { lastedMs, lowCount, lowsByHourChart, veryLowCount } from '../review/lows';
 import { dayOf } from '../time';
 import type { DayTotals } from '../totals';
 import {
@@ -91,7 +91,7 @@ function lowsSection(report: Report, { width, height }: Room): Block[] {
   const count = t('report.lows.total', {
     lows: lowCount(report, lows.length),
     limit,
-    veryLow: lows.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length,
+    veryLow: veryLowCount(report, lows),
     veryLowLimit: format.glucose(RANGE_LIMITS_MGDL.veryLow),
   });
   const chart = lowsByHourChart(lows, pageCanvas(report, width, 70));

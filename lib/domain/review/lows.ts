@@ -28,6 +28,10 @@ export function lowCount({ t, format }: Wording, count: number): string {
   return t('review.lows.count', { count, shown: format.count(count) });
 }
 
+export function veryLowCount({ format }: Wording, lows: Low[]): number {
+  return lows.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
+}
+
 /** In whole minutes, so that it agrees with the times on screen. */
 export function lastedMs({ start, end }: Low): number {
   return startOfMinute(end.atMs) - startOfMinute(start.atMs);
