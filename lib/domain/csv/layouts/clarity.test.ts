@@ -50,3 +50,13 @@ test('in another language the sensor’s rows are known by their shape, and an u
     row('09:00:00', ',,,12,Basal insulin,basal,'),
   ]);
 });
+
+test.each([
+  ['Niski', 40],
+  ['Düşük', 40],
+  ['Vysoká', 400],
+  ['Korkea', 400],
+])('%s is the sensor’s limit of %i', async (word, mgdl) => {
+  const { rows } = await importedRows(TRANSLATED.replace('Niedrig', word), {}, { insulin: 'basal' });
+  expect(rows[1]).toBe(row('08:05:07', `${mgdl},,,,,,`));
+});

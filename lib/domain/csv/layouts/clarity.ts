@@ -14,8 +14,14 @@ const COLUMNS = {
 
 /** The words that stand for the sensor's limits, in mg/dL. */
 const LIMITS: [RegExp, number][] = [
-  [/ (?:low|niedrig|baj[oa]|bas|bass[eo]|baixo|laag|lagt?|lavt?|низк\S*) /, 40],
-  [/ (?:high|hoch|alt[oa]|haute?|elevee?|hoog|hogt?|ho[jy]t?|высок\S*) /, 400],
+  [
+    / (?:low|niedrig|baj[oa]|bas|bass[eo]|baixo|laag|lagt?|lavt?|nisk\S*|nizk\S*|matala|dusuk|alacsony|низк\S*) /,
+    40,
+  ],
+  [
+    / (?:high|hoch|alt[oa]|haute?|elevee?|hoog|hogt?|ho[jy]t?|[vw]ysok\S*|korkea|yuksek|magas|высок\S*) /,
+    400,
+  ],
 ];
 const SENSOR_EVENT = /\bEGV\b|estima/i;
 const ALERT_EVENT = /al[ae]r[mt]|warn/i;
