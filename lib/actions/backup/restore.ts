@@ -158,12 +158,11 @@ export async function mergeBackup(
         report.updated += outdated;
         return addPage(sql, page);
       }
-      case 'diary_notes':
+      case 'diary_notes': {
+        const skipped = await mergeIntoNoteTwins(sql, page);
         report.updated += await takeLaterEdits(sql, page);
-        return (report.added += await addPage(sql, {
-          ...page,
-          skipped: await mergeIntoNoteTwins(sql, page),
-        }));
+        return (report.added += await addPage(sql, { ...page, skipped }));
+      }
       case 'reminders':
         return (report.setsReminders = await restoreReminders(sql, await remindersIn(sql, page)));
       case 'report_options':

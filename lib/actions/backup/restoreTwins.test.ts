@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ALL_TIME, DAY_MS, MINUTE_MS } from '@/lib/domain/time';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
@@ -25,6 +26,8 @@ async function openNewPhone() {
 
 const edit = async (diary, id, changes) =>
   updateEntry(diary.sql, id, { ...(await entryById(diary.sql, id)), ...changes }, diary.clock.now);
+
+const sortedLines = async (diary) => (await exportText(diary)).split('\r\n').sort();
 
 const sensor = (count, { second = 0, hasIds = true } = {}) =>
   Array.from({ length: count }, (_, index) => ({
@@ -109,7 +112,6 @@ test.each([
   await putDiaryNote(old.sql, 'fever', valuesAt(NOW, { note: 'Fever' }), NOW_MS);
   await importText(phone, await exportText(old));
   await change(old, id);
-  const sortedLines = async (diary) => (await exportText(diary)).split('\r\n').sort();
   for (let run = 0; run < 2; run++) {
     expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0 });
     expect(await sortedLines(phone)).toEqual(await sortedLines(old));
@@ -125,4 +127,48 @@ test('an archived insulin that a CSV file brought first is archived again, unles
   await addEntries(phone, [{ ...DOSE, insulinUnits: 9, medicationId: rapid.id }]);
   await restoreBytes(phone, await backupOf(old));
   expect(await allMedications(phone.sql)).toMatchObject([{ archived: false }, { archived: true }]);
+});
+
+test('a phone that took the CSV file first ends up with the diary as the old phone went on to edit it', async () => {
+  const words = fc.constantFrom('', 'Pizza', 'Run');
+  const change = fc.record(
+    {
+      glucoseMgdl: fc.integer({ min: 300, max: 600 }),
+      carbsGrams: fc.constantFrom(null, 60),
+      context: fc.constantFrom(null, 'night'),
+      note: words,
+    },
+    { requiredKeys: [] },
+  );
+  const entry = fc.record({
+    values: fc.constantFrom({}, { carbsGrams: 30, context: 'fasting' }, DOSE),
+    note: words,
+    source: fc.constantFrom('manual', 'csv', 'health'),
+    changes: fc.array(change, { maxLength: 2 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(entry, { minLength: 1, maxLength: 8 }), words, async (entries, noteEnding) => {
+      const [old, phone] = [await openOldPhone(), await openNewPhone()];
+      const ids = [];
+      for (const [index, { values, note, source }] of entries.entries()) {
+        const atMs = NOW_MS - index * 5 * MINUTE_MS - 12_345;
+        ids.push(
+          ...(await addEntries(old, [{ ...valuesAt(NOW), ...values, atMs, glucoseMgdl: 100, note }], source)),
+        );
+      }
+      await putDiaryNote(old.sql, 'fever', valuesAt(NOW, { note: 'Fever' }), NOW_MS);
+      await importText(phone, await exportText(old));
+
+      old.clock.now = phone.clock.now + DAY_MS;
+      for (const [index, { changes }] of entries.entries())
+        for (const changed of changes) await edit(old, ids[index], changed);
+      await putDiaryNote(old.sql, 'fever', valuesAt(NOW, { note: `Fever${noteEnding}` }), old.clock.now);
+      for (const finish of [async () => {}, undoImport]) {
+        await restoreBytes(phone, await backupOf(old));
+        await finish(phone);
+        expect(await sortedLines(phone)).toEqual(await sortedLines(old));
+      }
+    }),
+    { numRuns: 60 },
+  );
 });

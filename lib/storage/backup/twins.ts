@@ -8,6 +8,10 @@ import { incoming, type IncomingPage } from './addPages';
 /** A row's place in its page, and the `seq` of its twin. */
 export type Twin = [place: number, seq: number];
 
+/** A condition: the backup's row was edited after an import had brought its twin. */
+const editedSince = (row: string, twin: string): string =>
+  `${row}.updated_at > max(${row}.created_at, ${twin}.created_at)`;
+
 export interface EntriesById {
   heldSeqs: number[];
   /** Readings with the same id in the health store. */
@@ -58,10 +62,13 @@ export async function mergeIntoTwins(sql: Sql, page: IncomingPage, twins: Twin[]
       [...params, JSON.stringify(twins)],
     );
 
-  const holdsNoMore = ['glucose_mgdl', 'context', 'carbs_g', 'insulin_units']
-    .map((name) => `(held.${name} IS NULL OR incoming.${name} IS NOT NULL)`)
-    .concat("held.note IN ('', incoming.note)", "held.source <> 'manual'")
-    .join(' AND ');
+  const keeps = (name: string): string => `(held.${name} IS NULL OR incoming.${name} IS NOT NULL)`;
+  const isEdited = editedSince('incoming', 'held');
+  // Two entries share a time only if it was picked, so at any other a missing amount was taken out on purpose.
+  const isSameEntry = 'held.at_ms = incoming.at_ms AND held.at_ms % 60000 > 0';
+  const losesNothing = `held.source <> 'manual'
+    AND (${['glucose_mgdl', 'carbs_g', 'insulin_units'].map(keeps).join(' AND ')} OR ${isEdited} AND ${isSameEntry})
+    AND (${keeps('context')} AND held.note IN ('', incoming.note) OR ${isEdited})`;
   const isAsImported = "incoming.source <> 'manual' AND incoming.updated_at = incoming.created_at";
   const isBare = `held.is_bare AND ${isAsImported}
     AND coalesce(incoming.context, incoming.carbs_g, incoming.insulin_units, incoming.note) = ''`;
@@ -69,7 +76,7 @@ export async function mergeIntoTwins(sql: Sql, page: IncomingPage, twins: Twin[]
   // Writing these two counts as dismissing the reading, which would keep its neighbours from the health import.
   const reading = ['at_ms', 'glucose_mgdl'];
   const take = (name: string): string => `${name} = incoming.${name}`;
-  const isReplaced = `${holdsNoMore} AND NOT (${isBare})`;
+  const isReplaced = `${losesNothing} AND NOT (${isBare})`;
   await update(
     reading.map(take),
     `${isReplaced} AND (held.at_ms, held.glucose_mgdl) IS NOT (incoming.at_ms, incoming.glucose_mgdl)`,
@@ -102,7 +109,8 @@ export function dropOutdatedTwins(sql: Sql, page: IncomingPage, heldSeq: number)
          CROSS JOIN entries AS twin INDEXED BY entries_by_day
        WHERE added.seq > ?5 AND twin.seq <= ?5 AND twin.deleted_at IS NULL AND twin.at_ms = was.at_ms
          AND twin.local_day IN (was.at_ms / 86400000 - 1, was.at_ms / 86400000, was.at_ms / 86400000 + 1)
-         AND (${valuesOf('twin')}) IS (${valuesOf('was')}) AND twin.note IN ('', added.note)
+         AND (${valuesOf('twin')}) IS (${valuesOf('was')})
+         AND (twin.note IN ('', added.note) OR ${editedSince('added', 'twin')})
          AND twin.source = 'csv' AND twin.updated_at = twin.created_at AND twin.created_at > added.created_at
        GROUP BY added.seq
      )`,
@@ -113,8 +121,10 @@ export function dropOutdatedTwins(sql: Sql, page: IncomingPage, heldSeq: number)
 /** Resolves to the places of diary notes that have a twin. As with entries, those are put beyond Undo import. */
 export async function mergeIntoNoteTwins(sql: Sql, page: IncomingPage): Promise<number[]> {
   const { table, params } = incoming(page);
+  const isOutdated = `held.at_ms = incoming.at_ms AND instr(held.id, '.') AND held.updated_at = held.created_at
+    AND ${editedSince('incoming', 'held')} AND held.note NOT IN (SELECT note FROM incoming)`;
   const isTwin = `held.deleted_at IS NULL AND held.at_ms BETWEEN incoming.at_ms - 59999 AND incoming.at_ms + 59999
-    AND held.note = incoming.note AND held.id NOT IN (SELECT id FROM incoming)`;
+    AND (held.note = incoming.note OR ${isOutdated}) AND held.id NOT IN (SELECT id FROM incoming)`;
   const rows = await sql.all<{ place: number }>(
     `${table} SELECT place FROM incoming WHERE EXISTS (SELECT 1 FROM diary_notes AS held WHERE ${isTwin})`,
     params,
