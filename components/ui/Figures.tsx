@@ -9,27 +9,32 @@ export interface Figure {
   spoken: string;
 }
 
+function Tile({ label, value, spoken }: Figure): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken}
+      className="min-h-tap max-w-full min-w-tap grow items-center border-l border-divider px-0.5"
+    >
+      <Text size="lead" bold figures className="text-center">
+        {value}
+      </Text>
+      <Text size="small" tone="muted" className="text-center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 /** Key numbers side by side. They wrap when the text is large. */
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
     <View className="overflow-hidden">
       {/* The shift hides the divider of whichever figure starts a line. */}
       <View className="-ml-px flex-row flex-wrap gap-y-2">
-        {figures.map(({ label, value, spoken }) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={spoken}
-            className="min-h-tap max-w-full min-w-tap grow items-center border-l border-divider px-0.5"
-          >
-            <Text size="lead" bold figures className="text-center">
-              {value}
-            </Text>
-            <Text size="small" tone="muted" className="text-center">
-              {label}
-            </Text>
-          </View>
+        {figures.map((figure) => (
+          <Tile key={figure.label} {...figure} />
         ))}
       </View>
     </View>

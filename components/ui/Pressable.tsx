@@ -42,7 +42,7 @@ export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
 
 /** Goes over everything else, once. */
 export function TapShield(): ReactElement | null {
-  const { area } = useTapShield();
+  const area = useTapShield((shield) => shield.area);
   const pathname = usePathname();
   useLayoutEffect(() => screenChanged(), [pathname]);
   if (!area) return null;
