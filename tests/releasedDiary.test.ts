@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { restoreEntry } from '@/lib/actions/deleteEntry';
 import { syncHealth } from '@/lib/actions/health/access';
+import { undoImport } from '@/lib/actions/csv/undoImport';
 import { claimExactAlarmOffer } from '@/lib/actions/reminders/onlyOnce';
 import { BLANK_SEARCH } from '@/lib/domain/search/search';
 import { ALL_TIME, dayOf, MINUTE_MS } from '@/lib/domain/time';
@@ -12,26 +13,28 @@ import { entryById } from '@/lib/storage/entries';
 import { allMedications } from '@/lib/storage/medications';
 import { readingSeries } from '@/lib/storage/readings';
 import { allFollowUps, allReminders } from '@/lib/storage/reminders';
+import { readReportOptions } from '@/lib/storage/reportOptions';
 import { findEntries } from '@/lib/storage/search';
 import { readSettings } from '@/lib/storage/settings';
 import { readCustomTargets } from '@/lib/storage/targets';
 import { readCounters } from '@/lib/storage/usage';
+import { restoreBytes } from './backupSupport';
 import { fakeHealthStore } from './fakes/healthStore';
 import { csvOf, exportText, importText } from './support/csv';
 import { NOW, openTestDiary } from './support/diary';
 import { resolved } from './support/editor';
 import { afterMeals, basalAt, checkAt } from './support/reminders';
 
-// Version 1.0.0's own actions wrote this file, with rows in every table. It stands for the diaries on
-// people's phones, so it is never made again: if a test here fails, mend the migration.
-const FILE = new URL('fixtures/diary-v1.db.gz', import.meta.url);
+// Each release's own actions wrote its files. They stand for the diaries and backups on
+// people's phones, so they are never made again: if a test here fails, mend the migration.
+const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 const NOW_MS = Date.parse(NOW);
 
-const openReleased = () => openTestDiary({ file: gunzipSync(readFileSync(FILE)) });
+const openReleased = (format = 1) => openTestDiary({ file: gunzipSync(fixture(`diary-v${format}.db.gz`)) });
 
-test('the file is sound, and ends with the same schema as a new diary', async () => {
+test.each([1, 2])('format %i is sound, and ends with the same schema as a new diary', async (format) => {
   const schemaOf = ({ sql }) => sql.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
-  const diary = await openReleased();
+  const diary = await openReleased(format);
   expect(await schemaOf(diary)).toEqual(await schemaOf(await openTestDiary()));
   expect(await diary.sql.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   expect(await diary.sql.all('PRAGMA foreign_key_check')).toEqual([]);
@@ -162,4 +165,43 @@ test('the kept draft still saves as it was typed', async () => {
     { glucoseMgdl: 151, context: 'beforeMeal', carbsGrams: 45, insulinUnits: 4.5, note: 'Half typed' },
     { atMs: draft.original.atMs, insulinUnits: 2, medicationId: 'basal' },
   ]);
+});
+
+describe('format 2', () => {
+  const rowsOf = async (diary) => (await exportText(diary)).split('\r\n').slice(1, -1);
+  async function restored() {
+    const diary = await openTestDiary();
+    await restoreBytes(diary, fixture('diary-v2.diarybackup'));
+    return diary;
+  }
+
+  test.each([
+    ['diary', () => openReleased(2)],
+    ['backup', restored],
+  ])('its %s keeps entries, diary notes, choices and an insulin’s earlier name', async (_, open) => {
+    const diary = await open();
+    expect(await rowsOf(diary)).toEqual([
+      '2027-01-04T03:00:00+01:00,110,,,,,,',
+      '2027-01-04T22:00:00+01:00,,,,14,Degludec,basal,',
+      '2027-01-05T12:00:00+09:00,,note,,,,,Fever #ill',
+      '2027-01-05T07:30:00+01:00,151,fasting,37.5,4.5,Fiasp,rapid,Ёжик #Pizza',
+    ]);
+    expect(await readSettings(diary.sql)).toMatchObject({ glucoseUnit: 'mmol', targetSet: 'custom' });
+    expect(await readCustomTargets(diary.sql)).toEqual({ fasting: { lowMgdl: 85, highMgdl: 120 } });
+    expect(await allReminders(diary.sql)).toMatchObject([{ id: 'nightly', medicationId: 'basal' }]);
+    expect(await readReportOptions(diary.sql)).toEqual({
+      name: 'A. Name',
+      questions: 'Night lows?',
+      isSummaryOnly: true,
+    });
+    const again = await importText(diary, csvOf('2027-01-04T22:00:00+01:00,,,,14,Tresiba,basal,'));
+    expect(again.imported).toBe(0);
+  });
+
+  test('its last import can still be undone, and its draft still adds up', async () => {
+    const diary = await openReleased(2);
+    await undoImport(diary);
+    expect((await rowsOf(diary)).map((row) => row.slice(0, 10))).toEqual(['2027-01-05', '2027-01-05']);
+    expect(resolved((await readDraft(diary.sql)).draft).entries).toMatchObject([{ carbsGrams: 78 }]);
+  });
 });
