@@ -1,9 +1,9 @@
 import { DAY_MS } from '@/lib/domain/time';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { backupOf, contentsOf, fillEverything, openUsedDiary } from '@/tests/backupSupport';
+import { backupOf, contentsOf, fillEverything, openUsedDiary } from '@/tests/support/backup';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
-import { downloaded, ownFiles, restoreFile } from './backupSupport';
+import { downloaded, ownFiles, restoreFile } from './support/backup';
 import { button, diaryBytes, field, installDiary, openApp, tab } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { saveAndClose, storedEntries } from './support/editor';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { PAGE_BYTES } from '@/lib/domain/backup/sqliteFile';
 import { fillDiary } from '@/tests/support/generatedDiary';
-import { downloaded, ownFiles, withOldEntriesZeroed, withRootZeroed } from './backupSupport';
+import { downloaded, ownFiles, withOldEntriesZeroed, withRootZeroed } from './support/backup';
 import { button, diaryBytes, field, installDiary, openApp, tab } from './support/app';
 import { readDiaryFile, replaceDiaryFile } from './support/diaryFile';
 import { saveAndClose, storedEntries } from './support/editor';

@@ -18,7 +18,7 @@ import { findEntries } from '@/lib/storage/search';
 import { readSettings } from '@/lib/storage/settings';
 import { readCustomTargets } from '@/lib/storage/targets';
 import { readCounters } from '@/lib/storage/usage';
-import { restoreBytes } from './backupSupport';
+import { restoreBytes } from './support/backup';
 import { fakeHealthStore } from './fakes/healthStore';
 import { csvOf, exportText, importText } from './support/csv';
 import { NOW, openTestDiary } from './support/diary';

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/lib/domain/time';
-import { backupOf, openUsedDiary } from '@/tests/backupSupport';
+import { backupOf, openUsedDiary } from '@/tests/support/backup';
 import { NOW } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
-import { ownFiles, restoreFile, withOldEntriesZeroed } from '../backupSupport';
+import { ownFiles, restoreFile, withOldEntriesZeroed } from '../support/backup';
 import { button, diaryBytes, openApp, tab } from '../support/app';
 import { replaceDiaryFile } from '../support/diaryFile';
 import { expect } from '../support/test';

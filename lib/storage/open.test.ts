@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { openFormat1Diary } from '@/tests/backupSupport';
+import { openFormat1Diary } from '@/tests/support/backup';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { failureCause } from '../domain/failure';

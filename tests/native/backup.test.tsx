@@ -8,7 +8,7 @@ import { useBackupStatus } from '@/lib/hooks/backup/status';
 import { startOpening, useStartup } from '@/lib/hooks/core/startup';
 import { backupFiles } from '@/lib/platform/backup/backupFiles';
 import { excludeFromCloudBackup } from '@/lib/platform/backupExclusion';
-import { backupOf, openUsedDiary } from '@/tests/backupSupport';
+import { backupOf, openUsedDiary } from '@/tests/support/backup';
 import { closeAll } from '@/tests/fakes/expoSqlite';
 import { willPickFolder } from '@/tests/fakes/pickedFolder';
 import { NOW } from '@/tests/support/diary';

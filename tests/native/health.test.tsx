@@ -8,7 +8,7 @@ import { updateEntry } from '@/lib/storage/entries';
 import { pendingSamples } from '@/lib/storage/health';
 import { newestReadings } from '@/lib/storage/readings';
 import { putReminder } from '@/lib/storage/reminders';
-import { backupOf, restoreBytes } from '@/tests/backupSupport';
+import { backupOf, restoreBytes } from '@/tests/support/backup';
 import { phone } from '@/tests/fakes/expoNotifications';
 import { remoteError } from '@/tests/fakes/healthConnectModule';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';

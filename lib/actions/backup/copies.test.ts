@@ -8,7 +8,7 @@ import { updateEntry } from '@/lib/storage/entries';
 import { MIGRATIONS } from '@/lib/storage/migrations';
 import { formatOf } from '@/lib/storage/open';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { openUsedDiary, restoreBytes } from '@/tests/backupSupport';
+import { openUsedDiary, restoreBytes } from '@/tests/support/backup';
 import { fakeBackupFiles } from '@/tests/fakes/backupFiles';
 import { csvOf, importText } from '@/tests/support/csv';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';

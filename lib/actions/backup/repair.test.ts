@@ -10,7 +10,7 @@ import { readDraft, writeDraft } from '@/lib/storage/draft';
 import { markUnfinished } from '@/lib/storage/imports';
 import { openDiaryDatabase } from '@/lib/storage/open';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { contentsOf, openUsedDiary } from '@/tests/backupSupport';
+import { contentsOf, openUsedDiary } from '@/tests/support/backup';
 import { fakeBackupFiles } from '@/tests/fakes/backupFiles';
 import { csvOf, exportText, importText } from '@/tests/support/csv';
 import { addEntries, NOW, openTestDiary, valuesAt } from '@/tests/support/diary';

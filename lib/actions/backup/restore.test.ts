@@ -11,7 +11,7 @@ import { entryById, updateEntry } from '@/lib/storage/entries';
 import { allMedications, putMedication } from '@/lib/storage/medications';
 import { readSettings } from '@/lib/storage/settings';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { backupOf, contentsOf, openUsedDiary, restoreBytes } from '@/tests/backupSupport';
+import { backupOf, contentsOf, openUsedDiary, restoreBytes } from '@/tests/support/backup';
 import { fakeBackupFiles } from '@/tests/fakes/backupFiles';
 import { exportText, importText } from '@/tests/support/csv';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';

@@ -5,7 +5,7 @@ import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { entryById, updateEntry } from '@/lib/storage/entries';
 import { allMedications, putMedication } from '@/lib/storage/medications';
 import { readingSeries } from '@/lib/storage/readings';
-import { backupOf, openFormat1Diary, openUsedDiary, restoreBytes } from '@/tests/backupSupport';
+import { backupOf, openFormat1Diary, openUsedDiary, restoreBytes } from '@/tests/support/backup';
 import { exportText, importText } from '@/tests/support/csv';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { undoImport } from '../csv/undoImport';

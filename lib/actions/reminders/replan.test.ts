@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { ringsSince } from '@/lib/domain/reminders/plan';
 import { MINUTE_MS } from '@/lib/domain/time';
 import { allReminders, reminderRecords } from '@/lib/storage/reminders';
-import { backupOf, restoreBytes } from '@/tests/backupSupport';
+import { backupOf, restoreBytes } from '@/tests/support/backup';
 import { testFormat } from '@/tests/support/format';
 import { entryScans } from '@/tests/support/queryPlans';
 import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';

@@ -10,10 +10,10 @@ import { MIGRATIONS } from '@/lib/storage/migrations';
 import { openDiaryDatabase } from '@/lib/storage/open';
 import { bytesAsFile } from '@/scripts/bytesAsFile';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { fakeBackupFiles } from './fakes/backupFiles';
-import { BASAL, NOW, openTestDiary, RAPID, valuesAt } from './support/diary';
-import { fillDiary } from './support/generatedDiary';
-import { basalAt } from './support/reminders';
+import { fakeBackupFiles } from '../fakes/backupFiles';
+import { BASAL, NOW, openTestDiary, RAPID, valuesAt } from './diary';
+import { fillDiary } from './generatedDiary';
+import { basalAt } from './reminders';
 
 export async function backupOf(diary) {
   const files = fakeBackupFiles();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PAGE_BYTES } from '@/lib/domain/backup/sqliteFile';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
-import { button } from './support/app';
+import { button } from './app';
 
 export async function downloaded(page, label) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
