@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { setTimeout as pause } from 'node:timers/promises';
 import { checkBackup } from '@/lib/actions/backup/backupFile';
 import { MIGRATIONS } from '@/lib/storage/migrations';
@@ -114,10 +115,12 @@ async function prepare(page, step) {
   return count + 1;
 }
 
-async function browserProcessId(page) {
+/** Playwright starts each browser in a group of its own, which a launcher script may lead. */
+async function browserProcessGroup(page) {
   const session = await page.context().browser().newBrowserCDPSession();
-  return (await session.send('SystemInfo.getProcessInfo')).processInfo.find(({ type }) => type === 'browser')
-    .id;
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const { id } = processInfo.find(({ type }) => type === 'browser');
+  return Number(execFileSync('ps', ['-o', 'pgid=', '-p', String(id)]));
 }
 
 for (let kill = 0; kill < KILLS; kill++) {
@@ -128,7 +131,7 @@ for (let kill = 0; kill < KILLS; kill++) {
     let page = await launchOnDisk(profile);
     const before = await prepare(page, name);
 
-    const processId = await browserProcessId(page);
+    const group = await browserProcessGroup(page);
     const { start, confirmation, had = 0, adds, lastsMs } = await ready(page);
     let isConfirmed = false;
     confirmation.then(() => (isConfirmed = true)).catch(() => {});
@@ -137,7 +140,7 @@ for (let kill = 0; kill < KILLS; kill++) {
     const allowed = isConfirmed ? [adds] : [0, adds];
     const closed = page.context().waitForEvent('close');
     // The whole process group, with no chance to flush anything.
-    process.kill(-processId, 'SIGKILL');
+    process.kill(-group, 'SIGKILL');
     await closed;
 
     page = await launchOnDisk(profile);
