@@ -216,5 +216,5 @@ test('the days behind a part of the day are those of the chosen source', async (
   const rows = page.getByTestId('slot-day');
   await expect(rows).toHaveText([/220/, /220/, /220/]);
   await radio(page, 'Sensor').tap();
-  await expect(rows).toHaveText([/60\sreadings, 120120/]);
+  await expect(rows).toHaveText([/12060\sreadings, 120In range/]);
 });

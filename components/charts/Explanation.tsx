@@ -41,7 +41,12 @@ export function Explanation({ name, ranges = [], onClose }: Props): ReactElement
   return (
     <Sheet title={t(`charts.figure.${name}.title`)} onClose={onClose}>
       <Text>{t(`charts.figure.${name}.meaning`, limits)}</Text>
-{name === 'inRange' && ranges.map((row) => <Text key={row.range} size="small" tone={row.range}>{rangeText(wording, row)}</Text>)}
+      {name === 'inRange' &&
+        ranges.map((row) => (
+          <Text key={row.range} size="small" tone={row.range}>
+            {rangeText(wording, row)}
+          </Text>
+        ))}
       <Text size="small" tone="muted">
         {t('charts.wasMeaning')}
       </Text>

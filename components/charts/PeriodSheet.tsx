@@ -56,7 +56,10 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
     <Sheet title={t('charts.period.choose')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('charts.period.label')} className="flex-row flex-wrap gap-1">
         {ENDS.map((end) => {
-          const [name, date] = [t(`charts.period.${end}`), format.date(end === 'from' ? firstDay : lastDay, 'dayMonthYear')];
+          const [name, date] = [
+            t(`charts.period.${end}`),
+            format.date(end === 'from' ? firstDay : lastDay, 'dayMonthYear'),
+          ];
           return (
             <Pressable
               key={end}
@@ -66,7 +69,12 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
               onPress={() => setPicking(end)}
               className={`min-h-tap min-w-[45%] grow rounded-sm border-2 px-2 py-0.5 active:opacity-60 ${end === picking ? 'border-accent bg-well' : 'border-divider'}`}
             >
-              <Text size="small" bold={end === picking} tone={end === picking ? 'accent' : 'muted'} maxScale={1.5}>
+              <Text
+                size="small"
+                bold={end === picking}
+                tone={end === picking ? 'accent' : 'muted'}
+                maxScale={1.5}
+              >
                 {name}
               </Text>
               <Text bold maxScale={1.5}>
@@ -76,7 +84,12 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
           );
         })}
       </View>
-      <MonthCalendar startDay={lastDay} marked={dates} isDisabled={(day) => day > lastAllowed} onChoose={pick} />
+      <MonthCalendar
+        startDay={lastDay}
+        marked={dates}
+        isDisabled={(day) => day > lastAllowed}
+        onChoose={pick}
+      />
       <Segments
         label={t('charts.period.daysLabel')}
         size="small"
@@ -90,7 +103,12 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
         </Text>
       )}
       <View className="flex-row flex-wrap gap-1">
-        <Button look="outline" label={t('charts.period.lastYear')} onPress={() => show(LAST_YEAR)} className="grow px-2" />
+        <Button
+          look="outline"
+          label={t('charts.period.lastYear')}
+          onPress={() => show(LAST_YEAR)}
+          className="grow px-2"
+        />
         <Button label={t('charts.period.show')} onPress={() => show(draft)} className="grow" />
       </View>
     </Sheet>

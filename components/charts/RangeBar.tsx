@@ -16,7 +16,10 @@ export function RangeBar({ counts, className }: Props): ReactElement {
       {GLUCOSE_RANGES.map(
         (range) =>
           counts[range] > 0 && (
-            <View key={range} style={{ flexGrow: counts[range], minWidth: 4, backgroundColor: mark[range] }} />
+            <View
+              key={range}
+              style={{ flexGrow: counts[range], minWidth: 4, backgroundColor: mark[range] }}
+            />
           ),
       )}
     </View>

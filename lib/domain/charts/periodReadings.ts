@@ -30,7 +30,13 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
   if ('fromMs' in span) {
     const series = seriesWithin(around, span);
     const days = [...dayRuns(series).keys()];
-    return { series, around, lows, continuedLows, dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])) };
+    return {
+      series,
+      around,
+      lows,
+      continuedLows,
+      dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])),
+    };
   }
 
   const { firstDay, lastDay, untilMs } = span;

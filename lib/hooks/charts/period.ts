@@ -2,13 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import {
-  periodSince,
-  type Period,
-  periodOfDays,
-  type PeriodSpan,
-  spanOf,
-} from '../../domain/charts/period';
+import { periodSince, type Period, periodOfDays, type PeriodSpan, spanOf } from '../../domain/charts/period';
 import type { ReadingSource } from '../../domain/charts/sensor';
 import type { PeriodLength } from '../../domain/settings';
 import { type Day, dayOf, type DaySpan } from '../../domain/time';
