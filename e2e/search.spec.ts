@@ -97,6 +97,20 @@ test('a result leads to its day, its timeline and Meals, and Back finds the sear
   await expectAsItWas();
 });
 
+test('Meals takes the dates of the meals found, and Back gives Charts its own period again', async ({
+  page,
+}) => {
+  await openApp(page, { ...PIZZA_NIGHT, settings: { chartPeriod: 7 } });
+  await searchFor(page, 'pizza');
+  await button(page, 'Meals together').click();
+  await expect(page.getByTestId('period-name')).toHaveText('Sun 20 Dec 2026');
+  await button(page, 'Back').click();
+  await expect(count(page)).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Charts' }).click();
+  await expect(page.getByTestId('period-name')).toHaveText('31 Dec 2026 – 6 Jan 2027');
+});
+
 test('in the sensor diary, "lasagne" with insulin finds the three meals and their doses', async ({
   page,
 }) => {

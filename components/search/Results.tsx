@@ -17,6 +17,7 @@ import {
   resultItems,
   type Search,
 } from '@/lib/domain/search/search';
+import { useTemporaryPeriod } from '@/lib/hooks/charts/period';
 import { useTodaySpan } from '@/lib/hooks/diary/pages';
 import { showMeals } from '@/lib/hooks/review/navigation';
 import { useFound } from '@/lib/hooks/search/search';
@@ -46,6 +47,7 @@ export function Results({ search }: { search: Search }): ReactElement {
   const tools = useRowTools();
   const { t } = tools;
   const today = useTodaySpan();
+  const movePeriod = useTemporaryPeriod();
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ResultItem>>(null);
   const { results, readMore } = useFound(search);
@@ -76,8 +78,10 @@ export function Results({ search }: { search: Search }): ReactElement {
   }
 
   const terms = allTerms(found.search);
-  const compare = (meal: Entry): void =>
-    showMeals(mealChoiceOf(found.search, meal), found.mealDays ?? undefined);
+  const compare = (meal: Entry): void => {
+    if (found.mealDays) movePeriod(found.mealDays);
+    showMeals(mealChoiceOf(found.search, meal));
+  };
   // Meals knows a meal by its note, not by its insulin.
   const firstMeal =
     terms.length > 0 && found.entries.filter(isMeal).find(({ note }) => notesHave([note], terms));

@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { periodSince, type Period, periodOfDays, type PeriodSpan, spanOf } from '../../domain/charts/period';
@@ -31,8 +32,19 @@ export function setPeriod(period: Period): void {
   useChoice.setState({ period, source: null });
 }
 
-export function setPeriodDays(span: DaySpan): void {
-  setPeriod(periodOfDays(span, dayOf(useNow.getState())));
+/** Moves the period for a screen that is about to open, and puts it back when the calling screen returns. */
+export function useTemporaryPeriod(): (span: DaySpan) => void {
+  const earlier = useRef<Choice | null>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (earlier.current) useChoice.setState(earlier.current);
+      earlier.current = null;
+    }, []),
+  );
+  return (span) => {
+    earlier.current ??= useChoice.getState();
+    setPeriod(periodOfDays(span, dayOf(useNow.getState())));
+  };
 }
 
 /** One of the fixed lengths. It keeps the period's end, and is remembered for the next start. */

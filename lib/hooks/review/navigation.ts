@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { DayPart } from '../../domain/dayParts';
 import type { MealChoice } from '../../domain/review/mealChoice';
 import type { TimeSlot } from '../../domain/review/timeSlot';
-import type { Day, DaySpan } from '../../domain/time';
-import { setPeriodDays } from '../charts/period';
+import type { Day } from '../../domain/time';
 
 // Each screen is pushed, so the one beneath keeps its scroll position and filters.
 
@@ -15,9 +14,7 @@ export function showLows(part?: DayPart): void {
   router.push({ pathname: '/lows', params: part && { part } });
 }
 
-/** With `days`, the shared period moves to them. */
-export function showMeals(choice?: MealChoice, days?: DaySpan): void {
-  if (days) setPeriodDays(days);
+export function showMeals(choice?: MealChoice): void {
   router.push({ pathname: '/meals', params: choice });
 }
 
