@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { RangeBar } from './RangeBar';
 
 /** The widths of a row's texts, in ems, so that the bars line up. */
-const COLUMN_EMS = { name: 7.7, mean: 2.9, lows: 4.8 };
+const COLUMN_EMS = { name: 7.7, mean: { mgdl: 2.9, mmol: 3.3 }, lows: 4.8 };
 /** With less width than this, in ems, the bar and the lows take a second line. */
 const ONE_LINE_EMS = 20;
 
@@ -31,7 +31,7 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
       ]
     : [t('charts.byPart.none')];
   const isOneLine = width / fontSize >= ONE_LINE_EMS;
-  const meanWidth = COLUMN_EMS.mean * fontSize;
+  const meanWidth = COLUMN_EMS.mean[format.glucoseUnit] * fontSize;
   return (
     <Pressable
       role="button"

@@ -53,3 +53,10 @@ test('thinning keeps every low and the peak', () => {
     }),
   );
 });
+
+test('a finger stick among a sensor’s readings is marked apart', () => {
+  const series = everyFiveMinutes([...Array(36).fill(110), 60]);
+  const marksOf = (isSensor) => traceOf({ ...series, isSensor }, FRAME).meterMarks;
+  expect(marksOf([...Array(36).fill(1), 0])).toEqual([{ range: 'low', path: dot(30, 100) }]);
+  expect(marksOf(Array(37).fill(1))).toEqual([]);
+});
