@@ -66,7 +66,8 @@ function notificationOf({ requestId, atMs }) {
 
 function triggerOf({ type, date, weekday, hour, minute, channelId }) {
   if (isAndroid && !phone.channels.has(channelId)) throw new Error('There is no such channel');
-  if (type === 'date') return { kind: 'once', atMs: date };
+  // On iOS the library drops the milliseconds.
+  if (type === 'date') return { kind: 'once', atMs: isAndroid ? date : date - (date % 1000) };
   if (!(hour >= 0 && hour < 24 && minute >= 0 && minute < 60)) throw new RangeError('Not a time of day');
   const minuteOfDay = hour * 60 + minute;
   if (type === 'daily') return { kind: 'daily', minuteOfDay };

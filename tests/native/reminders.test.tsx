@@ -177,10 +177,57 @@ test('a recheck asks for permission, and on Android offers exact alarms, once', 
   expect(await passMinutes(15)).toHaveLength(1);
 });
 
+test('a recheck that is due between two seconds never rings early, or it would be set again in the past', async () => {
+  await openWith([], {
+    fill: (diary) => addEntries(diary, [valuesAt(diary.clock.now, { glucoseMgdl: 62 })]),
+  });
+  await settle(1900 - (Date.now() % 1000));
+  const dueMs = Date.now() + 15 * 60_000;
+  await press('button', 'Remind me to recheck in 15 min');
+  expect(await passMinutes((dueMs - 500 - Date.now()) / 60_000)).toEqual([]);
+  expect(await passMinutes(1 / 60)).toHaveLength(1);
+  await settle();
+  expect(screen.queryByText(/could not be updated/)).toBeNull();
+});
+
+test.each([
+  ['scheduled', 'Glucose', 'Basal insulin, 22:00'],
+  ['basal', 'Insulin', 'Scheduled check, 22:00'],
+])(
+  'of two notifications, a tap on the %s one opens one entry for both, at %s',
+  async (kind, field, other) => {
+    const reminders = [checkAt('22:00', { context: 'night' }), basalAt('22:00')];
+    await openWith(reminders);
+    screen.unmount();
+    const rings = phone.scheduler.deliverUntil(Date.parse(EVENING) + 600_000);
+    phone.tap(rings.find(({ prompt }) => prompt.kind === kind));
+
+    await openWith(reminders, { now: '2027-01-06T22:01:00+01:00' });
+    expect(control('radio', /^Tresiba/)).toBeChecked();
+    for (const key of field === 'Glucose' ? '142' : '14') await press('button', key);
+    expect(screen.getByLabelText(field)).toHaveDisplayValue(/^14/);
+    await press('button', 'Save');
+    expect(screen.getByText(other)).toBeTruthy();
+  },
+);
+
+test('Log now on a check keeps the basal dose that the open entry is still waiting for', async () => {
+  await openWith([basalAt('22:00'), checkAt('22:01')]);
+  await passMinutes(10);
+  await press('button', 'Log now');
+  await passMinutes(1);
+  await press('button', 'Log now');
+  expect(control('radio', /^Tresiba/)).toBeChecked();
+  for (const key of '142') await press('button', key);
+  await press('button', 'Save');
+  expect(screen.getByText('Basal insulin, 22:00')).toBeTruthy();
+});
+
 test('a scheduler that fails is reported, and Try again mends it', async () => {
-  jest.spyOn(phone.scheduler, 'add').mockRejectedValueOnce(new Error('Refused'));
+  const add = jest.spyOn(phone.scheduler, 'add').mockRejectedValue(new Error('Refused'));
   await openWith([basalAt('22:00')], { path: PAGE });
   expect(screen.getAllByText(/could not be updated/)).toHaveLength(2);
+  add.mockRestore();
   await press('button', 'Try again');
   expect(await passMinutes(10)).toHaveLength(1);
 });

@@ -87,6 +87,21 @@ test('on a day that is off, a post-meal row says that it will not ring', async (
   expect(await phone.status(weekends)).toEqual(['Will not ring today. Starts with a meal on Sat 9 Jan']);
 });
 
+test.each([
+  [3, 'Will not ring today. Starts with a meal on Wed 13 Jan', []],
+  [4, 'Starts with your next meal', ['01-07 00:30']],
+])(
+  'late on Wednesday, a post-meal row for weekday %i says what a meal would do',
+  async (day, status, rings) => {
+    const reminder = afterMeals(90, { weekdays: [day] });
+    const phone = await phoneWith([reminder]);
+    phone.waitUntil('23:00');
+    expect(await phone.status(reminder)).toEqual([status]);
+    await phone.log('23:00', { carbsGrams: 40 });
+    expect(phone.waitUntil('01-07 06:00')).toEqual(rings);
+  },
+);
+
 test('a diary note silences nothing and starts nothing', async () => {
   const phone = await phoneWith([checkAt('13:00'), basalAt('13:05'), AFTER_90]);
   phone.waitUntil('12:55');

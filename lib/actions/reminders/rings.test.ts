@@ -3,7 +3,7 @@ import { answerOf, awaitsPostMealReading } from '@/lib/domain/reminders/rings';
 import { BASAL } from '@/tests/support/diary';
 import { afterMeals, basalAt, checkAt, LEVEMIR, phoneWith } from '@/tests/support/reminders';
 import { saveReminder } from './edit';
-import { snoozeRing } from './followUps';
+import { snoozeRing, startRecheck } from './followUps';
 
 const MORNING = { now: '2027-01-06T06:00+01:00' };
 
@@ -61,18 +61,32 @@ test('a ring brings the context that its reminder has now', async () => {
 });
 
 test.each([
-  ['14:29', [], false],
+  ['14:09', [], false],
+  ['14:10', [], true],
   ['14:30', [], true],
   ['16:30', [], true],
   ['16:31', [], false],
   ['15:00', [['14:40', { glucoseMgdl: 140 }, 'health']], true],
   ['16:00', [['15:45', { glucoseMgdl: 140 }]], false],
   ['15:10', [['15:00', { carbsGrams: 30 }]], false],
-])('at %s after %j, a post-meal ring of 14:30 is unanswered: %s', async (time, entries, isUnanswered) => {
+])(
+  'at %s after %j, a reading would answer the post-meal check of 14:30: %s',
+  async (time, entries, isUnanswered) => {
+    const phone = await phoneWith([afterMeals(90)]);
+    await phone.log('13:00', { glucoseMgdl: 100, context: 'beforeMeal' });
+    phone.waitUntil(time);
+    for (const entry of entries) await phone.log(...entry);
+    const { situation } = await phone.replan();
+    expect(awaitsPostMealReading(phone.momentAt(time).atMs, situation)).toBe(isUnanswered);
+  },
+);
+
+test.each([
+  ['15:00', '15:15', 'other'],
+  ['23:00', '23:15', undefined],
+])('the recheck of a low at %s, answered at %s, is not "Before meal"', async (low, time, context) => {
   const phone = await phoneWith([afterMeals(90)]);
-  await phone.log('13:00', { glucoseMgdl: 100, context: 'beforeMeal' });
-  phone.waitUntil(time);
-  for (const entry of entries) await phone.log(...entry);
-  const { situation } = await phone.replan();
-  expect(awaitsPostMealReading(phone.momentAt(time).atMs, situation)).toBe(isUnanswered);
+  const id = await phone.log(low, { glucoseMgdl: 60, carbsGrams: 15 });
+  await phone.act(startRecheck, { id, ...phone.momentAt(low) });
+  expect(await answerAt(phone, time)).toEqual({ startAt: 'glucose', context });
 });

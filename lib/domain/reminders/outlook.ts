@@ -1,4 +1,4 @@
-import { type Day, DAY_MS, dayOf, type Moment, weekdayOf } from '../time';
+import { type Day, DAY_MS, dayOf, MINUTE_MS, type Moment, weekdayOf } from '../time';
 import { momentIn, momentOfWallTime } from '../zone';
 import { isFollowUpOf } from './followUps';
 import { postMealTimes } from './meals';
@@ -10,8 +10,8 @@ import { occurrenceAfter, ringAfter } from './triggers';
 export interface Outlook {
   /** Null while a post-meal check waits for a meal. */
   next: Moment | null;
-  /** The first day, from today on, that the reminder is set for. */
-  nextDay: Day;
+  /** For a post-meal check that a meal now would not start, the next day on which it can ring. */
+  resumesOn: Day | null;
   /** The next ring is a snooze. */
   isSnoozed: boolean;
   /** The entry that answers the coming ring, or today's. */
@@ -28,6 +28,13 @@ function answerableRings(reminder: Reminder, situation: Situation): number[] {
   return [nowMs, midnightMs - 1].map((afterMs) => occurrenceAfter(reminder, afterMs, timeZone).atMs);
 }
 
+function resumesOn(reminder: Reminder, { nowMs, timeZone }: Situation): Day | null {
+  if (isTimed(reminder)) return null;
+  const dueDay = dayOf(momentIn(timeZone, nowMs + reminder.offsetMinutes * MINUTE_MS));
+  const daysOff = Math.min(...reminder.weekdays.map((day) => (day - weekdayOf(dueDay) + 7) % 7));
+  return daysOff > 0 ? dueDay + daysOff : null;
+}
+
 /** Read from the plan itself, so a row cannot promise what is not scheduled. */
 export function outlookOf(reminder: Reminder, plan: Plan, situation: Situation): Outlook {
   const { nowMs, timeZone } = situation;
@@ -38,9 +45,8 @@ export function outlookOf(reminder: Reminder, plan: Plan, situation: Situation):
   const answered = answerableRings(reminder, situation)
     .map((dueMs) => ({ dueMs, entry: silencerOf(reminder, dueMs, situation) }))
     .find(({ entry }) => entry);
-  const today = dayOf(momentIn(timeZone, nowMs));
   return {
-    nextDay: today + Math.min(...reminder.weekdays.map((day) => (day - weekdayOf(today) + 7) % 7)),
+    resumesOn: resumesOn(reminder, situation),
     next: next ? momentIn(timeZone, next.atMs) : null,
     isSnoozed: next !== undefined && isFollowUpOf(promptOf(reminder), next.id),
     logged: answered?.entry ?? null,

@@ -1,5 +1,7 @@
+import { contextByTime } from '../editor/context';
 import type { Context } from '../entry';
 import { HOUR_MS, MINUTE_MS } from '../time';
+import { momentIn } from '../zone';
 import { followUpDue, isFollowUpOf } from './followUps';
 import { insulinOf } from './insulins';
 import { mealTimes, postMealId, postMealTimes } from './meals';
@@ -75,27 +77,48 @@ export interface RingAnswer {
   medicationId?: string;
 }
 
-/** How one new entry opens to answer these rings. The newest check gives its context. */
-export function answerOf(oldestFirst: Ring[], situation: Situation): RingAnswer {
-  const checks = oldestFirst.filter(({ prompt }) => prompt.kind !== 'basal').reverse();
-  const basals = oldestFirst.filter(({ prompt }) => prompt.kind === 'basal').reverse();
-  const context = [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean);
+/** The other notifications that rang about when the chosen ones did, and still ask for something. */
+export function ringsBeside(chosen: Ring[], tray: Ring[], situation: Situation): Ring[] {
+  return tray.filter(
+    (ring) =>
+      ring.prompt.kind !== 'test' &&
+      chosen.some(({ atMs }) => Math.abs(atMs - ring.atMs) <= LATE_MS) &&
+      !isSettled(ring, situation),
+  );
+}
+
+/** By day the editor suggests "Before meal", which would start a post-meal check with no meal. */
+function recheckContext({ entries, nowMs, timeZone }: Situation): Context | undefined {
+  return contextByTime(momentIn(timeZone, nowMs), mealTimes(entries)) === 'beforeMeal' ? 'other' : undefined;
+}
+
+/**
+ * How one new entry opens to answer the chosen rings, oldest first, and any others that wait. The chosen ones decide
+ * where the keys go, and the newest check gives its context.
+ */
+export function answerOf(chosen: Ring[], situation: Situation, others: Ring[] = []): RingAnswer {
+  const isCheck = ({ prompt }: Ring): boolean => prompt.kind !== 'basal';
+  const rings = [...others, ...chosen].reverse();
+  const [checks, basals] = [rings.filter(isCheck), rings.filter((ring) => !isCheck(ring))];
+  const context =
+    [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean) ??
+    (checks.some(({ prompt }) => prompt.kind === 'recheck') && recheckContext(situation));
   const insulin = basals[0] && insulinOf(sourceOf(basals[0].prompt, situation), situation.medications);
   return {
-    startAt: checks.length > 0 ? 'glucose' : 'insulin',
+    startAt: chosen.some(isCheck) ? 'glucose' : 'insulin',
     ...(context && { context }),
     ...(insulin && { medicationId: insulin.id }),
   };
 }
 
-/** Whether a post-meal check had rung shortly before `atMs`, and has had no reading. */
+/** Whether a reading at `atMs` would answer a post-meal check: one that has just rung, or that it would keep quiet. */
 export function awaitsPostMealReading(atMs: number, situation: Situation): boolean {
   return situation.reminders.some((reminder) => {
     if (!reminder.enabled || isTimed(reminder)) return false;
     return postMealTimes(reminder, situation).some((dueMs) => {
       const sinceMs = quietFrom(reminder, dueMs, situation);
       // The editor's time is the start of the current minute.
-      if (dueMs >= atMs + MINUTE_MS || answerTo(promptOf(reminder), sinceMs, situation)) return false;
+      if (sinceMs >= atMs + MINUTE_MS || answerTo(promptOf(reminder), sinceMs, situation)) return false;
       const snooze = situation.followUps.find((followUp) => followUp.sinceMs === sinceMs);
       return contextFits(snooze?.prompt.context ? snooze.dueMs : dueMs, atMs, situation);
     });

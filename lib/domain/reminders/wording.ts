@@ -41,14 +41,15 @@ export function describeReminder(
 
 /** Why it is quiet, if it is, and when it rings next. */
 export function describeOutlook(outlook: Outlook, today: Day, t: TFunction, format: Formatter): string[] {
-  const { next, nextDay, isSnoozed, logged, ringsAnyway } = outlook;
+  const { next, resumesOn, isSnoozed, logged, ringsAnyway } = outlook;
   const lines: string[] = [];
   if (logged)
     lines.push(
       t(ringsAnyway ? 'reminders.ringsAnyway' : 'reminders.loggedAt', { time: format.time(logged) }),
     );
-  if (!next && nextDay === today) lines.push(t('reminders.waitsForMeal'));
-  else if (!next) lines.push(t('reminders.notToday', { day: format.date(nextDay, 'weekdayDayMonth') }));
+  if (!next && resumesOn)
+    lines.push(t('reminders.notToday', { day: format.date(resumesOn, 'weekdayDayMonth') }));
+  else if (!next) lines.push(t('reminders.waitsForMeal'));
   else if (isSnoozed) lines.push(t('reminders.snoozedUntil', { time: format.time(next) }));
   else if (dayOf(next) === today + 1) lines.push(t('reminders.nextTomorrow', { time: format.time(next) }));
   else if (dayOf(next) === today) lines.push(t('reminders.nextToday', { time: format.time(next) }));

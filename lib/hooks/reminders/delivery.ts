@@ -12,7 +12,7 @@ interface Delivery {
   hasFailed: boolean;
   /** What has rung while the app was open and still waits for an answer, oldest first. */
   ringing: Ring[];
-  /** Rings that one open entry is to answer together. Any that it leaves unanswered shows again. */
+  /** Rings that the open entry is to answer. Of several, any that it leaves unanswered shows again. */
   answering: Ring[];
 }
 
@@ -24,7 +24,7 @@ export const useDelivery = create<Delivery>(() => ({
   answering: [],
 }));
 
-/** Whether a post-meal check had rung by then and has had no reading. */
+/** Whether a reading at that time would answer a post-meal check. */
 export function useAwaitsPostMealReading(atMs: number): boolean {
   return useDelivery(({ situation }) => situation !== null && awaitsPostMealReading(atMs, situation));
 }
@@ -41,4 +41,13 @@ export function showRing(ring: Ring): void {
   useDelivery.setState(({ ringing }) => ({
     ringing: [...without(ringing, ring), ring].sort((one, other) => one.atMs - other.atMs),
   }));
+}
+
+/** Moves rings from the banner to the open entry. Returns all that it is to answer, one for each reminder. */
+export function giveToEntry(rings: Ring[]): Ring[] {
+  for (const ring of rings) {
+    hideRing(ring);
+    useDelivery.setState(({ answering }) => ({ answering: [...without(answering, ring), ring] }));
+  }
+  return useDelivery.getState().answering;
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { snoozeRing } from '../../actions/reminders/followUps';
 import { claimResponse } from '../../actions/reminders/onlyOnce';
 import type { Ring } from '../../domain/reminders/reminder';
-import { answerOf, isSettled } from '../../domain/reminders/rings';
+import { answerOf, isSettled, ringsBeside } from '../../domain/reminders/rings';
 import { describeSnooze } from '../../domain/reminders/wording';
 import type { RingResponse } from '../../platform/reminders/contract';
 import { scheduler } from '../../platform/reminders/scheduler';
@@ -11,7 +11,7 @@ import { attempt } from '../core/attempt';
 import { useDiary, useWording } from '../core/contexts';
 import { showNotice } from '../core/notices';
 import { useIsEditorOpen, useOpenEditor } from '../editor/openEditor';
-import { hideRing, showRing, useDelivery } from './delivery';
+import { giveToEntry, hideRing, showRing, useDelivery } from './delivery';
 import { replan } from './replanning';
 
 function close(rings: Ring[]): void {
@@ -45,8 +45,9 @@ export function useRingActions(): RingActions {
     const situation = await db
       .read((sql) => readSituation(sql, clock))
       .catch(() => ({ reminders: [], followUps: [], medications: [], entries: [], nowMs, timeZone }));
-    if (rings.length > 1) useDelivery.setState({ answering: rings });
-    openEditor(answerOf(rings, situation));
+    // A closed app shows a notification for each reminder, and only one of them can be tapped.
+    const beside = ringsBeside(rings, await scheduler.shown().catch(() => []), situation);
+    openEditor(answerOf(rings, situation, giveToEntry([...beside, ...rings])));
   }
 
   return { close, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
@@ -60,6 +61,7 @@ function useUnansweredRings(): void {
     const { answering } = useDelivery.getState();
     if (isEditorOpen || answering.length === 0) return;
     useDelivery.setState({ answering: [] });
+    if (answering.length === 1) return;
     void replan(diary).then(() => {
       const { situation } = useDelivery.getState();
       answering.filter((ring) => !situation || !isSettled(ring, situation)).forEach(showRing);

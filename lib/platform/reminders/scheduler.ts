@@ -39,7 +39,10 @@ Notifications.setNotificationHandler({
 });
 
 function nativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
-  if (trigger.kind === 'once') return { type: Types.DATE, date: trigger.atMs, channelId: CHANNEL };
+  if (trigger.kind === 'once') {
+    // On iOS the library drops the milliseconds. A request that rang early would be made again, and be refused.
+    return { type: Types.DATE, date: Math.ceil(trigger.atMs / 1000) * 1000, channelId: CHANNEL };
+  }
   const time = {
     hour: Math.floor(trigger.minuteOfDay / 60),
     minute: trigger.minuteOfDay % 60,
