@@ -1,3 +1,4 @@
+import { foldText } from '../folding';
 import { type Day, DAY_MS } from '../time';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
@@ -8,26 +9,29 @@ export interface DateReadings extends Record<DateOrder, Day | null> {
   isDotted: boolean;
 }
 
-/** How each month's name begins in the languages of western Europe, and in Polish, Turkish and Russian. */
+/** How each month's name begins, without accents: in Latin letters, then Cyrillic, Greek and Hebrew. */
 const MONTHS = [
-  'jan|ene|gen|sty|oca|янв',
-  'f[eé][bv]|lut|şub|фев',
-  'm[aä]r(?!r)|mr[tz]|maa|мар',
-  'a[pvb]r|kwi|nis|апр',
-  'ma[yijg]|mei|ма[йя]',
-  'jui?n|giu|cze|haz|июн',
-  'jui?l|lug|lip|tem|июл',
-  'aug|ao[uû]|ago|sie|ağu|авг',
-  'se[pt]|wrz|eyl|сен',
-  'o[cktu]t|paź|eki|окт',
-  'nov|marr|lis|kas|ноя',
-  'd[eéi][czs]|gru|ara|дек',
+  'jaa?n|ian|ene|gen|sty|oca|янв|јан|січ|ιαν|בינו',
+  'fe[bv]|veeb|lut|sub|фе[вб]|лют|φεβ|בפבר',
+  'mar(?!r)|mr[tz]|ma[ac]|мар|бер|μαρ|במרץ',
+  'a[pvb]r|kwi|nis|апр|кві|απρ|באפר',
+  'ma[yijg]|mei|ма[ияј]|тра|μαι|במאי',
+  '[ji]u[iu]?n|giu|cze|haz|июн|јун|чер|ιουν|ביוני',
+  '[ji]u[iu]?l|lug|lip|tem|июл|јул|лип|ιουλ|ביולי',
+  'a[uv]g|aou|ag(?:[ou]|$)|ogo|sie|авг|сер|αυγ|באוג',
+  'sz?e[pt]|wrz|eyl|се[нп]|вер|σεπ|בספט',
+  'o[cktu]t|paz|eki|окт|жов|οκτ|באוק',
+  'nov|marr|lis|kas|но[яев]|лис|νοε|בנוב',
+  'd[ei][czs]|dets|gru|ara|де[кц]|гру|δεκ|בדצמ',
 ].map((stems) => new RegExp(`^(?:${stems})`));
+/** Known by the dot after the year, because Polish has two of these names for other months. */
+const CROATIAN = /^(\d\d?)\. (\p{L}{3})\p{L}* (\d{4})\.$/u;
+const CROATIAN_MONTHS = 'sij vel ozu tra svi lip srp kol ruj lis stu pro'.split(' ');
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|че?т|пя?т|сб|суб|вс|вос)\p{L}*\.?,? /u;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?)[-/. ](\d\d?)$/;
 // With dashes and a short year, 24-01-06 could begin with its year.
 const YEAR_LAST = /^(\d\d?)(?:[/.](\d\d?)[/.](\d\d)|[-/. ](\d\d?)[-/. ](\d{4}))$/;
-const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?(\p{L}{3,})[-/., ]*(\d\d|\d{4})$/u;
+const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?(\p{L}{2,})[-/., ׳]*(\d\d|\d{4})$/u;
 const NAME_THEN_DAY = /^(\p{L}{3,})[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d\d|\d{4})$/u;
 
 const monthNamed = (name: string): number => MONTHS.findIndex((month) => month.test(name)) + 1;
@@ -43,7 +47,7 @@ function realDay(yearText: string, month: number, day: number): Day | null {
 function dayInPlainOrder(date: string): Day | null {
   let parts = YEAR_FIRST.exec(date);
   if (parts) return realDay(parts[1]!, Number(parts[2]), Number(parts[3]));
-  // Croatian, which dots the day, has these two of the Polish names for other months.
+  // These could be Croatian or Polish.
   parts = /\.\s?li[ps]/.test(date) ? null : DAY_THEN_NAME.exec(date);
   if (parts) return realDay(parts[3]!, monthNamed(parts[2]!), Number(parts[1]));
   parts = NAME_THEN_DAY.exec(date);
@@ -51,13 +55,19 @@ function dayInPlainOrder(date: string): Day | null {
 }
 
 export function readDate(text: string): DateReadings {
-  const date = text
-    .toLowerCase()
+  const date = foldText(text)
+    .replace(/[\u200e\u200f]/g, '')
     .replace(/^(\d{4})年(\d\d?)月(\d\d?)日$/, '$1-$2-$3')
-    .replace(/\s+(?:de )?/g, ' ')
+    .replace(/\s+(?:de |d')?/g, ' ')
     .replace(WEEKDAY, '')
+    .replace(CROATIAN, (whole, day, name, year) =>
+      CROATIAN_MONTHS.includes(name) ? `${year}-${CROATIAN_MONTHS.indexOf(name) + 1}-${day}` : whole,
+    )
+    // Hungarian and Latvian begin with the year, and Vietnamese numbers its months.
+    .replace(/^(\d{4})\. (?:gada )?(.*\p{L}.*?)\.?$/u, '$2 $1')
+    .replace(/^(\d\d?) thg (\d\d?), (\d{4})$/, '$3-$2-$1')
     .replace(/(\d\.) (?=\d)/g, '$1')
-    .replace(/(\d)(?: ?г)?\.?$/, '$1');
+    .replace(/(\d)(?: ?[гр])?\.?$/, '$1');
   const isDotted = date.includes('.');
   const parts = YEAR_LAST.exec(date);
   if (!parts) {

@@ -7,8 +7,12 @@ import { joinNotes } from './layouts/layout';
 
 /** One reading that came by two routes. */
 export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };
-/** Less than a five-minute sensor leaves between one pair of twins and the next. */
-const BETWEEN_PAIRS_MS = 3 * MINUTE_MS;
+/** How near twins are, and how far the next pair is at least: for a five-minute sensor, then a one-minute one. */
+const RHYTHMS = [
+  { underMs: SAME_READING.underMs, pauseMs: 3 * MINUTE_MS },
+  { underMs: 25_000, pauseMs: 35_000 },
+];
+const MOST_ROUTES = 4;
 /** More than anybody's double checks with a meter in a day. */
 const FEWEST_PAIRS = 12;
 
@@ -147,18 +151,19 @@ function mergeMinutes(parts: FileEntry[]): FileEntry[] {
 
 /**
  * Version 1.0.0 could store a sensor's readings twice, by two routes, and its export does not say which came by
- * which. Such a day runs in pairs that are seconds apart, with minutes between them, as no sensor's own readings
+ * which. Such a day runs in pairs that are seconds apart, with a pause between them, as no sensor's own readings
  * do. Rows at the same time and value are no such pair, since 1.0.0 never added those to each other.
  */
-function withoutSecondRoute(rows: FileEntry[]): FileEntry[] {
+function withoutSecondRoute(rows: FileEntry[], { underMs, pauseMs }: (typeof RHYTHMS)[number]): FileEntry[] {
   const readings = rows.filter(({ glucoseMgdl }) => glucoseMgdl !== null);
   const apartMs = (one: FileEntry, other: FileEntry | undefined): number =>
     other ? Math.abs(one.atMs - other.atMs) : Infinity;
   const copies = new Set<FileEntry>();
   for (let start = 0, end = 1; start < readings.length; start = end++) {
     const first = readings[start]!;
-    while (apartMs(first, readings[end]) < SAME_READING.underMs) end++;
-    if (end - start === 1 || apartMs(readings[end - 1]!, readings[end]) < BETWEEN_PAIRS_MS) continue;
+    while (apartMs(first, readings[end]) < underMs) end++;
+    if (end - start === 1 || end - start > MOST_ROUTES) continue;
+    if (apartMs(readings[end - 1]!, readings[end]) < pauseMs) continue;
     const close = readings.slice(start, end);
     const kept = close.find((one) => !isReadingOnly(one)) ?? first;
     for (const one of close) {
@@ -179,7 +184,7 @@ export interface TidyCounts {
 export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEntry[] {
   const rows = rowsOn(file, day);
   if (file.isOwn) {
-    const once = withoutSecondRoute(rows);
+    const once = RHYTHMS.reduce(withoutSecondRoute, rows);
     counts.repeatedReadings += rows.length - once.length;
     return once;
   }

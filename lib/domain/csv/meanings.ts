@@ -1,7 +1,8 @@
-import { median } from 'd3-array';
-import { type GlucoseUnit, shownGlucose, VALID_MGDL } from '../glucose';
+import { median, sum } from 'd3-array';
+import { type GlucoseUnit, shownGlucose, toMgdl, VALID_MGDL } from '../glucose';
 import { contextIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from './cells';
 import { readDate } from './dates';
+import { SAME_READING } from './days';
 import { brandIn } from './insulins';
 import { dateText, readClock } from './timestamp';
 
@@ -58,7 +59,12 @@ const NAMES: [RegExp, LooseMeaning | null][] = [
     / (?:medication|medicine|drug|препарат) |(?:insulin|инсулина?) (?:type|name|kind|brand) | (?:type|kind) of insulin|(?:тип|вид|название) инсулина/,
     'insulinName',
   ],
-  [/ (?:bu|be|bread units?|хе|хлебн\S*) /, 'breadUnits'],
+  // What is swallowed is neither a reading nor insulin.
+  [
+    / (?:tablets?|tabs|pills?|таблет\S*) | (?:dos[ea]|доза).* (?:mg|мг) | (?:sugars?|сахара?) (?:g|г) $/,
+    null,
+  ],
+  [/ (?:bu|be|ke|cp|bread units?|carb\S* (?:portion|exchange|choice)s?|хе|хлебн\S*) /, 'breadUnits'],
   [/ (?:carb|cho |ch |kh |kohlenhydrat|углев)/, 'carbs'],
   [/ (?:insulin|bolus|basal|dos[ea]|units $|инсулин|болюс|доза)/, 'insulin'],
   [
@@ -68,8 +74,13 @@ const NAMES: [RegExp, LooseMeaning | null][] = [
   [/^ (?:food|meal|еда|блюдо|прием пищи) $/, 'note'],
 ];
 
+/** In "Bed time glucose" and "Mealtime insulin" it only says which. */
+const PART_OF_DAY = / (?:bed|night|day|meal|breakfast|lunch|dinner|supper|tea) ?time (?=\S)/;
+
 export function meaningOfName(name: string): LooseMeaning | null {
   const words = wordsOf(name);
+  const rest = PART_OF_DAY.test(words) && meaningOfName(words.replace(PART_OF_DAY, ' '));
+  if (rest && AMOUNTS.includes(rest)) return rest;
   const found = NAMES.find(([pattern]) => pattern.test(words));
   if (found && found[1] !== 'insulin') return found[1];
   const brand = brandIn(name);
@@ -105,6 +116,8 @@ function timeMeaningOf(values: string[], isNamed: boolean): Meaning | null {
   if (mostly(values, (cell) => isDate(cell) && !/1899|1900/.test(cell))) {
     return values.some((cell) => cell.includes(':') && timeIn(cell)) ? 'dateTime' : 'date';
   }
+  // Under "Bed time", 145 and 152 are readings.
+  if (values.every((cell) => Number(cell) < VALID_MGDL.max && /^\d+$/.test(cell))) return null;
   return mostly(values, (cell) => (isNamed || cell.includes(':')) && timeIn(cell) !== undefined)
     ? 'time'
     : null;
@@ -151,6 +164,41 @@ function looseMeaningOf({ name, values }: Column, next: Column | undefined): Loo
   return named === 'insulin' && !/unit/i.test(name) ? 'insulinName' : 'none';
 }
 
+/** Whether a column only restates others, so that reading it too would double a reading, a meal or a dose. */
+function isRestated(place: number, columns: Column[], meanings: LooseMeaning[]): boolean {
+  const column = columns[place]!;
+  const others = (...wanted: LooseMeaning[]): Column[] =>
+    columns.filter((_, index) => index !== place && wanted.includes(meanings[index]!));
+  function readingsOf({ name, values }: Column): number[] {
+    const unit = unitOf(name, values) ?? 'mgdl';
+    return values.map((cell) => toMgdl(numberIn(cell, unit) ?? 0, unit)).filter(Boolean);
+  }
+  const unitsIn = ({ values }: Column): number => sum(values, (cell) => numberIn(cell, 'insulin'));
+
+  switch (meanings[place]) {
+    case 'glucose': {
+      const first = columns[meanings.indexOf('glucose')]!;
+      if (unitOf(first.name, first.values) === unitOf(column.name, column.values)) return false;
+      const [own, held] = [readingsOf(column), readingsOf(first)];
+      const isHeld = (mgdl: number, row: number): boolean =>
+        Math.abs(mgdl - held[row]!) <= SAME_READING.withinMgdl;
+      return own.length > 0 && own.every(isHeld);
+    }
+    case 'breadUnits':
+      return others('carbs').length > 0;
+    case 'carbs':
+      return others('carbs').length > 0 && wordsOf(column.name).includes(' net ');
+    case 'rapid':
+    case 'insulin': {
+      const parts = others('rapid', 'insulin').filter(unitsIn);
+      const hasCorrection = parts.some(({ name }) => /correct|коррек/i.test(name));
+      return hasCorrection && parts.length > 1 && Math.abs(sum(parts, unitsIn) - unitsIn(column)) < 0.01;
+    }
+    default:
+      return false;
+  }
+}
+
 /** Settles what `loose` leaves open. Without it, each column's name and values propose its meaning. */
 export function proposeMeanings(
   columns: Column[],
@@ -169,11 +217,12 @@ export function proposeMeanings(
 
   return meanings.map((meaning, place): Meaning => {
     const { name, values } = columns[place]!;
+    if (!loose && isRestated(place, columns, meanings)) return 'none';
     // Scans beside a sensor's own record would skew the figures.
     if (!loose && meaning === 'glucose' && /scan/i.test(name) && units.filter(Boolean).length > 1)
       return 'none';
     // In a food log, beside protein and fat, it is the sugar that was eaten.
-    if (!loose && isFoodLog && /^ (?:sugars?|сахара?) (?:g |г )?$/.test(wordsOf(name))) return 'none';
+    if (!loose && isFoodLog && /^ (?:sugars?|сахара?) $/.test(wordsOf(name))) return 'none';
     if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
     if (meaning === 'carbs') return 'grams';
     if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';
@@ -187,8 +236,6 @@ export function proposeMeanings(
     if (meaning === 'date' || meaning === 'time') {
       return place === first(meaning) && (hasBoth || first('dateTime') < 0) ? meaning : 'none';
     }
-    // Of grams and bread units side by side, one is worked out from the other.
-    if (meaning === 'breadUnits' && first('carbs') >= 0) return 'none';
     // An app with no basal column, as xDrip+ is, writes every dose under "bolus".
     if (meaning === 'rapid' && /bolus|болюс/i.test(name) && first('basal') < 0) return 'insulin';
     const hasDoses = first('insulin') >= 0 || first('rapid') >= 0;

@@ -102,6 +102,7 @@ test.each([
   '1899-12-30 20:30:00',
   '8:30:00 p.\u00a0m.',
   'PM 8:30',
+  'p.m. 8:30',
   '오후 8:30:00',
   '下午8:30',
   '8:30 μ.μ.',
@@ -111,9 +112,12 @@ test.each([
   expect(read(`2024-05-31 ${clockText(cell)}`)).toEqual(moment('2024-05-31T20:30:00+02:00')),
 );
 
-test.each(['0.25', '8.5', '8', '20:3', 'noon'])('a time column’s %s is not guessed at', (cell) => {
-  expect(read(`2024-05-31 ${clockText(cell)}`)).toBeNull();
-});
+test.each(['0.25', '8.5', '8', '20:3', 'noon', '8:00-9:00'])(
+  'a time column’s %s is not guessed at',
+  (cell) => {
+    expect(read(`2024-05-31 ${clockText(cell)}`)).toBeNull();
+  },
+);
 
 test.each(['14 lis 2023', '14 Kas 2023', '14. marrask. 2023', '2023年11月14日'])(
   '%s is in November',
@@ -123,5 +127,22 @@ test.each(['14 lis 2023', '14 Kas 2023', '14. marrask. 2023', '2023年11月14日
 );
 
 test('Croatian October is not taken for Polish November', () => {
-  expect(read('14. lis 2023. 08:30')).toBeNull();
+  expect(read('14. lis 2023. 08:30')).toEqual(moment('2023-10-14T08:30:00+02:00'));
+  expect(read('14. lis 2023 08:30')).toBeNull();
+});
+
+const LOCALES =
+  `af ar-AE bg bs ca cs da de de-AT el en-CA en-GB en-US es es-CO et fi fr fr-CA he hr hu id is it ja ko
+  lt lv mk ms nb nl pl pt-BR pt-PT ro ru sk sl sr sv tr uk vi zh zh-TW`.split(/\s+/);
+
+test.each(LOCALES)('every month is read as a phone in %s writes it, and no hour is misread', (locale) => {
+  for (let month = 0; month < 12; month++) {
+    const atMs = Date.UTC(2024, month, 23, month * 2, 5);
+    const written = (style) => new Intl.DateTimeFormat(locale, { ...style, timeZone: ZONE }).format(atMs);
+    const readWith = (hourCycle) =>
+      read(`${written({ dateStyle: 'medium' })} ${clockText(written({ timeStyle: 'medium', hourCycle }))}`)
+        ?.atMs;
+    expect(readWith(undefined)).toBe(atMs);
+    expect([atMs, undefined]).toContain(readWith('h12'));
+  }
 });

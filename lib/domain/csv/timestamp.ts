@@ -5,16 +5,17 @@ import { type DateReadings, readDate } from './dates';
 const LONGEST_TEXT = 64;
 const LARGEST_OFFSET_MIN = 18 * 60;
 
-const DATE = /^(.*?[\dг日.])(?:t|,?\s+(?:(?:at|в)\s+)?)/;
+// A date ends in a digit or a mark, except in two Latvian months.
+const DATE = /^(.*?(?:[\dг日.]|marts|maijs))(?:t|,?\s+(?:(?:at|в)\s+)?)/;
 const TIME = /(\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?(?:\s?([ap])\.?\s?m\.?)?/;
 const ZONE = /\s?(z|utc|gmt)?(?:([-+−])(\d\d?)(?::?([0-5]\d))?)?$/;
 const TIMESTAMP = new RegExp(DATE.source + TIME.source + ZONE.source, 'i');
 
-/** AM and PM where they stand before the time, as in east Asia. */
-const HALVES: [RegExp, string][] = [
-  [/(?:^am|오전|上午|凌晨|早上|午前)\s?$/i, 'am'],
-  [/(?:^pm|오후|下午|晚上|午後)\s?$/i, 'pm'],
-];
+/** AM and PM in other languages, before or after the time, less dots and spaces. */
+const HALVES = Object.entries({
+  am: /(?:오전|上午|凌晨|早上|午前)$|^(?:am|πμ|öö|de|dop|ap|fm|vorm|pg|дп|ص)$/i,
+  pm: /(?:오후|下午|晚上|午後)$|^(?:pm|μμ|ös|du|odp|pop|ip|em|nachm|ptg|пп|م)$/i,
+});
 
 export interface WrittenTime {
   /** The same object for neighbouring rows of one date. */
@@ -53,19 +54,19 @@ export function clockText(cell: string): string {
   const text = cell
     .trim()
     .replace(/^(\d\d?)\sh\s(\d\d)(?:\smin\s(\d\d)\ss)?$/, (_, h, m, s = '00') => `${h}:${m}:${s}`);
-  const colon = text.search(/\d\d?:/);
-  if (colon >= 0) {
-    const time = text.slice(colon);
-    const before = text.slice(0, colon);
-    const [, half] = HALVES.find(([words]) => words.test(before)) ?? [];
-    return half
-      ? time.replace(/^[\d:.,]+/, `$&${half}`)
-      : time.replace(/π\.?μ\.?/, 'am').replace(/μ\.?μ\.?/, 'pm');
-  }
+  // "8:00-9:00" is a span of time, not a time with its offset.
+  if (/^\d\d?:\d\d ?-\d\d?(?::\d\d)?$/.test(text)) return '';
+  const word = text.replace(/\P{L}/gu, '');
+  const [half] = (word && HALVES.find(([, words]) => words.test(word))) || [];
+  const time = half ? text.replace(/\p{L}[\p{L}.\s]*/gu, '').trim() : text;
+  const withHalf = (clock: string): string => (half ? clock.replace(/^[\d:.,]+/, `$&${half}`) : clock);
+  const colon = time.search(/\d\d?:/);
+  if (colon >= 0) return withHalf(time.slice(colon));
+  if (half && /^\d\d?$/.test(time)) return `${time}:00${half}`;
   // A lone 0 starts a spreadsheet's fraction of a day.
-  return text
-    .replace(/^(\d\d|[1-9])[.h-]?(\d\d)(?:[.-](\d\d))?(?!\d)/, (_, h, m, s = '00') => `${h}:${m}:${s}`)
-    .replace(/^(\d\d?)(?=\s?[ap]\.?m)/i, '$1:00');
+  return withHalf(
+    time.replace(/^(\d\d|[1-9])[.h-]?(\d\d)(?:[.-](\d\d))?(?!\d)/, (_, h, m, s = '00') => `${h}:${m}:${s}`),
+  );
 }
 
 /** Null unless the cell holds a time of day. Its date means nothing. */

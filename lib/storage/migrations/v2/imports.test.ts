@@ -128,6 +128,8 @@ test.each([
   ['identical rows', [route('a'), route('b')], 96],
   ['two sensors', [route('a'), route('b', '', { second: 3, glucoseMgdl: 103 })], 96],
   ['a one-minute sensor that runs fast', [route('a', '', { stepS: 58 })], 48],
+  ['two routes of a one-minute sensor', [0, 3].map((second) => route('a', '', { second, stepS: 60 })), 48],
+  ['one route, a second apart', [route('a', '', { stepS: 1 })], 48],
   ['a meter’s double checks', [0, 40].map((second) => route('a', '', { second, stepS: 14_400 })), 96],
 ])('an export by version 1 with readings from %s counts right', async (_, routes, count) => {
   const rows = routes.flatMap(({ entries }) => entries).sort((one, other) => one.atMs - other.atMs);
