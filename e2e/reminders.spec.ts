@@ -2,7 +2,7 @@ import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, valuesAt } from '@/tests/support/diary';
 import { BASAL_DOSE, afterMeals, basalAt, checkAt, LEVEMIR } from '@/tests/support/reminders';
 import { button, field, openApp, radio, tab } from './support/app';
-import { pressKeys } from './support/editor';
+import { medication, pressKeys } from './support/editor';
 import { expect, test } from './support/test';
 
 const PAGE = '/profile/reminders';
@@ -210,6 +210,32 @@ test('if that entry is saved without the dose, the basal reminder shows again', 
   await save(page);
   await expect(banner(page)).toContainText('Basal insulin, 22:00');
   await expect(banner(page)).not.toContainText('Scheduled check');
+});
+
+test('a ring is not lost when Log now gives way to an edit', async ({ page }) => {
+  const entries = [valuesAt('2027-01-06T20:28+01:00', { glucoseMgdl: 160 })];
+  await openWith(page, [basalAt('22:00')], { now: EVENING, entries });
+  await page.getByRole('button', { name: /^20:28/ }).click();
+  await pressKeys(page, '150');
+  await passMinutes(page, 10);
+  await button(banner(page), 'Log now').click();
+  await button(page, 'Keep editing').click();
+  await save(page);
+  await expect(banner(page)).toContainText('Basal insulin, 22:00');
+});
+
+test('a reminder with no insulin shows again until its entry has a basal dose', async ({ page }) => {
+  await openWith(page, [basalAt('22:00')], { now: EVENING, medications: [BASAL, LEVEMIR] });
+  await passMinutes(page, 10);
+  await button(banner(page), 'Log now').click();
+  await button(page, 'Close').click();
+  await button(banner(page), 'Log now').click();
+  await medication(page, 'Levemir').click();
+  await pressKeys(page, '14');
+  await save(page);
+  await passMinutes(page, 1);
+  await expect(page.getByRole('button', { name: /Levemir.? 14\sunits/ })).toBeVisible();
+  await expect(banner(page)).toBeHidden();
 });
 
 for (const [width, height] of [

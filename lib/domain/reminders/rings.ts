@@ -3,7 +3,7 @@ import type { Context } from '../entry';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { momentIn } from '../zone';
 import { followUpDue, isFollowUpOf } from './followUps';
-import { insulinOf } from './insulins';
+import { basalInsulins, insulinOf } from './insulins';
 import { mealTimes, postMealId, postMealTimes } from './meals';
 import { answerTo, CHECK_QUIET_MS, LATE_MS, quietFrom } from './quiet';
 import {
@@ -69,6 +69,16 @@ export function isSettled(ring: Ring, situation: Situation): boolean {
   const recheck = followUpOf(ring, situation);
   const dueMs = recheck ? followUpDue(recheck, situation) : null;
   return dueMs === null || dueMs > ring.atMs + TOLERANCE_MS;
+}
+
+/** After its entry has closed. No dose settles a reminder that has no insulin, but any basal dose answers it. */
+export function isLeftUnanswered(ring: Ring, situation: Situation): boolean {
+  const { entries, medications } = situation;
+  if (isSettled(ring, situation)) return false;
+  if (ring.prompt.kind !== 'basal' || insulinOf(sourceOf(ring.prompt, situation), medications)) return true;
+  return !basalInsulins(medications).some(({ id }) =>
+    entries.some(({ medicationId, createdAt }) => medicationId === id && createdAt >= ring.atMs),
+  );
 }
 
 export interface RingAnswer {

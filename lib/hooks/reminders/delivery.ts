@@ -12,7 +12,7 @@ interface Delivery {
   hasFailed: boolean;
   /** What has rung while the app was open and still waits for an answer, oldest first. */
   ringing: Ring[];
-  /** Rings that the open entry is to answer. Of several, any that it leaves unanswered shows again. */
+  /** Rings that the open entry is to answer. Any that it leaves unanswered shows again. */
   answering: Ring[];
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { snoozeRing } from '../../actions/reminders/followUps';
 import { claimResponse } from '../../actions/reminders/onlyOnce';
 import type { Ring } from '../../domain/reminders/reminder';
-import { answerOf, isSettled, ringsBeside } from '../../domain/reminders/rings';
+import { answerOf, isLeftUnanswered, ringsBeside } from '../../domain/reminders/rings';
 import { describeSnooze } from '../../domain/reminders/wording';
 import type { RingResponse } from '../../platform/reminders/contract';
 import { scheduler } from '../../platform/reminders/scheduler';
@@ -53,7 +53,7 @@ export function useRingActions(): RingActions {
   return { close, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
 }
 
-/** An entry for a check and a dose may be saved with only one of them, and the other must not be forgotten. */
+/** The editor may be closed, or saved without what a ring asked for, and that must not be forgotten. */
 function useUnansweredRings(): void {
   const diary = useDiary();
   const isEditorOpen = useIsEditorOpen();
@@ -61,10 +61,9 @@ function useUnansweredRings(): void {
     const { answering } = useDelivery.getState();
     if (isEditorOpen || answering.length === 0) return;
     useDelivery.setState({ answering: [] });
-    if (answering.length === 1) return;
     void replan(diary).then(() => {
       const { situation } = useDelivery.getState();
-      answering.filter((ring) => !situation || !isSettled(ring, situation)).forEach(showRing);
+      answering.filter((ring) => !situation || isLeftUnanswered(ring, situation)).forEach(showRing);
     });
   }, [diary, isEditorOpen]);
 }
