@@ -219,7 +219,7 @@ export function proposeMeanings(
     const { name, values } = columns[place]!;
     if (!loose && isRestated(place, columns, meanings)) return 'none';
     // Scans beside a sensor's own record would skew the figures.
-    if (!loose && meaning === 'glucose' && /scan/i.test(name) && units.filter(Boolean).length > 1)
+    if (!loose && meaning === 'glucose' && /scan|скан/i.test(name) && units.filter(Boolean).length > 1)
       return 'none';
     // In a food log, beside protein and fat, it is the sugar that was eaten.
     if (!loose && isFoodLog && /^ (?:sugars?|сахара?) $/.test(wordsOf(name))) return 'none';

@@ -47,6 +47,7 @@ test.each([
     'date time rapid rapid none basal',
   ],
   ['Date,Time,Meal bolus,Correction bolus,Basal', '2024-01-24,08:30,2,2,4', 'date time rapid rapid basal'],
+  ['Время;Глюкоза;Сканирование глюкозы', '24.01.2024 08:30;5,5;5,9', 'dateTime mmol none'],
   ['Date,Time,Carbs,Sugar,Protein', '2024-01-24,08:30,60,40,12', 'date time grams none none'],
   ['a,b,Value,Unit,c', '2024-01-24,08:30,5.5,mmol/L,Fasting', 'date time mmol none context'],
   ['timestamp,glucose_mmol,carbs_g', '2024-01-24T08:30:00Z,5.5,30', 'dateTime mmol grams'],
