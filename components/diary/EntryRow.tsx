@@ -1,6 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { memo, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { textParts } from '@/lib/domain/diary/highlight';
 import { isAhead } from '@/lib/domain/diary/latest';
 import { type EntryWords, entryWords, foreignOffset, joinWords } from '@/lib/domain/diary/words';
@@ -130,7 +131,7 @@ function rowWords(
   };
 }
 
-export function EntryRow({ entry, isFirst, isLast, terms, hidesDose, children }: Props): ReactElement {
+function Row({ entry, isFirst, isLast, terms, hidesDose, children }: Props): ReactElement {
   const tools = useRowTools();
   const { onTouch } = use(SwipeContext)!;
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [entry.id]);
@@ -169,3 +170,9 @@ export function EntryRow({ entry, isFirst, isLast, terms, hidesDose, children }:
     </CardRow>
   );
 }
+
+/** A write reads the whole page again, into new objects. Only the rows whose values changed need a render. */
+export const EntryRow = memo(
+  Row,
+  (before, after) => shallow(before.entry, after.entry) && shallow(before, { ...after, entry: before.entry }),
+);

@@ -10,7 +10,7 @@ function Layers({ state, descriptors }: NavigatorContentProps<object>): ReactEle
         <View
           key={key}
           aria-hidden={index !== state.index}
-          className={`absolute inset-0 bg-page ${index === state.index ? '' : 'pointer-events-none web:[content-visibility:hidden]'}`}
+          className={`absolute inset-0 bg-page ${index === state.index ? '' : 'web:[content-visibility:hidden]'}`}
         >
           {descriptors[key]!.render()}
         </View>
