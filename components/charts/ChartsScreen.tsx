@@ -7,7 +7,7 @@ import { PERIOD_LENGTHS } from '@/lib/domain/settings';
 import { useChooseLength, useChosenSource, usePeriod } from '@/lib/hooks/charts/period';
 import { useReview } from '@/lib/hooks/charts/review';
 import { showSources } from '@/lib/hooks/core/navigation';
-import { useCountVisit } from '@/lib/hooks/core/usage';
+import { useCountScreenView } from '@/lib/hooks/core/usage';
 import { ShareReport } from '../report/ShareReport';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
@@ -45,7 +45,7 @@ export function ChartsScreen(): ReactElement {
   const isWide = useIsWide();
   const query = useReview();
   const source = useChosenSource();
-  useCountVisit('chartsOpened');
+  useCountScreenView('chartsOpened');
 
   function cards(review: Review, width: number, side: Side): ReactNode {
     if (isEmpty(review)) return side !== 'charts' && <EmptyPeriod />;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { tagBeingTyped } from '@/lib/domain/note';
 import { NO_FILTERS, SEARCH_TEXT_MAX, type SearchFilters } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/core/navigation';
-import { useCountVisit } from '@/lib/hooks/core/usage';
+import { useCountScreenView } from '@/lib/hooks/core/usage';
 import { useOfferedTags } from '@/lib/hooks/editor/hints';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
@@ -20,7 +20,7 @@ export function SearchScreen(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const typedTag = tagBeingTyped(text);
   const tags = useOfferedTags(typedTag?.tag ?? '');
-  useCountVisit('searchOpened');
+  useCountScreenView('searchOpened');
 
   function changeFilters(change: Partial<SearchFilters>): void {
     // An offered tag takes the place of the one that was being typed.

@@ -5,7 +5,7 @@ import type { UsageEvent } from '../../domain/usage';
 import { useDiary } from './contexts';
 
 /** Counts each time the calling screen comes to the front. */
-export function useCountVisit(event: UsageEvent): void {
+export function useCountScreenView(event: UsageEvent): void {
   const diary = useDiary();
   useFocusEffect(useCallback(() => countUse(diary, event), [diary, event]));
 }
