@@ -49,7 +49,8 @@ export function CardScroller({ children }: { children: ReactNode }): ReactElemen
       ref={scroller}
       className="flex-1"
       keyboardShouldPersistTaps="always"
-      scrollEventThrottle={50}
+      // Every event: with a stale offset, a card would seem in view when it is not.
+      scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}
       onContentSizeChange={(_width, contentHeight) => reveal({ contentHeight })}
