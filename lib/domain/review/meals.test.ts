@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { chosenMeals, firstChoice, mealChoiceParam, mealsInPeriod, namedChoices } from './mealChoice';
-import { checkpointMedians, outcomeOf, pairMedians } from './meals';
+import { checkpointMedians, mealsToDraw, outcomeOf, pairMedians } from './meals';
 import { mealsChart } from './mealsChart';
 import { mealWords } from './mealWords';
 import { everyMinutes, reading, testCanvas } from '@/tests/support/charts';
@@ -42,6 +42,29 @@ test('medians are taken at the meal and after 1, 2 and 4 hours, from three meals
     mealsChart(await outcomesOf(rows(starts)), canvas).shapes.find(({ ink }) => ink === 'median').path;
   expect((await medianOf([100, 200, 110])).match(/[ML]/g).join('')).toBe(`M${'L'.repeat(18)}`);
   expect(await medianOf([100, 200])).toBe('');
+});
+
+test('a sensor’s meals and a meter’s are never in one median', async () => {
+  const outcomes = await outcomesOf({
+    entries: [
+      ...[1, 2].flatMap((date) => [
+        meal(at(date, '08:00'), 45, '', { glucoseMgdl: 200 }),
+        reading(at(date, '10:00'), 260),
+        meal(at(date, '18:00'), 45, '', { glucoseMgdl: 200 }),
+        reading(at(date, '20:00'), 260),
+      ]),
+      ...[3, 4, 5].map((date) => meal(at(date, '08:00'), 45)),
+      meal(at(5, '20:00'), 45),
+    ],
+    imported: [3, 4, 5].flatMap((date) => rising(date, 100)),
+  });
+  const shown = (meals, chosen) => {
+    const { drawn, source } = mealsToDraw(meals, chosen);
+    return [source, ...checkpointMedians(drawn).map(({ mgdl }) => mgdl)];
+  };
+  expect(shown(outcomes, null)).toEqual(['meter', 200, null, 260, null]);
+  expect(shown(outcomes, 'sensor')).toEqual(['sensor', 100, 112, 124, 148]);
+  expect(shown(outcomes.slice(4), 'meter')).toEqual([null, 100, 112, 124, 148]);
 });
 
 test('readings before a meal are drawn, and are in none of its figures', async () => {

@@ -1,4 +1,5 @@
 import { bisectLeft, bisectRight, greatest, least, median } from 'd3-array';
+import type { ReadingSource } from '../charts/sensor';
 import { type DayPart, dayPartOf } from '../dayParts';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
@@ -109,6 +110,22 @@ export function outcomeOf(meal: Meal, readings: ReadingSeries): MealOutcome {
       glucoseNear(series, meal.atMs + hours * HOUR_MS, slackMs, meal.atMs),
     ),
   };
+}
+
+/**
+ * The meals to draw: a sensor's or a meter's, since pooled, each median would come from other meals than the next.
+ * `source` is null unless there are both, and until one is chosen it is the kind with more meals.
+ */
+export function mealsToDraw(
+  outcomes: MealOutcome[],
+  chosen: ReadingSource | null,
+): { drawn: MealOutcome[]; source: ReadingSource | null } {
+  const all = outcomes.filter(({ hasReadings }) => hasReadings);
+  const sensor = all.filter(({ isSensor }) => isSensor);
+  const meter = all.filter(({ isSensor }) => !isSensor);
+  if (sensor.length === 0 || meter.length === 0) return { drawn: all, source: null };
+  const source = chosen ?? (meter.length > sensor.length ? 'meter' : 'sensor');
+  return { drawn: { sensor, meter }[source], source };
 }
 
 /** Measured from the meal on: a low that the meal treated is drawn, but did not follow it. */
