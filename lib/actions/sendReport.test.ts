@@ -156,6 +156,21 @@ describe('page one', () => {
     expect(page.match(/Goal /g)).toHaveLength(1);
   });
 
+  test('gives a meter beside a sensor the same rows of ranges', async () => {
+    const typed = [1, 2, 3].map((date) => reading(`2027-01-0${date}T08:00:00+01:00`, 200));
+    const { pages } = await reportOf({ typed, imported: sensorDays('2027-01-04', 2) });
+    expect(pages[0]).toContain('High 181–250 100% All above 180 100% In range 70–180 0%');
+    expect(pages[0].match(/All below 70/g)).toHaveLength(2);
+    expect(pages[0]).toContain('Night 00–06 120 100% — — 0 Morning');
+  });
+
+  test('does not call a night with no readings free of lows', async () => {
+    const typed = [1, 2, 3].map((date) => reading(`2027-01-0${date}T08:00:00+01:00`, 100));
+    const { text } = await reportOf({ typed });
+    expect(text).toContain('Night 00–06 — — 0 — Morning 06–11 100 100% 3 0');
+    expect(text).toContain('Lows — 0 — — —');
+  });
+
   test('averages a context only where it has three readings', async () => {
     const typed = [1, 2, 3, 4, 5].map((days) =>
       reading(hoursAgo(days * 24), 100, { context: days <= 3 ? 'fasting' : 'afterMeal' }),
@@ -273,7 +288,7 @@ describe('page three', () => {
     ]);
     const { pages } = await reportOf({ typed });
     expect(pages[2]).toContain(
-      'Mean — 180 — 60 — Lows 0 0 0 14 0 Wed 16 Dec 100 ◇40 g ●4 after 260! 60 Thu 17 Dec',
+      'Mean — 180 — 60 — Lows — 0 — 14 — Wed 16 Dec 100 ◇40 g ●4 after 260! 60 Thu 17 Dec',
     );
   });
 

@@ -2,7 +2,7 @@ import { DAY_PART_HOURS, type DayPart } from '../dayParts';
 import type { Formatter, Wording } from '../format';
 import { type DaySpan, isoDate } from '../time';
 import type { PeriodSpan } from './period';
-import type { Review } from './review';
+import type { PartFigures, Review } from './review';
 
 /** "3 Jan – 6 Jan 2027", with both years if they differ, or one day with its weekday. */
 export function daysName(format: Formatter, { firstDay, lastDay }: DaySpan): string {
@@ -47,6 +47,11 @@ export function glucoseSpan(format: Formatter, fromMgdl: number, toMgdl: number)
 
 /** Stands where there is no value. */
 export const BLANK = '—';
+
+/** A part of the day with no readings has no count: 0 would say that it was free of lows. */
+export function partLows(format: Formatter, { statistics, lowCount }: PartFigures): string {
+  return statistics || lowCount > 0 ? format.count(lowCount) : BLANK;
+}
 
 /** A table's row as one line: its first cell, then each other cell that has a value, after its column's name. */
 export function rowText(columns: string[], cells: string[]): string {

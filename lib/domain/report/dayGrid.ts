@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import { AMOUNTS } from '../charts/amounts';
 import { byTimeOfDay, withSource } from '../charts/review';
-import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
+import { BLANK, partHours, partLows, partName, titleWithSource } from '../charts/wording';
 import { DAY_PARTS } from '../dayParts';
 import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES } from '../glucose';
@@ -71,7 +71,7 @@ function columnFigures(days: Day[], table: Table, report: Report): Block[] {
     text: statistics ? format.glucose(statistics.meanMgdl) : BLANK,
     isBold: true,
   }));
-  const counts = parts.map(({ lowCount }) => format.count(lowCount));
+  const counts = parts.map((figures) => partLows(format, figures));
   return [
     table.row([titleWithSource(report, t('charts.figure.mean.label'), meter), ...means], 'shaded'),
     table.row([t('charts.figure.lows.label'), ...counts], 'shaded'),

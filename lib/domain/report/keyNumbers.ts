@@ -61,7 +61,8 @@ function rangeTable({ ranges }: KeyFigures, review: Review, report: Report, widt
   }
 
   function together(name: 'above' | 'below', both: GlucoseRange[], limit: number): Block[] {
-    if (!goals) return [];
+    // A meter has no goals, but beside a sensor it needs the same rows to be read across.
+    if (!goals && !review.other) return [];
     const [first, second] = ranges.filter((other) => both.includes(other.range));
     const total = shareOf(first!.count + second!.count, first!.total);
     const label = { text: t(`report.${name}`, { limit: format.glucose(limit) }), span: 2 };

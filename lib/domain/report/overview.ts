@@ -6,7 +6,7 @@ import { tenth } from '../charts/plot';
 import { MIN_READINGS, type Review, withSource } from '../charts/review';
 import { READING_SOURCES } from '../charts/sensor';
 import { typicalDayChart } from '../charts/typicalDay';
-import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
+import { BLANK, partHours, partLows, partName, titleWithSource } from '../charts/wording';
 import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES, RANGE_LIMITS_MGDL } from '../glucose';
 import { rangeShares, type ValueStatistics } from '../statistics';
@@ -89,6 +89,8 @@ function partsOfDay(report: Report, width: number): Block[] {
     ]),
     [t('charts.figure.lows.label'), 9],
   ]);
+  const lowsAt = (index: number): string =>
+    partLows(format, (sources.find(({ parts }) => parts[index]!.statistics) ?? review).parts[index]!);
   const rows = review.parts.map(({ part, lowCount }, index) =>
     table.row([
       `${partName(report, part)} ${partHours(report, part)}`,
@@ -103,7 +105,7 @@ function partsOfDay(report: Report, width: number): Block[] {
           ...count,
         ];
       }),
-      { text: format.count(lowCount), isBold: lowCount > 0, className: lowCount > 0 ? 'low' : '' },
+      { text: lowsAt(index), isBold: lowCount > 0, className: lowCount > 0 ? 'low' : '' },
     ]),
   );
   return [heading(t('charts.byPart.title'), width), table.head, ...rows];
