@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 import { CARB_UNITS } from '../domain/carbs';
 import type { Draft } from '../domain/editor/draft';
 import { CONTEXTS } from '../domain/entry';

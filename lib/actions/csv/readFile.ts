@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 import { bareName } from '../../domain/csv/cells';
 import { type FileContents, readContents } from '../../domain/csv/contents';
 import { dateOrderOf } from '../../domain/csv/dateOrder';
