@@ -1,4 +1,4 @@
-import { addAll, at, dose, meal } from '@/tests/review/records';
+import { addAll, at, dose, meal } from '@/tests/support/periodRecords';
 import { everyMinutes, reading } from '@/tests/support/charts';
 import { importPublicDiary } from '@/tests/support/csv';
 import { fillDiary } from '@/tests/support/generatedDiary';

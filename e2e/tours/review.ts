@@ -1,4 +1,4 @@
-import { at, addAll, meal } from '@/tests/review/records';
+import { at, addAll, meal } from '@/tests/support/periodRecords';
 import { reading } from '@/tests/support/charts';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, openApp, radio } from '../support/app';

@@ -20,7 +20,7 @@ import { NOW, openTestDiary, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData, publicDataPath } from '@/tests/support/publicData';
 import { entryScans } from '@/tests/support/queryPlans';
-import { addAll, readRecords } from '@/tests/review/records';
+import { addAll, readRecords } from '@/tests/support/periodRecords';
 
 function cellsOf(records, part) {
   const { days, rowOf } = logbookOf(records, MEDICATIONS, valuesAt(NOW));

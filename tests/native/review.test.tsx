@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
-import { addAll, at } from '@/tests/review/records';
+import { addAll, at } from '@/tests/support/periodRecords';
 import { reading } from '@/tests/support/charts';
 import { renderApp } from './support/app';
 

@@ -3,7 +3,7 @@ import { listedItems, timelineChart } from './timeline';
 import { stopTapped, stopText, stopUnder } from './touch';
 import { everyMinutes, MEDICATIONS, reading, testCanvas } from '@/tests/support/charts';
 import { ZONE } from '@/tests/support/diary';
-import { at, dayRecordsOf, dose, meal, plain } from '@/tests/review/records';
+import { at, dayRecordsOf, dose, meal, plain } from '@/tests/support/periodRecords';
 
 const timelineOf = async (rows, date = '2027-01-05') =>
   timelineChart(await dayRecordsOf(rows, date), MEDICATIONS, testCanvas(), ZONE);

@@ -3,7 +3,7 @@ import { logbookOf, startingMinute } from './logbook';
 import { cellText, cellValues } from './logbookWords';
 import { dayNumber, everyMinutes, MEDICATIONS, reading, testCanvas } from '@/tests/support/charts';
 import { NOW, valuesAt } from '@/tests/support/diary';
-import { at, dose, meal, plain, recordsOf } from '@/tests/review/records';
+import { at, dose, meal, plain, recordsOf } from '@/tests/support/periodRecords';
 
 const wording = testCanvas();
 const now = valuesAt(NOW);

@@ -5,7 +5,7 @@ import { smallTrace } from './smallTrace';
 import { daysInSlot, slotDayWords, slotParam, slotWindow } from './timeSlot';
 import { dayNumber, everyMinutes, MEDICATIONS, reading, testCanvas } from '@/tests/support/charts';
 import { ZONE } from '@/tests/support/diary';
-import { at, dose, meal, plain, recordsOf } from '@/tests/review/records';
+import { at, dose, meal, plain, recordsOf } from '@/tests/support/periodRecords';
 
 const canvas = testCanvas();
 const steady = (count, mgdl = 120) => new Array(count).fill(mgdl);

@@ -4,7 +4,7 @@ import { checkpointMedians, mealsToDraw, outcomeOf, pairMedians } from './meals'
 import { mealsChart } from './mealsChart';
 import { mealWords } from './mealWords';
 import { everyMinutes, reading, testCanvas } from '@/tests/support/charts';
-import { at, dose, meal, plain, recordsOf } from '@/tests/review/records';
+import { at, dose, meal, plain, recordsOf } from '@/tests/support/periodRecords';
 
 const canvas = testCanvas();
 
