@@ -15,6 +15,8 @@ export const NO_TIME = '--:--';
 
 /** Inter's bold tabular digit, in ems. */
 const DIGIT_WIDTH = 0.66;
+/** Past this many characters a sum is set smaller, so that a fourth food does not push the chips down. */
+const LONG_SUM = 13;
 
 /** Gives the active field the caret, so that a hardware keyboard types where the keypad does. */
 export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
@@ -54,7 +56,8 @@ function AmountInput({ field, label, name = label, unit, placeholder, total }: P
   const tone = useDraft((draft) => (field === 'glucose' ? glucoseRange(draft) : undefined));
   const input = useFieldFocus(field);
   const { ink, muted } = usePalette();
-  const [size, maxScale] = total ? (['lead', 1.3] as const) : (['headline', undefined] as const);
+  const sumSize = text.length > LONG_SUM ? 'body' : 'lead';
+  const [size, maxScale] = total ? ([sumSize, 1.3] as const) : (['headline', undefined] as const);
   const digitWidth = TYPE_SCALE[size].fontSize * Math.min(useTextScale(), maxScale ?? Infinity) * DIGIT_WIDTH;
   const shown = text || placeholder || '0';
   const digits = (shown.length + shown.replace(/[.,: ]/g, '').length) / 2;
