@@ -68,7 +68,7 @@ const NAMES: [RegExp, LooseMeaning | null][] = [
   [/ (?:carb|cho |ch |kh |kohlenhydrat|углев)/, 'carbs'],
   [/ (?:insulin|bolus|basal|dos[ea]|units $|инсулин|болюс|доза)/, 'insulin'],
   [
-    / (?:\S*gl[uy][ck]|(?:blood)?sugar|blutzucker|f?b[gs]l? |smbg |gl |sgv? |cgms? |mmol|mg ?dl |сахар|глюк|гликем|ск |гк |ммоль|мг дл )/,
+    / (?:\S*gl[uy][ck]|(?:blood)?sugar|blutzucker|f?b[gs]l? |smbg |glc? |sgv? |cgms? |mmol|mg ?dl |сахар|глюк|гликем|ск |гк |ммоль|мг дл )/,
     'glucose',
   ],
   [/^ (?:food|meal|еда|блюдо|прием пищи) $/, 'note'],
@@ -223,6 +223,8 @@ export function proposeMeanings(
       return 'none';
     // In a food log, beside protein and fat, it is the sugar that was eaten.
     if (!loose && isFoodLog && /^ (?:sugars?|сахара?) $/.test(wordsOf(name))) return 'none';
+    // There too, "total carbohydrate" is a label's term for one food, and no day's sum.
+    if (!loose && isFoodLog && first('carbs') < 0 && wordsOf(name).startsWith(' total carb')) return 'grams';
     if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
     if (meaning === 'carbs') return 'grams';
     if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';
