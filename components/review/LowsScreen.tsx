@@ -83,14 +83,9 @@ interface SummaryProps {
 function LowsByHour({ all, shown, part, canvas }: SummaryProps): ReactElement {
   const { t, format } = canvas;
   const [isExplaining, setIsExplaining] = useState(false);
-  const veryLow = veryLowCount(canvas, shown);
-  const limit = format.glucose(RANGE_LIMITS_MGDL.veryLow);
   const count = format.count(shown.length);
   const words = joinWords(
-    [
-      t('review.lows.noun', { count: shown.length }),
-      veryLow > 0 && t('review.lows.veryLow', { shown: format.count(veryLow), limit }),
-    ],
+    [t('review.lows.noun', { count: shown.length }), veryLowCount(canvas, shown)],
     ', ',
   );
   return (

@@ -164,6 +164,11 @@ describe('page one', () => {
     expect(pages[0]).toContain('Night 00–06 120 100% — — 0 Morning');
   });
 
+  test('says nothing of very low readings where there are none', async () => {
+    const { text } = await reportOf({ typed: [reading(hoursAgo(1), 60)] });
+    expect(text).toContain('1 low under 70 mg/dL.');
+  });
+
   test('does not call a night with no readings free of lows', async () => {
     const typed = [1, 2, 3].map((date) => reading(`2027-01-0${date}T08:00:00+01:00`, 100));
     const { text } = await reportOf({ typed });
@@ -465,7 +470,7 @@ test('a messy diary gives whole pages, on which the lows add up', async () => {
       });
       expect(html).not.toMatch(/NaN|undefined|Infinity|{{|report\.\w|review\.\w|charts\.\w/);
       expect(pages.at(-1)).toContain(`Page ${pages.length} of ${pages.length} Sources`);
-      const [, total = 0] = /(\d+) lows? under 70 mg\/dL,/.exec(text) ?? [];
+      const [, total = 0] = /(\d+) lows? under 70 mg\/dL[,.]/.exec(text) ?? [];
       expect(lowsInDayHeadings(logbook)).toBe(+total);
     }),
     { numRuns: 40 },

@@ -88,12 +88,8 @@ function lowsSection(report: Report, { width, height }: Room): Block[] {
     return [title, paragraph(joinWords([t('report.lows.none', { limit }), continued], ' '), width)];
   }
 
-  const count = t('report.lows.total', {
-    lows: lowCount(report, lows.length),
-    limit,
-    veryLow: veryLowCount(report, lows),
-    veryLowLimit: format.glucose(RANGE_LIMITS_MGDL.veryLow),
-  });
+  const total = t('report.lows.total', { lows: lowCount(report, lows.length), limit });
+  const count = `${joinWords([total, veryLowCount(report, lows)], ', ')}.`;
   const chart = lowsByHourChart(lows, pageCanvas(report, width, 70));
   const lists = listsOf(report, LISTED_LOWS[height >= ROOMY_HEIGHT ? 'roomy' : 'tight']);
   const column = columnWidth(width, lists.length);

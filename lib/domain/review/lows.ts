@@ -6,6 +6,7 @@ import { across, tenth } from '../charts/plot';
 import { dayPartAt, type DayPart } from '../dayParts';
 import type { Entry } from '../entry';
 import type { Wording } from '../format';
+import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { DAY_MS, HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../time';
@@ -28,8 +29,11 @@ export function lowCount({ t, format }: Wording, count: number): string {
   return t('review.lows.count', { count, shown: format.count(count) });
 }
 
-export function veryLowCount({ format }: Wording, lows: Low[]): number {
-  return lows.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
+/** "3 of them under 54", or nothing where there are none. */
+export function veryLowCount({ t, format }: Wording, lows: Low[]): string {
+  const count = lows.filter(({ lowest }) => format.range(lowest.mgdl) === 'veryLow').length;
+  const limit = format.glucose(RANGE_LIMITS_MGDL.veryLow);
+  return count === 0 ? '' : t('review.lows.veryLow', { shown: format.count(count), limit });
 }
 
 /** In whole minutes, so that it agrees with the times on screen. */
