@@ -43,39 +43,15 @@ function countWords({ count, noteCount }: Found, { t, format }: Wording): string
   ]);
 }
 
-export function Results({ search }: { search: Search }): ReactElement {
+/** Apart from the search, so that a key leaves the last results alone until the next are read. */
+function ResultList({ found, onEndReached }: { found: Found; onEndReached(): void }): ReactElement {
   const tools = useRowTools();
   const { t } = tools;
   const today = useTodaySpan();
   const movePeriod = useTemporaryPeriod();
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ResultItem>>(null);
-  const { results, readMore } = useFound(search);
-  const { data: found, error, refetch } = results;
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [found?.search]);
-
-  if (found === undefined && !error) return <Loading />;
-  if (error || !found?.entries.length) {
-    return (
-      <Column>
-        {error ? (
-          <LoadFailed error={error} onRetry={() => void refetch()} />
-        ) : (
-          <Card role="status" title={t(found ? 'search.none' : 'search.hintTitle')}>
-            <Text tone="muted">
-              {t(
-                found
-                  ? allTerms(found.search).some(isTag)
-                    ? 'search.noneTagged'
-                    : 'search.noneHelp'
-                  : 'search.hint',
-              )}
-            </Text>
-          </Card>
-        )}
-      </Column>
-    );
-  }
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [found.search]);
 
   const terms = allTerms(found.search);
   const compare = (meal: Entry): void => {
@@ -108,8 +84,32 @@ export function Results({ search }: { search: Search }): ReactElement {
       contentContainerStyle={{ paddingBottom: bottom + 24 }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={readMore}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1}
     />
+  );
+}
+
+export function Results({ search }: { search: Search }): ReactElement {
+  const { t } = useRowTools();
+  const { results, readMore } = useFound(search);
+  const { data: found, error, refetch } = results;
+  if (error) {
+    return (
+      <Column>
+        <LoadFailed error={error} onRetry={() => void refetch()} />
+      </Column>
+    );
+  }
+  if (found === undefined) return <Loading />;
+  if (found?.entries.length) return <ResultList found={found} onEndReached={readMore} />;
+
+  const help = found && allTerms(found.search).some(isTag) ? 'search.noneTagged' : 'search.noneHelp';
+  return (
+    <Column>
+      <Card role="status" title={t(found ? 'search.none' : 'search.hintTitle')}>
+        <Text tone="muted">{t(found ? help : 'search.hint')}</Text>
+      </Card>
+    </Column>
   );
 }

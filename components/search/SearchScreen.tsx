@@ -18,14 +18,13 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const typedTag = tagBeingTyped(text);
-  const tags = useOfferedTags(typedTag?.tag ?? '');
+  const tags = useOfferedTags(tagBeingTyped(text)?.tag ?? '');
   useCountScreenView('searchOpened');
 
   function changeFilters(change: Partial<SearchFilters>): void {
     // An offered tag takes the place of the one that was being typed.
-    if (change.tag && typedTag) setText(text.slice(0, typedTag.start));
-    setFilters({ ...filters, ...change });
+    if (change.tag) setText((typed) => typed.slice(0, tagBeingTyped(typed)?.start));
+    setFilters((chosen) => ({ ...chosen, ...change }));
   }
 
   return (

@@ -42,7 +42,8 @@ export function useTemporaryPeriod(): (span: DaySpan) => void {
     }, []),
   );
   return (span) => {
-    earlier.current ??= useChoice.getState();
+    // With ??= here, React Compiler would skip this hook, and each key in Search would render every result.
+    if (!earlier.current) earlier.current = useChoice.getState();
     setPeriod(periodOfDays(span, dayOf(useNow.getState())));
   };
 }
