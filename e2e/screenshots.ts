@@ -9,9 +9,9 @@ import { serveBuild } from './support/server';
 async function main() {
   await serveBuild();
   const { launchOptions, ...pageOptions } = config.use;
-  const page = await (
-    await chromium.launch(launchOptions)
-  ).newPage({ ...pageOptions, deviceScaleFactor: 1.5 });
+  // Any faster, and the app would take two taps in one place for a double tap.
+  const browser = await chromium.launch({ ...launchOptions, slowMo: 500 });
+  const page = await browser.newPage({ ...pageOptions, deviceScaleFactor: 1.5 });
   async function take(name) {
     await page.waitForTimeout(1000);
     await page.screenshot({ path: `docs/pictures/${name}.png` });
@@ -19,7 +19,7 @@ async function main() {
 
   await openApp(page, { fill: (diary) => fillDiary(diary, { count: 9000, sensor: true }) });
   await button(page, 'Add entry').tap();
-  await pressKeys(page, '142');
+  await pressKeys(page, '198');
   await page
     .getByRole('button', { name: /^(Lentil|Sandwich)/ })
     .first()
