@@ -78,7 +78,7 @@ test('a sheet whose field takes the focus still comes to rest at the foot of the
   await button(page, 'Add medication').click();
   await expect(field(page, 'Medication name')).toBeFocused();
   const save = button(page, 'Save medication');
+  const gapBeneath = ({ y, height }) => Math.round(844 - y - height);
   await centreOf(save);
-  const { y, height } = await save.boundingBox();
-  expect(Math.round(844 - y - height)).toBe(18);
+  await expect.poll(() => save.boundingBox().then(gapBeneath)).toBe(18);
 });

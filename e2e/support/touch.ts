@@ -1,4 +1,9 @@
+import { expect } from '@playwright/test';
+
 export async function centreOf(control) {
+  // Each scroll waits for the control to hold still, but a sheet also does that out of sight, before it rises.
+  await control.scrollIntoViewIfNeeded();
+  await expect(control).toBeInViewport();
   await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
