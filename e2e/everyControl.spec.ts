@@ -38,7 +38,34 @@ function installProbe(selector) {
   };
 }
 
-/** Moves the paused clock on by `ms`, and waits for what SQLite answers meanwhile. */
+/** Runs in the page. A restore shows no change for a while, but goes on calling SQLite and the files. */
+function countStorageCalls() {
+  const calls = (window.storageCalls = { made: 0, answered: 0 });
+  const onAnswer = () => calls.answered++;
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (...message) {
+    calls.made++;
+    this.addEventListener('message', onAnswer);
+    postMessage.apply(this, message);
+  };
+  const types = /^(?:FileSystem\w+|WritableStream|Blob|SubtleCrypto|StorageManager)$/;
+  for (const type of Object.getOwnPropertyNames(window).filter((name) => types.test(name))) {
+    const { prototype } = window[type];
+    for (const [name, { value: method }] of Object.entries(Object.getOwnPropertyDescriptors(prototype))) {
+      if (typeof method !== 'function' || name === 'constructor') continue;
+      prototype[name] = function (...args) {
+        const result = method.apply(this, args);
+        if (result instanceof Promise) {
+          calls.made++;
+          result.then(onAnswer, onAnswer);
+        }
+        return result;
+      };
+    }
+  }
+}
+
+/** Moves the paused clock on by `ms`, and waits until the screen and the storage are both still. */
 async function settle(page, ms) {
   for (let step = 0; step < 5; step++) {
     await page.waitForTimeout(30);
@@ -46,8 +73,9 @@ async function settle(page, ms) {
   }
   for (let last; ; await page.waitForTimeout(120)) {
     const state = JSON.stringify(await page.evaluate('probe.state()'), null, 1);
-    if (state === last) return state;
-    last = state;
+    const { made, answered } = await page.evaluate('storageCalls');
+    if (state === last?.state && made === last.answered) return state;
+    last = { state, answered };
   }
 }
 
@@ -84,6 +112,7 @@ for (const [name, tour] of TOURS) {
         (route) => route.abort(),
       );
       await context.addInitScript(installProbe, CONTROLS);
+      await context.addInitScript(countStorageCalls);
       page = await context.newPage();
       page.on('filechooser', () => {});
       await tour(page, t, {}, look).catch((error) => (error === ARRIVED ? null : Promise.reject(error)));
