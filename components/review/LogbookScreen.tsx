@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type PartFigures, withSource } from '@/lib/domain/charts/review';
-import { BLANK, partHours, partName } from '@/lib/domain/charts/wording';
+import { BLANK, partHours, partLows, partName } from '@/lib/domain/charts/wording';
 import { DAY_PARTS, type DayPart } from '@/lib/domain/dayParts';
 import type { Wording } from '@/lib/domain/format';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
@@ -70,7 +70,7 @@ function ColumnHeads({ parts, dayWidth, hasNames }: HeadsProps): ReactElement {
               {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
             </Text>
             <Text size="small" bold={lows > 0} tone={lows > 0 ? 'low' : 'muted'} className="text-center">
-              {statistics || lows > 0 ? format.count(lows) : BLANK}
+              {partLows(format, figures)}
             </Text>
           </View>
         );
