@@ -17,6 +17,7 @@ import {
   resultItems,
   type Search,
 } from '@/lib/domain/search/search';
+import type { DaySpan } from '@/lib/domain/time';
 import { useTemporaryPeriod } from '@/lib/hooks/charts/period';
 import { useTodaySpan } from '@/lib/hooks/diary/pages';
 import { showMeals } from '@/lib/hooks/review/navigation';
@@ -43,12 +44,17 @@ function countWords({ count, noteCount }: Found, { t, format }: Wording): string
   ]);
 }
 
+interface ListProps {
+  found: Found;
+  movePeriod(days: DaySpan): void;
+  onEndReached(): void;
+}
+
 /** Apart from the search, so that a key leaves the last results alone until the next are read. */
-function ResultList({ found, onEndReached }: { found: Found; onEndReached(): void }): ReactElement {
+function ResultList({ found, movePeriod, onEndReached }: ListProps): ReactElement {
   const tools = useRowTools();
   const { t } = tools;
   const today = useTodaySpan();
-  const movePeriod = useTemporaryPeriod();
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ResultItem>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [found.search]);
@@ -92,6 +98,8 @@ function ResultList({ found, onEndReached }: { found: Found; onEndReached(): voi
 
 export function Results({ search }: { search: Search }): ReactElement {
   const { t } = useRowTools();
+  // Here it outlives the list, which goes when its last result is deleted.
+  const movePeriod = useTemporaryPeriod();
   const { results, readMore } = useFound(search);
   const { data: found, error, refetch } = results;
   if (error) {
@@ -102,7 +110,8 @@ export function Results({ search }: { search: Search }): ReactElement {
     );
   }
   if (found === undefined) return <Loading />;
-  if (found?.entries.length) return <ResultList found={found} onEndReached={readMore} />;
+  if (found?.entries.length)
+    return <ResultList found={found} movePeriod={movePeriod} onEndReached={readMore} />;
 
   const help = found && allTerms(found.search).some(isTag) ? 'search.noneTagged' : 'search.noneHelp';
   return (
