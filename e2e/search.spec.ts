@@ -111,6 +111,24 @@ test('Meals takes the dates of the meals found, and Back gives Charts its own pe
   await expect(page.getByTestId('period-name')).toHaveText('31 Dec 2026 – 6 Jan 2027');
 });
 
+test('Charts gets its own period again when the last meal found is deleted meanwhile', async ({ page }) => {
+  await openApp(page, { ...PIZZA_NIGHT, settings: { chartPeriod: 7 } });
+  await searchFor(page, 'pizza');
+  await button(page, 'Meals together').click();
+  await expect(page.getByTestId('period-name')).toHaveText('Sun 20 Dec 2026');
+  await page.getByRole('button', { name: /^#pizza with friends/ }).click();
+  await page.getByRole('button', { name: /^19:00, 90 g · Fiasp/ }).click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Meals', exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Charts' }).click();
+  await expect(page.getByTestId('period-name')).toHaveText('31 Dec 2026 – 6 Jan 2027');
+});
+
 test('in the sensor diary, "lasagne" with insulin finds the three meals and their doses', async ({
   page,
 }) => {
