@@ -21,10 +21,21 @@ test.each([
   ['15 min apart are one', [60, 60], 15, 1],
   ['16 min apart are two', [60, 60], 16, 2],
   ['chained over an hour are one', [60, 55, 50, 65, 69], 15, 1],
-  ['with a 70 between are two', [60, 70, 60], 5, 2],
+  ['hovering at the limit are one', [68, 70, 68, 70, 68, 70, 68], 5, 1],
+  ['with 20 min of 70s between are two', [60, 70, 70, 70, 60], 5, 2],
 ])('typed lows %s', async (_, values, minutes, count) => {
   const read = await diaryOf({ typed: everyMinutes(minutes, at(4, '08:00:00'), values) });
   expect((await read(days(4))).lows).toHaveLength(count);
+});
+
+test.each([
+  ['08:16:00', [16]],
+  ['08:30:00', [30]],
+  ['08:31:00', [0, 0]],
+])('58 at 08:00 and a recheck of 65 at %s are lows of %j min', async (time, minutes) => {
+  const typed = [reading(at(4, '08:00:00'), 58), reading(at(4, time), 65, { context: 'other' })];
+  const { lows } = await (await diaryOf({ typed }))(days(4));
+  expect(lows.map(({ start, end }) => (end.atMs - start.atMs) / 60_000)).toEqual(minutes);
 });
 
 const threeHourLow = [

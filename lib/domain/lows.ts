@@ -5,6 +5,8 @@ import { SENSOR_GAP_MS } from './charts/sensor';
 import { type Day, dayOf, MINUTE_MS } from './time';
 
 const LOW_GAP_MS = 15 * MINUTE_MS;
+/** A recheck is answered with the context Other, and often a little late. */
+const RECHECK_GAP_MS = 30 * MINUTE_MS;
 
 /** It runs from its first low reading to its last, and belongs to the day and the part in which it starts. */
 export interface Low {
@@ -16,28 +18,29 @@ export interface Low {
   part: DayPart;
 }
 
-/** Oldest first. A low goes on while readings stay under 70, at most 15 min apart, or 20 for a sensor. */
-export function lowsOf(series: SourcedSeries): Low[] {
-  const { atMs, mgdl, context, isSensor } = series;
-  const limit = RANGE_LIMITS_MGDL.low;
-  const goesOn = (index: number): boolean =>
-    mgdl[index]! < limit &&
-    atMs[index]! - atMs[index - 1]! <= (isSensor[index] && isSensor[index - 1] ? SENSOR_GAP_MS : LOW_GAP_MS);
+/** How long after a low's last reading the one at `index` may come, and still belong to it. */
+function longestGapMs({ context, isSensor }: SourcedSeries, last: number, index: number): number {
+  if (context[index] === 'other') return RECHECK_GAP_MS;
+  return isSensor[last] && isSensor[index] ? SENSOR_GAP_MS : LOW_GAP_MS;
+}
 
+/** Oldest first. Readings of 70 or more in between do not end a low, so a sensor hovering at 68 and 70 gives one. */
+export function lowsOf(series: SourcedSeries): Low[] {
+  const { atMs, mgdl, context } = series;
+  const limit = RANGE_LIMITS_MGDL.low;
   const lows: Low[] = [];
-  for (let index = 0; index < mgdl.length; index++) {
+  for (let index = 0, last = 0; index < mgdl.length; index++) {
     if (mgdl[index]! >= limit) continue;
-    const start = readingAt(series, index);
-    const part = dayPartOf({ ...start, context: context[index] });
-    let lowest = index;
-    while (goesOn(index + 1)) if (mgdl[++index]! < mgdl[lowest]!) lowest = index;
-    lows.push({
-      start,
-      end: readingAt(series, index),
-      lowest: readingAt(series, lowest),
-      day: dayOf(start),
-      part,
-    });
+    const reading = readingAt(series, index);
+    const low = lows.at(-1);
+    if (low && atMs[index]! - atMs[last]! <= longestGapMs(series, last, index)) {
+      low.end = reading;
+      if (reading.mgdl < low.lowest.mgdl) low.lowest = reading;
+    } else {
+      const part = dayPartOf({ ...reading, context: context[index] });
+      lows.push({ start: reading, end: reading, lowest: reading, day: dayOf(reading), part });
+    }
+    last = index;
   }
   return lows;
 }

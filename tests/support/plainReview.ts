@@ -97,12 +97,10 @@ export function plainReadings(rows) {
 /** Each low of the whole diary, as the list of its readings. */
 export function plainLows(readings) {
   const lows = [];
-  for (const [index, now] of readings.entries()) {
-    if (now.mgdl >= 70) continue;
-    const before = readings[index - 1];
-    const goesOn =
-      before?.mgdl < 70 && minutesBetween(now, before) <= (now.isSensor && before.isSensor ? 20 : 15);
-    if (goesOn) lows.at(-1).push(now);
+  for (const now of readings.filter(({ mgdl }) => mgdl < 70)) {
+    const before = lows.at(-1)?.at(-1);
+    const limit = now.context === 'other' ? 30 : now.isSensor && before?.isSensor ? 20 : 15;
+    if (before && minutesBetween(now, before) <= limit) lows.at(-1).push(now);
     else lows.push([now]);
   }
   return lows;
