@@ -7,6 +7,8 @@ test.each([
   ['#чай и #ёж', ['#чай', '#ёж']],
   ['#寿司 #दाल #cafe\u0301', ['#寿司', '#दाल', '#cafe\u0301']],
   ['🍕#late', ['#late']],
+  ['#sport#morning', ['#sport', '#morning']],
+  ['#low-carb - #gym-', ['#low-carb', '#gym']],
   ['C#7, a lone # and ##twice', []],
 ])('the tags of "%s" are %j', (note, tags) => {
   expect(tagsIn(note).map(({ tag }) => tag)).toEqual(tags);

@@ -12,15 +12,21 @@ export interface TagPlace {
   end: number;
 }
 
-// A # inside a word, as in C#7, starts no tag.
-const TAG = /(^|[^\p{L}\p{N}#])(#[\p{L}\p{M}\p{N}_]*)/gu;
+// A hyphen joins two words into one tag.
+const TAG = /#(?:[\p{L}\p{M}\p{N}_]+(?:-[\p{L}\p{M}\p{N}_]+)*)?/gu;
+const ENDS_IN_WORD = /[\p{L}\p{N}#]$/u;
 
+/** A # inside a word, as in C#7, starts no tag. One straight after a tag does, as in #sport#morning. */
 function tagPlaces(note: string): TagPlace[] {
-  if (!note.includes('#')) return [];
-  return Array.from(note.matchAll(TAG), ({ 1: before = '', 2: tag = '', index }) => {
-    const start = index + before.length;
-    return { tag, start, end: start + tag.length };
-  });
+  const places: TagPlace[] = [];
+  if (!note.includes('#')) return places;
+  for (const { 0: tag, index: start } of note.matchAll(TAG)) {
+    const last = places.at(-1);
+    const followsTag = last?.end === start && last.tag.length > 1;
+    if (followsTag || !ENDS_IN_WORD.test(note.slice(0, start)))
+      places.push({ tag, start, end: start + tag.length });
+  }
+  return places;
 }
 
 export function tagsIn(note: string): TagPlace[] {

@@ -1,7 +1,7 @@
 import { PAGE_BYTES } from '../domain/backup/sqliteFile';
 import { NewerDiaryError } from '../domain/failure';
 import { type Database, inTransaction, queuedDatabase, type Sql } from './database';
-import { MIGRATIONS } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 
 /** How many migrations the file has had. */
 export async function formatOf(sql: Sql): Promise<number> {
@@ -15,7 +15,7 @@ export async function formatOf(sql: Sql): Promise<number> {
  */
 export async function openDiaryDatabase(
   sql: Sql,
-  migrations: string[] = MIGRATIONS,
+  migrations: Migration[] = MIGRATIONS,
   beforeMigrating?: (db: Database) => Promise<void>,
 ): Promise<Database> {
   const format = await formatOf(sql);
@@ -30,8 +30,11 @@ export async function openDiaryDatabase(
   if (format === migrations.length) return db;
 
   if (format > 0) await beforeMigrating?.(db);
-  const script = [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`].join(';\n');
-  await inTransaction(sql, () => sql.exec(script));
+  await inTransaction(sql, async () => {
+    for (const migration of migrations.slice(format))
+      await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
+    await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+  });
   return db;
 }
 
