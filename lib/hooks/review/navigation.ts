@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { DayPart } from '../../domain/dayParts';
+import type { Context } from '../../domain/entry';
 import type { MealChoice } from '../../domain/review/mealChoice';
 import type { TimeSlot } from '../../domain/review/timeSlot';
 import type { Day } from '../../domain/time';
@@ -24,4 +25,9 @@ export function showLogbook(): void {
 
 export function showDays(slot: TimeSlot): void {
   router.push({ pathname: '/days', params: slot });
+}
+
+/** The readings behind a row of Your targets. */
+export function showReadings(context: Context, meal?: 'breakfast' | 'lunch' | 'dinner' | null): void {
+  router.push({ pathname: '/readings', params: meal ? { context, meal } : { context } });
 }
