@@ -2,7 +2,7 @@ import { extent, group, range } from 'd3-array';
 import { CEILING_MGDL, glucoseAxis, hourLabels, plotBox } from '../charts/axes';
 import { hourTicks, instantsOf } from '../charts/dayAxis';
 import type { Canvas, Drawing, Label } from '../charts/drawing';
-import { keptBetween, overlap, textWidth, withoutOverlaps } from '../charts/labels';
+import { keptBetween, overlap, withoutOverlaps } from '../charts/labels';
 import { across, type Box, type Scale } from '../charts/plot';
 import { traceOf } from '../charts/trace';
 import { joinWords } from '../diary/words';
@@ -12,6 +12,7 @@ import { dayRuns, readingAt, type ReadingSeries, seriesOfRuns } from '../reading
 import { amountOf } from '../review/logged';
 import { lowCount } from '../review/lows';
 import { rangeShares, valueStatistics } from '../statistics';
+import { textWidth } from '../textWidth';
 import { type Day, DAY_MS, dayOf } from '../time';
 import { type Block, columnWidth, heightOf, paragraph, sideBySide } from './blocks';
 import { pageCanvas, picture, svg } from './figure';

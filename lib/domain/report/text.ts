@@ -1,30 +1,4 @@
-// Android prints without running scripts, so text cannot be measured. These widths, in ems, are upper bounds
-// for fonts like Helvetica, Roboto and Noto, so that a line count made from them errs on the high side.
-const WIDTHS: [RegExp, number][] = [
-  [/[ \u00a0.,'ijl]/, 0.29],
-  [/[ftrI:;!()/-]/, 0.42],
-  [/[mwжмфшщъыю]/, 0.9],
-  [/[a-zа-яёà-åç-ö\d·"?$*_]/, 0.6],
-  [/[MWЖМФШЩЫЮ@%—]/, 1.05],
-  [/[ -~А-ЯЁ–]/, 0.78],
-  [/[\u200b-\u200f\u2066-\u2069\ufe0f]|[\u0300-\u036f]/, 0],
-  [/[\u0370-\u06ff\u0900-\u0aff\u0e00-\u0eff\u1e00-\u1eff\u3000-\u9fff\uac00-\ud7af\uff00-\uffef]/, 1.25],
-  [/[\u00a1-\u02ff\u2010-\u27bf\u{1f000}-\u{1faff}]/u, 1.5],
-  [/[\ufdfd\u{12000}-\u{1254f}]/u, 12],
-];
-const OTHER_WIDTH = 3;
-const BOLD = 1.1;
-
-const widths = new Map<string, number>();
-
-function emsOf(character: string): number {
-  let ems = widths.get(character);
-  if (ems === undefined) {
-    ems = WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? OTHER_WIDTH;
-    widths.set(character, ems);
-  }
-  return ems;
-}
+import { BOLD_WIDTH, emsOf } from '../textWidth';
 
 export interface TextBox {
   width: number;
@@ -34,7 +8,7 @@ export interface TextBox {
 
 /** Breaks at spaces, and within a word that is wider than a line. Joined, the lines are the text again. */
 export function wrap(text: string, { width, fontSize, isBold }: TextBox): string[] {
-  const room = width / fontSize / (isBold ? BOLD : 1);
+  const room = width / fontSize / (isBold ? BOLD_WIDTH : 1);
   const lines: string[] = [];
   let [lineStart, wordStart, index, lineEms, wordEms] = [0, 0, 0, 0, 0];
   const breakAt = (place: number, carriedEms: number): void => {
