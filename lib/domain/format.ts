@@ -5,10 +5,17 @@ import type { TFunction } from 'i18next';
 import { type CarbScale, shownCarbs } from './carbs';
 import type { Context } from './entry';
 import { failureCause } from './failure';
-import { GLUCOSE_DECIMALS, type GlucoseRange, type GlucoseUnit, rangeOf, shownGlucose } from './glucose';
+import {
+  GLUCOSE_DECIMALS,
+  type GlucoseRange,
+  type GlucoseUnit,
+  RANGE_LIMITS_MGDL,
+  rangeOf,
+  shownGlucose,
+} from './glucose';
 import { memoize } from './memoize';
 import type { Share } from './statistics';
-import type { Target } from './targets';
+import { type Target, type TargetMiss, targetMissOf, type Targets } from './targets';
 import { type Day, DAY_MS, dayOf, MINUTE_MS, minuteOfDay, type Moment, startOfMinute } from './time';
 
 // Functions, so that only the language in use is loaded.
@@ -40,8 +47,21 @@ export interface Formatter extends Conventions, Units {
   glucoseUnitName: string;
   range(mgdl: number): GlucoseRange;
   rangeName(range: GlucoseRange): string;
+  /** "70–180", for wherever a share "in range" is shown. */
+  inRangeLimits: string;
   contextName(context: Context): string;
+  /** Today's targets, which judge past readings too. */
+  targets: Targets;
+  /** "80–130", or "under 180". */
   target(target: Target | undefined): string;
+  /** "Your target, 80–130". Null where the context has none. */
+  yourTarget(context: Context | null): string | null;
+  /** Null unless the reading is in range and misses its context's target. */
+  targetMiss(mgdl: number, context: Context | null): TargetMiss | null;
+  /** The word beside a reading: its range, or "Over target" or "Under target" in place of "In range". */
+  status(mgdl: number, context: Context | null): string;
+  /** The same for a screen reader, which cannot see the range's colour: "Over target, in range 70–180". */
+  spokenStatus(mgdl: number, context: Context | null): string;
   carbs(grams: number): string;
   carbsWithUnit(grams: number): string;
   carbUnitName: string;
@@ -68,7 +88,12 @@ export interface Wording {
 
 const NO_BREAK = '\u00a0';
 
-export function createFormatter(t: TFunction, conventions: Conventions, units: Units): Formatter {
+export function createFormatter(
+  t: TFunction,
+  conventions: Conventions,
+  units: Units,
+  targets: Targets = {},
+): Formatter {
   const { language, decimalMark, uses24Hours } = conventions;
   const { glucoseUnit, carbUnit, gramsPerBU } = units;
   const glucoseUnitName = t(`common.glucoseUnit.${glucoseUnit}`);
@@ -90,6 +115,27 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
   const date = (day: Day, style: DateStyle): string =>
     formatDate(new Date(1970, 0, 1 + day, 12), datePattern(style), { locale: DATE_LOCALES[language]() });
   const yearOf = (day: Day): number => new Date(day * DAY_MS).getUTCFullYear();
+
+  const rangeName = memoize((range: GlucoseRange) => t(`common.range.${range}`));
+  const missName = memoize((miss: TargetMiss) => t(`charts.target.${miss}`));
+  const inRangeLimits = `${glucose(RANGE_LIMITS_MGDL.low)}–${glucose(RANGE_LIMITS_MGDL.high)}`;
+  const spokenMiss = memoize((miss: TargetMiss) =>
+    t('charts.target.spoken', { miss: missName(miss), limits: inRangeLimits }),
+  );
+  const targetMiss = (mgdl: number, context: Context | null): TargetMiss | null =>
+    context && targetMissOf(targets[context], mgdl, glucoseUnit);
+  const statusBy =
+    (nameOf: (miss: TargetMiss) => string) =>
+    (mgdl: number, context: Context | null): string => {
+      const miss = targetMiss(mgdl, context);
+      return miss ? nameOf(miss) : rangeName(rangeOf(mgdl, glucoseUnit));
+    };
+
+  function target(limits: Target | undefined): string {
+    if (!limits) return t('common.target.none');
+    const high = glucose(limits.highMgdl);
+    return limits.isUnder ? t('common.target.under', { high }) : `${glucose(limits.lowMgdl)}–${high}`;
+  }
 
   function timeOfDay(minutes: number): string {
     const hour = Math.floor(minutes / 60) % 24;
@@ -127,13 +173,16 @@ export function createFormatter(t: TFunction, conventions: Conventions, units: U
     },
     glucoseWithUnit: (mgdl) => `${glucose(mgdl)}${NO_BREAK}${glucoseUnitName}`,
     range: (mgdl) => rangeOf(mgdl, glucoseUnit),
-    rangeName: memoize((range) => t(`common.range.${range}`)),
+    rangeName,
+    inRangeLimits,
     contextName: memoize((context) => t(`common.context.${context}`)),
-    target(target) {
-      if (!target) return t('common.target.none');
-      const high = glucose(target.highMgdl);
-      return target.isUnder ? t('common.target.under', { high }) : `${glucose(target.lowMgdl)}–${high}`;
-    },
+    targets,
+    target,
+    yourTarget: (context) =>
+      context && targets[context] ? t('charts.target.yours', { target: target(targets[context]) }) : null,
+    targetMiss,
+    status: statusBy(missName),
+    spokenStatus: statusBy(spokenMiss),
     carbsWithUnit: (grams) => `${carbs(grams)}${NO_BREAK}${carbUnitName}`,
     dose: memoize((count) => `${number(count)}${NO_BREAK}${t('common.insulinUnits', { count })}`),
     time: (moment) => timeOfDay(minuteOfDay(moment)),

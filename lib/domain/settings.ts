@@ -1,6 +1,6 @@
 import type { CarbScale } from './carbs';
 import type { GlucoseUnit } from './glucose';
-import type { TargetChoice } from './targets';
+import type { TargetChoice, Targets } from './targets';
 
 export const DIABETES_TYPES = ['type1', 'type2', 'other'] as const;
 export type DiabetesType = (typeof DIABETES_TYPES)[number];
@@ -16,6 +16,8 @@ export interface Settings extends CarbScale, TargetChoice {
   onboarded: boolean;
   /** Whether `targetSet` was chosen in set-up, and is not just the default. */
   targetsChosen: boolean;
+  /** In use only while `targetSet` is 'custom'. They are written one at a time, not with the other settings. */
+  customTargets: Targets;
   healthWrite: boolean;
   healthRead: boolean;
   analyticsOn: boolean;

@@ -64,10 +64,10 @@ describe('the Russian set', () => {
 });
 
 test.each([
-  ['ada', 'fasting', 'mgdl', { 79: 'below', 80: 'within', 130: 'within', 131: 'above' }],
-  ['ada', 'fasting', 'mmol', { 78: 'below', 79: 'within', 130: 'within', 131: 'above' }],
-  ['ada', 'afterMeal', 'mgdl', { 69: 'below', 70: 'within', 179: 'within', 180: 'above' }],
-  ['ru', 'fasting', 'mmol', { 69: 'below', 70: 'within', 125: 'within', 126: 'above' }],
+  ['ada', 'fasting', 'mgdl', { 79: 'under', 80: 'within', 130: 'within', 131: 'over' }],
+  ['ada', 'fasting', 'mmol', { 78: 'under', 79: 'within', 130: 'within', 131: 'over' }],
+  ['ada', 'afterMeal', 'mgdl', { 69: 'under', 70: 'within', 179: 'within', 180: 'over' }],
+  ['ru', 'fasting', 'mmol', { 69: 'under', 70: 'within', 125: 'within', 126: 'over' }],
 ])('%s %s compares the numbers shown in %s', (set, context, unit, places) => {
   for (const [mgdl, place] of Object.entries(places)) {
     expect(placeAgainst(setOf(set, 7)[context], Number(mgdl), unit), mgdl).toBe(place);

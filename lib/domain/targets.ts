@@ -1,5 +1,5 @@
 import type { Context } from './entry';
-import { glucoseSteps, type GlucoseUnit, RANGE_LIMITS_MGDL, toMgdl } from './glucose';
+import { glucoseSteps, type GlucoseUnit, RANGE_LIMITS_MGDL, rangeOf, toMgdl } from './glucose';
 
 export const TARGET_SETS = ['ada', 'ru', 'older', 'custom'] as const;
 export type TargetSet = (typeof TARGET_SETS)[number];
@@ -22,7 +22,7 @@ export interface Target {
 
 export type Targets = Partial<Record<Context, Target>>;
 
-function under(highMgdl: number): Target {
+export function under(highMgdl: number): Target {
   return { lowMgdl: RANGE_LIMITS_MGDL.low, highMgdl, isUnder: true };
 }
 
@@ -57,8 +57,20 @@ export function targetsFor({ targetSet, individualA1c }: TargetChoice, custom: T
 }
 
 /** Compares the numbers on screen, so 4.4 mmol/L meets a floor of 80 mg/dL. */
-export function placeAgainst(target: Target, mgdl: number, unit: GlucoseUnit): 'below' | 'within' | 'above' {
+export function placeAgainst(target: Target, mgdl: number, unit: GlucoseUnit): TargetMiss | 'within' {
   const steps = glucoseSteps(mgdl, unit);
-  if (steps < glucoseSteps(target.lowMgdl, unit)) return 'below';
-  return steps > glucoseSteps(target.highMgdl, unit) - (target.isUnder ? 1 : 0) ? 'above' : 'within';
+  if (steps < glucoseSteps(target.lowMgdl, unit)) return 'under';
+  return steps > glucoseSteps(target.highMgdl, unit) - (target.isUnder ? 1 : 0) ? 'over' : 'within';
+}
+
+export type TargetMiss = 'over' | 'under';
+
+/**
+ * How a reading in 70–180 misses its target, if it does. Outside that range its word is already "Low" or "High",
+ * which says more.
+ */
+export function targetMissOf(target: Target | undefined, mgdl: number, unit: GlucoseUnit): TargetMiss | null {
+  if (!target || rangeOf(mgdl, unit) !== 'inRange') return null;
+  const place = placeAgainst(target, mgdl, unit);
+  return place === 'within' ? null : place;
 }

@@ -1,7 +1,10 @@
 import type { Settings } from '../domain/settings';
 import type { Sql } from './database';
+import { CUSTOM_TARGETS_JSON, parseCustomTargets } from './targets';
 
-const COLUMNS: Record<keyof Settings, string> = {
+type StoredSettings = Omit<Settings, 'customTargets'>;
+
+const COLUMNS: Record<keyof StoredSettings, string> = {
   glucoseUnit: 'glucose_unit',
   carbUnit: 'carb_unit',
   gramsPerBU: 'grams_per_bu',
@@ -29,15 +32,21 @@ const SWITCHES = [
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const columns = Object.entries(COLUMNS).map(([name, column]) => `${column} AS ${name}`);
-  const [row] = await sql.all<Settings>(`SELECT ${columns.join()} FROM settings`);
+  const [row] = await sql.all<StoredSettings & { customTargets: string }>(
+    `SELECT ${columns.join()}, ${CUSTOM_TARGETS_JSON} AS customTargets FROM settings`,
+  );
   if (!row) throw new Error('The diary is corrupt: its settings are missing');
-  return { ...row, ...Object.fromEntries(SWITCHES.map((name) => [name, Boolean(row[name])])) };
+  return {
+    ...row,
+    ...Object.fromEntries(SWITCHES.map((name) => [name, Boolean(row[name])])),
+    customTargets: parseCustomTargets(row.customTargets),
+  };
 }
 
-export async function writeSettings(sql: Sql, changes: Partial<Settings>): Promise<void> {
+export async function writeSettings(sql: Sql, changes: Partial<StoredSettings>): Promise<void> {
   const entries = Object.entries(changes);
   await sql.run(
-    `UPDATE settings SET ${entries.map(([name]) => `${COLUMNS[name as keyof Settings]} = ?`).join()}`,
+    `UPDATE settings SET ${entries.map(([name]) => `${COLUMNS[name as keyof StoredSettings]} = ?`).join()}`,
     entries.map(([, value]) => (typeof value === 'boolean' ? Number(value) : value)),
   );
 }

@@ -1,21 +1,34 @@
 import type { Context } from '../domain/entry';
-import type { Target, Targets } from '../domain/targets';
+import { type Target, type Targets, under } from '../domain/targets';
 import type { Sql } from './database';
 
-export async function readCustomTargets(sql: Sql): Promise<Targets> {
-  const rows = await sql.all<Target & { context: Context }>(
-    'SELECT context, low_mgdl AS lowMgdl, high_mgdl AS highMgdl FROM target_ranges',
+/** A subquery, so that the settings bring the custom targets along in their one row. */
+export const CUSTOM_TARGETS_JSON =
+  '(SELECT json_group_array(json_array(context, low_mgdl, high_mgdl, is_under)) FROM target_ranges)';
+
+export function parseCustomTargets(json: string): Targets {
+  const rows: [Context, number, number, 0 | 1][] = JSON.parse(json);
+  return Object.fromEntries(
+    rows.map(([context, lowMgdl, highMgdl, isUnder]) => [
+      context,
+      isUnder ? under(highMgdl) : { lowMgdl, highMgdl },
+    ]),
   );
-  return Object.fromEntries(rows.map(({ context, ...target }) => [context, target]));
+}
+
+export async function readCustomTargets(sql: Sql): Promise<Targets> {
+  const [row] = await sql.all<{ json: string }>(`SELECT ${CUSTOM_TARGETS_JSON} AS json`);
+  return parseCustomTargets(row!.json);
 }
 
 /** Null leaves the context without a target. */
 export async function writeCustomTarget(sql: Sql, context: Context, target: Target | null): Promise<void> {
   await sql.run('DELETE FROM target_ranges WHERE context = ?', [context]);
   if (!target) return;
-  await sql.run('INSERT INTO target_ranges (context, low_mgdl, high_mgdl) VALUES (?, ?, ?)', [
+  await sql.run('INSERT INTO target_ranges (context, low_mgdl, high_mgdl, is_under) VALUES (?, ?, ?, ?)', [
     context,
     target.lowMgdl,
     target.highMgdl,
+    target.isUnder ? 1 : 0,
   ]);
 }

@@ -7,7 +7,7 @@ import { placeAgainst, type Target, type Targets, type TargetSet } from '../targ
 import type { Review } from './review';
 import { readingCount } from './wording';
 
-const ARROWS = { below: ' ↓', within: '', above: ' ↑' };
+const ARROWS = { under: ' ↓', within: '', over: ' ↑' };
 
 export interface ContextAverage {
   context: Context;

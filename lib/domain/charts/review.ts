@@ -1,4 +1,4 @@
-import { DAY_PARTS, type DayPart, dayPartAt } from '../dayParts';
+import { DAY_PARTS, type DayPart, dayPartAtMinute } from '../dayParts';
 import type { DiaryNote } from '../diaryNote';
 import { type Context, CONTEXTS } from '../entry';
 import type { GlucoseUnit } from '../glucose';
@@ -79,11 +79,13 @@ export function byTimeOfDay(
   const minutes = minutesOfDay(series);
   const byHour = Array.from({ length: 24 }, (): number[] => []);
   const byPart = Object.fromEntries(DAY_PARTS.map((part) => [part, [] as number[]]));
-  const partByHour = byHour.map((_, hour) => byPart[dayPartAt(hour)]!);
+  const partByHour = byHour.map((_, hour) => byPart[dayPartAtMinute(hour * 60)]!);
   for (let index = 0; index < mgdl.length; index++) {
     const hour = (minutes[index]! / 60) | 0;
     byHour[hour]!.push(mgdl[index]!);
-    (context[index] ? byPart[dayPartAt(hour, context[index])]! : partByHour[hour]!).push(mgdl[index]!);
+    (context[index] ? byPart[dayPartAtMinute(minutes[index]!, context[index])]! : partByHour[hour]!).push(
+      mgdl[index]!,
+    );
   }
   return {
     hours: hourSpreads(byHour),

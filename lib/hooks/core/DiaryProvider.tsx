@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { useTranslation } from 'react-i18next';
 import { purgeEntries } from '../../actions/deleteEntry';
 import { createFormatter } from '../../domain/format';
+import { targetsFor } from '../../domain/targets';
 import { clearSharedFiles } from '../../platform/files/sharing';
 import { allMedications } from '../../storage/medications';
 import { readSettings } from '../../storage/settings';
@@ -54,10 +55,16 @@ function ProfileProvider({ opened, children }: Props): ReactElement {
     read: allMedications,
     initialData: opened.medications,
   });
-  const { glucoseUnit, carbUnit, gramsPerBU } = settings;
+  const { glucoseUnit, carbUnit, gramsPerBU, targetSet, individualA1c, customTargets } = settings;
   const format = useMemo(
-    () => createFormatter(t, device, { glucoseUnit, carbUnit, gramsPerBU }),
-    [t, device, glucoseUnit, carbUnit, gramsPerBU],
+    () =>
+      createFormatter(
+        t,
+        device,
+        { glucoseUnit, carbUnit, gramsPerBU },
+        targetsFor({ targetSet, individualA1c }, customTargets),
+      ),
+    [t, device, glucoseUnit, carbUnit, gramsPerBU, targetSet, individualA1c, customTargets],
   );
 
   return (
