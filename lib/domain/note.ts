@@ -1,8 +1,31 @@
+import { foldText } from './folding';
+
 export const NOTE_MAX = 500;
 
 /** Code points, as SQLite counts them: a plain emoji is one character. */
 export function characterCount(text: string): number {
   return Array.from(text).length;
+}
+
+/** A note's lines, trimmed, without the empty ones. */
+export function linesOf(note: string): string[] {
+  return note.split(/[\r\n]/).flatMap((line) => line.trim() || []);
+}
+
+/** Two lines with the same key are the same line, whatever their case, accents and outer spaces. */
+export function lineKey(line: string): string {
+  return foldText(line.trim());
+}
+
+/** Whether the text is a whole line of the note: "Metformin 500" is not a line of "forgot Metformin 500". */
+export function hasLine(note: string, text: string): boolean {
+  const key = lineKey(text);
+  return linesOf(note).some((line) => lineKey(line) === key);
+}
+
+/** Adds the text as the last line, unless the note has that line already. */
+export function withLine(note: string, text: string): string {
+  return hasLine(note, text) ? note : `${note.trimEnd()}\n${text}`.trimStart();
 }
 
 export interface TagPlace {

@@ -1,4 +1,4 @@
-import type { Dose } from '../domain/doses';
+import { type Dose, type WholeDose, wholeDoses } from '../domain/doses';
 import type { Entry } from '../domain/entry';
 import { ALL_TIME, type InstantSpan } from '../domain/time';
 import type { Sql } from './database';
@@ -7,15 +7,17 @@ import { ENTRY_COLUMNS } from './entries';
 const DOSE_COLUMNS = `entries.id AS entryId, at_ms AS atMs, offset_min AS offsetMin, insulin_units AS units,
   medication_id AS medicationId, name, kind`;
 
-/** The newest dose of each medication up to `untilMs`, newest first. One logged on a wrong clock may lie beyond. */
-export function newestDoses(sql: Sql, untilMs = ALL_TIME.toMs): Promise<Dose[]> {
-  return sql.all(
-    `SELECT ${DOSE_COLUMNS} FROM medications CROSS JOIN entries ON entries.seq = (
-       SELECT seq FROM entries WHERE medication_id = medications.id AND at_ms <= ? AND deleted_at IS NULL
-       ORDER BY at_ms DESC, seq DESC LIMIT 1
-     ) ORDER BY at_ms DESC, seq DESC`,
+/** The newest dose of each insulin up to `untilMs`, newest first. */
+export async function newestDoses(sql: Sql, untilMs = ALL_TIME.toMs): Promise<WholeDose[]> {
+  const parts = await sql.all<Dose>(
+    `SELECT ${DOSE_COLUMNS} FROM medications CROSS JOIN entries INDEXED BY doses_by_medication
+     WHERE medication_id = medications.id AND deleted_at IS NULL AND at_ms = (
+       SELECT at_ms FROM entries WHERE medication_id = medications.id AND at_ms <= ? AND deleted_at IS NULL
+       ORDER BY at_ms DESC LIMIT 1
+     ) ORDER BY at_ms, seq`,
     [untilMs],
   );
+  return wholeDoses(parts).reverse();
 }
 
 /** Oldest first. */

@@ -64,6 +64,8 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
     medicationIds: z.object({ insulin: text, secondInsulin: text }),
     hasSecondInsulin: z.boolean(),
     note: z.string(),
+    presetNote: z.prefault(z.string(), ''),
+    addedLines: z.prefault(z.array(z.string()), []),
   });
   return z.object({ draft, changedAtMs: instant });
 }

@@ -4,6 +4,7 @@ import type { DiaryNote, EntryOrNote } from '../diaryNote';
 import { type Context, type Entry, isOutside } from '../entry';
 import type { Formatter, Units } from '../format';
 import { type GlucoseRange, rangeOf, toMgdl, VALID_MGDL } from '../glucose';
+import { withLine } from '../note';
 import type { Moment } from '../time';
 
 export const DOSE_FIELDS = ['insulin', 'secondInsulin'] as const;
@@ -56,6 +57,10 @@ export interface Draft extends Record<AmountField, Amount> {
   medicationIds: Record<DoseField, string | null>;
   hasSecondInsulin: boolean;
   note: string;
+  /** The text that a new draft opened with. Closing loses nothing while the note is still that. */
+  presetNote: string;
+  /** Lines that a reminder or a usual note added. A meal's name never joins one of them. */
+  addedLines: string[];
 }
 
 export function blankDraft({ glucoseUnit, carbUnit, gramsPerBU }: Units): Draft {
@@ -78,6 +83,8 @@ export function blankDraft({ glucoseUnit, carbUnit, gramsPerBU }: Units): Draft 
     medicationIds: { insulin: null, secondInsulin: null },
     hasSecondInsulin: false,
     note: '',
+    presetNote: '',
+    addedLines: [],
   };
 }
 
@@ -178,7 +185,7 @@ export function isChanged(draft: Draft): boolean {
     [valueOf(draft, 'carbs'), original?.carbsGrams],
     [valueOf(draft, 'insulin'), original?.insulinUnits],
     [valueOf(draft, 'secondInsulin'), secondOriginal?.insulinUnits],
-    [draft.note, stored?.note ?? ''],
+    [draft.note, stored?.note ?? draft.presetNote],
   ];
   return (
     pairs.some(([now, before]) => (now ?? null) !== (before ?? null)) ||
@@ -206,4 +213,8 @@ export function withKey({ text, exact }: Amount, key: string): Amount {
 
 export function withMedication(draft: Draft, field: DoseField, id: string | null): Draft {
   return { ...draft, medicationIds: { ...draft.medicationIds, [field]: id } };
+}
+
+export function withNoteLine(draft: Draft, line: string): Draft {
+  return { ...draft, note: withLine(draft.note, line), addedLines: [...draft.addedLines, line] };
 }

@@ -3,6 +3,7 @@ import type { Context, EntryValues } from '../entry';
 import { type Clock, MINUTE_MS, type Moment } from '../time';
 import { momentIn, momentNow } from '../zone';
 import {
+  type AmountField,
   blankDraft,
   DOSE_FIELDS,
   type DoseField,
@@ -13,6 +14,7 @@ import {
   storedOf,
   valueOf,
   withMedication,
+  withNoteLine,
 } from './draft';
 import { type Circumstances, type DraftProblems, isOnlyNote, resolveDraft, resolveNote } from './resolve';
 import type { Slip } from './slips';
@@ -24,9 +26,12 @@ const DRAFT_FRESH_MS = 15 * MINUTE_MS;
 const FIELDS_TOP_DOWN: EditorField[] = ['time', 'glucose', 'carbs', 'insulin', 'secondInsulin', 'note'];
 
 export interface ReminderRequest {
-  startAt: 'glucose' | 'insulin';
+  /** The first thing that it asks for, from the top of the form. */
+  startAt: 'glucose' | 'insulin' | 'note';
   context?: Context;
   medicationId?: string;
+  /** Each becomes a line of the note. */
+  notes?: string[];
 }
 
 export type Question =
@@ -113,22 +118,38 @@ function ask(state: EditorState, question: Question): EditorState {
   return { ...state, step: { status: 'asking', question } };
 }
 
-/** Points the keys at the field that a reminder is about, never at the end of a number. Null if there is no room. */
+/** The dose that a basal reminder is for: one that has its insulin, one typed without an insulin, or an empty one. */
+function doseFor(draft: Draft, medicationId: string | null): DoseField | undefined {
+  const { medicationIds } = draft;
+  // Units typed beside carbs are more likely the meal's, and Save will ask for their insulin.
+  const isFree = (field: DoseField): boolean =>
+    medicationIds[field] === null && (draft[field].text === '' || !valueOf(draft, 'carbs'));
+  return (
+    DOSE_FIELDS.find((field) => medicationId !== null && medicationIds[field] === medicationId) ??
+    DOSE_FIELDS.find(isFree)
+  );
+}
+
+/** Adds what a reminder asks for, and sends the keys to the first such number that is missing. Null if there is no room. */
 function withReminder(state: EditorState, request: ReminderRequest): EditorState | null {
-  const { startAt, context, medicationId = null } = request;
-  let draft = { ...state.draft, reminderContext: context ?? state.draft.reminderContext };
-  let field: EditorField = 'glucose';
+  const { startAt, context, medicationId = null, notes = [] } = request;
+  let draft = notes.reduce(withNoteLine, {
+    ...state.draft,
+    reminderContext: context ?? state.draft.reminderContext,
+  });
+  if (state.draft.note === draft.presetNote) draft.presetNote = draft.note;
+  const wanted: AmountField[] = startAt === 'glucose' ? ['glucose'] : [];
   if (startAt === 'insulin' || medicationId !== null) {
-    const { medicationIds } = draft;
-    const dose =
-      DOSE_FIELDS.find((name) => medicationId !== null && medicationIds[name] === medicationId) ??
-      DOSE_FIELDS.find((name) => medicationIds[name] === null && draft[name].text === '');
+    const dose = doseFor(draft, medicationId);
     if (!dose) return null;
     draft = withMedication(draft, dose, medicationId);
     draft.reminderMedicationId = medicationId;
     draft.hasSecondInsulin ||= dose === 'secondInsulin';
-    if (startAt === 'insulin') field = dose;
+    wanted.push(dose);
   }
+  const field = wanted.find((name) => draft[name].text === '') ?? wanted.at(-1);
+  if (!field) return { ...state, draft, activeField: 'note' };
+  // The next key starts a new number, and never lengthens the one that is there.
   draft[field] = { ...draft[field], exact: valueOf(draft, field) || null };
   return { ...state, draft, activeField: field };
 }
@@ -141,6 +162,7 @@ function open(state: EditorState, event: OpenEvent, nowMs: number): EditorState 
     const fresh = { ...shown, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: nowMs };
     if (event.type === 'reminder') return withReminder(fresh, event.request)!;
     if (event.type === 'openStored') return { ...fresh, activeField: event.field };
+    if (event.draft.presetNote !== '') return { ...fresh, activeField: 'note' };
     if (event.draft.moment === null) return fresh;
     return event.draft.typedTime ? withTimeCard(fresh) : { ...fresh, fieldBeforeTime: 'glucose' };
   }

@@ -11,7 +11,11 @@ import { showNotice } from '../core/notices';
 import { dispatch, useEditor } from './store';
 
 export type EditorRequest =
-  { entryId: string } | { noteId: string } | { day: Day; minuteOfDay?: number } | Partial<ReminderRequest>;
+  | { entryId: string }
+  | { noteId: string }
+  | { day: Day; minuteOfDay?: number }
+  | { newNote: string }
+  | Partial<ReminderRequest>;
 
 export function useIsEditorOpen(): boolean {
   return useEditor(isOpen);
@@ -52,6 +56,8 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
     else if ('noteId' in request) openNote(request.noteId).catch(sayWhy);
     else if ('day' in request)
       dispatch({ type: 'openNew', draft: draftForDay(draft, request.day, request.minuteOfDay, clock) });
+    else if ('newNote' in request)
+      dispatch({ type: 'openNew', draft: { ...draft, note: request.newNote, presetNote: request.newNote } });
     else if (request.startAt)
       dispatch({ type: 'reminder', draft, request: { ...request, startAt: request.startAt } });
     else dispatch({ type: 'openNew', draft });
