@@ -46,6 +46,15 @@ export function followUpDue(followUp: FollowUp, situation: Situation): number | 
   return hasCause ? dueMs : null;
 }
 
+/** Whether a reading at `atMs` would answer the recheck, which it can until an hour after the ring. */
+export function awaitsRecheck(atMs: number, { followUps, entries }: Situation): boolean {
+  const recheck = followUps.find(({ prompt }) => prompt.kind === 'recheck');
+  // The editor's time is the start of the current minute.
+  if (!recheck || recheck.sinceMs > atMs + MINUTE_MS) return false;
+  const dueMs = recheckDue(recheck, entries);
+  return dueMs !== null && atMs <= dueMs + LATE_MS;
+}
+
 /** A recheck that is still to ring, or else the low for which one can be set. */
 export function recheckStatus(
   recheck: FollowUp | undefined,
