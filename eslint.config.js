@@ -32,6 +32,15 @@ const barrels = ['date-fns', 'date-fns/locale', '@expo/vector-icons', '@expo-goo
   (name) => ({ name, message: 'Import by path: the barrel puts everything in the bundle.' }),
 );
 
+const bannedImports = [
+  ...barrels,
+  {
+    name: 'd3-array',
+    importNames: ['median', 'medianIndex', 'quantile', 'quantileIndex'],
+    message: 'These give undefined on Hermes: use lib/domain/quantile.ts.',
+  },
+];
+
 module.exports = defineConfig([
   expo,
   { ignores: ['dist', 'dist-native', 'android', 'ios', '.expo', 'test-results', 'uniwind-types.d.ts'] },
@@ -53,7 +62,7 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-imports': ['error', { paths: barrels }],
+      'no-restricted-imports': ['error', { paths: bannedImports }],
       'no-restricted-properties': ['error', ...absentFromHermes],
       'no-restricted-globals': ['error', 'crypto', 'fetch', 'XMLHttpRequest', 'WebSocket'],
       // Anything logged could hold health data.
@@ -70,7 +79,7 @@ module.exports = defineConfig([
         'error',
         {
           paths: [
-            ...barrels,
+            ...bannedImports,
             {
               name: 'react-native',
               importNames: ['Text', 'Pressable', 'Alert'],
@@ -88,7 +97,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: barrels,
+          paths: bannedImports,
           patterns: [{ regex: '^(react|expo|@expo|@react-native|node:)', message: 'The domain stays pure.' }],
         },
       ],
