@@ -1,0 +1,31 @@
+// What the app finds on a phone and a desktop Hermes lacks. Nothing that a phone's Hermes lacks belongs here.
+import { Buffer } from 'buffer';
+import { TextDecoder } from 'expo/src/winter/TextDecoder';
+
+function define(target, name, value) {
+  if (!target[name]) Object.defineProperty(target, name, { value, writable: true, configurable: true });
+}
+
+function at(index) {
+  return this[index < 0 ? this.length + index : index];
+}
+
+function findLastIndex(fits) {
+  let index = this.length - 1;
+  while (index >= 0 && !fits(this[index], index, this)) index--;
+  return index;
+}
+
+function findLast(fits) {
+  return this[findLastIndex.call(this, fits)];
+}
+
+for (const { prototype } of [Array, Object.getPrototypeOf(Uint8Array)]) {
+  for (const method of [at, findLast, findLastIndex]) define(prototype, method.name, method);
+}
+define(String.prototype, 'at', at);
+define(globalThis, 'Intl', { getCanonicalLocales: (locales) => [].concat(locales ?? []) });
+define(globalThis, 'TextDecoder', TextDecoder);
+define(globalThis, 'TextEncoder', function () {
+  return { encode: (text) => new Uint8Array(Buffer.from(text)) };
+});
