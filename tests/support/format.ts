@@ -14,5 +14,5 @@ export function testFormat(overrides = {}) {
     ...overrides,
   };
   const { t } = createTranslator(language);
-  return { t, format: createFormatter(t, options, options) };
+  return { t, format: createFormatter(t, options, options, overrides.targets) };
 }
