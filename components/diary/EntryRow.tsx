@@ -53,7 +53,7 @@ interface Props extends Place {
 interface RowWords extends EntryWords {
   /** "UTC+9", for a time from another zone. */
   offset: string;
-  /** What sets the row apart: it is a diary note, ahead of the clock, or dated tomorrow. */
+  /** What sets the row apart: it is ahead of the clock, or dated tomorrow. */
   remark: string;
 }
 
@@ -64,6 +64,7 @@ function Cells({ entry, words, terms }: Pick<Props, 'entry' | 'terms'> & { words
   const isNote = isDiaryNote(entry);
   const mgdl = isNote ? null : entry.glucoseMgdl;
   const range = mgdl === null ? undefined : format.range(mgdl);
+  const isMiss = !isNote && mgdl !== null && format.targetMiss(mgdl, entry.context) !== null;
   const amounts = joinWords([words.carbs, words.insulin]);
   const context = amounts ? words.context : '';
   const noteSize = isNote ? 'body' : 'small';
@@ -76,12 +77,12 @@ function Cells({ entry, words, terms }: Pick<Props, 'entry' | 'terms'> & { words
       {mgdl !== null && (
         <View
           className={isStacked ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : ''}
-          style={isStacked ? undefined : { width: columns.glucose }}
+          style={isStacked ? undefined : { minWidth: columns.glucose }}
         >
           <Text size="lead" bold figures tone={range}>
             {format.glucose(mgdl)}
           </Text>
-          <Text size="small" tone={range}>
+          <Text size="small" bold={isMiss} tone={isMiss ? 'ink' : range}>
             {words.range}
           </Text>
         </View>
@@ -112,7 +113,15 @@ function Cells({ entry, words, terms }: Pick<Props, 'entry' | 'terms'> & { words
   );
 }
 
-const NO_WORDS: EntryWords = { glucose: '', range: '', context: '', carbs: '', medication: '', insulin: '' };
+const NO_WORDS: EntryWords = {
+  glucose: '',
+  range: '',
+  spokenRange: '',
+  context: '',
+  carbs: '',
+  medication: '',
+  insulin: '',
+};
 
 function rowWords(
   entry: EntryOrNote,
@@ -127,7 +136,7 @@ function rowWords(
     ...words,
     insulin: hidesDose ? words.medication : words.insulin,
     offset: foreignOffset(entry, timeZone),
-    remark: joinWords([isDiaryNote(entry) && t('diary.note'), isAheadOfClock ? t('diary.ahead') : date]),
+    remark: isAheadOfClock ? t('diary.ahead') : date || '',
   };
 }
 
@@ -138,7 +147,7 @@ function Row({ entry, isFirst, isLast, terms, hidesDose, children }: Props): Rea
   const isAheadOfClock = useNow(({ atMs }) => isAhead(entry, atMs));
   const row = { setIsSwiped, edit: () => tools.edit(entry), remove: () => tools.remove(entry) };
   const words = rowWords(entry, tools, isAheadOfClock, hidesDose);
-  const { offset, remark, glucose, range, context, carbs, insulin } = words;
+  const { offset, remark, glucose, spokenRange, context, carbs, insulin } = words;
   const time = joinWords([tools.format.time(entry), offset], ' ');
   const cells = <Cells entry={entry} words={words} terms={terms} />;
   const layout = `${CELLS} ${terms ? 'pr-[50px]' : ''}`;
@@ -148,7 +157,20 @@ function Row({ entry, isFirst, isLast, terms, hidesDose, children }: Props): Rea
       <Pressable
         role="button"
         testID="entry"
-        aria-label={joinWords([time, remark, glucose, range, context, carbs, insulin, entry.note], ', ')}
+        aria-label={joinWords(
+          [
+            time,
+            isDiaryNote(entry) && tools.t('diary.note'),
+            remark,
+            glucose,
+            spokenRange,
+            context,
+            carbs,
+            insulin,
+            entry.note,
+          ],
+          ', ',
+        )}
         accessibilityActions={tools.actions}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? row.remove() : row.edit()

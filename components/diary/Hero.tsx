@@ -27,14 +27,14 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
   const when = [stale && t('diary.hero.stale'), ageWords(latest, nowMs, format), words.context];
   const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');
-  const pill = <RangePill range={range} compact={isLargeText} />;
+  const pill = <RangePill range={range} status={words.range} compact={isLargeText} />;
 
   return (
     <Pressable
       role="button"
       testID="hero"
       aria-label={joinWords(
-        [t('diary.hero.latest'), words.glucose, words.range, ...when, change.spoken, warning],
+        [t('diary.hero.latest'), words.glucose, words.spokenRange, ...when, change.spoken, warning],
         ', ',
       )}
       onPress={() => edit(latest)}

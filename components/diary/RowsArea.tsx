@@ -13,7 +13,7 @@ import { useIsWide } from '../ui/layout';
 import { SwipeArea } from './Swipe';
 
 /** The margins, and the narrowest details that still read well, at normal text size. */
-const DETAILS_WIDTH = 205;
+const DETAILS_WIDTH = 191;
 const LARGE_SCALE = 1.25;
 
 /** What every row needs. The list gathers it once, which costs far less than each row asking for itself. */
@@ -53,7 +53,7 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
   const guess = useWindowDimensions().width / (useIsWide() ? 2 : 1);
   const [width, setWidth] = useState(guess);
   const time = (format.uses24Hours ? 42 : 66) * scale;
-  const glucose = (format.language === 'ru' ? 90 : 66) * scale;
+  const glucose = (format.language === 'ru' ? 90 : 80) * scale;
   const tools: RowTools = {
     t,
     format,

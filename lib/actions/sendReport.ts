@@ -3,7 +3,6 @@ import type { Wording } from '../domain/format';
 import { layOutPages, reportHtml } from '../domain/report/document';
 import type { Paper } from '../domain/report/options';
 import type { Report } from '../domain/report/report';
-import { targetsFor } from '../domain/targets';
 import { dayOf, isoDate, startOfMinute } from '../domain/time';
 import { momentIn } from '../domain/zone';
 import type { Printer } from '../platform/print/printer.types';
@@ -13,7 +12,6 @@ import { logbookEntries } from '../storage/report';
 import { readReportOptions } from '../storage/reportOptions';
 import { readReview } from '../storage/review';
 import { readSettings } from '../storage/settings';
-import { readCustomTargets } from '../storage/targets';
 import type { Diary } from './diary';
 import { countUse } from './sideEffects';
 
@@ -38,17 +36,15 @@ async function readReport(sql: Sql, { clock }: Diary, request: ReportRequest): P
   const { t, format, period, paper } = request;
   const timeZone = clock.timeZone();
   const madeAt = momentIn(timeZone, startOfMinute(clock.nowMs()));
-  const [review, settings, medications, custom, options] = await Promise.all([
+  const [review, settings, medications, options] = await Promise.all([
     readReview(sql, spanOf(period, madeAt), format.glucoseUnit),
     readSettings(sql),
     allMedications(sql),
-    readCustomTargets(sql),
     readReportOptions(sql),
   ]);
   const unfoldedDays = [...review.dayKinds].flatMap(([day, kind]) => (kind === 'sensor' ? [] : day));
   const entries = await logbookEntries(sql, review.span, unfoldedDays);
-  const targets = targetsFor(settings, custom);
-  return { t, format, review, entries, settings, medications, targets, options, paper, madeAt, timeZone };
+  return { t, format, review, entries, settings, medications, options, paper, madeAt, timeZone };
 }
 
 function fileNameOf(period: Period, { review, madeAt }: Report): string {

@@ -19,8 +19,10 @@ export interface EntryWording extends Wording {
 export interface EntryWords {
   /** "142 mg/dL". */
   glucose: string;
-  /** "In range". */
+  /** "In range", or "Over target". */
   range: string;
+  /** "Over target, in range 70–180". */
+  spokenRange: string;
   context: string;
   /** "45 g". */
   carbs: string;
@@ -35,7 +37,8 @@ export function entryWords(entry: EntryValues, { format, medications }: EntryWor
   const medication = isolate(medications.find(({ id }) => id === medicationId)?.name ?? '');
   return {
     glucose: glucoseMgdl === null ? '' : format.glucoseWithUnit(glucoseMgdl),
-    range: glucoseMgdl === null ? '' : format.rangeName(format.range(glucoseMgdl)),
+    range: glucoseMgdl === null ? '' : format.status(glucoseMgdl, context),
+    spokenRange: glucoseMgdl === null ? '' : format.spokenStatus(glucoseMgdl, context),
     context: context === null ? '' : format.contextName(context),
     carbs: carbsGrams === null ? '' : format.carbsWithUnit(carbsGrams),
     medication,

@@ -112,8 +112,8 @@ function partsOfDay(report: Report, width: number): Block[] {
 }
 
 function contexts(report: Report, width: number): Block[] {
-  const { t, format, review, targets, settings } = report;
-  const averages = contextAverages(review, targets, format.glucoseUnit).filter(
+  const { t, format, review, settings } = report;
+  const averages = contextAverages(review, format.targets, format.glucoseUnit).filter(
     ({ count }) => count >= MIN_READINGS,
   );
   if (averages.length === 0) return [];

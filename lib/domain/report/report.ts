@@ -2,7 +2,6 @@ import type { Review } from '../charts/review';
 import type { EntryWording } from '../diary/words';
 import type { Entry } from '../entry';
 import type { Settings } from '../settings';
-import type { Targets } from '../targets';
 import type { Moment } from '../time';
 import { type Paper, PAPERS, type ReportOptions } from './options';
 
@@ -12,7 +11,6 @@ export interface Report extends EntryWording {
   /** Every entry but the bare readings of sensor days, oldest first. */
   entries: Entry[];
   settings: Pick<Settings, 'diabetesType' | 'targetSet' | 'individualA1c'>;
-  targets: Targets;
   options: ReportOptions;
   paper: Paper;
   madeAt: Moment;
