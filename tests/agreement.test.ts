@@ -143,7 +143,9 @@ async function expectSearch({ sql }, review) {
   const { mgdl } = review.allReadings;
   expect((await find({ level: 'lows' })).count).toBe(mgdl.filter((value) => value < 70).length);
   expect((await find({ level: 'highs' })).count).toBe(mgdl.filter((value) => value > 180).length);
-  expect((await find({ context: 'fasting' })).count).toBe(review.byContext.fasting?.length ?? 0);
+  expect((await find({ context: 'fasting' })).count).toBe(
+    review.byContext.fasting?.mgdl.length ?? review.other?.byContext.fasting?.mgdl.length ?? 0,
+  );
   const carbsOf = (some) => total(some.map(({ carbsGrams }) => carbsGrams));
   expect(carbsOf((await find({ hasCarbs: true })).entries)).toBe(carbsOf(review.totals));
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { type PeriodSpan, stepped } from '@/lib/domain/charts/period';
+import { type Period, type PeriodSpan, stepped } from '@/lib/domain/charts/period';
 import { periodName } from '@/lib/domain/charts/wording';
 import { setPeriod, usePeriod, usePeriodSpan } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
@@ -14,15 +14,19 @@ import { PeriodSheet } from './PeriodSheet';
 interface Props {
   /** The span of the figures on screen, so that they never stand under the next period's name. */
   shown?: PeriodSpan;
+  /** For a screen with dates of its own. Without these two, the bar moves the shared period. */
+  period?: Period;
+  onChange?(period: Period): void;
 }
 
-/** Steps through the shared period, and names it on a button that opens the picker. */
-export function PeriodBar({ shown }: Props): ReactElement {
+/** Steps through periods, and names the current one on a button that opens the picker. */
+export function PeriodBar({ shown, period: ownPeriod, onChange = setPeriod }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const today = useToday();
-  const period = usePeriod();
-  const span = usePeriodSpan();
+  const shared = usePeriod();
+  const period = ownPeriod ?? shared;
+  const span = usePeriodSpan(period);
   const name = periodName(wording, shown ?? span);
   const [isPicking, setIsPicking] = useState(false);
   const isCurrent = period.lastDay === null;
@@ -31,7 +35,7 @@ export function PeriodBar({ shown }: Props): ReactElement {
       <IconButton
         icon="chevron-back"
         label={t('charts.period.earlier')}
-        onPress={() => setPeriod(stepped(period, -1, today))}
+        onPress={() => onChange(stepped(period, -1, today))}
       />
       <Pressable
         role="button"
@@ -47,19 +51,24 @@ export function PeriodBar({ shown }: Props): ReactElement {
         <Icon name="caret-down" size={12} tone="ink" />
       </Pressable>
       {!isCurrent && (
-        <IconButton
-          icon="today-outline"
-          label={t('charts.period.current')}
-          onPress={() => setPeriod({ ...period, lastDay: null })}
-        />
+        <Pressable
+          role="button"
+          aria-label={`${t('common.today')}. ${t('charts.period.current')}`}
+          onPress={() => onChange({ ...period, lastDay: null })}
+          className="min-h-tap min-w-tap justify-center pl-1 active:opacity-60"
+        >
+          <Text size="small" bold tone="accent" maxScale={1.15}>
+            {t('common.today')}
+          </Text>
+        </Pressable>
       )}
       <IconButton
         icon="chevron-forward"
         label={t('charts.period.later')}
         disabled={isCurrent}
-        onPress={() => setPeriod(stepped(period, 1, today))}
+        onPress={() => onChange(stepped(period, 1, today))}
       />
-      {isPicking && <PeriodSheet period={period} onClose={() => setIsPicking(false)} />}
+      {isPicking && <PeriodSheet period={period} onChoose={onChange} onClose={() => setIsPicking(false)} />}
     </View>
   );
 }

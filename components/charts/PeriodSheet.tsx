@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import {
   DAY_FILTERS,
@@ -7,10 +7,9 @@ import {
   MAX_PERIOD_DAYS,
   type Period,
   periodOfDays,
-  periodSince,
+  withFirstDay,
 } from '@/lib/domain/charts/period';
 import type { Day } from '@/lib/domain/time';
-import { setPeriod } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { MonthCalendar } from '../diary/Calendar';
@@ -25,8 +24,25 @@ const LAST_YEAR: Period = { length: 365, lastDay: null };
 /** One day cannot be filtered, so choosing weekdays or weekends widens it to this many. */
 const FILTERED_DAYS = 30;
 
-/** The first tap on the calendar means "since that day", and a second one gives the end. */
-export function PeriodSheet({ period, onClose }: { period: Period; onClose(): void }): ReactElement {
+interface Props {
+  period: Period;
+  /** Called just before `onClose`. */
+  onChoose(period: Period): void;
+  onClose(): void;
+  /** False leaves out the choice of weekdays or weekends. */
+  hasDayFilter?: boolean;
+  /** Shown above the dates. */
+  children?: ReactNode;
+}
+
+/** The first tap on the calendar sets From, and a second one To. */
+export function PeriodSheet({
+  period,
+  onChoose,
+  onClose,
+  hasDayFilter = true,
+  children,
+}: Props): ReactElement {
   const { t, format } = useWording();
   const today = useToday();
   const [draft, setDraft] = useState(period);
@@ -37,7 +53,7 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
 
   function pick(day: Day): void {
     const isEnd = picking === 'to' && day >= firstDay;
-    const picked = isEnd ? periodOfDays({ firstDay, lastDay: day }, today) : periodSince(day, today);
+    const picked = isEnd ? periodOfDays({ firstDay, lastDay: day }, today) : withFirstDay(dates, day, today);
     setDraft({ ...picked, days: draft.days });
     setPicking(isEnd ? 'from' : 'to');
   }
@@ -48,12 +64,13 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
   }
 
   function show(chosen: Period): void {
-    setPeriod({ ...chosen, days: draft.days });
+    onChoose({ ...chosen, days: draft.days });
     onClose();
   }
 
   return (
     <Sheet title={t('charts.period.choose')} onClose={onClose}>
+      {children}
       <View role="radiogroup" aria-label={t('charts.period.label')} className="flex-row flex-wrap gap-1">
         {ENDS.map((end) => {
           const [name, date] = [
@@ -90,13 +107,15 @@ export function PeriodSheet({ period, onClose }: { period: Period; onClose(): vo
         isDisabled={(day) => day > lastAllowed}
         onChoose={pick}
       />
-      <Segments
-        label={t('charts.period.daysLabel')}
-        size="small"
-        options={DAY_FILTERS.map((value) => ({ value, label: t(`charts.period.filter.${value}`) }))}
-        value={draft.days ?? 'all'}
-        onChange={filter}
-      />
+      {hasDayFilter && (
+        <Segments
+          label={t('charts.period.daysLabel')}
+          size="small"
+          options={DAY_FILTERS.map((value) => ({ value, label: t(`charts.period.filter.${value}`) }))}
+          value={draft.days ?? 'all'}
+          onChange={filter}
+        />
+      )}
       {lastAllowed < today && (
         <Text size="small" tone="muted">
           {t('charts.period.limit')}

@@ -17,6 +17,8 @@ export interface SourcedSeries extends ReadingSeries {
   context: (Context | null)[];
   /** 1 or 0. */
   isSensor: number[];
+  /** What each reading counts for in a statistic. Absent where all count the same. */
+  weight?: number[];
 }
 
 /** Indexes into a series, from `start` up to but without `end`. */

@@ -15,43 +15,63 @@ export interface ValueStatistics {
   minMgdl: number;
   maxMgdl: number;
   rangeCounts: Record<GlucoseRange, number>;
+  /** What shares and bars go by. The same as the counts, unless the readings have weights. */
+  rangeWeights: Record<GlucoseRange, number>;
 }
 
 export interface GlucoseStatistics extends ValueStatistics {
   daysWithReadings: number;
 }
 
-/** Null when there are no values. */
-export function valueStatistics(mgdl: number[], unit: GlucoseUnit): ValueStatistics | null {
+/** Values are whole mg/dL, so one tally per value replaces all further work per reading. */
+function tallyOf(mgdl: number[], weight?: number[]): Uint32Array {
+  const tally = new Uint32Array(VALID_MGDL.max + 1);
+  if (weight) for (let index = 0; index < mgdl.length; index++) tally[mgdl[index]!]! += weight[index]!;
+  else for (let index = 0; index < mgdl.length; index++) tally[mgdl[index]!]!++;
+  return tally;
+}
+
+/** Null when there are no values. `weight` gives each value's weight as a whole number. */
+export function valueStatistics(
+  mgdl: number[],
+  unit: GlucoseUnit,
+  weight?: number[],
+): ValueStatistics | null {
   const count = mgdl.length;
   if (count === 0) return null;
 
-  // Values are whole mg/dL, so one tally per value replaces all further work per reading.
-  const tally = new Uint32Array(VALID_MGDL.max + 1);
-  for (let index = 0; index < count; index++) tally[mgdl[index]!]!++;
-
+  const counts = tallyOf(mgdl);
+  const weights = weight ? tallyOf(mgdl, weight) : counts;
   const ranges = rangesByMgdl(unit);
   const rangeCounts = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };
-  let [minMgdl, maxMgdl, sum, squares] = [0, 0, 0, 0];
-  for (let value = 0; value < tally.length; value++) {
-    const times = tally[value]!;
+  const rangeWeights = { ...rangeCounts };
+  let [minMgdl, maxMgdl, total, sum, squares] = [0, 0, 0, 0, 0];
+  for (let value = 0; value < weights.length; value++) {
+    const times = weights[value]!;
     if (times === 0) continue;
     minMgdl ||= value;
     maxMgdl = value;
+    total += times;
     sum += value * times;
     squares += value * value * times;
-    rangeCounts[ranges[value]!] += times;
+    rangeCounts[ranges[value]!] += counts[value]!;
+    rangeWeights[ranges[value]!] += times;
   }
-  const meanMgdl = sum / count;
-  const sdMgdl = count > 1 ? Math.sqrt(Math.max(0, squares - sum * meanMgdl) / (count - 1)) : null;
+  const meanMgdl = sum / total;
+  const degreesOfFreedom = total - total / count;
+  const sdMgdl = count > 1 ? Math.sqrt(Math.max(0, squares - sum * meanMgdl) / degreesOfFreedom) : null;
   const cvPercent = sdMgdl === null ? null : (sdMgdl / meanMgdl) * 100;
-  return { count, meanMgdl, sdMgdl, cvPercent, minMgdl, maxMgdl, rangeCounts };
+  return { count, meanMgdl, sdMgdl, cvPercent, minMgdl, maxMgdl, rangeCounts, rangeWeights };
 }
 
 /** Null when there are no readings. */
-export function glucoseStatistics(series: ReadingSeries, unit: GlucoseUnit): GlucoseStatistics | null {
-  const statistics = valueStatistics(series.mgdl, unit);
-  return statistics && { ...statistics, daysWithReadings: dayRuns(series).size };
+export function glucoseStatistics(
+  series: ReadingSeries & { weight?: number[] },
+  unit: GlucoseUnit,
+  daysWithReadings = dayRuns(series).size,
+): GlucoseStatistics | null {
+  const statistics = valueStatistics(series.mgdl, unit, series.weight);
+  return statistics && { ...statistics, daysWithReadings };
 }
 
 export interface Share {
@@ -65,7 +85,8 @@ export function shareOf(count: number, total: number): Share {
   return { count, total, percent: Math.round((count * 100) / total) };
 }
 
-export function rangeShares({ rangeCounts, count }: ValueStatistics): Record<GlucoseRange, Share> {
-  const shares = GLUCOSE_RANGES.map((range) => [range, shareOf(rangeCounts[range], count)]);
+export function rangeShares({ rangeWeights }: ValueStatistics): Record<GlucoseRange, Share> {
+  const total = Object.values(rangeWeights).reduce((sum, weight) => sum + weight);
+  const shares = GLUCOSE_RANGES.map((range) => [range, shareOf(rangeWeights[range], total)]);
   return Object.fromEntries(shares);
 }

@@ -1,8 +1,11 @@
+import { greatest } from 'd3-array';
+import { LAB_RESULT_TAG } from '../domain/charts/labResult';
 import { allowsDay, type PeriodSpan, spanBefore } from '../domain/charts/period';
 import { type Review, reviewOf } from '../domain/charts/review';
+import type { DiaryNoteValues } from '../domain/diaryNote';
 import { type Entry, FUTURE_ALLOWANCE_MS } from '../domain/entry';
 import type { GlucoseUnit } from '../domain/glucose';
-import { type Day, DAY_MS, dayOf } from '../domain/time';
+import { ALL_TIME, type Day, DAY_MS, dayOf } from '../domain/time';
 import type { Sql } from './database';
 import { diaryNotesIn } from './diaryNotes';
 import { ENTRY_COLUMNS } from './entries';
@@ -31,13 +34,37 @@ export async function latestDay(sql: Sql, nowMs: number): Promise<Day | null> {
   return row?.day ?? null;
 }
 
-export async function readReview(sql: Sql, span: PeriodSpan, unit: GlucoseUnit): Promise<Review> {
-  const [current, before, totals, notes] = await Promise.all([
+/** The newest note with the tag for a lab result, on an entry or by itself, that is not ahead of the clock. */
+async function latestLabResult(sql: Sql, nowMs: number): Promise<DiaryNoteValues | null> {
+  const latestIn = (table: string): string => `SELECT * FROM (
+    SELECT at_ms AS atMs, offset_min AS offsetMin, note FROM ${table}
+    WHERE deleted_at IS NULL AND instr(note_tags, ' ${LAB_RESULT_TAG} ') AND at_ms <= ?1
+    ORDER BY at_ms DESC, seq DESC LIMIT 1)`;
+  const results = await sql.all<DiaryNoteValues>(
+    `${latestIn('diary_notes INDEXED BY lab_results_in_notes')}
+     UNION ALL ${latestIn('entries INDEXED BY lab_results_in_entries')}`,
+    [nowMs + FUTURE_ALLOWANCE_MS],
+  );
+  return greatest(results, ({ atMs }) => atMs) ?? null;
+}
+
+export async function readReview(
+  sql: Sql,
+  span: PeriodSpan,
+  unit: GlucoseUnit,
+  nowMs = ALL_TIME.toMs,
+): Promise<Review> {
+  const earlierSpan = spanBefore(span);
+  const [current, before, totals, notes, labResult] = await Promise.all([
     periodReadings(sql, span),
-    periodReadings(sql, spanBefore(span)),
+    periodReadings(sql, earlierSpan),
     dailyTotals(sql, span),
     diaryNotesIn(sql, span),
+    latestLabResult(sql, nowMs),
   ]);
   const allowedNotes = notes.filter((note) => allowsDay(span, dayOf(note)));
-  return reviewOf({ span, current, before, totals, notes: allowedNotes }, unit);
+  return reviewOf(
+    { span, current, before: { ...before, span: earlierSpan }, totals, notes: allowedNotes, labResult },
+    unit,
+  );
 }

@@ -1,7 +1,8 @@
 import { range } from 'd3-array';
 import { RANGE_LIMITS_MGDL, shownGlucose, toMgdl } from '../glucose';
+import { textWidth } from '../textWidth';
 import { type Canvas, type Label, rectangle, type Shape } from './drawing';
-import { keptBetween, textWidth, withoutOverlaps } from './labels';
+import { keptBetween, withoutOverlaps } from './labels';
 import { type Box, glucoseScale, inRangeStrip, type Scale } from './plot';
 
 /** Room for a dot on the edge of a plot. */

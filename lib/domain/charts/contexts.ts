@@ -33,7 +33,7 @@ export function contextAverages(
   unit: GlucoseUnit,
 ): ContextAverage[] {
   return CONTEXTS.flatMap((context) => {
-    const [readings, target] = [byContext[context], targets[context]];
+    const [readings, target] = [byContext[context]?.mgdl, targets[context]];
     if (!readings) return [];
     const against = target ? compared(readings, target, unit) : null;
     return { context, count: readings.length, meanMgdl: mean(readings)!, against };
@@ -52,7 +52,7 @@ export function targetName({ against }: ContextAverage, { t, format }: Wording, 
 
 /** Says how many readings the averages leave out, if any. */
 export function withoutContextNote({ allReadings, byContext }: Review, wording: Wording): string | null {
-  const count = allReadings.mgdl.length - sum(Object.values(byContext), (readings) => readings.length);
+  const count = allReadings.mgdl.length - sum(Object.values(byContext), ({ mgdl }) => mgdl.length);
   return count === 0
     ? null
     : wording.t('charts.contexts.leftOut', { readings: readingCount(wording, count) });

@@ -1,23 +1,9 @@
+import { textWidth } from '../textWidth';
 import type { Label } from './drawing';
 import { tenth } from './plot';
 
 /** The least space between two labels on a line, in ems. */
 const GAP = 0.35;
-/** Chinese, Japanese and Korean letters, which a tag may hold, are square. */
-const WIDE_SCRIPTS_START = '\u2e80';
-
-/** A little over the true width: text cannot be measured before it is drawn, and must never overlap. */
-export function textWidth(text: string, fontSize: number): number {
-  const ems = (letter: string): number =>
-    /[\s.,:il]/.test(letter)
-      ? 0.3
-      : /[MWmwЖШжшщюы]/.test(letter)
-        ? 0.92
-        : letter >= WIDE_SCRIPTS_START
-          ? 1.05
-          : 0.66;
-  return Math.ceil(Array.from(text).reduce((width, letter) => width + ems(letter), 0) * fontSize);
-}
 
 export function overlap(a: Label, b: Label, fontSize: number): boolean {
   if (Math.abs(a.y - b.y) >= fontSize) return false;
@@ -39,3 +25,5 @@ export function withoutOverlaps(labels: Label[], fontSize: number): Label[] {
   }
   return kept;
 }
+
+export { textWidth };

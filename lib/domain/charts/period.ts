@@ -125,6 +125,12 @@ export function periodSince(day: Day, today: Day): Period {
   return periodOfDays({ firstDay: day, lastDay: day + MAX_PERIOD_DAYS - 1 }, today);
 }
 
+/** Moves the start and keeps the end, unless the end would then come first or lie over 366 days on. */
+export function withFirstDay({ lastDay }: DaySpan, firstDay: Day, today: Day): Period {
+  const canKeepEnd = firstDay <= lastDay && lastDay - firstDay < MAX_PERIOD_DAYS;
+  return canKeepEnd ? periodOfDays({ firstDay, lastDay }, today) : periodSince(firstDay, today);
+}
+
 /** The period before (-1) or after (1). None lies beyond the one that ends now. */
 export function stepped(period: Period, direction: -1 | 1, today: Day): Period {
   const length = lengthOf(period, today);

@@ -1,6 +1,6 @@
 import { bisectRight } from 'd3-array';
 import { type Low, lowsOf } from '../lows';
-import { dayRuns, seriesOfRuns, seriesWithin, type SourcedSeries } from '../readings';
+import { dayRuns, type Run, seriesOfRuns, seriesWithin, type SourcedSeries } from '../readings';
 import { type DayKind, findSensorReadings, type StoredSeries } from './sensor';
 import type { Day } from '../time';
 import { allowsDay, includesMoment, type PeriodSpan } from './period';
@@ -10,6 +10,8 @@ export interface PeriodReadings {
   series: SourcedSeries;
   /** All that was read, for traces that cross the period's edges: a day more on each side, and no filter. */
   around: SourcedSeries;
+  /** Where each day's readings lie in `around`. */
+  aroundRuns: Map<Day, Run[]>;
   /** Only the days with a reading in the period. */
   dayKinds: Map<Day, DayKind>;
   /** Those that start in the period, oldest first. They may end after it. */
@@ -33,6 +35,7 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
     return {
       series,
       around,
+      aroundRuns: runs,
       lows,
       continuedLows,
       dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])),
@@ -52,6 +55,7 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
   return {
     series: seriesOfRuns(around, kept),
     around,
+    aroundRuns: runs,
     dayKinds: new Map(days.map(([day]) => [day, dayKinds.get(day)!])),
     lows,
     continuedLows,

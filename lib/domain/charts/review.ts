@@ -1,9 +1,9 @@
 import { DAY_PARTS, type DayPart, dayPartAtMinute } from '../dayParts';
-import type { DiaryNote } from '../diaryNote';
+import type { DiaryNote, DiaryNoteValues } from '../diaryNote';
 import { type Context, CONTEXTS } from '../entry';
 import type { GlucoseUnit } from '../glucose';
 import type { Low } from '../lows';
-import { minutesOfDay, seriesFrom, type SourcedSeries } from '../readings';
+import { minutesOfDay, type ReadingSeries, seriesFrom, type SourcedSeries } from '../readings';
 import { type ReadingSource, sourceMix } from './sensor';
 import {
   type GlucoseStatistics,
@@ -15,6 +15,7 @@ import type { DayTotals } from '../totals';
 import type { PeriodDays, PeriodSpan } from './period';
 import type { PeriodReadings } from './periodReadings';
 import { type DaySpread, daySpreads, type HourSpread, hourSpreads } from './spread';
+import { weighted } from './weights';
 
 /** Fewer readings than this have no statistics. */
 export const MIN_READINGS = 3;
@@ -27,6 +28,9 @@ export interface PartFigures {
   lowCount: number;
 }
 
+/** Only the contexts that have readings. */
+export type ByContext = Partial<Record<Context, ReadingSeries>>;
+
 /** The figures that are given apart for a sensor and a meter, where a period has much of both. */
 export interface GlucoseFigures {
   /** What these figures describe. Unless the period is split, they hold its few other readings too. */
@@ -36,6 +40,9 @@ export interface GlucoseFigures {
   statistics: GlucoseStatistics | null;
   /** Of the span just before. Null unless that has readings of this kind on at least half as many days. */
   previous: GlucoseStatistics | null;
+  byContext: ByContext;
+  /** Empty where `previous` is null. */
+  previousByContext: ByContext;
   hours: HourSpread[];
   parts: PartFigures[];
 }
@@ -46,28 +53,35 @@ export interface Review extends GlucoseFigures, Omit<PeriodReadings, 'series'> {
   /** The other source's figures, if the period is split. The fields below cover both. */
   other: GlucoseFigures | null;
   allReadings: SourcedSeries;
-  /** Null where the span before cannot be compared. */
-  previousLowCount: number | null;
+  /** The span of the same length just before, which "was" stands for. */
+  before: PeriodReadings & { span: PeriodSpan };
   days: DaySpread[];
-  byContext: Partial<Record<Context, number[]>>;
   totals: DayTotals[];
   notes: DiaryNote[];
+  /** The diary's latest, whatever the period. */
+  labResult: DiaryNoteValues | null;
 }
 
-/** What a review is worked out from. */
-export interface ReviewInput extends Pick<Review, 'span' | 'totals' | 'notes'> {
+export interface ReviewInput extends Pick<Review, 'span' | 'before' | 'totals' | 'notes' | 'labResult'> {
   current: PeriodReadings;
-  before: PeriodReadings;
 }
+
+type SourceReadings = Pick<GlucoseFigures, 'series' | 'statistics'>;
 
 /** The readings that stand for one source in a period, or null if it has no figures for that source. */
-function seriesFor(
-  { series, dayKinds }: Pick<PeriodReadings, 'series' | 'dayKinds'>,
+function readingsOf(
+  readings: PeriodReadings,
   source: ReadingSource,
-): SourcedSeries | null {
-  const { main, isSplit } = sourceMix([...dayKinds.values()]);
-  if (isSplit) return seriesFrom(series, source);
-  return main === source ? series : null;
+  unit: GlucoseUnit,
+): SourceReadings | null {
+  const { main, isSplit } = sourceMix([...readings.dayKinds.values()]);
+  if (!isSplit && main !== source) return null;
+  const own = isSplit ? seriesFrom(readings.series, source) : readings.series;
+  const series = source === 'sensor' ? weighted(own, readings) : own;
+  return {
+    series,
+    statistics: glucoseStatistics(series, unit, isSplit ? undefined : readings.dayKinds.size),
+  };
 }
 
 export function byTimeOfDay(
@@ -75,26 +89,44 @@ export function byTimeOfDay(
   lows: Low[],
   unit: GlucoseUnit,
 ): Pick<Review, 'hours' | 'parts'> {
-  const { mgdl, context } = series;
+  const { mgdl, context, weight } = series;
   const minutes = minutesOfDay(series);
   const byHour = Array.from({ length: 24 }, (): number[] => []);
-  const byPart = Object.fromEntries(DAY_PARTS.map((part) => [part, [] as number[]]));
+  const byPart = Object.fromEntries(
+    DAY_PARTS.map((part) => [part, { values: [] as number[], weights: [] as number[] }]),
+  );
   const partByHour = byHour.map((_, hour) => byPart[dayPartAtMinute(hour * 60)]!);
   for (let index = 0; index < mgdl.length; index++) {
     const hour = (minutes[index]! / 60) | 0;
+    const part = context[index]
+      ? byPart[dayPartAtMinute(minutes[index]!, context[index])]!
+      : partByHour[hour]!;
     byHour[hour]!.push(mgdl[index]!);
-    (context[index] ? byPart[dayPartAtMinute(minutes[index]!, context[index])]! : partByHour[hour]!).push(
-      mgdl[index]!,
-    );
+    part.values.push(mgdl[index]!);
+    if (weight) part.weights.push(weight[index]!);
   }
   return {
     hours: hourSpreads(byHour),
     parts: DAY_PARTS.map((part) => ({
       part,
-      statistics: valueStatistics(byPart[part]!, unit),
+      statistics: valueStatistics(byPart[part]!.values, unit, weight && byPart[part]!.weights),
       lowCount: lows.filter((low) => low.part === part).length,
     })),
   };
+}
+
+export function byContextOf({ atMs, offsetMin, mgdl, context }: SourcedSeries): ByContext {
+  const byContext: ByContext = {};
+  for (const name of CONTEXTS) {
+    // indexOf steps over a sensor's readings, which have no context, in native code.
+    for (let index = context.indexOf(name); index >= 0; index = context.indexOf(name, index + 1)) {
+      const own = (byContext[name] ??= { atMs: [], offsetMin: [], mgdl: [] });
+      own.atMs.push(atMs[index]!);
+      own.offsetMin.push(offsetMin[index]!);
+      own.mgdl.push(mgdl[index]!);
+    }
+  }
+  return byContext;
 }
 
 function figuresFor(
@@ -102,50 +134,36 @@ function figuresFor(
   { current, before }: ReviewInput,
   unit: GlucoseUnit,
 ): GlucoseFigures {
-  const series = seriesFor(current, source)!;
-  const statistics = glucoseStatistics(series, unit);
-  const earlierSeries = seriesFor(before, source);
-  const earlier = earlierSeries && glucoseStatistics(earlierSeries, unit);
+  const { series, statistics } = readingsOf(current, source, unit)!;
+  const earlier = readingsOf(before, source, unit);
   const isComparable =
     statistics &&
-    earlier &&
-    earlier.count >= MIN_READINGS &&
-    earlier.daysWithReadings * 2 >= statistics.daysWithReadings;
+    earlier?.statistics &&
+    earlier.statistics.count >= MIN_READINGS &&
+    earlier.statistics.daysWithReadings * 2 >= statistics.daysWithReadings;
+  const byContext = byContextOf(series);
   return {
     source,
     series,
     statistics,
-    previous: isComparable ? earlier : null,
+    previous: isComparable ? earlier.statistics : null,
+    byContext,
+    previousByContext: isComparable && Object.keys(byContext).length > 0 ? byContextOf(earlier.series) : {},
     ...byTimeOfDay(series, current.lows, unit),
   };
 }
 
-function valuesByContext({ context, mgdl }: SourcedSeries): Review['byContext'] {
-  const byContext: Review['byContext'] = {};
-  for (const name of CONTEXTS) {
-    for (let index = context.indexOf(name); index >= 0; index = context.indexOf(name, index + 1)) {
-      (byContext[name] ??= []).push(mgdl[index]!);
-    }
-  }
-  return byContext;
-}
-
 export function reviewOf(input: ReviewInput, unit: GlucoseUnit): Review {
-  const { current, before, ...logged } = input;
+  const { current, ...logged } = input;
   const { main, isSplit } = sourceMix([...current.dayKinds.values()]);
   const figures = figuresFor(main, input, unit);
-  // A sensor finds lows that a meter misses, so a count is compared only between spans of one kind.
-  const isLowCountComparable =
-    figures.previous && !isSplit && !sourceMix([...before.dayKinds.values()]).isSplit;
   return {
     ...logged,
     ...current,
     ...figures,
     other: isSplit ? figuresFor(main === 'sensor' ? 'meter' : 'sensor', input, unit) : null,
     allReadings: current.series,
-    previousLowCount: isLowCountComparable ? before.lows.length : null,
     days: daySpreads(current.series),
-    byContext: valuesByContext(current.series),
   };
 }
 

@@ -13,7 +13,7 @@ export type ReadingSource = (typeof READING_SOURCES)[number];
 export type DayKind = ReadingSource | 'sensorPart';
 
 /** As stored: `isImported` is 1 for an imported reading with no context, carbs or insulin. */
-export type StoredSeries = Omit<SourcedSeries, 'isSensor'> & { isImported: number[] };
+export type StoredSeries = Omit<SourcedSeries, 'isSensor' | 'weight'> & { isImported: number[] };
 
 function eachHasNeighbour({ atMs }: ReadingSeries, { start, end }: Run): boolean {
   const isClose = (index: number): boolean => atMs[index]! - atMs[index - 1]! <= SENSOR_GAP_MS;

@@ -1,8 +1,8 @@
 import { range } from 'd3-array';
 import type { Formatter } from '../format';
+import { textWidth } from '../textWidth';
 import type { Day, DaySpan } from '../time';
 import type { Canvas } from './drawing';
-import { textWidth } from './labels';
 import { dayCount } from './period';
 import { across, type Box, type Scale } from './plot';
 

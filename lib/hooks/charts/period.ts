@@ -29,7 +29,7 @@ export function usePeriod(): Period {
 }
 
 export function setPeriod(period: Period): void {
-  useChoice.setState({ period, source: null });
+  useChoice.setState({ period });
 }
 
 /** Moves the period for a screen that is about to open, and puts it back when the calling screen returns. */
@@ -67,22 +67,24 @@ export function setSource(source: ReadingSource): void {
 }
 
 /** It changes at midnight, or each minute for the last 24 hours. */
-export function usePeriodSpan(): PeriodSpan {
-  const period = usePeriod();
-  return useNow(useShallow((now) => spanOf(period, now)));
+export function usePeriodSpan(ownPeriod?: Period): PeriodSpan {
+  const shared = usePeriod();
+  return useNow(useShallow((now) => spanOf(ownPeriod ?? shared, now)));
 }
 
 const TOPICS: Topic[] = ['entries', 'medications'];
 
 /**
- * Reads something about the shared period, while the calling screen is in front. `key` is a name, then
+ * Reads something about the shared period, or `ownSpan`, while the calling screen is in front. `key` is a name, then
  * whatever else `read` depends on. The last answer stays on screen until the next one arrives.
  */
 export function usePeriodQuery<Data>(
   key: [string, ...unknown[]],
   read: (sql: Sql, span: PeriodSpan) => Promise<Data>,
+  ownSpan?: PeriodSpan,
 ): Live<Data> {
-  const span = usePeriodSpan();
+  const shared = usePeriodSpan();
+  const span = ownSpan ?? shared;
   return useLiveQuery({
     key: [...key, span],
     topics: TOPICS,

@@ -1,3 +1,4 @@
+import type { PeriodSpan } from '../../domain/charts/period';
 import type { Review } from '../../domain/charts/review';
 import type { Day } from '../../domain/time';
 import { latestDay, readReview } from '../../storage/review';
@@ -5,9 +6,15 @@ import { useDiary, useFormat } from '../core/contexts';
 import type { Live } from '../core/live';
 import { usePeriodQuery } from './period';
 
-export function useReview(): Live<Review> {
+/** Of the shared period, unless a screen has dates of its own. */
+export function useReview(ownSpan?: PeriodSpan): Live<Review> {
+  const { clock } = useDiary();
   const { glucoseUnit } = useFormat();
-  return usePeriodQuery(['review', glucoseUnit], (sql, span) => readReview(sql, span, glucoseUnit));
+  return usePeriodQuery(
+    ['review', glucoseUnit],
+    (sql, span) => readReview(sql, span, glucoseUnit, clock.nowMs()),
+    ownSpan,
+  );
 }
 
 /** Where an empty period can lead. Null for an empty diary. */
