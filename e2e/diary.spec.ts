@@ -51,6 +51,7 @@ test('a fresh install starts empty, and the hero follows 150 and then 62', async
   await logReading(page, '150', 'Before meal');
   await expect(inHero(page, '150')).toHaveCSS('color', GREEN);
   await expect(inHero(page, '—')).toBeVisible();
+  await expect(hero(page)).toHaveAccessibleName(/Over target, in range 70–180, .*Your target, 80–130/);
 
   await logReading(page, '62', 'Fasting');
   await expect(inHero(page, '62')).toHaveCSS('color', RED);
@@ -69,7 +70,7 @@ test('a swiped entry leaves every figure at once, and Undo brings it back unchan
   });
   await swipe(page, entryRow(page, 'Juice'), -200);
   await expect(inHero(page, '150')).toBeVisible();
-  await expect(page.getByTestId('today')).toHaveText('150Average100%In range—Carbs—Rapid—Basal');
+  await expect(page.getByTestId('today')).toHaveText('150Average100%In 70–180—Carbs—Rapid—Basal');
   await button(page, 'Undo').click();
   await expect(inHero(page, '62')).toBeVisible();
   await expect(entryRow(page, 'Juice')).toBeVisible();
@@ -165,12 +166,14 @@ test('a row, its day and today say what was logged, in the chosen units', async 
       'Today',
       '10:00, Tresiba 14 units',
       '09:29, 3.4 mmol/L, Low, Fasting, 1.3 BU, Fiasp 0.5 units, Juice #run',
-      '07:00, 8.3 mmol/L, In range, Before meal',
+      '07:00, 8.3 mmol/L, Over target, in range 3.9–10.0, Before meal',
     ]);
   await expect(page.getByTestId('tag')).toHaveText('#run');
-  await expect(page.getByTestId('day')).toContainText('Average 5.9 · 1.3 BU · 14.5 units');
-  await expect(page.getByTestId('today')).toContainText('5.9Average50%In range1.3 BUCarbs0.5Rapid14Basal');
+  await expect(page.getByTestId('today')).toContainText('5.9Average50%In 3.9–10.01.3 BUCarbs0.5Rapid14Basal');
   await expect(inHero(page, '−4.9')).toBeVisible();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByTestId('day')).toContainText('Average 5.9 · 1.3 BU · 14.5 units');
+  await expect(page.getByTestId('last-doses')).toContainText('Tresiba 14 unitsYesterday, 10:00');
 });
 
 for (const [glucoseMgdl, lines] of [
@@ -193,10 +196,10 @@ test('as a day passes with the screen open, the age, the strip and the groups mo
   await expect(page.getByTestId('today')).toContainText('110Average');
 
   await page.clock.fastForward('24:00:00');
-  await expect(hero(page)).toHaveAccessibleName(/Not recent, 27 h/);
+  await expect(hero(page)).toHaveAccessibleName(/Yesterday, 09:29/);
   await expect(inHero(page, '110')).toHaveCSS('color', GREY);
   await expect(page.getByText('No readings in the last 24 hours')).toBeVisible();
-  await expect(page.getByTestId('today')).toHaveText('—Average—In range—Carbs—Rapid—Basal');
+  await expect(page.getByTestId('today')).toHaveText('—Average—In 70–180—Carbs—Rapid—Basal');
   await expect(page.getByTestId('day')).toContainText('Yesterday');
 });
 
@@ -287,7 +290,7 @@ test('a change over hours gives its time and no arrow, and an old reading its da
     valuesAt('1990-11-09T08:00:00+01:00', { glucoseMgdl: 56 }),
   ];
   await openApp(page, { ...seeded(...old), settings: { glucoseUnit: 'mmol' } });
-  await expect(hero(page)).toHaveText('Not recent · 9 Nov 1990Low3.1mmol/L−12.1 in 11 h');
+  await expect(hero(page)).toHaveText('Fri 9 Nov 1990, 08:00Low3.1mmol/L−12.1 in 11 h');
 });
 
 test('a diary note is listed among the entries, opens, and is deleted with Undo', async ({ page }) => {

@@ -7,6 +7,8 @@ import { useSummary } from '@/lib/hooks/diary/summary';
 import { BackupCard } from '../backup/BackupCard';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { ImportCsvButton } from '../csv/ImportCsvButton';
+import { EatingNow } from '../reminders/EatingNow';
+import { FirstReminderOffer } from '../reminders/FirstReminderOffer';
 import { RecheckOffer } from '../reminders/RecheckOffer';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -21,14 +23,16 @@ export function DiaryTop(): ReactElement {
   return (
     <>
       <Loaded query={useSummary()}>
-        {({ latest, last24Hours, today }) => (
+        {({ latest, last24Hours, history, today, amounts }) => (
           <>
-            <Hero readings={latest} series={last24Hours} />
+            <Hero latest={latest} last24Hours={last24Hours} history={history} />
             <RecheckOffer />
-            <TodayStrip today={today} />
+            <EatingNow />
+            <TodayStrip today={today} amounts={amounts} />
           </>
         )}
       </Loaded>
+      <FirstReminderOffer />
       <BackupCard />
     </>
   );
@@ -52,8 +56,8 @@ export function DiaryItem({ item, isStuck, isPart, onToggleSensor }: Props): Rea
         </View>
       );
     case 'day': {
-      // At large text, today's totals would repeat the card above and push the first entry off the screen.
-      const totals = tools.isLargeText && item.day === tools.today ? null : item.totals;
+      // Today's totals are in the card above, which leaves out entries that are ahead of the clock.
+      const totals = item.day === tools.today ? null : item.totals;
       return <DayHeader day={item.day} isStuck={isStuck} totals={totals ? dayWords(totals, tools) : ''} />;
     }
     case 'emptyDiary':

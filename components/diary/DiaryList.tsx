@@ -4,7 +4,7 @@ import { listedDay } from '@/lib/domain/diary/day';
 import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { firstPage, nextPage } from '@/lib/domain/diary/paging';
 import type { Day } from '@/lib/domain/time';
-import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
+import { useLastDoses, useLastLines } from '@/lib/hooks/diary/lastLogged';
 import { useDiaryPage, useTodaySpan } from '@/lib/hooks/diary/pages';
 import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
 import { useSummary } from '@/lib/hooks/diary/summary';
@@ -57,7 +57,9 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   const today = todaySpan.lastDay;
   const summary = useSummary();
   // The list waits for its top, which would otherwise be measured twice and push the rows down.
-  const isTopLoading = [summary, useLastDoses()].some(({ isPending, isFetched }) => isPending && !isFetched);
+  const isTopLoading = [summary, useLastDoses(), useLastLines()].some(
+    ({ isPending, isFetched }) => isPending && !isFetched,
+  );
   const pageQuery = useDiaryPage(request, openDays);
   const { data: page, isPlaceholderData, error, refetch } = pageQuery;
   // A day to come is never listed as empty: its entries may be under today.

@@ -1,52 +1,57 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isStale, type Summary } from '@/lib/domain/diary/latest';
-import { ageWords, changeWords, entryWords, joinWords } from '@/lib/domain/diary/words';
-import { readingAt, type ReadingSeries } from '@/lib/domain/readings';
-import { DAY_MS, dayOf } from '@/lib/domain/time';
+import { isStale } from '@/lib/domain/diary/latest';
+import type { Summary } from '@/lib/domain/diary/summary';
+import { changeWords, entryWords, joinWords } from '@/lib/domain/diary/words';
+import { dayAndTime } from '@/lib/domain/format';
 import { useNow } from '@/lib/hooks/core/now';
-import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { RangePill } from '../ui/RangePill';
 import { Text } from '../ui/Text';
+import { History, Sparkline } from './HeroChart';
 import { useRowTools } from './RowsArea';
-import { CARD_INSETS, SmallTrace } from './SmallTrace';
 
 const ARROW_TURNS = { up: '-45deg', flat: '0deg', down: '45deg' };
 
 function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElement {
   const tools = useRowTools();
-  const { t, format, edit, isLargeText } = tools;
+  const { t, format, today, edit, isLargeText } = tools;
   const nowMs = useNow(({ atMs }) => atMs);
   const latest = readings[0]!;
   const words = entryWords(latest, tools);
   const range = format.range(latest.glucoseMgdl);
   const stale = isStale(latest, nowMs);
-  const when = [stale && t('diary.hero.stale'), ageWords(latest, nowMs, format), words.context];
+  const when = [stale ? dayAndTime(format, latest, today) : format.age(latest.atMs, nowMs), words.context];
+  const target = format.yourTarget(latest.context);
   const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');
   const pill = <RangePill range={range} status={words.range} compact={isLargeText} />;
+  const targetText = target && (
+    <Text size="small" tone="muted" maxScale={1.5}>
+      {target}
+    </Text>
+  );
 
   return (
     <Pressable
       role="button"
       testID="hero"
       aria-label={joinWords(
-        [t('diary.hero.latest'), words.glucose, words.spokenRange, ...when, change.spoken, warning],
+        [t('diary.hero.latest'), words.glucose, words.spokenRange, ...when, target, change.spoken, warning],
         ', ',
       )}
       onPress={() => edit(latest)}
       className="active:opacity-60"
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
-        <Text size="small" tone={stale ? 'ink' : 'muted'} bold={stale} className="shrink">
+        <Text size="small" tone="muted" className="shrink">
           {joinWords(when)}
         </Text>
         {!isLargeText && pill}
       </View>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
         <View
           className={`max-w-full flex-row flex-wrap items-baseline gap-x-1 ${isLargeText ? 'w-full' : ''}`}
         >
@@ -56,22 +61,26 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
           <Text tone="muted">{format.glucoseUnitName}</Text>
         </View>
         {isLargeText && pill}
-        <View className="max-w-full flex-row items-baseline">
-          {change.arrow && (
-            <View className="self-center" style={{ transform: [{ rotate: ARROW_TURNS[change.arrow] }] }}>
-              <Icon name="arrow-forward" tone={stale ? 'muted' : 'ink'} />
-            </View>
-          )}
-          <Text size="title" bold figures maxScale={1.4} tone={stale ? 'muted' : 'ink'}>
-            {change.amount}
-          </Text>
-          {change.time !== '' && (
-            <Text size="small" tone="muted" className="shrink">
-              {` ${change.time}`}
+        <View className="max-w-full grow items-end">
+          {!isLargeText && targetText}
+          <View className="max-w-full flex-row items-baseline">
+            {change.arrow && (
+              <View className="self-center" style={{ transform: [{ rotate: ARROW_TURNS[change.arrow] }] }}>
+                <Icon name="arrow-forward" tone={stale ? 'muted' : 'ink'} />
+              </View>
+            )}
+            <Text size="title" bold figures maxScale={1.4} tone={stale ? 'muted' : 'ink'}>
+              {change.amount}
             </Text>
-          )}
+            {change.time !== '' && (
+              <Text size="small" tone="muted" className="shrink">
+                {` ${change.time}`}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
+      {isLargeText && targetText}
       {warning && (
         <View className="mt-1 rounded-sm bg-very-low-tint p-2">
           <Text bold tone="veryLow" maxScale={1.75}>
@@ -83,57 +92,12 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
   );
 }
 
-/** It opens the timeline of its last reading's day. */
-function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
-  const { t, format, width, isLargeText } = useRowTools();
-  const nowMs = useNow(({ atMs }) => atMs);
-  const count = series.mgdl.length;
-  if (count === 0) {
-    return (
-      <Text size="small" tone="muted">
-        {t('diary.sparkline.empty')}
-      </Text>
-    );
-  }
-  const spoken = t('diary.sparkline.spoken', {
-    count,
-    lowest: format.glucose(Math.min(...series.mgdl)),
-    highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
-  });
-  const last = readingAt(series, count - 1);
-  // A reading may be a few minutes ahead of the clock.
-  const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, last.atMs) };
-  return (
-    <Pressable
-      role="button"
-      testID="sparkline"
-      aria-label={`${spoken}. ${t('diary.timeline')}`}
-      onPress={() => showTimeline(dayOf(last))}
-      className="flex-row flex-wrap justify-between gap-y-0.5 active:opacity-60"
-    >
-      <SmallTrace series={series} span={span} width={width - CARD_INSETS} height={isLargeText ? 44 : 56} />
-      {!isLargeText &&
-        (['start', 'end'] as const).map((end) => (
-          <Text key={end} size="small" tone="muted">
-            {t(`diary.sparkline.${end}`)}
-          </Text>
-        ))}
-    </Pressable>
-  );
-}
-
-export function Hero({
-  readings,
-  series,
-}: {
-  readings: Summary['latest'];
-  series: ReadingSeries;
-}): ReactElement {
+export function Hero({ latest, last24Hours, history }: Omit<Summary, 'today' | 'amounts'>): ReactElement {
   const { t } = useRowTools();
-  return readings.length > 0 ? (
+  return latest.length > 0 ? (
     <Card flush className="gap-1 px-3 py-2">
-      <LatestReading readings={readings} />
-      <Sparkline series={series} />
+      <LatestReading readings={latest} />
+      {history ? <History history={history} /> : <Sparkline series={last24Hours} />}
     </Card>
   ) : (
     <Card testID="hero" className="items-center py-5">

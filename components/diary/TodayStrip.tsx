@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Summary } from '@/lib/domain/diary/latest';
-import { INSULIN_KINDS } from '@/lib/domain/medication';
+import type { Summary } from '@/lib/domain/diary/summary';
 import { rangeShares, valueStatistics } from '@/lib/domain/statistics';
-import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
+import { useLastDoses, useLastLines } from '@/lib/hooks/diary/lastLogged';
 import { Card } from '../ui/Card';
 import { type Figure, Figures } from '../ui/Figures';
 import { LastDoses } from '../ui/LastDoses';
@@ -13,8 +12,10 @@ import { type RowTools, useRowTools } from './RowsArea';
 /** Nothing logged is a gap, not a zero. */
 const GAP = '—';
 
-/** Those of glucose, and then the amounts. */
-function figuresOf(today: Summary['today'], { t, format }: RowTools): Figure[][] {
+type Props = Pick<Summary, 'today' | 'amounts'>;
+
+/** Two groups: the glucose figures, and the amounts. */
+function figuresOf({ today, amounts }: Props, { t, format }: RowTools): Figure[][] {
   function figure<Value>(
     label: string,
     value: Value | null,
@@ -37,21 +38,25 @@ function figuresOf(today: Summary['today'], { t, format }: RowTools): Figure[][]
         format.glucose,
         format.glucoseWithUnit,
       ),
-      figure(t('diary.today.inRange'), statistics && rangeShares(statistics).inRange, format.share, (share) =>
-        t('diary.today.shareOfReadings', { share: format.share(share) }),
+      figure(
+        t('charts.inLimits', { limits: format.inRangeLimits }),
+        statistics && rangeShares(statistics).inRange,
+        format.share,
+        (share) => t('diary.today.shareOfReadings', { share: format.share(share) }),
       ),
     ],
-    [
-      figure(t('common.carbs'), today.carbsGrams, format.carbsWithUnit),
-      ...INSULIN_KINDS.map((kind) => ({
-        ...figure(t(`common.kind.${kind}`), today[`${kind}Units`], format.number, format.dose),
-        label: t(`diary.today.${kind}Short`),
-      })),
-    ],
+    amounts.map((amount) =>
+      amount === 'carbs'
+        ? figure(t('common.carbs'), today.carbsGrams, format.carbsWithUnit)
+        : {
+            ...figure(t(`common.kind.${amount}`), today[`${amount}Units`], format.number, format.dose),
+            label: t(`diary.today.${amount}Short`),
+          },
+    ),
   ];
 }
 
-/** In place of the tiles at large text: a line for each figure's label and value, and none for a gap. */
+/** At large text the tiles would fill the screen, so each group is a line of text. */
 function FigureLines({ groups }: { groups: Figure[][] }): ReactElement[] {
   return groups.map((figures, index) => (
     <View key={index} className="flex-row flex-wrap gap-x-2 px-2.5">
@@ -67,20 +72,20 @@ function FigureLines({ groups }: { groups: Figure[][] }): ReactElement[] {
   ));
 }
 
-export function TodayStrip({ today }: Pick<Summary, 'today'>): ReactElement | null {
+export function TodayStrip(props: Props): ReactElement | null {
   const tools = useRowTools();
-  const doses = useLastDoses();
-  const hasDoses = doses.isError || Boolean(doses.data?.length);
-  const groups = figuresOf(today, tools);
+  const lines = useLastLines();
+  const hasLastLogged = [useLastDoses(), lines].some(({ isError, data }) => isError || data?.length);
+  const groups = figuresOf(props, tools);
   const [glucose = [], amounts = []] = groups.map((figures) => figures.filter(({ value }) => value !== GAP));
   const hasFigures = !tools.isLargeText || glucose.length + amounts.length > 0;
-  if (!hasFigures && !hasDoses) return null;
+  if (!hasFigures && !hasLastLogged) return null;
   return (
     <Card flush testID="today" className="px-0.5 py-2">
       {tools.isLargeText ? <FigureLines groups={[glucose, amounts]} /> : <Figures figures={groups.flat()} />}
-      {hasDoses && (
+      {hasLastLogged && (
         <View className={hasFigures ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
-          <LastDoses />
+          <LastDoses lines={lines} isRoomy={!tools.isLargeText} />
         </View>
       )}
     </Card>

@@ -1,46 +1,51 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ageWords } from '@/lib/domain/diary/words';
-import { isolate } from '@/lib/domain/format';
+import { type LastLine, lastLoggedRows } from '@/lib/domain/diary/lastLogged';
 import { useWording } from '@/lib/hooks/core/contexts';
+import type { Live } from '@/lib/hooks/core/live';
 import { useNow } from '@/lib/hooks/core/now';
-import { useLastDoses } from '@/lib/hooks/diary/lastDoses';
+import { useLastDoses } from '@/lib/hooks/diary/lastLogged';
 import { Problem } from './Problem';
 import { Text } from './Text';
 
-/** Answers "Did I already take it?" with the last rapid and basal dose and their age, a row for each. */
-export function LastDoses(): ReactElement | null {
-  const { t, format } = useWording();
-  const nowMs = useNow(({ atMs }) => atMs);
-  const { data: doses = [], isError } = useLastDoses();
-  const title = t('diary.lastLogged');
-  // Silence would read as "nothing taken".
-  if (isError) return <Problem text={`${title}: ${t('common.notLoaded')}`} />;
-  if (doses.length === 0) return null;
+interface Props {
+  /** The texts of note reminders, to list after the doses. */
+  lines?: Live<LastLine[]>;
+  /** Full-size rows under the title, where the default is small rows beside it. */
+  isRoomy?: boolean;
+}
 
-  const rows = doses.map((dose) => [
-    `${isolate(dose.name)} ${format.dose(dose.units)}`,
-    ageWords(dose, nowMs, format),
-  ]);
+/** Answers "Did I already take it?" with the last rapid dose and the last basal dose. */
+export function LastDoses({ lines, isRoomy }: Props): ReactElement | null {
+  const wording = useWording();
+  const now = useNow();
+  const doses = useLastDoses();
+  const title = wording.t('diary.lastLogged');
+  // Showing nothing would read as "nothing taken".
+  if (doses.isError || lines?.isError) return <Problem text={`${title}: ${wording.t('common.notLoaded')}`} />;
+  const rows = lastLoggedRows(doses.data ?? [], lines?.data ?? [], now, wording);
+  if (rows.length === 0) return null;
+
+  const size = isRoomy ? 'body' : 'small';
   return (
     <View
       accessible
       role="group"
-      aria-label={`${title}: ${rows.map((row) => row.join(', ')).join('; ')}`}
+      aria-label={`${title}: ${rows.map(({ what, when }) => `${what}, ${when}`).join('; ')}`}
       testID="last-doses"
-      className="flex-row flex-wrap gap-x-2"
+      className={isRoomy ? 'gap-[2px]' : 'flex-row flex-wrap gap-x-2'}
     >
       <Text size="small" tone="muted">
         {title}
       </Text>
-      <View className="max-w-full grow">
-        {rows.map(([dose, age], index) => (
+      <View className="max-w-full grow gap-[2px]">
+        {rows.map(({ what, when }, index) => (
           <View key={index} className="flex-row flex-wrap justify-between gap-x-2">
-            <Text size="small" className="shrink">
-              {dose}
+            <Text size={size} numberOfLines={2} className="shrink">
+              {what}
             </Text>
-            <Text size="small" tone="muted" figures className="grow text-right">
-              {age}
+            <Text size={size} className="grow text-right">
+              {when}
             </Text>
           </View>
         ))}

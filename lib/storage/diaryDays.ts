@@ -66,7 +66,8 @@ async function sensorFolds(sql: Sql, rows: DayRow[], today?: PeriodDays): Promis
 export async function diaryDays(sql: Sql, span: DaySpan, today?: PeriodDays): Promise<DiaryDay[]> {
   const [rows, notes] = await Promise.all([
     sql.all<DayRow>(
-      `SELECT ${LISTED_DAY} AS day, avg(glucose_mgdl) AS meanMgdl, sum(carbs_g) AS carbsGrams,
+      `SELECT ${LISTED_DAY} AS day, iif(count(glucose_mgdl) > 1, avg(glucose_mgdl), NULL) AS meanMgdl,
+         sum(carbs_g) AS carbsGrams,
          sum(insulin_units) FILTER (WHERE kind = 'rapid') AS rapidUnits,
          sum(insulin_units) FILTER (WHERE kind = 'basal') AS basalUnits,
          iif(${IS_SENSOR_DAY}, sum(is_bare), 0) AS folded,

@@ -16,10 +16,15 @@ export interface SensorFold extends ReadingSeries {
   continuedLows: Low[];
 }
 
-/** One day as the list shows it. */
-export interface DiaryDay extends DayTotals {
-  /** Of all the day's readings, the sensor's too. */
+/** What a day's header shows. */
+export interface DayFigures extends Omit<DayTotals, 'day'> {
+  /** Of all the day's readings, the sensor's too. Null with fewer than two. */
   meanMgdl: number | null;
+}
+
+/** One day as the list shows it. */
+export interface DiaryDay extends DayFigures {
+  day: Day;
   /** Those that keep a row of their own, oldest first. */
   entries: Entry[];
   /** Oldest first. */

@@ -1,16 +1,6 @@
-import { type Entry, FUTURE_ALLOWANCE_MS } from '../entry';
+import { FUTURE_ALLOWANCE_MS } from '../entry';
 import { glucoseOfSteps, glucoseSteps, type GlucoseUnit } from '../glucose';
-import type { ReadingSeries } from '../readings';
 import { DAY_MS, MINUTE_MS, startOfMinute } from '../time';
-import type { DayTotals } from '../totals';
-
-/** All that the top of the Diary shows. It is read as one, so that a Save draws it once. */
-export interface Summary {
-  /** The latest reading and the one before it. */
-  latest: (Entry & Timed)[];
-  last24Hours: ReadingSeries;
-  today: Omit<DayTotals, 'day'> & { mgdl: number[] };
-}
 
 interface Timed {
   atMs: number;
@@ -31,7 +21,7 @@ export function aheadAfterMs(nowMs: number): number {
   return startOfMinute(nowMs) + MINUTE_MS - 1 + FUTURE_ALLOWANCE_MS;
 }
 
-/** Logged while the clock was wrong. It is listed, but is never the latest reading or the last dose. */
+/** An entry logged while the clock was wrong is listed, but is left out of the hero, Today and Last logged. */
 export function isAhead({ atMs }: { atMs: number }, nowMs: number): boolean {
   return atMs > aheadAfterMs(nowMs);
 }

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { NOW, RAPID, valuesAt } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
-import { DAY_MS, MINUTE_MS } from '../time';
-import { ageWords, changeWords, entryWords, foreignOffset } from './words';
+import { dayOf, MINUTE_MS } from '../time';
+import { lastLoggedRows } from './lastLogged';
+import { changeWords, entryWords, foreignOffset, historyWords } from './words';
 
 const NOW_MS = Date.parse(NOW);
 const plain = (text) => text.replaceAll('\u00a0', ' ');
@@ -29,11 +30,54 @@ test.each([
 });
 
 test.each([
-  [13, '13 days ago'],
-  [14, '23 Dec 2026'],
-  [13207, '9 Nov 1990'],
-])('a reading %i days old says "%s"', (days, words) => {
-  expect(plain(ageWords(valuesAt(NOW_MS - days * DAY_MS), NOW_MS, testFormat().format))).toBe(words);
+  [162, 'fasting', 'Over target', 'Over target, in range 70–180'],
+  [75, 'fasting', 'Under target', 'Under target, in range 70–180'],
+  [130, 'fasting', 'In range', 'In range'],
+  [162, null, 'In range', 'In range'],
+  [181, 'fasting', 'High', 'High'],
+])('%i with the context %s reads "%s"', (glucoseMgdl, context, range, spokenRange) => {
+  const wording = {
+    ...testFormat({ targets: { fasting: { lowMgdl: 80, highMgdl: 130 } } }),
+    medications: [],
+  };
+  expect(entryWords(valuesAt(NOW, { glucoseMgdl, context }), wording)).toMatchObject({ range, spokenRange });
+});
+
+test.each([
+  [57, [4], 'Fiasp 4 units', '57 min ago'],
+  [719, [60, 60], 'Fiasp 120 units (60 + 60)', '11 h 59 min ago'],
+  [720, [4], 'Fiasp 4 units', 'Today, 00:29'],
+  [45 * 60 + 34, [4], 'Fiasp 4 units', 'Mon 4 Jan, 14:55'],
+])(
+  'a dose from %i minutes ago, in the parts %j, is last logged as "%s", "%s"',
+  (minutes, parts, ...words) => {
+    const dose = { ...valuesAt(NOW_MS - minutes * MINUTE_MS), name: 'Fiasp', parts };
+    const [{ what, when }] = lastLoggedRows([dose], [], valuesAt(NOW), testFormat());
+    expect([what, when].map(plain)).toEqual(words);
+  },
+);
+
+test('a reminder’s text is last logged at a day and time, or says how far back it was looked for', () => {
+  const lines = [
+    { text: 'Metformin 500', loggedAt: valuesAt(NOW_MS - 12 * MINUTE_MS) },
+    { text: 'Ozempic', loggedAt: null, searchedDays: 90 },
+  ];
+  expect(lastLoggedRows([], lines, valuesAt(NOW), testFormat())).toEqual([
+    { what: 'Metformin 500', when: 'Today, 12:17' },
+    { what: 'Ozempic', when: 'None in 90 days' },
+  ]);
+});
+
+test('a history is spoken with its values, and with the dates that "was" stands for', () => {
+  const history = {
+    context: 'fasting',
+    readings: [{ mgdl: 151 }, { mgdl: 137 }],
+    meanMgdl: 137,
+    previousMeanMgdl: 151,
+  };
+  expect(plain(historyWords(history, dayOf(valuesAt(NOW)), testFormat()).spoken)).toBe(
+    'Fasting, last 14 days: 151; 137. Mean of the last 7 days: 137 mg/dL. 24 Dec – 30 Dec 2026: was 151',
+  );
 });
 
 test.each([

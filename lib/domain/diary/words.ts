@@ -1,15 +1,15 @@
 import { SENSOR_GAP_MS } from '../charts/sensor';
+import { daysName } from '../charts/wording';
 import type { EntryValues } from '../entry';
-import { type Formatter, isolate, type Wording } from '../format';
+import { isolate, type Wording } from '../format';
 import { GLUCOSE_DECIMALS } from '../glucose';
 import type { Medication } from '../medication';
 import { readingAt } from '../readings';
-import { DAY_MS, dayOf, HOUR_MS, type Moment, startOfMinute } from '../time';
+import { type Day, HOUR_MS, type Moment, startOfMinute } from '../time';
 import { momentIn } from '../zone';
-import type { DiaryDay, SensorFold } from './day';
-import { deltaOf, type Summary } from './latest';
-
-const DATED_AFTER_MS = 14 * DAY_MS;
+import type { DayFigures, SensorFold } from './day';
+import { deltaOf } from './latest';
+import { type ContextHistory, HISTORY_DAYS, type Summary, WEEK_DAYS } from './summary';
 
 export interface EntryWording extends Wording {
   medications: Medication[];
@@ -59,7 +59,7 @@ export function joinWords(words: (string | false | null)[], separator = ' · '):
 }
 
 /** "Average 128 · 105 g · 24 units". */
-export function dayWords(day: DiaryDay, { t, format }: Wording): string {
+export function dayWords(day: DayFigures, { t, format }: Wording): string {
   const units = (day.rapidUnits ?? 0) + (day.basalUnits ?? 0);
   return joinWords([
     day.meanMgdl !== null && t('diary.dayAverage', { glucose: format.glucose(day.meanMgdl) }),
@@ -68,11 +68,30 @@ export function dayWords(day: DiaryDay, { t, format }: Wording): string {
   ]);
 }
 
-/** "12 min ago", or the date once counting days would say less than it. */
-export function ageWords(moment: Moment, nowMs: number, format: Formatter): string {
-  return nowMs - moment.atMs < DATED_AFTER_MS
-    ? format.age(moment.atMs, nowMs)
-    : format.date(dayOf(moment), 'dayMonthYear');
+export interface HistoryWords {
+  /** "Fasting, last 14 days". */
+  title: string;
+  /** "Last 7 days:". */
+  week: string;
+  /** "137", or empty. */
+  mean: string;
+  /** "was 151", or empty. */
+  was: string;
+  spoken: string;
+}
+
+export function historyWords(history: ContextHistory, today: Day, { t, format }: Wording): HistoryWords {
+  const { context, readings, meanMgdl, previousMeanMgdl } = history;
+  const title = t('diary.history.title', { name: format.contextName(context) });
+  const was = previousMeanMgdl === null ? '' : t('charts.was', { value: format.glucose(previousMeanMgdl) });
+  const weekBefore = { firstDay: today - HISTORY_DAYS + 1, lastDay: today - WEEK_DAYS };
+  const spoken = [
+    `${title}: ${readings.map(({ mgdl }) => format.glucose(mgdl)).join('; ')}`,
+    meanMgdl !== null && t('diary.history.spokenMean', { mean: format.glucoseWithUnit(meanMgdl) }),
+    was && `${daysName(format, weekBefore)}: ${was}`,
+  ];
+  const mean = meanMgdl === null ? '' : format.glucose(meanMgdl);
+  return { title, week: t('diary.history.week'), mean, was, spoken: joinWords(spoken, '. ') };
 }
 
 export interface ChangeWords {

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import type { Summary } from '../../domain/diary/latest';
+import type { Summary } from '../../domain/diary/summary';
 import { readSummary } from '../../storage/diarySummary';
 import { type Live, useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
