@@ -8,7 +8,7 @@ import {
 import { excludeFromCloudBackup } from './backupExclusion';
 import type { SqlConnection, SqlParams } from './sqlConnection';
 
-type FileName = 'diary.db' | 'scratch.db';
+type FileName = 'diary.db' | 'scratch.db' | 'scratch-2.db';
 
 const closers = new Map<FileName, () => Promise<void>>();
 

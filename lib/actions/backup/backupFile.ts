@@ -2,11 +2,10 @@ import { type BackupSummary, type Page, readBackup, startBackup } from '../../do
 import type { ByteSource } from '../../domain/csv/table';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import type { SqlValue } from '../../platform/sqlConnection';
-import { type PageRead, pageReader } from '../../storage/backup/readPages';
+import { lastEntrySeq, type PageRead, pageReader } from '../../storage/backup/readPages';
 import { CARRIED_TABLES } from '../../storage/backup/tables';
 import type { Database, Sql } from '../../storage/database';
-import { newestSeq } from '../../storage/importHeld';
-import { MIGRATIONS } from '../../storage/migrations';
+import { type Migration, MIGRATIONS } from '../../storage/migrations';
 import { formatOf, openDiaryDatabase } from '../../storage/open';
 
 /** From 0 to 1. */
@@ -29,7 +28,7 @@ export function writeBackup(
   onProgress?: OnProgress,
 ): Promise<BackupSummary> {
   return files.write(name, async (write) => {
-    const [format, lastSeq] = await db.read((sql) => Promise.all([formatOf(sql), newestSeq(sql)]));
+    const [format, lastSeq] = await db.read((sql) => Promise.all([formatOf(sql), lastEntrySeq(sql)]));
     const writer = await startBackup(format, write, files.sha256);
     const counts: Record<string, number> = {};
     const [medicationTable, ...tables] = CARRIED_TABLES;
@@ -88,7 +87,7 @@ export function checkBackup(
   return forEachPage(files, file, (_, progress) => onProgress?.(progress));
 }
 
-/** Lends `work` a passing diary that `fill` has filled in that format, and that has then been migrated. */
+/** Runs `work` on a temporary diary, which `fill` fills in the given format before it is migrated to today's. */
 export function withScratchDiary<Result>(
   files: BackupFiles,
   format: number,
@@ -96,10 +95,14 @@ export function withScratchDiary<Result>(
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   return files.withScratch(async (sql) => {
-    await openDiaryDatabase(sql, MIGRATIONS.slice(0, format));
-    // Nothing in it need outlive a kill.
-    await sql.exec('PRAGMA synchronous = OFF');
+    async function open(migrations: Migration[]): Promise<Database> {
+      const db = await openDiaryDatabase(sql, migrations);
+      // Nothing in it needs to survive a crash.
+      await sql.exec('PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF');
+      return db;
+    }
+    await open(MIGRATIONS.slice(0, format));
     await fill(sql);
-    return work(await openDiaryDatabase(sql));
+    return work(await open(MIGRATIONS));
   });
 }

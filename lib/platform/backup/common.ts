@@ -3,19 +3,25 @@ import { csvFiles } from '../files/csvFiles';
 import { deleteSqlite, openSqlite } from '../sqlite';
 import type { BackupFiles } from './backupFiles.types';
 
+/** A repair has two temporary databases open at once. */
+let scratchesOpen = 0;
+
 /** What phones and browsers do alike. */
 export const common: Pick<BackupFiles, 'sha256' | 'pickFile' | 'deleteDiary' | 'withScratch'> = {
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
   pickFile: () => csvFiles.pick(),
   deleteDiary: () => deleteSqlite('diary.db'),
   async withScratch(work) {
-    // There is one only if the app was stopped while it used it.
-    await deleteSqlite('scratch.db').catch(() => {});
-    const sql = await openSqlite('scratch.db');
+    const name = scratchesOpen === 0 ? 'scratch.db' : 'scratch-2.db';
+    // The file exists only if the app was stopped while using it.
+    await deleteSqlite(name).catch(() => {});
+    const sql = await openSqlite(name);
+    scratchesOpen++;
     try {
       return await work(sql);
     } finally {
-      await deleteSqlite('scratch.db');
+      scratchesOpen--;
+      await deleteSqlite(name);
     }
   },
 };

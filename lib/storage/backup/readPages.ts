@@ -80,3 +80,8 @@ export async function pageReader(
     };
   };
 }
+
+export async function lastEntrySeq(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ seq: number | null }>('SELECT max(seq) AS seq FROM entries');
+  return row!.seq ?? 0;
+}
