@@ -1,8 +1,10 @@
 import { button, radio, tab } from './support/app';
+import { storedRows } from './support/diaryFile';
 import { expect, test } from './support/test';
 
-/** A choice shows before it is stored, and nothing on the page tells when it is. */
-const STORED_MS = 1000;
+/** A choice shows before it is stored. */
+const untilStored = (page, targetSet) =>
+  expect.poll(() => storedRows(page, 'SELECT target_set FROM settings')).toEqual([{ target_set: targetSet }]);
 
 test('the disclaimer comes first at any address, and the choices outlive a restart', async ({ page }) => {
   await page.goto('/profile/targets');
@@ -15,7 +17,7 @@ test('the disclaimer comes first at any address, and the choices outlive a resta
   const choices = ['Type 2', 'mg/dL', 'Bread units', '10 g'];
   await expect(page.getByText('Grams per bread unit')).toBeHidden();
   for (const name of [...choices, 'Older adults']) await radio(page, name).click();
-  await page.waitForTimeout(STORED_MS);
+  await untilStored(page, 'older');
   await page.reload();
   await expect(radio(page, 'Older adults')).toBeChecked();
   await button(page, 'Start diary').click();
@@ -48,7 +50,7 @@ test.describe('on a Russian phone', () => {
     await page.goto('/');
     await button(page, 'Я понимаю').click();
     await radio(page, 'ADA').click();
-    await page.waitForTimeout(STORED_MS);
+    await untilStored(page, 'ada');
     await page.reload();
     await expect(radio(page, 'ADA')).toBeChecked();
   });

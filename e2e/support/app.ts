@@ -20,12 +20,7 @@ export async function diaryBytes({ now = NOW, zone, settings, medications = [RAP
   return diary.sql.bytes();
 }
 
-/** Starts the app once, so that it makes its file, and swaps that file for these bytes. */
-export async function installDiary(page, bytes) {
-  await page.goto('/');
-  await page.getByRole('heading').first().waitFor();
-  await replaceDiaryFile(page, bytes);
-}
+export const installDiary = replaceDiaryFile;
 
 /** Opens the app at `path` on a prepared diary, with the page's clock running on from `now`. */
 export async function openApp(page, { path = '/', now = NOW, ...options } = {}) {
