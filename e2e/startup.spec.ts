@@ -127,7 +127,7 @@ test('a first start that was cut short while SQLite made its files does not stop
 });
 
 test('a reload at any moment of the very first start is followed by a start', async ({ browser }) => {
-  for (let afterMs = 0; afterMs < 400; afterMs += 20) {
+  for (let afterMs = 0; afterMs < 400; afterMs += process.env.EXHAUSTIVE ? 20 : 80) {
     const context = await browser.newContext();
     const page = await context.newPage();
     await Promise.all([page.waitForEvent('worker'), page.goto('/', { waitUntil: 'commit' })]);
