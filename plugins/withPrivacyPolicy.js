@@ -1,25 +1,57 @@
-const { mkdir, writeFile } = require('node:fs/promises');
+const { mkdir, readFile, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require('expo/config-plugins');
 
 const ACTIVITY = 'PrivacyPolicyActivity';
 const RATIONALE = 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE';
+const RESOURCE_FOLDERS = { en: 'values', ru: 'values-b+ru' };
 
-const sourceOf = ({ android, scheme }) => `package ${android.package}
+const sourceOf = ({ android }) => `package ${android.package}
 
 import android.app.Activity
-import android.content.Intent
-import android.net.Uri
 import android.os.Bundle
+import android.widget.ScrollView
+import android.widget.TextView
 
 class ${ACTIVITY} : Activity() {
   override fun onCreate(savedInstanceState: Bundle?) {
     super.onCreate(savedInstanceState)
-    startActivity(Intent(Intent.ACTION_VIEW, Uri.parse("${scheme}://privacy"), this, MainActivity::class.java))
-    finish()
+    val margin = (18 * resources.displayMetrics.density).toInt()
+    val policy = TextView(this)
+    policy.setText(R.string.privacy_policy)
+    policy.setTextAppearance(android.R.style.TextAppearance_Material_Subhead)
+    policy.setPadding(margin, margin, margin, margin)
+    val page = ScrollView(this)
+    page.fitsSystemWindows = true
+    page.addView(policy)
+    setContentView(page)
   }
 }
 `;
+
+/** The same paragraphs as the About screen shows. */
+async function policyText(projectRoot, language) {
+  const read = async (name) =>
+    JSON.parse(await readFile(join(projectRoot, 'locales', language, `${name}.json`), 'utf8'));
+  const [{ appName }, { about }, backup] = await Promise.all(['common', 'profile', 'backup'].map(read));
+  return [`${appName}: ${about.privacy}`, backup.privacy, backup.privacyCopies, about.healthText].join(
+    '\n\n',
+  );
+}
+
+async function writeActivity(mod) {
+  const { projectRoot, platformProjectRoot } = mod.modRequest;
+  const main = join(platformProjectRoot, 'app/src/main');
+  const folder = join(main, 'java', ...mod.android.package.split('.'));
+  await mkdir(folder, { recursive: true });
+  await writeFile(join(folder, `${ACTIVITY}.kt`), sourceOf(mod));
+  for (const [language, values] of Object.entries(RESOURCE_FOLDERS)) {
+    const string = [{ $: { name: 'privacy_policy' }, _: await policyText(projectRoot, language) }];
+    const path = join(main, 'res', values, 'privacy_policy.xml');
+    await XML.writeXMLAsync({ path, xml: { resources: { string } } });
+  }
+  return mod;
+}
 
 function moveLinksToActivity(manifest) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
@@ -35,7 +67,6 @@ function moveLinksToActivity(manifest) {
     $: {
       'android:name': name,
       'android:exported': 'true',
-      'android:theme': '@android:style/Theme.Translucent.NoTitleBar',
     },
     'intent-filter': [{ action: [{ $: { 'android:name': RATIONALE } }] }],
   });
@@ -48,8 +79,9 @@ function moveLinksToActivity(manifest) {
 }
 
 /**
- * Health Connect's privacy link sends an intent with no URL, which would open the Diary. This gives it to an
- * activity that opens app/privacy.tsx. List it before react-native-health-connect: mods run last to first.
+ * Gives Health Connect's privacy link an activity that shows the policy. It must not start the main activity,
+ * which is `singleTask` and would close the permission screen above it.
+ * List this plugin before react-native-health-connect: mods run last to first.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = (config) => {
@@ -57,14 +89,5 @@ module.exports = (config) => {
     moveLinksToActivity(mod.modResults);
     return mod;
   });
-  return withDangerousMod(withLinks, [
-    'android',
-    async (mod) => {
-      const sources = join(mod.modRequest.platformProjectRoot, 'app/src/main/java');
-      const folder = join(sources, ...mod.android.package.split('.'));
-      await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, `${ACTIVITY}.kt`), sourceOf(mod));
-      return mod;
-    },
-  ]);
+  return withDangerousMod(withLinks, ['android', writeActivity]);
 };

@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createTranslator } from '@/locales';
 
 let project;
 const read = (path) => readFileSync(join(project, path), 'utf8');
@@ -11,7 +12,7 @@ const run = (...args) =>
 
 beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'native-config-'));
-  for (const part of ['app.json', 'package.json', 'assets', 'plugins', 'modules']) {
+  for (const part of ['app.json', 'package.json', 'assets', 'locales', 'plugins', 'modules']) {
     cpSync(part, join(project, part), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
@@ -63,19 +64,35 @@ describe('Android', () => {
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
 
-  test('gives both of Health Connect’s privacy links to an activity that opens the policy’s route', () => {
+  test('gives both of Health Connect’s privacy links to an activity of their own', () => {
     const parts = manifest().split(/(?=<activity[ -])/);
-    const holding = (action) => parts.filter((part) => part.includes(action));
-    const [rationale, usage] = [holding('SHOW_PERMISSIONS_RATIONALE'), holding('VIEW_PERMISSION_USAGE"')];
+    const having = (action) => parts.filter((part) => part.includes(action));
+    const [rationale, usage] = [having('SHOW_PERMISSIONS_RATIONALE'), having('VIEW_PERMISSION_USAGE"')];
     expect(rationale).toEqual([expect.stringContaining('android:name=".PrivacyPolicyActivity"')]);
     expect(usage).toEqual([expect.stringContaining('android:targetActivity=".PrivacyPolicyActivity"')]);
     // An alias must come after its target.
     expect(parts.indexOf(usage[0])).toBeGreaterThan(parts.indexOf(rationale[0]));
+  });
 
+  test('that activity shows the policy itself, so the permission screen stays open beneath it', () => {
     const source = read('android/app/src/main/java/app/glucosediary/PrivacyPolicyActivity.kt');
-    const [, scheme, route] = /Uri.parse\("(\w+):\/\/(\w+)"\)/.exec(source);
-    expect(manifest()).toContain(`android:scheme="${scheme}"`);
-    expect(existsSync(`app/${route}.tsx`)).toBe(true);
+    expect(source).toContain('R.string.privacy_policy');
+    expect(source).not.toContain('startActivity');
+  });
+
+  test.each([
+    ['en', 'values'],
+    ['ru', 'values-b+ru'],
+  ])('has the whole policy in %s', (language, folder) => {
+    const { t } = createTranslator(language);
+    const xml = read(`android/app/src/main/res/${folder}/privacy_policy.xml`);
+    const [, policy] = /<string name="privacy_policy">(.*)<\/string>/.exec(xml);
+    expect(policy.replaceAll("\\'", "'").split('\\n\\n')).toEqual([
+      expect.stringContaining(t('profile.about.privacy')),
+      t('backup.privacy'),
+      t('backup.privacyCopies'),
+      t('profile.about.healthText'),
+    ]);
   });
 
   test.each([

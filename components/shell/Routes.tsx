@@ -6,7 +6,7 @@ import { usePalette } from '../ui/palette';
 import { CrashScreen } from './CrashScreen';
 import { Stack } from './Stack';
 
-/** From iOS 26 a swipe anywhere would go back, but on these it edits a row or reads a chart. */
+/** From iOS 26 a sideways swipe anywhere goes back. These screens use it to edit a row or to read a chart. */
 const WITH_SIDEWAYS_DRAG = ['search', 'entries', 'day', 'lows', 'meals'];
 
 /** A native modal would cover the snackbar and block dialogs on iOS, so a card slides up in its place. */
@@ -41,8 +41,6 @@ export function Routes(): ReactElement {
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      {/* Health Connect links to it, also before set-up. */}
-      <Stack.Screen name="privacy" />
     </Stack>
   );
 }
