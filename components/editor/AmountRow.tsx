@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { type EditorField, glucoseRange } from '@/lib/domain/editor/draft';
 import { textIn } from '@/lib/domain/editor/typing';
@@ -23,7 +23,7 @@ export function useFieldFocus(field: EditorField): RefObject<TextInput | null> {
   const input = useRef<TextInput>(null);
   const caret = useEditor(({ activeField, step }) => {
     if (activeField === field) return step.status === 'editing' ? 'here' : null;
-    // Beside the Diary the form outlives a Save. A caret left in Insulin would take the next reading as a dose.
+    // Beside the Diary the form stays after Save. A caret left in Insulin would take the next reading as a dose.
     return step.status === 'idle' ? 'elsewhere' : null;
   });
   useEffect(() => {
@@ -42,12 +42,30 @@ interface Props {
   /** For a screen reader, where the label alone would be ambiguous. */
   name?: string;
   unit: string;
-  /** Stands for the value while the box is empty. */
+  /** Shown while the field is empty. */
   placeholder?: string;
-  /** What a sum comes to. It takes the unit's place, beneath smaller digits. */
+  /** The total of a sum, shown beneath it in place of the unit. */
   total?: string;
-  /** Stands at the row's end. */
+  /** Shown at the row's end. */
   children?: ReactNode;
+}
+
+/** Shows "…" over the start of a sum that is wider than its row. */
+function ClippedStart({ width }: { width: number }): ReactElement {
+  const [room, setRoom] = useState(Infinity);
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-0 items-start"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+    >
+      {width > room + 1 && (
+        <Text bold maxScale={1.3} className="bg-card pr-0.5">
+          …
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /** A real text field that the app's keypad, a hardware keyboard and paste all write to. */
@@ -56,34 +74,40 @@ function AmountInput({ field, label, name = label, unit, placeholder, total }: P
   const tone = useDraft((draft) => (field === 'glucose' ? glucoseRange(draft) : undefined));
   const input = useFieldFocus(field);
   const { ink, muted } = usePalette();
-  const sumSize = text.length > LONG_SUM ? 'body' : 'lead';
+  const isLongSum = total !== undefined && text.length > LONG_SUM;
+  const sumSize = isLongSum ? 'body' : 'lead';
   const [size, maxScale] = total ? ([sumSize, 1.3] as const) : (['headline', undefined] as const);
   const digitWidth = TYPE_SCALE[size].fontSize * Math.min(useTextScale(), maxScale ?? Infinity) * DIGIT_WIDTH;
   const shown = text || placeholder || '0';
   const digits = (shown.length + shown.replace(/[.,: ]/g, '').length) / 2;
+  const width = digits * digitWidth + 4;
 
   return (
-    <Input
-      ref={input}
-      label={name}
-      accessibilityHint={total ?? unit}
-      value={text}
-      placeholder={placeholder ?? '–'}
-      placeholderTextColor={placeholder && placeholder !== NO_TIME ? ink : muted}
-      size={size}
-      maxScale={maxScale}
-      bold
-      figures
-      tone={tone}
-      inputMode="none"
-      autoCorrect={false}
-      submitBehavior="submit"
-      onFocus={() => dispatch({ type: 'focus', field })}
-      onChangeText={(typed) => dispatch({ type: 'text', field, text: typed })}
-      onSubmitEditing={() => dispatch({ type: 'next' })}
-      className={`max-w-full p-0 web:outline-none ${total ? '' : 'min-h-tap'}`}
-      style={{ width: digits * digitWidth + 4 }}
-    />
+    <>
+      <Input
+        ref={input}
+        label={name}
+        accessibilityHint={total ?? unit}
+        value={text}
+        placeholder={placeholder ?? '–'}
+        placeholderTextColor={placeholder && placeholder !== NO_TIME ? ink : muted}
+        size={size}
+        maxScale={maxScale}
+        bold
+        figures
+        tone={tone}
+        inputMode="none"
+        autoCorrect={false}
+        submitBehavior="submit"
+        onFocus={() => dispatch({ type: 'focus', field })}
+        onChangeText={(typed) => dispatch({ type: 'text', field, text: typed })}
+        onSubmitEditing={() => dispatch({ type: 'next' })}
+        // A sum that outgrows the row overflows at its start, so the digits being typed stay in view.
+        className={`p-0 web:outline-none ${isLongSum ? 'self-end' : 'max-w-full'} ${total ? '' : 'min-h-tap'}`}
+        style={{ width }}
+      />
+      {isLongSum && <ClippedStart width={width} />}
+    </>
   );
 }
 
@@ -102,7 +126,11 @@ export function AmountRow({ children, ...props }: Props): ReactElement {
           <Text aria-hidden bold className="min-w-[74px]">
             {label}
           </Text>
-          <View className={total ? 'max-w-full' : 'max-w-full flex-row flex-wrap items-center gap-x-1'}>
+          <View
+            className={
+              total ? 'max-w-full overflow-hidden' : 'max-w-full flex-row flex-wrap items-center gap-x-1'
+            }
+          >
             <AmountInput {...props} />
             <Text
               size="small"
