@@ -82,3 +82,37 @@ test('a sheet whose field takes the focus still comes to rest at the foot of the
   await centreOf(save);
   await expect.poll(() => save.boundingBox().then(gapBeneath)).toBe(18);
 });
+
+test('with no animation at all, a sheet is in place, fits any window and scrolls to its end', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/profile/reminders' });
+  await page.addStyleTag({ content: '* { animation: none !important }' });
+  await page.evaluate('window.requestAnimationFrame = () => 0');
+  await button(page, 'Add reminder').click();
+  const content = page.getByTestId('sheet-content');
+  // The second is the room above a small phone's keyboard, and the third a phone on its side.
+  for (const [width, height] of [
+    [390, 844],
+    [360, 300],
+    [590, 360],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    const box = await content.boundingBox();
+    expect(box.y).toBeGreaterThan(0);
+    expect(box.y + box.height).toBeCloseTo(height);
+    expect(box.height).toBeGreaterThan(250);
+    for (const end of [button(content, 'Save'), content.getByRole('heading')]) {
+      await end.evaluate((element) => element.scrollIntoView());
+      await expect(end).toBeInViewport();
+    }
+  }
+});
+
+test('a sheet that scrolls drags shut by its handle', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 360 });
+  await centreOf(await openReminderForm(page));
+  await drag(page, { x: 180, y: 20 }, { dy: 250 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,8 +1,9 @@
+import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, field, openApp } from './support/app';
-import { storedEntries } from './support/editor';
+import { medication, pressKeys, storedEntries } from './support/editor';
 import { expect, test } from './support/test';
-import { centreOf, doubleTap } from './support/touch';
+import { centreOf, doubleTap, rollOver } from './support/touch';
 
 const LONG_DIARY = { fill: (diary) => fillDiary(diary, { count: 200 }) };
 
@@ -29,6 +30,69 @@ test('a tap presses once, and never also what comes up beneath the finger', asyn
   expect(await storedEntries(page)).toMatchObject([{ glucoseMgdl: 112 }]);
 });
 
+async function typeWithTwoThumbs(page, ...names) {
+  const points = [];
+  for (const name of names) points.push(await centreOf(button(page, name)));
+  await rollOver(page, points);
+}
+
+test('keys whose touches overlap all type, in order, with Next and Save', async ({ page }) => {
+  await openApp(page, { path: '/entry' });
+  await medication(page, 'Fiasp').tap();
+  await field(page, 'Glucose').tap();
+  await typeWithTwoThumbs(page, ...'112', 'Next', ...'130', 'Next', ...'12', 'Decimal point', '5', 'Save');
+  await expect(page.getByTestId('hero')).toContainText('112');
+
+  // The last Next leaves only Save on the keypad, while the other thumb is on it.
+  await button(page, 'Add entry').tap();
+  await medication(page, 'Tresiba').tap();
+  await typeWithTwoThumbs(page, '1', 'Decimal point', '5', 'Next', 'Save');
+  await expect(page.getByTestId('entry')).toHaveCount(2);
+  expect(await storedEntries(page)).toMatchObject([
+    { glucoseMgdl: 112, carbsGrams: 130, insulinUnits: 12.5 },
+    { insulinUnits: 1.5 },
+  ]);
+});
+
+test('the digits being typed stay in view in a sum of nine foods', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, { path: '/entry' });
+  const carbs = field(page, 'Carbs');
+  await carbs.fill('12.5+45+30+18.5+22+15+40+10.5+');
+  await pressKeys(page, '27');
+  await expect(page.getByText('…', { exact: true })).toBeVisible();
+  const isEndInView = await carbs.evaluate((input) => {
+    const { right, top, height } = input.getBoundingClientRect();
+    return (
+      input.scrollWidth <= input.clientWidth &&
+      document.elementFromPoint(right - 6, top + height / 2) === input
+    );
+  });
+  expect(isEndInView).toBe(true);
+});
+
+for (const width of [390, 840]) {
+  test(`at ${width} pt a notice covers no field of the next entry`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 700 });
+    await openApp(page, { fill: (diary) => addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 99 })]) });
+    await page.getByTestId('entry').tap();
+    await button(page, 'Delete').tap();
+    await button(page, 'Add entry').tap();
+    await expect(field(page, 'Glucose')).toBeFocused();
+    await field(page, 'Insulin').focus();
+    await expect(field(page, 'Insulin')).toBeInViewport({ ratio: 1 });
+    const notice = await page.getByRole('alert').boundingBox();
+    const [insulin, key] = [
+      await field(page, 'Insulin').boundingBox(),
+      await button(page, '1').boundingBox(),
+    ];
+    expect(insulin.y + insulin.height).toBeLessThanOrEqual(notice.y);
+    expect(notice.y + notice.height).toBeLessThanOrEqual(key.y);
+    await button(page, 'Undo').tap();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  });
+}
+
 test('a finger that slides off a key types nothing', async ({ page }) => {
   await openApp(page, { path: '/entry' });
   await drag(page, button(page, '5'), [
@@ -52,10 +116,14 @@ test('a scroll that ends where it began opens no entry', async ({ page }) => {
   await expect(page).not.toHaveURL(/entry/);
 });
 
-test('a keyboard presses buttons and choices too', async ({ page }) => {
+test('a keyboard or a mouse presses buttons, keys and choices too', async ({ page }) => {
   await openApp(page);
   await button(page, 'Add entry').press('Enter');
   await expect(field(page, 'Glucose')).toBeFocused();
+  await button(page, '9').press('Enter');
+  await button(page, '9').press('Space');
+  await button(page, 'Backspace').click();
+  await expect(field(page, 'Glucose')).toHaveValue('9');
   const bedtime = page.getByRole('radio', { name: 'Bedtime' });
   await bedtime.press('Space');
   await expect(bedtime).toBeChecked();

@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { isOpen } from '@/lib/domain/editor/reducer';
-import { isOnlyNote } from '@/lib/domain/editor/resolve';
 import type { Wording } from '@/lib/domain/format';
 import { dayOf } from '@/lib/domain/time';
 import { showChartsSince } from '@/lib/hooks/charts/period';
 import { useDraftMoment } from '@/lib/hooks/editor/hints';
 import { dispatch, editorState, useDraft, useDraftWording, useEditor } from '@/lib/hooks/editor/store';
 import { Button } from '../ui/Button';
-import { Problem } from '../ui/Problem';
+import { KeySurface } from '../ui/KeySurface';
+import { NoticeSlot } from '../ui/NoticeHost';
 import { Page } from '../ui/Screen';
 import { CarbsCard } from './CarbsCard';
 import { EditorHeader } from './EditorHeader';
@@ -18,38 +18,14 @@ import { InsulinCard } from './InsulinCard';
 import { Keypad } from './Keypad';
 import { useEditorLayout } from './layout';
 import { NoteCard } from './NoteCard';
+import { SaveBar } from './SaveBar';
 import { TimeCard } from './TimeCard';
 
-/** Android's Back closes an open entry, in its column too, and never past an unsaved change. */
+/** Android's Back acts as Close, also in the editor's column, so it asks about unsaved changes. */
 function onAndroidBack(): boolean {
   const wasOpen = isOpen(editorState());
   if (wasOpen) dispatch({ type: 'close' });
   return wasOpen;
-}
-
-/** What stands in the way of Save and belongs to no one field. */
-function SaveProblem({ t }: Wording): ReactElement | null {
-  const problem = useEditor(
-    ({ failure, problems }) => failure ?? (problems.entry && t('editor.problem.empty')),
-  );
-  const isNoteOffered = useEditor(({ problems, draft }) => problems.entry !== undefined && isOnlyNote(draft));
-  if (!problem) return null;
-  return (
-    <View className="flex-row flex-wrap items-center gap-1 border-t border-divider bg-card px-2 py-1">
-      <View className="min-w-[130px] flex-1">
-        <Problem text={problem} />
-      </View>
-      {isNoteOffered && (
-        <Button
-          look="quiet"
-          maxScale={1.3}
-          label={t('editor.note.keep')}
-          onPress={() => dispatch({ type: 'keepAsNote' })}
-          className="border border-edge"
-        />
-      )}
-    </View>
-  );
 }
 
 function ChartsSince({ t }: Wording): ReactElement {
@@ -77,7 +53,7 @@ export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): Reac
 
   return (
     <Page>
-      <View className={`w-full flex-1 self-center ${isSideways ? 'max-w-[840px]' : 'max-w-[600px]'}`}>
+      <KeySurface className={`w-full flex-1 self-center ${isSideways ? 'max-w-[840px]' : 'max-w-[600px]'}`}>
         <EditorHeader {...wording} />
         <View className={isSideways ? 'flex-1 flex-row' : 'flex-1'}>
           <View className="flex-1">
@@ -89,11 +65,12 @@ export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): Reac
               <NoteCard {...wording} />
               {isNote && <ChartsSince {...wording} />}
             </CardScroller>
-            <SaveProblem {...wording} />
+            <NoticeSlot />
+            <SaveBar {...wording} />
           </View>
           <Keypad {...wording} isSideways={isSideways} isAboveTabs={isAboveTabs} keyHeight={keyHeight} />
         </View>
-      </View>
+      </KeySurface>
     </Page>
   );
 }

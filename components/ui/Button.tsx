@@ -43,13 +43,22 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-export function IconButton(props: Props & { icon: IconName; tone?: Tone }): ReactElement {
+interface IconButtonProps extends Props {
+  icon: IconName;
+  tone?: Tone;
+}
+
+/** A button with one of these icons is a stepper, which takes every tap of a quick series. */
+const STEPPER_ICONS: IconName[] = ['chevron-back', 'chevron-forward'];
+
+export function IconButton(props: IconButtonProps): ReactElement {
   const { label, onPress, disabled, icon, tone, className = '' } = props;
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={STEPPER_ICONS.includes(icon)}
       onPress={() => onPress()}
       className={`h-tap w-tap items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-30' : ''} ${className}`}
     >

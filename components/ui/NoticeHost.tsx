@@ -1,12 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import {
   dismissNotice,
   expireNotice,
   type Notice,
+  noticeDurationMs,
   takeNoticeAction,
   useNotices,
 } from '@/lib/hooks/core/notices';
@@ -16,45 +18,45 @@ import { IconButton } from './Button';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-const NOTICE_MS = 5000;
 const ABOVE_TAB_BAR = 80;
 /** A longer action gets a line of its own. */
 const SHORT_ACTION_LENGTH = 10;
 
-/** Lifts the snackbar by this much while the calling screen is in front. */
-export function useNoticeClearance(height: number): void {
-  useFocusEffect(
-    useCallback(() => {
-      const footer = { height };
-      useNotices.setState(({ footers }) => ({ footers: [...footers, footer] }));
-      return () =>
-        useNotices.setState(({ footers }) => ({ footers: footers.filter((other) => other !== footer) }));
-    }, [height]),
-  );
+/** What the screen in front asks for: room beneath the notice, or to show the notice itself. */
+interface Placement {
+  clearance?: number;
+  hasSlot?: boolean;
 }
+
+const usePlacements = create<Placement[]>(() => []);
+
+function addPlacement(placement: Placement): () => void {
+  usePlacements.setState((all) => [...all, placement], true);
+  return () => usePlacements.setState((all) => all.filter((other) => other !== placement), true);
+}
+
+/** Lifts the snackbar by this much while the calling screen is in front. */
+export function useNoticeClearance(clearance: number): void {
+  useFocusEffect(useCallback(() => addPlacement({ clearance }), [clearance]));
+}
+
+const useShownNotice = (): Notice | undefined => useNotices(({ stack }) => stack.at(-1));
 
 function useExpiry(notice: Notice | undefined): void {
   useEffect(() => {
     if (!notice) return;
     announce(notice.action ? `${notice.text}. ${notice.action.label}` : notice.text);
     if (notice.isLasting) return;
-    const lengths = notice.isLong ? 4 : notice.isFailure ? 2 : 1;
-    const timer = setTimeout(() => expireNotice(notice), lengths * NOTICE_MS);
-    // Finding a button by ear takes longer than any timer allows.
+    const timer = setTimeout(() => expireNotice(notice), noticeDurationMs(notice));
+    // With a screen reader, a notice with a button stays until it is dismissed.
     if (notice.action) void isScreenReaderOn().then((isOn) => isOn && clearTimeout(timer));
     return () => clearTimeout(timer);
   }, [notice]);
 }
 
-export function NoticeHost(): ReactElement | null {
+function NoticeBar({ notice, ...place }: { notice: Notice } & ViewProps): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const notice = useNotices(({ stack }) => stack.at(-1));
-  const clearance = useNotices(({ footers }) => Math.max(0, ...footers.map(({ height }) => height)));
   const scale = useTextScale();
-  useExpiry(notice);
-  if (!notice) return null;
-
   const { text, action } = notice;
   const isStacked = action && action.label.length * scale > SHORT_ACTION_LENGTH;
   const button = action && (
@@ -72,8 +74,8 @@ export function NoticeHost(): ReactElement | null {
   return (
     <View
       role="alert"
-      className="absolute w-[94%] max-w-[520px] self-center rounded-md bg-ink py-1 pr-0.5 pl-3 shadow-float"
-      style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
+      style={place.style}
+      className={`w-[94%] max-w-[520px] self-center rounded-md bg-ink pr-0.5 pl-3 ${place.className}`}
     >
       <View className="flex-row items-center">
         <Text tone="page" maxScale={1.5} className="min-w-0 flex-1 pr-1">
@@ -90,4 +92,32 @@ export function NoticeHost(): ReactElement | null {
       {isStacked && button}
     </View>
   );
+}
+
+function FloatingNotice({ notice }: { notice: Notice }): ReactElement | null {
+  const { bottom } = useSafeAreaInsets();
+  const placements = usePlacements();
+  if (placements.some(({ hasSlot }) => hasSlot)) return null;
+  const clearance = Math.max(0, ...placements.map((placement) => placement.clearance ?? 0));
+  return (
+    <NoticeBar
+      notice={notice}
+      className="absolute py-1 shadow-float"
+      style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
+    />
+  );
+}
+
+/** Times each notice, and floats it over the screen unless that screen has a NoticeSlot. */
+export function NoticeHost(): ReactElement | undefined {
+  const notice = useShownNotice();
+  useExpiry(notice);
+  return notice && <FloatingNotice notice={notice} />;
+}
+
+/** Shows the notice as a row of the screen's own layout, for a form whose fields it must not cover. */
+export function NoticeSlot(): ReactElement | undefined {
+  const notice = useShownNotice();
+  useFocusEffect(useCallback(() => addPlacement({ hasSlot: true }), []));
+  return notice && <NoticeBar notice={notice} className="my-0.5" />;
 }

@@ -1,16 +1,9 @@
 import { usePathname } from 'expo-router';
 import { type KeyboardEvent, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { Platform, Pressable as NativePressable, type PressableProps, View } from 'react-native';
-import {
-  acceptTap,
-  type Control,
-  controlAppeared,
-  controlGone,
-  screenChanged,
-  useTapShield,
-} from './doubleTap';
+import { acceptPress, type ControlTraits, screenChanged, useControl, useTapShield } from './doubleTap';
 
-/** react-native-web presses only buttons by Space, and a keyboard's user expects it of choices too. */
+/** In react-native-web, Space presses only buttons. It should press radios, checkboxes and switches too. */
 const PRESSED_BY_SPACE = Platform.OS === 'web' && {
   onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     if (event.key !== ' ' || event.target !== event.currentTarget) return;
@@ -19,28 +12,23 @@ const PRESSED_BY_SPACE = Platform.OS === 'web' && {
   },
 };
 
-/** React Native's, behind the guard against double taps. A control whose meaning changes must change its label. */
-export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
+/** React Native's Pressable, guarded against double taps. A control whose meaning changes must change its label. */
+export function Pressable(props: PressableProps & Pick<ControlTraits, 'repeats'>): ReactElement {
+  const { onPress, repeats, ...rest } = props;
   const view = useRef<View>(null);
-  const control = useRef<Control>(null);
-  const { role, 'aria-label': label } = props;
-  useLayoutEffect(() => {
-    const appeared = controlAppeared(view.current, role === 'tab');
-    control.current = appeared;
-    return () => controlGone(appeared);
-  }, [role, label]);
+  const control = useControl(view, props['aria-label'], { repeats, isTab: props.role === 'tab' });
 
   return (
     <NativePressable
-      {...props}
-      {...(role !== 'button' && PRESSED_BY_SPACE)}
+      {...rest}
+      {...(props.role !== 'button' && PRESSED_BY_SPACE)}
       ref={view}
-      onPress={onPress && ((event) => acceptTap(control.current!, event) && onPress(event))}
+      onPress={onPress && ((event) => acceptPress(control.current!, event) && onPress(event))}
     />
   );
 }
 
-/** Goes over everything else, once. */
+/** Blocks the second half of a double tap where the first changed the screen. Render it once, above all else. */
 export function TapShield(): ReactElement | null {
   const area = useTapShield((shield) => shield.area);
   const pathname = usePathname();

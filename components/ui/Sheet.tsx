@@ -1,13 +1,16 @@
 import { type ReactElement, type ReactNode, type RefObject, useId, useLayoutEffect, useRef } from 'react';
-import { type FocusEvent, Keyboard, Platform, View } from 'react-native';
+import { type FocusEvent, Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { create } from 'zustand';
-import { screenChanged } from './doubleTap';
+import { moveReaderFocus } from '@/lib/platform/screenReader';
+import { type Control, lastPressedControl, screenChanged } from './doubleTap';
 import { type SheetProps, SlidingSheet } from './SlidingSheet';
 
 interface ShownSheet extends SheetProps {
   id: string;
   /** False while it slides away. */
   isOpen: boolean;
+  /** Gets a screen reader's focus back when the sheet has gone. */
+  opener: Control | null;
 }
 
 /** Bottom first. They share one layer above the app, because iOS presents only one native dialog at a time. */
@@ -26,12 +29,14 @@ const frontOf = (sheets: ShownSheet[]): string | undefined => sheets.findLast(({
 export function Sheet(props: SheetProps): null {
   const id = useId();
   useLayoutEffect(() => {
-    const shown = { ...props, id, isOpen: true };
-    changeSheets((sheets) =>
-      sheets.some((sheet) => sheet.id === id)
-        ? sheets.map((sheet) => (sheet.id === id ? shown : sheet))
-        : [...sheets, shown],
-    );
+    changeSheets((sheets) => {
+      const shown = { ...props, id, isOpen: true };
+      if (sheets.some((sheet) => sheet.id === id))
+        return sheets.map((sheet) => (sheet.id === id ? { ...shown, opener: sheet.opener } : sheet));
+      // A sheet that replaces another was opened by a button that is going away with it.
+      const replaced = sheets.find(({ isOpen }) => !isOpen);
+      return [...sheets, { ...shown, opener: replaced ? replaced.opener : lastPressedControl() }];
+    });
   });
   useLayoutEffect(() => {
     screenChanged();
@@ -46,24 +51,38 @@ export function Sheet(props: SheetProps): null {
   return null;
 }
 
-function Sheets({ frontView }: { frontView: RefObject<View | null> }): ReactElement[] {
+function removeSheet({ id, opener }: Pick<ShownSheet, 'id' | 'opener'>): void {
+  const sheets = useSheets.getState();
+  const isUnderAnother = frontOf(sheets.slice(sheets.findIndex((sheet) => sheet.id === id))) !== undefined;
+  changeSheets((all) => all.filter((other) => other.id !== id));
+  if (!isUnderAnother) moveReaderFocus(opener?.view);
+}
+
+function Sheets({ frontView }: { frontView: RefObject<View | null> }): ReactElement {
   const sheets = useSheets();
-  return sheets.map(({ id, ...sheet }) => (
-    <SlidingSheet
-      key={id}
-      {...sheet}
-      isFront={id === frontOf(sheets)}
-      frontView={frontView}
-      onGone={() => changeSheets((all) => all.filter((other) => other.id !== id))}
-    />
-  ));
+  return (
+    // Always mounted, because it learns of the keyboard only when that opens or closes.
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="absolute inset-0">
+      <View pointerEvents="box-none" className="flex-1">
+        {sheets.map(({ id, opener, ...sheet }) => (
+          <SlidingSheet
+            key={id}
+            {...sheet}
+            isFront={id === frontOf(sheets)}
+            frontView={frontView}
+            onGone={() => removeSheet({ id, opener })}
+          />
+        ))}
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
 /** Draws every Sheet over its children, and keeps the focus and a screen reader on the one in front. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useSheets((sheets) => frontOf(sheets) !== undefined);
   const frontView = useRef<View>(null);
-  // Only in a browser does a keyboard move the focus, which a sheet takes and must give back.
+  // In a browser, the element that had the keyboard's focus gets it back when the last sheet closes.
   const focusBehind = useRef<FocusEvent['target']>(null);
   useLayoutEffect(() => {
     if (!isCovered) focusBehind.current?.focus();

@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type Tone, TONES } from './tones';
 import { type Type, typeStyle } from './typeScale';
+
+export type TextInstance = NativeText;
 
 interface Props extends TextProps, Type {
   /** A glucose range is a tone too. */
   tone?: Tone;
   /** Makes it a heading of this level. */
   heading?: 1 | 2;
+  ref?: Ref<TextInstance>;
 }
 
 /** All text goes through here. `className` is for layout, not for size or colour. */

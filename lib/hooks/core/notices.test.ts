@@ -1,5 +1,12 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { dismissNotice, expireNotice, showNotice, takeNoticeAction, useNotices } from './notices';
+import {
+  dismissNotice,
+  expireNotice,
+  noticeDurationMs,
+  showNotice,
+  takeNoticeAction,
+  useNotices,
+} from './notices';
 
 const stack = () => useNotices.getState().stack;
 
@@ -53,4 +60,16 @@ test('a plain notice replaces another, and never costs an Undo', () => {
   expect(stack()).toEqual([undo, newest]);
   expireNotice(newest);
   expect(stack()).toEqual([undo]);
+});
+
+test('a notice stays long enough to be read, and a short Undo stays 5 s', () => {
+  const action = { label: 'Undo', run() {} };
+  const words = (count) => 'words '.repeat(count);
+  expect(noticeDurationMs({ text: 'Entry at 12:30 deleted', action })).toBe(5000);
+  expect(noticeDurationMs({ text: 'Not saved', isFailure: true })).toBe(10_000);
+  expect(noticeDurationMs({ text: 'Saved', isLong: true })).toBe(20_000);
+  for (const count of [15, 30, 60]) {
+    const wordsPerMinute = count / (noticeDurationMs({ text: words(count) }) / 60_000);
+    expect(wordsPerMinute).toBeLessThan(130);
+  }
 });

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 /** A line in the snackbar. */
 export interface Notice {
   text: string;
-  /** Stays twice as long. */
+  /** Stays at least 10 s. */
   isFailure?: boolean;
-  /** Stays four times as long, for an offer that takes a moment to weigh. */
+  /** Stays at least 20 s, for an offer that needs some thought. */
   isLong?: boolean;
   /** Stays until it is dismissed, as the progress of a long job does. */
   isLasting?: boolean;
@@ -14,14 +14,17 @@ export interface Notice {
   onLapse?(): void;
 }
 
-interface Notices {
-  /** Oldest first. The newest shows, and older ones with an action wait beneath it. */
-  stack: Notice[];
-  /** The heights of what the screen in front keeps at its foot, such as a floating button or the keypad. */
-  footers: { height: number }[];
-}
+/** Oldest first. The newest shows, and older ones with an action wait beneath it. */
+export const useNotices = create<{ stack: Notice[] }>(() => ({ stack: [] }));
 
-export const useNotices = create<Notices>(() => ({ stack: [], footers: [] }));
+const SHORTEST_MS = 5000;
+/** A slow reader's pace: about 130 words a minute. */
+const MS_PER_CHARACTER = 80;
+
+export function noticeDurationMs({ text, action, isLong, isFailure }: Notice): number {
+  const readingMs = (text.length + (action?.label.length ?? 0)) * MS_PER_CHARACTER;
+  return Math.max(readingMs + 1000, SHORTEST_MS * (isLong ? 4 : isFailure ? 2 : 1));
+}
 
 function remove(notices: Notice[]): void {
   useNotices.setState(({ stack }) => ({ stack: stack.filter((notice) => !notices.includes(notice)) }));
@@ -47,7 +50,7 @@ export function dismissNotice(notice: Notice): void {
   lapse([notice]);
 }
 
-/** Someone who lets the newest Undo pass has finished undoing, so the older ones go with it. */
+/** When the newest Undo expires, the older ones beneath it expire too. */
 export function expireNotice(notice: Notice): void {
   lapse(notice.action ? useNotices.getState().stack : [notice]);
 }

@@ -5,10 +5,10 @@ import { haptics } from '../../platform/haptics';
 import { attempt } from '../core/attempt';
 import { useDiary, useFormat } from '../core/contexts';
 import { translator } from '../core/device';
-import { showNotice } from '../core/notices';
+import { dismissNotice, type Notice, showNotice } from '../core/notices';
 
-/** If an entry is deleted, restored and deleted again, only the second delete's timer may purge it. */
-const newestOffers = new Map<string, () => void>();
+/** The latest Undo for each deleted id. A second delete of the same row replaces the first one's Undo and purge. */
+const undoNotices = new Map<string, Notice>();
 
 function offerUndo(diary: Diary, ids: string[], text: string, purgeAtMs: number): void {
   async function undo(): Promise<void> {
@@ -16,18 +16,23 @@ function offerUndo(diary: Diary, ids: string[], text: string, purgeAtMs: number)
     if (!isRestored) offerUndo(diary, ids, translator.t('common.notRestored', { cause: text }), purgeAtMs);
   }
   function purge(): void {
-    for (const id of ids.filter((one) => newestOffers.get(one) === purge)) {
-      newestOffers.delete(id);
+    for (const id of ids.filter((one) => undoNotices.get(one) === notice)) {
+      undoNotices.delete(id);
       // If this fails, the entry stays hidden and the next start tries again.
       purgeEntries(diary, id).catch(() => {});
     }
   }
-  for (const id of ids) newestOffers.set(id, purge);
-  showNotice({
+  const notice: Notice = {
     text,
     action: { label: translator.t('common.undo'), run: undo },
     onLapse: () => setTimeout(purge, purgeAtMs - diary.clock.nowMs()),
-  });
+  };
+  for (const id of ids) {
+    const earlier = undoNotices.get(id);
+    undoNotices.set(id, notice);
+    if (earlier) dismissNotice(earlier);
+  }
+  showNotice(notice);
 }
 
 /** Deletes entries or diary notes, with one Undo. The purge waits until Undo has gone. Resolves to whether it worked. */

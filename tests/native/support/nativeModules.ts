@@ -4,10 +4,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   ReducedMotionConfig: () => null,
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-notifications', () => jest.requireActual('@/tests/fakes/expoNotifications'));
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
