@@ -1,6 +1,7 @@
 import type { PeriodSpan } from '../domain/charts/period';
 import type { Review } from '../domain/charts/review';
 import type { DayRecords } from '../domain/charts/timeline';
+import type { EntryOrNote } from '../domain/diaryNote';
 import type { ReviewedRecords } from '../domain/review/records';
 import { DAY_MS } from '../domain/time';
 import type { Sql } from './database';
@@ -13,6 +14,13 @@ import { everyEntry } from './review';
 function withDayEachSide(span: PeriodSpan): PeriodSpan {
   if ('fromMs' in span) return { fromMs: span.fromMs - DAY_MS, toMs: span.toMs + DAY_MS };
   return { firstDay: span.firstDay - 1, lastDay: span.lastDay + (span.untilMs === undefined ? 1 : 2) };
+}
+
+/** Entries and diary notes, oldest first, with a day more on each side. Bare imported readings are left out. */
+export async function loggedAround(sql: Sql, span: PeriodSpan): Promise<EntryOrNote[]> {
+  const wider = withDayEachSide(span);
+  const [entries, notes] = await Promise.all([loggedEntries(sql, wider), diaryNotesIn(sql, wider)]);
+  return [...entries, ...notes].sort((a, b) => a.atMs - b.atMs);
 }
 
 /** Adds the entries to what Charts has read already. */
