@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DayScreen } from '@/components/review/DayScreen';
 import { dayParam } from '@/lib/domain/diary/params';
+import { momentParam } from '@/lib/domain/review/leadUp';
 
 export default function DayRoute(): ReactElement {
-  return <DayScreen startDay={dayParam(useLocalSearchParams().day)} />;
+  const params = useLocalSearchParams();
+  return <DayScreen startDay={dayParam(params.day)} overnightFrom={momentParam(params)} />;
 }

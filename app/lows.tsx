@@ -4,5 +4,6 @@ import { LowsScreen } from '@/components/review/LowsScreen';
 import { partParam } from '@/lib/domain/review/timeSlot';
 
 export default function LowsRoute(): ReactElement {
-  return <LowsScreen startPart={partParam(useLocalSearchParams().part)} />;
+  const { part, repeat } = useLocalSearchParams();
+  return <LowsScreen startPart={partParam(part)} repeat={typeof repeat === 'string' ? repeat : null} />;
 }

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { type DayRecords, listedItems, timelineCells } from '@/lib/domain/charts/timeline';
 import { BLANK } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
-import type { DiaryNote } from '@/lib/domain/diaryNote';
-import type { Entry } from '@/lib/domain/entry';
+import { type EntryOrNote, isDiaryNote } from '@/lib/domain/diaryNote';
 import { lowTimes } from '@/lib/domain/review/lows';
 import { valueStatistics } from '@/lib/domain/statistics';
-import type { Day } from '@/lib/domain/time';
+import { type Day, DAY_MS, dayOf, type Moment } from '@/lib/domain/time';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { showDiaryDay } from '@/lib/hooks/diary/navigation';
 import { useTodaySpan } from '@/lib/hooks/diary/pages';
@@ -18,29 +17,40 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { GlucoseFigures } from './GlucoseFigures';
 import { CARD_INSETS, ReviewPage, sliceClass, SummaryAndList, useColumns } from './ReviewPage';
+import { Status } from './RowHead';
 import { Stepper } from './Stepper';
 import { TimelineCard } from './Timeline';
 
-function ItemRow({ item, className }: { item: Entry | DiaryNote; className: string }): ReactElement {
+interface RowProps {
+  item: EntryOrNote;
+  /** For a timeline over two days. */
+  hasWeekday: boolean;
+  className: string;
+}
+
+function ItemRow({ item, hasWeekday, className }: RowProps): ReactElement {
   const wording = useWording();
+  const { format } = wording;
   const openEditor = useOpenEditor();
-  const [time, glucose, logged] = timelineCells(item, useMedications(), wording, useTimeZone());
-  const isEntry = 'glucoseMgdl' in item;
+  const [time, , logged] = timelineCells(item, useMedications(), wording, useTimeZone());
+  const when = joinWords([hasWeekday && format.date(dayOf(item), 'weekday'), time], ' ');
+  const { glucoseMgdl: mgdl = null, context = null } = isDiaryNote(item) ? {} : item;
+  const glucose = mgdl !== null && `${format.glucose(mgdl)} ${format.spokenStatus(mgdl, context)}`;
   return (
     <Pressable
       role="button"
       testID="timeline-entry"
-      aria-label={joinWords(
-        [time, glucose, logged].filter((cell) => cell !== BLANK),
-        ', ',
-      )}
-      onPress={() => openEditor(isEntry ? { entryId: item.id } : { noteId: item.id })}
+      aria-label={joinWords([when, glucose, logged !== BLANK && logged], ', ')}
+      onPress={() => openEditor(isDiaryNote(item) ? { noteId: item.id } : { entryId: item.id })}
       className={`${className} justify-center`}
     >
       <Text size="small" tone="muted" figures>
-        {time}
-        {isEntry && item.glucoseMgdl !== null && (
-          <Text bold tone={wording.format.range(item.glucoseMgdl)}>{`  ${glucose}`}</Text>
+        {when}
+        {mgdl !== null && (
+          <>
+            <Text bold tone={format.range(mgdl)}>{`  ${format.glucose(mgdl)} `}</Text>
+            <Status mgdl={mgdl} context={context} />
+          </>
         )}
       </Text>
       {logged !== BLANK && <Text>{logged}</Text>}
@@ -101,34 +111,55 @@ function DayBody({ records, day }: { records: DayRecords; day: Day }): ReactElem
     <SummaryAndList
       columns={columns}
       summary={summary}
-      filter={day}
+      filter={records.span}
       firstRows={columns.isWide ? 10 : 3}
       items={items}
       keyOf={({ id }) => id}
-      row={(item, index) => <ItemRow item={item} className={sliceClass(index, items.length)} />}
+      row={(item, index) => (
+        <ItemRow
+          item={item}
+          hasWeekday={'fromMs' in records.span}
+          className={sliceClass(index, items.length)}
+        />
+      )}
     />
   );
 }
 
+interface Props {
+  startDay: Day | null;
+  /** Opens on the 24 hours from this moment of the day before, so that a night's low follows its evening. */
+  overnightFrom: Moment | null;
+}
+
 /** One day's timeline. It leaves the period of Charts as it is. */
-export function DayScreen({ startDay }: { startDay: Day | null }): ReactElement {
+export function DayScreen({ startDay, overnightFrom }: Props): ReactElement {
   const { t, format } = useWording();
   const todaySpan = useTodaySpan();
   const today = todaySpan.lastDay;
-  const [day, setDay] = useState(startDay ?? today);
+  const [{ day, from }, setShown] = useState({ day: startDay ?? today, from: overnightFrom });
+  const wholeDay = day === today ? todaySpan : { firstDay: day, lastDay: day };
+  const name = from
+    ? [day - 1, day]
+        .map((date) =>
+          `${format.date(date, 'weekdayDayMonth')}, ${format.time(from)}`.replaceAll(' ', '\u00a0'),
+        )
+        .join(' – ')
+    : format.date(day, 'full');
   const bar = (
     <Stepper
-      name={format.date(day, 'full')}
+      name={name}
       labels={[t('review.timeline.earlier'), t('review.timeline.later')]}
-      isLast={day >= today}
-      onStep={(direction) => setDay(day + direction)}
+      isLast={!from && day >= today}
+      // From a night, the arrows lead to the two days that it lies in.
+      onStep={(direction) => setShown({ day: from && direction > 0 ? day : day + direction, from: null })}
     />
   );
   return (
     <ReviewPage
       title={t('review.timeline.title')}
       bar={bar}
-      query={useDayRecords(day === today ? todaySpan : { firstDay: day, lastDay: day })}
+      query={useDayRecords(from ? { fromMs: from.atMs, toMs: from.atMs + DAY_MS } : wholeDay)}
     >
       {(records) => <DayBody records={records} day={day} />}
     </ReviewPage>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Canvas } from '@/lib/domain/charts/drawing';
 import { withSource } from '@/lib/domain/charts/review';
 import { joinWords } from '@/lib/domain/diary/words';
+import { spokenGlucose } from '@/lib/domain/review/logged';
 import type { PeriodRecords, ReviewedRecords } from '@/lib/domain/review/records';
 import { smallTrace } from '@/lib/domain/review/smallTrace';
 import {
@@ -21,7 +22,7 @@ import { useChosenSource } from '@/lib/hooks/charts/period';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showLows, showTimeline } from '@/lib/hooks/review/navigation';
-import { useTimeZone } from '@/lib/hooks/review/records';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
 import { Picture } from '../charts/Picture';
 import { SourceSwitch } from '../charts/SourceSwitch';
@@ -46,7 +47,7 @@ function DayRow({ slotDay, slot, records, canvas }: RowProps): ReactElement {
   const { t, format } = canvas;
   const medications = useMedications();
   const date = format.dayName(slotDay.day, useToday());
-  const { meanMgdl, details, lows, amounts } = slotDayWords(
+  const { mgdl, context, isMean, details, lows, amounts } = slotDayWords(
     canvas,
     records,
     slot,
@@ -54,21 +55,18 @@ function DayRow({ slotDay, slot, records, canvas }: RowProps): ReactElement {
     medications,
     useTimeZone(),
   );
-  const range = format.rangeName(format.range(meanMgdl));
-  const mean = t('review.days.mean', { glucose: format.glucoseWithUnit(meanMgdl) });
+  const spoken = spokenGlucose(format, mgdl, context);
+  const glucose = isMean ? t('review.days.mean', { glucose: spoken }) : spoken;
   return (
     <Pressable
       role="button"
       testID="slot-day"
-      aria-label={joinWords(
-        [date, `${mean}, ${range}`, details, lows, ...amounts.map(({ text }) => text)],
-        '. ',
-      )}
+      aria-label={joinWords([date, glucose, details, lows, ...amounts.map(({ text }) => text)], '. ')}
       accessibilityHint={t('review.opensTimeline')}
       onPress={() => showTimeline(slotDay.day)}
       className={ROW_CARD}
     >
-      <RowHead title={date} details={joinWords([details, lows])} mgdl={meanMgdl} caption={range} />
+      <RowHead title={date} details={joinWords([details, lows])} mgdl={mgdl} context={context} />
       <Picture
         drawing={smallTrace(records, slotWindow(records.series, slot, slotDay), medications, canvas)}
       />
@@ -85,7 +83,8 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
   const { series, source, other } = withSource(records.review, useChosenSource());
   const days = useMemo(() => daysInSlot(series, slot), [series, slot]);
   const lows = lowsInSlot(records, slot);
-  const statistics = valueStatistics(valuesOf(series, days), format.glucoseUnit);
+  const weights = series.weight && valuesOf(series.weight, days);
+  const statistics = valueStatistics(valuesOf(series.mgdl, days), format.glucoseUnit, weights);
 
   const summary = (
     <>
@@ -109,6 +108,11 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
               })
             : t('review.days.none')}
         </Text>
+        {other && lows.length > 0 && (
+          <Text size="small" tone="muted">
+            {t('review.lows.bothSources')}
+          </Text>
+        )}
         {'part' in slot && lows.length > 0 && (
           <Button
             look="quiet"
@@ -137,7 +141,7 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
 export function DaysScreen({ start }: { start: TimeSlot }): ReactElement {
   const { t } = useTranslation();
   return (
-    <PeriodPage title={t('review.days.title')}>
+    <PeriodPage title={t('review.days.title')} query={usePeriodRecords()}>
       {(records) => <Days records={records} start={start} />}
     </PeriodPage>
   );

@@ -5,7 +5,7 @@ import { useWording } from '@/lib/hooks/core/contexts';
 import { RangeBar } from '../charts/RangeBar';
 import { Figures } from '../ui/Figures';
 
-/** The mean, the share in range and the lows of a day, or of one time of day. */
+/** The mean, the share in range and the lows of a day, or of one time of day. One reading has no mean. */
 export function GlucoseFigures({
   statistics,
   lowCount,
@@ -16,16 +16,22 @@ export function GlucoseFigures({
   const wording = useWording();
   const { t, format } = wording;
   const share = format.share(rangeShares(statistics).inRange);
+  const limits = format.inRangeLimits;
+  const mean = {
+    label: t('review.mean'),
+    value: format.glucose(statistics.meanMgdl),
+    spoken: `${t('review.mean')} ${format.glucoseWithUnit(statistics.meanMgdl)}`,
+  };
   return (
     <>
       <Figures
         figures={[
+          ...(statistics.count > 1 ? [mean] : []),
           {
-            label: t('review.mean'),
-            value: format.glucose(statistics.meanMgdl),
-            spoken: `${t('review.mean')} ${format.glucoseWithUnit(statistics.meanMgdl)}`,
+            label: t('charts.inLimits', { limits }),
+            value: share,
+            spoken: t('review.ofReadings', { share, limits }),
           },
-          { label: format.rangeName('inRange'), value: share, spoken: t('review.ofReadings', { share }) },
           {
             label: t('review.logbook.lowsShort'),
             value: format.count(lowCount),
@@ -33,7 +39,7 @@ export function GlucoseFigures({
           },
         ]}
       />
-      <RangeBar counts={statistics.rangeCounts} className="h-[12px]" />
+      <RangeBar counts={statistics.rangeWeights} className="h-[12px]" />
     </>
   );
 }

@@ -5,8 +5,8 @@ import type { DiaryNote } from '@/lib/domain/diaryNote';
 import type { Wording } from '@/lib/domain/format';
 import type { GlucoseRange } from '@/lib/domain/glucose';
 import { INSULIN_KINDS } from '@/lib/domain/medication';
-import type { Logbook, LogbookCell } from '@/lib/domain/review/logbook';
-import { cellText, type CellValue, cellValues } from '@/lib/domain/review/logbookWords';
+import type { Logbook, LogbookCell, LogbookRow } from '@/lib/domain/review/logbook';
+import { cellText, type CellValue, cellValues, repeatedLinesText } from '@/lib/domain/review/logbookWords';
 import { excerpt, withOffset } from '@/lib/domain/review/logged';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import type { Day } from '@/lib/domain/time';
@@ -20,7 +20,7 @@ export interface LogbookTools extends Wording {
   partNames: Record<DayPart, string>;
   today: Day;
   timeZone: string;
-  /** Of the grid's first column. */
+  /** The width of the grid's first column. */
   dayWidth: number;
   openCell(cell: LogbookCell): void;
   openNote(note: DiaryNote): void;
@@ -54,7 +54,18 @@ function cellContents(cell: LogbookCell, { t, format }: Wording, isGrid: boolean
   const marked = (isAfterMeal: boolean): ReactElement[] =>
     values
       .filter((value) => value.isAfterMeal === isAfterMeal)
-      .map(({ text, range }, index) => <MarkedValue key={index} text={text} range={range} />);
+      .map(({ text, range, miss }, index) =>
+        miss ? (
+          <View key={index} className={isGrid ? 'items-center' : 'max-w-full flex-row flex-wrap gap-x-1'}>
+            <MarkedValue text={text} range={range} />
+            <Text size="small" bold className={isGrid ? '-mt-0.5' : ''}>
+              {t(isGrid ? `review.logbook.miss.${miss}` : `charts.target.${miss}`)}
+            </Text>
+          </View>
+        ) : (
+          <MarkedValue key={index} text={text} range={range} />
+        ),
+      );
   const after = marked(true);
   const doses = INSULIN_KINDS.filter((kind) => cell[kind] !== null).map((kind) => (
     <Text key={kind} size="small" tone={kind} className="max-w-full">
@@ -93,29 +104,37 @@ function cellLabel(cell: LogbookCell, date: string, tools: LogbookTools): string
     : tools.t('review.logbook.add', { when });
 }
 
-function noteRows(
-  notes: DiaryNote[],
-  date: string,
-  { t, format, timeZone, openNote }: LogbookTools,
-): ReactElement[] {
-  return notes.map((note) => {
-    const text = `${withOffset(format.time(note), note, timeZone)} · ${excerpt(note.note)}`;
-    return (
-      <Pressable
-        key={note.id}
-        role="button"
-        testID="logbook-note"
-        aria-label={`${date}. ${t('review.diaryNote')}, ${text}`}
-        onPress={() => openNote(note)}
-        className="mx-1 mb-0.5 min-h-tap flex-row items-center gap-1 rounded-sm bg-well px-2 py-0.5 active:opacity-70"
-      >
-        <Icon name="document-text-outline" tone="muted" size={18} />
-        <Text size="small" className="flex-1">
-          {text}
+/** A row for each note, after one quiet line for all the repeated ones. */
+function noteRows({ notes, repeatedLines }: LogbookRow, date: string, tools: LogbookTools): ReactElement {
+  const { t, format, timeZone, openNote } = tools;
+  const repeated = repeatedLinesText(repeatedLines);
+  return (
+    <>
+      {repeated !== '' && (
+        <Text testID="logbook-repeated" size="small" tone="muted" className="px-3 pb-1">
+          {repeated}
         </Text>
-      </Pressable>
-    );
-  });
+      )}
+      {notes.map((note) => {
+        const text = `${withOffset(format.time(note), note, timeZone)} · ${excerpt(note.note)}`;
+        return (
+          <Pressable
+            key={note.id}
+            role="button"
+            testID="logbook-note"
+            aria-label={`${date}. ${t('review.diaryNote')}, ${text}`}
+            onPress={() => openNote(note)}
+            className="mx-1 mb-0.5 min-h-tap flex-row items-center gap-1 rounded-sm bg-well px-2 py-0.5 active:opacity-70"
+          >
+            <Icon name="document-text-outline" tone="muted" size={18} />
+            <Text size="small" className="flex-1">
+              {text}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </>
+  );
 }
 
 const GRID_CELL = 'min-h-[48px] flex-1 basis-0 items-center gap-[2px] py-1';
@@ -123,7 +142,7 @@ const GRID_CELL = 'min-h-[48px] flex-1 basis-0 items-center gap-[2px] py-1';
 /** A day across the grid. */
 export function GridRow({ day, tools }: RowProps): ReactElement {
   const { format, logbook, today, dayWidth, openCell } = tools;
-  const { cells, notes } = logbook.rowOf(day);
+  const row = logbook.rowOf(day);
   const date = format.dayName(day, today);
   return (
     <View testID="logbook-day" className="border-b border-divider bg-card">
@@ -131,7 +150,7 @@ export function GridRow({ day, tools }: RowProps): ReactElement {
         <Text aria-hidden size="small" tone="muted" className="pt-1 text-center" style={{ width: dayWidth }}>
           {`${format.date(day, 'weekday')}\n${format.date(day, 'dayMonth')}`}
         </Text>
-        {cells.map((cell) =>
+        {row.cells.map((cell) =>
           cell.state === 'outside' ? (
             <View key={cell.part} className={GRID_CELL} />
           ) : (
@@ -151,7 +170,7 @@ export function GridRow({ day, tools }: RowProps): ReactElement {
           ),
         )}
       </View>
-      {noteRows(notes, date, tools)}
+      {noteRows(row, date, tools)}
     </View>
   );
 }
@@ -159,14 +178,14 @@ export function GridRow({ day, tools }: RowProps): ReactElement {
 /** A day as a card of its own, for text too large for the grid. */
 export function ListDay({ day, tools }: RowProps): ReactElement {
   const { format, logbook, today, partNames, openCell } = tools;
-  const { cells, notes } = logbook.rowOf(day);
+  const row = logbook.rowOf(day);
   const date = format.dayName(day, today);
   return (
     <View testID="logbook-day" className="mx-2 mb-2 overflow-hidden rounded-lg bg-card pb-1">
       <Text heading={2} bold className="px-3 pt-2 pb-1">
         {date}
       </Text>
-      {cells.map(
+      {row.cells.map(
         (cell) =>
           cell.state !== 'outside' && (
             <Pressable
@@ -183,7 +202,7 @@ export function ListDay({ day, tools }: RowProps): ReactElement {
             </Pressable>
           ),
       )}
-      {noteRows(notes, date, tools)}
+      {noteRows(row, date, tools)}
     </View>
   );
 }

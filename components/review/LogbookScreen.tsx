@@ -16,7 +16,7 @@ import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { useNow } from '@/lib/hooks/core/now';
 import { showEntries } from '@/lib/hooks/diary/navigation';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
-import { useTimeZone } from '@/lib/hooks/review/records';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
 import { RangeBar } from '../charts/RangeBar';
 import { SourceSwitch } from '../charts/SourceSwitch';
@@ -86,6 +86,7 @@ function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
     <Card testID="logbook-means" title={t('review.logbook.means')}>
       {parts.map((figures) => {
         const { part, statistics, lowCount: lows } = figures;
+        if (!statistics && lows === 0) return null;
         return (
           <View key={part} accessible role="group" aria-label={partSpoken(wording, figures)}>
             <Text size="small" tone="muted">{`${partName(wording, part)}, ${partHours(wording, part)}`}</Text>
@@ -93,7 +94,7 @@ function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
               <Text bold>{statistics ? format.glucose(statistics.meanMgdl) : BLANK}</Text>
               {lows > 0 && ` · ${lowCount(wording, lows)}`}
             </Text>
-            {statistics && <RangeBar counts={statistics.rangeCounts} className="mt-0.5 h-[8px]" />}
+            {statistics && <RangeBar counts={statistics.rangeWeights} className="mt-0.5 h-[8px]" />}
           </View>
         );
       })}
@@ -101,13 +102,19 @@ function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
   );
 }
 
-/** Only the signs that the period has. A screen reader hears each cell in words instead. */
+/** Explains only the signs that the period uses. A screen reader hears each cell in words instead. */
 function Key({ records, isGrid }: { records: PeriodRecords; isGrid: boolean }): ReactElement {
   const { t, format } = useWording();
   const hasSensor = records.series.isSensor.includes(1);
   const hasDoses = records.entriesAround.some(({ insulinUnits }) => insulinUnits !== null);
+  const hasMisses =
+    isGrid &&
+    records.entriesAround.some(
+      ({ glucoseMgdl, context }) => glucoseMgdl && format.targetMiss(glucoseMgdl, context),
+    );
   const words = [
     t('review.logbook.key.very'),
+    ...(hasMisses ? [t('review.logbook.key.miss')] : []),
     ...(hasSensor ? [t('review.logbook.key.mean'), t('review.logbook.key.continued')] : []),
   ];
   return (
@@ -146,13 +153,14 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
   const hourMs = useNow((now) => now.atMs - (wallMsOf(now) % HOUR_MS));
   const offsetMin = useNow((now) => now.offsetMin);
   const medications = useMedications();
-  const { parts, source, other } = withSource(records.review, useChosenSource());
+  const { parts, series, source, other } = withSource(records.review, useChosenSource());
+  const shown = { ...records, series };
   const now = { atMs: hourMs, offsetMin };
-  const logbook = logbookOf(records, medications, now);
+  const logbook = logbookOf(shown, medications, now);
 
   const dayWidth = DAY_WIDTH * scale;
   const cellRoom = (columns.listWidth - dayWidth) / parts.length / scale;
-  const hasMmolMeans = wording.format.glucoseUnit === 'mmol' && records.series.isSensor.includes(1);
+  const hasMmolMeans = wording.format.glucoseUnit === 'mmol' && series.isSensor.includes(1);
   const isGrid = cellRoom >= CELL_WIDTH[hasMmolMeans ? 'forMmolMeans' : 'usual'];
   const Row = isGrid ? GridRow : ListDay;
   const tools: LogbookTools = {
@@ -172,8 +180,17 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
     },
   };
 
-  const sourceSwitch = other && <SourceSwitch source={source} />;
-  const key = <Key records={records} isGrid={isGrid} />;
+  const sourceSwitch = other && (
+    <View className="gap-0.5">
+      <SourceSwitch source={source} />
+      {records.lows.length > 0 && (
+        <Text size="small" tone="muted" className="text-center">
+          {wording.t('review.logbook.bothSources')}
+        </Text>
+      )}
+    </View>
+  );
+  const key = <Key records={shown} isGrid={isGrid} />;
   const fillsScreen = isGrid && !columns.isWide;
   const hasNames = cellRoom >= NAMED_COLUMN_WIDTH;
   return (
@@ -183,7 +200,7 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
         !fillsScreen && (
           <>
             {sourceSwitch}
-            <PartMeans parts={parts} />
+            {series.mgdl.length > 0 && <PartMeans parts={parts} />}
             {key}
           </>
         )
@@ -208,6 +225,8 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
 export function LogbookScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <PeriodPage title={t('review.logbook.title')}>{(records) => <Logbook records={records} />}</PeriodPage>
+    <PeriodPage title={t('review.logbook.title')} query={usePeriodRecords()}>
+      {(records) => <Logbook records={records} />}
+    </PeriodPage>
   );
 }

@@ -21,7 +21,7 @@ import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
-import { useTimeZone } from '@/lib/hooks/review/records';
+import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -159,7 +159,7 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
 export function MealsScreen({ start }: { start: MealChoice | null }): ReactElement {
   const { t } = useTranslation();
   return (
-    <PeriodPage title={t('review.meals.title')}>
+    <PeriodPage title={t('review.meals.title')} query={usePeriodRecords()}>
       {(records) => <Meals records={records} start={start} />}
     </PeriodPage>
   );

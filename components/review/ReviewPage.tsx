@@ -2,11 +2,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ReviewedRecords } from '@/lib/domain/review/records';
+import type { PeriodRecords } from '@/lib/domain/review/records';
 import { usePeriod } from '@/lib/hooks/charts/period';
 import type { Live } from '@/lib/hooks/core/live';
 import { goBack } from '@/lib/hooks/core/navigation';
-import { usePeriodRecords } from '@/lib/hooks/review/records';
 import { useTextScale } from '@/lib/platform/textScale';
 import { PeriodBar } from '../charts/PeriodBar';
 import { Card } from '../ui/Card';
@@ -19,7 +18,7 @@ import { Text } from '../ui/Text';
 export const CARD_INSETS = 60;
 const MAX_SUMMARY_WIDTH = 480;
 
-/** A list starts from its top, not from a row that it shares with the last one. */
+/** New rows start at the top, even if one of them was in the previous list. */
 const NO_ANCHOR = { disabled: true };
 
 export interface Columns {
@@ -54,7 +53,7 @@ interface PageProps<Data> {
 /** A screen pushed over Charts. Its title and dates stay in view. */
 export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data>): ReactElement {
   const { data, isSuccess } = query;
-  // Apart from the query, which changes whenever another screen covers this one.
+  // The query object changes whenever another screen covers this one, and that must not render the list again.
   const body = useMemo(() => (isSuccess ? children(data!) : null), [isSuccess, children, data]);
   return (
     <Page>
@@ -69,19 +68,9 @@ export function ReviewPage<Data>({ title, bar, query, children }: PageProps<Data
   );
 }
 
-interface PeriodPageProps {
-  title: string;
-  children(records: ReviewedRecords): ReactNode;
-}
-
-/** One that shares the period of Charts. */
-export function PeriodPage({ title, children }: PeriodPageProps): ReactElement {
-  const query = usePeriodRecords();
-  return (
-    <ReviewPage title={title} bar={<PeriodBar shown={query.data?.span} />} query={query}>
-      {children}
-    </ReviewPage>
-  );
+/** A review screen that shares the period of Charts. */
+export function PeriodPage<Data extends PeriodRecords>(props: Omit<PageProps<Data>, 'bar'>): ReactElement {
+  return <ReviewPage {...props} bar={<PeriodBar shown={props.query.data?.span} />} />;
 }
 
 interface Props<Item> {
@@ -95,7 +84,7 @@ interface Props<Item> {
   filter?: unknown;
   /** About how many rows fill the first screen. They are drawn in one pass. */
   firstRows: number;
-  /** They stay put while the rows scroll. */
+  /** Fixed above and below the scrolling rows. */
   above?: ReactNode;
   below?: ReactNode;
 }
@@ -105,7 +94,7 @@ export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
   const { columns, summary, filter, firstRows, above, below, items, keyOf, row } = props;
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Item | null>>(null);
-  // An item rather than a header, whose height FlashList would fill with rows out of sight at first.
+  // The summary is an item because FlashList ignores a header's height, and would draw rows that are out of sight.
   const leading = !columns.isWide && summary ? 1 : 0;
   // In one column the filters scroll with the rows, and must stay under the finger.
   const subject = JSON.stringify([usePeriod(), columns.isWide && filter]);

@@ -1,20 +1,39 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Context } from '@/lib/domain/entry';
 import type { AmountLine } from '@/lib/domain/review/logged';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { Text } from '../ui/Text';
 
-interface Props {
+interface Reading {
+  mgdl: number;
+  context?: Context | null;
+}
+
+/** A reading's range in its colour, or a missed target in plain bold. */
+export function Status({ mgdl, context = null }: Reading): ReactElement {
+  const format = useFormat();
+  const isMiss = format.targetMiss(mgdl, context) !== null;
+  return (
+    <Text
+      size="small"
+      bold={isMiss}
+      tone={isMiss ? 'ink' : format.range(mgdl)}
+      className="ml-auto max-w-full"
+    >
+      {format.status(mgdl, context)}
+    </Text>
+  );
+}
+
+interface Props extends Reading {
   title: string;
   details: string;
-  mgdl: number;
-  /** Under the glucose value. */
-  caption: string;
 }
 
 /** A day and its details, with one glucose value at the end. Large text wraps them. */
-export function RowHead({ title, details, mgdl, caption }: Props): ReactElement {
+export function RowHead({ title, details, mgdl, context }: Props): ReactElement {
   const format = useFormat();
   const range = format.range(mgdl);
   return (
@@ -31,15 +50,13 @@ export function RowHead({ title, details, mgdl, caption }: Props): ReactElement 
         <Text size="small" tone="muted" className="max-w-full">
           {details}
         </Text>
-        <Text size="small" tone={range} className="ml-auto max-w-full">
-          {caption}
-        </Text>
+        <Status mgdl={mgdl} context={context} />
       </View>
     </View>
   );
 }
 
-/** They are also the key to the marks under the trace. */
+/** Totals of carbs and insulin. Their signs are also the key to the marks under the trace. */
 export function AmountLines({ lines }: { lines: AmountLine[] }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-2">

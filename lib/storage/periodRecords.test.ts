@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { mean, sum } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { textWidth } from '../domain/charts/labels';
+import { textWidth } from '../domain/textWidth';
 import { timelineChart } from '../domain/charts/timeline';
 import { DAY_PARTS } from '../domain/dayParts';
 import { logbookOf } from '../domain/review/logbook';
@@ -57,7 +57,7 @@ describe.skipIf(!hasPublicData)('the public diaries', () => {
         }
         for (const part of DAY_PARTS) {
           const { reading_count, mean_mgdl, low_episodes } = expected.parts_of_day[part];
-          const values = valuesOf(records.series, daysInSlot(records.series, { part }));
+          const values = valuesOf(records.series.mgdl, daysInSlot(records.series, { part }));
           const head = records.review.parts.find((figures) => figures.part === part);
           const marked = sum(
             cellsOf(records, part),
@@ -106,7 +106,7 @@ test('the logbook, the days and the lows agree with Charts, across flights and f
     const { parts, totals, lows } = records.review;
     for (const { part, statistics, lowCount } of parts) {
       const inCells = cellsOf(records, part).flatMap(({ readings }) => readings.map(({ mgdl }) => mgdl));
-      const inDays = valuesOf(records.series, daysInSlot(records.series, { part }));
+      const inDays = valuesOf(records.series.mgdl, daysInSlot(records.series, { part }));
       expect(inCells).toEqual(inDays);
       expect(mean(inCells) ?? 0).toBeCloseTo(statistics?.meanMgdl ?? 0, 7);
       expect(lowsInSlot(records, { part })).toHaveLength(lowCount);

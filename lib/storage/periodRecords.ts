@@ -1,8 +1,9 @@
 import type { PeriodSpan } from '../domain/charts/period';
 import type { Review } from '../domain/charts/review';
 import type { DayRecords } from '../domain/charts/timeline';
-import type { EntryOrNote } from '../domain/diaryNote';
-import type { ReviewedRecords } from '../domain/review/records';
+import { type EntryOrNote, isDiaryNote } from '../domain/diaryNote';
+import type { Entry } from '../domain/entry';
+import type { LowRecords, ReviewedRecords } from '../domain/review/records';
 import { DAY_MS } from '../domain/time';
 import type { Sql } from './database';
 import { diaryNotesIn } from './diaryNotes';
@@ -16,20 +17,28 @@ function withDayEachSide(span: PeriodSpan): PeriodSpan {
   return { firstDay: span.firstDay - 1, lastDay: span.lastDay + (span.untilMs === undefined ? 1 : 2) };
 }
 
-/** Entries and diary notes, oldest first, with a day more on each side. Bare imported readings are left out. */
+/** Entries and diary notes, oldest first, with a day more on each side. Plain imported readings are left out. */
 export async function loggedAround(sql: Sql, span: PeriodSpan): Promise<EntryOrNote[]> {
   const wider = withDayEachSide(span);
   const [entries, notes] = await Promise.all([loggedEntries(sql, wider), diaryNotesIn(sql, wider)]);
   return [...entries, ...notes].sort((a, b) => a.atMs - b.atMs);
 }
 
-/** Adds the entries to what Charts has read already. */
-export async function readPeriodRecords(sql: Sql, review: Review): Promise<ReviewedRecords> {
-  const entriesAround = await loggedEntries(sql, withDayEachSide(review.span));
+function withEntries(review: Review, entriesAround: Entry[]): ReviewedRecords {
   return { ...review, series: review.allReadings, entriesAround, review };
 }
 
-/** For a span of about a day: it reads a row for each sensor reading. */
+export async function readPeriodRecords(sql: Sql, review: Review): Promise<ReviewedRecords> {
+  return withEntries(review, await loggedEntries(sql, withDayEachSide(review.span)));
+}
+
+export async function readLowRecords(sql: Sql, review: Review): Promise<LowRecords> {
+  const logged = await loggedAround(sql, review.span);
+  const entries = logged.flatMap((item) => (isDiaryNote(item) ? [] : item));
+  return { ...withEntries(review, entries), loggedAround: logged };
+}
+
+/** Only for a span of about a day, since it reads a row for each sensor reading. */
 export async function readDayRecords(sql: Sql, span: PeriodSpan): Promise<DayRecords> {
   const [readings, entries, notes, totals] = await Promise.all([
     periodReadings(sql, span),

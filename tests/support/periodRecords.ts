@@ -1,7 +1,7 @@
 import { spanOf } from '@/lib/domain/charts/period';
 import { momentNow } from '@/lib/domain/zone';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
-import { readDayRecords, readPeriodRecords } from '@/lib/storage/periodRecords';
+import { readDayRecords, readLowRecords } from '@/lib/storage/periodRecords';
 import { readReview } from '@/lib/storage/review';
 import { dayNumber, MEDICATIONS } from '@/tests/support/charts';
 import { addEntries, openTestDiary, valuesAt } from '@/tests/support/diary';
@@ -15,17 +15,18 @@ export const plain = (text) => text.replaceAll('\u00a0', ' ');
 export async function addAll(diary, { entries = [], imported = [], notes = [] }) {
   await addEntries(diary, entries);
   await addEntries(diary, imported, 'csv');
-  for (const [time, note] of notes) await putDiaryNote(diary.sql, note, { ...valuesAt(time), note }, 1);
+  for (const [time, note] of notes)
+    await putDiaryNote(diary.sql, `${time} ${note}`, { ...valuesAt(time), note }, 1);
 }
 
 export async function readRecords({ sql, clock }, { length = 7, last, days } = {}) {
   const span = spanOf({ length, lastDay: last ? dayNumber(last) : null, days }, momentNow(clock));
-  return readPeriodRecords(sql, await readReview(sql, span, 'mgdl'));
+  return readLowRecords(sql, await readReview(sql, span, 'mgdl'));
 }
 
 /** What the screens under Charts are given for these rows: the last `length` days, or those up to `last`. */
-export async function recordsOf(rows, period) {
-  const diary = await openTestDiary({ medications: MEDICATIONS });
+export async function recordsOf({ medications = MEDICATIONS, ...rows }, period) {
+  const diary = await openTestDiary({ medications });
   await addAll(diary, rows);
   return readRecords(diary, period);
 }

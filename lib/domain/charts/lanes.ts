@@ -2,13 +2,14 @@ import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
 import type { Medication } from '../medication';
 import { amountOf } from '../review/logged';
+import { textWidth } from '../textWidth';
 import { amountName, AMOUNTS } from './amounts';
 import { type Axis, rowHeight } from './axes';
 import type { Canvas, Ink, Label } from './drawing';
-import { keptBetween, overlap, textWidth } from './labels';
+import { keptBetween, overlap } from './labels';
 import { type Box, dot, type Scale } from './plot';
 
-/** Numbers that would touch go on further rows. Past these, a mark keeps its place but not its number. */
+/** Numbers that would overlap move to lower rows. If all these rows are taken, the mark is drawn without its number. */
 const MAX_ROWS = 3;
 const MARK_SIZE = 6;
 
@@ -21,7 +22,7 @@ export interface Lane {
   marks: { entry: Logged; text: string }[];
 }
 
-/** Only the lanes that have something in them. */
+/** A lane each for carbs, rapid and basal insulin, where any was logged. */
 export function amountLanes(entries: Entry[], medications: Medication[], canvas: Canvas): Lane[] {
   const { format } = canvas;
   return AMOUNTS.map((amount): Lane => {
@@ -46,7 +47,7 @@ export interface DrawnLanes extends Axis {
   markYs: Map<string, number[]>;
 }
 
-/** Beneath the plot. A lane's name is in the gutter if it fits there, and otherwise on a row above it. */
+/** Draws the lanes beneath the plot. A lane's name is in the gutter if it fits there, and otherwise on a row above it. */
 export function drawLanes(lanes: Lane[], box: Box, x: Scale, canvas: Canvas): DrawnLanes {
   const { width, fontSize } = canvas;
   const row = rowHeight(canvas);

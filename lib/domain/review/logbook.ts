@@ -1,32 +1,35 @@
-import { group, mean, min } from 'd3-array';
+import { group, mean, min, rollups } from 'd3-array';
 import { type Amount, AMOUNTS } from '../charts/amounts';
 import { daysOf, includesMoment, type PeriodSpan } from '../charts/period';
-import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAt, dayPartOf } from '../dayParts';
+import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAtMinute, dayPartOf } from '../dayParts';
 import type { DiaryNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import { isLow } from '../glucose';
 import type { Medication } from '../medication';
+import { memoize } from '../memoize';
+import { lineKey, linesOf } from '../note';
 import { dayRuns, type Reading, readingAt } from '../readings';
 import { type Day, DAY_MS, dayOf, HOUR_MS, MINUTE_MS, type Moment, wallMsOf } from '../time';
 import { totalOf } from './logged';
 import { indexesBy, type PeriodRecords } from './records';
 
 export interface CellLow {
+  /** The cell's own lowest reading. The low may go lower in the next cell. */
   lowestMgdl: number;
-  /** Of the lows that start here. None if an earlier one only runs on into the cell. */
+  /** How many lows start in the cell. Zero if an earlier one only continues into it. */
   count: number;
 }
 
 export interface LogbookCell extends Record<Amount, number | null> {
   day: Day;
   part: DayPart;
-  /** In time order. Empty where a sensor's mean stands for them. */
+  /** In time order. Empty in a cell with sensor readings, which shows their mean. */
   readings: (Reading & { context: Context | null })[];
   /** Only where there are sensor readings. */
   meanMgdl: number | null;
   /** Only beside a mean: a finger stick shows its own low. */
   low: CellLow | null;
-  /** `outside` is an empty cell that is yet to come, or over before the period began. */
+  /** `outside` is an empty cell in the future, or before the period's start. */
   state: 'filled' | 'empty' | 'outside';
 }
 
@@ -34,14 +37,30 @@ export interface LogbookRow {
   day: Day;
   /** In the order of `DAY_PARTS`. */
   cells: LogbookCell[];
+  /** The day's diary notes, without those that hold only repeated lines. */
   notes: DiaryNote[];
+  /** The lines of the notes left out, such as a daily tablet, and how often the day has each. */
+  repeatedLines: { text: string; count: number }[];
 }
 
 export interface Logbook {
   /** Every day of the period, newest first. */
   days: Day[];
-  /** Worked out when asked for, so that a year opens for the price of the rows on screen. */
+  /** Computed on demand, so only the rows on screen cost anything. */
   rowOf(day: Day): LogbookRow;
+}
+
+/** A line that is logged on this many days of the period counts as repeated. */
+const REPEATED_DAYS = 3;
+
+/** Tells whether every line of a note is a repeated one. */
+function repeatedNoteTest(notes: DiaryNote[]): (note: DiaryNote) => boolean {
+  const keysOf = memoize((text: string) => linesOf(text).map(lineKey));
+  const days = new Map<string, Set<Day>>();
+  for (const note of notes) {
+    for (const key of keysOf(note.note)) days.set(key, (days.get(key) ?? new Set<Day>()).add(dayOf(note)));
+  }
+  return ({ note }) => keysOf(note).every((key) => days.get(key)!.size >= REPEATED_DAYS);
 }
 
 function periodDays(span: PeriodSpan, { offsetMin }: Moment): Day[] {
@@ -59,12 +78,13 @@ export function logbookOf(records: PeriodRecords, medications: Medication[], now
     dayOf,
   );
   const notes = group(records.notes, dayOf);
+  const isRepeated = repeatedNoteTest(records.notes);
   const lows = group(records.lows, ({ day }) => day);
   const fromWallMs = 'fromMs' in span ? wallMsOf({ ...now, atMs: span.fromMs }) : 0;
 
   function lowIn(day: Day, part: DayPart, values: number[]): CellLow | null {
     const started = lows.get(day)?.filter((low) => low.part === part) ?? [];
-    const lowestMgdl = min([...values, ...started.map(({ lowest }) => lowest.mgdl)])!;
+    const lowestMgdl = min(values)!;
     return isLow(lowestMgdl) ? { lowestMgdl, count: started.length } : null;
   }
 
@@ -97,12 +117,17 @@ export function logbookOf(records: PeriodRecords, medications: Medication[], now
       (a, b) => b - a,
     ),
     rowOf(day) {
-      const indexes = indexesBy(series, runs.get(day) ?? [], dayPartAt);
+      const indexes = indexesBy(series, runs.get(day) ?? [], dayPartAtMinute);
       const logged = group(entries.get(day) ?? [], dayPartOf);
+      const dayNotes = notes.get(day) ?? [];
+      const lines = dayNotes.filter(isRepeated).flatMap(({ note }) => linesOf(note));
       return {
         day,
         cells: DAY_PARTS.map((part) => cellOf(day, part, indexes.get(part) ?? [], logged.get(part) ?? [])),
-        notes: notes.get(day) ?? [],
+        notes: dayNotes.filter((note) => !isRepeated(note)),
+        repeatedLines: rollups(lines, (same) => ({ text: same[0]!, count: same.length }), lineKey).map(
+          ([, line]) => line,
+        ),
       };
     },
   };

@@ -1,9 +1,11 @@
 import { amountName, AMOUNTS, amountText } from '../charts/amounts';
 import { joinWords } from '../diary/words';
+import type { Context } from '../entry';
 import type { Formatter, Wording } from '../format';
 import type { GlucoseRange } from '../glucose';
-import type { LogbookCell } from './logbook';
-import { spokenGlucose } from './logged';
+import type { TargetMiss } from '../targets';
+import type { LogbookCell, LogbookRow } from './logbook';
+import { excerpt, spokenGlucose } from './logged';
 import { lowCount } from './lows';
 
 /** One line of glucose in a cell. Highs are outlined and lows are filled: an arrow would pass for a trend. */
@@ -12,23 +14,35 @@ export interface CellValue {
   text: string;
   range: GlucoseRange;
   isAfterMeal: boolean;
+  /** Set where a reading in range misses its context's target. */
+  miss: TargetMiss | null;
 }
 
-function valueOf(format: Formatter, mgdl: number, prefix = '', isAfterMeal = false): CellValue {
+function valueOf(format: Formatter, mgdl: number, prefix = '', context: Context | null = null): CellValue {
   const range = format.range(mgdl);
   const suffix = range === 'veryLow' || range === 'veryHigh' ? '!' : '';
-  return { text: `${prefix}${format.glucose(mgdl)}${suffix}`, range, isAfterMeal };
+  return {
+    text: `${prefix}${format.glucose(mgdl)}${suffix}`,
+    range,
+    isAfterMeal: context === 'afterMeal',
+    miss: format.targetMiss(mgdl, context),
+  };
 }
 
 export function cellValues(format: Formatter, { readings, meanMgdl, low }: LogbookCell): CellValue[] {
   if (meanMgdl === null) {
-    return readings.map(({ mgdl, context }) => valueOf(format, mgdl, '', context === 'afterMeal'));
+    return readings.map(({ mgdl, context }) => valueOf(format, mgdl, '', context));
   }
   const mean = valueOf(format, meanMgdl, '≈');
   return low ? [mean, valueOf(format, low.lowestMgdl, low.count === 0 ? '…' : '')] : [mean];
 }
 
-/** All that a cell holds, in words. */
+/** "Metformin 500 ×2 · Vitamin D". */
+export function repeatedLinesText(lines: LogbookRow['repeatedLines']): string {
+  return joinWords(lines.map(({ text, count }) => excerpt(text, 40) + (count > 1 ? `\u00a0×${count}` : '')));
+}
+
+/** The whole cell in words, for a screen reader. */
 export function cellText(wording: Wording, cell: LogbookCell): string {
   const { t, format } = wording;
   const { readings, meanMgdl, low } = cell;
@@ -41,7 +55,7 @@ export function cellText(wording: Wording, cell: LogbookCell): string {
   return joinWords(
     [
       ...readings.map(({ mgdl, context }) =>
-        joinWords([context && format.contextName(context), spokenGlucose(format, mgdl)], ' '),
+        joinWords([context && format.contextName(context), spokenGlucose(format, mgdl, context)], ' '),
       ),
       meanMgdl !== null && t('review.logbook.sensorMean', { glucose: spokenGlucose(format, meanMgdl) }),
       lowText,

@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
 import type { Amount } from '../charts/amounts';
 import { foreignOffset, joinWords } from '../diary/words';
-import type { EntryValues } from '../entry';
+import type { Context, EntryValues } from '../entry';
 import { type Formatter, isolate } from '../format';
 import type { Medication } from '../medication';
 import type { InstantSpan, Moment } from '../time';
@@ -21,7 +21,7 @@ export function amountOf(entry: EntryValues, amount: Amount, medications: Medica
   return medications.find(({ id }) => id === medicationId)?.kind === amount ? insulinUnits : null;
 }
 
-/** Null where none of them has any: a gap, not a zero. */
+/** The sum of one amount. Null, not zero, where no entry has it. */
 export function totalOf(entries: EntryValues[], amount: Amount, medications: Medication[]): number | null {
   let total: number | null = null;
   for (const entry of entries) {
@@ -31,7 +31,7 @@ export function totalOf(entries: EntryValues[], amount: Amount, medications: Med
   return total;
 }
 
-/** Words about one kind of mark under a trace. */
+/** A total of carbs or insulin in words, such as "Carbs 45 g". */
 export interface AmountLine {
   amount: Amount;
   text: string;
@@ -48,7 +48,7 @@ export function excerpt(text: string, mostLetters = 100): string {
   return isolate(letters.slice(0, mostLetters).join('')) + (letters.length > mostLetters ? '…' : '');
 }
 
-/** "142 mg/dL, In range". */
-export function spokenGlucose(format: Formatter, mgdl: number): string {
-  return `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+/** "142 mg/dL, In range", or "162 mg/dL, Over target, in range 70–180" where a context's target is missed. */
+export function spokenGlucose(format: Formatter, mgdl: number, context: Context | null = null): string {
+  return `${format.glucoseWithUnit(mgdl)}, ${format.spokenStatus(mgdl, context)}`;
 }

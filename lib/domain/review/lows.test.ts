@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { stopText } from '../charts/touch';
-import { leadUpText, lowsByHourChart, lowTimes, lowWindow } from './lows';
+import { leadUpLines, leadUpLineText, momentParam, notesWithLow, overnightStart } from './leadUp';
+import { durationsText, lowsByHourChart, lowTimes, lowWindow, sortedLows } from './lows';
 import { smallTrace } from './smallTrace';
 import { daysInSlot, slotDayWords, slotParam, slotWindow } from './timeSlot';
 import { dayNumber, everyMinutes, MEDICATIONS, reading, testCanvas } from '@/tests/support/charts';
-import { ZONE } from '@/tests/support/diary';
+import { BASAL, ZONE } from '@/tests/support/diary';
 import { at, dose, meal, plain, recordsOf } from '@/tests/support/periodRecords';
 
 const canvas = testCanvas();
@@ -30,28 +31,63 @@ test('a finger stick has no duration, and a foreign time has its offset', async 
   expect(lows.map((low) => lowTimes(canvas, low, ZONE))).toEqual(['17:45', '08:00 UTC+9']);
 });
 
-test('what came before a low leaves out basal doses, 0 g and what was logged with its reading', async () => {
-  const records = await recordsOf({
-    entries: [
-      reading(at(2, '12:00'), 60),
-      meal(at(4, '11:50'), 40),
-      meal(at(4, '11:50'), 5),
-      dose(at(4, '12:00'), 'rapid', 2.5),
-      meal(at(4, '15:00'), 0),
-      dose(at(4, '16:00'), 'basal', 14),
-      reading(at(4, '17:45'), 65, { carbsGrams: 15, insulinUnits: 10, medicationId: 'rapid' }),
-    ],
-  });
-  const texts = records.lows.flatMap((low) =>
-    ['rapid', 'carbs'].map((amount) =>
-      plain(leadUpText(canvas, low, amount, records.entriesAround, MEDICATIONS)),
-    ),
+test('what came before a low is every dose by name, carbs and notes of the 12 hours, newest first', async () => {
+  const medications = [...MEDICATIONS, { ...BASAL, id: 'mix', name: 'NovoMix' }];
+  const records = await recordsOf(
+    {
+      medications,
+      entries: [
+        meal(at(3, '15:09'), 40),
+        dose(at(3, '15:10'), 'basal', 60),
+        dose(at(3, '15:10'), 'basal', 60),
+        reading(at(3, '20:00'), 140),
+        meal(at(3, '21:00'), 0),
+        dose(at(3, '23:10'), 'mix', 36),
+        dose(at(4, '01:49'), 'rapid', 12),
+        meal(at(4, '02:12'), 70, 'Pizza', { insulinUnits: 10, medicationId: 'rapid' }),
+        reading(at(4, '03:10'), 56, { carbsGrams: 15, note: 'Sweating' }),
+      ],
+      notes: [[at(3, '17:45'), 'Legs, 1 h #gym']],
+    },
+    { days: 'weekdays' },
   );
-  expect(texts).toEqual([
-    'Rapid insulin: none logged in 24 h',
-    'Carbs: none logged in 24 h',
-    'Rapid insulin: 2.5 units, 5 h 45 min before',
-    'Carbs: 45 g, 5 h 55 min before',
+  const [low] = records.lows;
+  const lines = leadUpLines(canvas, low, records.loggedAround, medications);
+  expect(lines.map((line) => plain(leadUpLineText(canvas, line)))).toEqual([
+    '02:12 70 g · Fiasp 10 units · Pizza',
+    '01:49 Fiasp 12 units',
+    '23:10 NovoMix 36 units',
+    '17:45 Legs, 1 h #gym',
+    '15:10 Tresiba 120 units (60 + 60)',
+  ]);
+  expect(notesWithLow(low, records.loggedAround)).toBe('Sweating');
+});
+
+test('the timeline of a low before noon starts on the day before', async () => {
+  const { lows } = await recordsOf({
+    entries: ['03:10', '11:59', '12:30'].map((time) => reading(at(4, time), 60)),
+  });
+  const starts = lows.map(overnightStart);
+  expect(starts.map((from) => from && canvas.format.time(from))).toEqual(['15:00', '23:00', null]);
+  expect(momentParam({ atMs: String(starts[0].atMs), offsetMin: '60' })).toEqual(starts[0]);
+  expect([{}, { atMs: '1e99', offsetMin: '0' }].map(momentParam)).toEqual([null, null]);
+});
+
+test('lows sort by newest, lowest or longest, and a single reading is in no duration', async () => {
+  const low = (date, ...values) => everyMinutes(10, at(date, '08:00'), values);
+  const { lows } = await recordsOf({
+    entries: [low(1, 60, 62, 61, 65, 66), low(2, 50), low(3, 65, 66), low(4, 55, 60, 68), low(5, 60)].flat(),
+  });
+  const dates = (order) => sortedLows(lows, order).map(({ day }) => day - dayNumber('2026-12-31'));
+  expect(['newest', 'lowest', 'longest'].map(dates)).toEqual([
+    [5, 4, 3, 2, 1],
+    [2, 4, 5, 1, 3],
+    [1, 4, 3, 5, 2],
+  ]);
+  expect([lows, lows.slice(1), lows.slice(4)].map((some) => plain(durationsText(canvas, some)))).toEqual([
+    'Usually 20 min, longest 40 min',
+    'Longest 20 min',
+    '',
   ]);
 });
 
@@ -88,7 +124,7 @@ test('the days behind a part of the day hold its readings, amounts and lows', as
     daysInSlot(records.series, slot).map((day) => {
       const words = slotDayWords(canvas, records, slot, day, MEDICATIONS, ZONE);
       const texts = [words.details, words.lows, ...words.amounts.map(({ text }) => text)];
-      return [Math.round(words.meanMgdl), ...texts.filter(Boolean).map(plain)];
+      return [Math.round(words.mgdl), ...texts.filter(Boolean).map(plain)];
     });
   expect(rows({ part: 'morning' })[0]).toEqual([105, '2 readings, 60–150', '1 low', 'Carbs 15 g']);
   expect(rows({ part: 'night' })).toEqual([

@@ -1,20 +1,21 @@
-import { amountText } from '../charts/amounts';
+import { max, sort } from 'd3-array';
 import { hourLabels, footAxis, rowHeight } from '../charts/axes';
 import { type Canvas, type Chart, type Label, rectangle } from '../charts/drawing';
-import { keptBetween, textWidth, withoutOverlaps } from '../charts/labels';
+import { keptBetween, withoutOverlaps } from '../charts/labels';
 import { across, tenth } from '../charts/plot';
-import { dayPartAt, type DayPart } from '../dayParts';
-import type { Entry } from '../entry';
+import { dayPartAtMinute, type DayPart } from '../dayParts';
 import type { Wording } from '../format';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Low } from '../lows';
-import type { Medication } from '../medication';
-import { DAY_MS, HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../time';
-import { amountOf, momentsWithin, totalOf, withOffset } from './logged';
+import { median } from '../quantile';
+import { textWidth } from '../textWidth';
+import { HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../time';
+import { withOffset } from './logged';
 import type { TraceWindow } from './smallTrace';
 
 const TRACE_BEFORE_MS = 4 * HOUR_MS;
 const TRACE_AFTER_MS = 2 * HOUR_MS;
+const LEAST_FOR_USUAL = 3;
 
 export function hourOf(moment: Moment): number {
   return Math.floor(minuteOfDay(moment) / 60);
@@ -57,31 +58,28 @@ export function lowWindow({ start, end }: Low): TraceWindow {
   };
 }
 
-export const LEAD_UP = ['rapid', 'carbs'] as const;
-
-/**
- * "Rapid insulin: 6 units, 1 h 24 min before". What was logged in the low's own minute came after its reading,
- * and is left out.
- */
-export function leadUpText(
-  { t, format }: Wording,
-  { start }: Low,
-  amount: (typeof LEAD_UP)[number],
-  entries: Entry[],
-  medications: Medication[],
-): string {
-  const lowMs = startOfMinute(start.atMs);
-  const earlier = momentsWithin(entries, { fromMs: lowMs - DAY_MS, toMs: lowMs - 1 }).filter((entry) =>
-    amountOf(entry, amount, medications),
-  );
-  const last = earlier.at(-1);
-  if (!last) return t(`review.lows.${amount}None`);
-  const together = earlier.filter(({ atMs }) => atMs === last.atMs);
-  const total = totalOf(together, amount, medications)!;
-  return t(`review.lows.${amount}Before`, {
-    amount: amountText({ t, format }, amount, total),
-    duration: format.duration(lowMs - startOfMinute(last.atMs)),
+/** "Usually 25 min, longest 3 h", of the lows with more than one reading. Empty if there are none. */
+export function durationsText({ t, format }: Wording, lows: Low[]): string {
+  const durations = lows.map(lastedMs).filter((ms) => ms > 0);
+  if (durations.length === 0) return '';
+  return t(durations.length >= LEAST_FOR_USUAL ? 'review.lows.durations' : 'review.lows.longestOnly', {
+    usual: format.duration(median(durations)!),
+    longest: format.duration(max(durations)!),
   });
+}
+
+export const LOW_ORDERS = ['newest', 'lowest', 'longest'] as const;
+export type LowOrder = (typeof LOW_ORDERS)[number];
+
+const RANKS: Record<LowOrder, (low: Low) => number> = {
+  newest: ({ start }) => -start.atMs,
+  lowest: ({ lowest }) => lowest.mgdl,
+  longest: (low) => -lastedMs(low),
+};
+
+/** Takes them oldest first. Ties come out newest first. */
+export function sortedLows(lows: Low[], order: LowOrder): Low[] {
+  return order === 'newest' ? [...lows].reverse() : sort(lows, RANKS[order], RANKS.newest);
 }
 
 /** How many lows started in each hour. With `part`, the other hours are faint. */
@@ -99,7 +97,7 @@ export function lowsByHourChart(lows: Low[], canvas: Canvas, part: DayPart | nul
   const topOf = (hour: number): number => tenth(bottom - (counts[hour]! / Math.max(...counts)) * box.height);
   const bars = (isChosen: boolean): string =>
     hours
-      .filter((hour) => (part === null || dayPartAt(hour) === part) === isChosen)
+      .filter((hour) => (part === null || dayPartAtMinute(hour * 60) === part) === isChosen)
       .map((hour) => rectangle(x(hour + 0.11), topOf(hour), barWidth, tenth(bottom - topOf(hour))))
       .join('');
   const numbers = busiestFirst.flatMap((hour) => {

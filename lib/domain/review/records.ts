@@ -1,15 +1,15 @@
 import type { PeriodSpan } from '../charts/period';
 import type { PeriodReadings } from '../charts/periodReadings';
 import type { Review } from '../charts/review';
-import type { DiaryNote } from '../diaryNote';
+import type { DiaryNote, EntryOrNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import type { Run, SourcedSeries } from '../readings';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
 
-/** What Lows, Meals, the Logbook and the days of a part of the day are all worked out from. */
+/** The readings, entries and notes of a period, for Lows, Meals, the Logbook and Day by day. */
 export interface PeriodRecords extends PeriodReadings {
   span: PeriodSpan;
-  /** Every entry but the bare imported readings, oldest first, with a day more on each side. */
+  /** Every entry except imported readings with nothing else logged, oldest first, with a day more on each side. */
   entriesAround: Entry[];
   notes: DiaryNote[];
 }
@@ -19,20 +19,28 @@ export interface ReviewedRecords extends PeriodRecords {
   review: Review;
 }
 
-/** Sorts the readings in these runs by something that their hour and context decide. */
+export interface LowRecords extends ReviewedRecords {
+  /** `entriesAround` and the diary notes of the same days, oldest first. */
+  loggedAround: EntryOrNote[];
+}
+
+/** Groups the readings in these runs by a key. Without a context, the key must be the same for a whole hour. */
 export function indexesBy<Key>(
   { atMs, offsetMin, context }: SourcedSeries,
   runs: Run[],
-  keyOf: (hour: number, context: Context | null) => Key,
+  keyOf: (minuteOfDay: number, context: Context | null) => Key,
 ): Map<Key, number[]> {
+  const [minuteMs, dayMs] = [MINUTE_MS, DAY_MS];
   const groups = new Map<Key, number[]>();
-  let [lastHour, lastContext, indexes] = [-1, null as Context | null, [] as number[]];
+  let [lastHour, indexes] = [-1, [] as number[]];
   for (const { start, end } of runs) {
     for (let index = start; index < end; index++) {
-      const hour = (((atMs[index]! + offsetMin[index]! * MINUTE_MS) % DAY_MS) / HOUR_MS) | 0;
-      if (hour !== lastHour || context[index] !== lastContext) {
-        const key = keyOf((lastHour = hour), (lastContext = context[index]!));
+      const minute = (((atMs[index]! + offsetMin[index]! * minuteMs) % dayMs) / minuteMs) | 0;
+      const hour = (minute / 60) | 0;
+      if (context[index] || hour !== lastHour) {
+        const key = keyOf(minute, context[index]!);
         groups.set(key, (indexes = groups.get(key) ?? []));
+        lastHour = context[index] ? -1 : hour;
       }
       indexes.push(index);
     }

@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { dayOf, DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { fisherP, repeatKey, repeatsOf, repeatWords } from './repeats';
-import { loggedAround } from '@/lib/storage/periodRecords';
 import { dayNumber, everyMinutes, reading, testCanvas } from '@/tests/support/charts';
 import { importPublicDiary } from '@/tests/support/csv';
 import { openTestDiary, valuesAt } from '@/tests/support/diary';
@@ -20,7 +19,7 @@ async function repeatsFor({ entries = [], notes = [], imported = [] }, period) {
   await addAll(diary, { entries: [...mornings, ...entries], imported });
   const records = await readRecords(diary, { length: 60, last: '2026-12-30', ...period });
   const noted = notes.map(([atMs, note]) => valuesAt(atMs, { note }));
-  const logged = [...(await loggedAround(diary.sql, records.span)), ...noted].sort((a, b) => a.atMs - b.atMs);
+  const logged = [...records.loggedAround, ...noted].sort((a, b) => a.atMs - b.atMs);
   return repeatsOf(records, logged);
 }
 
@@ -135,7 +134,6 @@ describe.skipIf(!hasPublicData).each([
     const tagsFound = (notes) => repeatsOf(records, notes).flatMap(({ tag }) => tag ?? []);
 
     const falseLines = daysUpTo(TRIALS).filter(() => tagsFound(randomTags()).length > 0).length;
-    if (process.env.EXHAUSTIVE) console.log(name, falseLines / TRIALS, records.lows.length);
     expect(falseLines / TRIALS).toBeLessThanOrEqual(0.05);
 
     const planted = records.lows

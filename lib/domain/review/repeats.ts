@@ -1,4 +1,4 @@
-import { bisectRight, greatest, mode, range, sort } from 'd3-array';
+import { bisectRight, greatest, range, sort } from 'd3-array';
 import type { PeriodReadings } from '../charts/periodReadings';
 import { type ReadingSource, sourceMix } from '../charts/sensor';
 import type { DiaryNoteValues } from '../diaryNote';
@@ -116,7 +116,7 @@ function tagRepeats({ around, dayKinds }: Readings, logged: DiaryNoteValues[]): 
   const compared = tagUses(logged, (item) => dayKinds.has(dayOf(item)) && !isWithLow(item))
     .map(({ tag, byDay }) => {
       // A sensor finds more lows than a meter, so a tag from the sensor's weeks would stand out by that alone.
-      const source = isSplit ? mode(byDay.keys(), sourceOf) : null;
+      const source = isSplit ? sourceMix(Array.from(byDay.keys(), (day) => dayKinds.get(day)!)).main : null;
       const tagged = [...byDay].flatMap(([day, uses]) => (sourceOf(day) === source ? [uses] : []));
       return { tag, byDay, source, tagged };
     })

@@ -4,7 +4,7 @@ import { glucoseScale, tenth } from '../charts/plot';
 import { traceOf } from '../charts/trace';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Medication } from '../medication';
-import { seriesWithin } from '../readings';
+import { seriesWithin, type SourcedSeries } from '../readings';
 import type { InstantSpan, Moment } from '../time';
 import { amountOf, momentsWithin } from './logged';
 import type { PeriodRecords } from './records';
@@ -14,7 +14,7 @@ const MARGIN = 5;
 const LANE_HEIGHT = 11;
 const LOWEST_MGDL = 40;
 
-/** Stand before an amount in text. Shapes tell the three apart without their colours. */
+/** The signs for amounts in text. Their shapes tell them apart without colour. */
 export const AMOUNT_SIGNS: Record<Amount, string> = { carbs: '◆', rapid: '●', basal: '■' };
 
 const AMOUNT_MARKS: Record<Amount, (x: number, y: number) => string> = {
@@ -30,7 +30,11 @@ export interface TraceWindow {
   marked: InstantSpan;
 }
 
-/** A few hours of readings over the in-range band, with carbs and doses marked beneath, between their times. */
+export function readingsInWindow(series: SourcedSeries, { from, to }: TraceWindow): SourcedSeries {
+  return seriesWithin(series, { fromMs: from.atMs, toMs: to.atMs });
+}
+
+/** A few hours of readings over the in-range band, with carbs and doses marked beneath. */
 export function smallTrace(
   { around, entriesAround }: Pick<PeriodRecords, 'around' | 'entriesAround'>,
   { from, to, marked }: TraceWindow,
@@ -41,7 +45,7 @@ export function smallTrace(
   const series = seriesWithin(around, span);
   const entries = momentsWithin(entriesAround, span);
   const box = { left: MARGIN, top: MARGIN, width: width - 2 * MARGIN, height: PLOT_HEIGHT };
-  // The same for most rows, so that they can be compared down the list.
+  // Most rows get the same scale, so that they can be compared down the list.
   const y = glucoseScale(
     box,
     Math.min(LOWEST_MGDL, ...series.mgdl),

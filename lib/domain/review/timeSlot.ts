@@ -1,14 +1,14 @@
 import { mean } from 'd3-array';
 import { amountName, AMOUNTS, amountText } from '../charts/amounts';
 import { glucoseSpan, partHours, partName, readingCount } from '../charts/wording';
-import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAt } from '../dayParts';
+import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAtMinute } from '../dayParts';
 import type { Context } from '../entry';
 import type { Wording } from '../format';
 import { isLow } from '../glucose';
 import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { dayRuns, readingAt, type SourcedSeries } from '../readings';
-import { type Day, DAY_MS, dayOf, HOUR_MS, instantsAround, MINUTE_MS } from '../time';
+import { type Day, DAY_MS, dayOf, HOUR_MS, instantsAround, MINUTE_MS, minuteOfDay } from '../time';
 import { type AmountLine, momentsWithin, totalOf, withOffset } from './logged';
 import { hourName, hourOf, lowCount } from './lows';
 import { indexesBy, type PeriodRecords } from './records';
@@ -17,7 +17,7 @@ import type { TraceWindow } from './smallTrace';
 /** A part of the day, or one hour of it. */
 export type TimeSlot = { part: DayPart } | { hour: number };
 
-/** A link can carry anything. */
+/** Null for a route parameter that names no part of the day. */
 export function partParam(param: unknown): DayPart | null {
   return DAY_PARTS.find((part) => part === param) ?? null;
 }
@@ -34,13 +34,15 @@ export function slotName(wording: Wording, slot: TimeSlot): string {
   return `${partName(wording, slot.part)}, ${partHours(wording, slot.part)}`;
 }
 
-function isInSlot(slot: TimeSlot, hour: number, context: Context | null): boolean {
-  return 'hour' in slot ? hour === slot.hour : dayPartAt(hour, context) === slot.part;
+function isInSlot(slot: TimeSlot, minute: number, context: Context | null): boolean {
+  return 'hour' in slot
+    ? Math.floor(minute / 60) === slot.hour
+    : dayPartAtMinute(minute, context) === slot.part;
 }
 
 export interface SlotDay {
   day: Day;
-  /** Of its readings in the slot. */
+  /** The day's readings in the slot, as indexes into the series. */
   indexes: number[];
 }
 
@@ -48,26 +50,27 @@ export interface SlotDay {
 export function daysInSlot(series: SourcedSeries, slot: TimeSlot): SlotDay[] {
   return Array.from(dayRuns(series), ([day, runs]) => ({
     day,
-    indexes: indexesBy(series, runs, (hour, context) => isInSlot(slot, hour, context)).get(true) ?? [],
+    indexes: indexesBy(series, runs, (minute, context) => isInSlot(slot, minute, context)).get(true) ?? [],
   }))
     .filter(({ indexes }) => indexes.length > 0)
     .sort((a, b) => b.day - a.day);
 }
 
-export function valuesOf({ mgdl }: SourcedSeries, days: SlotDay[]): number[] {
+/** A column of the series, such as its values, for these days' readings in the slot. */
+export function valuesOf(column: number[], days: SlotDay[]): number[] {
   const values: number[] = [];
-  for (const { indexes } of days) for (const index of indexes) values.push(mgdl[index]!);
+  for (const { indexes } of days) for (const index of indexes) values.push(column[index]!);
   return values;
 }
 
-/** Those that start in it. */
+/** The lows that start in the slot. */
 export function lowsInSlot({ lows }: PeriodRecords, slot: TimeSlot): Low[] {
   return lows.filter(({ start, part }) =>
     'hour' in slot ? hourOf(start) === slot.hour : part === slot.part,
   );
 }
 
-/** The slot on that day, with what led up to it. */
+/** The slot on that day, with two hours before it and one after. */
 export function slotWindow(series: SourcedSeries, slot: TimeSlot, { day, indexes }: SlotDay): TraceWindow {
   const [first, last] = [readingAt(series, indexes[0]!), readingAt(series, indexes.at(-1)!)];
   const [fromHour, toHour] = 'hour' in slot ? [slot.hour, slot.hour + 1] : DAY_PART_HOURS[slot.part];
@@ -75,13 +78,17 @@ export function slotWindow(series: SourcedSeries, slot: TimeSlot, { day, indexes
   const toMs = day * DAY_MS + toHour * HOUR_MS - last.offsetMin * MINUTE_MS;
   return {
     from: { ...first, atMs: Math.min(fromMs - 2 * HOUR_MS, first.atMs) },
-    to: { ...last, atMs: toMs + HOUR_MS },
+    to: { ...last, atMs: Math.max(toMs + HOUR_MS, last.atMs) },
     marked: { fromMs, toMs },
   };
 }
 
 export interface SlotDayWords {
-  meanMgdl: number;
+  /** The mean, or the only reading. */
+  mgdl: number;
+  /** The only reading's context. A mean has none, and is not judged by a target. */
+  context: Context | null;
+  isMean: boolean;
   /** "60 readings, 84–212", or the time of the only one. */
   details: string;
   /** "2 lows", "low continued", or empty. */
@@ -101,15 +108,17 @@ export function slotDayWords(
   const { t, format } = wording;
   const { series, entriesAround } = records;
   const { day } = slotDay;
-  const values = valuesOf(series, [slotDay]);
+  const values = valuesOf(series.mgdl, [slotDay]);
   const first = readingAt(series, slotDay.indexes[0]!);
   const entries = momentsWithin(entriesAround, instantsAround({ firstDay: day, lastDay: day })).filter(
-    (entry) => dayOf(entry) === day && isInSlot(slot, hourOf(entry), entry.context),
+    (entry) => dayOf(entry) === day && isInSlot(slot, minuteOfDay(entry), entry.context),
   );
   const lows = lowsInSlot(records, slot).filter((low) => low.day === day).length;
   return {
     lows: lows > 0 ? lowCount(wording, lows) : values.some(isLow) ? t('review.days.continued') : '',
-    meanMgdl: mean(values)!,
+    mgdl: mean(values)!,
+    context: values.length === 1 ? series.context[slotDay.indexes[0]!]! : null,
+    isMean: values.length > 1,
     details:
       values.length === 1
         ? withOffset(format.time(first), first, timeZone)

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
-import type { DayPart } from '../../domain/dayParts';
+import type { DayPart, Mealtime } from '../../domain/dayParts';
 import type { Context } from '../../domain/entry';
+import type { Low } from '../../domain/lows';
+import { overnightStart } from '../../domain/review/leadUp';
 import type { MealChoice } from '../../domain/review/mealChoice';
 import type { TimeSlot } from '../../domain/review/timeSlot';
 import type { Day } from '../../domain/time';
@@ -9,6 +11,16 @@ import type { Day } from '../../domain/time';
 
 export function showTimeline(day: Day): void {
   router.push({ pathname: '/day', params: { day } });
+}
+
+/** For a low before noon, the timeline starts on the day before. */
+export function showLowTimeline(low: Low): void {
+  router.push({ pathname: '/day', params: { day: low.day, ...overnightStart(low) } });
+}
+
+/** The lows behind a line of What repeats. */
+export function showRepeat(key: string): void {
+  router.push({ pathname: '/lows', params: { repeat: key } });
 }
 
 export function showLows(part?: DayPart): void {
@@ -28,6 +40,6 @@ export function showDays(slot: TimeSlot): void {
 }
 
 /** The readings behind a row of Your targets. */
-export function showReadings(context: Context, meal?: 'breakfast' | 'lunch' | 'dinner' | null): void {
+export function showReadings(context: Context, meal?: Mealtime | null): void {
   router.push({ pathname: '/readings', params: meal ? { context, meal } : { context } });
 }

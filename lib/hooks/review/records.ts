@@ -1,22 +1,27 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { PeriodSpan } from '../../domain/charts/period';
+import type { Review } from '../../domain/charts/review';
 import type { DayRecords } from '../../domain/charts/timeline';
-import type { ReviewedRecords } from '../../domain/review/records';
-import { readDayRecords, readPeriodRecords } from '../../storage/periodRecords';
+import type { LowRecords, ReviewedRecords } from '../../domain/review/records';
+import type { Sql } from '../../storage/database';
+import { readDayRecords, readLowRecords, readPeriodRecords } from '../../storage/periodRecords';
 import { useReview } from '../charts/review';
 import { useDevice } from '../core/device';
 import { type Live, useLiveQuery } from '../core/live';
 
-/** Opened from Charts, a screen finds the period's readings read and summed up already. */
-export function usePeriodRecords(): Live<ReviewedRecords> {
-  const review = useReview();
+/** Adds to the review of Charts, which is cached, so the period's readings are not read again. */
+function useAddedToReview<Data>(
+  name: string,
+  review: Live<Review>,
+  read: (sql: Sql, review: Review) => Promise<Data>,
+): Live<Data> {
   const { data, dataUpdatedAt, isSuccess, isPlaceholderData, isError } = review;
   const records = useLiveQuery({
     // A write brings a new review, and so a new key.
-    key: ['periodRecords', data?.span, dataUpdatedAt],
+    key: [name, data?.span, dataUpdatedAt],
     topics: [],
-    read: (sql) => readPeriodRecords(sql, data!),
+    read: (sql) => read(sql, data!),
     enabled: isSuccess && !isPlaceholderData,
     placeholderData: keepPreviousData,
     structuralSharing: false,
@@ -24,7 +29,15 @@ export function usePeriodRecords(): Live<ReviewedRecords> {
   return isError ? (review as Live<never>) : records;
 }
 
-/** Behind another screen it keeps its last answer, and holds up no Save. */
+export function usePeriodRecords(): Live<ReviewedRecords> {
+  return useAddedToReview('periodRecords', useReview(), readPeriodRecords);
+}
+
+export function useLowRecords(): Live<LowRecords> {
+  return useAddedToReview('lowRecords', useReview(), readLowRecords);
+}
+
+/** Reads only while its screen is in front, so it never delays a Save. */
 export function useDayRecords(span: PeriodSpan): Live<DayRecords> {
   return useLiveQuery({
     key: ['dayRecords', span],
