@@ -12,10 +12,12 @@ interface Props {
   chart: Chart | null;
   testID: string;
   onOpen?(destination: Destination): void;
+  /** Shown between the title and the chart. */
+  controls?: ReactNode;
   children?: ReactNode;
 }
 
-export function ChartCard({ chart, testID, onOpen, children }: Props): ReactElement | null {
+export function ChartCard({ chart, testID, onOpen, controls, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [isTable, setIsTable] = useState(false);
   if (!chart) return null;
@@ -32,6 +34,7 @@ export function ChartCard({ chart, testID, onOpen, children }: Props): ReactElem
           onPress={() => setIsTable(!isTable)}
         />
       </View>
+      {controls}
       {isTable ? <ChartTable chart={chart} onOpen={onOpen} /> : <TouchChart chart={chart} onOpen={onOpen} />}
       {children}
     </Card>

@@ -1,38 +1,44 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Canvas } from '@/lib/domain/charts/drawing';
+import { lowsAWeek } from '@/lib/domain/charts/figures';
+import type { Review } from '@/lib/domain/charts/review';
 import { joinWords } from '@/lib/domain/diary/words';
 import { RANGE_LIMITS_MGDL } from '@/lib/domain/glucose';
 import { showLogbook, showLows, showMeals } from '@/lib/hooks/review/navigation';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-interface Props {
-  lowCount: number;
-  /** "was 4". */
-  lowsBefore: string | undefined;
-  canvas: Canvas;
-}
+/** With less width than this, in ems, the tiles wrap. */
+const ONE_ROW_EMS = 22;
 
-export function ReviewTiles({ lowCount, lowsBefore, canvas: { t, format } }: Props): ReactElement {
+export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas }): ReactElement {
+  const { t, format, width, fontSize } = canvas;
+  const lowCount = review.lows.length;
+  const rate = lowsAWeek(review, canvas)?.text ?? null;
+  const isOneRow = width / fontSize >= ONE_ROW_EMS;
   const lows = t(lowCount > 0 ? 'charts.tiles.lowCount' : 'charts.tiles.noLows', {
     lows: format.count(lowCount),
     low: format.glucose(RANGE_LIMITS_MGDL.low),
   });
   const tiles = [
-    { name: t('charts.tiles.lows'), lines: [lows, lowsBefore ?? null], show: showLows },
+    {
+      name: t('charts.tiles.lows'),
+      lines: [lows, rate, !!review.other && t('charts.sources.both')],
+      show: showLows,
+    },
     { name: t('charts.tiles.meals'), lines: [t('charts.tiles.mealsHelp')], show: showMeals },
     { name: t('charts.tiles.logbook'), lines: [t('charts.tiles.logbookHelp')], show: showLogbook },
   ];
   return (
-    <View className="flex-row flex-wrap gap-1">
+    <View className={`flex-row gap-1 ${isOneRow ? '' : 'flex-wrap'}`}>
       {tiles.map(({ name, lines, show }) => (
         <Pressable
           key={name}
           role="button"
           aria-label={joinWords([name, ...lines], ', ')}
           onPress={() => show()}
-          className="min-h-control max-w-full grow rounded-md bg-card px-2 py-1.5 shadow-card active:opacity-60"
+          className={`min-h-control max-w-full grow rounded-md bg-card px-2 py-1 shadow-card active:opacity-60 ${show === showMeals ? 'shrink' : ''}`}
         >
           <Text bold tone="accent">{`${name}\u00a0›`}</Text>
           <Text size="small" tone="muted">

@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Canvas } from '@/lib/domain/charts/drawing';
 import { type FigureName, type KeyFigure, type KeyFigures, rangeText } from '@/lib/domain/charts/figures';
-import { textWidth } from '@/lib/domain/charts/labels';
+import { labResultText } from '@/lib/domain/charts/labResult';
 import type { Review } from '@/lib/domain/charts/review';
+import type { TargetHeadline } from '@/lib/domain/charts/targetFigures';
 import { BLANK, readingCount } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
 import { GLUCOSE_RANGES } from '@/lib/domain/glucose';
+import { textWidth } from '@/lib/domain/textWidth';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -17,11 +19,14 @@ import { SourceSwitch } from './SourceSwitch';
 const ROW_FIGURES = ['mean', 'ea1c', 'cv', 'readings'] as const;
 /** The width that one row of those needs, in ems. With less, they stand two by two. */
 const ONE_ROW_EMS = 21;
+/** Wraps "on 7 of 7 days" under Readings, so that the row still fits. */
+const DAYS_EMS = 5;
 
 interface Props {
   review: Review;
   /** Null with too few readings. */
   figures: KeyFigures | null;
+  headline: TargetHeadline | null;
   canvas: Canvas;
 }
 
@@ -29,14 +34,19 @@ function spoken({ label, value, remark, before }: KeyFigure): string {
   return joinWords([label, value !== BLANK && value, remark ?? null, before ?? null], ', ');
 }
 
-function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): ReactElement {
+function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFigures }): ReactElement {
   const { t, format, width, fontSize } = canvas;
   const [explained, setExplained] = useState<FigureName | null>(null);
-  const { inRange, readings } = figures.figures;
+  const { inRange, ea1c } = figures.figures;
   const isOneRow = width / fontSize >= ONE_ROW_EMS;
   const hasRangeColumns = textWidth(GLUCOSE_RANGES.map(format.rangeName).join('  '), fontSize) <= width;
+  const lab = review.labResult && labResultText(canvas, review.labResult);
   const footnote = joinWords(
-    [!!readings.remark && `${readings.label} ${readings.remark}`, figures.wasNote],
+    [
+      !!ea1c.dates &&
+        t('charts.sources.dates', { source: t(`charts.sources.${review.source}`), dates: ea1c.dates }),
+      figures.wasNote,
+    ],
     '\n',
   );
   const hint = t('charts.explainHint');
@@ -46,25 +56,42 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
       <Pressable
         role="button"
         aria-label={joinWords(
-          [spoken(inRange), ...figures.ranges.map((row) => rangeText(canvas, row))],
+          [
+            headline && joinWords([`${headline.value} ${headline.label}`, headline.before], ', '),
+            spoken(inRange),
+            ...figures.ranges.map((row) => rangeText(canvas, row)),
+          ],
           '. ',
         )}
         accessibilityHint={hint}
         onPress={() => setExplained('inRange')}
         className={`flex-row flex-wrap items-baseline active:opacity-60 ${hasRangeColumns ? 'justify-between gap-x-1' : 'gap-x-1.5'}`}
       >
-        <Text size="figure" bold tone="inRange" maxScale={1.5}>
-          {inRange.value}
-        </Text>
-        <Text size="small" tone="muted" className="shrink grow">
-          {t('charts.ofReadingsInRange')}
-        </Text>
-        {inRange.before && (
-          <Text size="small" tone="muted">
-            {inRange.before}
-          </Text>
+        {headline && (
+          <View className="w-full flex-row flex-wrap items-center gap-x-1.5">
+            <Text size="headline" bold maxScale={1.5}>
+              {headline.value}
+            </Text>
+            <Text size="small" tone="muted" className="max-w-full">
+              {joinWords([headline.label, headline.before], '\n')}
+            </Text>
+          </View>
         )}
-        <RangeBar counts={review.statistics!.rangeCounts} className="mt-0.5 mb-1 h-[18px] w-full" />
+        <View className="w-full flex-row flex-wrap items-center gap-x-1">
+          <Text size={headline ? 'body' : 'figure'} bold tone={headline ? 'ink' : 'inRange'} maxScale={1.5}>
+            {inRange.value}
+          </Text>
+          <Text size="small" tone="muted" className="max-w-full">
+            {joinWords(
+              [t('charts.ofReadingsInRange', { limits: format.inRangeLimits }), inRange.before ?? null],
+              headline ? ', ' : '\n',
+            )}
+          </Text>
+        </View>
+        <RangeBar
+          counts={review.statistics!.rangeWeights}
+          className={`mt-0.5 w-full ${headline ? 'mb-0.5 h-[14px]' : 'mb-1 h-[18px]'}`}
+        />
         {figures.ranges.map((row) => (
           <Text key={row.range} size="small" tone="muted">
             {format.rangeName(row.range)}
@@ -75,7 +102,7 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
           </Text>
         ))}
       </Pressable>
-      <View className="flex-row flex-wrap justify-between gap-1 border-t border-divider pt-1.5">
+      <View className="flex-row flex-wrap -mt-1 justify-between gap-1 border-t border-divider pt-1">
         {ROW_FIGURES.map((name) => {
           const figure = figures.figures[name];
           const { label, value, remark, before, isFlagged } = figure;
@@ -94,34 +121,52 @@ function Figures({ review, figures, canvas }: Props & { figures: KeyFigures }): 
               <Text size="lead" bold maxScale={1.6}>
                 {value}
               </Text>
-              <Text size="small" tone="muted">
-                {name !== 'readings' &&
-                  (isFlagged ? (
-                    <Text size="small" bold tone="veryHigh">
-                      {remark}
-                    </Text>
-                  ) : (
-                    remark
-                  ))}
-                {before && (name === 'readings' ? before : `\n${before}`)}
+              <Text
+                size="small"
+                tone="muted"
+                style={name === 'readings' && isOneRow && { maxWidth: DAYS_EMS * fontSize }}
+              >
+                {isFlagged ? (
+                  <Text size="small" bold tone="veryHigh">
+                    {remark}
+                  </Text>
+                ) : (
+                  remark
+                )}
+                {before && `\n${before}`}
               </Text>
             </Pressable>
           );
         })}
       </View>
-      {footnote !== '' && (
-        <Text size="small" tone="muted" className="-mt-1">
-          {footnote}
-        </Text>
+      {(lab || footnote !== '') && (
+        <View className="-mt-1.5">
+          {lab && (
+            <Text testID="lab-result" size="small" numberOfLines={2}>
+              {lab}
+            </Text>
+          )}
+          {footnote !== '' && (
+            <Text size="small" tone="muted">
+              {footnote}
+            </Text>
+          )}
+        </View>
       )}
       {explained && (
-        <Explanation name={explained} ranges={figures.ranges} onClose={() => setExplained(null)} />
+        <Explanation
+          name={explained}
+          review={review}
+          ranges={figures.ranges}
+          hasHeadline={!!headline}
+          onClose={() => setExplained(null)}
+        />
       )}
     </>
   );
 }
 
-export function Statistics({ review, figures, canvas }: Props): ReactElement {
+export function Statistics({ review, figures, headline, canvas }: Props): ReactElement {
   const { t } = canvas;
   const meter = [...review.dayKinds.values()].filter((kind) => kind === 'meter').length;
   return (
@@ -135,7 +180,7 @@ export function Statistics({ review, figures, canvas }: Props): ReactElement {
         </>
       )}
       {figures ? (
-        <Figures review={review} figures={figures} canvas={canvas} />
+        <Figures review={review} figures={figures} headline={headline} canvas={canvas} />
       ) : (
         <>
           <Text heading={2} bold>

@@ -4,7 +4,7 @@ import type { Canvas } from '@/lib/domain/charts/drawing';
 import type { PartFigures, Review } from '@/lib/domain/charts/review';
 import { BLANK, partHours, partName, readingCount, titleWithSource } from '@/lib/domain/charts/wording';
 import { joinWords } from '@/lib/domain/diary/words';
-import { shareOf } from '@/lib/domain/statistics';
+import { rangeShares } from '@/lib/domain/statistics';
 import { showDays } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
@@ -24,8 +24,9 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
   const details = statistics
     ? [
         `${t('charts.figure.mean.label')} ${format.glucoseWithUnit(statistics.meanMgdl)}`,
-        t('charts.byPart.inRange', {
-          share: format.share(shareOf(statistics.rangeCounts.inRange, statistics.count)),
+        t('charts.byPart.inLimits', {
+          share: format.share(rangeShares(statistics).inRange),
+          limits: format.inRangeLimits,
         }),
         readingCount(canvas, statistics.count),
       ]
@@ -49,14 +50,14 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
       <Text bold figures className={isOneLine ? '' : 'text-right'} style={{ width: meanWidth }}>
         {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
       </Text>
-      {statistics && <RangeBar counts={statistics.rangeCounts} className="h-[12px] min-w-[40px] flex-1" />}
+      {statistics && <RangeBar counts={statistics.rangeWeights} className="h-[12px] min-w-[40px] flex-1" />}
       <Text
         size="small"
         tone="muted"
         className="ml-auto text-right"
         style={{ minWidth: COLUMN_EMS.lows * fontSize }}
       >
-        {`${statistics || lowCount > 0 ? lows : details[0]}\u00a0›`}
+        {`${lows}\u00a0›`}
       </Text>
     </Pressable>
   );
@@ -70,9 +71,16 @@ export function TimeOfDay({ review, canvas }: { review: Review; canvas: Canvas }
       className="py-2"
     >
       <View className="-mt-0.5 gap-1">
-        {review.parts.map((figures) => (
-          <PartRow key={figures.part} figures={figures} canvas={canvas} />
-        ))}
+        {review.parts
+          .filter(({ statistics, lowCount }) => statistics || lowCount > 0)
+          .map((figures) => (
+            <PartRow key={figures.part} figures={figures} canvas={canvas} />
+          ))}
+        {review.other && review.lows.length > 0 && (
+          <Text size="small" tone="muted">
+            {canvas.t('charts.sources.lowsOfBoth')}
+          </Text>
+        )}
       </View>
     </Card>
   );

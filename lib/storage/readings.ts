@@ -12,11 +12,11 @@ const READINGS = 'entries INDEXED BY readings_by_time WHERE glucose_mgdl IS NOT 
 
 const SERIES_COLUMNS = { atMs: 'at_ms', offsetMin: 'offset_min', mgdl: 'glucose_mgdl' };
 
-// Only a reading that is not bare is looked up in the table. A note leaves a sensor's reading a sensor's.
+// Only a reading that is not bare is looked up in the table.
 const STORED_COLUMNS = {
   ...SERIES_COLUMNS,
   context: 'iif(is_bare, NULL, context)',
-  isImported: `iif(is_bare, 1, source <> 'manual' AND coalesce(context, carbs_g, insulin_units) IS NULL)`,
+  isImported: `iif(is_bare, 1, 2 * (source <> 'manual' AND coalesce(context, carbs_g, insulin_units) IS NULL))`,
 };
 
 /** JSON arrays in one row cross from SQLite many times faster than a row per reading. */

@@ -33,6 +33,19 @@ export async function reviewOf(
   return readReview(diary.sql, span, unit);
 }
 
+/**
+ * The same checks on each of the last `days` days. Each check is [time of day, context, glucose], where
+ * glucose is a function of how many days ago it is.
+ */
+export function meterDays(days, checks) {
+  return Array.from({ length: days }, (_, index) => days - 1 - index).flatMap((daysAgo) => {
+    const date = new Date(hoursAgo(daysAgo * 24)).toISOString().slice(0, 10);
+    return checks.map(([time, context, mgdl]) =>
+      reading(`${date}T${time}:00+01:00`, mgdl(daysAgo), { context }),
+    );
+  });
+}
+
 export function testCanvas({ width = 330, fontSize = 14, ...conventions } = {}) {
   return { ...testFormat(conventions), width, fontSize, plotHeight: 180 };
 }

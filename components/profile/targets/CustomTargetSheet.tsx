@@ -7,13 +7,16 @@ import {
   TARGET_ENDS,
   type TargetEnd,
 } from '@/lib/domain/profile/customTarget';
-import type { Target } from '@/lib/domain/targets';
+import { type Target, under } from '@/lib/domain/targets';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { useSetCustomTarget } from '@/lib/hooks/profile/targets';
 import { Button } from '../../ui/Button';
 import { LabelledInput } from '../../ui/Input';
 import { Problem } from '../../ui/Problem';
 import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+const EXAMPLE_MGDL = 95;
 
 interface Props {
   context: Context;
@@ -25,7 +28,8 @@ export function CustomTargetSheet({ context, stored, onClose }: Props): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const saving = useSetCustomTarget(context);
-  const shown = (end: TargetEnd): string => (stored ? format.glucose(stored[end]) : '');
+  const shown = (end: TargetEnd): string =>
+    stored && !(stored.isUnder && end === 'lowMgdl') ? format.glucose(stored[end]) : '';
   const [typed, setTyped] = useState({ lowMgdl: shown('lowMgdl'), highMgdl: shown('highMgdl') });
   const [wasRefused, setWasRefused] = useState(false);
   const { target, problems } = readTypedTarget(typed, format.glucoseUnit, stored);
@@ -35,8 +39,20 @@ export function CustomTargetSheet({ context, stored, onClose }: Props): ReactEle
   };
   const store = (value: Target | null): void => saving.mutate(value, { onSuccess: () => onClose() });
 
+  function problemAt(end: TargetEnd): string | null {
+    const problem = problems[end];
+    if (!wasRefused || !problem) return null;
+    return t(
+      problem === 'notAboveFloor' ? 'charts.target.notAboveFloor' : `profile.targets.${problem}`,
+      limits,
+    );
+  }
+
   return (
     <Sheet title={format.contextName(context)} onClose={onClose}>
+      <Text size="small" tone="muted">
+        {t('charts.target.upperAlone', { example: format.target(under(EXAMPLE_MGDL)) })}
+      </Text>
       {TARGET_ENDS.map((end) => (
         <LabelledInput
           key={end}
@@ -45,7 +61,7 @@ export function CustomTargetSheet({ context, stored, onClose }: Props): ReactEle
           autoFocus={!stored && end === 'lowMgdl'}
           value={typed[end]}
           onChangeText={(text) => setTyped({ ...typed, [end]: text })}
-          problem={wasRefused && problems[end] ? t(`profile.targets.${problems[end]}`, limits) : null}
+          problem={problemAt(end)}
         />
       ))}
       {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { A1C_TARGETS, lacksA1c, targetsFor } from '@/lib/domain/targets';
-import { useFormat } from '@/lib/hooks/core/contexts';
+import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
 import type { TargetChooser } from '@/lib/hooks/profile/targets';
-import { useCustomTargets } from '@/lib/hooks/profile/targets';
 import { Card } from '../../ui/Card';
-import { Loaded } from '../../ui/Loaded';
 import { Problem } from '../../ui/Problem';
 import { Text } from '../../ui/Text';
 import { LabelledSegments } from '../LabelledSegments';
@@ -22,7 +20,7 @@ interface Props extends TargetChooser {
 export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const custom = useCustomTargets();
+  const { customTargets } = useSettings();
   const isBlocked = lacksA1c(choice);
   return (
     <>
@@ -39,7 +37,7 @@ export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElemen
         </Card>
       )}
       {choice.targetSet === 'custom' ? (
-        <Loaded query={custom}>{(targets) => <CustomTargets targets={targets} />}</Loaded>
+        <CustomTargets targets={customTargets} />
       ) : (
         !isBlocked && <GuidelineTargets targets={targetsFor(choice, {})} />
       )}

@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
 import { RANGE_LIMITS_MGDL, shownGlucose, toMgdl } from '../glucose';
+import type { Target } from '../targets';
 import { textWidth } from '../textWidth';
 import { type Canvas, type Label, rectangle, type Shape } from './drawing';
 import { keptBetween, withoutOverlaps } from './labels';
-import { type Box, glucoseScale, inRangeStrip, type Scale } from './plot';
+import { type Box, glucoseScale, type Scale, tenth } from './plot';
 
 /** Room for a dot on the edge of a plot. */
 const MARGIN = 5;
@@ -46,22 +47,29 @@ export function valueAxis({ fontSize }: Canvas, box: Box, ticks: { y: number; te
   return { labels, shapes: [{ path, ink: 'grid', stroke: 1 }] };
 }
 
-/** The in-range band and the limits. The scale holds every reading, or puts those past `ceilingMgdl` on its edge. */
+/**
+ * The band and its limits: 70–180, or a target. The scale holds every reading, or puts those past `ceilingMgdl` on
+ * its edge.
+ */
 export function glucoseAxis(
   canvas: Canvas,
   box: Box,
   minMgdl: number,
   maxMgdl: number,
   ceilingMgdl = Infinity,
+  { lowMgdl: low, highMgdl: high }: Target = {
+    lowMgdl: RANGE_LIMITS_MGDL.low,
+    highMgdl: RANGE_LIMITS_MGDL.high,
+  },
 ): Axis & { y: Scale } {
   const { format, fontSize } = canvas;
-  const { low, high, veryHigh, veryLow } = RANGE_LIMITS_MGDL;
+  const { veryHigh, veryLow } = RANGE_LIMITS_MGDL;
   const unit = format.glucoseUnit;
   const roundedMax = toMgdl(
     Math.ceil(shownGlucose(maxMgdl, unit) / ROUND_STEP[unit]) * ROUND_STEP[unit],
     unit,
   );
-  const top = Math.min(maxMgdl > veryHigh ? roundedMax : veryHigh, ceilingMgdl);
+  const top = Math.min(Math.max(maxMgdl > veryHigh ? roundedMax : veryHigh, high), ceilingMgdl);
   const scale = glucoseScale(box, Math.min(minMgdl, veryLow), Math.min(Math.max(top, maxMgdl), ceilingMgdl));
   const y: Scale = (mgdl) => scale(Math.min(mgdl, ceilingMgdl));
 
@@ -75,11 +83,13 @@ export function glucoseAxis(
     text: mgdl === top && maxMgdl > ceilingMgdl ? andAbove(canvas, mgdl) : format.glucose(mgdl),
   }));
   const { shapes, labels } = valueAxis(canvas, box, ticks);
-  const band = inRangeStrip(y);
   return {
     y,
     labels,
-    shapes: [{ path: rectangle(box.left, band.top, box.width, band.height), ink: 'band' }, ...shapes],
+    shapes: [
+      { path: rectangle(box.left, y(high), box.width, tenth(y(low) - y(high))), ink: 'band' },
+      ...shapes,
+    ],
   };
 }
 

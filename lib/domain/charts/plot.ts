@@ -50,6 +50,11 @@ export function dot(x: number, y: number): string {
   return `M${x} ${y}h.01`;
 }
 
+export function ring(x: number, y: number, radius: number): string {
+  const half = (dx: number): string => `a${radius} ${radius} 0 1 0 ${dx} 0`;
+  return `M${tenth(x - radius)} ${y}${half(2 * radius)}${half(-2 * radius)}`;
+}
+
 /** Lows come last, so that they are drawn on top. */
 export function marksByRange(paths: Partial<Record<GlucoseRange, string>>): RangeMarks[] {
   return GLUCOSE_RANGES.flatMap((range) => (paths[range] ? { range, path: paths[range] } : [])).reverse();

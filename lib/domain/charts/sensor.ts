@@ -12,7 +12,7 @@ export type ReadingSource = (typeof READING_SOURCES)[number];
 /** `sensorPart` is a day on which a sensor started or stopped, or today in its first hours. */
 export type DayKind = ReadingSource | 'sensorPart';
 
-/** As stored: `isImported` is 1 for an imported reading with no context, carbs or insulin. */
+/** As stored. `isImported` is 1 for an imported reading with nothing else to it, 2 if it has only a note, else 0. */
 export type StoredSeries = Omit<SourcedSeries, 'isSensor' | 'weight'> & { isImported: number[] };
 
 function eachHasNeighbour({ atMs }: ReadingSeries, { start, end }: Run): boolean {
@@ -24,13 +24,13 @@ function eachHasNeighbour({ atMs }: ReadingSeries, { start, end }: Run): boolean
 }
 
 function dayKind(series: StoredSeries, runs: Run[]): DayKind {
-  let imported = 0;
+  let bare = 0;
   for (const { start, end } of runs) {
     for (let index = start; index < end; index++) {
-      if (series.isImported[index] && ++imported > SENSOR_DAY_READINGS) return 'sensor';
+      if (series.isImported[index] === 1 && ++bare > SENSOR_DAY_READINGS) return 'sensor';
     }
   }
-  return imported > 0 && runs.every((run) => eachHasNeighbour(series, run)) ? 'sensorPart' : 'meter';
+  return bare > 0 && runs.every((run) => eachHasNeighbour(series, run)) ? 'sensorPart' : 'meter';
 }
 
 /** A sensor that starts before midnight, or stops after it, leaves a few readings on a meter day. */
@@ -42,7 +42,7 @@ function followSensor(
 ): void {
   const follows = (index: number): boolean => Math.abs(atMs[index]! - atMs[index - step]!) <= SENSOR_GAP_MS;
   for (let index = from + step; !isSensor[index] && follows(index); index += step) {
-    isSensor[index] = isImported[index]!;
+    isSensor[index] = isImported[index] ? 1 : 0;
   }
 }
 
@@ -54,6 +54,8 @@ export function findSensorReadings(stored: StoredSeries): {
 } {
   const { isImported, ...columns } = stored;
   const isSensor = isImported.slice();
+  // A note leaves a sensor's reading a sensor's.
+  for (let index = isSensor.indexOf(2); index >= 0; index = isSensor.indexOf(2, index)) isSensor[index] = 1;
   const runs = dayRuns(stored);
   const dayKinds = new Map(Array.from(runs, ([day, own]) => [day, dayKind(stored, own)]));
   const runsOf = (kind: DayKind): Run[] =>

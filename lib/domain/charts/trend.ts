@@ -1,39 +1,44 @@
-import { extent, median, sum } from 'd3-array';
+import { extent, least, sort, sum } from 'd3-array';
+import { joinWords } from '../diary/words';
+import type { Context } from '../entry';
 import { isolate } from '../format';
-import type { GlucoseRange } from '../glucose';
-import { tagsIn } from '../note';
+import { type GlucoseRange, isLow } from '../glucose';
+import { median } from '../quantile';
 import { type Day, dayOf } from '../time';
 import { cappedPlotBox, CEILING_MGDL, footAxis, glucoseAxis, rowHeight } from './axes';
-import { type Canvas, type Chart, type KeyItem, type Label, SWATCH_PATHS } from './drawing';
+import { type Canvas, type Chart, type KeyItem, type Label, type Shape, SWATCH_PATHS } from './drawing';
 import { keptBetween, withoutOverlaps } from './labels';
-import { isSeveralDays } from './period';
-import { dot, marksByRange, tenth } from './plot';
+import { daysOf, isSeveralDays } from './period';
+import { dot, marksByRange, ring, tenth } from './plot';
+import { rarelyTagged, type TaggedNote } from './rareTags';
 import { daysCovered, type Review } from './review';
 import { bySlot, type Slot, slotName, slotsOf, slotTicks } from './slots';
-import type { DaySpread } from './spread';
+import { type DaySpread, daySpreads } from './spread';
 import { BLANK, glucoseSpan } from './wording';
 
 const SPAN = { ink: 'line', opacity: 0.4 } as const;
 const NOTE_LINE = { ink: 'text', stroke: 1.2, dashes: [2, 3] as [number, number] } as const;
+const MISS = { ink: 'text', stroke: 1.3 } as const;
 /** The height of the row of marks for lows. */
 const LOW_ROW = 14;
 const MAX_TAG_LETTERS = 10;
+const TREND_CONTEXTS: Context[] = ['fasting', 'beforeMeal', 'afterMeal'];
 
 /** Whatever the chart shows of one day. */
 interface DayItem {
   day: Day;
   spread?: DaySpread;
   startsLow?: boolean;
-  note?: string;
+  note?: TaggedNote;
 }
 
 interface Point extends Slot<DayItem> {
   glucose: Pick<DaySpread, 'count' | 'min' | 'median' | 'max'> | null;
   lowCount: number;
-  notes: string[];
+  notes: TaggedNote[];
 }
 
-/** A week is told by its days' medians, so that one sensor day cannot outweigh six with a meter. */
+/** A week is drawn from its days' medians, so that one sensor day cannot outweigh six with a meter. */
 function pointOf(slot: Slot<DayItem>, isWeek: boolean): Point {
   const spreads = slot.items.flatMap(({ spread }) => spread ?? []);
   const medians = spreads.map((spread) => spread.median);
@@ -51,24 +56,40 @@ function downTriangle(x: number, top: number, width: number): string {
   return `M${tenth(x - width / 2)} ${top}h${width}L${x} ${top + 8}z`;
 }
 
-/** The first tag of each marked slot. Where labels would touch, the later note keeps its own. */
+/** The rarest tag of each marked slot. Where labels would touch, the rarer tag is kept, and then the later. */
 function tagLabels(noted: Point[], left: number, { width, fontSize }: Canvas): Label[] {
-  const labels = noted.map(({ x, notes }) => {
-    const letters = Array.from(tagsIn(notes[0]!)[0]!.tag);
+  const marks = noted.map(({ x, notes }) => ({ x, ...least(notes, ({ tagDays }) => tagDays)! }));
+  const labels = sort(marks, (a, b) => a.tagDays - b.tagDays || b.x - a.x).map(({ x, tag }) => {
+    const letters = Array.from(tag);
     const fitting = Math.min(MAX_TAG_LETTERS, Math.floor((width - left) / fontSize) - 2);
     const text = letters.length > fitting + 1 ? `${letters.slice(0, fitting).join('')}…` : letters.join('');
     return keptBetween(left, width, { text, x, y: fontSize, ink: 'text' }, fontSize);
   });
-  return withoutOverlaps(labels.reverse(), fontSize);
+  return withoutOverlaps(labels, fontSize);
 }
 
-/** Each day's or week's median and span, with lows and tagged notes. Null for one day, or without readings. */
-export function trendChart(review: Review, canvas: Canvas): Chart | null {
-  const { span, days, lows } = review;
-  if (days.length === 0 || !isSeveralDays(span)) return null;
+/** The contexts that Trend can show alone. A sensor's Trend has no such choice. */
+export function trendContexts({ source, byContext }: Review): Context[] {
+  return source === 'meter' ? TREND_CONTEXTS.filter((context) => byContext[context]) : [];
+}
+
+/**
+ * Each day's or week's median and span, with lows and rare tags. With a context, only its readings, over its target.
+ * Null for one day, or without readings.
+ */
+export function trendChart(review: Review, canvas: Canvas, context?: Context): Chart | null {
+  const { span } = review;
   const { t, format, width, fontSize } = canvas;
-  const { lastDay } = daysCovered(span, review);
-  const notes = review.notes.filter((note) => dayOf(note) <= lastDay && tagsIn(note.note).length > 0);
+  const [series, target] = context ? [review.byContext[context], format.targets[context]] : [];
+  const days = series ? daySpreads(series) : review.days;
+  if (days.length === 0 || !isSeveralDays(span)) return null;
+  const lows = series ? days.filter(({ min }) => isLow(min)) : review.lows;
+  const covered = daysCovered(span, review);
+  const { lastDay } = covered;
+  const notes = rarelyTagged(
+    review.notes.filter((note) => dayOf(note) <= lastDay),
+    daysOf(covered).length,
+  );
   const plot = cappedPlotBox(canvas, Math.max(...days.map(({ max }) => max)));
   const box = { ...plot, top: plot.top + (notes.length > 0 ? rowHeight(canvas) + 2 : 0) };
   const bottom = box.top + box.height;
@@ -77,20 +98,21 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
   const points = bySlot<DayItem>(slots, [
     ...days.map((spread) => ({ day: spread.day, spread })),
     ...lows.map(({ day }) => ({ day, startsLow: true })),
-    ...notes.map((note) => ({ day: dayOf(note), note: note.note })),
+    ...notes.map((note) => ({ day: note.day, note })),
   ]).map((slot) => pointOf(slot, unit === 'week'));
 
   const measured = points.flatMap(({ glucose, x, lastDay: day }) => (glucose ? { ...glucose, x, day } : []));
   const [lowest = 0, highest = 0] = extent(measured.flatMap(({ min, max }) => [min, max]));
-  const { y, ...axis } = glucoseAxis(canvas, box, lowest, highest, CEILING_MGDL);
+  const { y, ...axis } = glucoseAxis(canvas, box, lowest, highest, CEILING_MGDL, target);
   const foot = footAxis(canvas, bottom + LOW_ROW, slotTicks(canvas, slots));
   const thickness = tenth(Math.min(8, slots.width * 0.6));
 
   const medians: Partial<Record<GlucoseRange, string>> = {};
-  let [line, spans] = ['', ''];
+  let [line, spans, misses] = ['', '', ''];
   for (const [index, { day, x, min, median: middle, max }] of measured.entries()) {
     const range = format.range(middle);
-    medians[range] = (medians[range] ?? '') + dot(x, y(middle));
+    if (format.targetMiss(middle, context ?? null)) misses += ring(x, y(middle), tenth(thickness / 2 + 0.6));
+    else medians[range] = (medians[range] ?? '') + dot(x, y(middle));
     line += `${measured[index - 1]?.day === day - slots.days ? 'L' : 'M'}${x} ${y(middle)}`;
     spans += `M${x} ${y(min)}V${y(max)}`;
   }
@@ -101,7 +123,17 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
   const [lowestMedian = 0, highestMedian = 0] = extent(measured, (point) => point.median);
   const medianName = t(unit === 'week' ? 'charts.trend.week.median' : 'charts.median');
   const spanName = t(unit === 'week' ? 'charts.trend.week.span' : 'charts.trend.span');
-  const noteKey: KeyItem = { text: t('charts.trend.note'), shape: { path: SWATCH_PATHS.bar, ...NOTE_LINE } };
+  const targetName = format.yourTarget(context ?? null);
+  const keyItem = (text: string, shape: Shape): KeyItem => ({ text, shape });
+  const key = [
+    keyItem(medianName, { path: SWATCH_PATHS.dot, ink: 'inRange', stroke: 8 }),
+    measured.some(({ min, max }) => min < max) && keyItem(spanName, { path: 'M8 3v6', ...SPAN, stroke: 6 }),
+    targetName !== null && keyItem(targetName, { path: SWATCH_PATHS.block, ink: 'band' }),
+    misses !== '' && keyItem(t('charts.trend.missed'), { path: ring(8, 6, 4), ...MISS }),
+    withLow.length > 0 &&
+      keyItem(t(`charts.trend.${unit}.hadLow`), { path: downTriangle(8, 2, 9), ink: 'low' }),
+    notes.length > 0 && keyItem(t('charts.trend.note'), { path: SWATCH_PATHS.bar, ...NOTE_LINE }),
+  ];
   const summary = t(`charts.trend.${unit}.summary`, {
     medians: `${glucoseSpan(format, lowestMedian, highestMedian)} ${format.glucoseUnitName}`,
     measured: measured.length,
@@ -110,21 +142,15 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
 
   return {
     title: t(`charts.trend.${unit}.title`),
-    summary:
-      notes.length > 0 ? `${summary} ${t('charts.trend.noteCount', { notes: notes.length })}` : summary,
-    key: [
-      { text: medianName, shape: { path: SWATCH_PATHS.dot, ink: 'inRange', stroke: 8 } },
-      { text: spanName, shape: { path: 'M8 3v6', ...SPAN, stroke: 6 } },
-      ...(withLow.length > 0
-        ? [
-            {
-              text: t(`charts.trend.${unit}.hadLow`),
-              shape: { path: downTriangle(8, 2, 9), ink: 'low' },
-            } as const,
-          ]
-        : []),
-      ...(notes.length > 0 ? [noteKey] : []),
-    ],
+    summary: joinWords(
+      [
+        summary,
+        !!context && `${joinWords([format.contextName(context), targetName], '. ')}.`,
+        notes.length > 0 && t('charts.trend.noteCount', { notes: notes.length }),
+      ],
+      ' ',
+    ),
+    key: key.filter((item) => !!item),
     width,
     fontSize,
     height: foot.bottom,
@@ -136,6 +162,8 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
       { path: spans, ...SPAN, stroke: thickness },
       { path: line, ink: 'median', stroke: 1.2 },
       ...marksByRange(medians).map(({ range, path }) => ({ path, ink: range, stroke: thickness + 2.5 })),
+      { path: misses, ink: 'band' },
+      { path: misses, ...MISS },
       { path: lowMarks.join(''), ink: 'low' },
     ],
     labels: [...axis.labels, ...foot.labels, ...tagLabels(noted, box.left, canvas)],
@@ -156,7 +184,7 @@ export function trendChart(review: Review, canvas: Canvas): Chart | null {
         glucose && glucose.min < glucose.max ? glucoseSpan(format, glucose.min, glucose.max) : BLANK,
         point.lowCount > 0 ? format.count(point.lowCount) : BLANK,
         glucose ? format.count(glucose.count) : BLANK,
-        ...(notes.length > 0 ? [point.notes.map(isolate).join('; ') || BLANK] : []),
+        ...(notes.length > 0 ? [point.notes.map(({ note }) => isolate(note)).join('; ') || BLANK] : []),
       ],
     })),
   };

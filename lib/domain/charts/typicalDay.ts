@@ -105,12 +105,12 @@ export function typicalDayChart(review: Review, canvas: Canvas): Chart | null {
   const lone = runs.filter((run) => run.length < MIN_BAND_HOURS).flat();
   const [band, boxes] = [bands(long, x, axis.y), whiskers(lone, x, axis.y)];
   const dots = scatter(review, canvas, box, axis.y);
-  const spread = [band.outer, band.inner, boxes.inner];
   // The bands hide the in-range strip, so its edges are drawn again over them.
   const edges = [RANGE_LIMITS_MGDL.low, RANGE_LIMITS_MGDL.high].map(
     (mgdl) => `M${box.left} ${axis.y(mgdl)}h${box.width}`,
   );
   const limits: Shape = { path: edges.join(''), ink: 'text', stroke: 1, dashes: [3, 3], opacity: 0.55 };
+  const spread = [band.outer, band.inner, boxes.inner, limits, boxes.outer, boxes.median, band.median];
 
   return {
     title: titleWithSource(canvas, t('charts.typicalDay.title'), review),
@@ -123,11 +123,8 @@ export function typicalDayChart(review: Review, canvas: Canvas): Chart | null {
     shapes: [
       ...axis.shapes,
       ...foot.shapes,
+      // A sensor's dots are a texture behind the spread. A meter's are the data, and nothing may hide them.
       ...(review.source === 'sensor' ? [...dots, ...spread] : [...spread, ...dots]),
-      limits,
-      boxes.outer,
-      boxes.median,
-      band.median,
     ],
     labels: [...axis.labels, ...foot.labels],
     columns: [t('charts.hour'), t('charts.median'), MIDDLE, WIDE, t('charts.count')],

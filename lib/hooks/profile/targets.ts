@@ -2,15 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { setCustomTarget } from '../../actions/profile/targets';
 import type { Context } from '../../domain/entry';
-import { lacksA1c, type Target, type TargetChoice, type Targets, type TargetSet } from '../../domain/targets';
-import { readCustomTargets } from '../../storage/targets';
+import { lacksA1c, type Target, type TargetChoice, type TargetSet } from '../../domain/targets';
 import { useDiary, useSettings } from '../core/contexts';
-import { type Live, useLiveQuery } from '../core/live';
 import { useChangeSettings } from './settings';
-
-export function useCustomTargets(): Live<Targets> {
-  return useLiveQuery({ key: ['customTargets'], topics: ['settings'], read: readCustomTargets });
-}
 
 export interface TargetChooser {
   choice: TargetChoice;
