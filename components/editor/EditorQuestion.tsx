@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { doseWithParts } from '@/lib/domain/doses';
 import { storedOf } from '@/lib/domain/editor/draft';
 import { isOpen, type Question } from '@/lib/domain/editor/reducer';
 import type { Slip } from '@/lib/domain/editor/slips';
@@ -23,13 +24,17 @@ function SlipQuestion({ slips }: { slips: Slip[] }): ReactElement {
   function describe(slip: Slip): string {
     if ('mgdl' in slip) return t(`editor.slip.${slip.kind}`, { glucose: format.glucoseWithUnit(slip.mgdl) });
     const time = 'other' in slip ? format.time(slip.other) : '';
-    return t(`editor.slip.${slip.kind}`, { name: isolate(slip.name), dose: format.dose(slip.units), time });
+    return t(`editor.slip.${slip.kind}`, {
+      name: isolate(slip.name),
+      dose: doseWithParts(slip.parts, format),
+      time,
+    });
   }
 
   return (
     <Sheet title={t('editor.slip.title')} onClose={no}>
       <Text>{slips.map(describe).join('\n\n')}</Text>
-      {/* Save is always on the right, so "Save anyway" keeps to the left half. */}
+      {/* "Save anyway" stays on the left, away from a second tap on Save. */}
       <View className="flex-row flex-wrap gap-1">
         <Button
           look="quiet"

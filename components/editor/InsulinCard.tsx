@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { type DoseField, NO_AMOUNT, originalsOf, valueOf, withMedication } from '@/lib/domain/editor/draft';
 import { isolate, type Wording } from '@/lib/domain/format';
 import { useMedications } from '@/lib/hooks/core/contexts';
-import { dispatch, editDraft, useDraft } from '@/lib/hooks/editor/store';
+import { dispatch, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { Button, IconButton } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { LastDoses } from '../ui/LastDoses';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
+import { TwoLineChip } from './TwoLineChip';
 
 type DoseProps = Pick<Wording, 't'> & { field: DoseField };
 
@@ -19,7 +21,7 @@ function MedicationChoice({ t, field }: DoseProps): ReactElement {
     ({ id, archived }) => !archived || id === chosenId || id === storedId,
   );
   const add = {
-    label: t('editor.newMedication'),
+    label: t('profile.medications.add'),
     onPress: () => dispatch({ type: 'question', question: { kind: 'medication', field } }),
   };
   if (offered.length === 0) return <Button look="quiet" icon="add" {...add} className="-ml-1 self-start" />;
@@ -27,11 +29,12 @@ function MedicationChoice({ t, field }: DoseProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={t('editor.medication')} className="flex-row flex-wrap gap-1 pb-0.5">
       {offered.map(({ id, name, kind }) => (
-        <Chip
+        <TwoLineChip
           key={id}
           role="radio"
-          label={`${isolate(name)} · ${t(`common.kind.${kind}`).toLowerCase()}`}
-          selected={id === chosenId}
+          name={name}
+          detail={t(`common.kind.${kind}`).toLowerCase()}
+          isChosen={id === chosenId}
           onPress={() => editDraft(field, (draft) => withMedication(draft, field, id))}
         />
       ))}
@@ -44,6 +47,12 @@ function Dose({ t, field }: DoseProps): ReactElement {
   const isSecond = field === 'secondInsulin';
   const unit = t('common.insulinUnits', { count: useDraft((draft) => valueOf(draft, field)) || 0 });
   const isStarted = useDraft((draft) => draft[field].text !== '' || draft.medicationIds[field] !== null);
+  const hasSecond = useDraft((draft) => draft.hasSecondInsulin);
+  // Of two doses, the one that is not being typed shows only its insulin's name, which keeps the note in view.
+  const shownId = useEditor(({ draft, activeField }) =>
+    hasSecond && activeField !== field ? draft.medicationIds[field] : null,
+  );
+  const shownName = useMedications().find(({ id }) => id === shownId)?.name;
 
   function clear(): void {
     editDraft(field, (draft) => ({
@@ -55,7 +64,24 @@ function Dose({ t, field }: DoseProps): ReactElement {
 
   return (
     <>
-      <AmountRow field={field} label={t(isSecond ? 'editor.secondInsulin' : 'common.insulin')} unit={unit}>
+      <AmountRow
+        field={field}
+        label={t('common.insulin')}
+        name={isSecond ? t('editor.secondInsulin') : undefined}
+        unit={shownName ? `${unit} · ${isolate(shownName)}` : unit}
+      >
+        {isStarted && !hasSecond && (
+          <Pressable
+            role="button"
+            aria-label={t('editor.addSecondInsulin')}
+            onPress={() => editDraft('secondInsulin', () => ({ hasSecondInsulin: true }))}
+            className="min-h-tap justify-center active:opacity-70"
+          >
+            <Text size="small" bold tone="accent">
+              + {t('editor.another')}
+            </Text>
+          </Pressable>
+        )}
         {(isStarted || isSecond) && (
           <IconButton
             icon="close-circle"
@@ -65,28 +91,18 @@ function Dose({ t, field }: DoseProps): ReactElement {
           />
         )}
       </AmountRow>
-      <MedicationChoice t={t} field={field} />
+      {!shownName && <MedicationChoice t={t} field={field} />}
     </>
   );
 }
 
 export function InsulinCard({ t }: Wording): ReactElement {
   const hasSecond = useDraft((draft) => draft.hasSecondInsulin);
-  const hasFirst = useDraft((draft) => draft.medicationIds.insulin !== null);
   return (
     <>
       <FieldCard field="insulin">
         <Dose t={t} field="insulin" />
         <LastDoses />
-        {hasFirst && !hasSecond && (
-          <Button
-            look="quiet"
-            icon="add"
-            label={t('editor.addSecondInsulin')}
-            onPress={() => editDraft('secondInsulin', () => ({ hasSecondInsulin: true }))}
-            className="-my-0.5 -ml-1 self-start"
-          />
-        )}
       </FieldCard>
       {hasSecond && (
         <FieldCard field="secondInsulin">

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { withFoundMeal } from '@/lib/domain/editor/carbSum';
 import type { Draft } from '@/lib/domain/editor/draft';
 import { withTag } from '@/lib/domain/editor/tags';
+import { hasOwnCarbs, withFoundMeal } from '@/lib/domain/editor/usualMeals';
 import type { Formatter, Wording } from '@/lib/domain/format';
-import { characterCount, NOTE_MAX } from '@/lib/domain/note';
+import { characterCount, NOTE_MAX, shortened } from '@/lib/domain/note';
 import { useFoundMeals, useOfferedTags } from '@/lib/hooks/editor/hints';
 import { dispatch, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { Chip } from '../ui/Chip';
@@ -12,8 +12,9 @@ import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { ChipRow } from '../ui/ChipRow';
 import { useFieldFocus } from './AmountRow';
-import { MealChip } from './CarbsCard';
+import { MEAL_NAME_CHARACTERS } from './CarbsCard';
 import { FieldCard, FieldProblem } from './FieldCard';
+import { TwoLineChip } from './TwoLineChip';
 
 const COUNTER_FROM = 400;
 
@@ -27,7 +28,12 @@ function Offers({
   format: Formatter;
   onAdded(): void;
 }): ReactElement | null {
-  const meals = useFoundMeals();
+  const found = useFoundMeals(note);
+  // Beside carbs that the user gave, a meal only completes its name, so its amount is not shown.
+  const isNameOnly = useDraft(hasOwnCarbs);
+  const meals = found.filter(
+    (meal, index) => !isNameOnly || found.findIndex((other) => other.note === meal.note) === index,
+  );
   const tags = useOfferedTags(note);
   if (meals.length + tags.length === 0) return null;
 
@@ -38,14 +44,21 @@ function Offers({
 
   return (
     <ChipRow>
-      {meals.map((meal) => (
-        <MealChip
-          key={`${meal.carbsGrams} ${meal.note}`}
-          meal={meal}
-          format={format}
-          onPress={() => add((draft) => withFoundMeal(draft, meal, format))}
-        />
-      ))}
+      {meals.map((meal) => {
+        const key = `${meal.carbsGrams} ${meal.note}`;
+        const complete = (): void => add((draft) => withFoundMeal(draft, meal, format));
+        return isNameOnly ? (
+          <Chip key={key} label={shortened(meal.note, 2 * MEAL_NAME_CHARACTERS)} onPress={complete} />
+        ) : (
+          <TwoLineChip
+            key={key}
+            name={meal.note}
+            mostCharacters={MEAL_NAME_CHARACTERS}
+            detail={format.carbsWithUnit(meal.carbsGrams)}
+            onPress={complete}
+          />
+        );
+      })}
       {tags.map((tag) => (
         <Chip key={tag} label={tag} onPress={() => add(() => ({ note: withTag(note, tag) }))} />
       ))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { withDay, withWallTime } from '@/lib/domain/editor/time';
+import { withWallTime } from '@/lib/domain/editor/time';
 import type { Wording } from '@/lib/domain/format';
 import { type Day, dayOf, MINUTE_MS, minuteOfDay, wallMsOf } from '@/lib/domain/time';
 import { momentIn } from '@/lib/domain/zone';
@@ -20,7 +20,7 @@ const MINUTES_AGO = [0, 15, 30, 60];
 const HALVES = (['AM', 'PM'] as const).map((value) => ({ value, label: value }));
 
 function goToDay(day: Day): void {
-  editDraft('time', (draft) => withDay(draft, day, deviceClock));
+  dispatch({ type: 'day', day });
 }
 
 function goBackBy(minutes: number): void {
@@ -31,10 +31,9 @@ function goBackBy(minutes: number): void {
 }
 
 function pick(part: 'date' | 'time', wallMs: number): void {
-  editDraft('time', (draft) =>
-    withWallTime(part === 'time' ? { ...draft, typedTime: null } : draft, wallMs, deviceClock),
-  );
-  if (part === 'time') dispatch({ type: 'next' });
+  if (part === 'date') return goToDay(dayOf({ atMs: wallMs, offsetMin: 0 }));
+  editDraft('time', (draft) => withWallTime({ ...draft, typedTime: null }, wallMs, deviceClock));
+  dispatch({ type: 'next' });
 }
 
 export function TimeCard({ t, format }: Wording): ReactElement {

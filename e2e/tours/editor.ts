@@ -39,7 +39,7 @@ export async function tour(page, t, settings, look) {
   await field(page, t('common.insulin')).fill('12.5');
   await press('common.save');
   await at('editor with problems', page.getByRole('alert'));
-  await press('editor.newMedication');
+  await press('profile.medications.add');
   await field(page, t('profile.medications.name')).fill('hum');
   await at('new medication', dialog);
   await button(dialog, t('common.close')).click();

@@ -25,6 +25,7 @@ describe('slips', () => {
   }
   const habit = (count, firstDay = 1) =>
     Array.from({ length: count }, (_, day) => dose('rapid', 5, (firstDay + day) * DAY_MS));
+  const inParts = (agoMs) => [dose('basal', 60, agoMs), dose('basal', 60, agoMs)];
   const reading = (glucoseMgdl) => valuesAt(NOW, { glucoseMgdl });
 
   test.each([
@@ -42,11 +43,27 @@ describe('slips', () => {
       ['repeatedDose'],
     ],
     ['another insulin at once', [dose('basal', 14)], [dose('rapid', 6)], []],
-    ['one insulin twice in an entry', [dose('rapid', 4), dose('rapid', 14)], [], ['repeatedDose']],
+    ['one dose in two parts', [dose('basal', 60), dose('basal', 60)], [], []],
+    ['two parts, again', [dose('basal', 60), dose('basal', 60)], inParts(HOUR_MS), ['repeatedDose']],
+    ['two parts that are large together', [dose('rapid', 6), dose('rapid', 6)], habit(20), ['largeDose']],
+    [
+      'a dose that is small beside earlier parts',
+      [dose('basal', 70), dose('basal', 60)],
+      inParts(DAY_MS),
+      [],
+    ],
     ['over twice the usual', [dose('rapid', 10.5)], habit(20), ['largeDose']],
     ['twice the usual', [dose('rapid', 10)], habit(20), []],
-    ['too few doses to compare', [dose('rapid', 50)], habit(19), []],
-    ['a habit older than 90 days', [dose('rapid', 50)], habit(20, 72), []],
+    ['40 after 13 small doses', [dose('rapid', 40)], habit(13), ['largeDose']],
+    ['81 after one 18', [dose('basal', 81)], [dose('basal', 18, DAY_MS)], ['largeDose']],
+    ['81 filed before one 18', [dose('basal', 81, DAY_MS)], [dose('basal', 18)], ['largeDose']],
+    ['twice the largest of few', [dose('basal', 36)], [dose('basal', 18, DAY_MS)], []],
+    ['10 more than the largest of few', [dose('rapid', 15)], habit(19), ['largeDose']],
+    ['under 10 more', [dose('rapid', 14.5)], habit(19), []],
+    ['a first rapid dose of 30', [dose('rapid', 30)], [], []],
+    ['a first rapid dose over 30', [dose('rapid', 30.5)], [], ['largeFirstDose']],
+    ['a first basal dose of 100', [dose('basal', 100)], [], []],
+    ['a habit older than 90 days', [dose('rapid', 25)], habit(20, 91), []],
   ])('%s', async (_, entries, history, kinds) => {
     expect(await slipsOf(entries, history)).toEqual(kinds);
   });
@@ -77,7 +94,7 @@ describe('slips', () => {
       expect(await findSlips(diary, [slip], [], known)).toContainEqual({
         kind: 'largeDose',
         name: rapid.name,
-        units: 68,
+        parts: [68],
       });
     },
   );
@@ -121,8 +138,18 @@ describe('the stored draft', () => {
 
   test('reads back whole', async () => {
     const diary = await openTestDiary();
-    await keepDraft(diary, { draft, changedAtMs: 1 });
-    expect(await readDraft(diary.sql)).toEqual({ draft, changedAtMs: 1 });
+    const work = { draft, changedAtMs: 1, activeField: 'time', fieldBeforeTime: 'carbs' };
+    await keepDraft(diary, work);
+    expect(await readDraft(diary.sql)).toEqual(work);
+  });
+
+  test.each([
+    [null, 'glucose'],
+    [{ id: 'a', ...valuesAt(NOW), createdAt: 1, updatedAt: 1 }, 'note'],
+  ])('that was stored without its field opens at the first one (%#)', async (originalNote, activeField) => {
+    const { sql } = await openTestDiary();
+    await sql.run('INSERT INTO editor_draft VALUES (1, ?, 1)', [JSON.stringify({ ...draft, originalNote })]);
+    expect(await readDraft(sql)).toMatchObject({ activeField, fieldBeforeTime: null });
   });
 
   test.each([

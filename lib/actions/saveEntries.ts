@@ -1,11 +1,12 @@
 import type { DiaryNote, DiaryNoteValues } from '../domain/diaryNote';
+import type { UnsavedWork } from '../domain/editor/reducer';
 import { doseHistorySpan, type Slip, slipsIn } from '../domain/editor/slips';
 import type { Entry, EntryValues } from '../domain/entry';
 import type { Medication } from '../domain/medication';
 import type { Sql } from '../storage/database';
 import { putDiaryNote } from '../storage/diaryNotes';
 import { dosesOf } from '../storage/doses';
-import { type KeptDraft, writeDraft } from '../storage/draft';
+import { writeDraft } from '../storage/draft';
 import { insertEntries, setDeletedAt, updateEntry } from '../storage/entries';
 import type { Diary } from './diary';
 import { countUse } from './sideEffects';
@@ -19,13 +20,14 @@ export async function findSlips(
   const timeOfEach = new Map(
     entries.flatMap(({ medicationId, atMs }) => (medicationId ? [[medicationId, atMs]] : [])),
   );
+  if (timeOfEach.size === 0) return slipsIn(entries, originals, [], medications);
   const histories = await db.read((sql) =>
     Promise.all(Array.from(timeOfEach, ([id, atMs]) => dosesOf(sql, id, doseHistorySpan(atMs)))),
   );
   return slipsIn(entries, originals, histories.flat(), medications);
 }
 
-/** Each entry takes the id at its index, even a deleted one's. Ids left over are deleted. Resolves to the ids used. */
+/** Stores each entry under the id at its index, or a new one, and deletes the ids left over. Resolves to the ids used. */
 async function replaceEntries(
   sql: Sql,
   diary: Diary,
@@ -81,7 +83,7 @@ export function undoNoteEdit({ db, clock }: Diary, original: DiaryNote): Promise
   return db.write(['entries'], (sql) => putDiaryNote(sql, original.id, original, clock.nowMs()));
 }
 
-/** Null forgets the draft. */
-export function keepDraft({ db }: Diary, kept: KeptDraft | null): Promise<void> {
-  return db.write([], (sql) => writeDraft(sql, kept));
+/** Null removes the stored draft. */
+export function keepDraft({ db }: Diary, work: UnsavedWork | null): Promise<void> {
+  return db.write([], (sql) => writeDraft(sql, work));
 }

@@ -14,6 +14,6 @@ export function shownCarbs(grams: number, { carbUnit, gramsPerBU }: CarbScale): 
 }
 
 export function toGrams(value: number, { carbUnit, gramsPerBU }: CarbScale): number {
-  // Rounding only sheds floating-point dust: 0.1 × 12 is not quite 1.2.
+  // Rounds away floating-point error: 0.1 × 12 is not quite 1.2.
   return carbUnit === 'g' ? value : Math.round(value * gramsPerBU * 1000) / 1000;
 }

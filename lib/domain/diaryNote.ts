@@ -1,7 +1,7 @@
 import type { Entry } from './entry';
 import type { Moment } from './time';
 
-/** A time and a text with no number to it. It is in no figure and no count of entries. */
+/** A time and a text, with no glucose, carbs or insulin. It is in no figure and no count of entries. */
 export interface DiaryNoteValues extends Moment {
   note: string;
 }
@@ -10,7 +10,7 @@ export interface DiaryNote extends DiaryNoteValues {
   id: string;
   createdAt: number;
   updatedAt: number;
-  /** Tells it from an entry, which has all of the above too. */
+  /** Only an entry has a source, which is how `isDiaryNote` tells them apart. */
   source?: never;
 }
 

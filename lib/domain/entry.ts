@@ -13,7 +13,7 @@ export const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 /** Days are counted from 1970, and stay positive at every offset from its second day on. */
 const EARLIEST_MS = DAY_MS;
 
-/** A day with more bare imported readings than this holds sensor readings. */
+/** A day with more imported readings than this, each with nothing but its glucose, is from a sensor. */
 export const SENSOR_DAY_READINGS = 24;
 
 export interface EntryValues extends Moment {
@@ -42,12 +42,12 @@ export type EntryProblem =
   | 'medicationMissing'
   | 'noteTooLong';
 
-/** No value is never outside, and NaN always is. */
+/** False for null, and true for NaN. */
 export function isOutside(value: number | null, { min, max }: { min: number; max: number }): boolean {
   return value !== null && !(value >= min && value <= max);
 }
 
-/** The rules that every entry keeps, whether typed, imported or synced. */
+/** Checks an entry, whether it was typed, imported or synced. */
 export function entryProblems(values: EntryValues, nowMs: number): EntryProblem[] {
   const { atMs, glucoseMgdl, carbsGrams, insulinUnits, medicationId, note } = values;
   const problems: EntryProblem[] = [];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { characterCount, tagBeingTyped, tagsIn } from './note';
+import { characterCount, hasLine, shortened, tagBeingTyped, tagsIn, withLine } from './note';
 
 test.each([
   ['#pizza with #friends!', ['#pizza', '#friends']],
@@ -26,4 +26,19 @@ test.each([
 
 test('a plain emoji and a line break are one character each', () => {
   expect(characterCount('🍕\nё')).toBe(3);
+});
+
+test.each([
+  ['Metformin 500', true],
+  ['Porridge\r\n  METFORMÍN 500 \n', true],
+  ['forgot Metformin 500', false],
+  ['Metformin 5000', false],
+  ['Porridge, Metformin 500', false],
+])('%j has the line Metformin 500: %s', (note, has) => {
+  expect(hasLine(note, 'Metformin 500')).toBe(has);
+});
+
+test('a line is added once, and a long text is cut between characters', () => {
+  expect(['', 'Run \n', 'walk'].map((note) => withLine(note, 'Walk'))).toEqual(['Walk', 'Run\nWalk', 'walk']);
+  expect([shortened('🍎🍎🍎🍎', 3), shortened('🍎🍎🍎', 3)]).toEqual(['🍎🍎…', '🍎🍎🍎']);
 });

@@ -7,6 +7,16 @@ export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
+/** Cuts a text to at most this many characters, the last of which is an ellipsis. */
+export function shortened(text: string, most: number): string {
+  const characters = Array.from(text);
+  if (characters.length <= most) return text;
+  return `${characters
+    .slice(0, most - 1)
+    .join('')
+    .trim()}…`;
+}
+
 /** A note's lines, trimmed, without the empty ones. */
 export function linesOf(note: string): string[] {
   return note.split(/[\r\n]/).flatMap((line) => line.trim() || []);

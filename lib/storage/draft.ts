@@ -1,17 +1,13 @@
 import { z } from 'zod/mini';
 import { CARB_UNITS } from '../domain/carbs';
-import type { Draft } from '../domain/editor/draft';
+import { EDITOR_FIELDS } from '../domain/editor/draft';
+import type { UnsavedWork } from '../domain/editor/reducer';
 import { CONTEXTS } from '../domain/entry';
 import { GLUCOSE_UNITS } from '../domain/glucose';
 import type { Sql } from './database';
 
-export interface KeptDraft {
-  draft: Draft;
-  changedAtMs: number;
-}
-
 /** A field that an earlier release did not store has a default. Built only when there is a draft to read. */
-function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
+function unsavedWorkSchema(): z.ZodMiniType<UnsavedWork> {
   const [number, text, context] = [
     z.nullable(z.number()),
     z.nullable(z.string()),
@@ -20,7 +16,11 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
   const instant = z.number().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
   const moment = { atMs: instant, offsetMin: z.number().check(z.gte(-1080), z.lte(1080)) };
   const amount = z.object({ text: z.string(), exact: number });
-  const term = z.extend(amount, { meal: z.optional(z.object({ note: z.string(), wroteNote: z.boolean() })) });
+  const term = z.extend(amount, {
+    meal: z.optional(
+      z.object({ note: z.string(), wroteNote: z.boolean(), isStored: z.optional(z.boolean()) }),
+    ),
+  });
   const typedTime = z.object({
     text: z.string(),
     half: z.nullable(z.enum(['AM', 'PM'])),
@@ -44,6 +44,7 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
   const draft = z.object({
     original: z.nullable(entry),
     secondOriginal: z.prefault(z.nullable(entry), null),
+    isSecondOpened: z.prefault(z.boolean(), false),
     originalNote: z.prefault(z.nullable(diaryNote), null),
     units: z.object({
       glucoseUnit: z.enum(GLUCOSE_UNITS),
@@ -67,21 +68,32 @@ function keptDraftSchema(): z.ZodMiniType<KeptDraft> {
     presetNote: z.prefault(z.string(), ''),
     addedLines: z.prefault(z.array(z.string()), []),
   });
-  return z.object({ draft, changedAtMs: instant });
+  const field = z.enum(EDITOR_FIELDS);
+  return z.object({
+    draft,
+    changedAtMs: instant,
+    activeField: field,
+    fieldBeforeTime: z.prefault(z.nullable(field), null),
+  });
 }
 
-/** Null also where the stored text is no draft. */
-export async function readDraft(sql: Sql): Promise<KeptDraft | null> {
-  const [row] = await sql.all<{ draft: string; changedAtMs: number }>(
-    'SELECT draft, changed_at AS changedAtMs FROM editor_draft WHERE json_valid(draft)',
+/** Null also if the stored draft is damaged. */
+export async function readDraft(sql: Sql): Promise<UnsavedWork | null> {
+  const [row] = await sql.all<{ json: string; changedAtMs: number }>(
+    'SELECT draft AS json, changed_at AS changedAtMs FROM editor_draft WHERE json_valid(draft)',
   );
-  return (row && keptDraftSchema().safeParse({ ...row, draft: JSON.parse(row.draft) }).data) ?? null;
+  if (!row) return null;
+  const draft = JSON.parse(row.json);
+  // Earlier releases did not store the active field.
+  const activeField = draft?.activeField ?? (draft?.originalNote ? 'note' : 'glucose');
+  return unsavedWorkSchema().safeParse({ ...draft, ...row, draft, activeField }).data ?? null;
 }
 
-export async function writeDraft(sql: Sql, kept: KeptDraft | null): Promise<void> {
-  if (!kept) return sql.exec('DELETE FROM editor_draft');
+export async function writeDraft(sql: Sql, work: UnsavedWork | null): Promise<void> {
+  if (!work) return sql.exec('DELETE FROM editor_draft');
+  const { draft, changedAtMs, activeField, fieldBeforeTime } = work;
   await sql.run('REPLACE INTO editor_draft (id, draft, changed_at) VALUES (1, ?, ?)', [
-    JSON.stringify(kept.draft),
-    kept.changedAtMs,
+    JSON.stringify({ ...draft, activeField, fieldBeforeTime }),
+    changedAtMs,
   ]);
 }

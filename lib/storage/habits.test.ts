@@ -1,10 +1,24 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { formatIn } from '@/tests/support/editor';
+import { hasPublicData } from '@/tests/support/publicData';
 import { entryScans } from '@/tests/support/queryPlans';
-import { putDiaryNote } from './diaryNotes';
+import { doseWithParts } from '../domain/doses';
+import { suggestedContext } from '../domain/editor/context';
+import { DAY_MS, MINUTE_MS } from '../domain/time';
+import { putDiaryNote, setNoteDeletedAt } from './diaryNotes';
 import { dosesAt, dosesOf, newestDoses } from './doses';
 import { entryById, purgeDeleted, setDeletedAt, updateEntry } from './entries';
-import { loggedCarbs, lowTreatments, mealsNamed, recentTaggedNotes, usualMeals } from './habits';
+import {
+  contextHistory,
+  lowTreatments,
+  mealsNamed,
+  notesNamed,
+  recentTaggedNotes,
+  usualMeals,
+  usualNotes,
+} from './habits';
 
 const meal = (day, time, note, carbsGrams) =>
   valuesAt(`2027-01-0${day}T${time}:00+01:00`, { note, carbsGrams });
@@ -32,7 +46,7 @@ test('0 g is no meal, and neither is the entry being edited', async () => {
   const diary = await openTestDiary();
   const entries = [meal(6, '07:00', '', 0), meal(6, '08:00', '', 20), meal(6, '09:00', '', 20)];
   const ids = await addEntries(diary, entries);
-  expect(await loggedCarbs(diary.sql, { fromMs: 0, toMs: Date.parse(NOW) }, ids[2])).toEqual([
+  expect((await contextHistory(diary.sql, valuesAt(NOW), ids[2])).carbs).toEqual([
     { atMs: entries[1].atMs, treatsLow: false },
   ]);
 });
@@ -53,8 +67,23 @@ test('carbs with a low, or up to 30 minutes after one, treat it, and the most us
     { note: 'Juice', carbsGrams: 15 },
     { note: '', carbsGrams: 10 },
   ]);
-  const carbs = await loggedCarbs(diary.sql, { fromMs: 0, toMs: Date.parse(NOW) }, null);
-  expect(carbs.map(({ treatsLow }) => treatsLow)).toEqual([true, true, true, false, false]);
+  const treatsLow = async (day) =>
+    (await contextHistory(diary.sql, meal(day, '12:30'), null)).carbs.map((carbs) => carbs.treatsLow);
+  expect([await treatsLow(3), await treatsLow(4)]).toEqual([[true, false], [false]]);
+});
+
+test.each([
+  [70, 'beforeMeal', false],
+  [69, 'beforeMeal', true],
+  [90, 'other', true],
+  [null, 'beforeMeal', true],
+])('20 minutes after a low, carbs with %s (%s) treat it: %s', async (glucoseMgdl, context, treatsLow) => {
+  const diary = await openTestDiary();
+  await addEntries(diary, [
+    { ...meal(6, '11:40', '', null), glucoseMgdl: 60 },
+    { ...meal(6, '12:00', '', 60), glucoseMgdl, context },
+  ]);
+  expect((await contextHistory(diary.sql, valuesAt(NOW), null)).carbs).toMatchObject([{ treatsLow }]);
 });
 
 test('a meal is found by the start of any word, in any case, and a % is only text', async () => {
@@ -75,6 +104,98 @@ test('tags come from diary notes too', async () => {
   expect(await recentTaggedNotes(diary.sql)).toEqual(['#run', '#pizza']);
 });
 
+describe('usual notes', () => {
+  async function diaryWith(notes, entries = []) {
+    const diary = await openTestDiary();
+    for (const [index, note] of notes.entries()) await putDiaryNote(diary.sql, `note ${index}`, note, 0);
+    await addEntries(diary, entries);
+    return diary.sql;
+  }
+
+  test('are lines logged twice, in diary notes or entries, with those of this hour first', async () => {
+    const sql = await diaryWith(
+      [
+        meal(1, '07:30', 'metformin 500 \r\nVitamin D'),
+        ...[1, 2, 3, 4].map((day) => meal(day, '21:00', 'Statin')),
+        meal(2, '12:00', 'Fever'),
+        meal(3, '12:00', 'Fever'),
+      ],
+      [
+        { ...meal(2, '07:30', 'Metformin 500', null), glucoseMgdl: 110 },
+        ...[3, 4].map((day) => meal(day, '07:30', 'Porridge\nMetformin 500', 45)),
+        meal(5, '07:30', 'Porridge', 45),
+      ],
+    );
+    await setNoteDeletedAt(sql, 'note 6', 1);
+    await setNoteDeletedAt(sql, 'note 4', 1);
+    expect([await usualNotes(sql, 8 * 60), await usualNotes(sql, 20 * 60)]).toEqual([
+      ['Metformin 500', 'Statin'],
+      ['Statin', 'Metformin 500'],
+    ]);
+    expect(await usualMeals(sql, 0)).toMatchObject([{ note: 'Porridge', carbsGrams: 45 }]);
+    expect(await mealsNamed(sql, 'met')).toEqual([]);
+  });
+
+  test('come from the newest notes, and typing finds older ones', async () => {
+    const older = (days, note) => valuesAt(Date.parse(NOW) - days * DAY_MS, { note });
+    const tablets = Array.from({ length: 300 }, (_, day) => older(day, 'Tablet'));
+    const sql = await diaryWith([older(400, 'Укол B12'), older(350, 'Укол B12'), ...tablets]);
+    expect(await usualNotes(sql, 0)).toEqual(['Tablet']);
+    const found = await Promise.all(['УК', 'b1', '12', '%'].map((text) => notesNamed(sql, text)));
+    expect(found).toEqual([['Укол B12'], ['Укол B12'], [], []]);
+  });
+});
+
+describe('replaying a diary', () => {
+  /** The share of readings whose own context is the one suggested from the entries before them. */
+  async function shareRight({ sql }) {
+    const readings = await sql.all(
+      `SELECT id, at_ms AS atMs, offset_min AS offsetMin, context FROM entries
+       WHERE glucose_mgdl IS NOT NULL AND context IS NOT NULL`,
+    );
+    const noReminders = { isRecheckDue: false, isPostMealDue: false, eatingTimes: [], reminderContext: null };
+    let right = 0;
+    for (const reading of readings) {
+      const around = { ...reading, atMs: reading.atMs + 30 * MINUTE_MS };
+      const history = await contextHistory(sql, around, reading.id);
+      if (suggestedContext(reading, { ...history, ...noReminders }) === reading.context) right++;
+    }
+    return right / readings.length;
+  }
+
+  test('learns a test after lunch and after dinner in three days', async () => {
+    const diary = await openTestDiary();
+    const day = { '07:00': 'fasting', '08:40': 'afterMeal', '14:00': 'afterMeal', '20:00': 'afterMeal' };
+    const readings = [1, 2, 3, 4, 5].flatMap((date) =>
+      Object.entries(day).map(([time, context]) => ({
+        ...meal(date, time, '', null),
+        glucoseMgdl: 120,
+        context,
+      })),
+    );
+    await addEntries(diary, readings, 'csv');
+    expect(await shareRight(diary)).toBe((20 - 2 * 3) / 20);
+  });
+
+  test.skipIf(!hasPublicData).each([
+    ['meter-diary-meals.csv', 0.8],
+    ['meter-diary.csv', 0.99],
+  ])('%s is right for at least %d of its readings', async (file, least) => {
+    const diary = await openTestDiary();
+    await importPublicDiary(diary, file);
+    expect(await shareRight(diary)).toBeGreaterThanOrEqual(least);
+  });
+});
+
+test('two parts at one instant are the newest dose together', async () => {
+  const diary = await openTestDiary({ medications: [RAPID] });
+  const dose = (time, insulinUnits) => valuesAt(time, { insulinUnits, medicationId: 'rapid' });
+  await addEntries(diary, [dose('2027-01-06T12:28:00+01:00', 4), dose(NOW, 70), dose(NOW, 50)]);
+  const [{ units, parts }] = await newestDoses(diary.sql);
+  const words = [parts, [4]].map((some) => doseWithParts(some, formatIn()).replaceAll('\u00a0', ' '));
+  expect([units, ...words]).toEqual([120, '120 units (70 + 50)', '4 units']);
+});
+
 test('a dose ahead of the clock is never the newest', async () => {
   const diary = await openTestDiary({ medications: [RAPID] });
   const dose = (time, insulinUnits) => valuesAt(time, { insulinUnits, medicationId: 'rapid' });
@@ -88,7 +209,9 @@ test('nothing that the editor reads or writes scans the entries', async () => {
   const scans = await entryScans(sql, (watched) =>
     Promise.all([
       usualMeals(watched, 0),
-      loggedCarbs(watched, span, null),
+      contextHistory(watched, valuesAt(NOW), null),
+      usualNotes(watched, 0),
+      notesNamed(watched, 'me'),
       lowTreatments(watched),
       mealsNamed(watched, 'so'),
       dosesAt(watched, 0),

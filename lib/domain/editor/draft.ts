@@ -4,13 +4,15 @@ import type { DiaryNote, EntryOrNote } from '../diaryNote';
 import { type Context, type Entry, isOutside } from '../entry';
 import type { Formatter, Units } from '../format';
 import { type GlucoseRange, rangeOf, toMgdl, VALID_MGDL } from '../glucose';
-import { withLine } from '../note';
+import { linesOf } from '../note';
 import type { Moment } from '../time';
 
 export const DOSE_FIELDS = ['insulin', 'secondInsulin'] as const;
 export type DoseField = (typeof DOSE_FIELDS)[number];
 export type AmountField = 'glucose' | 'carbs' | DoseField;
-export type EditorField = AmountField | 'note' | 'time';
+/** From the top of the form down. */
+export const EDITOR_FIELDS = ['time', 'glucose', 'carbs', ...DOSE_FIELDS, 'note'] as const;
+export type EditorField = (typeof EDITOR_FIELDS)[number];
 
 export interface Amount {
   text: string;
@@ -22,8 +24,13 @@ export const NO_AMOUNT: Amount = { text: '', exact: null };
 
 /** One number of the sum in Carbs. */
 export interface CarbTerm extends Amount {
-  /** Set where a usual meal filled it. `wroteNote` is false if the note had the meal's name already. */
-  meal?: { note: string; wroteNote: boolean };
+  meal?: {
+    note: string;
+    /** False if the note had the meal's name already, so that taking the meal out leaves the name. */
+    wroteNote: boolean;
+    /** The carbs of a stored entry, which may be of several meals. */
+    isStored?: boolean;
+  };
 }
 
 /** A time that is being typed. */
@@ -39,16 +46,18 @@ export interface Draft extends Record<AmountField, Amount> {
   /** The stored entry that is being edited, and the second dose that was logged with it. */
   original: Entry | null;
   secondOriginal: Entry | null;
+  /** Which of those two rows was tapped. Delete takes only that one. */
+  isSecondOpened: boolean;
   /** The diary note that is being edited, in place of an entry. */
   originalNote: DiaryNote | null;
-  /** Its texts are in these units, whatever the settings have become since. */
+  /** The units of the typed amounts, even if the settings have changed since. */
   units: Units;
   /** Null means the moment of Save. */
   moment: Moment | null;
   /** The time that a new entry for another day opened with. */
   presetAtMs: number | null;
   typedTime: TypedTime | null;
-  /** The sum's last term is `carbs`, where the keys go, and these stand before it. */
+  /** The terms of a sum before its last one, which is `carbs` and takes the keys. */
   addedCarbs: CarbTerm[];
   carbs: CarbTerm;
   pickedContext: Context | null;
@@ -59,7 +68,7 @@ export interface Draft extends Record<AmountField, Amount> {
   note: string;
   /** The text that a new draft opened with. Closing loses nothing while the note is still that. */
   presetNote: string;
-  /** Lines that a reminder or a usual note added. A meal's name never joins one of them. */
+  /** Lines of the note that name no meal, such as a tablet from a chip. A meal's name never joins one. */
   addedLines: string[];
 }
 
@@ -67,6 +76,7 @@ export function blankDraft({ glucoseUnit, carbUnit, gramsPerBU }: Units): Draft 
   return {
     original: null,
     secondOriginal: null,
+    isSecondOpened: false,
     originalNote: null,
     units: { glucoseUnit, carbUnit, gramsPerBU },
     moment: null,
@@ -96,25 +106,32 @@ function isDoseAlone({ glucoseMgdl, context, carbsGrams, note }: Entry): boolean
   return (glucoseMgdl ?? context ?? carbsGrams ?? note) === '';
 }
 
-/** Two insulins logged together open together. `doses` are all at the entry's instant, itself too, oldest first. */
+/** Two doses logged together open together. `doses` are the entries with insulin at this entry's instant, oldest first. */
 export function draftOf(entry: Entry, doses: Entry[], format: Formatter): Draft {
   const place = doses.findIndex(({ id }) => id === entry.id);
   const before = isDoseAlone(entry) ? doses[place - 1] : undefined;
   const after = place < 0 ? undefined : doses.slice(place + 1).find(isDoseAlone);
   const [original, second = null] = before ? [before, entry] : [entry, after];
+  const lines = linesOf(original.note);
+  const mealNames = original.carbsGrams === null ? '' : (lines.shift() ?? '');
   return {
     ...blankDraft(format),
     original,
     secondOriginal: second,
+    isSecondOpened: second === entry,
     moment: { atMs: original.atMs, offsetMin: original.offsetMin },
     glucose: shownAs(original.glucoseMgdl, format.glucose),
     pickedContext: original.context,
-    carbs: { ...shownAs(original.carbsGrams, format.carbs), meal: { note: original.note, wroteNote: true } },
+    carbs: {
+      ...shownAs(original.carbsGrams, format.carbs),
+      meal: { note: mealNames, wroteNote: true, isStored: true },
+    },
     insulin: shownAs(original.insulinUnits, format.number),
     secondInsulin: shownAs(second?.insulinUnits ?? null, format.number),
     medicationIds: { insulin: original.medicationId, secondInsulin: second?.medicationId ?? null },
     hasSecondInsulin: second !== null,
     note: original.note,
+    addedLines: lines,
   };
 }
 
@@ -126,6 +143,11 @@ export function draftOfNote(originalNote: DiaryNote, units: Units): Draft {
 /** Null for a new entry. */
 export function storedOf({ original, originalNote }: Draft): EntryOrNote | null {
   return original ?? originalNote;
+}
+
+/** The row that was tapped to open the editor. Null for a new entry. */
+export function openedRow(draft: Draft): EntryOrNote | null {
+  return draft.isSecondOpened ? draft.secondOriginal : storedOf(draft);
 }
 
 export function originalsOf({ original, secondOriginal }: Draft): Entry[] {
@@ -152,7 +174,7 @@ export function valueOf(draft: Draft, field: AmountField): number | null {
     (total, term) => total + (amountValue(term, field, draft.units) ?? NaN),
     last ?? 0,
   );
-  // Sheds floating-point dust: 0.1 + 0.2 is not quite 0.3.
+  // Rounds away floating-point error: 0.1 + 0.2 is not quite 0.3.
   return Number(sum.toPrecision(12));
 }
 
@@ -167,7 +189,7 @@ export function glucoseRange(draft: Draft): GlucoseRange | undefined {
   return mgdl === null ? undefined : rangeOf(mgdl, draft.units.glucoseUnit);
 }
 
-/** Whether the user chose this dose's medication, as against a reminder or the stored entry. */
+/** Whether the user chose this dose's insulin, and it did not come from a reminder or the stored entry. */
 export function isMedicationPicked(draft: Draft, field: DoseField): boolean {
   const stored = field === 'insulin' ? draft.original : draft.secondOriginal;
   return ![null, stored?.medicationId, draft.reminderMedicationId].includes(draft.medicationIds[field]);
@@ -213,8 +235,4 @@ export function withKey({ text, exact }: Amount, key: string): Amount {
 
 export function withMedication(draft: Draft, field: DoseField, id: string | null): Draft {
   return { ...draft, medicationIds: { ...draft.medicationIds, [field]: id } };
-}
-
-export function withNoteLine(draft: Draft, line: string): Draft {
-  return { ...draft, note: withLine(draft.note, line), addedLines: [...draft.addedLines, line] };
 }

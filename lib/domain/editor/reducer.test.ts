@@ -8,6 +8,7 @@ import {
   DOSE_FIELDS,
   draftOf,
   draftOfNote,
+  openedRow,
   originalsOf,
   storedOf,
   withMedication,
@@ -30,7 +31,7 @@ const PAIR = [
 ];
 
 const NEW = { type: 'openNew', draft: blankDraft(format) };
-const SAVE = { type: 'save', suggestion: 'beforeMeal', medications: [RAPID, BASAL] };
+const SAVE = { type: 'save', medications: [RAPID, BASAL] };
 const [YES, NO] = [true, false].map((isYes) => ({ type: 'answer', isYes }));
 const keys = (text) => Array.from(text, (key) => ({ type: 'key', key }));
 const opening = (entry, field = 'glucose') => ({
@@ -121,6 +122,40 @@ describe('a basal reminder', () => {
     );
   });
 
+  const NEXT = { type: 'next' };
+  const SHARED = ring({ startAt: 'glucose', medicationId: 'basal' });
+
+  test.each([[[choose('insulin', 'rapid')]], [[]]])(
+    'that rang with a check never replaces a typed reading or a meal’s dose (%#)',
+    (choice) => {
+      const { draft } = after(
+        NEW,
+        keys('145'),
+        NEXT,
+        keys('30'),
+        NEXT,
+        choice,
+        keys('4'),
+        SHARED,
+        keys('18'),
+      );
+      expect(draft).toMatchObject({
+        glucose: { text: '145' },
+        insulin: { text: '4' },
+        secondInsulin: { text: '18' },
+        medicationIds: { secondInsulin: 'basal' },
+      });
+    },
+  );
+
+  test('gives its insulin to a dose that was typed without one', () => {
+    const { draft, step } = after(NEW, NEXT, NEXT, keys('18'), BASAL_RING, SAVE);
+    expect([draft.hasSecondInsulin, step.entries]).toMatchObject([
+      false,
+      [{ medicationId: 'basal', insulinUnits: 18 }],
+    ]);
+  });
+
   test('that rang with a check makes one entry, with or without the dose', () => {
     const both = [ring({ startAt: 'glucose', context: 'bedtime', medicationId: 'basal' }), keys('142')];
     expect(after(both, SAVE).step.entries).toMatchObject([{ glucoseMgdl: 142, medicationId: null }]);
@@ -202,6 +237,27 @@ describe('a time typed on the keypad', () => {
     expect(timeOf(startEditor(false).send(YESTERDAY, events, keys('142'), SAVE))).toBe(outcome);
   });
 
+  const [OPEN_TIME, DAY_BEFORE] = [{ type: 'toggleTime' }, { type: 'day', day: dayOf(LOW) - 1 }];
+  test.each([
+    [true, [keys('0830'), DAY_BEFORE]],
+    [true, [DAY_BEFORE, keys('0830')]],
+    [false, [keys('0830'), DAY_BEFORE, AM]],
+    [false, [keys('0830'), PM, DAY_BEFORE, AM]],
+  ])('keeps 08:30 and the reading apart, in whatever order the day is chosen (%#)', (uses24Hours, events) => {
+    expect(
+      startEditor(uses24Hours).send(NEW, OPEN_TIME, events, keys('142'), SAVE).step.entries,
+    ).toMatchObject([{ atMs: Date.parse('2027-01-05T08:30+01:00'), glucoseMgdl: 142 }]);
+  });
+
+  test('is finished by choosing a day, which also answers a time in the future', () => {
+    expect(timeOf(after(NEW, OPEN_TIME, keys('130'), DAY_BEFORE, keys('142'), SAVE))).toBe('01:30');
+    const tooLate = [NEW, keys('99'), OPEN_TIME, keys('2300'), SAVE];
+    expect([after(tooLate).problems, after(tooLate, DAY_BEFORE).problems]).toEqual([
+      { time: 'inFuture' },
+      {},
+    ]);
+  });
+
   test('is never left over for Add entry or a reminder, which mean now', () => {
     for (const event of [NEW, BASAL_RING]) {
       expect(after(YESTERDAY, event).draft).toMatchObject({ moment: null, typedTime: null });
@@ -228,6 +284,32 @@ describe('a diary note', () => {
     });
   });
 
+  test('from a reminder is one tap from kept, and nothing to lose', () => {
+    const tablets = ring({ startAt: 'note', notes: ['Metformin', 'Statin'] });
+    expect(after(tablets, KEEP).step.note.note).toBe('Metformin\nStatin');
+    expect(isOpen(after(tablets, { type: 'close' }))).toBe(false);
+    expect(after(NEW, write('statin'), tablets).draft.note).toBe('statin\nMetformin');
+    expect(after(NEW, write('run'), tablets, { type: 'close' }).step.question).toEqual({ kind: 'discard' });
+  });
+
+  test('from a shared banner joins the reading, or is kept alone', () => {
+    const shared = ring({ startAt: 'glucose', medicationId: 'basal', notes: ['Metformin'] });
+    expect(after(shared, keys('99'), SAVE).step.entries).toMatchObject([
+      { glucoseMgdl: 99, note: 'Metformin' },
+    ]);
+    expect(after(shared, KEEP).step.note.note).toBe('Metformin');
+  });
+
+  test('that starts with a given text opens at the note, and closes unasked', () => {
+    const lab = { type: 'openNew', draft: { ...NEW.draft, note: '#a1c ', presetNote: '#a1c ' } };
+    expect([after(lab).activeField, isOpen(after(lab, { type: 'close' }))]).toEqual(['note', false]);
+  });
+
+  test('is saved even if its stored draft has a stray digit', () => {
+    const stray = { ...OPEN_NOTE, draft: { ...OPEN_NOTE.draft, glucose: { text: '8', exact: null } } };
+    expect(after(stray, write('Flu'), SAVE).step.note.note).toBe('Flu');
+  });
+
   test('never swallows a number, and keeps the limits of time and length', () => {
     expect(after(NEW, keys('99'), write('run'), KEEP).step.status).toBe('editing');
     expect(after(NEW, write('a'.repeat(501)), KEEP).problems).toEqual({ note: 'noteTooLong' });
@@ -240,6 +322,30 @@ test('either of two insulins opens both, and a dose that stands alone opens alon
   for (const entry of PAIR) expect(originalsOf(draftOf(entry, PAIR, format))).toEqual(PAIR);
   expect(originalsOf(draftOf(PAIR[1], [PAIR[1]], format))).toEqual([PAIR[1]]);
   expect(originalsOf(draftOf(LOW, PAIR, format))).toEqual([LOW]);
+});
+
+test('of two insulins, Delete is for the row that was tapped last', () => {
+  const rowAfter = (...events) => openedRow(after(events).draft);
+  const [first, second] = PAIR.map((entry) => opening(entry));
+  expect([rowAfter(first), rowAfter(second), rowAfter(first, keys('9'), second)]).toEqual([
+    PAIR[0],
+    PAIR[1],
+    PAIR[1],
+  ]);
+});
+
+test('a restored draft takes the next key where it left off', () => {
+  const stopped = after(NEW, keys('65'), { type: 'next' });
+  const { draft } = after({ ...stopped, type: 'restore' }, keys('8'));
+  expect([draft.glucose.text, draft.carbs.text]).toEqual(['65', '8']);
+});
+
+test('Save stores the suggested context, unless one was picked', () => {
+  const suggested = [NEW, { type: 'suggest', context: 'bedtime' }, keys('99')];
+  const picked = { type: 'edit', changes: { pickedContext: 'other' } };
+  expect(
+    [after(suggested, SAVE), after(suggested, picked, SAVE)].map(({ step }) => step.entries[0].context),
+  ).toEqual(['bedtime', 'other']);
 });
 
 test('whatever happens, only an opened entry is written, and nothing typed goes without a question', () => {
@@ -281,7 +387,7 @@ test('whatever happens, only an opened entry is written, and nothing typed goes 
       ),
     },
   );
-  // Judged by what the form shows, apart from the reducer's own idea of a change.
+  // What the form shows, so that the test does not rely on the reducer's own `isChanged`.
   const shown = (draft) =>
     [
       ...['glucose', 'carbs', ...DOSE_FIELDS].map((field) => textIn(draft, field)),
@@ -321,7 +427,7 @@ test('whatever happens, only an opened entry is written, and nothing typed goes 
         }
       }
     }),
-    { numRuns: 1000 },
+    { numRuns: process.env.EXHAUSTIVE ? 5000 : 500 },
   );
   expect(Math.min(...Object.values(writes))).toBeGreaterThan(5);
 });

@@ -1,6 +1,7 @@
 import type { DiaryNoteValues } from '../diaryNote';
 import type { Context, EntryValues } from '../entry';
-import { type Clock, MINUTE_MS, type Moment } from '../time';
+import type { Medication } from '../medication';
+import { type Clock, type Day, MINUTE_MS, type Moment } from '../time';
 import { momentIn, momentNow } from '../zone';
 import {
   type AmountField,
@@ -8,22 +9,22 @@ import {
   DOSE_FIELDS,
   type DoseField,
   type Draft,
+  EDITOR_FIELDS,
   type EditorField,
   isChanged,
   PLUS,
   storedOf,
   valueOf,
   withMedication,
-  withNoteLine,
 } from './draft';
 import { type Circumstances, type DraftProblems, isOnlyNote, resolveDraft, resolveNote } from './resolve';
 import type { Slip } from './slips';
-import { type Phone, withHalf } from './time';
+import { type Phone, withDay, withHalf } from './time';
 import { withKeyIn, withTextIn } from './typing';
+import { withNoteLine } from './usualNotes';
 
-/** Past this age a draft is no longer taken to be about "now". */
+/** A draft untouched for longer than this no longer means "now". */
 const DRAFT_FRESH_MS = 15 * MINUTE_MS;
-const FIELDS_TOP_DOWN: EditorField[] = ['time', 'glucose', 'carbs', 'insulin', 'secondInsulin', 'note'];
 
 export interface ReminderRequest {
   /** The first thing that it asks for, from the top of the form. */
@@ -39,7 +40,7 @@ export type Question =
   | { kind: 'medication'; field: DoseField }
   | { kind: 'discard' | 'delete' | 'old' | 'outdated' };
 
-/** docs/architecture.md has the table of these. */
+/** docs/architecture.md says how each step leads to the next. */
 export type Step =
   | { status: 'closed' | 'idle' | 'editing' | 'deleting' }
   | { status: 'asking'; question: Question }
@@ -51,20 +52,25 @@ type OpenEvent =
   | { type: 'openStored'; draft: Draft; field: EditorField }
   | { type: 'reminder'; draft: Draft; request: ReminderRequest };
 
+/** What is stored so that typing can go on where it stopped after a restart. */
+export type UnsavedWork = Pick<EditorState, 'draft' | 'changedAtMs' | 'activeField' | 'fieldBeforeTime'>;
+
 export type EditorEvent =
   | OpenEvent
-  | { type: 'restore'; draft: Draft; changedAtMs: number }
+  | ({ type: 'restore' } & UnsavedWork)
   | { type: 'idle'; draft: Draft }
   | { type: 'fold'; place: EditorState['place'] }
   | { type: 'edit'; changes: Partial<Draft>; field?: EditorField }
   | { type: 'key'; key: string }
   | { type: 'text'; field: EditorField; text: string }
   | { type: 'half'; half: 'AM' | 'PM' }
+  | { type: 'day'; day: Day }
+  | { type: 'suggest'; context: Context | null }
   | { type: 'focus'; field: EditorField }
   | { type: 'question'; question: Question }
   | { type: 'answer'; isYes: boolean }
   | { type: 'medicationAdded'; id: string }
-  | ({ type: 'save' } & Omit<Circumstances, 'now'>)
+  | { type: 'save'; medications: Medication[]; suggestion?: Context | null }
   | { type: 'checked'; slips: Slip[] }
   | { type: 'done'; saved?: EditorState['lastSaved'] }
   | { type: 'fail'; failure: string | null }
@@ -78,10 +84,12 @@ export interface EditorState {
   activeField: EditorField;
   /** Set while the time card is open: the field that gets the keys back. */
   fieldBeforeTime: EditorField | null;
+  /** The context on screen while the user has picked none. */
+  suggestion: Context | null;
   problems: DraftProblems;
   /** Why the last Save failed. */
   failure: string | null;
-  /** What was asked for while a question or a write was in the way. */
+  /** A request to open that came during a question or a write. */
   waiting: OpenEvent | null;
   place: 'column' | 'screen';
   lastSaved: (Moment & { id: string; isNew: boolean }) | null;
@@ -96,6 +104,7 @@ export const INITIAL_STATE: EditorState = {
   step: CLOSED,
   draft: blankDraft({ glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 }),
   changedAtMs: 0,
+  suggestion: null,
   waiting: null,
   place: 'screen',
   lastSaved: null,
@@ -166,8 +175,9 @@ function open(state: EditorState, event: OpenEvent, nowMs: number): EditorState 
     if (event.draft.moment === null) return fresh;
     return event.draft.typedTime ? withTimeCard(fresh) : { ...fresh, fieldBeforeTime: 'glucose' };
   }
-  if (event.type === 'openStored' && storedOf(unsaved)?.id === storedOf(event.draft)?.id) return shown;
-  // A reminder joins only a new entry for now. Anything else is another entry, and takes its place.
+  if (event.type === 'openStored' && storedOf(unsaved)?.id === storedOf(event.draft)?.id)
+    return { ...shown, draft: { ...unsaved, isSecondOpened: event.draft.isSecondOpened } };
+  // A reminder is added to a new entry whose time is now. Any other request replaces the draft, after a question.
   const joined = event.type === 'reminder' && unsaved.moment === null && withReminder(shown, event.request);
   return joined || ask({ ...shown, waiting: event }, { kind: 'discard' });
 }
@@ -187,7 +197,9 @@ function edit(
   field: EditorField | undefined,
   nowMs: number,
 ): EditorState {
-  const isMended = (place: string): boolean => place === 'entry' || place === field;
+  const hasNewTime = changes.moment !== undefined && changes.moment !== state.draft.moment;
+  const isMended = (place: string): boolean =>
+    place === 'entry' || place === field || (place === 'time' && hasNewTime);
   const problems = Object.entries(state.problems);
   // No edit can change which entry is being edited.
   const { original, secondOriginal, originalNote } = state.draft;
@@ -211,15 +223,15 @@ function withTimeCard(state: EditorState): EditorState {
 
 function nextField({ activeField, fieldBeforeTime, draft }: EditorState): EditorField {
   if (activeField === 'time') return fieldBeforeTime ?? 'glucose';
-  const next = FIELDS_TOP_DOWN[FIELDS_TOP_DOWN.indexOf(activeField) + 1] ?? 'note';
+  const next = EDITOR_FIELDS[EDITOR_FIELDS.indexOf(activeField) + 1] ?? 'note';
   return next === 'secondInsulin' && !draft.hasSecondInsulin ? 'note' : next;
 }
 
-/** Goes on to `step`, or else to the first field that is wrong. */
+/** Goes on to `step` if there are no problems, or else to the first field that has one. */
 function proceed(state: EditorState, problems: DraftProblems, step: Step): EditorState {
   const checked = { ...state, problems, failure: null };
   if (Object.keys(problems).length === 0) return { ...checked, step };
-  const wrong = FIELDS_TOP_DOWN.find((field) => problems[field]) ?? state.activeField;
+  const wrong = EDITOR_FIELDS.find((field) => problems[field]) ?? state.activeField;
   return wrong === 'time' ? withTimeCard(checked) : { ...checked, activeField: wrong };
 }
 
@@ -236,7 +248,7 @@ function save(state: EditorState, circumstances: Circumstances): EditorState {
   return proceed(state, problems, { status: 'checking', entries });
 }
 
-/** A time that is whole hands the keys on, and a + outside Carbs is refused at once. */
+/** Takes typed text. A finished time sends the keys to the next field, and a + outside Carbs is refused at once. */
 function type(state: EditorState, draft: Draft, field: EditorField, nowMs: number): EditorState {
   const typed = edit(state, draft, field, nowMs);
   if (field === 'time') return draft.typedTime ? typed : { ...typed, activeField: nextField(typed) };
@@ -244,7 +256,14 @@ function type(state: EditorState, draft: Draft, field: EditorField, nowMs: numbe
   return { ...typed, problems: { ...typed.problems, [field]: 'onlyCarbsAddUp' } };
 }
 
-/** What the form does while nothing else is going on. */
+/** For the buttons that set the day or AM and PM. The keys move on only if that finishes a time being typed. */
+function adjustTime(state: EditorState, draft: Draft, nowMs: number): EditorState {
+  if (!state.draft.typedTime) return edit(state, draft, undefined, nowMs);
+  const typedTime = draft.typedTime?.problem ? draft.typedTime : null;
+  return type(state, { ...draft, typedTime }, 'time', nowMs);
+}
+
+/** Events that the form takes only while no question or write is under way. */
 function onInput(state: EditorState, event: EditorEvent, clock: Phone): EditorState {
   const { draft, activeField: field } = state;
   const nowMs = clock.nowMs();
@@ -256,8 +275,9 @@ function onInput(state: EditorState, event: EditorEvent, clock: Phone): EditorSt
     case 'text':
       return type(state, withTextIn(draft, event.field, event.text, clock), event.field, nowMs);
     case 'half':
-      // It hands the keys on only where it finishes a time that was being typed.
-      return (draft.typedTime ? type : edit)(state, withHalf(draft, event.half, clock), 'time', nowMs);
+      return adjustTime(state, withHalf(draft, event.half, clock), nowMs);
+    case 'day':
+      return adjustTime(state, withDay(draft, event.day, clock), nowMs);
     case 'focus':
       return event.field === field ? state : { ...state, activeField: event.field };
     case 'next':
@@ -268,7 +288,11 @@ function onInput(state: EditorState, event: EditorEvent, clock: Phone): EditorSt
     case 'question':
       return ask({ ...state, changedAtMs: nowMs }, event.question);
     case 'save':
-      return save(state, { ...event, now: momentNow(clock) });
+      return save(state, {
+        medications: event.medications,
+        suggestion: state.suggestion,
+        now: momentNow(clock),
+      });
     case 'keepAsNote':
       return isOnlyNote(draft) ? saveNote(state, momentNow(clock)) : state;
     case 'delete':
@@ -288,10 +312,13 @@ function apply(state: EditorState, event: EditorEvent, clock: Phone): EditorStat
     case 'openStored':
     case 'reminder':
       return open(state, event, clock.nowMs());
-    case 'restore':
-      return isOpen(state)
-        ? state
-        : { ...state, ...FRESH, step: EDITING, draft: event.draft, changedAtMs: event.changedAtMs };
+    case 'restore': {
+      const { draft, changedAtMs, activeField, fieldBeforeTime } = event;
+      const restored = { draft, changedAtMs, activeField, fieldBeforeTime };
+      return isOpen(state) ? state : { ...state, ...FRESH, ...restored, step: EDITING };
+    }
+    case 'suggest':
+      return event.context === state.suggestion ? state : { ...state, suggestion: event.context };
     case 'idle':
       return isOpen(state) ? state : { ...state, ...FRESH, step: { status: 'idle' }, draft: event.draft };
     case 'fold':
@@ -318,7 +345,7 @@ function apply(state: EditorState, event: EditorEvent, clock: Phone): EditorStat
   }
 }
 
-/** A draft that has lain too long must not pass for a new entry made now. */
+/** After a long pause, asks about a changed draft and closes an unchanged one for another time. */
 function withAgeChecked(state: EditorState, clock: Clock): EditorState {
   const { step, draft, changedAtMs } = state;
   if (step.status !== 'editing' || clock.nowMs() - changedAtMs <= DRAFT_FRESH_MS) return state;
@@ -330,9 +357,9 @@ function withAgeChecked(state: EditorState, clock: Clock): EditorState {
   return draft.reminderContext === null ? state : { ...state, draft: { ...draft, reminderContext: null } };
 }
 
-/** The editor's whole life. It starts no work itself: lib/hooks/editor/writes.ts carries out each step. */
+/** Every change to the editor. It starts no work itself: lib/hooks/editor/writes.ts carries out each step. */
 export function reduceEditor(state: EditorState, event: EditorEvent, clock: Phone): EditorState {
-  // A stray answer must not be taken for the answer to a question that nobody has seen yet.
+  // Checking the age first could raise a new question, which this answer was not meant for.
   const current = event.type === 'answer' ? state : withAgeChecked(state, clock);
   const next = withAgeChecked(apply(current, event, clock), clock);
   const isFree = next.step.status === 'editing' || !isOpen(next);

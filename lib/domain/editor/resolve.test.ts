@@ -79,7 +79,7 @@ test.each([
   [{ glucose: '100', medication: 'rapid' }, { insulin: 'doseMissing' }],
   [{ insulin: '2.35', medication: 'rapid' }, { insulin: 'doseNotInSteps' }],
   [{ insulin: '0', medication: 'rapid' }, { insulin: 'insulinOutOfRange' }],
-  [{ insulin: '100.5', medication: 'rapid' }, { insulin: 'insulinOutOfRange' }],
+  [{ insulin: '100.5', medication: 'rapid' }, { insulin: 'doseTooLarge' }],
   [{ insulin: '4', medication: 'rapid', secondInsulin: '14' }, { secondInsulin: 'medicationMissing' }],
   [{ glucose: '100', note: '🍕'.repeat(500) }, {}],
   [{ glucose: '100', note: 'a'.repeat(501) }, { note: 'noteTooLong' }],

@@ -1,5 +1,5 @@
 import type { DiaryNoteValues } from '../diaryNote';
-import { type Context, type EntryProblem, entryProblems, type EntryValues } from '../entry';
+import { type Context, type EntryProblem, entryProblems, type EntryValues, VALID_UNITS } from '../entry';
 import type { Medication } from '../medication';
 import type { Moment } from '../time';
 import {
@@ -25,6 +25,7 @@ export type DraftProblem =
   | 'onlyCarbsAddUp'
   | 'doseNotInSteps'
   | 'doseMissing'
+  | 'doseTooLarge'
   | 'noteMissing';
 export type ProblemPlace = EditorField | 'entry';
 export type DraftProblems = Partial<Record<ProblemPlace, DraftProblem>>;
@@ -44,7 +45,7 @@ const PLACES: Partial<Record<EntryProblem, ProblemPlace>> = {
   noteTooLong: 'note',
 };
 
-/** The entries that Save would store, one per insulin, and what stands in their way. */
+/** The entries that Save would store, one per insulin, and the problems that prevent it. */
 export function resolveDraft(
   draft: Draft,
   { now, suggestion, medications }: Circumstances,
@@ -62,10 +63,11 @@ export function resolveDraft(
     const insulinUnits = amount(field);
     const medicationId = medications.find(({ id }) => id === draft.medicationIds[field])?.id ?? null;
     if (insulinUnits === null) {
-      // Emptying a stored dose removes it, but a medication just picked has lost its number.
+      // Emptying a stored dose removes it, but an insulin that was just picked needs its units.
       if (medicationId !== null && isMedicationPicked(draft, field)) problems[field] = 'doseMissing';
       return { insulinUnits, medicationId: null };
     }
+    if (insulinUnits > VALID_UNITS.max) problems[field] = 'doseTooLarge';
     const isTyped = !originalsOf(draft).some((stored) => stored.insulinUnits === insulinUnits);
     if (isTyped && insulinUnits % DOSE_STEP !== 0) problems[field] ??= 'doseNotInSteps';
     return { insulinUnits, medicationId };
@@ -98,19 +100,19 @@ export function resolveDraft(
   return { entries: parts.map(([, values]) => values), problems };
 }
 
-/** The draft as a diary note, which keeps an entry's rules for its time and its text. */
+/** The draft as a diary note, whose time and text have the same limits as an entry's. */
 export function resolveNote(draft: Draft, now: Moment): { note: DiaryNoteValues; problems: DraftProblems } {
   const { entries, problems } = resolveDraft(draft, { now, suggestion: null, medications: [] });
   const { atMs, offsetMin, note } = entries[0]!;
-  delete problems.entry;
-  if (note.trim() === '') problems.note = 'noteMissing';
-  return { note: { atMs, offsetMin, note }, problems };
+  const noteProblem = note.trim() === '' ? 'noteMissing' : problems.note;
+  return {
+    note: { atMs, offsetMin, note },
+    problems: { ...(problems.time && { time: problems.time }), ...(noteProblem && { note: noteProblem }) },
+  };
 }
 
-/** A new draft with words and no number, which Save refuses as an entry. */
+/** A new draft with text and no amount, which can be kept only as a diary note. */
 export function isOnlyNote(draft: Draft): boolean {
-  const hasNumber = (['glucose', 'carbs', ...DOSE_FIELDS] as const).some(
-    (field) => valueOf(draft, field) !== null,
-  );
-  return storedOf(draft) === null && !hasNumber && draft.note.trim() !== '';
+  if (storedOf(draft) !== null || draft.note.trim() === '') return false;
+  return (['glucose', 'carbs', ...DOSE_FIELDS] as const).every((field) => valueOf(draft, field) === null);
 }

@@ -25,7 +25,7 @@ export function withWallTime(draft: Draft, wallMs: number, clock: Clock): Draft 
 const wallMsAt = (day: Day, minute: number): number => day * DAY_MS + minute * MINUTE_MS;
 const momentOf = (draft: Draft, clock: Clock): Moment => draft.moment ?? momentNow(clock);
 
-/** Keeps the time of day. */
+/** Moves the draft to another day, at the same time of day. */
 export function withDay(draft: Draft, day: Day, clock: Clock): Draft {
   return withWallTime(draft, wallMsAt(day, minuteOfDay(momentOf(draft, clock))), clock);
 }
@@ -38,7 +38,7 @@ export function draftForDay(blank: Draft, day: Day, minute: number | undefined, 
 }
 
 /**
- * Follows "0730", "730", "7:30" or "7" as it is typed. Once no more digits could belong to it, the time is settled
+ * Follows "0730", "730", "7:30" or "7" as it is typed. Once no more digits could belong to it, the time is finished
  * and `typedTime` is null again. A 12-hour clock never guesses AM or PM.
  */
 export function withTypedTime(draft: Draft, text: string, half: TypedTime['half'], phone: Phone): Draft {
@@ -58,12 +58,9 @@ export function withTypedTime(draft: Draft, text: string, half: TypedTime['half'
   return withWallTime(isWhole ? { ...draft, typedTime: null } : unfinished(null), wallMs, phone);
 }
 
-/** AM or PM settles the digits before it, waits for those to come, or moves a time that is already set. */
+/** Applies AM or PM to the time that is being typed, or else to the time that is set. */
 export function withHalf(draft: Draft, half: 'AM' | 'PM', phone: Phone): Draft {
-  if (draft.typedTime) {
-    const typed = withTypedTime(draft, draft.typedTime.text, half, phone);
-    return typed.typedTime?.problem ? typed : { ...typed, typedTime: null };
-  }
+  if (draft.typedTime) return withTypedTime(draft, draft.typedTime.text, half, phone);
   const moment = momentOf(draft, phone);
   const minute = (minuteOfDay(moment) % NOON) + (half === 'PM' ? NOON : 0);
   return minute === minuteOfDay(moment) ? draft : withWallTime(draft, wallMsAt(dayOf(moment), minute), phone);

@@ -2,7 +2,7 @@ import { sumText, withCarbKey, withSumText } from './carbSum';
 import { BACKSPACE, type Draft, type EditorField, PLUS, withKey } from './draft';
 import { type Phone, withTypedTime } from './time';
 
-/** What a field's text box holds. A settled time is not in it, so that the next key starts a new one. */
+/** What a field's text box holds. A finished time is not in it, so that the next key starts a new one. */
 export function textIn(draft: Draft, field: EditorField): string {
   if (field === 'time') return draft.typedTime?.text ?? '';
   if (field === 'carbs') return sumText(draft);

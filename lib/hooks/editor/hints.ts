@@ -1,20 +1,35 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { chosenMeals, isSameMeal, nameBeingTyped, type UsualMeal } from '../../domain/editor/carbSum';
-import { MEALS_MATTER_MS, suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
+import { useLayoutEffect } from 'react';
+import { type ContextHistory, suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
 import { validGlucose } from '../../domain/editor/draft';
 import { tagsToOffer } from '../../domain/editor/tags';
+import {
+  isNamedIn,
+  nameBeingTyped,
+  type OfferedMeal,
+  offeredMeals,
+  type UsualMeal,
+} from '../../domain/editor/usualMeals';
+import { lineBeingTyped } from '../../domain/editor/usualNotes';
 import type { Context } from '../../domain/entry';
+import type { Formatter } from '../../domain/format';
 import { isLow } from '../../domain/glucose';
 import { HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../../domain/time';
 import type { Sql } from '../../storage/database';
-import { loggedCarbs, lowTreatments, mealsNamed, recentTaggedNotes, usualMeals } from '../../storage/habits';
+import {
+  contextHistory,
+  lowTreatments,
+  mealsNamed,
+  notesNamed,
+  recentTaggedNotes,
+  usualMeals,
+  usualNotes,
+} from '../../storage/habits';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
 import { useSummary } from '../diary/summary';
-import { useAwaitsPostMealReading } from '../reminders/delivery';
-import { useDraft, useEditor } from './store';
-
-// These only save taps. Where one fails to load, the editor works without it.
+import { useDueChecks } from '../reminders/dueChecks';
+import { dispatch, useDraft, useEditor } from './store';
 
 /** The time that the editor shows. */
 export function useDraftMoment(): Moment {
@@ -24,26 +39,31 @@ export function useDraftMoment(): Moment {
 
 const SHORTEST_SEARCH = 2;
 const NONE: never[] = [];
+const NO_HISTORY: ContextHistory = { carbs: NONE, readings: NONE };
 
-function useHint<Row>(
+/** A query that only saves taps. While it loads, and if it fails, the editor works with `none`. */
+function useHint<Data>(
   key: [string, ...unknown[]],
-  read: (sql: Sql) => Promise<Row[]>,
+  read: (sql: Sql) => Promise<Data>,
+  none: Data,
   isWanted = true,
-): Row[] {
-  // An editor that is saving is about to go, and must not hold up the Diary's own queries.
+): Data {
+  // An editor that is saving is about to close, and must not delay the Diary's own queries.
   const enabled = useEditor(({ step }) => isWanted && (step.status === 'editing' || step.status === 'idle'));
-  const { data } = useLiveQuery<Row[]>({
+  const { data } = useLiveQuery<Data>({
     key,
     topics: ['entries'],
     placeholderData: keepPreviousData,
     enabled,
     read,
   });
-  return (isWanted && data) || NONE;
+  return (isWanted && data) || none;
 }
 
-/** Hints are read by the hour, so that the chips hold still while the minutes pass. */
-const hourOf = ({ atMs }: Moment): number => atMs - (atMs % HOUR_MS);
+/** Hints are read for the middle of the hour, so that the chips stay in place while the minutes pass. */
+function middleOfHour({ atMs, offsetMin }: Moment): Moment {
+  return { atMs: atMs - (atMs % HOUR_MS) + HOUR_MS / 2, offsetMin };
+}
 
 /** Whether the entry's reading is low or, where it has none, a low has just been logged. */
 function useIsAtLow({ atMs }: Moment): boolean {
@@ -53,44 +73,61 @@ function useIsAtLow({ atMs }: Moment): boolean {
   return useDraft((draft) => isLow((draft.glucose.text === '' ? justLogged : validGlucose(draft)) ?? NaN));
 }
 
-/** What was logged with earlier lows comes first at a low. A chosen meal is always there, to be taken out again. */
-export function useOfferedMeals(): { meal: UsualMeal; isChosen: boolean }[] {
+/** At a low, what was logged with earlier lows comes before the usual meals. */
+export function useOfferedMeals(format: Formatter): OfferedMeal[] {
   const moment = useDraftMoment();
-  const isAtLow = useIsAtLow(moment);
-  const minute = minuteOfDay({ ...moment, atMs: hourOf(moment) + HOUR_MS / 2 });
-  const treatments = useHint(['lowTreatments'], lowTreatments, isAtLow);
-  const usual = useHint(['usualMeals', minute], (sql) => usualMeals(sql, minute));
+  const minute = minuteOfDay(middleOfHour(moment));
+  const treatments = useHint(['lowTreatments'], lowTreatments, NONE, useIsAtLow(moment));
+  const usual = useHint(['usualMeals', minute], (sql) => usualMeals(sql, minute), NONE);
   const carbs = useDraft((draft) => draft.carbs);
   const addedCarbs = useDraft((draft) => draft.addedCarbs);
-  // A stored entry's carbs and note count as a chosen meal only where they are a usual one.
-  const storedNote = useDraft((draft) => draft.original?.note);
-  const chosen = chosenMeals({ addedCarbs, carbs });
-  return [...treatments, ...usual, ...chosen.filter(({ note }) => note !== storedNote)]
-    .filter((meal, index, all) => all.findIndex((other) => isSameMeal(meal, other)) === index)
-    .map((meal) => ({ meal, isChosen: chosen.some((other) => isSameMeal(meal, other)) }));
+  return offeredMeals({ addedCarbs, carbs }, [...treatments, ...usual], format);
 }
 
-/** Earlier meals, not yet chosen, whose name is being typed at the end of the note. */
-export function useFoundMeals(): UsualMeal[] {
-  const draft = useDraft((whole) => whole);
-  const name = nameBeingTyped(draft.note).trim();
-  const isSought = name.length >= SHORTEST_SEARCH && draft.originalNote === null;
-  const found = useHint(['mealsNamed', name], (sql) => mealsNamed(sql, name), isSought);
-  return found.filter((meal) => !chosenMeals(draft).some(({ note }) => note === meal.note));
+/** Earlier meals whose name is being typed at the end of the note. */
+export function useFoundMeals(note: string): UsualMeal[] {
+  const name = nameBeingTyped(note).trim();
+  const isSought = useDraft(({ originalNote }) => name.length >= SHORTEST_SEARCH && originalNote === null);
+  const found = useHint(['mealsNamed', name], (sql) => mealsNamed(sql, name), NONE, isSought);
+  const before = note.slice(0, note.lastIndexOf(name));
+  const chosenName = useDraft(({ carbs }) => carbs.meal?.note);
+  return found.filter((meal) => meal.note !== chosenName && !isNamedIn(before, meal.note));
 }
 
+/** The usual notes, with any that the line being typed finds in front. */
+export function useOfferedNotes(): string[] {
+  const minute = minuteOfDay(middleOfHour(useDraftMoment()));
+  const typed = useEditor(({ activeField, draft }) => {
+    const line = activeField === 'note' ? lineBeingTyped(draft).trim() : '';
+    return line.length >= SHORTEST_SEARCH ? line : '';
+  });
+  async function read(sql: Sql): Promise<string[]> {
+    const found = typed === '' ? [] : await notesNamed(sql, typed);
+    return Array.from(new Set([...found, ...(await usualNotes(sql, minute))]));
+  }
+  return useHint(['usualNotes', minute, typed], read, NONE);
+}
+
+/** Also tells the editor, so that Save stores the context that was shown. Null where a stored reading has none. */
 export function useSuggestedContext(): Context | null {
   const moment = useDraftMoment();
-  const hourMs = hourOf(moment);
-  const editedId = useDraft((draft) => draft.original?.id ?? null);
-  const isPostMealDue = useAwaitsPostMealReading(moment.atMs);
-  const carbs = useHint(['loggedCarbs', hourMs, editedId], (sql) =>
-    loggedCarbs(sql, { fromMs: hourMs - MEALS_MATTER_MS, toMs: hourMs + HOUR_MS }, editedId),
+  const around = middleOfHour(moment);
+  const original = useDraft((draft) => draft.original);
+  const reminderContext = useDraft((draft) => draft.reminderContext);
+  const isWanted = (original?.glucoseMgdl ?? null) === null;
+  const editedId = original?.id ?? null;
+  const history = useHint(
+    ['contextHistory', around, editedId],
+    (sql) => contextHistory(sql, around, editedId),
+    NO_HISTORY,
+    isWanted,
   );
-  return useDraft((draft) => suggestedContext(draft, moment, carbs, isPostMealDue));
+  const dueChecks = useDueChecks(moment.atMs);
+  const context = isWanted ? suggestedContext(moment, { ...history, ...dueChecks, reminderContext }) : null;
+  useLayoutEffect(() => dispatch({ type: 'suggest', context }), [context]);
+  return context;
 }
 
 export function useOfferedTags(note: string): string[] {
-  const { data = [] } = useLiveQuery({ key: ['taggedNotes'], topics: ['entries'], read: recentTaggedNotes });
-  return tagsToOffer(note, data);
+  return tagsToOffer(note, useHint(['taggedNotes'], recentTaggedNotes, NONE));
 }

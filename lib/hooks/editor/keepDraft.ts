@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { Diary } from '../../actions/diary';
 import { keepDraft } from '../../actions/saveEntries';
-import { isWriting, unsavedDraft } from '../../domain/editor/reducer';
+import { type EditorState, isWriting, unsavedDraft } from '../../domain/editor/reducer';
 import { onLeavingApp } from '../../platform/foreground';
 import type { Database } from '../../storage/database';
 import { readDraft } from '../../storage/draft';
@@ -9,22 +10,29 @@ import { useDiary } from '../core/contexts';
 import { useNow } from '../core/now';
 import { dispatch, editorState, onEditorChange, resetEditor } from './store';
 
-/** Fast typing makes one write, not one a key. */
-const PAUSE_MS = 200;
+/** How long after a change the draft is stored. Keys pressed meanwhile share that write, and do not postpone it. */
+const WRITE_AFTER_MS = 300;
+
+/** The parts of the editor that are stored, or null if it has nothing to lose. */
+function storedParts(state: EditorState): unknown[] | null {
+  return unsavedDraft(state) && [state.draft, state.activeField, state.fieldBeforeTime];
+}
 
 /** Keeps the stored draft equal to the one in the editor. Returns how to stop. */
 function mirrorDraft(diary: Diary): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let stored = unsavedDraft(editorState());
+  let stored = storedParts(editorState());
 
   function write(): void {
+    clearTimeout(timer);
+    timer = undefined;
     const state = editorState();
-    const draft = unsavedDraft(state);
+    const parts = storedParts(state);
     // Queued behind a Save, a write would bring back the draft that the Save has just cleared.
-    if (draft === stored || isWriting(state)) return;
-    stored = draft;
-    // The form itself is unharmed, and Save will name the cause if it lasts.
-    keepDraft(diary, draft && { draft, changedAtMs: state.changedAtMs }).catch(() => {});
+    if (shallow(parts, stored) || isWriting(state)) return;
+    stored = parts;
+    // A failure loses nothing on screen, and Save will name the cause if it lasts.
+    keepDraft(diary, parts && state).catch(() => {});
   }
 
   const stops = [
@@ -32,9 +40,8 @@ function mirrorDraft(diary: Diary): () => void {
     onLeavingApp(write),
     useNow.subscribe(() => dispatch({ type: 'tick' })),
     onEditorChange((state, before) => {
-      clearTimeout(timer);
       if (state.lastSaved !== before.lastSaved) stored = null;
-      if (unsavedDraft(state)) timer = setTimeout(write, PAUSE_MS);
+      if (unsavedDraft(state)) timer ??= setTimeout(write, WRITE_AFTER_MS);
       else write();
     }),
   ];
@@ -46,7 +53,7 @@ export function useDraftKeeping(): void {
   useEffect(() => mirrorDraft(diary), [diary]);
 }
 
-/** Starts the editor afresh, on what was being typed when the app last stopped. */
+/** Resets the editor, and reopens what was being typed when the app last stopped. */
 export async function restoreDraft(db: Database): Promise<void> {
   resetEditor();
   const kept = await db.read(readDraft);

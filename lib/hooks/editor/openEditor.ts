@@ -36,7 +36,7 @@ export function useOpenEditor(): (request?: EditorRequest) => void {
     if (!entry) return;
     const doses = entry.medicationId === null ? [] : await db.read((sql) => dosesAt(sql, entry.atMs));
     const draft = draftOf(entry, doses, format);
-    const dose = draft.secondOriginal?.id === id ? 'secondInsulin' : 'insulin';
+    const dose = draft.isSecondOpened ? 'secondInsulin' : 'insulin';
     const field = entry.glucoseMgdl !== null ? 'glucose' : entry.carbsGrams !== null ? 'carbs' : dose;
     dispatch({ type: 'openStored', draft, field });
   }

@@ -9,7 +9,7 @@ import { deviceClock, useDevice } from '../core/device';
 
 const phone: Phone = { ...deviceClock, uses24Hours: () => useDevice.getState().uses24Hours };
 
-/** It lives above the screens, so folding and rotating never touch it. */
+/** Outside React, so that folding and rotating never reset it. */
 const store = createStore<EditorState>(() => INITIAL_STATE);
 
 export const { getState: editorState, subscribe: onEditorChange } = store;
@@ -26,7 +26,8 @@ export function editDraft(field: EditorField, change: (draft: Draft) => Partial<
 
 /** For when the diary that the editor was working on has been replaced. */
 export function resetEditor(): void {
-  store.setState(INITIAL_STATE, true);
+  // A form that stays on screen reports its suggestion only when that changes.
+  store.setState(({ suggestion }) => ({ ...INITIAL_STATE, suggestion }), true);
 }
 
 export function useEditor<Part>(select: (state: EditorState) => Part): Part {
@@ -37,9 +38,14 @@ export function useDraft<Part>(select: (draft: Draft) => Part): Part {
   return useStore(store, ({ draft }) => select(draft));
 }
 
-/** In the units that the draft is typed in. */
+/** Words numbers in the units that the draft is typed in. */
 export function useDraftWording(): Wording {
   const { t, format } = useWording();
   const units = useDraft((draft) => draft.units);
-  return { t, format: shallow(units, blankDraft(format).units) ? format : createFormatter(t, format, units) };
+  return {
+    t,
+    format: shallow(units, blankDraft(format).units)
+      ? format
+      : createFormatter(t, format, units, format.targets),
+  };
 }

@@ -4,7 +4,7 @@ import { purgeEntries } from '../../actions/deleteEntry';
 import { findSlips, saveDiaryNote, saveEntries, undoEdit, undoNoteEdit } from '../../actions/saveEntries';
 import { type DiaryNoteValues, type EntryOrNote, isDiaryNote } from '../../domain/diaryNote';
 import { describeChanges } from '../../domain/editor/changes';
-import { type Draft, isChanged, originalsOf } from '../../domain/editor/draft';
+import { type Draft, isChanged, openedRow, originalsOf } from '../../domain/editor/draft';
 import { type EditorEvent, type EditorState, isOpen } from '../../domain/editor/reducer';
 import type { EntryValues } from '../../domain/entry';
 import { dayAndTime } from '../../domain/format';
@@ -21,7 +21,7 @@ import { useDeleteEntry } from '../diary/deleteEntry';
 import { useOpenEditor } from './openEditor';
 import { dispatch, editorState, onEditorChange } from './store';
 
-/** As far back as the time card's shortcuts go. Anything earlier is catching up. */
+/** The time card's shortcuts go this far back. An earlier entry is probably one of several being caught up on. */
 const JUST_NOW_MS = 65 * MINUTE_MS;
 
 function storedRows(draft: Draft): EntryOrNote[] {
@@ -39,7 +39,7 @@ export function useEditorWrites(): void {
   const openEditor = useOpenEditor();
   const today = (): Day => dayOf(momentNow(diary.clock));
 
-  /** Says what an edit changed. `onEnd` hears whether it was undone. */
+  /** Says what an edit changed. `onEnd` is called with whether it was undone. */
   function offerUndo(
     change: Parameters<typeof describeChanges>[0],
     undo: () => Promise<void>,
@@ -52,7 +52,7 @@ export function useEditorWrites(): void {
     });
   }
 
-  /** An entry filed under another time may land out of sight, and is often one of many. */
+  /** Says where an entry for another time went, since it may be out of sight, and offers to add the next. */
   function offerAnother(moment: Moment): void {
     const text = t('editor.savedAt', { when: dayAndTime(format, moment, today()) });
     const day = dayOf(moment);
@@ -61,7 +61,7 @@ export function useEditorWrites(): void {
     const label = t('editor.addAnother', { day: format.date(day, 'weekdayDayMonth') });
     const notice = { text, isLong: true, action: { label, run: () => openEditor({ day }) } };
     showNotice(notice);
-    // Left standing, it would cover the next entry's form and speak of another day.
+    // The notice would cover the next entry's form, and may name another day.
     const stop = onEditorChange((state, before) => {
       if (!isOpen(state) || isOpen(before)) return;
       stop();
@@ -73,10 +73,10 @@ export function useEditorWrites(): void {
     const originals = originalsOf(draft);
     const ids = await saveEntries(diary, entries, ...originals);
     haptics.saved();
-    // Waits for the Diary's own reading, so that the editor never closes on the one before.
+    // Waits for the Diary's query, so that the editor never closes onto the previous reading.
     await queries.refetchQueries({ queryKey: ['summary'], type: 'active' }, { cancelRefetch: false });
 
-    /** A second dose that the edit removed, or that Undo did. If this fails, the next start purges it. */
+    /** Purges a second dose that the edit or its Undo removed. If this fails, the next start purges it. */
     function purgeRemoved(isUndone: boolean): void {
       const id = isUndone ? ids[originals.length] : originals[ids.length]?.id;
       if (id) purgeEntries(diary, id).catch(() => {});
@@ -107,7 +107,7 @@ export function useEditorWrites(): void {
       };
     if (step.status !== 'deleting') return null;
     // A delete that fails says why itself.
-    return (await deleteEntry(...storedRows(draft))) ? { type: 'done' } : { type: 'fail', failure: null };
+    return (await deleteEntry(openedRow(draft)!)) ? { type: 'done' } : { type: 'fail', failure: null };
   }
 
   const onChange = useEffectEvent((state: EditorState, before: EditorState) => {
@@ -123,7 +123,7 @@ export function useEditorWrites(): void {
   useEffect(() => onEditorChange((state, before) => onChange(state, before)), []);
 }
 
-/** The open entry can be deleted from the list beside it, or changed by an Undo. */
+/** Closes the editor, or asks, if the open entry is deleted from the list beside it or changed by an Undo. */
 export function useStoredEntryWatch(): void {
   const diary = useDiary();
   useEffect(() => {
