@@ -1,8 +1,12 @@
 import type { Diary } from '../lib/actions/diary';
 import { DAY_FILTERS, type PeriodDays } from '../lib/domain/charts/period';
-import { byTimeOfDay } from '../lib/domain/charts/review';
+import { byContextOf, byTimeOfDay } from '../lib/domain/charts/review';
+import { countByTarget, type TargetCounts } from '../lib/domain/charts/targetFigures';
+import { weighted } from '../lib/domain/charts/weights';
 import type { ImportReport } from '../lib/domain/csv/report';
+import type { SourcedSeries } from '../lib/domain/readings';
 import { glucoseStatistics } from '../lib/domain/statistics';
+import { targetsFor } from '../lib/domain/targets';
 import { ALL_TIME, type Day, DAY_MS, isoDate, type Moment, wallMsOf } from '../lib/domain/time';
 import { dailyTotals } from '../lib/storage/logged';
 import { periodReadings } from '../lib/storage/readings';
@@ -30,6 +34,27 @@ function timestamp(moment: Moment): string {
   return `${new Date(wallMsOf(moment)).toISOString().slice(0, 19)}${moment.offsetMin < 0 ? '-' : '+'}${offset}`;
 }
 
+const MEAL_KEYS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' };
+
+/** The rows of Your targets that have a target, under keys such as fasting and afterLunch. */
+function againstAdaTargets(series: SourcedSeries): object {
+  const targets = targetsFor({ targetSet: 'ada', individualA1c: null }, {});
+  const figuresOf = ({ count, meanMgdl, under, over }: TargetCounts): object => ({
+    reading_count: count,
+    mean_mgdl: Number(meanMgdl.toFixed(2)),
+    under,
+    over,
+  });
+  const rows = countByTarget(byContextOf(series), targets, 'mgdl').filter(({ target }) => target);
+  return Object.fromEntries(
+    rows.flatMap((row) =>
+      row.meals.length === 0
+        ? [[row.context, figuresOf(row)]]
+        : row.meals.map((meal) => [row.context.replace('Meal', MEAL_KEYS[meal.mealtime]), figuresOf(meal)]),
+    ),
+  );
+}
+
 /** What `npm run inspect` prints, worked out by the queries and rules behind Charts, with every reading pooled. */
 export async function diaryFigures(
   { db }: Diary,
@@ -37,7 +62,8 @@ export async function diaryFigures(
   period?: PeriodDays,
 ): Promise<object> {
   const { t } = createTranslator('en');
-  const { series, lows } = await db.read((sql) => periodReadings(sql, period ?? ALL_TIME));
+  const readings = await db.read((sql) => periodReadings(sql, period ?? ALL_TIME));
+  const [series, lows] = [weighted(readings.series, readings), readings.lows];
   const statistics = glucoseStatistics(series, 'mgdl');
   const { veryLow = 0, low = 0, inRange = 0, high = 0, veryHigh = 0 } = statistics?.rangeCounts ?? {};
   const days = await db.read((sql) => dailyTotals(sql, period ?? ALL_TIME));
@@ -58,6 +84,7 @@ export async function diaryFigures(
     total_rapid_units: total('rapidUnits'),
     total_basal_units: total('basalUnits'),
     distinct_local_dates_with_reading: statistics?.daysWithReadings ?? 0,
+    targets: againstAdaTargets(series),
     ...(period && {
       parts_of_day: Object.fromEntries(
         byTimeOfDay(series, lows, 'mgdl').parts.map(({ part, statistics: own, lowCount }) => [

@@ -9,12 +9,11 @@ import { useReview } from '@/lib/hooks/charts/review';
 import { showSources } from '@/lib/hooks/core/navigation';
 import { useCountScreenView } from '@/lib/hooks/core/usage';
 import { ShareReport } from '../report/ShareReport';
+import { Button } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
-import { Pressable } from '../ui/Pressable';
 import { Header, Page } from '../ui/Screen';
 import { Segments } from '../ui/Segments';
-import { Text } from '../ui/Text';
 import { EmptyPeriod } from './EmptyPeriod';
 import { Pane } from './Pane';
 import { PeriodBar } from './PeriodBar';
@@ -48,29 +47,22 @@ export function ChartsScreen(): ReactElement {
   useCountScreenView('chartsOpened');
 
   function cards(review: Review, width: number, side: Side): ReactNode {
-    if (isEmpty(review)) return side !== 'charts' && <EmptyPeriod />;
-    return <PeriodCards review={withSource(review, source)} width={width} side={side} />;
+    const hasFigures = side !== 'charts';
+    return (
+      <>
+        {isEmpty(review) ? (
+          hasFigures && <EmptyPeriod />
+        ) : (
+          <PeriodCards review={withSource(review, source)} width={width} side={side} />
+        )}
+        {hasFigures && <Button look="quiet" label={t('common.sources')} onPress={showSources} />}
+      </>
+    );
   }
 
   return (
     <Page>
-      <Header
-        title={t('common.tabs.charts')}
-        actions={
-          <View className="ml-auto flex-row">
-            <Pressable
-              role="button"
-              onPress={showSources}
-              className="min-h-tap justify-center px-1.5 active:opacity-70"
-            >
-              <Text size="small" bold tone="accent" maxScale={1.3}>
-                {t('common.sources')}
-              </Text>
-            </Pressable>
-            <ShareReport />
-          </View>
-        }
-      />
+      <Header title={t('common.tabs.charts')} actions={<ShareReport />} />
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
           <Pane head={<PeriodControls shown={query.data?.span} />}>

@@ -34,6 +34,24 @@ function spoken({ label, value, remark, before }: KeyFigure): string {
   return joinWords([label, value !== BLANK && value, remark ?? null, before ?? null], ', ');
 }
 
+function Headline({
+  value,
+  label,
+  before,
+  isInRange,
+}: TargetHeadline & { isInRange?: boolean }): ReactElement {
+  return (
+    <View className="w-full flex-row flex-wrap items-center gap-x-1.5">
+      <Text size={isInRange ? 'figure' : 'headline'} bold tone={isInRange ? 'inRange' : 'ink'} maxScale={1.5}>
+        {value}
+      </Text>
+      <Text size="small" tone="muted" className="max-w-full">
+        {joinWords([label, before], '\n')}
+      </Text>
+    </View>
+  );
+}
+
 function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFigures }): ReactElement {
   const { t, format, width, fontSize } = canvas;
   const [explained, setExplained] = useState<FigureName | null>(null);
@@ -49,6 +67,11 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
     ],
     '\n',
   );
+  const share = {
+    value: inRange.value,
+    label: t('charts.ofReadingsInRange', { limits: format.inRangeLimits }),
+    before: inRange.before ?? null,
+  };
   const hint = t('charts.explainHint');
 
   return (
@@ -67,27 +90,16 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
         onPress={() => setExplained('inRange')}
         className={`flex-row flex-wrap items-baseline active:opacity-60 ${hasRangeColumns ? 'justify-between gap-x-1' : 'gap-x-1.5'}`}
       >
-        {headline && (
-          <View className="w-full flex-row flex-wrap items-center gap-x-1.5">
-            <Text size="headline" bold maxScale={1.5}>
-              {headline.value}
+        {headline ? (
+          <>
+            <Headline {...headline} />
+            <Text size="small" tone="muted" className="w-full">
+              <Text bold>{inRange.value}</Text> {joinWords([share.label, share.before], ', ')}
             </Text>
-            <Text size="small" tone="muted" className="max-w-full">
-              {joinWords([headline.label, headline.before], '\n')}
-            </Text>
-          </View>
+          </>
+        ) : (
+          <Headline {...share} isInRange />
         )}
-        <View className="w-full flex-row flex-wrap items-center gap-x-1">
-          <Text size={headline ? 'body' : 'figure'} bold tone={headline ? 'ink' : 'inRange'} maxScale={1.5}>
-            {inRange.value}
-          </Text>
-          <Text size="small" tone="muted" className="max-w-full">
-            {joinWords(
-              [t('charts.ofReadingsInRange', { limits: format.inRangeLimits }), inRange.before ?? null],
-              headline ? ', ' : '\n',
-            )}
-          </Text>
-        </View>
         <RangeBar
           counts={review.statistics!.rangeWeights}
           className={`mt-0.5 w-full ${headline ? 'mb-0.5 h-[14px]' : 'mb-1 h-[18px]'}`}
@@ -170,7 +182,7 @@ export function Statistics({ review, figures, headline, canvas }: Props): ReactE
   const { t } = canvas;
   const meter = [...review.dayKinds.values()].filter((kind) => kind === 'meter').length;
   return (
-    <Card className="py-2">
+    <Card className={headline && !review.other ? 'pt-1.5 pb-2' : 'py-2'}>
       {review.other && (
         <>
           <SourceSwitch source={review.source} />

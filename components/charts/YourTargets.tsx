@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 const TRACK = { left: 0, top: 0, width: 100, height: 0 };
 const TRACK_MARGIN_MGDL = 25;
 /** The widths of a meal's name and mean, in ems, so that its counts line up with the other rows'. */
-const COLUMN_EMS = { name: 5.9, mean: 2.6 };
+const COLUMN_EMS = { name: 6.1, mean: 2.6 };
 /** With less width than this, in ems, a meal's counts take a line of their own. */
 const ONE_LINE_EMS = 22;
 
@@ -45,22 +45,23 @@ function Track({ row: { target, meanMgdl }, x }: { row: ContextRow; x: Scale }):
 }
 
 /** Bold where most readings missed, so that the eye finds that row first. */
-function Counts({ row: { counts, before, count, over, under } }: { row: TargetRow }): ReactElement {
+function Counts({ row, separator }: { row: TargetRow; separator: string }): ReactElement {
+  const { counts, before, count, over, under } = row;
   return (
-    <View className="max-w-full grow flex-row flex-wrap items-center justify-end gap-x-1.5">
-      <Text size="small" bold={(over + under) * 2 > count} className="text-right">
-        {counts.join('\n')}
-      </Text>
-      <View className="max-w-full flex-row items-center gap-0.5">
+    <View className="max-w-full grow flex-row items-center justify-end gap-0.5">
+      <View className="shrink flex-row flex-wrap justify-end gap-x-1.5">
+        <Text size="small" bold={(over + under) * 2 > count} className="text-right">
+          {counts.join(separator)}
+        </Text>
         {before.length > 0 && (
-          <Text size="small" tone="muted" className="shrink text-right">
-            {before.join('\n')}
+          <Text size="small" tone="muted" className="text-right">
+            {before.join(separator)}
           </Text>
         )}
-        <Text size="small" tone="muted">
-          ›
-        </Text>
       </View>
+      <Text size="small" tone="muted">
+        ›
+      </Text>
     </View>
   );
 }
@@ -97,7 +98,7 @@ function MealRow({
       <Text bold figures className={isOneLine ? '' : 'grow text-right'}>
         {row.mean}
       </Text>
-      <Counts row={row} />
+      <Counts row={row} separator={isOneLine ? '\n' : ', '} />
     </Pressable>
   );
 }
@@ -128,7 +129,7 @@ function ContextGroup({ row, x, canvas }: { row: ContextRow; x: Scale; canvas: C
           </Text>
         </View>
         <Track row={row} x={x} />
-        {row.meals.length === 0 && <Counts row={row} />}
+        {row.meals.length === 0 && <Counts row={row} separator=", " />}
       </Pressable>
       {row.meals.map((meal) => (
         <MealRow key={meal.mealtime} row={meal} context={row.name} canvas={canvas} />
@@ -141,7 +142,7 @@ function ContextGroup({ row, x, canvas }: { row: ContextRow; x: Scale; canvas: C
 export function YourTargets({ figures, canvas }: { figures: TargetFigures; canvas: Canvas }): ReactElement {
   const x = trackScale(figures.rows);
   return (
-    <Card testID="targets" title={canvas.t('charts.targets.title')} className="py-2">
+    <Card testID="targets" title={canvas.t('charts.targets.title')} className="pt-1.5 pb-2">
       <View className="-mt-1.5 gap-1">
         {figures.rows.map((row) => (
           <ContextGroup key={row.context} row={row} x={x} canvas={canvas} />

@@ -52,10 +52,6 @@ export function dayPartAtMinute(minute: number, context?: Context | null): DayPa
   return mealtime ? PART_OF_MEAL[mealtime] : PART_BY_HOUR[Math.floor(minute / 60)]!;
 }
 
-export function dayPartAt(hour: number, context?: Context | null): DayPart {
-  return dayPartAtMinute(hour * 60, context);
-}
-
 export function dayPartOf(moment: MomentInContext): DayPart {
   return dayPartAtMinute(minuteOfDay(moment), moment.context);
 }

@@ -57,19 +57,19 @@ export function glucoseAxis(
   minMgdl: number,
   maxMgdl: number,
   ceilingMgdl = Infinity,
-  { lowMgdl: low, highMgdl: high }: Target = {
-    lowMgdl: RANGE_LIMITS_MGDL.low,
-    highMgdl: RANGE_LIMITS_MGDL.high,
-  },
+  target?: Target,
 ): Axis & { y: Scale } {
   const { format, fontSize } = canvas;
   const { veryHigh, veryLow } = RANGE_LIMITS_MGDL;
+  const [low, high] = [target?.lowMgdl ?? RANGE_LIMITS_MGDL.low, target?.highMgdl ?? RANGE_LIMITS_MGDL.high];
   const unit = format.glucoseUnit;
   const roundedMax = toMgdl(
     Math.ceil(shownGlucose(maxMgdl, unit) / ROUND_STEP[unit]) * ROUND_STEP[unit],
     unit,
   );
-  const top = Math.min(Math.max(maxMgdl > veryHigh ? roundedMax : veryHigh, high), ceilingMgdl);
+  // A target's band is narrow, so its chart keeps no empty room up to 250.
+  const leastTop = target ? Math.max(high, RANGE_LIMITS_MGDL.high) : veryHigh;
+  const top = Math.min(maxMgdl > leastTop ? roundedMax : leastTop, ceilingMgdl);
   const scale = glucoseScale(box, Math.min(minMgdl, veryLow), Math.min(Math.max(top, maxMgdl), ceilingMgdl));
   const y: Scale = (mgdl) => scale(Math.min(mgdl, ceilingMgdl));
 

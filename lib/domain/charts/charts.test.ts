@@ -4,7 +4,7 @@ import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { dayNumber, everyMinutes, hoursAgo, reading, reviewOf, testCanvas } from '@/tests/support/charts';
 import { valuesAt } from '@/tests/support/diary';
 import { dailyBarsChart } from './dailyBars';
-import { textWidth } from './labels';
+import { textWidth } from '../textWidth';
 import { stopTapped, stopText } from './touch';
 import { trendChart } from './trend';
 import { typicalDayChart } from './typicalDay';

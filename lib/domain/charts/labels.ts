@@ -25,5 +25,3 @@ export function withoutOverlaps(labels: Label[], fontSize: number): Label[] {
   }
   return kept;
 }
-
-export { textWidth };

@@ -7,7 +7,7 @@ import { median } from '../quantile';
 import { type Day, dayOf } from '../time';
 import { cappedPlotBox, CEILING_MGDL, footAxis, glucoseAxis, rowHeight } from './axes';
 import { type Canvas, type Chart, type KeyItem, type Label, type Shape, SWATCH_PATHS } from './drawing';
-import { keptBetween, withoutOverlaps } from './labels';
+import { keptBetween, overlap } from './labels';
 import { daysOf, isSeveralDays } from './period';
 import { dot, marksByRange, ring, tenth } from './plot';
 import { rarelyTagged, type TaggedNote } from './rareTags';
@@ -56,16 +56,24 @@ function downTriangle(x: number, top: number, width: number): string {
   return `M${tenth(x - width / 2)} ${top}h${width}L${x} ${top + 8}z`;
 }
 
-/** The rarest tag of each marked slot. Where labels would touch, the rarer tag is kept, and then the later. */
-function tagLabels(noted: Point[], left: number, { width, fontSize }: Canvas): Label[] {
+/** The rarest tag of each marked slot, on a second row where the first is taken. Rarer tags choose first. */
+function tagLabels(noted: Point[], left: number, canvas: Canvas): Label[] {
+  const { width, fontSize } = canvas;
+  const fitting = Math.min(MAX_TAG_LETTERS, Math.floor((width - left) / fontSize) - 2);
   const marks = noted.map(({ x, notes }) => ({ x, ...least(notes, ({ tagDays }) => tagDays)! }));
-  const labels = sort(marks, (a, b) => a.tagDays - b.tagDays || b.x - a.x).map(({ x, tag }) => {
+  const labels: Label[] = [];
+  for (const { x, tag } of sort(marks, (a, b) => a.tagDays - b.tagDays || b.x - a.x)) {
     const letters = Array.from(tag);
-    const fitting = Math.min(MAX_TAG_LETTERS, Math.floor((width - left) / fontSize) - 2);
-    const text = letters.length > fitting + 1 ? `${letters.slice(0, fitting).join('')}…` : letters.join('');
-    return keptBetween(left, width, { text, x, y: fontSize, ink: 'text' }, fontSize);
-  });
-  return withoutOverlaps(labels, fontSize);
+    const text = letters.length > fitting + 1 ? `${letters.slice(0, fitting).join('')}…` : tag;
+    const places = [fontSize, fontSize + rowHeight(canvas)].map((y) => {
+      const label = keptBetween(left, width, { text, x, y, ink: 'text' }, fontSize);
+      return { label, touched: labels.filter((other) => overlap(label, other, fontSize)) };
+    });
+    const isNamed = places.some(({ touched }) => touched.some((other) => other.text === text));
+    const free = places.find(({ touched }) => touched.length === 0);
+    if (free && !isNamed) labels.push(free.label);
+  }
+  return labels;
 }
 
 /** The contexts that Trend can show alone. A sensor's Trend has no such choice. */
@@ -91,15 +99,18 @@ export function trendChart(review: Review, canvas: Canvas, context?: Context): C
     daysOf(covered).length,
   );
   const plot = cappedPlotBox(canvas, Math.max(...days.map(({ max }) => max)));
-  const box = { ...plot, top: plot.top + (notes.length > 0 ? rowHeight(canvas) + 2 : 0) };
-  const bottom = box.top + box.height;
-  const slots = slotsOf(box, span, lastDay);
+  const slots = slotsOf(plot, span, lastDay);
   const unit = slots.days > 1 ? 'week' : 'day';
   const points = bySlot<DayItem>(slots, [
     ...days.map((spread) => ({ day: spread.day, spread })),
     ...lows.map(({ day }) => ({ day, startsLow: true })),
     ...notes.map((note) => ({ day: note.day, note })),
   ]).map((slot) => pointOf(slot, unit === 'week'));
+  const noted = points.filter((point) => point.notes.length > 0);
+  const tags = tagLabels(noted, plot.left, canvas);
+  const tagsHeight = new Set(tags.map((label) => label.y)).size * rowHeight(canvas);
+  const box = { ...plot, top: plot.top + tagsHeight };
+  const bottom = box.top + box.height;
 
   const measured = points.flatMap(({ glucose, x, lastDay: day }) => (glucose ? { ...glucose, x, day } : []));
   const [lowest = 0, highest = 0] = extent(measured.flatMap(({ min, max }) => [min, max]));
@@ -118,8 +129,7 @@ export function trendChart(review: Review, canvas: Canvas, context?: Context): C
   }
   const withLow = points.filter(({ lowCount }) => lowCount > 0);
   const lowMarks = withLow.map(({ x }) => downTriangle(x, bottom + 7, tenth(Math.min(9, slots.width + 1))));
-  const noted = points.filter((point) => point.notes.length > 0);
-  const noteLines = noted.map(({ x }) => `M${x} ${rowHeight(canvas)}V${bottom}`);
+  const noteLines = noted.map(({ x }) => `M${x} ${tagsHeight}V${bottom}`);
   const [lowestMedian = 0, highestMedian = 0] = extent(measured, (point) => point.median);
   const medianName = t(unit === 'week' ? 'charts.trend.week.median' : 'charts.median');
   const spanName = t(unit === 'week' ? 'charts.trend.week.span' : 'charts.trend.span');
@@ -166,7 +176,7 @@ export function trendChart(review: Review, canvas: Canvas, context?: Context): C
       { path: misses, ...MISS },
       { path: lowMarks.join(''), ink: 'low' },
     ],
-    labels: [...axis.labels, ...foot.labels, ...tagLabels(noted, box.left, canvas)],
+    labels: [...axis.labels, ...foot.labels, ...tags],
     columns: [
       t(`charts.${unit}`),
       medianName,

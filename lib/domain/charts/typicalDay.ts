@@ -46,7 +46,7 @@ function bands(runs: HourSpread[][], x: Scale, y: Scale): Record<'outer' | 'inne
 
 /** A box from 25% to 75%, whiskers out to 5% and 95%, and a stroke at the median. */
 function whiskers(bins: HourSpread[], x: Scale, y: Scale): Record<'outer' | 'inner' | 'median', Shape> {
-  const half = tenth((x(1) - x(0)) * 0.36);
+  const half = tenth((x(1) - x(0)) * 0.46);
   const paths = { outer: '', inner: '', median: '' };
   for (const { hour, p5, p25, median, p75, p95 } of bins) {
     const middle = x(hour + 0.5);
