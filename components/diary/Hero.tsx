@@ -61,7 +61,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
           <Text tone="muted">{format.glucoseUnitName}</Text>
         </View>
         {isLargeText && pill}
-        <View className="max-w-full grow items-end">
+        <View className={`max-w-full items-end ${isLargeText ? '' : 'grow'}`}>
           {!isLargeText && targetText}
           <View className="max-w-full flex-row items-baseline">
             {change.arrow && (
@@ -93,11 +93,15 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
 }
 
 export function Hero({ latest, last24Hours, history }: Omit<Summary, 'today' | 'amounts'>): ReactElement {
-  const { t } = useRowTools();
+  const { t, format } = useRowTools();
   return latest.length > 0 ? (
     <Card flush className="gap-1 px-3 py-2">
       <LatestReading readings={latest} />
-      {history ? <History history={history} /> : <Sparkline series={last24Hours} />}
+      {history ? (
+        <History history={history} />
+      ) : (
+        <Sparkline series={last24Hours} namesBand={format.yourTarget(latest[0]!.context) !== null} />
+      )}
     </Card>
   ) : (
     <Card testID="hero" className="items-center py-5">

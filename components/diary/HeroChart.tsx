@@ -17,8 +17,14 @@ import { CARD_INSETS, SmallTrace } from './SmallTrace';
 const LAYOUT = 'flex-row flex-wrap justify-between gap-x-2 gap-y-0.5 active:opacity-60';
 const DOT = 10;
 
+interface SparklineProps {
+  series: ReadingSeries;
+  /** Under a reading's target, the 70–180 band would be taken for that target. */
+  namesBand: boolean;
+}
+
 /** The last 24 hours. A tap opens the timeline of the last reading's day. */
-export function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
+export function Sparkline({ series, namesBand }: SparklineProps): ReactElement {
   const { t, format, width, isLargeText } = useRowTools();
   const nowMs = useNow(({ atMs }) => atMs);
   const count = series.mgdl.length;
@@ -34,6 +40,8 @@ export function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
     lowest: format.glucose(Math.min(...series.mgdl)),
     highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
   });
+  const band = namesBand && t('diary.sparkline.band', { limits: format.inRangeLimits });
+  const captions = isLargeText ? [band] : [t('diary.sparkline.start'), band, t('diary.sparkline.end')];
   const last = readingAt(series, count - 1);
   // A reading may be a few minutes ahead of the clock.
   const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, last.atMs) };
@@ -46,12 +54,14 @@ export function Sparkline({ series }: { series: ReadingSeries }): ReactElement {
       className={LAYOUT}
     >
       <SmallTrace series={series} span={span} width={width - CARD_INSETS} height={isLargeText ? 44 : 56} />
-      {!isLargeText &&
-        (['start', 'end'] as const).map((end) => (
-          <Text key={end} size="small" tone="muted">
-            {t(`diary.sparkline.${end}`)}
-          </Text>
-        ))}
+      {captions.map(
+        (caption) =>
+          caption && (
+            <Text key={caption} size="small" tone="muted" maxScale={1.5}>
+              {caption}
+            </Text>
+          ),
+      )}
     </Pressable>
   );
 }
