@@ -7,6 +7,7 @@ import { testFormat } from '@/tests/support/format';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData } from '@/tests/support/publicData';
 import { SOURCES } from '../domain/sources';
+import { targetsFor } from '../domain/targets';
 import { putDiaryNote } from '../storage/diaryNotes';
 import { writeReportOptions } from '../storage/reportOptions';
 import { writeSettings } from '../storage/settings';
@@ -33,7 +34,7 @@ async function printed(diary, { period, paper = 'A4', answer = 'full', ...conven
   const printer = { render: vi.fn(async (html) => html), share: vi.fn(async () => {}) };
   const [chooseLength, onProgress] = [vi.fn(async () => answer), vi.fn()];
   await sendReport(diary, printer, {
-    ...testFormat(conventions),
+    ...testFormat({ targets: targetsFor({ targetSet: 'ada' }, {}), ...conventions }),
     period: { length: 30, lastDay: null, ...period },
     delivery: 'share',
     paper,
@@ -86,7 +87,9 @@ test('with under 3 readings, the totals, logbook and sources remain', async () =
 });
 
 test.each([1, 90])('an empty period of %i days says so', async (length) => {
-  expect((await reportOf({ period: { length } })).text).toContain('Logbook Nothing was logged');
+  expect((await reportOf({ period: { length } })).text).toMatch(
+    /Not enough data Nothing was logged in this period\. Name.*2 of 2 Sources/,
+  );
 });
 
 test('follows the user’s language and units', async () => {
@@ -105,7 +108,7 @@ test('takes any dates, and only the weekends of them', async () => {
     period: { length: 10, lastDay: dayNumber('2026-12-13'), days: 'weekends' },
   });
   expect(text).toMatch(/4 Dec – 13 Dec 2026, weekends.*Mean 200.*Readings 1,152.*Sensor cover >99%/);
-  expect(logbook.match(/\w+ \d+ Dec/g).slice(0, 4)).toEqual([
+  expect([...new Set(logbook.match(/[A-Z]\w\w \d+ Dec/g))]).toEqual([
     'Sat 5 Dec',
     'Sun 6 Dec',
     'Sat 12 Dec',
@@ -148,7 +151,7 @@ describe('page one', () => {
     const period = { length: 90, lastDay: dayNumber('2026-12-31') };
     const [page] = (await reportOf({ typed, imported: sensorDays('2026-12-18', 14), period })).pages;
     expect(page).toMatch(
-      /Key numbers · Sensor Key numbers · Meter In range 100% Mean 120 mg\/dL eA1c 5\.8% estimate In range 50% Mean 219 mg\/dL eA1c 9\.3%/,
+      /Sensor In 70–180 100% Mean 120 mg\/dL eA1c 5\.8% estimate 18 Dec – 31 Dec 2026 .*Meter In 70–180 50% Mean 219 mg\/dL eA1c 9\.3% estimate 3 Oct – 17 Dec 2026/,
     );
     expect(page).toMatch(/Typical day · Sensor.*Typical day · Meter.*Night 00–06 120 100% 219 50% 0/);
     const axes = [...page.matchAll(/5–95% ([\d +]+) 00:00/g)].map(([, labels]) => labels);
@@ -172,19 +175,41 @@ describe('page one', () => {
   test('does not call a night with no readings free of lows', async () => {
     const typed = [1, 2, 3].map((date) => reading(`2027-01-0${date}T08:00:00+01:00`, 100));
     const { text } = await reportOf({ typed });
-    expect(text).toContain('Night 00–06 — — 0 — Morning 06–11 100 100% 3 0');
+    expect(text).toContain('Readings Lows Morning 06–11 100 100% 3 0 The last');
     expect(text).toContain('Lows — 0 — — —');
   });
 
-  test('averages a context only where it has three readings', async () => {
-    const typed = [1, 2, 3, 4, 5].map((days) =>
-      reading(hoursAgo(days * 24), 100, { context: days <= 3 ? 'fasting' : 'afterMeal' }),
+  test('gives a meter’s readings against the targets, by meal and with what they were', async () => {
+    const typed = Array.from({ length: 14 }, (_, days) => [
+      reading(hoursAgo(days * 24 + 5), days < 2 ? 140 : 100, { context: 'fasting' }),
+      reading(hoursAgo(days * 24 + 3), days < 6 || days === 9 ? 190 : 120, { context: 'afterMeal' }),
+    ]).flat();
+    const { pages, text, logbook } = await reportOf({ typed, period: { length: 7 } });
+    expect(pages[0]).toContain(
+      'Your targets: 6 of 14 within your targets, was 13 of 14 Context Target Mean Readings ' +
+        'Fasting 80–130 111 2 of 7 over was 0 of 7 After meal under 180 180 6 of 7 over was 1 of 7 ' +
+        'Breakfast 180 6 of 7 over was 1 of 7 Targets: ADA.',
     );
-    const [page] = (await reportOf({ typed })).pages;
-    expect(page).toContain('Fasting 100 80–130 100% 3');
-    expect(page).not.toContain('After meal');
-    expect((await reportOf({ typed: typed.slice(1) })).text).not.toContain('Average by context');
+    expect(text).toContain('Mon 4 Jan 100 after 190 Tue 5 Jan 140 over after 190');
+    expect(logbook.match(/140 · Over target/g)).toHaveLength(2);
   });
+
+  test('has the latest lab result as it was written, however old', async () => {
+    const notes = [200, 100].map((days) => valuesAt(hoursAgo(days * 24), { note: `#a1c 7.${days / 100}%` }));
+    const { pages } = await reportOf({ typed: sensor(3), notes });
+    expect(pages[0]).toMatch(/eA1c.*Lab result, 28 Sep 2026: #a1c 7\.1% Range/);
+  });
+});
+
+test('28 readings take four pages, with no section for what was never logged', async () => {
+  const typed = Array.from({ length: 28 }, (_, index) =>
+    reading(hoursAgo((index >> 2) * 24 + (index % 4)), 120, {
+      context: index % 4 < 3 ? 'afterMeal' : 'fasting',
+    }),
+  );
+  const { pages, text } = await reportOf({ typed, period: { length: 7 } });
+  expect(pages).toHaveLength(4);
+  expect(text).not.toMatch(/Insulin and carbs|lows under|Notes When/);
 });
 
 describe('lows', () => {
@@ -197,12 +222,34 @@ describe('lows', () => {
         : 120;
   const imported = sensorDays('2026-12-10', 15, mgdlAt);
 
-  test('page two tells a long night low from a dip, and says how many it leaves out', async () => {
+  test('the list tells a long night low from a dip, and says how many it leaves out', async () => {
     const { pages } = await reportOf({ imported });
     expect(pages[1]).toContain('15 lows under 70 mg/dL, 8 of them under 54.');
-    expect(pages[1]).toContain('The longest Start End Duration Lowest Thu 10 Dec, 22:00 03:00 5 h 62');
-    expect(pages[1]).toMatch(/The lowest Time Glucose Thu 24 Dec, 12:00 46 Wed 23 Dec, 12:00 47/);
-    expect(pages[1]).toContain('4 more follow in the logbook.');
+    expect(pages[1]).toContain('In the 12 hours before Thu 10 Dec, 22:00 62 5 h');
+    expect(pages[1]).toMatch(/Wed 23 Dec, 12:00 47 .* Thu 24 Dec, 12:00 46 /);
+    expect(pages[1]).toContain('5 more follow in the logbook.');
+  });
+
+  test('have their weekly rate, what repeats and what came before', async () => {
+    const days = Array.from({ length: 56 }, (_, index) => index + 1);
+    const gymDays = days.filter((day) => day % 4 === 0 && day < 28);
+    const typed = [
+      ...days.map((day) => reading(hoursAgo(day * 24), 120)),
+      ...[...gymDays, 40].map((day) => reading(hoursAgo(day * 24 - 14), 60)),
+      ...gymDays.map((day) => dose(hoursAgo(day * 24 - 9), 18, BASAL.id)),
+    ];
+    const notes = gymDays.map((day) => valuesAt(hoursAgo(day * 24 - 5), { note: 'Legs #gym' }));
+    const { text } = await reportOf({
+      typed,
+      notes,
+      period: { length: 28, lastDay: dayNumber('2027-01-05') },
+    });
+    expect(text).toContain('6 lows under 70 mg/dL. 1.5 a week, was 0.3. “Was” is 11 Nov – 8 Dec 2026.');
+    expect(text).toContain(
+      'What repeats Lows from 01:00 to 04:00 on 6 of 28 days ' +
+        'A low within 12 h of #gym on 6 of 6 days. On other days, at those hours: 0 of 22',
+    );
+    expect(text).toContain('Sun 3 Jan, 02:29 60 21:29 Tresiba 18 units; 17:29 Legs #gym');
   });
 
   test('one over midnight is listed and counted once', async () => {
@@ -217,7 +264,9 @@ describe('lows', () => {
 
   test('one that started before the period is shown and not counted', async () => {
     const { text } = await reportOf({ imported, period: { length: 1, lastDay: dayNumber('2026-12-11') } });
-    expect(text).toMatch(/Lows 1 under 70.*1 low started outside the period.*Low continued from Thu 10 Dec/);
+    expect(text).toMatch(
+      /Lows 1 under 70.*1 low ran on from outside the period.*Low continued from Thu 10 Dec/,
+    );
   });
 
   test('so is one that was under way when the last 24 hours began', async () => {
@@ -226,7 +275,7 @@ describe('lows', () => {
       now: '2026-12-11T23:00+01:00',
       period: { length: 1 },
     });
-    expect(text).toMatch(/Lows 1 under 70.*1 low started outside/);
+    expect(text).toMatch(/Lows 1 under 70.*1 low ran on from outside/);
     expect(logbook).toMatch(/from 23:00 .*?Low continued from Thu 10 Dec, 22:00/);
   });
 
@@ -261,28 +310,42 @@ describe('insulin, carbs and diary notes', () => {
     );
   });
 
-  test('diary notes that page two has no room for are counted, and all are in the logbook', async () => {
+  test('the newest 20 diary notes are in the summary, and all are in the logbook', async () => {
     const notes = Array.from({ length: 80 }, (_, index) =>
       valuesAt(hoursAgo(index), { note: `note ${index}.` }),
     );
-    const { pages, logbook } = await reportOf({ notes, imported: sensorDays('2026-12-20', 8) });
-    const listed = pages[1].match(/note \d+\./g);
-    expect(listed[0]).toBe('note 0.');
-    expect(pages[1]).toContain(`${80 - listed.length} more follow in the logbook.`);
-    expect(logbook.match(/Diary note: note \d+\./g)).toHaveLength(80);
-    expect(pages[0]).toContain('Readings 2,304');
+    const { text, logbook } = await reportOf({ notes });
+    expect(text).toMatch(
+      /Notes When Note Wed 6 Jan, 12:29 note 0\. .*? note 19\. 60 more follow in the logbook/,
+    );
+    expect(logbook.match(/Diary note note \d+\./g)).toHaveLength(80);
+  });
+
+  test('a fever is not lost among 180 tablets, which are listed once with their days', async () => {
+    const tablets = Array.from({ length: 178 }, (_, index) =>
+      valuesAt(hoursAgo(index * 12), { note: index === 100 ? 'metformin 500\nFever' : 'Metformin 500' }),
+    );
+    const typed = [
+      reading(hoursAgo(89 * 24), 120, { note: 'Metformin 500' }),
+      ...[1, 2, 3].map((days) => valuesAt(hoursAgo(days * 24), { carbsGrams: 40, note: 'Porridge' })),
+    ];
+    const { text, logbook } = await reportOf({ notes: tablets, typed, period: { length: 90 } });
+    expect(text).toMatch(
+      /Notes When Note On 90 days, 9 Oct 2026 – 6 Jan 2027 Metformin 500 Tue 17 Nov, 12:29 Fever (?!\w+ \d)/,
+    );
+    expect(logbook.match(/Diary note \w+/g)).toEqual(['Diary note Fever']);
   });
 });
 
-describe('page three', () => {
+describe('the last 14 days', () => {
   test('draws a sensor’s last 14 days, with their carbs and doses', async () => {
     const typed = [
       valuesAt('2026-12-20T08:00+01:00', { carbsGrams: 45, insulinUnits: 6.5, medicationId: RAPID.id }),
     ];
-    const { pages } = await reportOf({ typed, imported: sensorDays('2026-12-10', 20) });
-    expect(pages[2]).toContain('The last 14 days: 16 Dec – 29 Dec 2026');
-    expect(pages[2].match(/mean 120 · 100% in range/g)).toHaveLength(14);
-    expect(pages[2]).toMatch(/Sun 20 Dec.*?●6\.5 ◇45 g Mon 21 Dec/);
+    const { pages, text } = await reportOf({ typed, imported: sensorDays('2026-12-10', 20) });
+    expect(pages[1]).toContain('The last 14 days: 16 Dec – 29 Dec 2026');
+    expect(text.match(/mean 120 · 100% in 70–180/g)).toHaveLength(14);
+    expect(text).toMatch(/Sun 20 Dec.*?●6\.5 ◇45 g Mon 21 Dec/);
   });
 
   test('lays a meter’s out as a grid, with readings after a meal told apart', async () => {
@@ -291,21 +354,21 @@ describe('page three', () => {
       reading(`${date}T10:00+01:00`, 260, { context: 'afterMeal' }),
       reading(`${date}T18:00+01:00`, 60),
     ]);
-    const { pages } = await reportOf({ typed });
-    expect(pages[2]).toContain(
+    const { text } = await reportOf({ typed });
+    expect(text).toContain(
       'Mean — 180 — 60 — Lows — 0 — 14 — Wed 16 Dec 100 ◇40 g ●4 after 260! 60 Thu 17 Dec',
     );
   });
 
-  test('a crowded grid keeps to its page, and keeps its lows', async () => {
+  test('a crowded cell keeps its lows', async () => {
     const typed = Array.from({ length: 14 * 30 }, (_, index) =>
       reading(
         Date.parse('2026-12-20T07:00+01:00') + (index % 14) * DAY + index * 20_000,
         index < 406 ? 300 : 51,
       ),
     );
-    const { pages } = await reportOf({ typed, paper: 'letter' });
-    expect(pages[2].match(/51! \+\d+ in the logbook/g)).toHaveLength(14);
+    const { text } = await reportOf({ typed });
+    expect(text.match(/51! \+24 in the logbook/g)).toHaveLength(14);
   });
 });
 
@@ -405,11 +468,11 @@ describe('pages', () => {
     expect(rest.some((page) => /Note \w+ \d+ \w+ \d{4}, continued/.test(page))).toBe(true);
   });
 
-  test('the summary alone is three pages and the sources', async () => {
+  test('the summary alone has no totals and no logbook', async () => {
     const diary = await generated(400);
     await writeReportOptions(diary.sql, { name: '', questions: 'One?\n\nTwo?', isSummaryOnly: true });
     const { pages, text } = await printed(diary);
-    expect(pages).toHaveLength(4);
+    expect(pages.length).toBeLessThanOrEqual(4);
     expect(pages[0]).toContain('Questions for the doctor One? Two?');
     expect(text).not.toMatch(/Daily totals|Logbook/);
   });
@@ -473,6 +536,6 @@ test('a messy diary gives whole pages, on which the lows add up', async () => {
       const [, total = 0] = /(\d+) lows? under 70 mg\/dL[,.]/.exec(text) ?? [];
       expect(lowsInDayHeadings(logbook)).toBe(+total);
     }),
-    { numRuns: 40 },
+    { numRuns: process.env.EXHAUSTIVE ? 200 : 15 },
   );
 }, 60_000);

@@ -8,6 +8,7 @@ import { momentIn } from '../domain/zone';
 import type { Printer } from '../platform/print/printer.types';
 import type { Sql } from '../storage/database';
 import { allMedications } from '../storage/medications';
+import { loggedAround } from '../storage/periodRecords';
 import { logbookEntries } from '../storage/report';
 import { readReportOptions } from '../storage/reportOptions';
 import { readReview } from '../storage/review';
@@ -15,7 +16,7 @@ import { readSettings } from '../storage/settings';
 import type { Diary } from './diary';
 import { countUse } from './sideEffects';
 
-/** Past this, the summary is offered first. */
+/** A longer report first offers its summary. */
 const MANY_PAGES = 40;
 
 export type Delivery = 'share' | 'print';
@@ -26,7 +27,7 @@ export interface ReportRequest extends Wording {
   period: Period;
   paper: Paper;
   delivery: Delivery;
-  /** Asked when the whole report would be very long. Null calls it off. */
+  /** Asked when the whole report would be very long. Null cancels it. */
   chooseLength(pages: { full: number; summary: number }): Promise<'full' | 'summary' | null>;
   /** Null while nothing is being made. */
   onProgress(progress: ReportProgress | null): void;
@@ -37,14 +38,29 @@ async function readReport(sql: Sql, { clock }: Diary, request: ReportRequest): P
   const timeZone = clock.timeZone();
   const madeAt = momentIn(timeZone, startOfMinute(clock.nowMs()));
   const [review, settings, medications, options] = await Promise.all([
-    readReview(sql, spanOf(period, madeAt), format.glucoseUnit),
+    readReview(sql, spanOf(period, madeAt), format.glucoseUnit, clock.nowMs()),
     readSettings(sql),
     allMedications(sql),
     readReportOptions(sql),
   ]);
   const unfoldedDays = [...review.dayKinds].flatMap(([day, kind]) => (kind === 'sensor' ? [] : day));
-  const entries = await logbookEntries(sql, review.span, unfoldedDays);
-  return { t, format, review, entries, settings, medications, options, paper, madeAt, timeZone };
+  const [entries, logged] = await Promise.all([
+    logbookEntries(sql, review.span, unfoldedDays),
+    loggedAround(sql, review.span),
+  ]);
+  return {
+    t,
+    format,
+    review,
+    entries,
+    loggedAround: logged,
+    settings,
+    medications,
+    options,
+    paper,
+    madeAt,
+    timeZone,
+  };
 }
 
 function fileNameOf(period: Period, { review, madeAt }: Report): string {

@@ -18,20 +18,22 @@ type TypeName = keyof typeof TYPE;
 
 export const CELL = { above: 2, below: 1, rule: 1, right: 6 } as const;
 const COLUMN_GAP = 20;
-/** So that a page can end within even the longest text. */
+/** Longer text is split into pieces, so that a page can end inside it. */
 const MAX_LINES_TOGETHER = 20;
+
+const MOSTLY_BLANK = 0.7;
 
 const EMPTY_CELL = markup`<td></td>`;
 
 /** A piece of a page that is never split. */
 export interface Block {
   html: Html;
-  /** At least what it takes in print. */
+  /** Never less than its printed height. */
   height: number;
   keepsWithNext?: boolean;
-  /** The headings to give again when it opens a page. */
+  /** The headings to repeat if this block starts a page. */
   repeats?: Block[];
-  /** A row's column widths. Rows in a run that share them are one table. */
+  /** A row's column widths. Neighbouring rows that share this array form one table. */
   columns?: number[];
 }
 
@@ -69,7 +71,7 @@ export function heading(text: string, width: number, type: 'heading' | 'subheadi
   return { ...paragraph(text, width, type), html, keepsWithNext: true };
 }
 
-/** Users' text, isolated, in pieces that each fit on a page. Nearly always there is one. */
+/** Splits users' text into pieces that each fit on a page. Nearly always there is one. */
 export function piecesOf(text: string, width: number): string[] {
   const lines = wrap(oneParagraph(text), { ...TYPE.body, width });
   return range(0, lines.length, MAX_LINES_TOGETHER).map((start) =>
@@ -107,12 +109,14 @@ export interface RichCell {
   span?: number;
 }
 
-/** A list of cells is a line for each. */
+/** An array is one cell of several lines. */
 export type Cell = string | RichCell | RichCell[];
 
 export interface Table {
   head: Block;
   row(cells: Cell[], className?: string): Block;
+  /** These cells, then users' text across the other columns. A very long text takes several rows. */
+  textRows(cells: Cell[], text: string): Block[];
   /** The room for text in a cell that starts at this column. */
   roomAt(column: number, span?: number): number;
 }
@@ -123,7 +127,7 @@ export function tableOf(width: number, titles: [title: string, share: number][])
   const columns = titles.map(([, share]) => Math.floor((width * share) / total));
   const roomAt = (column: number, span = 1): number => sum(columns.slice(column, column + span)) - CELL.right;
 
-  function row(cells: Cell[], className: string, isHead: boolean): Block {
+  function rowOf(cells: Cell[], className: string, isHead: boolean): Block {
     let [column, mostLines] = [0, 1];
     const html = cells.map((cell) => {
       if (cell === '' && !isHead) {
@@ -151,30 +155,28 @@ export function tableOf(width: number, titles: [title: string, share: number][])
   }
 
   const names = titles.map(([title]) => title);
-  const head = { ...row(names, 'head', true), keepsWithNext: true };
+  const head = { ...rowOf(names, 'head', true), keepsWithNext: true };
   const repeats = [head];
-  return { head, roomAt, row: (cells, className = '') => ({ ...row(cells, className, false), repeats }) };
+  const row = (cells: Cell[], className = ''): Block => ({ ...rowOf(cells, className, false), repeats });
+  function textRows(cells: Cell[], text: string): Block[] {
+    const span = columns.length - cells.length;
+    return piecesOf(text, roomAt(cells.length, span)).map((piece, index) =>
+      row([...cells.map((cell) => (index === 0 ? cell : '')), { text: piece, span }]),
+    );
+  }
+  return { head, roomAt, row, textRows };
 }
 
-/** As many whole items as fit, and then a line that says how many do not. */
-export function cutToFit(items: Block[][], room: number, more: (count: number) => Block): Block[] {
-  if (heightOf(items.flat()) <= room) return items.flat();
-  let [count, left] = [0, room - more(items.length).height];
-  while ((left -= heightOf(items[count]!)) >= 0) count++;
-  return [...items.slice(0, count).flat(), more(items.length - count)];
-}
-
-/** Blocks that start a page, unless all of them fit on the page before. */
-export interface Section {
-  blocks: Block[];
-  hasOwnPage?: boolean;
-}
-
-export function paginate(sections: Section[], pageHeight: number): Block[][] {
+/**
+ * Fills pages with the sections' blocks. A section that would fit on one page is not split, unless moving it
+ * would leave this page mostly blank.
+ */
+export function paginate(sections: Block[][], pageHeight: number): Block[][] {
   const pages: Block[][] = [];
   let room = 0;
-  for (const { blocks, hasOwnPage } of sections) {
-    if (hasOwnPage || heightOf(blocks) > room) room = 0;
+  for (const blocks of sections) {
+    const height = heightOf(blocks);
+    if (height > room && height <= pageHeight && room < MOSTLY_BLANK * pageHeight) room = 0;
     let waiting: Block[] = [];
     for (const block of blocks) {
       waiting.push(block);

@@ -3,7 +3,7 @@ import { amountCell, amountName, loggedAmounts } from '../charts/amounts';
 import { dailyBarsChart } from '../charts/dailyBars';
 import { trendChart } from '../charts/trend';
 import { BLANK, glucoseSpan } from '../charts/wording';
-import { type Block, heading, paragraph, tableOf } from './blocks';
+import { type Block, heading, tableOf } from './blocks';
 import { chartBlocks, pageCanvas } from './figure';
 import type { Report } from './report';
 import { dayWithPart } from './wording';
@@ -11,7 +11,6 @@ import { dayWithPart } from './wording';
 /** The trend and the daily bars, then a row for each day with anything logged. */
 export function dailyTotals(report: Report, width: number): Block[] {
   const { t, format, review } = report;
-  const title = heading(t('report.dailyTotals'), width);
   const glucoseByDay = index(review.days, ({ day }) => day);
   const totalsByDay = index(review.totals, ({ day }) => day);
   const lowsByDay = rollup(
@@ -20,7 +19,7 @@ export function dailyTotals(report: Report, width: number): Block[] {
     ({ day }) => day,
   );
   const days = [...new Set([...glucoseByDay.keys(), ...totalsByDay.keys()])].sort((a, b) => a - b);
-  if (days.length === 0) return [title, paragraph(t('report.nothingLogged'), width)];
+  if (days.length === 0) return [];
 
   const amounts = loggedAmounts(review.totals);
   const table = tableOf(width, [
@@ -46,7 +45,7 @@ export function dailyTotals(report: Report, width: number): Block[] {
   return [
     ...chartBlocks(trendChart(review, canvas)),
     ...chartBlocks(dailyBarsChart(review, canvas)),
-    title,
+    heading(t('report.dailyTotals'), width),
     table.head,
     ...rows,
   ];

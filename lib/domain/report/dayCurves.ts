@@ -25,7 +25,7 @@ const MAX_PLOT_HEIGHT = 110;
 const AMOUNT_ROW = 10;
 /** Amounts that would touch go on further rows. */
 const AMOUNT_ROWS = 3;
-/** Above and beneath a plot, with its amounts. */
+/** The height that a day takes beyond its plot: margins and the rows of amounts. */
 const AROUND_PLOT = 6 + AMOUNT_ROWS * AMOUNT_ROW + 4;
 
 interface DayCurve extends Drawing {
@@ -84,7 +84,7 @@ function dayCurve(
   const span = instantsOf({ firstDay: day, lastDay: day }, moments);
   const { x, line, marks, isDense, meterMarks } = traceOf(series, { span, box, y, unit: format.glucoseUnit });
   const hours = hourTicks(span, hourLabels(canvas, box), moments);
-  // A flight or a clock change moves this day's hours from those above the column.
+  // After a flight or a clock change the column's hours do not fit this day, so it gets its own.
   const ownHours =
     span.toMs - span.fromMs === DAY_MS
       ? []
@@ -141,6 +141,7 @@ export function dayCurves(days: Day[], report: Report, { width, height }: Room):
         ? t('report.dayFigures', {
             mean: format.glucose(statistics.meanMgdl),
             share: format.share(rangeShares(statistics).inRange),
+            limits: format.inRangeLimits,
           })
         : t('review.logbook.noReadings'),
       lows > 0 && lowCount(report, lows),
@@ -180,5 +181,10 @@ export function dayCurves(days: Day[], report: Report, { width, height }: Room):
       column,
     ),
   );
-  return [strip, ...drawn, strip, key(leftOut)];
+  return [
+    { ...strip, keepsWithNext: true },
+    ...drawn.map((row) => ({ ...row, repeats: [strip] })),
+    strip,
+    key(leftOut),
+  ];
 }

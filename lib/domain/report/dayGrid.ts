@@ -9,32 +9,39 @@ import { dayRuns, seriesOfRuns } from '../readings';
 import { type LogbookCell, logbookOf } from '../review/logbook';
 import { type CellValue, cellValues } from '../review/logbookWords';
 import type { Day } from '../time';
-import { type Block, heightOf, paragraph, type RichCell, type Table, tableOf } from './blocks';
+import { type Block, paragraph, type RichCell, type Table, tableOf } from './blocks';
 import { markup } from './html';
 import type { Report, Room } from './report';
 import { amountsKey, dayWithPart, signedAmount } from './wording';
 
-/** The readings that a cell shows. Each number is tried in turn, until the days fit on the page. */
-const VALUES_IN_CELL = [12, 6, 3, 2];
+const MAX_VALUES_IN_CELL = 6;
 
-type Marked = Pick<CellValue, 'text' | 'range'>;
+type Marked = Pick<CellValue, 'text' | 'range'> & { missWord?: string | null };
 
-/** Lows are filled and highs are outlined, as in the app. The spaces measured stand for a mark's padding. */
+/** Lows are filled and highs are outlined, as in the app. The extra spaces allow for a mark's padding. */
 function markedLine(values: Marked[], label = ''): RichCell {
+  const marks = values.map(({ text, range, missWord }) =>
+    missWord ? markup`<u><b>${text}</b>&nbsp;${missWord}</u> ` : markup`<b class="${range}">${text}</b> `,
+  );
   return {
-    text: joinWords([label, ...values.map(({ text }) => `\u00a0${text}\u00a0`)], ' '),
-    html: [label && `${label} `, values.map(({ text, range }) => markup`<b class="${range}">${text}</b> `)],
+    text: joinWords(
+      [label, ...values.map(({ text, missWord }) => `\u00a0${text}\u00a0${missWord ?? ''}`)],
+      ' ',
+    ),
+    html: [label && `${label} `, marks],
     isBold: !label,
   };
 }
 
-function cellLines(cell: LogbookCell, report: Report, most: number): RichCell[] {
+function cellLines(cell: LogbookCell, report: Report): RichCell[] {
   const { t, format } = report;
   const values = cellValues(format, cell);
   // The lowest are the last to be left out.
-  const kept = sort(values, ({ range }) => GLUCOSE_RANGES.indexOf(range)).slice(0, most);
-  const shown = (isAfterMeal: boolean): CellValue[] =>
-    values.filter((value) => value.isAfterMeal === isAfterMeal && kept.includes(value));
+  const kept = sort(values, ({ range }) => GLUCOSE_RANGES.indexOf(range)).slice(0, MAX_VALUES_IN_CELL);
+  const shown = (isAfterMeal: boolean): Marked[] =>
+    values
+      .filter((value) => value.isAfterMeal === isAfterMeal && kept.includes(value))
+      .map((value) => ({ ...value, missWord: value.miss && t(`review.logbook.miss.${value.miss}`) }));
   const [before, after] = [shown(false), shown(true)];
   const amounts = AMOUNTS.flatMap((amount) => {
     const value = cell[amount];
@@ -48,8 +55,8 @@ function cellLines(cell: LogbookCell, report: Report, most: number): RichCell[] 
       html: amounts.map(({ amount, text }) => markup`<span class="${amount}">${text}</span> `),
     },
     after.length > 0 && markedLine(after, t('review.logbook.after')),
-    values.length > most && {
-      text: t('report.moreShort', { more: values.length - most }),
+    values.length > kept.length && {
+      text: t('report.moreShort', { more: values.length - kept.length }),
       className: 'muted',
     },
   ];
@@ -79,7 +86,7 @@ function columnFigures(days: Day[], table: Table, report: Report): Block[] {
 }
 
 /** The logbook grid: days down, and parts of the day across. */
-export function dayGrid(days: Day[], report: Report, { width, height }: Room): Block[] {
+export function dayGrid(days: Day[], report: Report, { width }: Room): Block[] {
   const { t, format, review, entries, medications, madeAt } = report;
   const { rowOf } = logbookOf(
     { ...review, series: review.allReadings, entriesAround: entries },
@@ -97,26 +104,17 @@ export function dayGrid(days: Day[], report: Report, { width, height }: Room): B
   );
   const signs = joinWords([
     t('review.logbook.key.very'),
+    t('review.logbook.key.miss'),
     hasMeans && t('review.logbook.key.mean'),
     hasMeans && t('review.logbook.key.continued'),
-    amountsKey(report),
+    review.totals.length > 0 && amountsKey(report),
   ]);
   const key = {
     ...paragraph(`${marks.text} ${signs}`, width, 'flag'),
     html: markup`<p class="aside">${marks.html} ${signs}</p>`,
   };
-  const figures = columnFigures(days, table, report);
-
-  let blocks: Block[] = [];
-  for (const most of VALUES_IN_CELL) {
-    const dayRows = rows.map(({ day, cells }) =>
-      table.row([
-        dayWithPart(report, day, 'weekdayDayMonth'),
-        ...cells.map((cell) => cellLines(cell, report, most)),
-      ]),
-    );
-    blocks = [table.head, ...figures, ...dayRows, key];
-    if (heightOf(blocks) <= height) break;
-  }
-  return blocks;
+  const dayRows = rows.map(({ day, cells }) =>
+    table.row([dayWithPart(report, day, 'weekdayDayMonth'), ...cells.map((cell) => cellLines(cell, report))]),
+  );
+  return [table.head, ...columnFigures(days, table, report), ...dayRows, key];
 }

@@ -1,9 +1,11 @@
+import { isEmpty } from '../charts/review';
 import { periodName } from '../charts/wording';
 import { joinWords } from '../diary/words';
 import { isolate } from '../format';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import { SOURCES } from '../sources';
 import { dayOf, type Moment } from '../time';
+import { amountsSection } from './amounts';
 import {
   type Block,
   heading,
@@ -11,25 +13,24 @@ import {
   htmlOf,
   paginate,
   paragraph,
-  type Section,
   tableOf,
   withSpaceBelow,
 } from './blocks';
 import { dailyTotals } from './dailyTotals';
 import { markup } from './html';
 import { logbook } from './logbook';
-import { lowsAndDoses } from './lowsAndDoses';
+import { lowsSection } from './lows';
+import { notesSection } from './notes';
 import { overview } from './overview';
 import { recentDays } from './recentDays';
 import { MARGINS, type Report, sheetSize } from './report';
 import { styles } from './styles';
 import { oneParagraph } from './text';
 
-/** To write a name on. */
+/** Printed where no name was given, to write one by hand. */
 const BLANK_LINE = '_'.repeat(32);
 /** Wider than any real page number, so that the running head is measured once. */
 const WIDEST_NUMBER = 99_999;
-const DAYS_FOR_THREE_PAGES = 7;
 
 type Page = Block[];
 
@@ -87,8 +88,8 @@ function sources({ t, format }: Report, width: number): Block[] {
     { ...paragraph(url, width), html: markup`<p class="body"><a href="${url}">${url}</a></p>` },
   ]);
   const low = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
-  const method = (['figures', 'lows', 'sources', 'charts', 'times'] as const).map((topic) =>
-    paragraph(t(`report.method.${topic}`, { low }), width, 'note'),
+  const method = (['figures', 'lows', 'sources', 'charts', 'notes', 'times'] as const).map((topic) =>
+    paragraph(t(`report.method.${topic}`, { low, limits: format.inRangeLimits }), width, 'note'),
   );
   return [
     heading(t('common.sources'), width),
@@ -99,33 +100,27 @@ function sources({ t, format }: Report, width: number): Block[] {
 }
 
 /**
- * The report's pages. They are laid out here, since a phone's print engine can neither number pages nor be
- * relied on to repeat a table's head.
+ * Pages are laid out here, since a phone's print engine cannot number them, may not repeat a table's head,
+ * and on Android runs no script.
  */
 export function layOutPages(report: Report): Page[] {
   const width = contentWidth(report);
   const head = runningHead(report)(WIDEST_NUMBER, WIDEST_NUMBER);
   const height = sheetSize(report.paper).height - MARGINS.top - MARGINS.bottom - head.height;
   const title = titleBlocks(report, width);
-  const { blocks, leftOver } = overview(report, { width, height: height - heightOf(title) });
-  // A few days' readings would leave most of three pages blank.
-  const hasOwnPage = report.review.days.length >= DAYS_FOR_THREE_PAGES;
-  const details: Section[] = report.options.isSummaryOnly
-    ? []
-    : [{ blocks: [...dailyTotals(report, width), ...logbook(report, width)], hasOwnPage }];
-  return paginate(
-    [
-      { blocks: [...title, ...blocks] },
-      {
-        blocks: [...leftOver, ...lowsAndDoses(report, { width, height: height - heightOf(leftOver) })],
-        hasOwnPage,
-      },
-      { blocks: recentDays(report, { width, height }), hasOwnPage },
-      ...details,
-      { blocks: sources(report, width), hasOwnPage: true },
-    ],
-    height,
-  );
+  const { review, options } = report;
+  const sections = [
+    title,
+    ...overview(report, { width, height: height - heightOf(title) }),
+    lowsSection(report, width),
+    amountsSection(report, width),
+    notesSection(report, width),
+    recentDays(report, { width, height }),
+    options.isSummaryOnly ? [] : [...dailyTotals(report, width), ...logbook(report, width)],
+  ];
+  if (isEmpty(review) && review.notes.length === 0)
+    sections.push([paragraph(report.t('report.nothingLogged'), width)]);
+  return [...paginate(sections, height), ...paginate([sources(report, width)], height)];
 }
 
 /** One static document, with nothing to fetch. */

@@ -1,5 +1,5 @@
 import { range, sum } from 'd3-array';
-import { type KeyFigure, keyFigures, type KeyFigures } from '../charts/figures';
+import { type KeyFigure, keyFigures } from '../charts/figures';
 import { rectangle } from '../charts/drawing';
 import type { Review } from '../charts/review';
 import { type GlucoseRange, RANGE_LIMITS_MGDL } from '../glucose';
@@ -12,34 +12,37 @@ import { type GoalName, sensorCoverage, sensorGoals } from './sensorGoals';
 const TILE_PADDING = 11;
 const TILE_WIDTH = 100;
 
-type Tile = Omit<KeyFigure, 'name'>;
-
-function tilesOf({ figures }: KeyFigures, review: Review, report: Report): Tile[] {
+/** The key figures of one source, in rows of tiles. */
+export function keyTiles(review: Review, report: Report, width: number): Block[] {
   const { t, format, madeAt } = report;
+  const key = keyFigures(review, report);
+  if (!key) return [paragraph(t('charts.notEnough'), width)];
   // Lows cover both sources, so a split period gives them once, beneath its two columns.
-  const tiles: Tile[] = Object.values(figures).filter(({ name }) => name !== 'lows' || !review.other);
-  if (review.source === 'meter') return tiles;
-  const value = format.share(sensorCoverage(review.series, review.span, madeAt));
-  return [...tiles, { label: t('report.coverage'), value, remark: t('report.ofPeriod') }];
-}
-
-function tileRows(tiles: Tile[], width: number): Block[] {
+  const tiles: Omit<KeyFigure, 'name'>[] = Object.values(key.figures).filter(
+    ({ name }) => name !== 'lows' || !review.other,
+  );
+  if (review.source === 'sensor') {
+    const value = format.share(sensorCoverage(review.series, review.span, madeAt));
+    tiles.push({ label: t('report.coverage'), value, remark: t('report.ofPeriod') });
+  }
   const perRow = Math.min(tiles.length, Math.floor(width / TILE_WIDTH));
   const tileWidth = Math.floor(width / perRow);
   const room = tileWidth - TILE_PADDING;
-  const columns = tiles.map(({ label, value, remark, before, isFlagged }) => [
+  const columns = tiles.map(({ label, value, remark, dates, before, isFlagged }) => [
     paragraph(label, room),
     paragraph(value, room, 'figure'),
     ...(remark ? [paragraph(remark, room, isFlagged ? 'flag' : 'aside')] : []),
-    ...(before ? [paragraph(before, room, 'aside')] : []),
+    ...[dates, before].flatMap((text) => (text ? paragraph(text, room, 'aside') : [])),
   ]);
   return range(0, tiles.length, perRow).map((start) =>
     withSpaceBelow(sideBySide(columns.slice(start, start + perRow), tileWidth, 'tiles'), 6),
   );
 }
 
-function rangeTable({ ranges }: KeyFigures, review: Review, report: Report, width: number): Block[] {
+export function rangeTable(review: Review, report: Report, width: number): Block[] {
   const { t, format, settings } = report;
+  const ranges = keyFigures(review, report)?.ranges ?? [];
+  if (ranges.length === 0) return [];
   const goals = review.source === 'sensor' ? sensorGoals(settings.targetSet) : null;
   const columns: [string, number][] = [
     [t('report.range'), 100],
@@ -61,7 +64,7 @@ function rangeTable({ ranges }: KeyFigures, review: Review, report: Report, widt
   }
 
   function together(name: 'above' | 'below', both: GlucoseRange[], limit: number): Block[] {
-    // A meter has no goals, but beside a sensor it needs the same rows to be read across.
+    // A meter has no goals, but beside a sensor it gets the same rows, so that the two tables line up.
     if (!goals && !review.other) return [];
     const [first, second] = ranges.filter((other) => both.includes(other.range));
     const total = shareOf(first!.count + second!.count, first!.total);
@@ -78,15 +81,5 @@ function rangeTable({ ranges }: KeyFigures, review: Review, report: Report, widt
     row('low'),
     row('veryLow'),
     ...together('below', ['low', 'veryLow'], RANGE_LIMITS_MGDL.low),
-  ];
-}
-
-/** The figures and the ranges of one source, as bands that line up with the other source's. */
-export function keyNumbers(review: Review, report: Report, width: number): Block[][] {
-  const key = keyFigures(review, report);
-  if (!key) return [[paragraph(report.t('charts.notEnough'), width)]];
-  return [
-    ...tileRows(tilesOf(key, review, report), width).map((row) => [row]),
-    rangeTable(key, review, report, width),
   ];
 }

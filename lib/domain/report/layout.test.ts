@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cutToFit, heightOf, paginate } from './blocks';
+import { heightOf, paginate } from './blocks';
 import { COLOURS } from './figure';
 import { paperIn } from './options';
 import { lineCount, wrap } from './text';
@@ -32,15 +32,15 @@ test('pages hold every block in order, within their height, and end on no headin
   fc.assert(
     fc.property(fc.array(rows, { maxLength: 4 }), (shapes) => {
       const head = block(10);
-      const sections = shapes.map((heights) => ({
-        blocks: heights.flatMap(([height, hasHeading]) => [
+      const sections = shapes.map((heights) =>
+        heights.flatMap(([height, hasHeading]) => [
           ...(hasHeading ? [block(20, { keepsWithNext: true })] : []),
           block(height, { repeats: [head] }),
         ]),
-      }));
+      );
       const pages = paginate(sections, 100);
       const placed = pages.flat().filter((other) => other !== head);
-      const given = sections.flatMap(({ blocks }) => blocks);
+      const given = sections.flat();
       expect(placed.map((other) => given.indexOf(other))).toEqual([...given.keys()]);
       for (const page of pages) {
         expect(heightOf(page)).toBeLessThanOrEqual(100);
@@ -51,12 +51,13 @@ test('pages hold every block in order, within their height, and end on no headin
   );
 });
 
-test('a list is cut between items, with room for the line that counts the rest', () => {
-  const items = Array(5).fill([block(10), block(10)]);
-  const more = (count) => block(15, { count });
-  expect(cutToFit(items, 100, more)).toHaveLength(10);
-  expect(cutToFit(items, 90, more).at(-1).count).toBe(2);
-  expect(cutToFit(items, -5, more)).toEqual([more(5)]);
+test.each([
+  ['moves whole to the next page', 50, 2, [50, 60]],
+  ['is split where moving it would leave a page mostly blank', 20, 3, [80, 30]],
+  ['is split where it is longer than a page', 50, 4, [80, 90]],
+])('a section that does not fit %s', (_, used, rows, heights) => {
+  const pages = paginate([[block(used)], Array(rows).fill(block(30))], 100);
+  expect(pages.map(heightOf)).toEqual(heights);
 });
 
 test('paper is Letter in the US and Canada, and A4 elsewhere', () => {

@@ -8,7 +8,8 @@ import { dayRuns, readingAt, type ReadingSeries, seriesFrom, seriesOfRuns } from
 import { lastedMs, lowCount, lowTimes } from '../review/lows';
 import { rangeShares, valueStatistics } from '../statistics';
 import { type Day, dayOf, type Moment } from '../time';
-import { type Block, type Cell, heading, paragraph, piecesOf, type Table, tableOf, TYPE } from './blocks';
+import { type Block, type Cell, heading, piecesOf, type Table, tableOf, TYPE } from './blocks';
+import { notesForLogbook } from './notes';
 import type { Report } from './report';
 import { lineCount } from './text';
 import { dayAndTimeOf, dayWithPart, timeOf } from './wording';
@@ -21,13 +22,6 @@ const MAX_LINES_BESIDE = 2;
 interface Item {
   atMs: number;
   rows: Block[];
-}
-
-/** Users' text across every column but the time's. */
-function wideRows(table: Table, time: string, text: string, label = ''): Block[] {
-  return piecesOf(text, table.roomAt(1, COLUMNS - 1)).map((piece, index) =>
-    table.row([index === 0 ? time : '', { text: index === 0 ? label + piece : piece, span: COLUMNS - 1 }]),
-  );
 }
 
 function entryRows(entry: Entry, table: Table, report: Report): Block[] {
@@ -47,7 +41,7 @@ function entryRows(entry: Entry, table: Table, report: Report): Block[] {
   if (lineCount(note, { ...TYPE.body, width: room }) <= MAX_LINES_BESIDE) {
     return [table.row([...cells, note && piecesOf(note, room).join('')])];
   }
-  return [{ ...table.row([...cells, ''], 'open'), keepsWithNext: true }, ...wideRows(table, '', note)];
+  return [{ ...table.row([...cells, ''], 'open'), keepsWithNext: true }, ...table.textRows([''], note)];
 }
 
 function sensorText(series: ReadingSeries, report: Report): string {
@@ -60,6 +54,7 @@ function sensorText(series: ReadingSeries, report: Report): string {
     mean: format.glucose(statistics.meanMgdl),
     span: glucoseSpan(format, statistics.minMgdl, statistics.maxMgdl),
     share: format.share(rangeShares(statistics).inRange),
+    limits: format.inRangeLimits,
   });
 }
 
@@ -74,7 +69,6 @@ function lowText(low: Low, report: Report): string {
 /** Every entry, diary note and low, by day. A sensor day's readings are one line. */
 export function logbook(report: Report, width: number): Block[] {
   const { t, format, review } = report;
-  const title = heading(t('report.logbook'), width);
   const table = tableOf(width, [
     [t('charts.time'), 62],
     [`${t('common.glucose')}, ${format.glucoseUnitName}`, 140],
@@ -86,14 +80,16 @@ export function logbook(report: Report, width: number): Block[] {
   const sensor = seriesFrom(review.allReadings, 'sensor');
   const sensorRuns = dayRuns(sensor);
   const entries = group(report.entries, dayOf);
-  const notes = group(review.notes, dayOf);
+  const notes = group(notesForLogbook(report), dayOf);
   const lows = group(review.lows, ({ day }) => day);
   const overMidnight = review.lows.filter((low) => dayOf(low.end) > low.day);
   const days = [...new Set([...review.dayKinds.keys(), ...entries.keys(), ...notes.keys()])];
-  if (days.length === 0) return [title, paragraph(t('report.nothingLogged'), width)];
+  if (days.length === 0) return [];
 
   const acrossRow = (time: string, text: string, look = {}): Block =>
     table.row([time, { text, span: COLUMNS - 1, ...look }]);
+  const continuedText = (start: Moment, end: Moment): string =>
+    t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) });
   const itemAt = ({ atMs }: Moment, rows: Block[]): Item => ({ atMs, rows });
 
   function dayRows(day: Day): Block[] {
@@ -108,18 +104,10 @@ export function logbook(report: Report, width: number): Block[] {
       ...(runs
         ? [acrossRow('', sensorText(seriesOfRuns(sensor, runs), report), { className: 'muted' })]
         : []),
-      ...continued.map(({ start, end }) =>
-        acrossRow(
-          '',
-          t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) }),
-          {
-            className: 'low',
-          },
-        ),
-      ),
+      ...continued.map(({ start, end }) => acrossRow('', continuedText(start, end), { className: 'low' })),
     ];
     const items = [
-      // A single low reading off a sensor day has its entry's row.
+      // A meter's single low reading already has its entry's row.
       ...ownLows
         .filter((low) => isSensorDay || lastedMs(low) > 0)
         .map((low) =>
@@ -129,7 +117,7 @@ export function logbook(report: Report, width: number): Block[] {
         ),
       ...(entries.get(day) ?? []).map((entry) => itemAt(entry, entryRows(entry, table, report))),
       ...(notes.get(day) ?? []).map((note) =>
-        itemAt(note, wideRows(table, timeOf(report, note), note.note, `${t('review.diaryNote')}: `)),
+        itemAt(note, table.textRows([timeOf(report, note), t('diary.note')], note.note)),
       ),
     ].sort((a, b) => a.atMs - b.atMs);
 
@@ -143,5 +131,5 @@ export function logbook(report: Report, width: number): Block[] {
     ];
   }
 
-  return [title, table.head, ...days.sort((a, b) => a - b).flatMap(dayRows)];
+  return [heading(t('report.logbook'), width), table.head, ...days.sort((a, b) => a - b).flatMap(dayRows)];
 }

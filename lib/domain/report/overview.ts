@@ -1,12 +1,13 @@
-import { max, range } from 'd3-array';
-import { contextAverages, meanWithArrow, targetName, withoutContextNote } from '../charts/contexts';
+import { sum } from 'd3-array';
 import { rectangle, type Shape } from '../charts/drawing';
-import { keyFigures } from '../charts/figures';
+import { keyFigures, lowsAWeek } from '../charts/figures';
+import { labResultText } from '../charts/labResult';
 import { tenth } from '../charts/plot';
 import { MIN_READINGS, type Review, withSource } from '../charts/review';
 import { READING_SOURCES } from '../charts/sensor';
+import { targetFigures, type TargetRow } from '../charts/targetFigures';
 import { typicalDayChart } from '../charts/typicalDay';
-import { BLANK, partHours, partLows, partName, titleWithSource } from '../charts/wording';
+import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
 import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES, RANGE_LIMITS_MGDL } from '../glucose';
 import { rangeShares, type ValueStatistics } from '../statistics';
@@ -22,19 +23,20 @@ import {
   tableOf,
 } from './blocks';
 import { chartBlocks, pageCanvas, svg } from './figure';
-import { keyNumbers } from './keyNumbers';
+import { keyTiles, rangeTable } from './keyNumbers';
 import type { Report, Room } from './report';
 
 const PLOT_HEIGHT = { min: 110, max: 300 };
 /** More questions than this run on in one paragraph. */
 const MAX_QUESTION_LINES = 8;
+const INDENT = '\u00a0'.repeat(4);
 
 /** The sensor first, if the period is split. */
 function sourcesOf(review: Review): Review[] {
   return review.other ? READING_SOURCES.map((source) => withSource(review, source)) : [review];
 }
 
-/** Two charts side by side are read against each other, so the axis of each holds both sources' readings. */
+/** Gives the sensor's and the meter's chart the same axis, so that they can be compared. */
 function onSharedScale(review: Review): Review {
   const [own, other] = [review.statistics, review.other?.statistics];
   if (!own || !other) return review;
@@ -60,14 +62,20 @@ function keyNotes(report: Report, width: number): Block[] {
     limit: format.glucoseWithUnit(RANGE_LIMITS_MGDL.low),
     lows: format.count(review.lows.length),
   });
-  return [...(review.other ? [paragraph(lows, width, 'subheading')] : []), paragraph(notes, width, 'aside')];
+  return [
+    ...(review.other
+      ? [paragraph(joinWords([lows, lowsAWeek(review, report)?.text ?? null]), width, 'subheading')]
+      : []),
+    paragraph(notes, width, 'aside'),
+  ];
 }
 
 /** In range is pale, so that what lies below and above it stands out in black and white too. */
-function rangeBar({ rangeCounts, count }: ValueStatistics, width: number): Cell {
+function rangeBar({ rangeWeights }: ValueStatistics, width: number): Cell {
+  const total = sum(Object.values(rangeWeights));
   let left = 0;
   const shapes = GLUCOSE_RANGES.flatMap((ink): Shape | [] => {
-    const [start, length] = [left, (width * rangeCounts[ink]) / count];
+    const [start, length] = [left, (width * rangeWeights[ink]) / total];
     left += length;
     const path = rectangle(tenth(start), 2, tenth(Math.max(1, length - 1)), 9);
     return length > 0 ? { path, ink, opacity: ink === 'inRange' ? 0.35 : 1 } : [];
@@ -77,46 +85,43 @@ function rangeBar({ rangeCounts, count }: ValueStatistics, width: number): Cell 
 
 function partsOfDay(report: Report, width: number): Block[] {
   const { t, format, review } = report;
-  if (!review.statistics) return [];
+  if ((review.statistics?.count ?? 0) < MIN_READINGS && !review.other) return [];
   const sources = sourcesOf(review);
   const table = tableOf(width, [
     [t('review.partOfDay'), 19],
     ...sources.flatMap((own): [string, number][] => [
       [titleWithSource(report, t('charts.figure.mean.label'), own), own.other ? 15 : 11],
-      [t('charts.figure.inRange.label'), 12],
+      [t('charts.inLimits', { limits: format.inRangeLimits }), 12],
       ['', own.other ? 10 : 36],
       ...(own.other ? [] : [[t('charts.count'), 11] as [string, number]]),
     ]),
     [t('charts.figure.lows.label'), 9],
   ]);
-  const lowsAt = (index: number): string =>
-    partLows(format, (sources.find(({ parts }) => parts[index]!.statistics) ?? review).parts[index]!);
-  const rows = review.parts.map(({ part, lowCount }, index) =>
-    table.row([
+  const rows = review.parts.flatMap(({ part, lowCount }, index) => {
+    if (!sources.some(({ parts }) => parts[index]!.statistics)) return [];
+    return table.row([
       `${partName(report, part)} ${partHours(report, part)}`,
       ...sources.flatMap(({ parts, other }): Cell[] => {
         const { statistics } = parts[index]!;
-        const count = other ? [] : [format.count(statistics?.count ?? 0)];
-        if (!statistics) return [BLANK, BLANK, '', ...count];
+        if (!statistics) return [BLANK, BLANK, ''];
         return [
           { text: format.glucose(statistics.meanMgdl), isBold: true },
           format.share(rangeShares(statistics).inRange),
           rangeBar(statistics, table.roomAt(3) - 10),
-          ...count,
+          ...(other ? [] : [format.count(statistics.count)]),
         ];
       }),
-      { text: lowsAt(index), isBold: lowCount > 0, className: lowCount > 0 ? 'low' : '' },
-    ]),
-  );
+      { text: format.count(lowCount), isBold: lowCount > 0, className: lowCount > 0 ? 'low' : '' },
+    ]);
+  });
   return [heading(t('charts.byPart.title'), width), table.head, ...rows];
 }
 
-function contexts(report: Report, width: number): Block[] {
+function yourTargets(report: Report, width: number): Block[] {
   const { t, format, review, settings } = report;
-  const averages = contextAverages(review, format.targets, format.glucoseUnit).filter(
-    ({ count }) => count >= MIN_READINGS,
-  );
-  if (averages.length === 0) return [];
+  const figures = targetFigures(withSource(review, 'meter'), report, settings.targetSet);
+  if (!figures) return [];
+  const { headline, rows, leftOut } = figures;
   const targetSet = joinWords(
     [
       t(`profile.targets.sets.${settings.targetSet}`),
@@ -126,22 +131,23 @@ function contexts(report: Report, width: number): Block[] {
   );
   const table = tableOf(width, [
     [t('report.context'), 19],
-    [t('charts.figure.mean.label'), 11],
-    [t('report.target'), 34],
-    [t('report.withinTarget'), 14],
-    [t('charts.count'), 20],
+    [t('report.target'), 26],
+    [t('charts.figure.mean.label'), 10],
+    [t('charts.count'), 22],
+    ['', 23],
   ]);
-  const rows = averages.map((average) =>
-    table.row([
-      format.contextName(average.context),
-      { text: meanWithArrow(average, report), isBold: true },
-      targetName(average, report, settings.targetSet),
-      average.against ? format.share(average.against.within) : BLANK,
-      format.count(average.count),
+  const row = (name: Cell, target: string, { mean, counts, before }: TargetRow): Block =>
+    table.row([name, target, mean, counts.join(', '), { text: before.join(', '), className: 'muted' }]);
+  const summary = headline && joinWords([`${headline.value} ${headline.label}`, headline.before], ', ');
+  return [
+    heading(joinWords([t('charts.targets.title'), summary], ': '), width),
+    table.head,
+    ...rows.flatMap((context) => [
+      row({ text: context.name, isBold: true }, context.targetName, context),
+      ...context.meals.map((meal) => row(`${INDENT}${meal.name}`, '', meal)),
     ]),
-  );
-  const notes = joinWords([t('report.targetSet', { targetSet }), withoutContextNote(review, report)], ' ');
-  return [heading(t('charts.contexts.title'), width), table.head, ...rows, paragraph(notes, width, 'aside')];
+    paragraph(joinWords([t('report.targetSet', { targetSet }), leftOut], ' '), width, 'aside'),
+  ];
 }
 
 function questions({ t, options }: Report, width: number): Block[] {
@@ -152,39 +158,29 @@ function questions({ t, options }: Report, width: number): Block[] {
   return [heading(t('report.options.questions'), width), ...pieces.map((piece) => paragraph(piece, width))];
 }
 
-/** Page one, which must be enough for a doctor who reads no further, and what it has no room for. */
-export function overview(report: Report, { width, height }: Room): { blocks: Block[]; leftOver: Block[] } {
+/** The sections of page one, which must be enough for a doctor who reads no further. */
+export function overview(report: Report, { width, height }: Room): Block[][] {
   const { t, review } = report;
   const sources = sourcesOf(review);
   const column = columnWidth(width, sources.length);
-  const keys = sources.map((own) => [
-    [heading(titleWithSource(report, t('report.keyNumbers'), own), column)],
-    ...keyNumbers(own, report, column),
-  ]);
+  const bySource = (blocksOf: (own: Review) => Block[]): Block => sideBySide(sources.map(blocksOf), column);
+  const lab = review.labResult ? piecesOf(labResultText(report, review.labResult), width) : [];
   const top = [
-    ...range(max(keys, (bands) => bands.length)!).map((band) =>
-      sideBySide(
-        keys.map((bands) => bands[band] ?? []),
-        column,
-      ),
-    ),
+    bySource((own) => [
+      heading(titleWithSource(report, t('report.keyNumbers'), own), column),
+      ...keyTiles(own, report, column),
+    ]),
+    ...lab.map((piece) => paragraph(piece, width, 'note')),
+    bySource((own) => rangeTable(own, report, column)),
     ...keyNotes(report, width),
+    ...yourTargets(report, width),
   ];
   const typicalDays = (plotHeight: number): Block =>
-    sideBySide(
-      sources.map((own) =>
-        chartBlocks(typicalDayChart(onSharedScale(own), pageCanvas(report, column, plotHeight))),
-      ),
-      column,
+    bySource((own) =>
+      chartBlocks(typicalDayChart(onSharedScale(own), pageCanvas(report, column, plotHeight))),
     );
-
-  const [bottom, leftOver] = [partsOfDay(report, width), [] as Block[]];
-  let spare = height - heightOf([...top, typicalDays(PLOT_HEIGHT.min), ...bottom]);
-  for (const blocks of [contexts(report, width), questions(report, width)]) {
-    const fits = heightOf(blocks) <= spare;
-    (fits ? bottom : leftOver).push(...blocks);
-    if (fits) spare -= heightOf(blocks);
-  }
+  const bottom = [partsOfDay(report, width), questions(report, width)];
+  const spare = height - heightOf([...top, typicalDays(PLOT_HEIGHT.min), ...bottom.flat()]);
   const plotHeight = Math.min(PLOT_HEIGHT.min + Math.max(0, spare), PLOT_HEIGHT.max);
-  return { blocks: [...top, typicalDays(plotHeight), ...bottom], leftOver };
+  return [[...top, typicalDays(plotHeight)], ...bottom];
 }

@@ -11,7 +11,7 @@ import type { Report, Room } from './report';
 
 const RECENT_DAYS = 14;
 
-/** Page three: the period's last 14 days up to its last entry, or the timeline of a single day. */
+/** The period's last 14 days up to its last entry, or the timeline of a single day. */
 export function recentDays(report: Report, { width, height }: Room): Block[] {
   const { t, review, entries, medications } = report;
   const { span, dayKinds } = review;

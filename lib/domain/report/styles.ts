@@ -34,6 +34,7 @@ export function styles(paper: Paper): Html {
     span.low { color: ${COLOURS.lowText}; }
     b { padding: 0 2px; border-radius: 3px; }
     b.low, b.veryLow { color: #fff; background: ${COLOURS.lowText}; }
+    u { font-weight: 400; }
     b.veryLow { background: ${COLOURS.veryLow}; }
     b.high, b.veryHigh { padding: 0 1px; border: 1px solid ${COLOURS.high}; }
     b.veryHigh { border-color: ${COLOURS.veryHigh}; }
