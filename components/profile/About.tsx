@@ -8,7 +8,7 @@ import { AppMark } from './AppMark';
 import { Disclaimers } from './Disclaimers';
 import { SourcesButton } from './SourcesButton';
 
-export function PrivacyPolicy(): ReactElement {
+function PrivacyPolicy(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card title={t('profile.about.privacy')}>

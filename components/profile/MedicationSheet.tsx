@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { isolate } from '@/lib/domain/format';
 import { INSULIN_KINDS, type Medication, MEDICATION_NAME_MAX } from '@/lib/domain/medication';
-import { type MedicationForm, nameProblem } from '@/lib/domain/profile/medicationForm';
+import { type MedicationForm, nameProblem, tidyName } from '@/lib/domain/profile/medicationForm';
 import type { KnownInsulin } from '@/lib/domain/profile/medicationNames';
+import { isNotInsulin } from '@/lib/domain/profile/notInsulin';
 import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
+import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { useInsulinsLike, useSaveMedication } from '@/lib/hooks/profile/medications';
 import { Button } from '../ui/Button';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -20,6 +23,25 @@ interface Props {
   onType?(name: string): void;
   onSaved(medication: Medication): void;
   onClose(): void;
+}
+
+/** A tablet that is saved as an insulin would count in the insulin totals, and in the doctor's report. */
+function NotInsulin({ name, onClose }: { name: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const openEditor = useOpenEditor();
+
+  function startNote(): void {
+    onClose();
+    openEditor({ startAt: 'note', notes: [name] });
+  }
+
+  return (
+    <View role="status" aria-live="polite" className="gap-1 rounded-md bg-well p-2">
+      <Text bold>{t('profile.medications.notInsulin', { name: isolate(name) })}</Text>
+      <Text size="small">{t('profile.medications.notInsulinHelp')}</Text>
+      <Button icon="document-text-outline" label={t('profile.medications.logAsNote')} onPress={startNote} />
+    </View>
+  );
 }
 
 export function MedicationSheet({
@@ -41,10 +63,11 @@ export function MedicationSheet({
   const [picked, setPicked] = useState<KnownInsulin | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
   const problem = nameProblem(form, medications);
+  const isOtherDrug = isNotInsulin(form.name);
   const isPremixed = picked?.kind === null;
 
   function type(name: string): void {
-    // A kind that came with a picked name must not pass to another insulin.
+    // The kind that came with a picked name may be wrong for the new name.
     setForm({ ...form, name, kind: form.kind === picked?.kind ? null : form.kind, rxcui: null });
     onType?.(name);
     setLookUp(name);
@@ -64,7 +87,7 @@ export function MedicationSheet({
     const { kind } = form;
     setWasRefused(problem !== null || kind === null);
     if (problem === null && kind !== null)
-      saving.mutate({ ...form, kind }, { onSuccess: (saved) => onSaved(saved) });
+      saving.mutate({ ...form, kind }, { onSuccess: (saved) => saved && onSaved(saved) });
   }
 
   return (
@@ -81,7 +104,8 @@ export function MedicationSheet({
           wasRefused && problem ? t(`profile.medications.${problem}`, { max: MEDICATION_NAME_MAX }) : null
         }
       />
-      {matches.length > 0 && (
+      {isOtherDrug && <NotInsulin name={tidyName(form.name)} onClose={onClose} />}
+      {matches.length > 0 && !isOtherDrug && (
         <View role="group" aria-label={t('profile.medications.matches')} className="flex-row flex-wrap gap-1">
           {matches.map((insulin) => (
             <Chip
@@ -104,7 +128,11 @@ export function MedicationSheet({
         {t(`profile.medications.${isPremixed ? 'premixedHelp' : medication ? 'editHelp' : 'kindHelp'}`)}
       </Text>
       {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}
-      <Button label={t('profile.medications.save')} onPress={save} />
+      <Button
+        look={isOtherDrug ? 'outline' : 'primary'}
+        label={t('profile.medications.save')}
+        onPress={save}
+      />
     </Sheet>
   );
 }

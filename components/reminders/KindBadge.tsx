@@ -9,6 +9,7 @@ const LOOKS: Record<Prompt['kind'], { name: IconName; tone: Tone }> = {
   scheduled: { name: 'water', tone: 'accent' },
   postMeal: { name: 'restaurant', tone: 'carbs' },
   basal: { name: 'medkit', tone: 'basal' },
+  note: { name: 'document-text', tone: 'muted' },
   test: { name: 'notifications', tone: 'accent' },
   recheck: { name: 'timer', tone: 'low' },
 };

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CONTEXTS } from '@/lib/domain/entry';
-import { type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
+import { formProblem, REMINDER_TEXT_MAX, type ReminderDraft, reminderOf } from '@/lib/domain/reminders/draft';
 import { basalInsulins } from '@/lib/domain/reminders/insulins';
 import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/domain/reminders/reminder';
 import { describeQuietRule } from '@/lib/domain/reminders/wording';
@@ -12,6 +12,7 @@ import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/Chip';
+import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
@@ -34,14 +35,24 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
   const { save, remove } = useReminderEditing();
   const [draft, setDraft] = useState(initial);
   const [problem, setProblem] = useState<string | null>(null);
+  const [wasRefused, setWasRefused] = useState(false);
   const reminder = reminderOf(draft, medications);
+  const missing = formProblem(reminder, medications);
+  const fieldProblem =
+    wasRefused && missing ? t(`reminders.refusal.${missing}`, { max: REMINDER_TEXT_MAX }) : null;
   const insulins = basalInsulins(medications);
 
   function update(changes: Partial<ReminderDraft>): void {
     setDraft({ ...draft, ...changes });
     setProblem(null);
+    setWasRefused(false);
   }
   const finish = (failure: string | null): void => (failure ? setProblem(failure) : onClose());
+
+  function submit(): void {
+    setWasRefused(missing !== null);
+    if (missing === null) void save(reminder).then(finish);
+  }
 
   return (
     <Sheet title={t(saved ? 'reminders.edit' : 'reminders.new')} onClose={onClose}>
@@ -53,6 +64,17 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         value={draft.type}
         onChange={(type) => update({ type })}
       />
+      {reminder.type === 'note' && (
+        <LabelledInput
+          label={t('reminders.form.text')}
+          placeholder={t('reminders.form.textExample')}
+          value={draft.text}
+          onChangeText={(text) => update({ text })}
+          autoCorrect={false}
+          returnKeyType="done"
+          problem={fieldProblem}
+        />
+      )}
       {isTimed(reminder) ? (
         <View className="flex-row flex-wrap items-center justify-between gap-1">
           <Text bold>{t('reminders.form.time')}</Text>
@@ -78,15 +100,13 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
       {reminder.type === 'basal' && insulins.length > 1 && (
         <ChipGroup
           label={t('reminders.form.insulin')}
-          options={[
-            ...insulins.map(({ id, name }) => ({ value: id, label: name })),
-            { value: null, label: t('reminders.form.alwaysRing') },
-          ]}
+          options={insulins.map(({ id, name }) => ({ value: id, label: name }))}
           value={reminder.medicationId}
           onChange={(medicationId) => update({ medicationId })}
         />
       )}
-      {isTimed(reminder) && (
+      {reminder.type === 'basal' && fieldProblem ? <Problem text={fieldProblem} /> : null}
+      {isTimed(reminder) && reminder.context && (
         <ChipGroup
           label={t('reminders.form.context')}
           options={CONTEXTS.map((value) => ({ value, label: format.contextName(value) }))}
@@ -107,11 +127,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
             onPress={() => void remove(saved).then(finish)}
           />
         )}
-        <Button
-          label={t('common.save')}
-          className="grow-[3]"
-          onPress={() => void save(reminder).then(finish)}
-        />
+        <Button label={t('common.save')} className="grow-[3]" onPress={submit} />
       </View>
     </Sheet>
   );

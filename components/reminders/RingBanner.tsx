@@ -3,10 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Ring } from '@/lib/domain/reminders/reminder';
 import { describeRings } from '@/lib/domain/reminders/wording';
-import { useWording } from '@/lib/hooks/core/contexts';
+import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { useDevice } from '@/lib/hooks/core/device';
 import { useToday } from '@/lib/hooks/core/now';
 import { useIsEditorOpen } from '@/lib/hooks/editor/openEditor';
+import { useDelivery } from '@/lib/hooks/reminders/delivery';
 import { useRingActions } from '@/lib/hooks/reminders/rings';
 import { announce } from '@/lib/platform/screenReader';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -38,7 +39,11 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
   // A wide window has the editor beside the Diary all the time.
   const isWide = useIsWide();
   const isCompact = isEditorOpen || isWide || isShortWindow;
-  const { titles, call } = describeRings(rings, useDevice().timeZone, useToday(), wording);
+  const records = {
+    reminders: useDelivery(({ situation }) => situation?.reminders) ?? [],
+    medications: useMedications(),
+  };
+  const { titles, call } = describeRings(rings, records, useDevice().timeZone, useToday(), wording);
   const spoken = `${titles.join('. ')}. ${call}`;
   useEffect(() => announce(spoken), [spoken]);
 

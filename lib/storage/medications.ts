@@ -28,3 +28,11 @@ export async function dropOrArchiveMedication(sql: Sql, id: string): Promise<voi
   );
   await sql.run('UPDATE medications SET archived = 1 WHERE id = ?', [id]);
 }
+
+/** Gives all of one medication's doses to another. That counts as an edit, so that a restore keeps it. */
+export async function moveDoses(sql: Sql, fromId: string, toId: string, nowMs: number): Promise<void> {
+  await sql.run(
+    'UPDATE entries SET medication_id = ?2, updated_at = max(?3, updated_at + 1) WHERE medication_id = ?1',
+    [fromId, toId, nowMs],
+  );
+}

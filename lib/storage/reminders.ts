@@ -1,28 +1,22 @@
-import { isAhead } from '../domain/diary/latest';
-import { type Context, type Entry, FUTURE_ALLOWANCE_MS } from '../domain/entry';
+import type { Context } from '../domain/entry';
 import {
-  FOLLOW_UP_MS,
   type FollowUp,
   isTimed,
   type Prompt,
-  type RecentEntry,
-  type Records,
   type Reminder,
-  type Situation,
+  type Ring,
   WEEKDAYS,
 } from '../domain/reminders/reminder';
-import { type Clock, DAY_MS, MINUTE_MS } from '../domain/time';
 import type { Sql } from './database';
-import { ENTRY_COLUMNS } from './entries';
-import { TREATS_LOW } from './habits';
-import { allMedications } from './medications';
 
 const bitOf = (weekday: number): number => 1 << (weekday - 1);
 
-interface ReminderRow extends Pick<Reminder, 'id' | 'type' | 'context'> {
+interface ReminderRow extends Pick<Reminder, 'id' | 'type'> {
   minutes: number;
   days: number;
+  context: Context;
   medicationId: string | null;
+  text: string;
   enabled: number;
 }
 
@@ -30,33 +24,28 @@ interface ReminderRow extends Pick<Reminder, 'id' | 'type' | 'context'> {
 export async function allReminders(sql: Sql): Promise<Reminder[]> {
   const rows = await sql.all<ReminderRow>(
     `SELECT id, type, coalesce(minute_of_day, offset_minutes) AS minutes, weekdays AS days, context,
-       medication_id AS medicationId, enabled
+       medication_id AS medicationId, note AS text, enabled
      FROM reminders ORDER BY type = 'postMeal', minutes, id`,
   );
-  return rows.map(({ id, type, minutes, days, context, medicationId, enabled }) => {
-    const basics = {
-      id,
-      context,
-      weekdays: WEEKDAYS.filter((day) => days & bitOf(day)),
-      enabled: enabled === 1,
-    };
-    return type === 'postMeal'
-      ? { ...basics, type, offsetMinutes: minutes }
-      : { ...basics, type, minuteOfDay: minutes, medicationId };
+  return rows.map(({ id, type, minutes, days, context, medicationId, text, enabled }) => {
+    const basics = { id, weekdays: WEEKDAYS.filter((day) => days & bitOf(day)), enabled: enabled === 1 };
+    if (type === 'note') return { ...basics, type, minuteOfDay: minutes, text };
+    if (type === 'postMeal') return { ...basics, type, offsetMinutes: minutes, context };
+    return { ...basics, type, minuteOfDay: minutes, context, medicationId };
   });
 }
 
-/** An insulin that has been deleted in the meantime is left out. */
+/** If its insulin no longer exists, the reminder is stored without one. */
 export async function putReminder(sql: Sql, reminder: Reminder): Promise<void> {
-  const { id, type, weekdays, context, enabled } = reminder;
+  const { id, type, weekdays, context = null, enabled } = reminder;
   const days = weekdays.reduce((bits, day) => bits | bitOf(day), 0);
-  const timing = isTimed(reminder)
-    ? [reminder.minuteOfDay, null, reminder.medicationId]
-    : [null, reminder.offsetMinutes, null];
+  const timing = isTimed(reminder) ? [reminder.minuteOfDay, null] : [null, reminder.offsetMinutes];
+  const text = reminder.type === 'note' ? reminder.text : null;
+  const medicationId = reminder.type === 'basal' ? reminder.medicationId : null;
   await sql.run(
-    `REPLACE INTO reminders (id, type, weekdays, context, enabled, minute_of_day, offset_minutes, medication_id)
-     VALUES (?, ?, ?, ?, ?, ?, ?, (SELECT id FROM medications WHERE id = ?))`,
-    [id, type, days, context, Number(enabled), ...timing],
+    `REPLACE INTO reminders (id, type, weekdays, context, enabled, minute_of_day, offset_minutes, note, medication_id)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, (SELECT id FROM medications WHERE id = ?))`,
+    [id, type, days, context, Number(enabled), ...timing, text, medicationId],
   );
 }
 
@@ -64,16 +53,24 @@ export async function removeReminder(sql: Sql, id: string): Promise<void> {
   await sql.run('DELETE FROM reminders WHERE id = ?', [id]);
 }
 
-type FollowUpRow = Omit<FollowUp, 'prompt'> & Omit<Prompt, 'context'> & { context: Context | null };
+type PromptRow = Omit<Prompt, 'context'> & { context: Context | null };
 
-export async function allFollowUps(sql: Sql): Promise<FollowUp[]> {
-  const rows = await sql.all<FollowUpRow>(
-    'SELECT source_id AS sourceId, kind, context, since_ms AS sinceMs, due_ms AS dueMs FROM follow_ups',
+async function rowsWithPrompt<Row extends { prompt: Prompt }>(
+  sql: Sql,
+  table: string,
+  columns: string,
+): Promise<Row[]> {
+  const rows = await sql.all<PromptRow>(
+    `SELECT source_id AS sourceId, kind, context, ${columns} FROM ${table}`,
   );
-  return rows.map(({ kind, sourceId, context, ...times }) => ({
-    prompt: { kind, sourceId, ...(context && { context }) },
-    ...times,
-  }));
+  return rows.map(
+    ({ kind, sourceId, context, ...rest }) =>
+      ({ prompt: { kind, sourceId, ...(context && { context }) }, ...rest }) as Row,
+  );
+}
+
+export function allFollowUps(sql: Sql): Promise<FollowUp[]> {
+  return rowsWithPrompt(sql, 'follow_ups', 'since_ms AS sinceMs, due_ms AS dueMs');
 }
 
 /** Replaces the follow-up of the same source, and a recheck replaces any other recheck. */
@@ -92,6 +89,20 @@ export async function removeRecheck(sql: Sql): Promise<void> {
   await sql.run("DELETE FROM follow_ups WHERE kind = 'recheck'");
 }
 
+export function unansweredRings(sql: Sql): Promise<Ring[]> {
+  return rowsWithPrompt(sql, 'unanswered_rings', 'request_id AS requestId, at_ms AS atMs');
+}
+
+export async function setUnansweredRings(sql: Sql, rings: Ring[]): Promise<void> {
+  await sql.run('DELETE FROM unanswered_rings');
+  for (const { prompt, requestId, atMs } of rings) {
+    await sql.run(
+      'REPLACE INTO unanswered_rings (source_id, kind, context, request_id, at_ms) VALUES (?, ?, ?, ?, ?)',
+      [prompt.sourceId, prompt.kind, prompt.context ?? null, requestId, atMs],
+    );
+  }
+}
+
 /** Resolves to true the first time only. */
 export async function recordEvent(sql: Sql, name: string, nowMs: number): Promise<boolean> {
   return (
@@ -99,70 +110,30 @@ export async function recordEvent(sql: Sql, name: string, nowMs: number): Promis
   );
 }
 
-export async function forgetEvents(sql: Sql, prefix: string, beforeMs: number): Promise<void> {
-  await sql.run("DELETE FROM reminder_events WHERE name LIKE ? || '%' AND at_ms < ?", [prefix, beforeMs]);
+/** The times of the events whose name starts with `prefix`, oldest first. */
+export async function eventTimes(sql: Sql, prefix: string, sinceMs = 0): Promise<number[]> {
+  const rows = await sql.all<{ atMs: number }>(
+    'SELECT at_ms AS atMs FROM reminder_events WHERE name GLOB ? AND at_ms >= ? ORDER BY at_ms',
+    [`${prefix}*`, sinceMs],
+  );
+  return rows.map(({ atMs }) => atMs);
 }
 
-/** An entry that was once seen ahead of the clock is remembered by this event, until its time is changed. */
-const AHEAD_EVENT = "'ahead ' || entries.id || ' ' || entries.at_ms";
-
-/** The last day's entries, oldest first and without sensor readings. Those ahead of the clock are set apart. */
-export async function recentEntries(
+/** Deletes the events whose name starts with `prefix`, and whose time is in the span. */
+export async function forgetEvents(
   sql: Sql,
-  nowMs: number,
-): Promise<{ entries: RecentEntry[]; ahead: Entry[] }> {
-  const rows = await sql.all<Entry & { treatsLow: number }>(
-    `SELECT ${ENTRY_COLUMNS}, carbs_g > 0 AND (${TREATS_LOW}) AS treatsLow FROM entries INDEXED BY logged_by_time
-     WHERE deleted_at IS NULL AND is_bare = 0 AND at_ms >= ?
-       AND NOT EXISTS (SELECT 1 FROM reminder_events WHERE name = ${AHEAD_EVENT})
-     ORDER BY at_ms, seq`,
-    [nowMs - DAY_MS],
-  );
-  // A user may time an entry a few minutes ahead, but only a wrong clock saves one in the future.
-  const isMisdated = (entry: Entry): boolean =>
-    isAhead(entry, nowMs) || Math.min(entry.atMs, entry.createdAt) > nowMs + MINUTE_MS;
-  return {
-    entries: rows
-      .filter((row) => !isMisdated(row))
-      .map((row) => ({ ...row, treatsLow: row.treatsLow === 1 })),
-    ahead: rows.filter(isMisdated),
-  };
-}
-
-/** What was saved while the clock was ahead. */
-interface Misdated {
-  entries: Entry[];
-  followUps: FollowUp[];
-}
-
-export async function reminderRecords(sql: Sql, nowMs: number): Promise<Records & { misdated: Misdated }> {
-  const [reminders, followUps, medications, { entries, ahead }] = await Promise.all([
-    allReminders(sql),
-    allFollowUps(sql),
-    allMedications(sql),
-    recentEntries(sql, nowMs),
+  prefix: string,
+  { fromMs = 0, toMs = Number.MAX_SAFE_INTEGER },
+): Promise<void> {
+  await sql.run('DELETE FROM reminder_events WHERE name GLOB ? AND at_ms BETWEEN ? AND ?', [
+    `${prefix}*`,
+    fromMs,
+    toMs,
   ]);
-  const isMisdated = ({ dueMs }: FollowUp): boolean => dueMs > nowMs + FOLLOW_UP_MS + FUTURE_ALLOWANCE_MS;
-  return {
-    reminders,
-    followUps: followUps.filter((followUp) => !isMisdated(followUp)),
-    medications,
-    entries,
-    misdated: { entries: ahead, followUps: followUps.filter(isMisdated) },
-  };
 }
 
-export async function readSituation(sql: Sql, clock: Clock): Promise<Situation> {
-  const nowMs = clock.nowMs();
-  return { ...(await reminderRecords(sql, nowMs)), nowMs, timeZone: clock.timeZone() };
-}
+/** The prefix of the event that a tap on "Eating now" leaves. */
+export const EATING_EVENT = 'eating ';
+export const FIRST_OFFER_EVENT = 'first reminder offered';
 
-/** So that, when the clock catches up with them, the entries silence nothing and the follow-ups do not ring. */
-export async function setAsideMisdated(sql: Sql, { entries, followUps }: Misdated): Promise<void> {
-  await sql.run(
-    `INSERT OR IGNORE INTO reminder_events (name, at_ms)
-     SELECT ${AHEAD_EVENT}, at_ms FROM entries WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(entries.map(({ id }) => id))],
-  );
-  for (const { prompt } of followUps) await removeFollowUp(sql, prompt.sourceId);
-}
+export { reminderRecords } from './reminderRecords';

@@ -5,6 +5,7 @@ import { planReminders } from '@/lib/domain/reminders/plan';
 import { describeOutlook } from '@/lib/domain/reminders/wording';
 import { dayOf, wallMsOf } from '@/lib/domain/time';
 import { momentIn, momentNow, momentOfWallTime } from '@/lib/domain/zone';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { fakeScheduler } from '../fakes/scheduler';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from './diary';
 import { testFormat } from './format';
@@ -16,8 +17,13 @@ const timed = (type, context) => (time, changes) => {
   return { id: `${type} ${time}`, type, minuteOfDay, context, medicationId: null, ...EVERY_DAY, ...changes };
 };
 
-export const basalAt = timed('basal', 'bedtime');
+export const basalAt = (time, changes) =>
+  timed('basal', 'bedtime')(time, { medicationId: BASAL.id, ...changes });
 export const checkAt = timed('scheduled', 'fasting');
+export function noteAt(time, text, changes) {
+  const { minuteOfDay } = checkAt(time);
+  return { id: `${text} ${time}`, type: 'note', minuteOfDay, text, ...EVERY_DAY, ...changes };
+}
 export function afterMeals(offsetMinutes, changes) {
   return {
     id: `meal ${offsetMinutes}`,
@@ -71,6 +77,16 @@ export async function phoneWith(reminders, { medications = [RAPID, BASAL], now, 
       if (moment.atMs > clock.now && phone.waitUntil(time).length > 0)
         throw new Error(`It rang before ${time}`);
       return (await phone.act(addEntries, [valuesAt(moment.atMs, { ...moment, ...values })], source))[0];
+    },
+    /** Keeps a diary note, as `log` does an entry. */
+    async note(time, note) {
+      const [id, moment] = [diary.newId(), momentAt(time)];
+      if (moment.atMs > clock.now && phone.waitUntil(time).length > 0)
+        throw new Error(`It rang before ${time}`);
+      await phone.act(({ db }) =>
+        db.write(['entries'], (sql) => putDiaryNote(sql, id, { ...moment, note }, clock.now)),
+      );
+      return id;
     },
     /** What the reminder's row says. */
     async status(reminder) {

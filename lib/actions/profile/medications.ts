@@ -1,34 +1,40 @@
 import type { InsulinKind, Medication } from '../../domain/medication';
-import { type MedicationForm, tidyName, twinsOf } from '../../domain/profile/medicationForm';
-import type { Handover } from '../../domain/reminders/insulins';
-import { allMedications, dropOrArchiveMedication, putMedication } from '../../storage/medications';
+import { duplicatesOf, type MedicationForm, tidyName } from '../../domain/profile/medicationForm';
+import type { ReminderChoice } from '../../domain/reminders/insulins';
+import { allMedications, dropOrArchiveMedication, moveDoses, putMedication } from '../../storage/medications';
 import type { Diary } from '../diary';
-import { handOverReminders } from '../reminders/edit';
+import { releaseReminders } from '../reminders/edit';
+
+/** When in doubt, a reminder goes on ringing. */
+const KEEP: ReminderChoice = { moveTo: null };
 
 /**
- * Adding one that is there already reuses it, so an archived insulin comes back with its history.
- * `onHandover` hears what became of the reminders of an insulin that is no longer basal.
+ * One name and kind is one insulin: adding an archived one brings it back, and renaming another to it merges the two.
+ * `choice` is for the reminders of an insulin that stops being basal.
  */
-export async function saveMedication(
-  { db, newId }: Diary,
+export function saveMedication(
+  { db, clock, newId }: Diary,
   form: MedicationForm & { kind: InsulinKind },
-  onHandover?: (handover: Handover) => void,
+  choice = KEEP,
 ): Promise<Medication> {
-  let handover: Handover | undefined;
-  const saved = await db.write(['medications', 'reminders'], async (sql) => {
-    const id = form.id ?? twinsOf(form, await allMedications(sql))[0]?.id ?? newId();
+  return db.write(['medications', 'reminders', 'entries'], async (sql) => {
+    const [duplicate] = duplicatesOf(form, await allMedications(sql));
+    const id = duplicate?.id ?? form.id ?? newId();
     const medication = { id, name: tidyName(form.name), kind: form.kind, rxcui: form.rxcui, archived: false };
-    if (form.kind !== 'basal') handover = await handOverReminders(sql, id);
+    if (form.id && form.kind !== 'basal') await releaseReminders(sql, form.id, choice);
     await putMedication(sql, medication);
+    if (form.id && duplicate) {
+      await moveDoses(sql, form.id, id, clock.nowMs());
+      await releaseReminders(sql, form.id, { moveTo: id });
+      await dropOrArchiveMedication(sql, form.id);
+    }
     return medication;
   });
-  if (handover) onHandover?.(handover);
-  return saved;
 }
 
-export function removeMedication({ db }: Diary, id: string): Promise<void> {
+export function removeMedication({ db }: Diary, id: string, choice = KEEP): Promise<void> {
   return db.write(['medications', 'reminders'], async (sql) => {
-    await handOverReminders(sql, id);
+    await releaseReminders(sql, id, choice);
     await dropOrArchiveMedication(sql, id);
   });
 }

@@ -1,11 +1,9 @@
 import { expect, test } from 'vitest';
-import { describeHandover } from '@/lib/domain/reminders/wording';
+import { allReminders } from '@/lib/storage/reminders';
 import { BASAL, RAPID } from '@/tests/support/diary';
-import { testFormat } from '@/tests/support/format';
 import { BASAL_DOSE, basalAt, LEVEMIR, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry, restoreEntry } from '../deleteEntry';
 import { removeMedication, saveMedication } from '../profile/medications';
-import { readHandover } from './edit';
 
 const NIGHTLY = basalAt('22:00');
 const LANTUS = { ...BASAL, id: 'lantus', name: 'Lantus' };
@@ -115,22 +113,73 @@ test('another insulin’s reminder at 20:00 does not shorten the quiet window be
   expect(phone.waitUntil('23:59')).toEqual([]);
 });
 
+const stored = async ({ diary }) =>
+  (await allReminders(diary.sql)).map(({ minuteOfDay, medicationId, weekdays }) => [
+    minuteOfDay / 60,
+    medicationId,
+    weekdays.length,
+  ]);
+const TO_LEVEMIR = { moveTo: LEVEMIR.id };
+const levemirAt22 = (changes) => basalAt('22:00', { id: 'second', medicationId: LEVEMIR.id, ...changes });
+
 // prettier-ignore
 test.each([
-  [[FOR_LEVEMIR], [LEVEMIR], /at 22:00 will be switched off/, ['01-07 20:00']],
-  [[], [LEVEMIR], /at 22:00 will be for .?Levemir/, ['01-07 22:00']],
-  [[FOR_LEVEMIR], [LEVEMIR, LANTUS], /at 22:00 will keep ringing/, ['01-06 22:00', '01-07 20:00', '01-07 22:00']],
-])('deleting Tresiba does to its reminder what the question says: %#', async (others, insulins, words, rings) => {
-  const phone = await phoneWith([FOR_TRESIBA, ...others], { medications: [BASAL, ...insulins] });
-  expect(describeHandover(await readHandover(phone.diary.sql, BASAL.id), testFormat())).toMatch(words);
-  await phone.act(removeMedication, BASAL.id);
-  await phone.log('19:30', { insulinUnits: 10, medicationId: LEVEMIR.id });
-  expect(phone.waitUntil('01-07 23:00')).toEqual(rings);
+  ['deleted', 'delete', [levemirAt22()], [[22, 'levemir', 7]]],
+  ['moved', TO_LEVEMIR, [], [[22, 'levemir', 7]]],
+  ['moved beside another', TO_LEVEMIR, [FOR_LEVEMIR], [[20, 'levemir', 7], [22, 'levemir', 7]]],
+  ['moved onto its duplicate', TO_LEVEMIR, [levemirAt22()], [[22, 'levemir', 7]]],
+  ['moved onto a weekend duplicate', TO_LEVEMIR, [levemirAt22({ weekdays: [6, 7] })], [[22, 'levemir', 5], [22, 'levemir', 2]]],
+  ['kept', { moveTo: null }, [], [[22, null, 7]]],
+])('when Tresiba is deleted or made rapid, its reminder can be %s', async (_, choice, others, expected) => {
+  for (const [action, insulin] of [[removeMedication, BASAL.id], [saveMedication, { ...BASAL, kind: 'rapid' }]]) {
+    const phone = await phoneWith([FOR_TRESIBA, ...others], { medications: [BASAL, LEVEMIR] });
+    await phone.act(action, insulin, choice);
+    expect(await stored(phone)).toEqual(expected);
+  }
 });
 
-test('an insulin that is changed to rapid leaves no second reminder for the other, and that is told', async () => {
-  const phone = await phoneWith([FOR_LEVEMIR, FOR_TRESIBA], { medications: [BASAL, LEVEMIR] });
-  const told = [];
-  await phone.act(saveMedication, { ...BASAL, kind: 'rapid' }, ({ outcome }) => told.push(outcome));
-  expect([told, phone.waitUntil('23:59')]).toEqual([['switchedOff'], ['01-06 20:00']]);
+const add = (phone, name, kind = 'basal') => phone.act(saveMedication, { name, kind, rxcui: null });
+
+test('a reminder made before any insulin takes the first basal one, and keeps it', async () => {
+  const phone = await phoneWith([basalAt('22:00', { medicationId: null })], { medications: [] });
+  await add(phone, 'Fiasp', 'rapid');
+  const tresiba = await add(phone, 'Tresiba');
+  const levemir = await add(phone, 'Levemir');
+  await phone.log('21:00', { insulinUnits: 8, medicationId: levemir.id });
+  expect(phone.waitUntil('23:00')).toEqual(['01-06 22:00']);
+  await phone.log('01-07 21:00', { insulinUnits: 8, medicationId: tresiba.id });
+  expect(phone.waitUntil('23:00')).toEqual([]);
+});
+
+test('a reminder that was kept takes an archived insulin that is added again', async () => {
+  const phone = await phoneWith([NIGHTLY]);
+  await phone.log('08:00', BASAL_DOSE);
+  await phone.act(removeMedication, BASAL.id, { moveTo: null });
+  await add(phone, 'Tresiba');
+  expect(await stored(phone)).toEqual([[22, BASAL.id, 7]]);
+});
+
+test('a reminder with no insulin does not pass to one that is added, left over or renamed', async () => {
+  const phone = await phoneWith([basalAt('22:00', { medicationId: null })], {
+    medications: [BASAL, LEVEMIR],
+  });
+  await phone.act(removeMedication, (await add(phone, 'Lantus')).id);
+  await phone.act(removeMedication, LEVEMIR.id);
+  await phone.act(saveMedication, { ...BASAL, name: 'Green pen' });
+  expect(await stored(phone)).toEqual([[22, null, 7]]);
+});
+
+test.each([
+  ['00:00', '23:20', '23:45', ['Logged at 23:20', 'Next: Fri 8 Jan, 00:00']],
+  ['00:00', '23:20', '01-07 12:00', ['Next: tomorrow, 00:00']],
+  ['00:00', '23:20', '01-07 23:15', ['Next: tomorrow, 00:00']],
+  ['00:00', '23:20', '01-07 23:45', ['Next: tomorrow, 00:00']],
+  ['00:30', '01-07 00:10', '01-07 12:00', ['Logged at 00:10', 'Next: tomorrow, 00:30']],
+  ['00:30', '01-07 00:10', '01-07 23:45', ['Next: tomorrow, 00:30']],
+])('a reminder at %s, logged at %s, says at %s: %j', async (time, logged, looked, status) => {
+  const reminder = basalAt(time);
+  const phone = await phoneWith([reminder]);
+  await phone.log(logged, BASAL_DOSE);
+  phone.waitUntil(looked);
+  expect(await phone.status(reminder)).toEqual(status);
 });

@@ -1,18 +1,26 @@
 import { expect, test } from 'vitest';
-import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { latestMealChecks } from '@/lib/domain/reminders/outlook';
 import { entryById, updateEntry } from '@/lib/storage/entries';
 import { afterMeals, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry, restoreEntry } from '../deleteEntry';
+import { cancelEating, startEating } from './followUps';
 
 const AFTER_90 = afterMeals(90);
 const CARBS = { carbsGrams: 45 };
 const BEFORE_MEAL = { glucoseMgdl: 110, context: 'beforeMeal' };
 const LOW = { glucoseMgdl: 60, context: 'beforeMeal' };
 const READING = { glucoseMgdl: 120 };
+const EATING = 'Eating now';
+
+function eatAt(phone, time) {
+  phone.waitUntil(time);
+  return phone.act(startEating);
+}
 
 async function ringsAfter(reminder, entries) {
   const phone = await phoneWith([reminder]);
-  for (const entry of entries) await phone.log(...entry);
+  for (const [time, values, source] of entries)
+    await (values === EATING ? eatAt(phone, time) : phone.log(time, values, source));
   return phone.waitUntil('23:59').map((time) => time.slice(6));
 }
 
@@ -22,15 +30,21 @@ test.each([
   ['a before-meal reading starts it', [['13:00', BEFORE_MEAL]], ['14:30']],
   ['one meal in two entries rings once, from the carbs', [['13:00', BEFORE_MEAL], ['13:10', CARBS]], ['14:40']],
   ['a dessert within 30 min shares it', [['13:00', CARBS], ['13:30', CARBS]], ['14:30']],
-  ['the 30 min count from the first entry', [['13:00', CARBS], ['13:20', CARBS], ['13:31', CARBS]], ['14:30', '15:01']],
+  ['the 30 min count from the first carbs', [['13:00', CARBS], ['13:20', CARBS], ['13:31', CARBS]], ['14:30', '15:01']],
   ['a reading waits 35 min for its carbs', [['13:00', BEFORE_MEAL], ['13:35', CARBS]], ['15:05']],
   ['and 60 min', [['13:00', BEFORE_MEAL], ['14:00', CARBS]], ['15:30']],
   ['but not 61', [['13:00', BEFORE_MEAL], ['14:01', CARBS]], ['14:30', '15:31']],
+  ['carbs at 35 and 40 min are one meal', [['13:00', BEFORE_MEAL], ['13:35', CARBS], ['13:40', CARBS]], ['15:05']],
   ['carbs with a low treat it', [['13:00', { ...LOW, ...CARBS }]], []],
   ['so do carbs 30 min after a before-meal low', [['13:00', LOW], ['13:30', CARBS]], []],
   ['or after a sensor’s low', [['13:00', { glucoseMgdl: 60 }, 'health'], ['13:10', CARBS]], []],
   ['carbs 31 min after a low are a meal', [['13:00', LOW], ['13:31', CARBS]], ['15:01']],
   ['a meal after a treated low is timed by itself', [['13:00', { ...LOW, ...CARBS }], ['13:40', CARBS]], ['15:10']],
+  ['Eating now starts it', [['13:00', EATING]], ['14:30']],
+  ['two taps on it ring once', [['13:00', EATING], ['13:00', EATING], ['13:20', EATING]], ['14:30']],
+  ['carbs after it share the ring', [['13:00', EATING], ['13:30', CARBS]], ['14:30']],
+  ['so do carbs before it', [['13:00', CARBS], ['13:10', EATING]], ['14:30']],
+  ['a before-meal reading waits for it', [['13:00', BEFORE_MEAL], ['13:40', EATING]], ['15:10']],
   ['0 g starts nothing', [['13:00', { carbsGrams: 0 }]], []],
   ['a plain reading starts nothing', [['13:00', READING]], []],
   ['an import starts nothing', [['13:00', CARBS, 'csv']], []],
@@ -102,12 +116,34 @@ test.each([
   },
 );
 
-test('a diary note silences nothing and starts nothing', async () => {
+test('a diary note silences no check or basal reminder, and starts nothing', async () => {
   const phone = await phoneWith([checkAt('13:00'), basalAt('13:05'), AFTER_90]);
-  phone.waitUntil('12:55');
-  const note = { ...phone.momentAt('12:55'), note: '120 before lunch, 45 g, Tresiba 14' };
-  await phone.act(({ db, clock }) =>
-    db.write(['entries'], (sql) => putDiaryNote(sql, 'note', note, clock.now)),
-  );
+  await phone.note('12:55', '120 before lunch, 45 g, Tresiba 14');
   expect(phone.waitUntil('23:59')).toEqual(['01-06 13:00', '01-06 13:05']);
+});
+
+const latestChecks = async (phone) => latestMealChecks((await phone.replan()).situation);
+
+test('Eating now stores no entry, shows its time until a reading answers it, and can be cancelled', async () => {
+  const phone = await phoneWith([AFTER_90]);
+  await eatAt(phone, '13:00');
+  const { mealMs, ...shown } = await latestChecks(phone);
+  expect(shown).toEqual({ dueTimes: [phone.momentAt('14:30').atMs], isFromEatingNow: true });
+  expect(await phone.diary.sql.all('SELECT id FROM entries UNION SELECT id FROM diary_notes')).toEqual([]);
+  await phone.act(cancelEating, mealMs);
+  expect([await latestChecks(phone), phone.scheduler.requests()]).toEqual([null, []]);
+
+  await eatAt(phone, '13:05');
+  await phone.log('14:20', READING);
+  expect(await latestChecks(phone)).toBeNull();
+});
+
+test('cancelling Eating now leaves an earlier meal’s check, and the one that logged carbs started', async () => {
+  const phone = await phoneWith([AFTER_90]);
+  await eatAt(phone, '13:00');
+  await eatAt(phone, '13:40');
+  await phone.log('13:50', CARBS);
+  await phone.act(cancelEating, (await latestChecks(phone)).mealMs);
+  expect(await latestChecks(phone)).toMatchObject({ isFromEatingNow: false });
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 14:30', '01-06 15:20']);
 });

@@ -1,10 +1,18 @@
 import type { Medication } from '../../domain/medication';
-import { type Handover, handoverOf, insulinOf } from '../../domain/reminders/insulins';
+import { type ReminderChoice, remindersFor } from '../../domain/reminders/insulins';
+import { subjectOf } from '../../domain/reminders/quiet';
 import { isTimed, type Reminder } from '../../domain/reminders/reminder';
 import { fitTogether } from '../../domain/reminders/requestLimit';
 import type { Sql } from '../../storage/database';
 import { allMedications } from '../../storage/medications';
-import { allReminders, putReminder, removeFollowUp, removeReminder } from '../../storage/reminders';
+import {
+  allReminders,
+  FIRST_OFFER_EVENT,
+  putReminder,
+  recordEvent,
+  removeFollowUp,
+  removeReminder,
+} from '../../storage/reminders';
 import type { Diary } from '../diary';
 
 type Refusal = 'noDays' | 'exists' | 'tooMany';
@@ -12,33 +20,32 @@ type Refusal = 'noDays' | 'exists' | 'tooMany';
 const minutesOf = (reminder: Reminder): number =>
   isTimed(reminder) ? reminder.minuteOfDay : reminder.offsetMinutes;
 
-/** All that decides when a reminder rings and for what, but for its days. */
+/** Equal for two reminders that ring at the same time of day, for the same thing. */
 function signatureOf(reminder: Reminder, medications: Medication[]): string {
-  return [reminder.type, minutesOf(reminder), insulinOf(reminder, medications)?.id].join();
+  return [reminder.type, minutesOf(reminder), subjectOf(reminder, medications)].join();
 }
 
-/** The reminder's days on which none of the others is the same reminder. */
-function ownDays(reminder: Reminder, others: Reminder[], medications: Medication[]): number[] {
+/** The reminder's days on which no duplicate of it is on. */
+function freeDays(reminder: Reminder, existing: Reminder[], medications: Medication[]): number[] {
   const signature = signatureOf(reminder, medications);
-  const twins = others.filter((other) => signatureOf(other, medications) === signature);
-  return reminder.weekdays.filter((day) => !twins.some(({ weekdays }) => weekdays.includes(day)));
+  const duplicates = existing.filter(
+    (other) => other.id !== reminder.id && other.enabled && signatureOf(other, medications) === signature,
+  );
+  return reminder.weekdays.filter((day) => !duplicates.some(({ weekdays }) => weekdays.includes(day)));
 }
 
-const isOn = ({ enabled }: Reminder): boolean => enabled;
-
-/** Adds, changes or restores a reminder. Resolves to the reason if it is refused. */
+/** Adds or changes a reminder, or brings back a deleted one. Resolves to the reason if it is refused. */
 export function saveReminder({ db }: Diary, reminder: Reminder): Promise<Refusal | null> {
   return db.write(['reminders'], async (sql) => {
     const { id, weekdays, enabled } = reminder;
     if (weekdays.length === 0) return 'noDays';
-    const [held, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
-    const others = held.filter((other) => other.id !== id && other.enabled);
-    if (enabled && ownDays(reminder, others, medications).length < weekdays.length) return 'exists';
-    if (enabled && !fitTogether([...others, reminder])) return 'tooMany';
+    const [existing, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
+    if (enabled && freeDays(reminder, existing, medications).length < weekdays.length) return 'exists';
+    if (enabled && !fitTogether([...existing.filter((other) => other.id !== id), reminder])) return 'tooMany';
     await putReminder(sql, reminder);
 
     // A snooze belongs to the reminder as it was when it rang.
-    const before = held.find((other) => other.id === id);
+    const before = existing.find((other) => other.id === id);
     const settingsOf = (of: Reminder): string =>
       [signatureOf(of, medications), of.weekdays, of.context, of.enabled].join();
     if (before && settingsOf(before) !== settingsOf(reminder)) await removeFollowUp(sql, id);
@@ -46,37 +53,47 @@ export function saveReminder({ db }: Diary, reminder: Reminder): Promise<Refusal
   });
 }
 
-export function deleteReminder({ db }: Diary, id: string): Promise<void> {
-  return db.write(['reminders'], (sql) => removeReminder(sql, id));
+export function deleteReminder({ db, clock }: Diary, id: string): Promise<void> {
+  return db.write(['reminders'], async (sql) => {
+    await removeReminder(sql, id);
+    // Someone who has had a reminder is not offered a first one.
+    await recordEvent(sql, FIRST_OFFER_EVENT, clock.nowMs());
+  });
+}
+
+export async function declineFirstReminder({ db, clock }: Diary): Promise<void> {
+  await db.write(['reminders'], (sql) => recordEvent(sql, FIRST_OFFER_EVENT, clock.nowMs()));
 }
 
 /**
- * Adds a backup's reminders, for the days on which the diary lacks them. One that would not fit is added
- * switched off. Resolves to whether any reminder is on afterwards.
+ * Adds a backup's reminders if the diary has none, leaving out those for an archived insulin.
+ * Resolves to whether any reminder is on afterwards.
  */
 export async function restoreReminders(sql: Sql, restored: Reminder[]): Promise<boolean> {
-  const [held, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
-  for (const reminder of restored) {
-    const weekdays = ownDays(reminder, reminder.enabled ? held.filter(isOn) : held, medications);
-    if (weekdays.length === 0 || held.some(({ id }) => id === reminder.id)) continue;
+  const [reminders, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
+  const leftOut = medications
+    .filter(({ archived }) => archived)
+    .flatMap(({ id }) => remindersFor(id, restored));
+  for (const reminder of reminders.length === 0 ? restored : []) {
+    const weekdays = reminder.enabled ? freeDays(reminder, reminders, medications) : reminder.weekdays;
+    if (weekdays.length === 0 || leftOut.some(({ id }) => id === reminder.id)) continue;
     const added = { ...reminder, weekdays };
-    added.enabled &&= fitTogether([...held, added]);
+    added.enabled &&= fitTogether([...reminders, added]);
     await putReminder(sql, added);
-    held.push(added);
+    reminders.push(added);
   }
-  return held.some(isOn);
+  return reminders.some(({ enabled }) => enabled);
 }
 
-export async function readHandover(sql: Sql, insulinId: string): Promise<Handover> {
-  return handoverOf(insulinId, await allReminders(sql), await allMedications(sql));
-}
-
-/** Call it before an insulin is deleted or stops being basal. */
-export async function handOverReminders(sql: Sql, insulinId: string): Promise<Handover> {
-  const handover = await readHandover(sql, insulinId);
-  for (const reminder of handover.reminders) {
-    await putReminder(sql, reminder);
+/** Deletes or moves an insulin's reminders. A moved one gives up the days on which it would be a duplicate. */
+export async function releaseReminders(sql: Sql, insulinId: string, choice: ReminderChoice): Promise<void> {
+  const [existing, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
+  for (const reminder of remindersFor(insulinId, existing)) {
+    await removeReminder(sql, reminder.id);
     await removeFollowUp(sql, reminder.id);
+    if (choice === 'delete') continue;
+    const moved = { ...reminder, medicationId: choice.moveTo };
+    const weekdays = freeDays(moved, existing, medications);
+    if (weekdays.length > 0) await putReminder(sql, { ...moved, weekdays });
   }
-  return handover;
 }

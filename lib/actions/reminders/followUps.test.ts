@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { recheckStatus } from '@/lib/domain/reminders/followUps';
 import { MINUTE_MS } from '@/lib/domain/time';
+import { recentHandReadings } from '@/lib/storage/reminderRecords';
 import { RAPID } from '@/tests/support/diary';
 import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
 import { deleteEntry, restoreEntry } from '../deleteEntry';
@@ -95,8 +96,8 @@ test.each([
 
 /** What the Diary's card shows. */
 async function card(phone) {
-  const { followUps, entries, nowMs } = (await phone.replan()).situation;
-  return recheckStatus(followUps[0], entries, nowMs);
+  const { followUps, nowMs } = (await phone.replan()).situation;
+  return recheckStatus(followUps[0], await recentHandReadings(phone.diary.sql, nowMs), nowMs);
 }
 const offeredLow = async (phone) => (await card(phone))?.low;
 

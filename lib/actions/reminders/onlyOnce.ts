@@ -9,7 +9,7 @@ const TAPS_KEPT_MS = 30 * DAY_MS;
 /** A tap can arrive twice at a cold start, and again when Android restores the app. True the first time. */
 export function claimResponse({ db, clock }: Diary, { ring, action }: RingResponse): Promise<boolean> {
   const claim = db.write([], async (sql) => {
-    await forgetEvents(sql, TAP, clock.nowMs() - TAPS_KEPT_MS);
+    await forgetEvents(sql, TAP, { toMs: clock.nowMs() - TAPS_KEPT_MS });
     return recordEvent(sql, `${TAP}${ring.requestId} ${ring.atMs} ${action}`, clock.nowMs());
   });
   // A full disk must not make a tap do nothing.

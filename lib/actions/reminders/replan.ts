@@ -4,10 +4,10 @@ import { FOLLOW_UP_MINUTES, type Situation } from '../../domain/reminders/remind
 import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
 import { isSettled } from '../../domain/reminders/rings';
 import type { NotificationRequest, Permission, Scheduler } from '../../platform/reminders/contract';
-import { reminderRecords, setAsideMisdated } from '../../storage/reminders';
+import { reminderRecords, setAsideMisdated } from '../../storage/reminderRecords';
 import type { Diary } from '../diary';
 
-/** Raise it when the adapter starts to make its requests differently, and pending ones are made again. */
+/** Raise this when the adapter changes how it makes a request. Pending requests are then made again. */
 const REQUEST_VERSION = 2;
 
 const TEST_ID = 'test';
@@ -25,7 +25,8 @@ export function prepareScheduler(scheduler: Scheduler, t: TFunction): Promise<vo
   });
 }
 
-function worded(planned: PlannedRequest, t: TFunction, circumstances: string[]): NotificationRequest {
+/** The request is made again whenever one of `dependsOn` changes. */
+function notificationFor(planned: PlannedRequest, t: TFunction, dependsOn: string[]): NotificationRequest {
   const { prompt, trigger } = planned;
   const title = t(`reminders.kind.${prompt.kind}`);
   const body = t(`reminders.call.${prompt.kind}`);
@@ -33,14 +34,16 @@ function worded(planned: PlannedRequest, t: TFunction, circumstances: string[]):
     ...planned,
     title,
     body,
-    fingerprint: JSON.stringify([REQUEST_VERSION, trigger, prompt, title, body, circumstances]),
+    fingerprint: JSON.stringify([REQUEST_VERSION, trigger, prompt, title, body, dependsOn]),
   };
 }
 
-/** Goes the same way as a real reminder, so whatever would hold one back holds this back. */
+/** The test is scheduled like a real reminder, so whatever would silence one silences the test. */
 export function sendTestReminder({ clock }: Diary, scheduler: Scheduler, t: TFunction): Promise<void> {
   const trigger = { kind: 'once', atMs: clock.nowMs() + TEST_DELAY_SECONDS * 1000 } as const;
-  return scheduler.add(worded({ id: TEST_ID, prompt: { kind: 'test', sourceId: TEST_ID }, trigger }, t, []));
+  return scheduler.add(
+    notificationFor({ id: TEST_ID, prompt: { kind: 'test', sourceId: TEST_ID }, trigger }, t, []),
+  );
 }
 
 /** Lets every call finish, so that none is still under way when the next replan lists the requests. */
@@ -65,7 +68,7 @@ async function reconcile(
 
   const fingerprints = new Map(pending.map(({ id, fingerprint }) => [id, fingerprint]));
   const toAdd = requests
-    .map((request) => worded(request, t, [situation.timeZone, permission]))
+    .map((request) => notificationFor(request, t, [situation.timeZone, permission]))
     .filter(
       ({ id, fingerprint }) => fingerprints.get(id) !== fingerprint || (rearm && !lateIds.includes(id)),
     );
@@ -87,9 +90,7 @@ async function reconcile(
   const settled = (await scheduler.shown()).filter((ring) => isSettled(ring, situation));
   await finishAll(settled.map(({ requestId }) => scheduler.dismiss(requestId)));
 
-  if (misdated.entries.length + misdated.followUps.length > 0) {
-    await db.write(['reminders'], (sql) => setAsideMisdated(sql, misdated));
-  }
+  if (misdated) await db.write(['reminders'], (sql) => setAsideMisdated(sql, misdated));
   return { permission, situation };
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BASAL } from '@/tests/support/diary';
-import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
+import { afterMeals, BASAL_DOSE, basalAt, checkAt, noteAt, phoneWith } from '@/tests/support/reminders';
 import { saveReminder } from './edit';
 import { snoozeRing, startRecheck } from './followUps';
 
@@ -33,6 +33,21 @@ test('basal reminders are skipped first, and a check with no requests left for t
   expect(datedFor(phone, basal)).toBe(13);
   expect((await phone.status(check))[0]).toMatch(/^Logged at 21:40, but there are too many/);
   expect(phone.waitUntil('23:59')).toEqual(['01-06 21:50']);
+});
+
+test('a note reminder is skipped before a check', async () => {
+  const phone = await phoneWith([...morningChecks(7), checkAt('21:50'), noteAt('22:00', 'Metformin')]);
+  await phone.log('21:40', { glucoseMgdl: 120, note: 'Metformin' });
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 21:50']);
+});
+
+test('a basal dose, three tablets and a reading can all be skipped at once', async () => {
+  const tablets = ['Metformin', 'Gliclazide', 'Statin'];
+  const reminders = [basalAt('22:00'), checkAt('22:00'), ...tablets.map((text) => noteAt('22:00', text))];
+  const phone = await phoneWith(reminders);
+  await phone.log('21:50', { glucoseMgdl: 120, ...BASAL_DOSE, note: tablets.join('\n') });
+  expect(phone.waitUntil('23:59')).toEqual([]);
+  expect([datedFor(phone, reminders[0]), phone.scheduler.mostPending]).toEqual([13, 60]);
 });
 
 test('skipped reminders share the dated requests, but never get under 4 weeks', async () => {

@@ -1,9 +1,22 @@
 import { expect, test } from 'vitest';
+import { awaitsRecheck } from '@/lib/domain/reminders/followUps';
 import { answerOf, awaitsPostMealReading } from '@/lib/domain/reminders/rings';
+import { describeRings } from '@/lib/domain/reminders/wording';
+import { dayOf } from '@/lib/domain/time';
 import { BASAL } from '@/tests/support/diary';
-import { afterMeals, basalAt, checkAt, LEVEMIR, phoneWith } from '@/tests/support/reminders';
+import { testFormat } from '@/tests/support/format';
+import {
+  afterMeals,
+  BASAL_DOSE,
+  basalAt,
+  checkAt,
+  LEVEMIR,
+  noteAt,
+  phoneWith,
+} from '@/tests/support/reminders';
 import { saveReminder } from './edit';
 import { snoozeRing, startRecheck } from './followUps';
+import { storedRings, storeRings } from './storedRings';
 
 const MORNING = { now: '2027-01-06T06:00+01:00' };
 
@@ -82,11 +95,81 @@ test.each([
 );
 
 test.each([
-  ['15:00', '15:15', 'other'],
-  ['23:00', '23:15', undefined],
-])('the recheck of a low at %s, answered at %s, is not "Before meal"', async (low, time, context) => {
-  const phone = await phoneWith([afterMeals(90)]);
-  const id = await phone.log(low, { glucoseMgdl: 60, carbsGrams: 15 });
-  await phone.act(startRecheck, { id, ...phone.momentAt(low) });
-  expect(await answerAt(phone, time)).toEqual({ startAt: 'glucose', context });
+  ['14:55', [], false],
+  ['15:00', [], true],
+  ['15:15', [], true],
+  ['16:15', [], true],
+  ['16:16', [], false],
+  ['16:20', [['15:14', { glucoseMgdl: 62 }]], true],
+  ['15:20', [['15:14', { glucoseMgdl: 70 }]], false],
+])('at %s after %j, a reading would answer the recheck of 15:15: %s', async (time, entries, isDue) => {
+  const phone = await phoneWith([]);
+  const id = await phone.log('15:00', { glucoseMgdl: 60 });
+  await phone.act(startRecheck, { id, ...phone.momentAt('15:00') });
+  for (const entry of entries) await phone.log(...entry);
+  expect(awaitsRecheck(phone.momentAt(time).atMs, (await phone.replan()).situation)).toBe(isDue);
+});
+
+async function allRinging() {
+  const reminders = [
+    noteAt('22:00', 'Metformin 500'),
+    basalAt('22:00'),
+    basalAt('22:01', { medicationId: LEVEMIR.id }),
+    noteAt('22:02', 'Ozempic'),
+    checkAt('22:03'),
+  ];
+  const phone = await phoneWith(reminders, { medications: [BASAL, LEVEMIR] });
+  phone.waitUntil('22:05');
+  const rings = await phone.scheduler.shown();
+  const ringOf = Object.fromEntries(
+    ['tablet', 'tresiba', 'levemir', 'injection', 'check'].map((name, index) => [
+      name,
+      rings.find(({ prompt }) => prompt.sourceId === reminders[index].id),
+    ]),
+  );
+  return { phone, rings, ringOf, situation: (await phone.replan()).situation };
+}
+
+test('the app’s own banner names each insulin and text, in the order of the form', async () => {
+  const { phone, rings, situation } = await allRinging();
+  const { titles } = describeRings(
+    rings,
+    situation,
+    situation.timeZone,
+    dayOf(phone.momentAt('22:05')),
+    testFormat(),
+  );
+  expect(titles.map((title) => title.replace(/\p{Cf}/gu, ''))).toEqual([
+    'Scheduled check, 22:03',
+    'Tresiba, 22:00',
+    'Levemir, 22:01',
+    'Metformin 500, 22:00',
+    'Ozempic, 22:02',
+  ]);
+});
+
+test.each([
+  [['tablet'], [], 'note', ['Metformin 500']],
+  [['tablet'], ['injection', 'check'], 'note', ['Metformin 500', 'Ozempic']],
+  [['tablet', 'check'], [], 'glucose', ['Metformin 500']],
+  [['tablet', 'tresiba'], [], 'insulin', ['Metformin 500']],
+  [['check'], ['tablet'], 'glucose', undefined],
+])(
+  'Log now for %j, with %j waiting, starts at %s with the lines %j',
+  async (chosen, others, startAt, notes) => {
+    const { ringOf, situation } = await allRinging();
+    const ringsOf = (names) => names.map((name) => ringOf[name]);
+    const request = answerOf(ringsOf(chosen), situation, ringsOf(others));
+    expect([request.startAt, request.notes]).toEqual([startAt, notes]);
+  },
+);
+
+test('stored rings come back at the next start, except those that were answered meanwhile', async () => {
+  const { phone, rings, ringOf } = await allRinging();
+  expect(await storedRings(phone.diary)).toBeNull();
+  await storeRings(phone.diary, rings);
+  await phone.log('22:06', { ...BASAL_DOSE, glucoseMgdl: 120, note: 'Metformin 500' });
+  expect((await storedRings(phone.diary)).rings).toEqual([ringOf.levemir, ringOf.injection]);
+  phone.waitUntil('01-09 12:00');
+  expect((await storedRings(phone.diary)).rings).toEqual([ringOf.levemir, ringOf.injection]);
 });

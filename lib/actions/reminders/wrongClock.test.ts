@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { entryById, updateEntry } from '@/lib/storage/entries';
 import { addEntries, valuesAt } from '@/tests/support/diary';
-import { afterMeals, BASAL_DOSE, basalAt, checkAt, phoneWith } from '@/tests/support/reminders';
-import { startRecheck } from './followUps';
+import { afterMeals, BASAL_DOSE, basalAt, checkAt, noteAt, phoneWith } from '@/tests/support/reminders';
+import { startEating, startRecheck } from './followUps';
 
 /** Saves an entry while the clock shows that time, then corrects the clock and opens the app. */
 async function logWithClockAt(phone, time, values) {
@@ -60,4 +60,17 @@ test('a recheck set while the clock was ahead does not ring on that day', async 
   phone.waitUntil('01-08 12:05');
   await phone.open();
   expect(phone.waitUntil('23:59')).toEqual([]);
+});
+
+test('a diary note and Eating now from a clock that was ahead do nothing when their time comes', async () => {
+  const phone = await phoneWith([noteAt('22:00', 'Metformin'), afterMeals(60)]);
+  const { clock } = phone.diary;
+  const trueMs = clock.now;
+  await phone.note('21:40', 'Metformin');
+  await phone.act(startEating);
+  clock.now = trueMs;
+  await phone.open();
+  phone.waitUntil('21:45');
+  await phone.open();
+  expect(phone.waitUntil('23:59')).toEqual(['01-06 22:00']);
 });

@@ -22,7 +22,7 @@ export function nameKey(name: string): string {
 }
 
 /** The other medications, archived ones too, that have this name and kind. */
-export function twinsOf({ id, name, kind }: MedicationForm, medications: Medication[]): Medication[] {
+export function duplicatesOf({ id, name, kind }: MedicationForm, medications: Medication[]): Medication[] {
   const key = nameKey(name);
   return medications.filter((other) => other.id !== id && other.kind === kind && nameKey(other.name) === key);
 }
@@ -31,5 +31,7 @@ export function nameProblem(form: MedicationForm, medications: Medication[]): Na
   const length = characterCount(tidyName(form.name));
   if (length === 0) return 'nameMissing';
   if (length > MEDICATION_NAME_MAX) return 'nameTooLong';
-  return twinsOf(form, medications).some(({ archived }) => !archived) ? 'nameTaken' : null;
+  return duplicatesOf(form, medications).some(({ archived }) => !archived) ? 'nameTaken' : null;
 }
+
+export const twinsOf = duplicatesOf;

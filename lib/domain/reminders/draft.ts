@@ -1,47 +1,69 @@
 import { contextByTime } from '../editor/context';
 import type { Context } from '../entry';
 import type { Medication } from '../medication';
+import { characterCount } from '../note';
+import { tidyName } from '../profile/medicationForm';
 import { MINUTE_MS } from '../time';
-import { insulinOf } from './insulins';
+import { basalInsulins } from './insulins';
 import { isTimed, type Reminder, type ReminderType, WEEKDAYS } from './reminder';
 
-/** The form. A time or context that the user has not chosen follows the type. */
+/** The reminder form. Until the user chooses them, the time follows the type and the context follows the time. */
 export interface ReminderDraft {
   id: string;
   type: ReminderType;
   weekdays: number[];
   offsetMinutes: number;
   medicationId: string | null;
+  text: string;
   minuteOfDay?: number;
   context?: Context;
 }
 
-const USUAL_MINUTE = { check: 8 * 60, basal: 22 * 60 };
+/** Short enough for several to share one note. */
+export const REMINDER_TEXT_MAX = 80;
+
+const USUAL_MINUTE = { scheduled: 8 * 60, basal: 22 * 60, note: 8 * 60 };
+
+const contextAt = (minuteOfDay: number): Context =>
+  contextByTime({ atMs: minuteOfDay * MINUTE_MS, offsetMin: 0 }, []);
 
 export function blankDraft(id: string): ReminderDraft {
-  return { id, type: 'scheduled', weekdays: [...WEEKDAYS], offsetMinutes: 120, medicationId: null };
+  return { id, type: 'scheduled', weekdays: [...WEEKDAYS], offsetMinutes: 120, medicationId: null, text: '' };
 }
 
 export function draftOf(reminder: Reminder): ReminderDraft {
-  const draft = { ...blankDraft(reminder.id), ...reminder };
-  return isTimed(reminder) ? draft : { ...draft, context: undefined };
+  const isChosen = isTimed(reminder) && reminder.context !== contextAt(reminder.minuteOfDay);
+  return { ...blankDraft(reminder.id), ...reminder, context: isChosen ? reminder.context : undefined };
+}
+
+/** The only basal insulin, or the one chosen among several. */
+function chosenInsulin({ medicationId }: ReminderDraft, medications: Medication[]): string | null {
+  const insulins = basalInsulins(medications);
+  return insulins.find(({ id }) => insulins.length === 1 || id === medicationId)?.id ?? null;
 }
 
 /** Saving a reminder switches it on. */
 export function reminderOf(draft: ReminderDraft, medications: Medication[]): Reminder {
   const { id, type, weekdays, offsetMinutes } = draft;
-  if (type === 'postMeal') return { id, type, weekdays, offsetMinutes, context: 'afterMeal', enabled: true };
-  const isBasal = type === 'basal';
-  const minuteOfDay = draft.minuteOfDay ?? (isBasal ? USUAL_MINUTE.basal : USUAL_MINUTE.check);
-  const context = draft.context ?? contextByTime({ atMs: minuteOfDay * MINUTE_MS, offsetMin: 0 }, []);
-  const reminder = {
-    id,
+  const basics = { id, weekdays, enabled: true };
+  if (type === 'postMeal') return { ...basics, type, offsetMinutes, context: 'afterMeal' };
+  const minuteOfDay = draft.minuteOfDay ?? USUAL_MINUTE[type];
+  if (type === 'note') return { ...basics, type, minuteOfDay, text: tidyName(draft.text) };
+  return {
+    ...basics,
     type,
-    weekdays,
     minuteOfDay,
-    context,
-    medicationId: draft.medicationId,
-    enabled: true,
+    context: draft.context ?? contextAt(minuteOfDay),
+    medicationId: type === 'basal' ? chosenInsulin(draft, medications) : null,
   };
-  return { ...reminder, medicationId: insulinOf(reminder, medications)?.id ?? null };
+}
+
+export type FormProblem = 'noInsulin' | 'noText' | 'textTooLong';
+
+export function formProblem(reminder: Reminder, medications: Medication[]): FormProblem | null {
+  if (reminder.type === 'basal')
+    return reminder.medicationId === null && basalInsulins(medications).length > 0 ? 'noInsulin' : null;
+  if (reminder.type !== 'note') return null;
+  if (reminder.text === '') return 'noText';
+  return characterCount(reminder.text) > REMINDER_TEXT_MAX ? 'textTooLong' : null;
 }

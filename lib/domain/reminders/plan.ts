@@ -1,6 +1,6 @@
 import { DAY_MS, dayOf, type Moment, weekdayOf } from '../time';
 import { followUpId, followUpDue } from './followUps';
-import { postMealId, postMealTimes } from './meals';
+import { activePostMealChecks, postMealId, postMealTimes } from './meals';
 import { LATE_MS, silencerOf } from './quiet';
 import {
   isDaily,
@@ -67,12 +67,10 @@ function oneOffs(situation: Situation): PlannedRequest[] {
     prompt,
     trigger: { kind: 'once', atMs },
   });
-  const afterMeals = situation.reminders.flatMap((reminder) =>
-    reminder.enabled && reminder.type === 'postMeal'
-      ? postMealTimes(reminder, situation)
-          .filter((dueMs) => !silencerOf(reminder, dueMs, situation))
-          .map((dueMs) => once(postMealId(reminder, dueMs), promptOf(reminder), dueMs))
-      : [],
+  const afterMeals = activePostMealChecks(situation.reminders).flatMap((reminder) =>
+    postMealTimes(reminder, situation)
+      .filter((dueMs) => !silencerOf(reminder, dueMs, situation))
+      .map((dueMs) => once(postMealId(reminder, dueMs), promptOf(reminder), dueMs)),
   );
   const followUps = situation.followUps.flatMap((followUp) => {
     const dueMs = followUpDue(followUp, situation);
@@ -119,6 +117,10 @@ export function ringsSince(sinceMs: number, situation: Situation): Ring[] {
 }
 
 /** Whether the plan stays empty whatever is logged. */
-export function isIdle({ reminders, followUps, nowMs }: Situation): boolean {
+export function isIdle({
+  reminders,
+  followUps,
+  nowMs,
+}: Pick<Situation, 'reminders' | 'followUps' | 'nowMs'>): boolean {
   return !reminders.some(({ enabled }) => enabled) && followUps.every(({ dueMs }) => dueMs < nowMs - DAY_MS);
 }

@@ -3,7 +3,7 @@ import { isDaily, isTimed, type Reminder, type TimedReminder } from './reminder'
 /** iOS keeps 64 pending requests and drops the rest without a word. */
 export const MAX_REQUESTS = 60;
 
-/** Meals start over 30 minutes apart, and a check is set at most 155 minutes before it rings. */
+/** Meals are over 30 minutes apart, and a meal's check is pending for at most 155 minutes. */
 const MEALS_AT_ONCE = 6;
 const SNOOZE = 1;
 const RECHECK = 1;
@@ -21,9 +21,9 @@ export function fitTogether(reminders: Reminder[]): boolean {
 }
 
 /**
- * A repeating trigger cannot skip a day, so a silenced weekday is set date by date for some weeks. This gives the
- * number of weeks for each silenced reminder, basal ones first.
- * One for which too few requests are left is not listed, and rings.
+ * A repeating trigger cannot skip a day, so a silenced weekday is set date by date. This gives the number of
+ * weeks for each silenced reminder: basal ones get theirs first, and the rest share what is left.
+ * A reminder that cannot have the minimum is left out, and rings.
  */
 export function datedWeeksFor(
   timed: TimedReminder[],
@@ -32,9 +32,9 @@ export function datedWeeksFor(
 ): Map<TimedReminder, number> {
   let spare = timed.reduce((left, reminder) => left - repeatingCost(reminder), MAX_REQUESTS - oneOffCount);
   const weeks = new Map<TimedReminder, number>();
-  for (const type of ['basal', 'scheduled']) {
+  for (const types of [['basal'], ['note', 'scheduled']]) {
     const skipping: TimedReminder[] = [];
-    for (const reminder of silenced.filter((other) => other.type === type)) {
+    for (const reminder of types.flatMap((type) => silenced.filter((other) => other.type === type))) {
       const cost = reminder.weekdays.length - 1 + DATED_WEEKS.min - repeatingCost(reminder);
       if (cost > spare) continue;
       spare -= cost;

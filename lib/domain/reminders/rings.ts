@@ -1,14 +1,14 @@
-import { contextByTime } from '../editor/context';
+import type { ReminderRequest } from '../editor/reducer';
 import type { Context } from '../entry';
 import { HOUR_MS, MINUTE_MS } from '../time';
-import { momentIn } from '../zone';
 import { followUpDue, isFollowUpOf } from './followUps';
 import { basalInsulins, insulinOf } from './insulins';
-import { mealTimes, postMealId, postMealTimes } from './meals';
+import { activePostMealChecks, mealTimes, postMealId, postMealTimes } from './meals';
 import { answerTo, CHECK_QUIET_MS, LATE_MS, quietFrom } from './quiet';
 import {
   FOLLOW_UP_MS,
   type FollowUp,
+  isCheck,
   isTimed,
   promptOf,
   type Ring,
@@ -22,12 +22,12 @@ const CONTEXT_LASTS_MS = 2 * HOUR_MS;
 const TOLERANCE_MS = MINUTE_MS;
 
 /** A ring's context fits for two hours, or until the next meal. */
-function contextFits(ringMs: number, atMs: number, { entries }: Situation): boolean {
-  const hasEaten = mealTimes(entries).some((mealMs) => mealMs > ringMs && mealMs <= atMs);
+function contextFits(ringMs: number, atMs: number, situation: Situation): boolean {
+  const hasEaten = mealTimes(situation).some((mealMs) => mealMs > ringMs && mealMs <= atMs);
   return atMs - ringMs <= CONTEXT_LASTS_MS && !hasEaten;
 }
 
-/** The context that its reminder has now, unless the ring is too old for it. */
+/** The context that a ring's reminder has now, unless the ring is too old for it. */
 function contextOf({ prompt, atMs }: Ring, situation: Situation): Context | undefined {
   const fits = prompt.context && contextFits(atMs, situation.nowMs, situation);
   return fits ? (sourceOf(prompt, situation) ?? prompt).context : undefined;
@@ -71,7 +71,7 @@ export function isSettled(ring: Ring, situation: Situation): boolean {
   return dueMs === null || dueMs > ring.atMs + TOLERANCE_MS;
 }
 
-/** After its entry has closed. No dose settles a reminder that has no insulin, but any basal dose answers it. */
+/** Whether a ring shows again once the editor closes. Any basal dose answers a reminder that has no insulin. */
 export function isLeftUnanswered(ring: Ring, situation: Situation): boolean {
   const { entries, medications } = situation;
   if (isSettled(ring, situation)) return false;
@@ -79,12 +79,6 @@ export function isLeftUnanswered(ring: Ring, situation: Situation): boolean {
   return !basalInsulins(medications).some(({ id }) =>
     entries.some(({ medicationId, createdAt }) => medicationId === id && createdAt >= ring.atMs),
   );
-}
-
-export interface RingAnswer {
-  startAt: 'glucose' | 'insulin';
-  context?: Context;
-  medicationId?: string;
 }
 
 /** The other notifications that rang about when the chosen ones did, and still ask for something. */
@@ -97,40 +91,40 @@ export function ringsBeside(chosen: Ring[], tray: Ring[], situation: Situation):
   );
 }
 
-/** By day the editor suggests "Before meal", which would start a post-meal check with no meal. */
-function recheckContext({ entries, nowMs, timeZone }: Situation): Context | undefined {
-  return contextByTime(momentIn(timeZone, nowMs), mealTimes(entries)) === 'beforeMeal' ? 'other' : undefined;
-}
-
 /**
- * How one new entry opens to answer the chosen rings, oldest first, and any others that wait. The chosen ones decide
- * where the keys go, and the newest check gives its context.
+ * What the editor is asked for, so that one entry answers the rings that the user chose (oldest first) and the others
+ * that are waiting. The chosen rings decide where the keys go, and the newest check gives its context.
  */
-export function answerOf(chosen: Ring[], situation: Situation, others: Ring[] = []): RingAnswer {
-  const isCheck = ({ prompt }: Ring): boolean => prompt.kind !== 'basal';
-  const rings = [...others, ...chosen].reverse();
-  const [checks, basals] = [rings.filter(isCheck), rings.filter((ring) => !isCheck(ring))];
-  const context =
-    [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean) ??
-    (checks.some(({ prompt }) => prompt.kind === 'recheck') && recheckContext(situation));
+export function answerOf(chosen: Ring[], situation: Situation, others: Ring[] = []): ReminderRequest {
+  const newestFirst = [...others, ...chosen].reverse();
+  const checks = newestFirst.filter(({ prompt }) => isCheck(prompt));
+  const basals = newestFirst.filter(({ prompt }) => prompt.kind === 'basal');
+  const isChosen = (ring: Ring): boolean => chosen.includes(ring);
+  const startAt = checks.some(isChosen) ? 'glucose' : basals.some(isChosen) ? 'insulin' : 'note';
+  const context = [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean);
   const insulin = basals[0] && insulinOf(sourceOf(basals[0].prompt, situation), situation.medications);
+  // Saving a line logs a tablet. One that the user did not choose is added only where the note is in front of them.
+  const notes = (startAt === 'note' ? [...chosen, ...others] : chosen).flatMap(({ prompt }) => {
+    const reminder = sourceOf(prompt, situation);
+    return reminder?.type === 'note' ? reminder.text : [];
+  });
   return {
-    startAt: chosen.some(isCheck) ? 'glucose' : 'insulin',
+    startAt,
     ...(context && { context }),
     ...(insulin && { medicationId: insulin.id }),
+    ...(notes.length > 0 && { notes: [...new Set(notes)] }),
   };
 }
 
 /** Whether a reading at `atMs` would answer a post-meal check: one that has just rung, or that it would keep quiet. */
 export function awaitsPostMealReading(atMs: number, situation: Situation): boolean {
-  return situation.reminders.some((reminder) => {
-    if (!reminder.enabled || isTimed(reminder)) return false;
-    return postMealTimes(reminder, situation).some((dueMs) => {
+  return activePostMealChecks(situation.reminders).some((reminder) =>
+    postMealTimes(reminder, situation).some((dueMs) => {
       const sinceMs = quietFrom(reminder, dueMs, situation);
       // The editor's time is the start of the current minute.
       if (sinceMs >= atMs + MINUTE_MS || answerTo(promptOf(reminder), sinceMs, situation)) return false;
       const snooze = situation.followUps.find((followUp) => followUp.sinceMs === sinceMs);
       return contextFits(snooze?.prompt.context ? snooze.dueMs : dueMs, atMs, situation);
-    });
-  });
+    }),
+  );
 }

@@ -3,9 +3,9 @@ import { dayAndTime, type Formatter, isolate, type Wording } from '../format';
 import type { Medication } from '../medication';
 import { type Day, dayOf, type Moment } from '../time';
 import { momentIn } from '../zone';
-import { type Handover, insulinOf } from './insulins';
+import { basalInsulins, insulinOf } from './insulins';
 import type { Outlook } from './outlook';
-import { isDaily, isTimed, type Reminder, type Ring } from './reminder';
+import { isCheck, isDaily, isTimed, type Records, type Reminder, type Ring, sourceOf } from './reminder';
 
 /** 4 January 1970. */
 const A_SUNDAY: Day = 3;
@@ -19,19 +19,24 @@ function describeDays(reminder: Reminder, t: TFunction, format: Formatter): stri
   return reminder.weekdays.map((day) => shortWeekday(day, format)).join(', ');
 }
 
+/** A reminder's insulin or text, as the user wrote it. */
+function subjectName(reminder: Reminder | undefined, medications: Medication[]): string | undefined {
+  const name = reminder?.type === 'note' ? reminder.text : insulinOf(reminder, medications)?.name;
+  return name && isolate(name);
+}
+
 export function describeReminder(
   reminder: Reminder,
   medications: Medication[],
   t: TFunction,
   format: Formatter,
 ): { name: string; when: string; details: string } {
-  const details = [describeDays(reminder, t, format), format.contextName(reminder.context)];
-  if (reminder.type === 'basal') {
-    const insulin = insulinOf(reminder, medications);
-    details.push(insulin ? isolate(insulin.name) : t('reminders.alwaysRings'));
-  }
+  const details = [describeDays(reminder, t, format)];
+  if (reminder.context) details.push(format.contextName(reminder.context));
+  if (reminder.type === 'basal')
+    details.push(subjectName(reminder, medications) ?? t('reminders.alwaysRings'));
   return {
-    name: t(`reminders.kind.${reminder.type}`),
+    name: reminder.type === 'note' ? isolate(reminder.text) : t(`reminders.kind.${reminder.type}`),
     when: isTimed(reminder)
       ? format.timeOfDay(reminder.minuteOfDay)
       : `+${t('reminders.minutes', { minutes: reminder.offsetMinutes })}`,
@@ -39,7 +44,7 @@ export function describeReminder(
   };
 }
 
-/** Why it is quiet, if it is, and when it rings next. */
+/** Why a reminder is quiet, if it is, and when it rings next. */
 export function describeOutlook(outlook: Outlook, today: Day, t: TFunction, format: Formatter): string[] {
   const { next, resumesOn, isSnoozed, logged, ringsAnyway } = outlook;
   const lines: string[] = [];
@@ -59,26 +64,30 @@ export function describeOutlook(outlook: Outlook, today: Day, t: TFunction, form
 
 export function describeQuietRule(reminder: Reminder, medications: Medication[], t: TFunction): string {
   if (reminder.type !== 'basal') return t(`reminders.rule.${reminder.type}`);
-  const insulin = insulinOf(reminder, medications);
-  return insulin ? t('reminders.rule.basal', { name: isolate(insulin.name) }) : t('reminders.rule.noInsulin');
+  if (basalInsulins(medications).length === 0) return t('reminders.rule.firstInsulin');
+  const name = subjectName(reminder, medications);
+  return name ? t('reminders.rule.basal', { name }) : t('reminders.rule.chosenInsulin');
 }
 
-/** A line for each ring, with its time, and what they ask for. */
+/** For the app's own banner, which may name insulins and texts: a title for each ring, and what they ask for. */
 export function describeRings(
   rings: Ring[],
+  records: Pick<Records, 'reminders' | 'medications'>,
   timeZone: string,
   today: Day,
   { t, format }: Wording,
 ): { titles: string[]; call: string } {
-  // Checks come first, as glucose does in the entry that answers them.
-  const checks = rings.filter(({ prompt }) => prompt.kind !== 'basal');
+  // In the order of the editor's fields.
+  const checks = rings.filter(({ prompt }) => isCheck(prompt));
   const basals = rings.filter(({ prompt }) => prompt.kind === 'basal');
-  const titles = [...checks, ...basals].map(({ prompt, atMs }) => {
+  const notes = rings.filter(({ prompt }) => prompt.kind === 'note');
+  const titles = [...checks, ...basals, ...notes].map(({ prompt, atMs }) => {
     const moment = momentIn(timeZone, atMs);
     const when = dayOf(moment) === today ? format.time(moment) : dayAndTime(format, moment, today);
-    return `${t(`reminders.kind.${prompt.kind}`)}, ${when}`;
+    const name = subjectName(sourceOf(prompt, records), records.medications);
+    return `${name ?? t(`reminders.kind.${prompt.kind}`)}, ${when}`;
   });
-  const calls = [checks.at(-1), basals[0]].flatMap((ring) =>
+  const calls = [checks.at(-1), basals[0] ?? notes[0]].flatMap((ring) =>
     ring ? t(`reminders.call.${ring.prompt.kind}`) : [],
   );
   return { titles, call: calls.join(' ') };
@@ -91,16 +100,4 @@ export function describeSnooze(
 ): string {
   if (until) return t('reminders.snoozedUntil', { time: format.time(until) });
   return logged ? t('reminders.alreadyLogged', { time: format.time(logged) }) : t('reminders.noLongerSet');
-}
-
-/** Null if none of the insulin's reminders is on. */
-export function describeHandover(
-  { ringing, outcome, other }: Handover,
-  { t, format }: Wording,
-): string | null {
-  if (ringing.length === 0) return null;
-  return t(`reminders.handover.${outcome}.${ringing.length === 1 ? 'single' : 'several'}`, {
-    times: ringing.map(({ minuteOfDay }) => format.timeOfDay(minuteOfDay)).join(', '),
-    name: other && isolate(other.name),
-  });
 }

@@ -1,17 +1,15 @@
 import { keepPreviousData, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { removeMedication, saveMedication } from '../../actions/profile/medications';
-import { readHandover } from '../../actions/reminders/edit';
 import { isolate } from '../../domain/format';
 import type { Medication } from '../../domain/medication';
 import { type KnownInsulin, MedicationNames } from '../../domain/profile/medicationNames';
-import type { Handover } from '../../domain/reminders/insulins';
-import { describeHandover } from '../../domain/reminders/wording';
+import { basalInsulins, type ReminderChoice, remindersFor } from '../../domain/reminders/insulins';
+import { allReminders } from '../../storage/reminders';
 import { attempt } from '../core/attempt';
-import { useDiary, useWording } from '../core/contexts';
-import { showNotice } from '../core/notices';
+import { useDiary, useMedications, useWording } from '../core/contexts';
 import { ask } from '../core/questions';
 
-/** A slow or failed look-up offers nothing, and so never holds up a save. */
+/** A slow or failed look-up offers nothing, and so never delays a save. */
 export function useInsulinsLike(text: string): KnownInsulin[] {
   const { data = [] } = useQuery({
     queryKey: ['insulinsLike', text],
@@ -21,29 +19,74 @@ export function useInsulinsLike(text: string): KnownInsulin[] {
   return data;
 }
 
-type ValidForm = Parameters<typeof saveMedication>[1];
+/** Asks what becomes of an insulin's reminders. Resolves to undefined if it has none, and to null on Cancel. */
+type AskAboutReminders = (
+  id: string,
+  title: string,
+  help?: string,
+) => Promise<ReminderChoice | null | undefined>;
 
-export function useSaveMedication(): UseMutationResult<Medication, Error, ValidForm> {
-  const diary = useDiary();
-  const wording = useWording();
-  function tell(handover: Handover): void {
-    const text = describeHandover(handover, wording);
-    if (text) showNotice({ text, isLong: true });
-  }
-  return useMutation({ networkMode: 'always', mutationFn: (form) => saveMedication(diary, form, tell) });
+function useAskAboutReminders(): AskAboutReminders {
+  const { db } = useDiary();
+  const { t, format } = useWording();
+  const medications = useMedications();
+
+  return async (id, title, help) => {
+    const reminders = remindersFor(id, await db.read(allReminders));
+    if (reminders.length === 0) return undefined;
+    const say = (key: 'question' | 'delete' | 'move' | 'keep', values = {}): string =>
+      t(`reminders.release.${reminders.length === 1 ? 'single' : 'several'}.${key}`, values);
+    const times = reminders.map(({ minuteOfDay }) => format.timeOfDay(minuteOfDay)).join(', ');
+    const others = basalInsulins(medications).filter((other) => other.id !== id);
+    const moves = others.map((other) => ({
+      answer: other.id,
+      label: say('move', { name: isolate(other.name) }),
+    }));
+    const answer = await ask({
+      title,
+      message: [help, say('question', { times })].filter(Boolean).join('\n\n'),
+      choices: [
+        { answer: 'delete', label: say('delete'), look: 'danger' },
+        ...(moves.length > 0 ? moves : [{ answer: 'keep', label: say('keep') }]),
+        { answer: 'cancel', label: t('common.cancel') },
+      ],
+    });
+    if (answer === null || answer === 'cancel') return null;
+    return answer === 'delete' ? answer : { moveTo: answer === 'keep' ? null : answer };
+  };
 }
 
-/** Asks first, and says what becomes of the insulin's entries and reminders. */
+type ValidForm = Parameters<typeof saveMedication>[1];
+
+/** The result is null if the user cancels at the question about reminders. */
+export function useSaveMedication(): UseMutationResult<Medication | null, Error, ValidForm> {
+  const diary = useDiary();
+  const { t } = useWording();
+  const askAboutReminders = useAskAboutReminders();
+
+  async function save(form: ValidForm): Promise<Medication | null> {
+    const title = t('profile.medications.rapidQuestion', { name: isolate(form.name) });
+    const choice = form.id && form.kind !== 'basal' ? await askAboutReminders(form.id, title) : undefined;
+    return choice === null ? null : saveMedication(diary, form, choice);
+  }
+  return useMutation({ networkMode: 'always', mutationFn: save });
+}
+
+/** Asks first, and says what becomes of the insulin's entries. */
 export function useRemoveMedication(): (medication: Medication) => void {
   const diary = useDiary();
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useWording();
+  const askAboutReminders = useAskAboutReminders();
 
   async function remove({ id, name }: Medication): Promise<void> {
-    const reminders = describeHandover(await diary.db.read((sql) => readHandover(sql, id)), wording);
+    const title = t('profile.medications.deleteQuestion', { name: isolate(name) });
+    const message = t('profile.medications.deleteHelp');
+    const choice = await askAboutReminders(id, title, message);
+    if (choice) return removeMedication(diary, id, choice);
+    if (choice === null) return;
     const answer = await ask({
-      title: t('profile.medications.deleteQuestion', { name: isolate(name) }),
-      message: [t('profile.medications.deleteHelp'), reminders].filter(Boolean).join('\n\n'),
+      title,
+      message,
       choices: [
         { answer: 'delete', label: t('common.delete'), look: 'danger' },
         { answer: 'cancel', label: t('common.cancel') },

@@ -46,8 +46,10 @@ export function showRing(ring: Ring): void {
 /** Moves rings from the banner to the open entry. Returns all that it is to answer, one for each reminder. */
 export function giveToEntry(rings: Ring[]): Ring[] {
   for (const ring of rings) {
-    hideRing(ring);
-    useDelivery.setState(({ answering }) => ({ answering: [...without(answering, ring), ring] }));
+    useDelivery.setState(({ ringing, answering }) => ({
+      ringing: without(ringing, ring),
+      answering: [...without(answering, ring), ring],
+    }));
   }
   return useDelivery.getState().answering;
 }

@@ -20,7 +20,7 @@ export function useDueChecks(atMs: number): DueChecks {
     useShallow(({ situation }) => ({
       isRecheckDue: situation !== null && awaitsRecheck(atMs, situation),
       isPostMealDue: situation !== null && awaitsPostMealReading(atMs, situation),
-      eatingTimes: NO_TIMES,
+      eatingTimes: situation?.eatingTimes.length ? situation.eatingTimes : NO_TIMES,
     })),
   );
 }

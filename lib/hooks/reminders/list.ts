@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { deleteReminder, saveReminder } from '../../actions/reminders/edit';
-import { blankDraft, type ReminderDraft } from '../../domain/reminders/draft';
+import { declineFirstReminder, deleteReminder, saveReminder } from '../../actions/reminders/edit';
+import { blankDraft, type ReminderDraft, reminderOf } from '../../domain/reminders/draft';
+import type { UsualCheck } from '../../domain/reminders/firstReminder';
 import type { Records, Reminder } from '../../domain/reminders/reminder';
 import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
 import { haptics } from '../../platform/haptics';
-import { reminderRecords } from '../../storage/reminders';
+import { reminderRecords } from '../../storage/reminderRecords';
+import { attempt } from '../core/attempt';
 import { useDiary, useFormat } from '../core/contexts';
 import { type Live, useLiveQuery } from '../core/live';
 import { showNotice } from '../core/notices';
@@ -21,10 +23,10 @@ export function useReminderRecords(): Live<Records> {
 
 interface ReminderEditing {
   newDraft(): ReminderDraft;
-  /** These two resolve to what went wrong, for the form to show, or to null. */
+  /** `save` and `remove` resolve to the message for the form to show, or to null if all went well. */
   save(reminder: Reminder): Promise<string | null>;
   remove(reminder: Reminder): Promise<string | null>;
-  /** For where no form is open: a problem goes to the snackbar. */
+  /** Saves with no form open, so a problem goes to the snackbar. */
   change(reminder: Reminder): void;
 }
 
@@ -67,4 +69,18 @@ export function useReminderEditing(): ReminderEditing {
         (error: unknown) => t('common.notDeleted', { cause: format.failure(error) }),
       ),
   };
+}
+
+export function useFirstReminder(check: UsualCheck): { accept(): void; decline(): void } {
+  const { t } = useTranslation();
+  const diary = useDiary();
+  const format = useFormat();
+  const { newDraft, save } = useReminderEditing();
+
+  async function accept(): Promise<void> {
+    const problem = await save(reminderOf({ ...newDraft(), ...check }, []));
+    const text = problem ?? t('reminders.first.set', { time: format.timeOfDay(check.minuteOfDay) });
+    showNotice({ text, isFailure: problem !== null, isLong: true });
+  }
+  return { accept: () => void accept(), decline: () => void attempt(declineFirstReminder(diary)) };
 }

@@ -1,23 +1,24 @@
 import { useEffect, useEffectEvent } from 'react';
 import { snoozeRing } from '../../actions/reminders/followUps';
 import { claimResponse } from '../../actions/reminders/onlyOnce';
-import type { Ring } from '../../domain/reminders/reminder';
+import { NO_RECORDS, type Ring } from '../../domain/reminders/reminder';
 import { answerOf, isLeftUnanswered, ringsBeside } from '../../domain/reminders/rings';
 import { describeSnooze } from '../../domain/reminders/wording';
 import type { RingResponse } from '../../platform/reminders/contract';
 import { scheduler } from '../../platform/reminders/scheduler';
-import { readSituation } from '../../storage/reminders';
+import { readSituation } from '../../storage/reminderRecords';
 import { attempt } from '../core/attempt';
 import { useDiary, useWording } from '../core/contexts';
 import { showNotice } from '../core/notices';
 import { useIsEditorOpen, useOpenEditor } from '../editor/openEditor';
 import { giveToEntry, hideRing, showRing, useDelivery } from './delivery';
 import { replan } from './replanning';
+import { keepRingsStored, showStoredRings } from './storedRings';
 
 function close(rings: Ring[]): void {
   for (const ring of rings) {
     hideRing(ring);
-    // If this fails, it leaves the tray when what it asks for is logged.
+    // If this fails, a later replan clears the notification once it is answered.
     scheduler.dismiss(ring.requestId).catch(() => {});
   }
 }
@@ -44,7 +45,9 @@ export function useRingActions(): RingActions {
     // The editor opens even if the diary cannot be read.
     const situation = await db
       .read((sql) => readSituation(sql, clock))
-      .catch(() => ({ reminders: [], followUps: [], medications: [], entries: [], nowMs, timeZone }));
+      .catch(() => ({ ...NO_RECORDS, nowMs, timeZone }));
+    // At a cold start, the editor needs the due checks before the first replan has read them.
+    useDelivery.setState((delivery) => ({ situation: delivery.situation ?? situation }));
     // A closed app shows a notification for each reminder, and only one of them can be tapped.
     const beside = ringsBeside(rings, await scheduler.shown().catch(() => []), situation);
     openEditor(answerOf(rings, situation, giveToEntry([...beside, ...rings])));
@@ -53,7 +56,7 @@ export function useRingActions(): RingActions {
   return { close, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
 }
 
-/** The editor may be closed, or saved without what a ring asked for, and that must not be forgotten. */
+/** Shows a ring again if the editor is closed, or saved without what the ring asked for. */
 function useUnansweredRings(): void {
   const diary = useDiary();
   const isEditorOpen = useIsEditorOpen();
@@ -68,7 +71,7 @@ function useUnansweredRings(): void {
   }, [diary, isEditorOpen]);
 }
 
-/** Hears rings and taps, from a cold start too. */
+/** Listens for rings and for taps on notifications, including the tap that started the app. */
 export function useRingListener(): void {
   const diary = useDiary();
   const actions = useRingActions();
@@ -76,15 +79,16 @@ export function useRingListener(): void {
     actions[ring.prompt.kind === 'test' ? 'close' : action]([ring]),
   );
   useUnansweredRings();
-  useEffect(
-    () =>
-      scheduler.listen({
-        onRing(ring) {
-          showRing(ring);
-          void replan(diary);
-        },
-        onResponse: (response) => void claimResponse(diary, response).then((isNew) => isNew && act(response)),
-      }),
-    [diary],
-  );
+  useEffect(() => keepRingsStored(diary), [diary]);
+  useEffect(() => {
+    const restored = showStoredRings(diary);
+    return scheduler.listen({
+      onRing(ring) {
+        void restored.then(() => showRing(ring)).then(() => replan(diary));
+      },
+      onResponse(response) {
+        void restored.then(() => claimResponse(diary, response)).then((isNew) => isNew && act(response));
+      },
+    });
+  }, [diary]);
 }
