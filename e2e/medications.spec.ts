@@ -5,13 +5,13 @@ import { expect, test } from './support/test';
 const path = '/profile/medications';
 
 async function startAdding(page, name) {
-  await button(page, 'Add medication').click();
+  await button(page, 'Add insulin').click();
   await field(page, 'Medication name').fill(name);
 }
 
 test('the look-up shows each kind and chooses nothing by itself', async ({ page }) => {
   await openApp(page, { path, medications: [] });
-  await expect(page.getByText('No medications yet')).toBeVisible();
+  await expect(page.getByText('No insulins yet')).toBeVisible();
   await startAdding(page, 'Lantus');
   await expect(button(page, 'Lantus · Basal')).toBeVisible();
   await button(page, 'Save medication').click();
@@ -48,6 +48,21 @@ test('any name can be typed, except one that is in the list', async ({ page }) =
   await field(page, 'Medication name').fill('<b>Blue</b> pen');
   await button(page, 'Save medication').click();
   await expect(page.getByRole('listitem')).toContainText(['Fiasp', '<b>Blue</b> pen', 'Tresiba']);
+});
+
+test('a weekly injection is not an insulin: a note is offered, and it can still be saved', async ({
+  page,
+}) => {
+  await openApp(page, { path });
+  await startAdding(page, 'Ozempic');
+  await expect(page.getByText('is not an insulin')).toBeVisible();
+  await radio(page, 'Basal').click();
+  await button(page, 'Save medication').click();
+  await expect(page.getByRole('listitem')).toContainText(['Ozempic']);
+  await startAdding(page, 'Metformin 500');
+  await button(page, 'Log it as a note').click();
+  await expect(field(page, 'Note')).toHaveValue('Metformin 500');
+  await expect(button(page, 'Keep as a diary note')).toBeVisible();
 });
 
 test('entries follow a rename, and keep the name after a delete', async ({ page }) => {

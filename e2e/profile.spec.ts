@@ -69,7 +69,7 @@ test('folding and unfolding keep the page and what was typed', async ({ page }) 
     await button(page, name).click();
     await expect(heading(page, name)).toBeVisible();
   }
-  await button(page, 'Add medication').click();
+  await button(page, 'Add insulin').click();
   await field(page, 'Medication name').fill('Half a na');
 
   await page.setViewportSize(FOLDED);
@@ -100,7 +100,7 @@ for (const colorScheme of ['light', 'dark']) {
     await checkAt(radio(page, 'Custom'));
     for (const name of ['Night', 'Close', 'Back']) await checkAt(button(page, name));
     await button(page, 'Medications').click();
-    await checkAt(button(page, 'Add medication'));
+    await checkAt(button(page, 'Add insulin'));
     await field(page, 'Medication name').fill('fia');
     for (const name of ['Fiasp · Rapid', 'Save medication']) await checkAt(button(page, name));
     await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -1,7 +1,8 @@
 import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, valuesAt } from '@/tests/support/diary';
-import { BASAL_DOSE, afterMeals, basalAt, checkAt, LEVEMIR } from '@/tests/support/reminders';
+import { BASAL_DOSE, afterMeals, basalAt, checkAt, LEVEMIR, noteAt } from '@/tests/support/reminders';
 import { button, field, openApp, radio, tab } from './support/app';
+import { storedRows } from './support/diaryFile';
 import { medication, pressKeys } from './support/editor';
 import { expect, test } from './support/test';
 
@@ -104,7 +105,8 @@ test('with several basal insulins the form asks which, and its dose keeps tonigh
   await openWith(page, [], { path: PAGE, now: EVENING, medications, entries });
   await button(page, 'Add reminder').click();
   await radio(page, 'Basal insulin').click();
-  await expect(radio(page, 'None, always ring')).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Choose the insulin');
   await radio(page, 'Tresiba').click();
   await save(page);
   await expect(rows(page)).toContainText('Logged at 21:40');
@@ -188,7 +190,7 @@ const BEDTIME = [checkAt('22:00', { context: 'bedtime' }), basalAt('22:00')];
 async function logBoth(page) {
   await openWith(page, BEDTIME, { now: EVENING });
   await passMinutes(page, 10);
-  await expect(banner(page)).toContainText(/Scheduled check, 22:00\s*Basal insulin, 22:00/);
+  await expect(banner(page)).toContainText(/Scheduled check, 22:00\W*Tresiba.?, 22:00/);
   await button(banner(page), 'Log now').click();
   await expect(banner(page)).toBeHidden();
   await pressKeys(page, '142');
@@ -208,7 +210,7 @@ test('a check and a basal reminder share one banner and one entry', async ({ pag
 test('if that entry is saved without the dose, the basal reminder shows again', async ({ page }) => {
   await logBoth(page);
   await save(page);
-  await expect(banner(page)).toContainText('Basal insulin, 22:00');
+  await expect(banner(page)).toContainText(/Tresiba.?, 22:00/);
   await expect(banner(page)).not.toContainText('Scheduled check');
 });
 
@@ -221,11 +223,14 @@ test('a ring is not lost when Log now gives way to an edit', async ({ page }) =>
   await button(banner(page), 'Log now').click();
   await button(page, 'Keep editing').click();
   await save(page);
-  await expect(banner(page)).toContainText('Basal insulin, 22:00');
+  await expect(banner(page)).toContainText(/Tresiba.?, 22:00/);
 });
 
 test('a reminder with no insulin shows again until its entry has a basal dose', async ({ page }) => {
-  await openWith(page, [basalAt('22:00')], { now: EVENING, medications: [BASAL, LEVEMIR] });
+  await openWith(page, [basalAt('22:00', { medicationId: null })], {
+    now: EVENING,
+    medications: [BASAL, LEVEMIR],
+  });
   await passMinutes(page, 10);
   await button(banner(page), 'Log now').click();
   await button(page, 'Close').click();
@@ -295,18 +300,90 @@ test('the same reminder is not saved twice', async ({ page }) => {
   await expect(rows(page)).toHaveCount(1);
 });
 
-test('deleting an insulin says what becomes of its reminder', async ({ page }) => {
-  const reminders = [
-    basalAt('20:00', { medicationId: LEVEMIR.id }),
-    basalAt('22:00', { medicationId: BASAL.id }),
-  ];
+test('deleting an insulin asks about its reminder, and moving it makes no duplicate', async ({ page }) => {
+  const reminders = [basalAt('22:00', { id: 'old', medicationId: LEVEMIR.id }), basalAt('22:00')];
   await openWith(page, reminders, { path: '/profile/medications', medications: [BASAL, LEVEMIR] });
-  await page.getByRole('button', { name: /^Delete .?Tresiba/ }).click();
-  await expect(page.getByRole('dialog')).toContainText('Its reminder at 22:00 will be switched off');
-  await button(page, 'Delete').click();
+  await button(page, 'Delete Levemir').click();
+  await expect(page.getByRole('dialog')).toContainText('What should become of its reminder at 22:00?');
+  await page.getByRole('button', { name: /^Use it for .?Tresiba/ }).click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
   await page.goto(PAGE);
-  await expect(rows(page)).toHaveText([/20:00.*Next: today/, /22:00.*Off/]);
+  await expect(rows(page)).toHaveText([/22:00.*Tresiba.*Next: today/]);
+});
+
+test('an unanswered banner is still there after a restart, and a dismissed one is not', async ({ page }) => {
+  const storedRings = () => storedRows(page, 'SELECT kind FROM unanswered_rings');
+  await openWith(page, [basalAt('22:00')], { now: EVENING });
+  await passMinutes(page, 10);
+  await expect.poll(storedRings).toHaveLength(1);
+  await page.reload();
+  await expect(banner(page)).toContainText(/Tresiba.?, 22:00/);
+  await button(banner(page), 'Dismiss reminder').click();
+  await expect.poll(storedRings).toEqual([]);
+});
+
+test('a week of two tablets a day and a weekly injection is logged with no typing', async ({ page }) => {
+  const tablets = ['08:00', '20:00'].map((time) => noteAt(time, 'Metformin 500'));
+  await openWith(page, tablets, { path: PAGE, now: '2027-01-06T07:00:00+01:00', medications: [] });
+  await button(page, 'Add reminder').click();
+  await radio(page, 'Tablet or note').click();
+  await field(page, 'Text to log').fill('Ozempic');
+  for (const day of await page.getByRole('checkbox', { name: /^(?!Sunday)/ }).all()) await day.click();
+  await save(page);
+  await expect(rows(page).filter({ hasText: 'Ozempic' })).toContainText('Next: Sun 10 Jan, 08:00');
+
+  await tab(page, 'Diary').click();
+  for (let ring = 0; ring < 14; ring++) {
+    await passMinutes(page, ring === 0 ? 60 : 12 * 60);
+    await button(banner(page), 'Log now').click();
+    await button(page, 'Keep as a diary note').click();
+    await expect(field(page, 'Note')).toBeHidden();
+  }
+  await expect(banner(page)).toBeHidden();
+  const notes = await storedRows(page, 'SELECT note FROM diary_notes');
+  const lines = notes.flatMap(({ note }) => note.split('\n')).sort();
+  expect(lines).toEqual([...Array(14).fill('Metformin 500'), 'Ozempic']);
+});
+
+test('Eating now sets the post-meal check with no entry, and can be cancelled', async ({ page }) => {
+  await openWith(page, [afterMeals(90)]);
+  await button(page, 'Eating now').dblclick();
+  await expect(page.getByText('Check at 13:59')).toBeVisible();
+  await passMinutes(page, 1);
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Eating now')).toBeVisible();
+  await passMinutes(page, 1);
+  await button(page, 'Eating now').click();
+  await expect(page.getByText('Check at 14:01')).toBeVisible();
+  await passMinutes(page, 91);
+  await expect(banner(page)).toContainText('Post-meal check, 14:01');
+  await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+const MORNINGS = ['04T07:25', '05T07:40', '06T07:31'].map((time) =>
+  valuesAt(`2027-01-${time}+01:00`, { glucoseMgdl: 110, context: 'fasting' }),
+);
+
+for (const [answer, stored] of [
+  [/^Remind me at 0?7:30\?/, [{ minute: 450, context: 'fasting' }]],
+  [/^No reminder/, []],
+]) {
+  test(`the first reminder is offered until ${answer.source} is tapped`, async ({ page }) => {
+    await openWith(page, [], { entries: MORNINGS });
+    await page.getByRole('button', { name: answer }).click();
+    await expect(page.getByText(/Remind me at/)).toBeHidden();
+    expect(await storedRows(page, 'SELECT minute_of_day AS minute, context FROM reminders')).toEqual(stored);
+  });
+}
+
+test('at 320×568 in Russian, a shared banner leaves the Diary usable', async ({ browser }) => {
+  const page = await browser.newPage({ locale: 'ru-RU', viewport: { width: 320, height: 568 } });
+  await openWith(page, [...BEDTIME, noteAt('22:00', 'Метформин 500')], { now: EVENING });
+  await passMinutes(page, 10);
+  await expect(banner(page)).toContainText('Метформин 500');
+  expect((await banner(page).boundingBox()).height).toBeLessThan(568 / 4);
+  await expect(page.getByTestId('hero')).toBeInViewport({ ratio: 1 });
+  await page.close();
 });
 
 test('reminders ring after the clock was set a year ahead and back', async ({ page }) => {
@@ -319,7 +396,7 @@ test('reminders ring after the clock was set a year ahead and back', async ({ pa
     await expect(banner(page)).toHaveCount(time.startsWith('2028') ? 1 : 0);
   }
   await passMinutes(page, 8);
-  await expect(banner(page)).toContainText(/Post-meal check, 22:00\s*Basal insulin, 22:00/);
+  await expect(banner(page)).toContainText(/Post-meal check, 22:00\W*Tresiba.?, 22:00/);
 });
 
 test('a test reminder rings in ten seconds, with nothing to log', async ({ page }) => {
@@ -330,12 +407,4 @@ test('a test reminder rings in ten seconds, with nothing to log', async ({ page 
   await page.clock.fastForward(10_000);
   await expect(banner(page)).toContainText('Test reminder');
   await expect(banner(page).getByRole('button')).toHaveCount(1);
-});
-
-test('the privacy policy shows before onboarding, and Back leads to the disclaimer', async ({ page }) => {
-  await page.goto('/privacy');
-  await expect(page.getByRole('heading', { name: 'Privacy policy' })).toBeVisible();
-  await expect(page.getByText(/Health Connect/)).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(button(page, 'I understand')).toBeVisible();
 });

@@ -1,14 +1,15 @@
 import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, NOW, RAPID, valuesAt } from '@/tests/support/diary';
-import { afterMeals, basalAt, checkAt, LEVEMIR } from '@/tests/support/reminders';
-import { button, openApp, radio, tab } from '../support/app';
+import { afterMeals, basalAt, checkAt, LEVEMIR, noteAt } from '@/tests/support/reminders';
+import { button, field, openApp, radio, tab } from '../support/app';
 
 async function fill(diary) {
   const reminders = [
     checkAt('12:40', { context: 'beforeMeal' }),
     basalAt('12:40', { medicationId: BASAL.id }),
     basalAt('20:00', { medicationId: LEVEMIR.id, enabled: false }),
-    afterMeals(90, { weekdays: [6, 7] }),
+    noteAt('12:40', 'Metformin 500'),
+    afterMeals(90),
   ];
   for (const reminder of reminders) await putReminder(diary.sql, reminder);
   await addEntries(diary, [valuesAt(Date.parse(NOW) - 600_000, { glucoseMgdl: 62 })]);
@@ -28,7 +29,8 @@ export async function tour(page, t, settings, look) {
 
   await openApp(page, { settings, fill, medications: [RAPID, BASAL, LEVEMIR] });
   await named('reminders.recheck.offer', { minutes: 15 }).click();
-  await at('recheck', named('common.cancel'));
+  await named('reminders.eating.now').click();
+  await at('recheck and Eating now', button(page, t('common.cancel')).nth(1));
 
   await tab(page, t('common.tabs.profile')).click();
   await named('profile.pages.medications').click();
@@ -37,12 +39,19 @@ export async function tour(page, t, settings, look) {
   await at('deleting an insulin', dialog);
   await closeDialog();
 
+  await named('profile.medications.add').click();
+  await field(dialog, t('profile.medications.name')).fill('Ozempic');
+  await at('not an insulin', named('profile.medications.logAsNote'));
+  await closeDialog();
+
   await page.goto('/profile/reminders');
   await at('reminders', page.getByTestId('reminder'));
   await named('reminders.add').click();
   await at('new reminder', dialog);
   await radio(dialog, t('reminders.kind.basal')).click();
-  await at('new basal reminder', radio(dialog, t('reminders.form.alwaysRing')));
+  await at('new basal reminder', radio(dialog, BASAL.name));
+  await radio(dialog, t('reminders.kind.note')).click();
+  await at('new note reminder', field(dialog, t('reminders.form.text')));
   await closeDialog();
 
   await tab(page, t('common.tabs.index')).click();
@@ -50,7 +59,4 @@ export async function tour(page, t, settings, look) {
   await at('reminder banner', named('reminders.logNow'));
   await named('diary.addEntry').click();
   await at('reminder banner over the editor', named('common.save'));
-
-  await page.goto('/privacy');
-  await at('privacy policy', page.getByText(t('profile.about.privacy')));
 }

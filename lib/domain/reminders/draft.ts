@@ -1,9 +1,8 @@
-import { contextByTime } from '../editor/context';
+import { contextByClock } from '../editor/context';
 import type { Context } from '../entry';
 import type { Medication } from '../medication';
 import { characterCount } from '../note';
 import { tidyName } from '../profile/medicationForm';
-import { MINUTE_MS } from '../time';
 import { basalInsulins } from './insulins';
 import { isTimed, type Reminder, type ReminderType, WEEKDAYS } from './reminder';
 
@@ -24,15 +23,12 @@ export const REMINDER_TEXT_MAX = 80;
 
 const USUAL_MINUTE = { scheduled: 8 * 60, basal: 22 * 60, note: 8 * 60 };
 
-const contextAt = (minuteOfDay: number): Context =>
-  contextByTime({ atMs: minuteOfDay * MINUTE_MS, offsetMin: 0 }, []);
-
 export function blankDraft(id: string): ReminderDraft {
   return { id, type: 'scheduled', weekdays: [...WEEKDAYS], offsetMinutes: 120, medicationId: null, text: '' };
 }
 
 export function draftOf(reminder: Reminder): ReminderDraft {
-  const isChosen = isTimed(reminder) && reminder.context !== contextAt(reminder.minuteOfDay);
+  const isChosen = isTimed(reminder) && reminder.context !== contextByClock(reminder.minuteOfDay);
   return { ...blankDraft(reminder.id), ...reminder, context: isChosen ? reminder.context : undefined };
 }
 
@@ -53,7 +49,7 @@ export function reminderOf(draft: ReminderDraft, medications: Medication[]): Rem
     ...basics,
     type,
     minuteOfDay,
-    context: draft.context ?? contextAt(minuteOfDay),
+    context: draft.context ?? contextByClock(minuteOfDay),
     medicationId: type === 'basal' ? chosenInsulin(draft, medications) : null,
   };
 }

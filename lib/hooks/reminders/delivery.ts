@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import type { Ring, Situation } from '../../domain/reminders/reminder';
-import { awaitsPostMealReading } from '../../domain/reminders/rings';
 import type { Permission } from '../../platform/reminders/contract';
 
 interface Delivery {
@@ -23,11 +22,6 @@ export const useDelivery = create<Delivery>(() => ({
   ringing: [],
   answering: [],
 }));
-
-/** Whether a reading at that time would answer a post-meal check. */
-export function useAwaitsPostMealReading(atMs: number): boolean {
-  return useDelivery(({ situation }) => situation !== null && awaitsPostMealReading(atMs, situation));
-}
 
 const without = (rings: Ring[], { prompt }: Ring): Ring[] =>
   rings.filter((other) => other.prompt.sourceId !== prompt.sourceId);
