@@ -1,4 +1,5 @@
-import { lengthOf, type Period, spanOf } from '../domain/charts/period';
+import { includesMoment, lengthOf, type Period, spanOf } from '../domain/charts/period';
+import { isDiaryNote } from '../domain/diaryNote';
 import type { Wording } from '../domain/format';
 import { layOutPages, reportHtml } from '../domain/report/document';
 import type { Paper } from '../domain/report/options';
@@ -9,7 +10,7 @@ import type { Printer } from '../platform/print/printer.types';
 import type { Sql } from '../storage/database';
 import { allMedications } from '../storage/medications';
 import { loggedAround } from '../storage/periodRecords';
-import { logbookEntries } from '../storage/report';
+import { plainReadings } from '../storage/report';
 import { readReportOptions } from '../storage/reportOptions';
 import { readReview } from '../storage/review';
 import { readSettings } from '../storage/settings';
@@ -43,24 +44,12 @@ async function readReport(sql: Sql, { clock }: Diary, request: ReportRequest): P
     allMedications(sql),
     readReportOptions(sql),
   ]);
-  const unfoldedDays = [...review.dayKinds].flatMap(([day, kind]) => (kind === 'sensor' ? [] : day));
-  const [entries, logged] = await Promise.all([
-    logbookEntries(sql, review.span, unfoldedDays),
-    loggedAround(sql, review.span),
-  ]);
-  return {
-    t,
-    format,
-    review,
-    entries,
-    loggedAround: logged,
-    settings,
-    medications,
-    options,
-    paper,
-    madeAt,
-    timeZone,
-  };
+  const { span, dayKinds } = review;
+  const meterDays = [...dayKinds].flatMap(([day, kind]) => (kind === 'sensor' ? [] : day));
+  const [plain, logged] = await Promise.all([plainReadings(sql, span, meterDays), loggedAround(sql, span)]);
+  const own = logged.flatMap((row) => (!isDiaryNote(row) && includesMoment(span, row) ? row : []));
+  const entries = [...plain, ...own].sort((a, b) => a.atMs - b.atMs);
+  return { t, format, review, entries, logged, settings, medications, options, paper, madeAt, timeZone };
 }
 
 function fileNameOf(period: Period, { review, madeAt }: Report): string {

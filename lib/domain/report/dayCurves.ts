@@ -11,17 +11,18 @@ import { INSULIN_KINDS } from '../medication';
 import { dayRuns, readingAt, type ReadingSeries, seriesOfRuns } from '../readings';
 import { amountOf } from '../review/logged';
 import { lowCount } from '../review/lows';
-import { rangeShares, valueStatistics } from '../statistics';
+import { valueStatistics } from '../statistics';
 import { textWidth } from '../textWidth';
 import { type Day, DAY_MS, dayOf } from '../time';
-import { type Block, columnWidth, heightOf, paragraph, sideBySide } from './blocks';
+import { type Block, columnWidth, paragraph, sideBySide } from './blocks';
 import { pageCanvas, picture, svg } from './figure';
-import type { Report, Room } from './report';
-import { amountsKey, dayWithPart, moreInLogbook, signedAmount } from './wording';
+import type { Report } from './report';
+import { amountsKey, dayWithPart, meanAndShare, moreInLogbook, signedAmount } from './wording';
 
 const COLUMNS = 2;
 const FONT_SIZE = 9;
-const MAX_PLOT_HEIGHT = 110;
+/** Fourteen days then fit on a page of either paper. */
+const PLOT_HEIGHT = 66;
 const AMOUNT_ROW = 10;
 /** Amounts that would touch go on further rows. */
 const AMOUNT_ROWS = 3;
@@ -122,69 +123,40 @@ function hourStrip(canvas: Canvas): Block {
   return { html: svg(strip), height: strip.height };
 }
 
-/** A small curve for each day, all on one scale, with its carbs and doses beneath. */
-export function dayCurves(days: Day[], report: Report, { width, height }: Room): Block[] {
+function captionOf(day: Day, series: ReadingSeries, report: Report): string {
   const { t, format, review } = report;
+  const statistics = valueStatistics(series.mgdl, format.glucoseUnit);
+  const lows = review.lows.filter((low) => low.day === day).length;
+  return joinWords([
+    dayWithPart(report, day, 'weekdayDayMonth'),
+    statistics ? t('report.dayFigures', meanAndShare(report, statistics)) : t('review.logbook.noReadings'),
+    lows > 0 && lowCount(report, lows),
+  ]);
+}
+
+/** A small curve for each day, all on one scale, with its carbs and doses beneath. */
+export function dayCurves(days: Day[], report: Report, width: number): Block[] {
+  const { review } = report;
   const column = columnWidth(width, COLUMNS);
+  const canvas = { ...pageCanvas(report, column, PLOT_HEIGHT), fontSize: FONT_SIZE };
   const runs = dayRuns(review.allReadings);
   const entries = group(report.entries, dayOf);
   const shown = review.days.filter(({ day }) => days.includes(day));
   const limits = extent(shown.flatMap(({ min, max }) => [min, max])) as [number, number];
 
-  const captioned = days.map((day) => {
-    const series = seriesOfRuns(review.allReadings, runs.get(day) ?? []);
-    const statistics = valueStatistics(series.mgdl, format.glucoseUnit);
-    const lows = review.lows.filter((low) => low.day === day).length;
-    const caption = joinWords([
-      dayWithPart(report, day, 'weekdayDayMonth'),
-      statistics
-        ? t('report.dayFigures', {
-            mean: format.glucose(statistics.meanMgdl),
-            share: format.share(rangeShares(statistics).inRange),
-            limits: format.inRangeLimits,
-          })
-        : t('review.logbook.noReadings'),
-      lows > 0 && lowCount(report, lows),
-    ]);
-    return { day, series, caption, title: paragraph(caption, column, 'flag') };
-  });
-
-  const canvasOf = (plotHeight: number): Canvas => ({
-    ...pageCanvas(report, column, plotHeight),
-    fontSize: FONT_SIZE,
-  });
-  const strip = sideBySide(Array(COLUMNS).fill([hourStrip(canvasOf(0))]), column);
-  const key = (leftOut: number): Block =>
-    paragraph(
-      joinWords([amountsKey(report), leftOut > 0 && moreInLogbook(report, leftOut)], '. '),
-      width,
-      'aside',
-    );
-  const rows = range(0, days.length, COLUMNS).map((start) => captioned.slice(start, start + COLUMNS));
-  const titles = rows.map((row) =>
-    sideBySide(
-      row.map(({ title }) => [title]),
-      column,
-    ),
-  );
-  const spare = height - heightOf([strip, strip, key(1), ...titles]);
-  const canvas = canvasOf(Math.min(Math.floor(spare / rows.length) - AROUND_PLOT, MAX_PLOT_HEIGHT));
-
   let leftOut = 0;
-  const drawn = rows.map((row) =>
-    sideBySide(
-      row.map(({ day, series, caption, title }) => {
-        const curve = dayCurve(day, series, entries.get(day) ?? [], limits, report, canvas);
-        leftOut += curve.leftOut;
-        return [title, picture(curve, caption)];
-      }),
-      column,
-    ),
-  );
-  return [
-    { ...strip, keepsWithNext: true },
-    ...drawn.map((row) => ({ ...row, repeats: [strip] })),
-    strip,
-    key(leftOut),
-  ];
+  const curves = days.map((day) => {
+    const series = seriesOfRuns(review.allReadings, runs.get(day) ?? []);
+    const caption = captionOf(day, series, report);
+    const curve = dayCurve(day, series, entries.get(day) ?? [], limits, report, canvas);
+    leftOut += curve.leftOut;
+    return [paragraph(caption, column, 'flag'), picture(curve, caption)];
+  });
+  const strip = sideBySide(Array(COLUMNS).fill([hourStrip(canvas)]), column);
+  const rows = range(0, days.length, COLUMNS).map((start) => ({
+    ...sideBySide(curves.slice(start, start + COLUMNS), column),
+    repeats: [strip],
+  }));
+  const key = joinWords([amountsKey(report), leftOut > 0 && moreInLogbook(report, leftOut)], '. ');
+  return [{ ...strip, keepsWithNext: true }, ...rows, strip, paragraph(key, width, 'aside')];
 }

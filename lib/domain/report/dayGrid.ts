@@ -1,17 +1,15 @@
 import { sort } from 'd3-array';
 import { AMOUNTS } from '../charts/amounts';
-import { byTimeOfDay, withSource } from '../charts/review';
-import { BLANK, partHours, partLows, partName, titleWithSource } from '../charts/wording';
+import { partHours, partName } from '../charts/wording';
 import { DAY_PARTS } from '../dayParts';
 import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES } from '../glucose';
-import { dayRuns, seriesOfRuns } from '../readings';
 import { type LogbookCell, logbookOf } from '../review/logbook';
 import { type CellValue, cellValues } from '../review/logbookWords';
 import type { Day } from '../time';
-import { type Block, paragraph, type RichCell, type Table, tableOf } from './blocks';
+import { type Block, paragraph, type RichCell, tableOf } from './blocks';
 import { markup } from './html';
-import type { Report, Room } from './report';
+import type { Report } from './report';
 import { amountsKey, dayWithPart, signedAmount } from './wording';
 
 const MAX_VALUES_IN_CELL = 6;
@@ -63,30 +61,8 @@ function cellLines(cell: LogbookCell, report: Report): RichCell[] {
   return lines.filter((line) => line !== false);
 }
 
-/** Each column's mean and lows, over these days alone. */
-function columnFigures(days: Day[], table: Table, report: Report): Block[] {
-  const { t, format, review } = report;
-  const meter = withSource(review, 'meter');
-  const runs = dayRuns(meter.series);
-  const series = seriesOfRuns(
-    meter.series,
-    days.flatMap((day) => runs.get(day) ?? []),
-  );
-  const lows = review.lows.filter(({ day }) => days.includes(day));
-  const { parts } = byTimeOfDay(series, lows, format.glucoseUnit);
-  const means = parts.map(({ statistics }) => ({
-    text: statistics ? format.glucose(statistics.meanMgdl) : BLANK,
-    isBold: true,
-  }));
-  const counts = parts.map((figures) => partLows(format, figures));
-  return [
-    table.row([titleWithSource(report, t('charts.figure.mean.label'), meter), ...means], 'shaded'),
-    table.row([t('charts.figure.lows.label'), ...counts], 'shaded'),
-  ];
-}
-
 /** The logbook grid: days down, and parts of the day across. */
-export function dayGrid(days: Day[], report: Report, { width }: Room): Block[] {
+export function dayGrid(days: Day[], report: Report, width: number): Block[] {
   const { t, format, review, entries, medications, madeAt } = report;
   const { rowOf } = logbookOf(
     { ...review, series: review.allReadings, entriesAround: entries },
@@ -116,5 +92,5 @@ export function dayGrid(days: Day[], report: Report, { width }: Room): Block[] {
   const dayRows = rows.map(({ day, cells }) =>
     table.row([dayWithPart(report, day, 'weekdayDayMonth'), ...cells.map((cell) => cellLines(cell, report))]),
   );
-  return [table.head, ...columnFigures(days, table, report), ...dayRows, key];
+  return [table.head, ...dayRows, key];
 }

@@ -111,11 +111,11 @@ export function layOutPages(report: Report): Page[] {
   const { review, options } = report;
   const sections = [
     title,
-    ...overview(report, { width, height: height - heightOf(title) }),
+    ...overview(report, width, height - heightOf(title)),
     lowsSection(report, width),
     amountsSection(report, width),
     notesSection(report, width),
-    recentDays(report, { width, height }),
+    recentDays(report, width),
     options.isSummaryOnly ? [] : [...dailyTotals(report, width), ...logbook(report, width)],
   ];
   if (isEmpty(review) && review.notes.length === 0)

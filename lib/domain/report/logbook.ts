@@ -6,13 +6,13 @@ import { isLow } from '../glucose';
 import { type Low, lowsContinuedOn } from '../lows';
 import { dayRuns, readingAt, type ReadingSeries, seriesFrom, seriesOfRuns } from '../readings';
 import { lastedMs, lowCount, lowTimes } from '../review/lows';
-import { rangeShares, valueStatistics } from '../statistics';
+import { valueStatistics } from '../statistics';
 import { type Day, dayOf, type Moment } from '../time';
 import { type Block, type Cell, heading, piecesOf, type Table, tableOf, TYPE } from './blocks';
 import { notesForLogbook } from './notes';
 import type { Report } from './report';
 import { lineCount } from './text';
-import { dayAndTimeOf, dayWithPart, timeOf } from './wording';
+import { dayAndTimeOf, dayWithPart, meanAndShare, timeOf } from './wording';
 
 const COLUMNS = 6;
 /** A longer note goes beneath its entry, across the page, where it takes far fewer lines. */
@@ -51,10 +51,8 @@ function sensorText(series: ReadingSeries, report: Report): string {
     count: statistics.count,
     from: format.time(readingAt(series, 0)),
     to: timeOf(report, readingAt(series, statistics.count - 1)),
-    mean: format.glucose(statistics.meanMgdl),
     span: glucoseSpan(format, statistics.minMgdl, statistics.maxMgdl),
-    share: format.share(rangeShares(statistics).inRange),
-    limits: format.inRangeLimits,
+    ...meanAndShare(report, statistics),
   });
 }
 

@@ -23,7 +23,7 @@ function worstLows(lows: Low[]): Low[] {
 }
 
 function lowTable(report: Report, width: number): Block[] {
-  const { t, format, review, loggedAround, medications } = report;
+  const { t, format, review, logged, medications } = report;
   const listed = worstLows(review.lows);
   const unlisted = review.lows.length - listed.length;
   const table = tableOf(width, [
@@ -35,9 +35,7 @@ function lowTable(report: Report, width: number): Block[] {
   const rows = listed.flatMap((low) => {
     const lowest = { text: format.glucose(low.lowest.mgdl), isBold: true, className: 'low' };
     const duration = lastedMs(low) > 0 ? format.duration(lastedMs(low)) : '';
-    const before = leadUpLines(report, low, loggedAround, medications).map((line) =>
-      leadUpLineText(report, line),
-    );
+    const before = leadUpLines(report, low, logged, medications).map((line) => leadUpLineText(report, line));
     return table.textRows(
       [dayAndTimeOf(report, low.start), lowest, duration],
       before.join('; ') || t('review.lows.nothingBefore'),
@@ -52,8 +50,8 @@ function lowTable(report: Report, width: number): Block[] {
 }
 
 function whatRepeats(report: Report, width: number): Block[] {
-  const { t, review, loggedAround } = report;
-  const lines = repeatsOf(review, loggedAround).map((repeat) => repeatWords(report, repeat));
+  const { t, review, logged } = report;
+  const lines = repeatsOf(review, logged).map((repeat) => repeatWords(report, repeat));
   if (lines.length === 0) return [];
   return [
     heading(t('review.repeats.title'), width, 'subheading'),

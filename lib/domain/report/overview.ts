@@ -24,7 +24,7 @@ import {
 } from './blocks';
 import { chartBlocks, pageCanvas, svg } from './figure';
 import { keyTiles, rangeTable } from './keyNumbers';
-import type { Report, Room } from './report';
+import type { Report } from './report';
 
 const PLOT_HEIGHT = { min: 110, max: 300 };
 /** More questions than this run on in one paragraph. */
@@ -159,7 +159,7 @@ function questions({ t, options }: Report, width: number): Block[] {
 }
 
 /** The sections of page one, which must be enough for a doctor who reads no further. */
-export function overview(report: Report, { width, height }: Room): Block[][] {
+export function overview(report: Report, width: number, height: number): Block[][] {
   const { t, review } = report;
   const sources = sourcesOf(review);
   const column = columnWidth(width, sources.length);

@@ -7,12 +7,12 @@ import { type Block, heading } from './blocks';
 import { dayCurves } from './dayCurves';
 import { dayGrid } from './dayGrid';
 import { chartBlocks, pageCanvas } from './figure';
-import type { Report, Room } from './report';
+import type { Report } from './report';
 
 const RECENT_DAYS = 14;
 
 /** The period's last 14 days up to its last entry, or the timeline of a single day. */
-export function recentDays(report: Report, { width, height }: Room): Block[] {
+export function recentDays(report: Report, width: number): Block[] {
   const { t, review, entries, medications } = report;
   const { span, dayKinds } = review;
   if (!isSeveralDays(span)) {
@@ -27,5 +27,5 @@ export function recentDays(report: Report, { width, height }: Room): Block[] {
   const title = heading(t('report.lastDays', { count: days.length, dates }), width);
   const kinds = days.flatMap((day) => dayKinds.get(day) ?? []);
   const isSensor = kinds.length > 0 && sourceMix(kinds).main === 'sensor';
-  return [title, ...(isSensor ? dayCurves : dayGrid)(days, report, { width, height: height - title.height })];
+  return [title, ...(isSensor ? dayCurves : dayGrid)(days, report, width)];
 }

@@ -12,7 +12,7 @@ export interface Report extends EntryWording {
   /** Every entry except a sensor day's plain readings, oldest first. */
   entries: Entry[];
   /** Entries and diary notes, with a day more on each side, for what came before a low. */
-  loggedAround: EntryOrNote[];
+  logged: EntryOrNote[];
   settings: Pick<Settings, 'diabetesType' | 'targetSet' | 'individualA1c'>;
   options: ReportOptions;
   paper: Paper;
@@ -26,10 +26,4 @@ export const MARGINS = { side: 45, top: 36, bottom: 36 } as const;
 export function sheetSize(paper: Paper): { width: number; height: number } {
   const { width, height } = PAPERS[paper];
   return { width: Math.floor((width * 4) / 3), height: Math.floor((height * 4) / 3) };
-}
-
-/** What a part of the report has to fill: the page inside its margins and beneath its running head. */
-export interface Room {
-  width: number;
-  height: number;
 }

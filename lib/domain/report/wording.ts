@@ -3,6 +3,7 @@ import { isWholeDay } from '../charts/period';
 import { joinWords } from '../diary/words';
 import { withOffset } from '../review/logged';
 import { AMOUNT_SIGNS } from '../review/smallTrace';
+import { rangeShares, type ValueStatistics } from '../statistics';
 import { type Day, dayOf, type Moment } from '../time';
 import { momentIn } from '../zone';
 import type { Report } from './report';
@@ -24,7 +25,7 @@ function partDayNote({ t, format, review, madeAt, timeZone }: Report, day: Day):
   const today = dayOf(madeAt);
   if (day === today) return t('report.until', { time: format.time(madeAt) });
   const start = 'fromMs' in span && momentIn(timeZone, span.fromMs);
-  // Any other such day was dated by another zone's clock.
+  // Otherwise the day is partial because its entries were logged in another time zone.
   return start && day === dayOf(start) ? t('report.from', { time: format.time(start) }) : t('report.partDay');
 }
 
@@ -38,7 +39,7 @@ export function moreInLogbook({ t, options }: Report, count: number): string {
   return t(options.isSummaryOnly ? 'report.moreInFull' : 'report.more', { count });
 }
 
-/** Hollow, since a small filled diamond passes for the dot of a rapid dose. */
+/** The diamond is hollow here, since in print a small filled one looks like a rapid dose's dot. */
 const SIGNS = { ...AMOUNT_SIGNS, carbs: '◇' };
 
 /** "◇45 g", "●6" or "■14". */
@@ -48,4 +49,13 @@ export function signedAmount({ format }: Report, amount: Amount, value: number):
 
 export function amountsKey({ t }: Report): string {
   return t('report.signs', SIGNS);
+}
+
+/** The values for "mean 128 · 83% in 70–180". */
+export function meanAndShare(
+  { format }: Report,
+  statistics: ValueStatistics,
+): Record<'mean' | 'share' | 'limits', string> {
+  const share = format.share(rangeShares(statistics).inRange);
+  return { mean: format.glucose(statistics.meanMgdl), share, limits: format.inRangeLimits };
 }
