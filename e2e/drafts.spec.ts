@@ -1,5 +1,6 @@
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { button, field, openApp } from './support/app';
+import { storedRows } from './support/diaryFile';
 import { medication, pressKeys, saveAndClose, storedEntries } from './support/editor';
 import { controlStorage } from './support/storageFaults';
 import { expect, test } from './support/test';
@@ -13,10 +14,12 @@ async function startEntry(page, options) {
   await pressKeys(page, '142');
 }
 
-/** Waits until the draft is on disk, as it is a moment after each key. */
-async function killAndReopen(page, later) {
-  await page.clock.runFor(1000);
-  await page.waitForTimeout(1000);
+const STORED_DRAFT = `SELECT draft ->> '$.glucose.text' AS glucose, draft ->> '$.insulin.text' AS insulin,
+  draft ->> 'activeField' AS field, length(draft ->> 'note') AS noteLength FROM editor_draft`;
+
+/** Waits until the stored draft matches, or is gone if `draft` is null. */
+async function killAndReopen(page, draft, later) {
+  await expect.poll(() => storedRows(page, STORED_DRAFT)).toMatchObject(draft ? [draft] : []);
   await page.goto('about:blank');
   if (later) await page.clock.fastForward(later);
   await page.goto('/');
@@ -65,7 +68,7 @@ test('closing asks only when something would be lost', async ({ page }) => {
   await button(page, 'Add entry').tap();
   await expect(field(page, 'Glucose')).toHaveValue('');
   await saveAndClose(page, 'Close');
-  await killAndReopen(page);
+  await killAndReopen(page, null);
   await expect(button(page, 'Add entry')).toBeVisible();
 });
 
@@ -86,18 +89,39 @@ test('going back in the browser asks before losing a draft, and closes a blank e
 test('a draft survives the app being killed, and is gone once saved', async ({ page }) => {
   await startEntry(page);
   await medication(page, 'Fiasp').tap();
+  await pressKeys(page, '1');
+  await killAndReopen(page, { insulin: '1' });
   await pressKeys(page, '6');
-  await killAndReopen(page);
-  await expect(field(page, 'Insulin')).toHaveValue('6');
+  await expect(field(page, 'Insulin')).toHaveValue('16');
   await saveAndClose(page);
-  await killAndReopen(page);
+  await killAndReopen(page, null);
   await expect(button(page, 'Add entry')).toBeVisible();
-  expect(await storedEntries(page)).toMatchObject([{ glucoseMgdl: 142, insulinUnits: 6 }]);
+  expect(await storedEntries(page)).toMatchObject([{ glucoseMgdl: 142, insulinUnits: 16 }]);
+});
+
+test('a move to the next field is stored, and so is a long note while it is being typed', async ({
+  page,
+}) => {
+  await startEntry(page);
+  await expect.poll(() => storedRows(page, STORED_DRAFT)).toMatchObject([{ glucose: '142' }]);
+  await button(page, 'Next').tap();
+  await killAndReopen(page, { field: 'carbs' });
+  await pressKeys(page, '8');
+  await expect(field(page, 'Carbs')).toHaveValue('8');
+
+  // With the clock paused, the gaps between keys are exact however slow the machine is.
+  await page.clock.pauseAt(Date.parse(NOW) + 5 * 60_000);
+  await field(page, 'Note').focus();
+  for (let key = 0; key < 20; key++) {
+    await page.keyboard.type('a');
+    await page.clock.runFor(100);
+  }
+  await expect.poll(async () => (await storedRows(page, STORED_DRAFT))?.[0].noteLength).toBeGreaterThan(16);
 });
 
 test('an old draft is continued at its own time only after a question', async ({ page }) => {
   await startEntry(page);
-  await killAndReopen(page, '20:00:00');
+  await killAndReopen(page, { glucose: '142' }, '20:00:00');
   await expect(page.getByRole('dialog')).toContainText(/Yesterday, 12:[23]\d/);
   await page.getByRole('button', { name: /^Continue it at/ }).tap();
   await saveAndClose(page);
@@ -135,11 +159,16 @@ test('folding and unfolding keep the draft and the entry that is open', async ({
   expect(await storedEntries(page)).toMatchObject([{ glucoseMgdl: 90 }]);
 });
 
-test('the editor deletes its entry, with Undo', async ({ page }) => {
-  await openApp(page, { fill: (diary) => addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 88 })]) });
-  await page.getByTestId('hero').tap();
+test('the bin deletes only the row that was opened, with Undo', async ({ page }) => {
+  const together = [
+    valuesAt(NOW, { glucoseMgdl: 248, insulinUnits: 6, medicationId: 'rapid' }),
+    valuesAt(NOW, { insulinUnits: 17, medicationId: 'basal' }),
+  ];
+  await openApp(page, { fill: (diary) => addEntries(diary, together) });
+  const rows = page.getByTestId('entry');
+  await rows.filter({ hasText: 'Tresiba' }).tap();
   await saveAndClose(page, 'Delete');
-  await expect(page.getByTestId('hero')).toContainText('No readings yet');
+  await expect(rows).toHaveText([/248.*Fiasp/]);
   await button(page, 'Undo').tap();
-  await expect(page.getByTestId('hero')).toContainText('88');
+  await expect(rows).toHaveCount(2);
 });

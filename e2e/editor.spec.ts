@@ -7,7 +7,7 @@ import { expect, test } from './support/test';
 import { centreOf, doubleTap, drag } from './support/touch';
 
 const WIDE = { width: 840, height: 800 };
-const holding =
+const withEntries =
   (...entries) =>
   (diary) =>
     addEntries(
@@ -59,7 +59,7 @@ test('a second tap on a sheet’s button does not fall through to the keypad', a
 
 test('Add entry beside a changed entry asks, and then makes a new one', async ({ page }) => {
   await page.setViewportSize(WIDE);
-  await openApp(page, { fill: holding({ glucoseMgdl: 63 }) });
+  await openApp(page, { fill: withEntries({ glucoseMgdl: 63 }) });
   await row(page, '63').tap();
   await expect(field(page, 'Glucose')).toHaveValue('63');
   await radio(page, 'Night').tap();
@@ -74,7 +74,7 @@ test('Add entry beside a changed entry asks, and then makes a new one', async ({
 test('keys go to the value that an entry has, and the edit says what changed, with Undo', async ({
   page,
 }) => {
-  const fill = holding({ insulinUnits: 16, medicationId: 'basal' });
+  const fill = withEntries({ insulinUnits: 16, medicationId: 'basal' });
   await openApp(page, { settings: { glucoseUnit: 'mmol' }, fill });
   await row(page, 'Tresiba').tap();
   await pressKeys(page, '18');
@@ -131,7 +131,7 @@ test('a question and a half-typed medication outlast folding and going back', as
 test('an old edit is called changes, and a new entry started in its place begins at Glucose', async ({
   page,
 }) => {
-  await openApp(page, { fill: holding({ glucoseMgdl: 63 }) });
+  await openApp(page, { fill: withEntries({ glucoseMgdl: 63 }) });
   await row(page, '63').tap();
   await pressKeys(page, '64');
   await page.clock.fastForward('17:00');
@@ -148,7 +148,7 @@ test('an old edit is called changes, and a new entry started in its place begins
 test('the chip of an entry’s insulin is in view, however many come before it', async ({ page }) => {
   await setTextScale(page, 2);
   const medications = [{ ...RAPID, id: 'other', name: 'Apidra' }, RAPID, BASAL];
-  await openApp(page, { medications, fill: holding({ insulinUnits: 16, medicationId: 'basal' }) });
+  await openApp(page, { medications, fill: withEntries({ insulinUnits: 16, medicationId: 'basal' }) });
   await row(page, 'Tresiba').tap();
   await expect(medication(page, 'Tresiba')).toBeInViewport({ ratio: 1 });
 });
@@ -201,7 +201,7 @@ test('deleting an entry from the list while it has changes asks, and Save brings
   page,
 }) => {
   await page.setViewportSize(WIDE);
-  await openApp(page, { fill: holding({ glucoseMgdl: 99 }) });
+  await openApp(page, { fill: withEntries({ glucoseMgdl: 99 }) });
   await row(page, '99').tap();
   await expect(field(page, 'Glucose')).toHaveValue('99');
   await pressKeys(page, '98');

@@ -158,6 +158,22 @@ test('the context follows the time until one is picked, and the future is refuse
   ]);
 });
 
+test('a reading is judged by the target of its context, which follows the morning', async ({ page }) => {
+  await openApp(page, { now: '2027-01-06T07:00:00+01:00', path: '/entry' });
+  const verdict = page.getByTestId('verdict');
+  await pressKeys(page, '162');
+  await expect(verdict).toHaveText(/^Over target.*80–130$/);
+  await expect(verdict).toHaveAccessibleName(/^Over target, in range 70–180/);
+  await saveAndClose(page);
+  await page.clock.fastForward('01:40:00');
+  await button(page, 'Add entry').tap();
+  await pressKeys(page, '162');
+  await expect(radio(page, 'After meal')).toBeChecked();
+  await expect(verdict).toHaveText(/^In range.*180$/);
+  await radio(page, 'Other').tap();
+  await expect(verdict).toHaveText('In range');
+});
+
 test('beside the Diary, the next entry knows of the meal just saved', async ({ page }) => {
   await page.setViewportSize({ width: 840, height: 800 });
   await openApp(page, { now: '2027-01-06T12:05:00+01:00' });

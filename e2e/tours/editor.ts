@@ -1,9 +1,12 @@
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { addEntries, NOW, valuesAt } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, field, openApp } from '../support/app';
 
 async function fill(diary) {
   await fillDiary(diary, { count: 200 });
+  for (const id of ['one', 'two'])
+    await putDiaryNote(diary.sql, id, valuesAt(Date.parse(NOW) - 86_400_000, { note: 'Metformin 500' }), 0);
   const together = (values) => valuesAt(Date.parse(NOW) - 60_000, values);
   await addEntries(diary, [
     together({
@@ -28,7 +31,9 @@ export async function tour(page, t, settings, look) {
 
   await openApp(page, { settings, fill });
   await press('diary.addEntry');
-  await at('editor', field(page, t('common.glucose')));
+  await at('editor', button(page, 'Metformin 500'));
+  await button(page, 'Metformin 500').click();
+  await at('usual note', named('editor.note.keep'));
   await field(page, t('common.glucose')).fill(settings.glucoseUnit === 'mmol' ? '30' : '600');
   await press('common.save');
   await at('is this right', dialog);
