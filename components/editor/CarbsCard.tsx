@@ -10,7 +10,7 @@ import { ChipRow } from '../ui/ChipRow';
 import { Segments } from '../ui/Segments';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
-import { TwoLineChip } from './TwoLineChip';
+import { NameChip } from './NameChip';
 
 export const MEAL_NAME_CHARACTERS = 14;
 
@@ -20,7 +20,7 @@ function UsualMeals({ format }: { format: Formatter }): ReactElement | null {
   return (
     <ChipRow>
       {meals.map((meal) => (
-        <TwoLineChip
+        <NameChip
           key={`${meal.carbsGrams} ${meal.note}`}
           name={meal.note}
           mostCharacters={MEAL_NAME_CHARACTERS}

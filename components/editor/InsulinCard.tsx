@@ -10,11 +10,19 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
-import { TwoLineChip } from './TwoLineChip';
+import { NameChip } from './NameChip';
 
 type DoseProps = Pick<Wording, 't'> & { field: DoseField };
 
-function MedicationChoice({ t, field }: DoseProps): ReactElement {
+function clearDose(field: DoseField): void {
+  editDraft(field, (draft) => ({
+    ...withMedication(draft, field, null),
+    [field]: NO_AMOUNT,
+    hasSecondInsulin: draft.hasSecondInsulin && field !== 'secondInsulin',
+  }));
+}
+
+function MedicationChoice({ t, field, canClear }: DoseProps & { canClear: boolean }): ReactElement {
   const chosenId = useDraft((draft) => draft.medicationIds[field]);
   const storedId = useDraft((draft) => originalsOf(draft)[field === 'insulin' ? 0 : 1]?.medicationId);
   const offered = useMedications().filter(
@@ -24,12 +32,12 @@ function MedicationChoice({ t, field }: DoseProps): ReactElement {
     label: t('profile.medications.add'),
     onPress: () => dispatch({ type: 'question', question: { kind: 'medication', field } }),
   };
-  if (offered.length === 0) return <Button look="quiet" icon="add" {...add} className="-ml-1 self-start" />;
+  const group = offered.length > 0 && ({ role: 'radiogroup', 'aria-label': t('editor.medication') } as const);
 
   return (
-    <View role="radiogroup" aria-label={t('editor.medication')} className="flex-row flex-wrap gap-1 pb-0.5">
+    <View {...group} className="flex-row flex-wrap gap-1 pb-0.5">
       {offered.map(({ id, name, kind }) => (
-        <TwoLineChip
+        <NameChip
           key={id}
           role="radio"
           name={name}
@@ -38,29 +46,33 @@ function MedicationChoice({ t, field }: DoseProps): ReactElement {
           onPress={() => editDraft(field, (draft) => withMedication(draft, field, id))}
         />
       ))}
-      <IconButton icon="add" tone="ink" {...add} className="self-center border border-edge" />
+      {group ? (
+        <IconButton icon="add" tone="ink" {...add} className="self-center border border-edge" />
+      ) : (
+        <Button look="quiet" icon="add" {...add} className="-ml-1" />
+      )}
+      {canClear && (
+        <IconButton
+          icon="close-circle"
+          tone="muted"
+          label={t(field === 'insulin' ? 'editor.clearDose' : 'editor.removeSecondDose')}
+          onPress={() => clearDose(field)}
+          className="ml-auto self-center"
+        />
+      )}
     </View>
   );
 }
 
-function Dose({ t, field }: DoseProps): ReactElement {
+function Dose({ t, field, hasSecond }: DoseProps & { hasSecond: boolean }): ReactElement {
   const isSecond = field === 'secondInsulin';
   const unit = t('common.insulinUnits', { count: useDraft((draft) => valueOf(draft, field)) || 0 });
   const isStarted = useDraft((draft) => draft[field].text !== '' || draft.medicationIds[field] !== null);
-  const hasSecond = useDraft((draft) => draft.hasSecondInsulin);
-  // Of two doses, the one that is not being typed shows only its insulin's name, which keeps the note in view.
-  const shownId = useEditor(({ draft, activeField }) =>
+  // Of two doses, one that is not being typed shows only its insulin's name, which keeps the note in view.
+  const compactId = useEditor(({ draft, activeField }) =>
     hasSecond && activeField !== field ? draft.medicationIds[field] : null,
   );
-  const shownName = useMedications().find(({ id }) => id === shownId)?.name;
-
-  function clear(): void {
-    editDraft(field, (draft) => ({
-      ...withMedication(draft, field, null),
-      [field]: NO_AMOUNT,
-      hasSecondInsulin: draft.hasSecondInsulin && !isSecond,
-    }));
-  }
+  const compactName = useMedications().find(({ id }) => id === compactId)?.name;
 
   return (
     <>
@@ -68,30 +80,22 @@ function Dose({ t, field }: DoseProps): ReactElement {
         field={field}
         label={t('common.insulin')}
         name={isSecond ? t('editor.secondInsulin') : undefined}
-        unit={shownName ? `${unit} · ${isolate(shownName)}` : unit}
+        unit={compactName ? `${unit} · ${isolate(compactName)}` : unit}
       >
         {isStarted && !hasSecond && (
           <Pressable
             role="button"
             aria-label={t('editor.addSecondInsulin')}
             onPress={() => editDraft('secondInsulin', () => ({ hasSecondInsulin: true }))}
-            className="min-h-tap justify-center active:opacity-70"
+            className="min-h-tap min-w-tap justify-center active:opacity-70"
           >
             <Text size="small" bold tone="accent">
               + {t('editor.another')}
             </Text>
           </Pressable>
         )}
-        {(isStarted || isSecond) && (
-          <IconButton
-            icon="close-circle"
-            tone="muted"
-            label={t(isSecond ? 'editor.removeSecondDose' : 'editor.clearDose')}
-            onPress={clear}
-          />
-        )}
       </AmountRow>
-      {!shownName && <MedicationChoice t={t} field={field} />}
+      {!compactName && <MedicationChoice t={t} field={field} canClear={isStarted || isSecond} />}
     </>
   );
 }
@@ -101,12 +105,12 @@ export function InsulinCard({ t }: Wording): ReactElement {
   return (
     <>
       <FieldCard field="insulin">
-        <Dose t={t} field="insulin" />
-        <LastDoses />
+        <Dose t={t} field="insulin" hasSecond={hasSecond} />
+        {!hasSecond && <LastDoses />}
       </FieldCard>
       {hasSecond && (
         <FieldCard field="secondInsulin">
-          <Dose t={t} field="secondInsulin" />
+          <Dose t={t} field="secondInsulin" hasSecond />
         </FieldCard>
       )}
     </>

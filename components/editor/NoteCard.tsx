@@ -4,17 +4,16 @@ import type { Draft } from '@/lib/domain/editor/draft';
 import { withTag } from '@/lib/domain/editor/tags';
 import { hasOwnCarbs, withFoundMeal } from '@/lib/domain/editor/usualMeals';
 import type { Formatter, Wording } from '@/lib/domain/format';
-import { characterCount, NOTE_MAX, shortened } from '@/lib/domain/note';
+import { characterCount, NOTE_MAX } from '@/lib/domain/note';
 import { useFoundMeals, useOfferedTags } from '@/lib/hooks/editor/hints';
 import { dispatch, editDraft, useDraft, useEditor } from '@/lib/hooks/editor/store';
-import { Chip } from '../ui/Chip';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { ChipRow } from '../ui/ChipRow';
 import { useFieldFocus } from './AmountRow';
 import { MEAL_NAME_CHARACTERS } from './CarbsCard';
 import { FieldCard, FieldProblem } from './FieldCard';
-import { TwoLineChip } from './TwoLineChip';
+import { NameChip } from './NameChip';
 
 const COUNTER_FROM = 400;
 
@@ -44,23 +43,17 @@ function Offers({
 
   return (
     <ChipRow>
-      {meals.map((meal) => {
-        const key = `${meal.carbsGrams} ${meal.note}`;
-        const complete = (): void => add((draft) => withFoundMeal(draft, meal, format));
-        return isNameOnly ? (
-          <Chip key={key} label={shortened(meal.note, 2 * MEAL_NAME_CHARACTERS)} onPress={complete} />
-        ) : (
-          <TwoLineChip
-            key={key}
-            name={meal.note}
-            mostCharacters={MEAL_NAME_CHARACTERS}
-            detail={format.carbsWithUnit(meal.carbsGrams)}
-            onPress={complete}
-          />
-        );
-      })}
+      {meals.map((meal) => (
+        <NameChip
+          key={`${meal.carbsGrams} ${meal.note}`}
+          name={meal.note}
+          mostCharacters={isNameOnly ? undefined : MEAL_NAME_CHARACTERS}
+          detail={isNameOnly ? undefined : format.carbsWithUnit(meal.carbsGrams)}
+          onPress={() => add((draft) => withFoundMeal(draft, meal, format))}
+        />
+      ))}
       {tags.map((tag) => (
-        <Chip key={tag} label={tag} onPress={() => add(() => ({ note: withTag(note, tag) }))} />
+        <NameChip key={tag} name={tag} onPress={() => add(() => ({ note: withTag(note, tag) }))} />
       ))}
     </ChipRow>
   );

@@ -3,15 +3,13 @@ import { View } from 'react-native';
 import { isOnlyNote } from '@/lib/domain/editor/resolve';
 import { withLineToggled } from '@/lib/domain/editor/usualNotes';
 import type { Wording } from '@/lib/domain/format';
-import { hasLine, shortened } from '@/lib/domain/note';
+import { hasLine } from '@/lib/domain/note';
 import { useOfferedNotes } from '@/lib/hooks/editor/hints';
 import { dispatch, editorState, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Problem } from '../ui/Problem';
-
-const NOTE_CHARACTERS = 28;
+import { NameChip } from './NameChip';
 
 function UsualNotes({ lines }: { lines: string[] }): ReactElement {
   const note = useDraft((draft) => draft.note);
@@ -22,12 +20,7 @@ function UsualNotes({ lines }: { lines: string[] }): ReactElement {
   return (
     <ChipRow>
       {lines.map((line) => (
-        <Chip
-          key={line}
-          label={shortened(line, NOTE_CHARACTERS)}
-          selected={hasLine(note, line)}
-          onPress={() => toggle(line)}
-        />
+        <NameChip key={line} name={line} isChosen={hasLine(note, line)} onPress={() => toggle(line)} />
       ))}
     </ChipRow>
   );

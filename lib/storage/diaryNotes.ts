@@ -39,7 +39,7 @@ export async function putDiaryNote(
   );
 }
 
-/** A time soft-deletes the note, and null brings it back. */
+/** Marks the note as deleted at that time, or restores it if the time is null. */
 export async function setNoteDeletedAt(sql: Sql, id: string, deletedAt: number | null): Promise<void> {
   await sql.run('UPDATE diary_notes SET deleted_at = ? WHERE id = ?', [deletedAt, id]);
 }

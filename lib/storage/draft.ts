@@ -6,7 +6,7 @@ import { CONTEXTS } from '../domain/entry';
 import { GLUCOSE_UNITS } from '../domain/glucose';
 import type { Sql } from './database';
 
-/** A field that an earlier release did not store has a default. Built only when there is a draft to read. */
+/** Fields that an earlier release did not store have defaults. A function, so that a start with no draft skips it. */
 function unsavedWorkSchema(): z.ZodMiniType<UnsavedWork> {
   const [number, text, context] = [
     z.nullable(z.number()),

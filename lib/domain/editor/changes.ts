@@ -6,7 +6,7 @@ import type { Day } from '../time';
 
 type Saved = DiaryNoteValues & Partial<EntryValues>;
 
-/** What an edit changed, one sentence for each field. Each list is a diary note, or an entry and any second dose. */
+/** What an edit changed, one sentence for each field. `before` and `after` are a diary note, or an entry and any second dose. */
 export function describeChanges(
   [before, after]: [Saved[], Saved[]],
   medications: Medication[],

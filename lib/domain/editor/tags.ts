@@ -4,7 +4,7 @@ import { tagBeingTyped, tagsIn } from '../note';
 
 const MOST_TAGS_OFFERED = 8;
 
-/** The user's own tags that fit what is being typed, the most used first, as last spelled in `pastNotes`, which is newest first. */
+/** The user's tags that fit what is being typed, the most used first. `pastNotes` are newest first, and give the spelling. */
 export function tagsToOffer(note: string, pastNotes: string[]): string[] {
   const typing = tagBeingTyped(note);
   const start = foldText(typing?.tag ?? '#');

@@ -5,21 +5,21 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface Props {
-  /** The user's own text, which may be empty. */
+  /** The user's own text. A screen reader hears all of it, even where it is cut. */
   name: string;
-  detail: string;
-  /** Where a longer name is cut. */
+  /** Stands under the name, so that about three chips fit across a phone. */
+  detail?: string;
   mostCharacters?: number;
   role?: 'button' | 'radio';
   isChosen?: boolean;
   onPress(): void;
 }
 
-/** A meal over its carbs, or an insulin over its kind, so that about three fit across a phone. */
-export function TwoLineChip({
+/** A usual meal, a usual note or an insulin. */
+export function NameChip({
   name,
   detail,
-  mostCharacters = Infinity,
+  mostCharacters = 40,
   role = 'button',
   isChosen = false,
   onPress,
@@ -28,16 +28,18 @@ export function TwoLineChip({
     role === 'radio'
       ? { 'aria-checked': isChosen }
       : { 'aria-pressed': isChosen, accessibilityState: { selected: isChosen } };
+  const lines = [isolate(shortened(name, mostCharacters)), detail].filter(Boolean);
+  if (isChosen) lines.push(`✓ ${lines.pop()}`);
   return (
     <Pressable
       role={role}
-      aria-label={name ? `${isolate(name)} · ${detail}` : detail}
+      aria-label={[isolate(name), detail].filter(Boolean).join(' · ')}
       {...state}
       onPress={() => onPress()}
-      className={`min-h-tap max-w-full min-w-[76px] justify-center rounded-md border px-1.5 active:opacity-70 ${isChosen ? 'border-accent bg-accent' : 'border-edge'}`}
+      className={`min-h-tap max-w-full min-w-[72px] justify-center rounded-md border px-1.5 active:opacity-70 ${isChosen ? 'border-accent bg-accent' : 'border-edge'}`}
     >
       <Text size="small" bold tone={isChosen ? 'onAccent' : 'ink'} className="text-center">
-        {`${name && `${isolate(shortened(name, mostCharacters))}\n`}${isChosen ? '✓ ' : ''}${detail}`}
+        {lines.join('\n')}
       </Text>
     </Pressable>
   );
