@@ -44,7 +44,7 @@ test('a second tap on a sheet’s button does not fall through to the keypad', a
   await openApp(page, { path: '/entry' });
   await field(page, 'Glucose').fill('600');
   await field(page, 'Insulin').fill('4');
-  await button(page, 'Add medication').tap();
+  await button(page, 'Add insulin').tap();
   await field(page, 'Medication name').fill('My pen');
   await radio(page, 'Rapid').tap();
   for (const name of ['Save medication', 'Go back']) {
@@ -117,14 +117,14 @@ test('a question and a half-typed medication outlast folding and going back', as
   await button(page, 'Go back').tap();
   await expect(field(page, 'Glucose')).toHaveValue('600');
 
-  await button(page, 'Add medication').tap();
+  await button(page, 'Add insulin').tap();
   await field(page, 'Medication name').fill('My pen');
   await page.goBack();
   await expect(page).toHaveURL(/entry/);
   await page.setViewportSize(WIDE);
   await expect(field(page, 'Medication name')).toHaveValue('My pen');
   await page.keyboard.press('Escape');
-  await button(page, 'Add medication').tap();
+  await button(page, 'Add insulin').tap();
   await expect(field(page, 'Medication name')).toHaveValue('My pen');
 });
 

@@ -25,7 +25,7 @@ const WRITES = {
   'a target set': ['/profile/targets', [], choose('Older adults')],
   'a medication': [
     '/profile/medications',
-    [press('Add medication'), type('Medication name', 'My pen'), choose('Rapid')],
+    [press('Add insulin'), type('Medication name', 'My pen'), choose('Rapid')],
     press('Save medication'),
     ['Medication name', 'My pen'],
   ],

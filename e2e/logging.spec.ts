@@ -84,7 +84,7 @@ test('acceptance 7: insulin without a medication is blocked, and one can be adde
   await field(page, 'Insulin').fill('4,5');
   await button(page, 'Save').tap();
   await expect(page.getByRole('alert')).toContainText('Choose a medication');
-  await button(page, 'Add medication').tap();
+  await button(page, 'Add insulin').tap();
   await field(page, 'Medication name').fill('My pen');
   await radio(page, 'Rapid').tap();
   await button(page, 'Save medication').tap();

@@ -44,12 +44,6 @@ export function contextByClock(minute: number): Context {
   return minute >= BEDTIME_STARTS ? 'bedtime' : 'beforeMeal';
 }
 
-/** @deprecated Use `contextByClock`. */
-export function contextByTime(moment: Moment, eatingTimes: number[]): Context {
-  const none = { carbs: [], readings: [], isRecheckDue: false, isPostMealDue: false, reminderContext: null };
-  return suggestedContext(moment, { ...none, eatingTimes });
-}
-
 /** The context that most of the recent readings at this time of day have, if any. */
 function usualContext(moment: Moment, readings: LoggedContext[]): Context | undefined {
   const [day, minute] = [dayOf(moment), minuteOfDay(moment)];

@@ -186,6 +186,12 @@ describe('after a long pause', () => {
     expect(isOpen(after(opening(LOW), HOUR_MS, keys('140')))).toBe(false);
   });
 
+  test('a reminder’s untouched note closes, so that a later reading does not log the tablet', () => {
+    expect(isOpen(after(ring({ startAt: 'note', notes: ['Metformin'] }), HOUR_MS, { type: 'tick' }))).toBe(
+      false,
+    );
+  });
+
   test('a reminder’s context no longer holds', () => {
     expect(
       after(ring({ startAt: 'glucose', context: 'fasting' }), HOUR_MS, keys('1')).draft.reminderContext,

@@ -345,7 +345,7 @@ function apply(state: EditorState, event: EditorEvent, clock: Phone): EditorStat
   }
 }
 
-/** After a long pause, asks about a changed draft and closes an unchanged one for another time. */
+/** After a long pause, asks about a changed draft and closes an unchanged one that is not blank. */
 function withAgeChecked(state: EditorState, clock: Clock): EditorState {
   const { step, draft, changedAtMs } = state;
   if (step.status !== 'editing' || clock.nowMs() - changedAtMs <= DRAFT_FRESH_MS) return state;
@@ -353,7 +353,8 @@ function withAgeChecked(state: EditorState, clock: Clock): EditorState {
     const moment = draft.moment ?? momentIn(clock.timeZone(), changedAtMs);
     return ask({ ...state, draft: { ...draft, moment } }, { kind: 'old' });
   }
-  if (draft.moment !== null) return { ...state, step: CLOSED };
+  // A reminder's tablet must not be logged with whatever is typed hours later.
+  if (draft.moment !== null || draft.presetNote !== '') return { ...state, step: CLOSED };
   return draft.reminderContext === null ? state : { ...state, draft: { ...draft, reminderContext: null } };
 }
 
