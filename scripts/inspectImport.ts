@@ -1,15 +1,19 @@
 import { importCsv } from '../lib/actions/csv/importCsv';
-import { type Answers, openFile, readFile } from '../lib/actions/csv/readFile';
+import { type Answers, markedColumns, openFile, readFile } from '../lib/actions/csv/readFile';
 import type { Diary } from '../lib/actions/diary';
 import type { DateOrder } from '../lib/domain/csv/dates';
-import { columnsOf, type LooseMeaning, proposeMeanings } from '../lib/domain/csv/meanings';
+import { AMOUNTS, type Meaning, unitOf } from '../lib/domain/csv/meanings';
 import type { ImportReport } from '../lib/domain/csv/report';
 import type { ByteSource } from '../lib/domain/csv/table';
+import type { Check } from '../lib/domain/csv/timings';
 import type { InsulinKind } from '../lib/domain/medication';
 import { createTranslator } from '../locales';
 
 export interface GivenAnswers {
-  columns?: LooseMeaning[];
+  /** `glucose` leaves the unit to the column's values, and `carbs` is in grams. */
+  columns?: (Meaning | 'glucose' | 'carbs')[];
+  /** For amounts whose time the table does not give. */
+  check?: Check;
   dateOrder?: DateOrder;
   /** For doses whose kind the file does not give. */
   insulin?: InsulinKind;
@@ -22,12 +26,23 @@ export const NEW_INSULIN_NAMES = { rapid: t('csv.newInsulin.rapid'), basal: t('c
 export async function importUnasked(
   diary: Diary,
   file: ByteSource,
-  { columns, dateOrder, insulin }: GivenAnswers = {},
+  { columns, check, dateOrder, insulin }: GivenAnswers = {},
 ): Promise<ImportReport & Pick<Answers, 'columns'>> {
   const opened = await openFile(diary, file);
   const { table, profile, answers } = opened;
-  if (columns)
-    answers.columns = proposeMeanings(columnsOf(table.header, table.rows), profile.glucoseUnit, columns);
+  if (columns) {
+    answers.columns = opened.columns.map((column) => {
+      const given = columns[column.place] ?? 'none';
+      return given === 'glucose'
+        ? (unitOf(column) ?? profile.glucoseUnit)
+        : given === 'carbs'
+          ? 'grams'
+          : given;
+    });
+  }
+  for (const { place, meaning, timing } of markedColumns(opened)) {
+    if (check && !timing && AMOUNTS.includes(meaning!)) answers.timings![place] = check;
+  }
   if (dateOrder) answers.dateOrder = dateOrder;
 
   const read = await readFile(diary, opened, NEW_INSULIN_NAMES);

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { type Copy, copyName } from '@/lib/domain/backup/copies';
 import { useRestore } from '@/lib/hooks/backup/restore';
 import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
+import { useIsBusy } from '@/lib/hooks/longJobs';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { useIsJobRunning } from './JobOutcome';
 
-/** Lists the copies that the app keeps by itself. The restore that follows shows beside RestoreBackupButton. */
+/** Lists the copies that the app keeps by itself. Restoring one shows its progress under RestoreBackupButton. */
 export function CopiesButton({ onlyIfAny }: { onlyIfAny?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const copies = useBackupStatus((status) => status.copies);
   const { openCopy } = useRestore();
-  const isRunning = useIsJobRunning();
+  const isBusy = useIsBusy();
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => void refreshCopies(), [isOpen]);
 
@@ -29,7 +29,7 @@ export function CopiesButton({ onlyIfAny }: { onlyIfAny?: boolean }): ReactEleme
       <Button
         look="quiet"
         label={t('backup.copies.title')}
-        disabled={isRunning}
+        disabled={isBusy}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { latestCopy } from '@/lib/domain/backup/copies';
 import { repair } from '@/lib/hooks/backup/repair';
 import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
+import { useIsBusy } from '@/lib/hooks/longJobs';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { JobOutcome, useIsJobRunning } from './JobOutcome';
+import { JobOutcome } from './JobOutcome';
 
 interface ChoiceProps {
   label: string;
@@ -17,13 +18,13 @@ interface ChoiceProps {
 }
 
 export function Choice({ label, help, isBest, disabled, onPress }: ChoiceProps): ReactElement {
-  const isRunning = useIsJobRunning();
+  const isBusy = useIsBusy();
   return (
     <View className="gap-0.5">
       <Button
         look={isBest ? 'primary' : 'outline'}
         label={label}
-        disabled={disabled || isRunning}
+        disabled={disabled || isBusy}
         onPress={onPress}
       />
       <Text size="small" tone="muted" className="px-2 text-center">
@@ -33,7 +34,7 @@ export function Choice({ label, help, isBest, disabled, onPress }: ChoiceProps):
   );
 }
 
-/** The ways out of a damaged diary. They need no open one. */
+/** The ways to repair a damaged diary. They work even if it could not be opened. */
 export function RepairChoices(): ReactElement {
   const { t } = useTranslation();
   const copy = useBackupStatus(({ copies }) => latestCopy(copies));

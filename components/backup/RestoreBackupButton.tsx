@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRestore } from '@/lib/hooks/backup/restore';
+import { usePickFile } from '@/lib/hooks/csv/pickFile';
+import { useIsBusy } from '@/lib/hooks/longJobs';
 import { Button } from '../ui/Button';
-import { JobOutcome, useIsJobRunning } from './JobOutcome';
+import { JobOutcome } from './JobOutcome';
 
 export function RestoreBackupButton(): ReactElement {
   const { t } = useTranslation();
-  const { restoreFile } = useRestore();
+  const { pickBackup } = usePickFile();
   return (
     <>
-      <Button look="outline" label={t('backup.restore')} disabled={useIsJobRunning()} onPress={restoreFile} />
+      <Button look="outline" label={t('backup.restore')} disabled={useIsBusy()} onPress={pickBackup} />
       <JobOutcome job="restore" />
     </>
   );

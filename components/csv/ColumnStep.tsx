@@ -1,9 +1,10 @@
-import { Fragment, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { columnsOf, lackOf, MEANINGS } from '@/lib/domain/csv/meanings';
-import { isolate } from '@/lib/domain/format';
-import { type OpenedFile, useImportCsv } from '@/lib/hooks/csv/import';
+import { problemOf } from '@/lib/domain/csv/layouts/anyTable';
+import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/meanings';
+import { type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
+import { useWording } from '@/lib/hooks/core/contexts';
+import { markedColumns, type OpenedFile, showColumns, useImportCsv } from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
@@ -14,95 +15,159 @@ import { Divider } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { StepPage } from './StepPage';
+import { isAssumed, shortened, timingLabel, titleOf } from './timingWords';
 
 const VALUES_SHOWN = 3;
-const LONGEST_VALUE = 40;
 
-const shortened = (text: string): string =>
-  isolate(text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text).replace(/\s+/g, ' ');
+const isAmount = ({ meaning }: MarkedColumn): boolean => AMOUNTS.includes(meaning!);
+const lacksTime = (column: MarkedColumn): boolean => isAmount(column) && column.timing === null;
+
+function FirstValues({ column }: { column: MarkedColumn }): ReactElement {
+  const { t } = useWording();
+  return (
+    <Text size="small" tone="muted">
+      {[...new Set(column.values)].slice(0, VALUES_SHOWN).map(shortened).join(' · ') ||
+        t('csv.columns.empty')}
+    </Text>
+  );
+}
+
+interface ColumnProps {
+  column: MarkedColumn;
+  columns: MarkedColumn[];
+}
+
+function ColumnRow({ column, columns, onPress }: ColumnProps & { onPress(): void }): ReactElement {
+  const { t, format } = useWording();
+  const { meaning, timing } = column;
+  const [title, holds] = [titleOf(t, column), t(meaning ? `csv.meanings.${meaning}` : 'csv.columns.choose')];
+  const when = lacksTime(column)
+    ? t('csv.columns.chooseTime')
+    : isAssumed(column, columns) && timingLabel(t, format, timing!, column, columns);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[`${title}: ${holds}`, when].filter(Boolean).join('. ')}
+      accessibilityHint={column.values[0]}
+      onPress={onPress}
+      className="min-h-control justify-center gap-0.5 px-3 py-1.5 active:bg-well"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text bold className="max-w-full">
+          {title}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-0.5">
+          <Text
+            bold={meaning !== 'none'}
+            tone={meaning === 'none' ? 'muted' : meaning ? 'accent' : 'low'}
+            className="shrink"
+          >
+            {holds}
+          </Text>
+          <Icon name="chevron-down" tone="muted" size={18} />
+        </View>
+      </View>
+      <FirstValues column={column} />
+      {when && (
+        <Text size="small" bold tone={timing ? 'accent' : 'low'}>
+          {when}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+function ColumnSheet({
+  column,
+  columns,
+  opened,
+  onClose,
+}: ColumnProps & { opened: OpenedFile; onClose(): void }): ReactElement {
+  const { t, format } = useWording();
+  const { answers } = opened;
+  const timings = timingOptions(column, columns);
+
+  function setMeaning(meaning: Meaning): void {
+    const changes = {
+      columns: answers.columns!.map((other, place) => (place === column.place ? meaning : other)),
+    };
+    showColumns(opened, changes);
+    const marked = markedColumns({ ...opened, answers: { ...answers, ...changes } });
+    if (!lacksTime(marked[column.place]!)) onClose();
+  }
+
+  function setTiming(timing: Timing): void {
+    showColumns(opened, { timings: { ...answers.timings, [column.place]: timing } });
+    onClose();
+  }
+
+  const whenChoice = isAmount(column) && (
+    <ChipGroup
+      label={t('csv.columns.when')}
+      options={timings.map((value) => ({ value, label: timingLabel(t, format, value, column, columns) }))}
+      value={timings.find((timing) => `${timing}` === `${column.timing}`) ?? null}
+      onChange={setTiming}
+    />
+  );
+  return (
+    // Keyed, so that the question of time scrolls into view when a new meaning raises it.
+    <Sheet key={String(lacksTime(column))} title={titleOf(t, column)} onClose={onClose}>
+      <FirstValues column={column} />
+      {lacksTime(column) && whenChoice}
+      <ChipGroup
+        label={t('csv.columns.holds')}
+        options={MEANINGS.map((value) => ({ value, label: t(`csv.meanings.${value}`) }))}
+        value={column.meaning}
+        onChange={setMeaning}
+      />
+      {!lacksTime(column) && whenChoice}
+    </Sheet>
+  );
+}
 
 /** What each column of an unknown table holds, for the user to confirm or correct. */
 export function ColumnStep({ opened }: { opened: OpenedFile }): ReactElement {
-  const { t } = useTranslation();
-  const { setColumn, confirmColumns } = useImportCsv();
+  const { t } = useWording();
+  const { preview } = useImportCsv();
   const [openPlace, setOpenPlace] = useState<number | null>(null);
-  const meanings = opened.answers.columns!;
-  const lack = lackOf(meanings);
-  const columns = columnsOf(opened.table.header, opened.table.rows).map(({ name, values }, place) => ({
-    place,
-    isEmpty: !name && values.length === 0,
-    name: shortened(name) || t('csv.columns.unnamed', { number: place + 1 }),
-    values: [...new Set(values)].slice(0, VALUES_SHOWN).map(shortened).join(' · ') || t('csv.columns.empty'),
-    meaning: meanings[place]!,
-  }));
-  const open = openPlace === null ? undefined : columns[openPlace];
-
-  const footer = (
-    <>
-      {lack && <Problem text={t(`csv.columns.${lack}`)} />}
-      <Button
-        label={t('csv.columns.continue')}
-        disabled={lack !== null}
-        onPress={() => confirmColumns(opened)}
-      />
-    </>
-  );
+  const columns = useMemo(() => markedColumns(opened), [opened]);
+  const problem = problemOf(columns);
 
   return (
-    <StepPage title={t('csv.columns.title')} footer={footer}>
-      <Text tone="muted" className="px-1">
-        {t('csv.columns.help')}
-      </Text>
+    <StepPage
+      title={t('csv.columns.title')}
+      footer={
+        <Button
+          label={t('csv.columns.continue')}
+          disabled={problem !== null}
+          onPress={() => preview(opened)}
+        />
+      }
+    >
+      <View className="px-1">
+        {problem ? (
+          <Problem text={t(`csv.refused.${problem.reason}`, { replace: problem.details })} />
+        ) : (
+          <Text tone="muted">{t('csv.columns.help')}</Text>
+        )}
+      </View>
       <Card flush>
         {columns
-          .filter(({ isEmpty }) => !isEmpty)
-          .map(({ place, name, values, meaning }, index) => (
-            <Fragment key={place}>
+          .filter(({ title, values }) => title || values.length > 0)
+          .map((column, index) => (
+            <Fragment key={column.place}>
               {index > 0 && <Divider />}
-              <Pressable
-                role="button"
-                aria-label={`${name}: ${t(`csv.meanings.${meaning}`)}`}
-                accessibilityHint={values}
-                onPress={() => setOpenPlace(place)}
-                className="min-h-control justify-center gap-0.5 px-3 py-1.5 active:bg-well"
-              >
-                <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-                  <Text bold className="max-w-full">
-                    {name}
-                  </Text>
-                  <View className="max-w-full flex-row items-center gap-0.5">
-                    <Text
-                      bold={meaning !== 'none'}
-                      tone={meaning === 'none' ? 'muted' : 'accent'}
-                      className="shrink"
-                    >
-                      {t(`csv.meanings.${meaning}`)}
-                    </Text>
-                    <Icon name="chevron-down" tone="muted" size={18} />
-                  </View>
-                </View>
-                <Text size="small" tone="muted">
-                  {values}
-                </Text>
-              </Pressable>
+              <ColumnRow column={column} columns={columns} onPress={() => setOpenPlace(column.place)} />
             </Fragment>
           ))}
       </Card>
-      {open && (
-        <Sheet title={open.name} onClose={() => setOpenPlace(null)}>
-          <Text size="small" tone="muted">
-            {open.values}
-          </Text>
-          <ChipGroup
-            label={t('csv.columns.holds')}
-            options={MEANINGS.map((value) => ({ value, label: t(`csv.meanings.${value}`) }))}
-            value={open.meaning}
-            onChange={(meaning) => {
-              setColumn(opened, open.place, meaning);
-              setOpenPlace(null);
-            }}
-          />
-        </Sheet>
+      {openPlace !== null && (
+        <ColumnSheet
+          column={columns[openPlace]!}
+          columns={columns}
+          opened={opened}
+          onClose={() => setOpenPlace(null)}
+        />
       )}
     </StepPage>
   );

@@ -3,28 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useExportCsv } from '@/lib/hooks/csv/export';
 import { useImportScreen } from '@/lib/hooks/csv/import';
-import { useCsvStatus } from '@/lib/hooks/csv/status';
+import { useIsBusy } from '@/lib/hooks/longJobs';
+import { JobOutcome } from '../backup/JobOutcome';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { CsvOutcome } from './CsvOutcome';
 import { ImportCsvButton } from './ImportCsvButton';
 import { UndoImport } from './UndoImport';
 
 export function CsvTransfer(): ReactElement {
   const { t } = useTranslation();
   const exportCsv = useExportCsv();
-  const isBusy = useCsvStatus((status) => 'percent' in status);
-  // Or a screen reader would hear each outcome twice.
+  const isBusy = useIsBusy();
+  // The import screen shows the same outcome, and a screen reader would announce both.
   const isCovered = useImportScreen(({ isOpen }) => isOpen);
 
   return (
     <Card title={t('csv.title')}>
       <Text size="small" tone="muted">
-        {t('backup.csv.leavesOut')}
-      </Text>
-      <Text size="small" tone="muted">
-        {t('csv.importHelp')}
+        {t('csv.help')}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -36,8 +33,8 @@ export function CsvTransfer(): ReactElement {
         />
         <ImportCsvButton hasOutcome className="grow" />
       </View>
-      {!isCovered && <CsvOutcome />}
-      {!isCovered && <UndoImport />}
+      {!isCovered && <JobOutcome job={['read', 'import', 'undo', 'export']} />}
+      {!isCovered && <UndoImport asksFirst />}
     </Card>
   );
 }

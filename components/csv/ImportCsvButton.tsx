@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useImportCsv } from '@/lib/hooks/csv/import';
-import { useCsvStatus } from '@/lib/hooks/csv/status';
+import { usePickFile } from '@/lib/hooks/csv/pickFile';
+import { useIsBusy } from '@/lib/hooks/longJobs';
 import { Button } from '../ui/Button';
 
 interface Props {
@@ -12,14 +12,13 @@ interface Props {
 
 export function ImportCsvButton({ hasOutcome = false, className }: Props): ReactElement {
   const { t } = useTranslation();
-  const { pick } = useImportCsv();
-  const isBusy = useCsvStatus((status) => 'percent' in status);
+  const { pickCsv } = usePickFile();
   return (
     <Button
       look="outline"
       label={t('csv.import')}
-      disabled={isBusy}
-      onPress={() => pick({ onOwnScreen: !hasOutcome })}
+      disabled={useIsBusy()}
+      onPress={() => pickCsv(!hasOutcome)}
       className={className}
     />
   );

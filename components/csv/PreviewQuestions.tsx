@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
 import { DATE_ORDERS } from '@/lib/domain/csv/dates';
 import { type InsulinChoice, insulinKey, insulinOptions } from '@/lib/domain/csv/insulins';
 import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
@@ -12,7 +13,7 @@ import { ChipGroup } from '../ui/Chip';
 /** Each order is offered with the dates that it would give, which people know better than their file's format. */
 export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
   const { t, format } = useWording();
-  const { setDateOrder } = useImportCsv();
+  const { preview } = useImportCsv();
   const options = DATE_ORDERS.map((value) => {
     const { span } = read.contents.dates[value];
     return {
@@ -27,8 +28,8 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
       <ChipGroup
         label={t('csv.preview.dateOrder')}
         options={options}
-        value={read.answers.dateOrder ?? null}
-        onChange={(order) => setDateOrder(read, order)}
+        value={dateOrderOf(read.contents.dates, read.answers.dateOrder)}
+        onChange={(dateOrder) => preview(read, { dateOrder })}
       />
     </Card>
   );
@@ -51,11 +52,11 @@ export function InsulinQuestions({ read }: { read: ReadFile }): ReactElement {
 
   function nameOf(choice: InsulinChoice): string {
     if (!choice) return t('csv.preview.leaveOut');
-    const isHeld = medications.some((one) => insulinKey(one) === insulinKey(choice));
+    const exists = medications.some((one) => insulinKey(one) === insulinKey(choice));
     const kind = t(`common.kind.${choice.kind}`).toLowerCase();
     const name = isolate(choice.name);
     const full = choice.name === newNames[choice.kind] ? name : t('csv.preview.insulin', { name, kind });
-    return isHeld ? full : t('csv.preview.newInsulin', { name: full });
+    return exists ? full : t('csv.preview.newInsulin', { name: full });
   }
 
   return (

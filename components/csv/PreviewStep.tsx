@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
+import { canChooseOrder, dateOrderOf } from '@/lib/domain/csv/dateOrder';
 import { isDiaryNote } from '@/lib/domain/csv/days';
 import { describeHeld, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
@@ -9,13 +9,20 @@ import { isolate } from '@/lib/domain/format';
 import type { Medication } from '@/lib/domain/medication';
 import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
-import { type Preview, type ReadFile, useImportCsv } from '@/lib/hooks/csv/import';
+import {
+  markedColumns,
+  type Preview,
+  type ReadFile,
+  showColumns,
+  useImportCsv,
+} from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Figures } from '../ui/Figures';
 import { Text } from '../ui/Text';
 import { DateOrderQuestion, InsulinQuestions } from './PreviewQuestions';
 import { StepPage } from './StepPage';
+import { describeTimings } from './timingWords';
 
 const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
 
@@ -57,12 +64,11 @@ function Lines({ title, lines }: { title: string; lines: string[] }): ReactEleme
 /** What an import would add and leave out, and the questions that the file cannot answer. */
 export function PreviewStep({ read, preview }: { read: ReadFile; preview: Preview }): ReactElement {
   const { t, format } = useWording();
-  const { confirm, editColumns } = useImportCsv();
+  const { confirm } = useImportCsv();
   const { contents, answers, table } = read;
   const { report, span, counts, samples, medications } = preview;
-  const asksDateOrder = dateOrderOf(contents.dates) === null;
   const title = t('csv.preview.title');
-  if (asksDateOrder && !answers.dateOrder) {
+  if (!dateOrderOf(contents.dates, answers.dateOrder)) {
     return (
       <StepPage title={title}>
         <DateOrderQuestion read={read} />
@@ -83,15 +89,13 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           {t('csv.preview.answerFirst')}
         </Text>
       )}
-      {span && (
-        <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
-      )}
+      <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
     </>
   );
 
   return (
     <StepPage title={title} footer={footer}>
-      {asksDateOrder && <DateOrderQuestion read={read} />}
+      {canChooseOrder(contents.dates) && <DateOrderQuestion read={read} />}
       <Card testID="import-preview" title={t(`csv.sources.${contents.layout.source}`)}>
         <View>
           <Text>{span ? describeSpan(format, span) : t('csv.preview.nothingRead')}</Text>
@@ -102,9 +106,10 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
         {span && <Text bold>{t(report.imported > 0 ? 'csv.preview.new' : 'csv.preview.nothingNew')}</Text>}
         {report.imported > 0 && <Figures figures={figures} />}
         {!table.layout && (
-          <Button look="outline" label={t('csv.columns.change')} onPress={() => editColumns(read)} />
+          <Button look="outline" label={t('csv.columns.change')} onPress={() => showColumns(read)} />
         )}
       </Card>
+      <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
       {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
       {samples.length > 0 && (
         <Card title={t('csv.preview.samples')}>
@@ -113,7 +118,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           ))}
         </Card>
       )}
-      <Lines title={t('csv.preview.held')} lines={describeHeld(t, format, report)} />
+      <Lines title={t('csv.preview.existing')} lines={describeHeld(t, format, report)} />
       <Lines title={t('csv.preview.leftOut')} lines={describeLeftovers(t, format, report)} />
     </StepPage>
   );

@@ -5,11 +5,12 @@ import { dateOrderOf } from '../../domain/csv/dateOrder';
 import { DATE_ORDERS } from '../../domain/csv/dates';
 import { type InsulinChoice, insulinKey, proposeInsulin } from '../../domain/csv/insulins';
 import { findTable, type Table } from '../../domain/csv/layouts';
-import { anyTable } from '../../domain/csv/layouts/anyTable';
-import type { Profile } from '../../domain/csv/layouts/layout';
-import { columnsOf, lackOf, MEANINGS, proposeMeanings } from '../../domain/csv/meanings';
+import { anyTable, problemOf, proposeColumns } from '../../domain/csv/layouts/anyTable';
+import type { Layout, Profile } from '../../domain/csv/layouts/layout';
+import { type Column, columnsOf, isDate, MEANINGS } from '../../domain/csv/meanings';
 import { CsvRefusal } from '../../domain/csv/refusal';
 import { type ByteSource, readOpenings } from '../../domain/csv/table';
+import { type Check, CHECKS, type MarkedColumn, markColumns } from '../../domain/csv/timings';
 import { INSULIN_KINDS, type InsulinKind } from '../../domain/medication';
 import { rememberedAnswers } from '../../storage/imports';
 import { allMedications } from '../../storage/medications';
@@ -18,8 +19,14 @@ import type { Diary } from '../diary';
 
 const ANSWERS = z.object({
   /** For a table of no known layout. */
-  columns: z.optional(z.array(z.enum(MEANINGS))),
-  /** Heeded only where the dates leave it open. */
+  columns: z.optional(z.array(z.nullable(z.enum(MEANINGS)))),
+  /** The times that the user chose for columns of amounts, by place. */
+  timings: z.optional(
+    z.record(
+      z.string(),
+      z.union([z.enum(Object.keys(CHECKS) as Check[]), z.tuple([z.number(), z.number()])]),
+    ),
+  ),
   dateOrder: z.optional(z.enum(DATE_ORDERS)),
   /** By the file's label. One that is missing has yet to be answered. */
   insulins: z.record(z.string(), z.nullable(z.object({ name: z.string(), kind: z.enum(INSULIN_KINDS) }))),
@@ -31,6 +38,8 @@ export type Answers = z.infer<typeof ANSWERS>;
 export interface OpenedFile {
   file: ByteSource;
   table: Table;
+  /** Empty for a known layout. */
+  columns: Column[];
   profile: Profile;
   answers: Answers;
   /** The user has answered for this header before. */
@@ -41,12 +50,12 @@ export interface ReadFile extends OpenedFile {
   contents: FileContents;
 }
 
-/** What answers are remembered under. A table with no header has none. */
+/** The key under which a table's answers are remembered. Empty for a table with no header. */
 export function headerKey({ header }: Table): string {
   return header.map(bareName).join().replace(/,+$/, '');
 }
 
-/** Looks at the start of a file, and rejects with a `CsvRefusal` if it can be no diary. */
+/** Looks at the start of a file, and rejects with a `CsvRefusal` if it is no table. */
 export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedFile> {
   const openings = await readOpenings(file);
   const { glucoseUnit, gramsPerBU } = await db.read(readSettings);
@@ -55,38 +64,52 @@ export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedF
   const { data: remembered } = ANSWERS.safeParse(
     await db.read((sql) => rememberedAnswers(sql, headerKey(table))),
   );
-  const answers = { insulins: {}, ...remembered };
+  // An insulin that has been deleted or renamed since is not created again.
+  const inUse = new Set(profile.medications.filter(({ archived }) => !archived).map(insulinKey));
+  const insulins = Object.entries(remembered?.insulins ?? {}).filter(
+    ([, choice]) => !choice || inUse.has(insulinKey(choice)),
+  );
+  const answers = { ...remembered, insulins: Object.fromEntries(insulins) };
 
+  const columns = table.layout ? [] : columnsOf(table);
+  // Answers with no timings date from format 2, whose proposals could take a pump's rate for a dose.
+  const isRemembered = remembered?.timings !== undefined;
   if (!table.layout) {
-    const proposed = proposeMeanings(columnsOf(table.header, table.rows), glucoseUnit);
-    answers.columns = proposed.map((meaning, place) => remembered?.columns?.[place] ?? meaning);
-    const lack = lackOf(answers.columns);
-    if (lack === 'noDate' || lack === 'noTime') throw new CsvRefusal(lack);
+    const proposed = proposeColumns(columns, profile);
+    answers.columns = proposed.map(
+      (meaning, place) => (isRemembered && remembered.columns?.[place]) || meaning,
+    );
+    answers.timings ??= {};
   }
-  return { file, table, profile, answers, isRemembered: remembered !== undefined };
+  return { file, table, columns, profile, answers, isRemembered };
 }
+
+export function isDiaryTable(diary: Diary, file: ByteSource): Promise<boolean> {
+  return openFile(diary, file).then(
+    ({ table }) => table.layout !== null || table.rows.some((cells) => cells.some(isDate)),
+    () => false,
+  );
+}
+
+export const markedColumns = ({ columns, answers }: OpenedFile): MarkedColumn[] =>
+  markColumns(columns, answers.columns ?? [], answers.timings);
 
 function proposeInsulins(
   { profile: { medications }, answers }: OpenedFile,
   { insulins, isOwn }: FileContents,
   newNames: Record<InsulinKind, string>,
 ): Answers['insulins'] {
-  // An insulin that has been deleted or renamed since is not made again.
-  const inUse = new Set(medications.filter(({ archived }) => !archived).map(insulinKey));
-  const isStillGood = (choice: InsulinChoice | undefined): boolean =>
-    choice === null || (choice !== undefined && inUse.has(insulinKey(choice)));
-
   return Object.fromEntries(
     Array.from(insulins).flatMap(([key, label]): [string, InsulinChoice][] => {
       if (isOwn) return [[key, { name: label.name, kind: label.kind! }]];
-      const earlier = answers.insulins[key];
-      const choice = isStillGood(earlier) ? earlier : proposeInsulin(label, medications, newNames);
+      const choice =
+        key in answers.insulins ? answers.insulins[key] : proposeInsulin(label, medications, newNames);
       return choice === undefined ? [] : [[key, choice && { name: choice.name, kind: choice.kind }]];
     }),
   );
 }
 
-/** Reads all of it, and proposes its insulins. Nothing is stored. `onProgress` may throw, to stop. */
+/** Reads the whole file, and proposes its insulins. Nothing is stored. `onProgress` may throw, to stop. */
 export async function readFile(
   { clock }: Diary,
   opened: OpenedFile,
@@ -94,12 +117,13 @@ export async function readFile(
   onProgress?: (progress: number) => void,
 ): Promise<ReadFile> {
   const { file, table, profile, answers } = opened;
-  const lack = table.layout ? null : lackOf(answers.columns!);
-  if (lack) throw new CsvRefusal(lack);
-  const layout = table.layout ?? anyTable(table.header, table.rows, answers.columns!, profile);
+  const columns = markedColumns(opened);
+  const problem = !table.layout && problemOf(columns);
+  if (problem) throw problem;
+  const createLayout = (): Layout => table.layout ?? anyTable(columns, profile);
   const contents = await readContents(
     file,
-    { table, layout, clock, dateOrder: answers.dateOrder },
+    { table, createLayout, clock, dateOrder: answers.dateOrder },
     onProgress,
   );
   return {
@@ -109,9 +133,9 @@ export async function readFile(
   };
 }
 
-/** The first question that has no answer yet, as the refusal that a caller who cannot ask would give. */
+/** The first question that has no answer yet, as a refusal for callers that cannot ask. */
 export function openQuestion({ contents, answers }: ReadFile): CsvRefusal | null {
-  if (!dateOrderOf(contents.dates) && !answers.dateOrder) return new CsvRefusal('dateOrderNeeded');
+  if (!dateOrderOf(contents.dates, answers.dateOrder)) return new CsvRefusal('dateOrderNeeded');
   const [, label] = Array.from(contents.insulins).find(([key]) => !(key in answers.insulins)) ?? [];
   return label ? new CsvRefusal('insulinNeeded', { name: label.name }) : null;
 }

@@ -8,7 +8,7 @@ const OPENING = new RegExp(`^${SIGNATURE} (\\d+)\n`);
 const [TAB, NEWLINE] = [9, 10];
 const CHECKSUM_LENGTH = 64;
 const READ_BYTES = 512 * 1024;
-/** Above a page of the longest notes, with every character escaped. */
+/** Longer than a page of the longest notes with every character escaped. */
 const LONGEST_LINE = 32 * 2 ** 20;
 
 export const BACKUP_EXTENSION = 'diarybackup';
@@ -38,7 +38,7 @@ export interface BackupSummary {
 }
 
 export class BackupRefusal extends Error {
-  constructor(readonly reason: 'foreign' | 'csv' | 'newer' | 'incomplete' | 'altered') {
+  constructor(readonly reason: 'foreign' | 'csv' | 'photo' | 'newer' | 'incomplete' | 'altered') {
     super(reason);
   }
 }
@@ -63,7 +63,7 @@ export async function startBackup(
   const encoder = new TextEncoder();
   let number = 0;
   async function writeLine(heading: object, rows: string): Promise<void> {
-    // Numbered, so that a line which is lost or repeated shows.
+    // Lines are numbered, so that a lost or repeated one is noticed.
     const rest = encoder.encode(`${JSON.stringify({ number: ++number, ...heading })}\t${rows}\n`);
     await write(encoder.encode(`${await checksumOf(rest, sha256)} `));
     await write(rest);
@@ -72,7 +72,7 @@ export async function startBackup(
   return { page: writeLine, end: (summary) => writeLine({ summary }, '[]') };
 }
 
-/** From `start` on, each with its newline. */
+/** Passes each line from `start` on to `take`, with its newline. */
 async function forEachLine(
   file: ByteSource,
   start: number,
@@ -91,7 +91,7 @@ async function forEachLine(
 }
 
 /**
- * Checks each page and hands it to `take`, with how much of the file has been read, from 0 to 1.
+ * Checks each page and passes it to `take`, with the progress from 0 to 1.
  * A `BackupRefusal` can come after the last page, so read a file through once before acting on it.
  */
 export async function readBackup(
@@ -101,10 +101,7 @@ export async function readBackup(
 ): Promise<BackupSummary> {
   const start = ascii(await file.read(0, 64));
   const opening = OPENING.exec(start);
-  if (!opening) {
-    const isCsv = /^\W*timestamp/i.test(start);
-    throw new BackupRefusal(start.includes(SIGNATURE) ? 'altered' : isCsv ? 'csv' : 'foreign');
-  }
+  if (!opening) throw new BackupRefusal(start.includes(SIGNATURE) ? 'altered' : 'foreign');
   const format = Number(opening[1]);
   if (format > newestFormat) throw new BackupRefusal('newer');
 

@@ -64,7 +64,7 @@ const CONTEXT_WORDS: Record<Context, RegExp> = {
   beforeMeal: new RegExp(` (?:before|pre|vor|до|перед) ?${MEAL}| pre ?prandial`),
   afterMeal: new RegExp(` (?:after|post|nach|после) ?${MEAL}| post ?prandial`),
   bedtime: / (?:bed ?time|before (?:bed|sleep)|schlafenszeit|vor dem schlafen|перед сном|на ночь)/,
-  night: /^ (?:at )?(?:night|nachts?|ночью?) $/,
+  night: /^ (?:at |during )?(?:night|nachts?|ночью?) $/,
   other: /^ (?:other|другое) $/,
 };
 

@@ -1,7 +1,7 @@
 import { type EntryProblem, entryProblems } from '../entry';
 import { toMgdl, VALID_MGDL } from '../glucose';
 import { memoize } from '../memoize';
-import { type Clock, type Day, dayOf, type Moment } from '../time';
+import { type Clock, type Day, DAY_MS, dayOf, type Moment } from '../time';
 import { momentIn, momentNow } from '../zone';
 import { type DateEvidence, dateOrderOf, dateWatcher } from './dateOrder';
 import type { DateOrder } from './dates';
@@ -12,13 +12,13 @@ import type { InsulinLabel, Layout, Remark, RowValues, SkipReason } from './layo
 import { HIGHEST_MMOL } from './meanings';
 import { CsvRefusal } from './refusal';
 import { type ByteSource, isBlank, readRows, type TableRow } from './table';
-import { momentOn, readClock, readTimestamp } from './timestamp';
+import { momentOn, readTimestamp } from './timestamp';
 
-/** Nobody corrects this many by hand, and a phone has to hold the list. */
+/** Nobody corrects more skipped rows by hand, and the list must fit in a phone's memory. */
 const MOST_SKIPPED = 100_000;
-/** Until it is stored, a reading alone is held as one number, and anything else as a whole object. */
+/** A plain reading waits in memory as one number, but any other entry takes a whole object. */
 const MOST_ENTRIES_WITH_MORE = 2_000_000;
-/** The preview asks about each. */
+/** The preview asks a question for each insulin. */
 const MOST_INSULINS = 20;
 const ROWS_NAMED = 1000;
 
@@ -27,7 +27,7 @@ export interface SkippedRow {
   reason: SkipReason;
 }
 
-/** What the file has that does not come in as it stands. */
+/** What is left out of the file, or changed. */
 export interface Leftovers {
   /** Whole rows, in the file's order. */
   skipped: SkippedRow[];
@@ -45,14 +45,14 @@ export interface FileContents extends FileDays, Leftovers {
   dateOrder: DateOrder;
 }
 
-/** What only the whole file can tell. A first reading guesses, and a second is needed if it guessed wrong. */
+/** Known only at the file's end. The first pass guesses, and a wrong guess takes a second pass. */
 interface Assumptions {
   dateOrder: DateOrder | undefined;
   /** Where some readings are in mmol/L, a whole 21 is one of them too. */
   hasMmol: boolean;
 }
 
-/** The field that another app's row loses, keeping the rest. */
+/** The fields that each problem clears in another app's row. The rest of the row is kept. */
 const LOST_BY: Partial<Record<EntryProblem, Partial<FileEntry>>> = {
   glucoseOutOfRange: { glucoseMgdl: null },
   carbsOutOfRange: { carbsGrams: null },
@@ -77,15 +77,17 @@ class FileReader {
   private readonly keyOf = memoize((kind: InsulinLabel['kind']) =>
     memoize((name: string) => insulinKey({ name, kind })),
   );
+  private readonly layout;
   private unreadPlaces;
   private entriesWithMore = 0;
 
   constructor(
     private readonly table: Table,
-    private readonly layout: Layout,
+    private readonly createLayout: () => Layout,
     private readonly clock: Clock,
     private readonly assumed: Assumptions,
   ) {
+    const layout = (this.layout = createLayout());
     this.nowMs = clock.nowMs();
     this.dates = dateWatcher(dayOf(momentNow(clock)));
     this.unreadPlaces = layout.unreadPlaces;
@@ -123,8 +125,9 @@ class FileReader {
 
   private guessDateOrder(rows: TableRow[]): DateOrder {
     const { evidence, see } = dateWatcher(dayOf(momentNow(this.clock)));
+    const layout = this.createLayout();
     for (const { cells } of rows) {
-      const time = readTimestamp(this.layout.timeOf(cells)?.trim() ?? '');
+      const time = readTimestamp(layout.timeOf(cells)?.trim() ?? '');
       if (time) see(time.date);
     }
     return dateOrderOf(evidence) ?? 'dayFirst';
@@ -141,26 +144,27 @@ class FileReader {
 
     const time = readTimestamp(text.trim());
     if (time) this.dates.see(time.date);
-    const day = time ? time.date[contents.dateOrder] : null;
     const values = layout.valuesOf(cells);
     if (values.length === 0) return;
     if (values === 'otherTable') return values;
-    if (!time || day === null) return 'badTime';
+    if (!time || time.date[contents.dateOrder] === null) return 'badTime';
     if (typeof values === 'string') return values;
 
     const zone = layout.zoneOf?.(cells);
     const hasZone = zone !== undefined && this.isZone(zone);
     for (const one of values) {
-      const own = one.clock === undefined ? time : readClock(one.clock);
-      if (!own) {
-        this.remark('badTime', number);
-        continue;
+      const own = one.time === undefined ? time : readTimestamp(one.time);
+      const ownDay = own && own.date[contents.dateOrder];
+      let reason: SkipReason | undefined = 'badTime';
+      if (own && ownDay !== null) {
+        const later = one.laterMs ? { ...own, msOfDay: own.msOfDay + one.laterMs } : own;
+        const moment = momentOn(ownDay, later, hasZone ? zone : contents.timeZone);
+        const entry = this.entryOf(one, moment, own.offsetMin === null && !hasZone);
+        reason = this.check(entry, one, number);
+        if (!reason) this.keep(ownDay + Math.floor(later.msOfDay / DAY_MS), entry, one.insulin);
       }
-      const moment = momentOn(day, own, hasZone ? zone : contents.timeZone);
-      const entry = this.entryOf(one, moment, own.offsetMin === null && !hasZone);
-      const reason = this.check(entry, one, number);
-      if (reason) return reason;
-      this.keep(day, entry, one.insulin);
+      if (reason && one.time === undefined) return reason;
+      if (reason) this.remark(reason, number);
     }
   }
 
@@ -186,7 +190,7 @@ class FileReader {
     };
   }
 
-  /** 22.2 is a very high reading in mmol/L, and would be stored as a very low one. */
+  /** Spots mmol/L in a column of mg/dL: 22.2 is a very high reading that would be stored as a very low one. */
   private isInMmol({ glucose, glucoseUnit = this.layout.glucoseUnit }: RowValues, row: number): boolean {
     const { readings } = this;
     if (!glucose || glucoseUnit === 'mmol') return false;
@@ -244,17 +248,26 @@ class FileReader {
   }
 }
 
+interface Reading {
+  table: Table;
+  /** A layout may carry a date from row to row, so each pass through the file needs a new one. */
+  createLayout(): Layout;
+  clock: Clock;
+  /** The user's answer, if there is one. */
+  dateOrder?: DateOrder;
+}
+
 /**
- * Reads and checks the whole file before anything is stored, or rejects with a `CsvRefusal`. `dateOrder` is the
- * user's answer, if there is one. `onProgress` may throw, to stop.
+ * Reads and checks the whole file before anything is stored, or rejects with a `CsvRefusal`.
+ * `onProgress` may throw, to stop.
  */
 export async function readContents(
   file: ByteSource,
-  { table, layout, clock, dateOrder }: { table: Table; layout: Layout; clock: Clock; dateOrder?: DateOrder },
+  { table, createLayout, clock, dateOrder }: Reading,
   onProgress?: (progress: number) => void,
 ): Promise<FileContents> {
   async function read(assumed: Assumptions): Promise<FileReader> {
-    const reader = new FileReader(table, layout, clock, assumed);
+    const reader = new FileReader(table, createLayout, clock, assumed);
     await readRows(file, table, (rows, progress) => {
       reader.readChunk(rows);
       onProgress?.(progress);
@@ -269,7 +282,7 @@ export async function readContents(
   if (contents.isOwn && hasMmol && higher === 0 && fractions + underLimit + doubtful > 1) {
     throw new CsvRefusal('glucoseInMmol', { row: firstInMmol });
   }
-  const order = dateOrderOf(contents.dates) ?? dateOrder ?? contents.dateOrder;
+  const order = dateOrderOf(contents.dates, dateOrder) ?? contents.dateOrder;
   const guessedRight = order === contents.dateOrder && !(hasMmol && underLimit + doubtful > 0);
   return guessedRight ? contents : (await read({ dateOrder: order, hasMmol })).contents;
 }

@@ -49,14 +49,22 @@ export function dateWatcher(today: Day): { evidence: DateEvidence; see(date: Dat
   return { evidence, see };
 }
 
-/** Null where the user must be asked. */
-export function dateOrderOf({ dayFirst, monthFirst, isDotted, matters }: DateEvidence): DateOrder | null {
-  if (!matters) return 'dayFirst';
-  function clearlyFewer(sign: 'unreal' | 'jumps'): DateOrder | null {
-    if (dayFirst[sign] * 2 < monthFirst[sign]) return 'dayFirst';
-    return monthFirst[sign] * 2 < dayFirst[sign] ? 'monthFirst' : null;
-  }
-  const [byRealDates, byJumps] = [clearlyFewer('unreal'), clearlyFewer('jumps')];
-  if (isDotted) return byRealDates === 'monthFirst' && byJumps !== 'dayFirst' ? null : 'dayFirst';
-  return byRealDates && byJumps && byRealDates !== byJumps ? null : (byRealDates ?? byJumps);
+function withFewer({ dayFirst, monthFirst }: DateEvidence, sign: 'unreal' | 'jumps'): DateOrder | null {
+  if (dayFirst[sign] * 2 < monthFirst[sign]) return 'dayFirst';
+  return monthFirst[sign] * 2 < dayFirst[sign] ? 'monthFirst' : null;
 }
+
+/** The user's `answer` stands unless its dates do not exist. Null where the user must be asked. */
+export function dateOrderOf(evidence: DateEvidence, answer?: DateOrder): DateOrder | null {
+  if (!evidence.matters) return 'dayFirst';
+  const [byRealDates, byJumps] = [withFewer(evidence, 'unreal'), withFewer(evidence, 'jumps')];
+  const areAtOdds = evidence.isDotted
+    ? byRealDates === 'monthFirst' && byJumps !== 'dayFirst'
+    : byRealDates && byJumps && byRealDates !== byJumps;
+  if (areAtOdds || (answer && !byRealDates)) return answer ?? null;
+  return evidence.isDotted ? 'dayFirst' : (byRealDates ?? byJumps);
+}
+
+/** Whether the user's answer would decide the order. */
+export const canChooseOrder = (evidence: DateEvidence): boolean =>
+  DATE_ORDERS.every((order) => dateOrderOf(evidence, order) === order);

@@ -1,16 +1,20 @@
-import { median, sum } from 'd3-array';
+import { sum } from 'd3-array';
+import { VALID_UNITS } from '../entry';
 import { type GlucoseUnit, shownGlucose, toMgdl, VALID_MGDL } from '../glucose';
-import { contextIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from './cells';
+import { median } from '../quantile';
+import { bareName, contextIn, glucoseUnitIn, numberIn, textIn, wordsOf } from './cells';
 import { readDate } from './dates';
-import { SAME_READING } from './days';
-import { brandIn } from './insulins';
+import type { Profile } from './layouts/layout';
+import { hasAny, hasOnly, kindOf, type Name, readName, type Word } from './names';
 import { dateText, readClock } from './timestamp';
 
-/** What a column of any table can hold. `insulin` is a dose whose kind the column does not give. */
+/** What a column of any table can hold. */
 export const MEANINGS = [
   'date',
   'time',
   'dateTime',
+  'time12',
+  'amPm',
   'mgdl',
   'mmol',
   'grams',
@@ -19,236 +23,252 @@ export const MEANINGS = [
   'basal',
   'insulin',
   'insulinName',
+  // A number that is a reading, carbs or a dose, as the row's `label` columns say.
+  'value',
+  'label',
   'context',
+  'control',
   'note',
   'none',
 ] as const;
 export type Meaning = (typeof MEANINGS)[number];
 
-/** These leave the unit, or the kind of time, to the column's values. */
-export type LooseMeaning = Meaning | 'glucose' | 'carbs' | 'when';
-
-export const AMOUNTS: LooseMeaning[] = [
-  'mgdl',
-  'mmol',
-  'glucose',
-  'grams',
-  'breadUnits',
-  'carbs',
-  'rapid',
-  'basal',
-  'insulin',
-];
+export const READINGS: Meaning[] = ['mgdl', 'mmol'];
+export const CARBS: Meaning[] = ['grams', 'breadUnits'];
+export const DOSES: Meaning[] = ['rapid', 'basal', 'insulin'];
+export const AMOUNTS: Meaning[] = [...READINGS, ...CARBS, ...DOSES, 'value'];
 
 export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
+/** A column whose median is lower holds something else, such as ketones or glucose in g/L. */
+const LOWEST_MEDIAN = { mmol: 2.5, mgdl: 40, mgdlUnnamed: 70 };
 
-// Matched against `wordsOf`, which turns й into и. The first that fits decides.
-const NAMES: [RegExp, LooseMeaning | null][] = [
-  // Settings, sums and other measures that borrow the diary's words.
-  [
-    / (?:target|goal|ratio|factor|sensitivity|rate|average|avg|mean|total|max|min|delta|trend|change|estimated?|suggested|recommended|calculated|programmed|selected|active|board|iob|cob|temp|temporary|duration|percent\S*|numeric|servings|number|reason|source|status|preset|original|bolus type|bg input|ketones?|cholesterol|(?:hb )?\S*a1c|pressure|weight|zone|timezone|birth|id|u h|raw|цел[еь]\S*|коэф\S*|средн\S*|всего|итого|кетон\S*|давление|вес) /,
-    null,
-  ],
-  [/ (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/, 'note'],
-  [
-    / (?:context|tags?|label|timing|period|marker|slot|relation|meal ?time|метк\S*|контекст|когда|период) /,
-    'context',
-  ],
-  [/ (?:date|day|time|timestamp|datetime|clock|when|datum|zeit|uhrzeit|дата|день|время|число) /, 'when'],
-  [
-    / (?:medication|medicine|drug|препарат) |(?:insulin|инсулина?) (?:type|name|kind|brand) | (?:type|kind) of insulin|(?:тип|вид|название) инсулина/,
-    'insulinName',
-  ],
-  // What is swallowed is neither a reading nor insulin.
-  [
-    / (?:tablets?|tabs|pills?|таблет\S*) | (?:dos[ea]|доза).* (?:mg|мг) | (?:sugars?|сахара?) (?:g|г) $/,
-    null,
-  ],
-  [/ (?:bu|be|ke|cp|bread units?|carb\S* (?:portion|exchange|choice)s?|хе|хлебн\S*) /, 'breadUnits'],
-  [/ (?:carb|cho |ch |kh |kohlenhydrat|углев)/, 'carbs'],
-  [/ (?:insulin|bolus|basal|dos[ea]|units $|инсулин|болюс|доза)/, 'insulin'],
-  [
-    / (?:\S*gl[uy][ck]|(?:blood)?sugar|blutzucker|f?b[gs]l? |smbg |glc? |sgv? |cgms? |mmol|mg ?dl |сахар|глюк|гликем|ск |гк |ммоль|мг дл )/,
-    'glucose',
-  ],
-  [/^ (?:food|meal|еда|блюдо|прием пищи) $/, 'note'],
+export const MARK = /^(?:[xх+✓✔1]|y|yes|true|да)$/i;
+export const NO_MARK = /^(?:0|n|no|false|нет)$/i;
+export const CONTROL_TEST = /^control$|control (?:test|solution)|контрольн\S* раствор/i;
+const NOTE_NAME = / (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/;
+const CONTEXT_NAME = / (?:context|tags?|label|timing|period|marker|slot|метк\S*|контекст|когда|период) /;
+const LABEL_NAME = / (?:type|kind|category|event|measurement|units?|uom|тип|вид|показатель|ед|единиц\S*) /;
+const INSULIN_NAME =
+  / (?:medication|medicine|drug|препарат) |(?=.* (?:insulin|инсулина?) ).* (?:type|name|kind|brand|тип|вид|название) /;
+
+/** Words that say when in the day. */
+export const WHEN: Word[] = [
+  'before',
+  'after',
+  'breakfast',
+  'lunch',
+  'dinner',
+  'fasting',
+  'bedtime',
+  'night',
+  'otherPart',
 ];
+const DETAILS: Word[] = [...WHEN, 'food', 'number', 'value'];
+const DOSE_WORDS: Word[] = ['insulin', 'units', 'bolus', 'rapid', 'basal', 'mixed', 'brand'];
+const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
 
-/** In "Bed time glucose" and "Mealtime insulin" it only says which. */
-const PART_OF_DAY = / (?:bed|night|day|meal|breakfast|lunch|dinner|supper|tea) ?time (?=\S)/;
-
-export function meaningOfName(name: string): LooseMeaning | null {
-  const words = wordsOf(name);
-  const rest = PART_OF_DAY.test(words) && meaningOfName(words.replace(PART_OF_DAY, ' '));
-  if (rest && AMOUNTS.includes(rest)) return rest;
-  const found = NAMES.find(([pattern]) => pattern.test(words));
-  if (found && found[1] !== 'insulin') return found[1];
-  const brand = brandIn(name);
-  // Alone, "long" and "short" are insulins. In "long walk" they are not.
-  const kind = found || /^ \S+ (?:acting )?(?:i?u |ед )?$/.test(words) ? kindIn(name) : null;
-  return brand?.kind ?? kind ?? (found || brand ? 'insulin' : null);
+export interface Column {
+  place: number;
+  title: string;
+  name: Name;
+  /** From the file's first rows. */
+  cells: string[];
+  /** The cells that are not empty. */
+  values: string[];
 }
 
-const isDate = (cell: string): boolean => {
-  const { dayFirst, monthFirst } = readDate(dateText(cell));
-  return (dayFirst ?? monthFirst) !== null;
-};
-const timeIn = (cell: string): number | undefined => readClock(cell)?.msOfDay;
-const isNumber = (cell: string): boolean => /^[-+]?[\d.,]/.test(cell) && !cell.includes(':') && !isDate(cell);
-
-/** No header has such a cell. */
-export const isDateOrTime = (cell: string): boolean =>
-  cell.length < 64 &&
-  (isDate(cell) || (cell.includes(':') && /^\s*\d/.test(cell) && timeIn(cell) !== undefined));
-
-/** Names a time and something else that a diary holds, and has no time of its own. */
-export function isHeader(cells: string[]): boolean {
-  if (cells.some((cell) => /^\s*\d/.test(cell))) return false;
-  const meanings = cells.map(meaningOfName).filter(Boolean);
-  return meanings.length > 1 && meanings.includes('when');
+export function columnOf(title: string, cells: string[], place: number): Column {
+  return { place, title: title.trim(), name: readName(title), cells, values: cells.filter(Boolean) };
 }
 
-const mostly = (values: string[], test: (cell: string) => boolean): boolean =>
+export function columnsOf({ header, rows }: { header: string[]; rows: string[][] }): Column[] {
+  const cellsAt = (place: number): string[] => rows.map((cells) => textIn(cells[place]));
+  return header.map((title, place) => columnOf(title, cellsAt(place), place));
+}
+
+export const mostly = <Value>(values: Value[], test: (value: Value) => unknown): boolean =>
   values.filter(test).length * 2 > values.length;
 
-function timeMeaningOf(values: string[], isNamed: boolean): Meaning | null {
-  // A spreadsheet pads a date with midnight, and a time with its first day.
-  if (mostly(values, (cell) => isDate(cell) && !/1899|1900/.test(cell))) {
-    return values.some((cell) => cell.includes(':') && timeIn(cell)) ? 'dateTime' : 'date';
+export function dayIn(cell: string): number | null {
+  const { dayFirst, monthFirst } = readDate(dateText(cell));
+  return dayFirst ?? monthFirst;
+}
+
+export const isDate = (cell: string): boolean => cell.length < 64 && dayIn(cell) !== null;
+export const isClock = (cell: string): boolean => /^\s*\d\d?:/.test(cell) && readClock(cell) !== null;
+const isText = (cell: string): boolean => !/^[-+]?[\d.,]/.test(cell);
+
+const numbersIn = (values: string[], unit?: Parameters<typeof numberIn>[1]): number[] =>
+  values.map((cell) => numberIn(cell, unit ?? glucoseUnitIn(cell) ?? 'mgdl')!).filter(Boolean);
+
+/** The values outweigh the name: nobody's readings are mostly under 34 mg/dL, or over 34 mmol/L. */
+export function unitOf({ title, values }: Column): GlucoseUnit | null {
+  const named = glucoseUnitIn(title) ?? glucoseUnitIn(values[0]);
+  const middle = median(numbersIn(values));
+  if (middle === undefined || (named && values.length < 3)) return named;
+  const unit = middle <= HIGHEST_MMOL ? 'mmol' : 'mgdl';
+  return named === unit || middle >= LOWEST_MEDIAN[unit] ? unit : null;
+}
+
+/** A reading, carbs or a dose, only if every word of the name is known and the values are likely ones. */
+export function amountOf(column: Column, { glucoseUnit, medications }: Profile): Meaning | null {
+  const { title, name, values } = column;
+  const own = medications.find((medication) => bareName(medication.name) === bareName(title));
+  if (own && name.has('unknown')) return own.kind;
+  if (hasAny(name, ...DOSE_WORDS) && hasOnly(name, ...DOSE_WORDS, ...DETAILS, 'dosing')) {
+    const [kind, doses] = [kindOf(name), numbersIn(values, 'insulin')];
+    // A pump's basal rates, such as 0.85, are smaller and finer than any injection.
+    const isRate = (units: number): boolean => kind === 'basal' && (units < 2 || units % 0.5 !== 0);
+    return mostly(doses, (units) => units > VALID_UNITS.max || isRate(units)) ? null : (kind ?? 'insulin');
   }
-  // Under "Bed time", 145 and 152 are readings.
-  if (values.every((cell) => Number(cell) < VALID_MGDL.max && /^\d+$/.test(cell))) return null;
-  return mostly(values, (cell) => (isNamed || cell.includes(':')) && timeIn(cell) !== undefined)
+  if (name.has('breadUnits') && hasOnly(name, 'breadUnits', 'carbs', 'eating', ...DETAILS))
+    return 'breadUnits';
+  if (name.has('carbs') && hasOnly(name, 'carbs', 'grams', 'eating', ...DETAILS)) {
+    // With no unit and no meal of 10 or more, these may be portions.
+    const amounts = numbersIn(values, 'grams');
+    return name.has('grams') || amounts.length === 0 || amounts.some((grams) => grams >= 10) ? 'grams' : null;
+  }
+  const isNamed =
+    hasAny(name, ...READING_WORDS) || mostly(values, (cell) => !isText(cell) && glucoseUnitIn(cell));
+  if (!isNamed || !hasOnly(name, ...READING_WORDS, ...DETAILS, 'later', 'testing')) return null;
+  return unitOf(column) ?? (numbersIn(values).length === 0 ? glucoseUnit : null);
+}
+
+/** Named only by when, as a logbook's "Before lunch" and "7:00" are. */
+const isCheck = ({ name, title }: Column): boolean =>
+  isClock(title) || (hasAny(name, ...WHEN, 'later') && hasOnly(name, ...DETAILS, 'later', 'testing'));
+
+/** The unit of a logbook's checks. Null if their numbers could as well be doses or carbs. */
+function checkUnitOf(columns: Column[]): GlucoseUnit | null {
+  const numbers = columns.filter(isCheck).flatMap(({ values }) => numbersIn(values));
+  const middle = median(numbers) ?? 0;
+  if (middle >= LOWEST_MEDIAN.mgdlUnnamed) return 'mgdl';
+  const isMmol = middle >= LOWEST_MEDIAN.mmol && middle <= HIGHEST_MMOL;
+  return isMmol && numbers.some((number) => !Number.isInteger(number)) ? 'mmol' : null;
+}
+
+/** A column of dates is plain from its values. One of times needs its name too, or it may be a duration. */
+function timeOf({ title, name, values }: Column): Meaning | null {
+  // A spreadsheet pads a date with midnight, and a time with its first day.
+  if (mostly(values, (cell) => isDate(cell) && !/1899|1900/.test(cell)) && !/birth|dob|рожд/i.test(title)) {
+    return values.some((cell) => cell.includes(':') && readClock(cell)?.msOfDay) ? 'dateTime' : 'date';
+  }
+  if (values.length > 0 && values.every((cell) => /^[ap]\.?m\.?$/i.test(cell))) return 'amPm';
+  if (!title) return mostly(values, isClock) ? 'time' : null;
+  // Under "Lunch time", 145 and 152 are readings.
+  const areSmallNumbers = values.every((cell) => /^\d+$/.test(cell) && Number(cell) < VALID_MGDL.max);
+  return isTimeName(name) && name.has('time') && !areSmallNumbers && mostly(values, readClock)
     ? 'time'
     : null;
 }
 
-/** The values outweigh the name: nobody's readings are mostly under 34 mg/dL, or over 34 mmol/L. */
-function unitOf(name: string, values: string[]): GlucoseUnit | null {
-  const middle = median(values, (cell) => numberIn(cell, glucoseUnitIn(cell) ?? 'mgdl') || null);
-  if (middle === undefined || (values.length < 3 && glucoseUnitIn(name))) return glucoseUnitIn(name);
-  return middle <= HIGHEST_MMOL ? 'mmol' : 'mgdl';
+const isTimeName = (name: Name): boolean => hasAny(name, 'date', 'time') && !name.has('unknown');
+
+/** What a column of words holds. */
+function textOf({ title, name, values }: Column, isCheckName: boolean): Meaning | null {
+  const words = wordsOf(title);
+  const isPartOfDay = (cell: string): boolean => !!contextIn(cell) || hasOnly(readName(cell), ...WHEN);
+  const distinct = [...new Set(values)].slice(0, 30);
+  if (NOTE_NAME.test(words)) return 'note';
+  if (CONTROL_TEST.test(title) || distinct.some((cell) => /^control$/i.test(cell))) return 'control';
+  if (isCheckName && mostly(values, (cell) => MARK.test(cell) || NO_MARK.test(cell))) return 'context';
+  if (mostly(values, (cell) => !isText(cell))) return null;
+  if (CONTEXT_NAME.test(words) || mostly(distinct, (cell) => cell.length < 25 && isPartOfDay(cell)))
+    return 'context';
+  if (INSULIN_NAME.test(words)) return 'insulinName';
+  const labels = distinct.map(readName);
+  const namesAmount = (label: Name): boolean => hasAny(label, ...READING_WORDS, ...DOSE_WORDS, 'carbs');
+  if (LABEL_NAME.test(words) && labels.some(namesAmount)) return 'label';
+  if (name.has('food') && hasOnly(name, 'food', 'eating')) return 'note';
+  return labels.some((label) => label.has('brand')) ? 'insulinName' : null;
 }
 
-interface Column {
-  name: string;
-  /** Its first cells that are not empty. */
-  values: string[];
+/** Whether a column repeats others, so that reading it too would double a reading, a meal or a dose. */
+function isRestated(column: Column, columns: Column[], meanings: Meaning[]): boolean {
+  const when = ({ name, title }: Column): string =>
+    `${[...WHEN, 'later' as const].map((word) => name.get(word))}${isClock(title) && title}`;
+  const others = (...wanted: Meaning[]): Column[] =>
+    columns.filter(
+      (one) => one !== column && wanted.includes(meanings[one.place]!) && when(one) === when(column),
+    );
+  function amountAt({ cells, place }: Column, row: number): number {
+    const meaning = meanings[place] as GlucoseUnit;
+    return (
+      (READINGS.includes(meaning)
+        ? toMgdl(numberIn(cells[row], meaning)!, meaning)
+        : numberIn(cells[row], 'insulin')) || 0
+    );
+  }
+  const filledRows = column.cells.flatMap((_, row) => (amountAt(column, row) ? row : []));
+  const isSumOf = (parts: Column[], within = 0.01): boolean =>
+    filledRows.length > 0 &&
+    filledRows.every(
+      (row) => Math.abs(sum(parts, (part) => amountAt(part, row)) - amountAt(column, row)) <= within,
+    );
+  const repeats = (earlier: Column[], within?: number): boolean =>
+    earlier.some((one) => one.place < column.place && isSumOf([one], within));
+
+  const meaning = meanings[column.place]!;
+  // A rounded mmol/L is up to 1 mg/dL off.
+  if (READINGS.includes(meaning)) return repeats(others(...READINGS), 1);
+  if (meaning === 'breadUnits') return others('grams').some(({ values }) => values.length > 0);
+  if (meaning === 'grams') return repeats(others('grams'));
+  if (!DOSES.includes(meaning) || hasAny(column.name, 'basal', 'brand')) return false;
+  const isCorrection = /^(?:correc|коррек|подкол)/.test(column.name.get('rapid') ?? '');
+  const sums = [others('rapid', 'insulin'), others(...DOSES)].filter((parts) => parts.length > 1);
+  return !isCorrection && (sums.some((parts) => isSumOf(parts)) || repeats(others('rapid', 'insulin')));
 }
 
-export function columnsOf(header: string[], rows: string[][]): Column[] {
-  return header.map((name, place) => ({
-    name: name.trim(),
-    values: rows.map((cells) => textIn(cells[place])).filter(Boolean),
-  }));
-}
-
-function looseMeaningOf({ name, values }: Column, next: Column | undefined): LooseMeaning {
-  const named = meaningOfName(name);
-  if (named === 'when' || named === null || named === 'context') {
-    const time = /birth|рожд/i.test(name) ? null : timeMeaningOf(values, named === 'when');
-    if (time) return time;
-  }
-  if (named === 'when' || named === null) {
-    if (mostly(values, (cell) => !isNumber(cell) && !!contextIn(cell) && cell.length < 20)) return 'context';
-  }
-  if (named === 'when') return 'none';
-  const holdsText = mostly(values, (cell) => !isNumber(cell));
-  if (named === null) {
-    const hasUnit = (cell: string): boolean => glucoseUnitIn(cell) !== null;
-    const isUnitNext = !holdsText && next && mostly(next.values, (cell) => hasUnit(cell) && !isNumber(cell));
-    const isReading = !holdsText && (mostly(values, hasUnit) || (values.length > 0 && !!contextIn(name)));
-    return isUnitNext || isReading ? 'glucose' : 'none';
-  }
-  if (!holdsText || named === 'context' || named === 'note' || named === 'insulinName') return named;
-  return named === 'insulin' && !/unit/i.test(name) ? 'insulinName' : 'none';
-}
-
-/** Whether a column only restates others, so that reading it too would double a reading, a meal or a dose. */
-function isRestated(place: number, columns: Column[], meanings: LooseMeaning[]): boolean {
-  const column = columns[place]!;
-  const others = (...wanted: LooseMeaning[]): Column[] =>
-    columns.filter((_, index) => index !== place && wanted.includes(meanings[index]!));
-  function readingsOf({ name, values }: Column): number[] {
-    const unit = unitOf(name, values) ?? 'mgdl';
-    return values.map((cell) => toMgdl(numberIn(cell, unit) ?? 0, unit)).filter(Boolean);
-  }
-  const unitsIn = ({ values }: Column): number => sum(values, (cell) => numberIn(cell, 'insulin'));
-
-  switch (meanings[place]) {
-    case 'glucose': {
-      const first = columns[meanings.indexOf('glucose')]!;
-      if (unitOf(first.name, first.values) === unitOf(column.name, column.values)) return false;
-      const [own, held] = [readingsOf(column), readingsOf(first)];
-      const isHeld = (mgdl: number, row: number): boolean =>
-        Math.abs(mgdl - held[row]!) <= SAME_READING.withinMgdl;
-      return own.length > 0 && own.every(isHeld);
-    }
-    case 'breadUnits':
-      return others('carbs').length > 0;
-    case 'carbs':
-      return others('carbs').length > 0 && wordsOf(column.name).includes(' net ');
-    case 'rapid':
-    case 'insulin': {
-      const parts = others('rapid', 'insulin').filter(unitsIn);
-      const hasCorrection = parts.some(({ name }) => /correct|коррек/i.test(name));
-      return hasCorrection && parts.length > 1 && Math.abs(sum(parts, unitsIn) - unitsIn(column)) < 0.01;
-    }
-    default:
-      return false;
-  }
-}
-
-/** Settles what `loose` leaves open. Without it, each column's name and values propose its meaning. */
-export function proposeMeanings(
-  columns: Column[],
-  usualUnit: GlucoseUnit,
-  loose?: LooseMeaning[],
-): Meaning[] {
-  const meanings = columns.map((column, place) =>
-    loose ? (loose[place] ?? 'none') : looseMeaningOf(column, columns[place + 1]),
+/** Proposes only what a column's name and values make plain. The rest is `none`, for the user to mark. */
+export function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
+  const checkUnit = checkUnitOf(columns);
+  const texts = columns.map((column) => timeOf(column) ?? textOf(column, isCheck(column)));
+  const isFoodLog = columns.some(({ title }) =>
+    / (?:proteins?|fat|fib(?:er|re)|белки) /.test(wordsOf(title)),
   );
-  const units = columns.map(
-    ({ name, values }, place) => meanings[place] === 'glucose' && unitOf(name, values),
-  );
-  const first = (meaning: LooseMeaning): number => meanings.indexOf(meaning);
-  const isFoodLog = columns.some(({ name }) => / (?:proteins?|fib(?:er|re)|белки) /.test(wordsOf(name)));
-  const hasBoth = first('date') >= 0 && first('time') >= 0;
+  const hasBasal = columns.some(({ name }) => name.has('basal'));
 
-  return meanings.map((meaning, place): Meaning => {
-    const { name, values } = columns[place]!;
-    if (!loose && isRestated(place, columns, meanings)) return 'none';
-    // Scans beside a sensor's own record would skew the figures.
-    if (!loose && meaning === 'glucose' && /scan|скан/i.test(name) && units.filter(Boolean).length > 1)
-      return 'none';
-    // In a food log, beside protein and fat, it is the sugar that was eaten.
-    if (!loose && isFoodLog && /^ (?:sugars?|сахара?) $/.test(wordsOf(name))) return 'none';
-    // There too, "total carbohydrate" is a label's term for one food, and no day's sum.
-    if (!loose && isFoodLog && first('carbs') < 0 && wordsOf(name).startsWith(' total carb')) return 'grams';
-    if (meaning === 'glucose') return units[place] || units.find(Boolean) || usualUnit;
-    if (meaning === 'carbs') return 'grams';
-    if (meaning === 'when') return timeMeaningOf(values, true) ?? 'none';
-    if (loose) return meaning;
-    if (meaning === 'dateTime') return place === first(meaning) && !hasBoth ? meaning : 'none';
-    // A sheet with a row for each day has a time before each meal's columns.
-    if (meaning === 'time' && place > first('time')) {
-      const since = meanings.slice(meanings.lastIndexOf('time', place - 1), place);
-      return hasBoth && since.some((other) => AMOUNTS.includes(other)) ? meaning : 'none';
+  const meanings = columns.map((column, place): Meaning => {
+    const { name, values } = column;
+    if (texts[place]) return texts[place];
+    const isVague = name.size > 0 && hasOnly(name, 'value', 'reading', 'testing', 'insulin', 'units');
+    if (isVague && texts.includes('label') && mostly(values, (cell) => !isText(cell))) return 'value';
+    // Beside protein and fat, it is the sugar that was eaten.
+    if (isFoodLog && name.size === 1 && /^(?:sugar|сахар)/.test(name.get('glucose') ?? '')) return 'none';
+    const amount = amountOf(column, profile);
+    // An app with no basal column, such as xDrip+, writes every dose under "bolus".
+    if (amount === 'rapid' && !hasBasal && !hasAny(name, 'rapid', 'food')) return 'insulin';
+    return amount ?? ((isCheck(column) && !mostly(values, isText) && checkUnit) || 'none');
+  });
+
+  const has = (...wanted: Meaning[]): boolean => wanted.some((meaning) => meanings.includes(meaning));
+  const dates = columns.filter(({ place }) => meanings[place] === 'date' || meanings[place] === 'dateTime');
+  const namedDates = dates.filter(({ name }) => isTimeName(name));
+  return meanings.map((meaning, place) => {
+    const column = columns[place]!;
+    if (dates.includes(column)) {
+      // Of several, such as a start and an end, only those with a plain name count.
+      const usable = namedDates.length > 0 ? namedDates : dates;
+      const wanted =
+        has('time') || !usable.some((one) => meanings[one.place] === 'dateTime') ? 'date' : 'dateTime';
+      const best = usable.filter((one) => meanings[one.place] === wanted);
+      const isRepeat = best.some((one) => one.place < place && `${one.cells}` === `${column.cells}`);
+      return usable.includes(column) && !isRepeat && (best.length === 0 || best.includes(column))
+        ? meaning
+        : 'none';
     }
-    if (meaning === 'date' || meaning === 'time') {
-      return place === first(meaning) && (hasBoth || first('dateTime') < 0) ? meaning : 'none';
-    }
-    // An app with no basal column, as xDrip+ is, writes every dose under "bolus".
-    if (meaning === 'rapid' && /bolus|болюс/i.test(name) && first('basal') < 0) return 'insulin';
-    const hasDoses = first('insulin') >= 0 || first('rapid') >= 0;
-    return meaning === 'insulinName' && !hasDoses ? 'none' : meaning;
+    if (meaning === 'label' && !has('value')) return 'none';
+    if (meaning === 'insulinName' && !has('insulin', 'value')) return 'none';
+    return isRestated(column, columns, meanings) ? 'none' : meaning;
   });
 }
 
-/** What a table lacks before it can be read. */
-export function lackOf(meanings: Meaning[]): 'noDate' | 'noTime' | 'noValues' | null {
-  const has = (...wanted: Meaning[]): boolean => wanted.some((meaning) => meanings.includes(meaning));
-  if (!has('date', 'dateTime')) return 'noDate';
-  if (!has('time', 'dateTime')) return 'noTime';
-  return meanings.some((meaning) => AMOUNTS.includes(meaning)) ? null : 'noValues';
+/** Whether a title so much as mentions something that a diary holds. */
+export const namesDiaryData = (title: string): boolean =>
+  hasAny(readName(title), ...READING_WORDS, ...DOSE_WORDS, ...WHEN, 'carbs', 'breadUnits', 'food') ||
+  NOTE_NAME.test(wordsOf(title));
+
+export function isHeader(cells: string[]): boolean {
+  if (cells.some((cell) => /^\s*\d[\d\s.,:/-]*$/.test(cell))) return false;
+  return cells.some((cell) => isTimeName(readName(cell))) && cells.some(namesDiaryData);
 }

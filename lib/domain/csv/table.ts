@@ -1,5 +1,5 @@
 import Papa, { type ParseStepResult } from 'papaparse';
-import { CsvRefusal, type RefusalCause } from './refusal';
+import { CsvRefusal } from './refusal';
 
 const MAX_FILE_MB = 250;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
@@ -7,10 +7,12 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 const CHUNK_BYTES = 128 * 1024;
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_ROWS = 400;
-const SIGNATURES: Record<string, RefusalCause | undefined> = {
-  'PK\x03\x04': 'workbook',
-  '\xd0\xcf\x11\xe0': 'workbook',
-  '%PDF': 'pdf',
+/** How files of other kinds begin. The photos are JPEG, PNG, GIF, WebP and HEIC. */
+const SIGNATURES = {
+  workbook: /^(?:PK\x03\x04|\xd0\xcf\x11\xe0)/,
+  pdf: /^%PDF/,
+  photo: /^(?:\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|\0[^]{3}ftyp(?:hei|mif|avi))/,
+  backup: /GLUCOSE-DIARY-BACKUP/,
 };
 
 export interface ByteSource {
@@ -51,7 +53,7 @@ function textReader(file: ByteSource): (start: number) => Promise<string> {
   };
 }
 
-/** Quotes properly the cells that only begin with a quotation, such as "Big" pizza. */
+/** Adds the missing quotes around a cell that merely begins with a quoted word, such as "Big" pizza. */
 function mendQuotes(text: string, delimiter: string): string {
   const ends = `${delimiter}\r\n`;
   const quoted = `"[^"]*(?:""[^"]*)*" *(?![^${ends}])`;
@@ -61,11 +63,19 @@ function mendQuotes(text: string, delimiter: string): string {
   );
 }
 
-/** One for each delimiter. Rejects with a `CsvRefusal` if the file is no text table. */
+/** Undefined for a file that may be a CSV file. */
+export async function otherKindOf(file: ByteSource): Promise<keyof typeof SIGNATURES | undefined> {
+  const start = String.fromCharCode(...(await file.read(0, 32)));
+  return (Object.keys(SIGNATURES) as (keyof typeof SIGNATURES)[]).find((kind) =>
+    SIGNATURES[kind].test(start),
+  );
+}
+
+/** Splits the file's start by each delimiter. Rejects with a `CsvRefusal` if the file is not text. */
 export async function readOpenings(file: ByteSource): Promise<Opening[]> {
   if (file.size > MAX_FILE_BYTES) throw new CsvRefusal('tooLarge', { limit: MAX_FILE_MB });
-  const otherFormat = SIGNATURES[String.fromCharCode(...(await file.read(0, 4)))];
-  if (typeof otherFormat === 'string') throw new CsvRefusal(otherFormat);
+  const otherKind = await otherKindOf(file);
+  if (otherKind) throw new CsvRefusal(otherKind);
   const text = await textReader(file)(0);
   if (/^.*\0/.test(text)) throw new CsvRefusal('notUtf8');
   if (!text.trim()) throw new CsvRefusal('empty');
@@ -123,7 +133,7 @@ function rowSplitter({ delimiter, newline }: Dialect): (piece: string, isLast: b
   };
 }
 
-/** Hands `take` the rows that are not blank, a chunk at a time, with how much of the file that makes. */
+/** Passes the rows that are not blank to `take`, a chunk at a time, with the progress from 0 to 1. */
 export async function readRows(
   file: ByteSource,
   table: Dialect & { headerRow: number },

@@ -8,17 +8,18 @@ import { translator } from '../core/device';
 import { useLiveQuery } from '../core/live';
 import { showNotice } from '../core/notices';
 import { useNow, useToday } from '../core/now';
-import { counted, runJob, useBackupStatus } from './status';
+import { runJob, showProgress } from '../longJobs';
+import { counted, useBackupStatus } from './status';
 
 /** Whether a picked folder gets a backup each day. */
 export const HAS_DAILY_FOLDER = backupFiles.keepsFolders;
 
 export function useBackupState(): BackupState | undefined {
-  // Read each day, to see an empty diary's first entry without a query after every Save.
+  // Keyed by day, so that a new diary's first entry is noticed without a query after every Save.
   return useLiveQuery({ key: ['backupState', useToday()], topics: ['backup'], read: readBackupState }).data;
 }
 
-/** How many entries are in no backup outside the phone, while it is time to say so. Otherwise 0. */
+/** How many entries no backup has yet, or 0 while no reminder is due. */
 export function useEntriesAtRisk(): number {
   const state = useBackupState();
   const isDue = useNow(({ atMs }) => state !== undefined && isReminderDue(state, atMs));
@@ -44,13 +45,12 @@ export function useBackupActions(): BackupActions {
   const diary = useDiary();
 
   function backUp(keepsFolder: boolean): Promise<void> {
-    return runJob('backUp', async (show) => {
+    return runJob('backUp', async () => {
       const daily = keepsFolder ? (await diary.db.read(readBackupState)).folder : null;
       const folder =
         daily !== null && (await backupFiles.hasFolder(daily)) ? daily : await backupFiles.pickFolder();
       if (folder === null) return;
-      show(0);
-      const { entries } = await backUpTo(diary, backupFiles, folder, show);
+      const { entries } = await backUpTo(diary, backupFiles, folder, showProgress('backUp'));
       useBackupStatus.setState({ folderProblem: null });
       showNotice({ text: translator.t('backup.backedUp', counted(entries)) });
     });

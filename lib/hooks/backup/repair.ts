@@ -12,7 +12,8 @@ import type { Database } from '../../storage/database';
 import { deviceClock, translator } from '../core/device';
 import { ask } from '../core/questions';
 import { startOpening, useStartup } from '../core/startup';
-import { counted, runJob } from './status';
+import { type Outcome, runJob, showProgress } from '../longJobs';
+import { counted } from './status';
 
 const { t } = translator;
 
@@ -20,7 +21,7 @@ export function damagedDiary(db: Database): DamagedDiary {
   return { db, clock: deviceClock, files: backupFiles, unknownInsulin: t('backup.repair.unknownInsulin') };
 }
 
-/** What a salvage could not get. */
+/** Words what could not be read. */
 function lossesOf({ lost, unknownInsulins }: Salvage): string[] {
   const entries =
     lost === null
@@ -29,24 +30,21 @@ function lossesOf({ lost, unknownInsulins }: Salvage): string[] {
   return unknownInsulins > 0 ? [entries, t('backup.repair.insulinsLost')] : [entries];
 }
 
-/** Offers a CSV file of every readable entry. Resolves to what to tell the user. */
-export async function exportReadable(
-  db: Database,
-  onProgress: (progress: number) => void,
-): Promise<string[]> {
-  const written = await salvageToCsv(damagedDiary(db), csvFiles, onProgress);
+/** Shares a CSV file of every readable entry. */
+export async function exportReadable(db: Database): Promise<Outcome> {
+  const written = await salvageToCsv(damagedDiary(db), csvFiles, showProgress('export'));
   await shareCsv(written);
-  return [t('csv.exported', counted(written.entries)), ...lossesOf(written)];
+  return { summary: t('csv.exported', counted(written.entries)), details: lossesOf(written) };
 }
 
-/** The diary that is open, or that failed to. */
+/** The diary that is open, or that failed to open. */
 function currentDatabase(): Database {
   const startup = useStartup.getState();
   return startup.phase === 'ready' ? startup.opened.diary.db : (startup as { db: Database }).db;
 }
 
 export function exportUnopened(): void {
-  void runJob('export', async (show) => (await exportReadable(currentDatabase(), show)).join('. '));
+  void runJob('export', () => exportReadable(currentDatabase()));
 }
 
 async function confirmStartAgain(): Promise<boolean> {
@@ -61,12 +59,12 @@ async function confirmStartAgain(): Promise<boolean> {
   return answer === 'start';
 }
 
-/** Closes every screen, since what they saved meanwhile would go to the old file, and then opens the new diary. */
+/** Closes every screen during the repair, because a Save would go to the old file. */
 export function repair(source: RepairSource): void {
-  void runJob('repair', async (show) => {
+  void runJob('repair', async () => {
     if (source === 'nothing' && !(await confirmStartAgain())) return;
     const db = currentDatabase();
-    show(0);
+    const show = showProgress('repair');
     useStartup.setState({ phase: 'repairing' }, true);
     const saved = await repairDiary(damagedDiary(db), source, show).catch((error: unknown) => {
       useStartup.setState({ phase: 'failed', cause: 'damaged', db }, true);

@@ -1,4 +1,4 @@
-import { checkBackup, partOf } from '../../actions/backup/backupFile';
+import { checkBackup } from '../../actions/backup/backupFile';
 import { removeCopy } from '../../actions/backup/copies';
 import { backupFromDamagedCopy } from '../../actions/backup/repair';
 import {
@@ -16,9 +16,10 @@ import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
 import { showNotice } from '../core/notices';
 import { ask } from '../core/questions';
+import { runJob, showProgress, waitForUser } from '../longJobs';
 import { useAskToRing } from '../reminders/permission';
 import { damagedDiary } from './repair';
-import { counted, refreshCopies, runJob, type ShowProgress, when } from './status';
+import { counted, refreshCopies, when } from './status';
 
 const { t } = translator;
 
@@ -44,7 +45,8 @@ async function confirm({ createdAt, entries }: BackupSummary, isEmpty: boolean):
 }
 
 interface RestoreActions {
-  restoreFile(): void;
+  /** For use inside `runJob`. A diary with entries is always asked first. */
+  restoreFile(file: ByteSource, options: { asksFirst: boolean }): Promise<void>;
   openCopy(copy: Copy): void;
 }
 
@@ -52,29 +54,30 @@ export function useRestore(): RestoreActions {
   const diary = useDiary();
   const askToRing = useAskToRing();
 
-  async function restore(file: ByteSource, isPicked: boolean, show: ShowProgress): Promise<void> {
-    show(0);
-    const summary = await checkBackup(backupFiles, file, partOf(show, 0, CHECKING));
+  async function restore(file: ByteSource, asksFirst: boolean, isOffPhone: boolean): Promise<void> {
+    const summary = await checkBackup(backupFiles, file, showProgress('restore', 0, CHECKING));
     const isEmpty = await isDiaryEmpty(diary.db);
-    if (!isEmpty || !isPicked) {
-      show(null);
+    if (!isEmpty || asksFirst) {
+      waitForUser();
       if (!(await confirm(summary, isEmpty))) return;
     }
-    show(CHECKING);
-    const source = { file, summary, isOffPhone: isPicked };
-    const report = await restoreBackup(diary.db, backupFiles, source, partOf(show, CHECKING, 1)).catch(
-      async (error: unknown) => {
-        // Its button may have gone with the empty Diary.
-        if (await hasRestoreUnderWay(backupFiles))
-          showNotice({ text: t('backup.restoreStopped'), isFailure: true });
-        throw error;
-      },
-    );
+    const source = { file, summary, isOffPhone };
+    const report = await restoreBackup(
+      diary.db,
+      backupFiles,
+      source,
+      showProgress('restore', CHECKING),
+    ).catch(async (error: unknown) => {
+      // A notice, because the button that shows the failure disappears once the Diary has entries.
+      if (await hasRestoreUnderWay(backupFiles))
+        showNotice({ text: t('backup.restoreStopped'), isFailure: true });
+      throw error;
+    });
     announceRestored(report);
     if (report.setsReminders) askToRing();
   }
 
-  async function openDamaged(copy: Copy, show: ShowProgress): Promise<void> {
+  async function openDamaged(copy: Copy): Promise<void> {
     const answer = await ask({
       title: t('backup.copies.damaged'),
       message: t('backup.copies.damagedHelp'),
@@ -87,20 +90,19 @@ export function useRestore(): RestoreActions {
     if (answer === 'delete')
       await attempt(removeCopy(backupFiles, copyName(copy)), 'notDeleted').then(refreshCopies);
     if (answer !== 'salvage') return;
-    show(0);
-    await restore(await backupFromDamagedCopy(damagedDiary(diary.db), copy, show), false, show);
+    await restore(
+      await backupFromDamagedCopy(damagedDiary(diary.db), copy, showProgress('restore')),
+      true,
+      false,
+    );
   }
 
   return {
-    restoreFile: () =>
-      void runJob('restore', async (show) => {
-        const file = await backupFiles.pickFile();
-        if (file) await restore(file, true, show);
-      }),
+    restoreFile: (file, { asksFirst }) => restore(file, asksFirst, true),
     openCopy: (copy) =>
-      void runJob('restore', async (show) => {
-        if (copy.kind === 'damaged') await openDamaged(copy, show);
-        else await restore(await backupFiles.read(copyName(copy)), false, show);
+      void runJob('restore', async () => {
+        if (copy.kind === 'damaged') await openDamaged(copy);
+        else await restore(await backupFiles.read(copyName(copy)), true, false);
       }),
   };
 }

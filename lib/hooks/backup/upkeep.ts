@@ -7,25 +7,25 @@ import { backupFiles } from '../../platform/backup/backupFiles';
 import { onReturnToApp } from '../../platform/foreground';
 import { useSettings } from '../core/contexts';
 import type { OpenedDiary } from '../core/startup';
+import { causeOf, runJob, showProgress, useLongJob } from '../longJobs';
 import { useAskToRing } from '../reminders/permission';
 import { announceRestored } from './restore';
-import { explainFailure, runJob, useBackupStatus } from './status';
+import { noteDamage, useBackupStatus } from './status';
 
 /** Upkeep waits until the diary has been left alone for this long. */
 const QUIET_MS = 3000;
 
-/** Each step that fails is tried again next time. Damage is reported where it is met. */
+/** A step that fails is tried again next time. Only damage and a missed daily backup are shown. */
 async function keepUp(diary: Diary, isFirst: boolean): Promise<void> {
-  const ignore = (): void => {};
-  await eraseDeleted(diary.db).catch(ignore);
-  if (isFirst) await checkSmallDiary(diary.db).catch(ignore);
-  if (useBackupStatus.getState().isDamaged || useBackupStatus.getState().running) return;
-  if (isFirst) await removeLeftovers(diary.db, backupFiles).catch(ignore);
-  await keepDailyCopy(diary, backupFiles).catch(ignore);
+  await eraseDeleted(diary.db).catch(noteDamage);
+  if (isFirst) await checkSmallDiary(diary.db).catch(noteDamage);
+  if (useBackupStatus.getState().isDamaged || useLongJob.getState().isRunning) return;
+  if (isFirst) await removeLeftovers(diary.db, backupFiles).catch(noteDamage);
+  await keepDailyCopy(diary, backupFiles).catch(noteDamage);
   if (!backupFiles.keepsFolders) return;
   const folderProblem = await keepFolderCurrent(diary, backupFiles).then(
     () => null,
-    (error: unknown) => explainFailure(error, 'backUp'),
+    (error: unknown) => causeOf(error, 'backUp'),
   );
   useBackupStatus.setState({ folderProblem });
 }
@@ -45,7 +45,7 @@ function scheduleUpkeep(diary: Diary): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Makes the backups that nobody asks for, and finishes a restore that was cut short. */
+/** Makes the automatic copies and backups, and finishes a restore that was cut short. */
 export function useBackupUpkeep({ diary, gotReminders }: OpenedDiary): void {
   const { onboarded } = useSettings();
   const askToRing = useEffectEvent(useAskToRing());
@@ -56,8 +56,8 @@ export function useBackupUpkeep({ diary, gotReminders }: OpenedDiary): void {
     async function resume(): Promise<void> {
       if (gotReminders) askToRing();
       if (!(await hasRestoreUnderWay(backupFiles))) return;
-      await runJob('restore', async (show) => {
-        const report = await finishRestore(diary.db, backupFiles, show);
+      await runJob('restore', async () => {
+        const report = await finishRestore(diary.db, backupFiles, showProgress('restore'));
         if (report) announceRestored(report);
         if (report?.setsReminders) askToRing();
       });

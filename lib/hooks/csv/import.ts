@@ -3,68 +3,75 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { type Preview, previewImport } from '../../actions/csv/compareFile';
 import { importCsv } from '../../actions/csv/importCsv';
-import { type OpenedFile, openFile, openQuestion, type ReadFile, readFile } from '../../actions/csv/readFile';
-import type { DateOrder } from '../../domain/csv/dates';
+import {
+  type Answers,
+  markedColumns,
+  type OpenedFile,
+  openFile,
+  type ReadFile,
+  readFile,
+} from '../../actions/csv/readFile';
+import { undoImport } from '../../actions/csv/undoImport';
+import { canChooseOrder } from '../../domain/csv/dateOrder';
 import type { InsulinChoice } from '../../domain/csv/insulins';
-import type { Meaning } from '../../domain/csv/meanings';
-import { CsvRefusal } from '../../domain/csv/refusal';
-import { describeImport, describeRefusal } from '../../domain/csv/report';
-import { csvFiles } from '../../platform/files/csvFiles';
+import { problemOf } from '../../domain/csv/layouts/anyTable';
+import { describeImport } from '../../domain/csv/report';
+import type { ByteSource } from '../../domain/csv/table';
+import { allImports, type ImportRecord } from '../../storage/imports';
 import { useDiary, useWording } from '../core/contexts';
-import { cancelImport, type CsvStatus, isCancellation, showProgress, transfer, useCsvStatus } from './status';
+import { useLiveQuery } from '../core/live';
+import { ask } from '../core/questions';
+import { cancelJob, type Outcome, runJob, showProgress, useLongJob } from '../longJobs';
 
-export type { OpenedFile, Preview, ReadFile };
+export { markedColumns, type OpenedFile, type Preview, type ReadFile };
 
-/** Of the time that a file in the app's own format takes. */
-const READING_SHARE = 0.25;
+/** Reading's share of the progress bar, before storing and before a preview. */
+const READING = { import: 0.25, preview: 0.7 };
 
 type Step = { name: 'columns'; opened: OpenedFile } | { name: 'preview'; read: ReadFile; preview: Preview };
 
-interface ImportScreen {
-  isOpen: boolean;
-  /** What the user is being asked. */
-  step: Step | null;
-  /** The work under way ends in a question, so it is of no use once the screen is left. */
-  leadsToStep: boolean;
-}
-
-export const useImportScreen = create<ImportScreen>(() => ({
+/** Whether the import screen is open, and what it asks. With no step it shows the job's progress or outcome. */
+export const useImportScreen = create<{ isOpen: boolean; step: Step | null }>(() => ({
   isOpen: false,
   step: null,
-  leadsToStep: false,
 }));
+
+const showStep = (step: Step | null): void => useImportScreen.setState({ step });
 
 function openScreen(): void {
   if (!useImportScreen.getState().isOpen) router.push('/import');
   useImportScreen.setState({ isOpen: true });
 }
 
-/** For the import's screen. Leaving it drops the file, unless that is being stored already. */
+/** Leaving the import screen drops the file, unless it is already being stored. */
 export function useWhileImportScreenShows(): void {
   useEffect(() => {
     useImportScreen.setState({ isOpen: true });
     return () => {
-      if (useImportScreen.getState().leadsToStep) cancelImport();
+      if (useLongJob.getState().job === 'read') cancelJob();
       useImportScreen.setState({ isOpen: false, step: null });
     };
   }, []);
 }
 
-function ask(step: Step): CsvStatus {
-  useImportScreen.setState({ step });
-  return { phase: 'idle' };
+export function showColumns(opened: OpenedFile, changes: Partial<Answers> = {}): void {
+  showStep({ name: 'columns', opened: { ...opened, answers: { ...opened.answers, ...changes } } });
 }
 
-/** None rejects: progress and the outcome go to `useCsvStatus`, and questions to `useImportScreen`. */
-export interface ImportActions {
-  /** A file in the app's own format is imported at once, and needs the import's screen only if asked for. */
-  pick(options?: { onOwnScreen: boolean }): Promise<void>;
-  setColumn(opened: OpenedFile, place: number, meaning: Meaning): void;
-  editColumns(read: ReadFile): void;
-  confirmColumns(opened: OpenedFile): Promise<void>;
-  setDateOrder(read: ReadFile, order: DateOrder): Promise<void>;
-  setInsulin(read: ReadFile, label: string, choice: InsulinChoice): Promise<void>;
-  confirm(read: ReadFile): Promise<void>;
+export function useLastImport(): ImportRecord | undefined {
+  return useLiveQuery({ key: ['imports'], topics: ['imports'], read: allImports }).data?.[0];
+}
+
+interface ImportActions {
+  /** For use inside `runJob`. The others start their own job. */
+  importFile(
+    file: ByteSource,
+    options: { showsScreen: boolean; asksFirst: boolean },
+  ): Promise<Outcome | void>;
+  preview(opened: OpenedFile, changes?: Partial<Answers>): void;
+  setInsulin(read: ReadFile, label: string, choice: InsulinChoice): void;
+  confirm(read: ReadFile): void;
+  undo(asksFirst: boolean): void;
 }
 
 export function useImportCsv(): ImportActions {
@@ -72,65 +79,47 @@ export function useImportCsv(): ImportActions {
   const diary = useDiary();
   const newNames = { rapid: t('csv.newInsulin.rapid'), basal: t('csv.newInsulin.basal') };
 
-  function explain(error: unknown): string | CsvStatus {
-    useImportScreen.setState({ step: null });
-    if (isCancellation(error)) return { phase: 'done', summary: t('csv.cancelled'), details: [] };
-    if (error instanceof CsvRefusal) return describeRefusal(t, error);
-    return t('csv.notImported', { cause: format.failure(error) });
+  async function store(read: ReadFile, from = 0): Promise<Outcome> {
+    showStep(null);
+    const report = await importCsv(diary, read, showProgress('import', from));
+    return { ...describeImport(t, format, report), hasImported: report.imported > 0 };
   }
 
-  async function store(read: ReadFile, from = 0): Promise<CsvStatus> {
-    useImportScreen.setState({ step: null, leadsToStep: false });
-    const report = await importCsv(diary, read, showProgress('importing', from));
-    return { phase: 'done', ...describeImport(t, format, report), hasImported: report.imported > 0 };
+  async function showPreview(opened: OpenedFile, known?: ReadFile): Promise<void> {
+    showStep(null);
+    const read = known ?? (await readFile(diary, opened, newNames, showProgress('read', 0, READING.preview)));
+    const preview = await previewImport(diary, read, showProgress('read', READING.preview));
+    showStep({ name: 'preview', read, preview });
   }
 
-  async function showPreview(read: ReadFile): Promise<CsvStatus> {
-    return ask({
-      name: 'preview',
-      read,
-      preview: await previewImport(diary, read, showProgress('reading', 0.7)),
+  async function confirmUndo(): Promise<boolean> {
+    const answer = await ask({
+      title: t('csv.undo.question'),
+      message: t('csv.undo.message'),
+      choices: [
+        { answer: 'undo', label: t('csv.undo.confirm'), look: 'danger' },
+        { answer: 'keep', label: t('csv.undo.keep') },
+      ],
     });
-  }
-
-  function readForPreview(opened: OpenedFile): Promise<ReadFile> {
-    useImportScreen.setState({ leadsToStep: true });
-    return readFile(diary, opened, newNames, showProgress('reading', 0, 0.7));
-  }
-
-  async function pickAndOpen(onOwnScreen: boolean): Promise<CsvStatus> {
-    useCsvStatus.setState({ phase: 'picking' }, true);
-    useImportScreen.setState({ step: null, leadsToStep: false });
-    const file = await csvFiles.pick();
-    if (!file) return { phase: 'idle' };
-    const onProgress = showProgress('importing', 0, READING_SHARE);
-    if (onOwnScreen) openScreen();
-    const opened = await openFile(diary, file);
-
-    if (opened.table.layout?.source === 'diary') {
-      const read = await readFile(diary, opened, newNames, onProgress);
-      if (!openQuestion(read)) return store(read, READING_SHARE);
-      openScreen();
-      return showPreview(read);
-    }
-    openScreen();
-    if (!opened.table.layout && !opened.isRemembered) return ask({ name: 'columns', opened });
-    return showPreview(await readForPreview(opened));
+    return answer === 'undo';
   }
 
   return {
-    pick: (options) => transfer(() => pickAndOpen(options?.onOwnScreen ?? false), explain),
-    setColumn(opened, place, meaning) {
-      const columns = opened.answers.columns!.map((other, index) => (index === place ? meaning : other));
-      ask({ name: 'columns', opened: { ...opened, answers: { ...opened.answers, columns } } });
+    async importFile(file, { showsScreen, asksFirst }) {
+      showProgress('read');
+      if (showsScreen) openScreen();
+      const opened = await openFile(diary, file);
+      let read: ReadFile | undefined;
+      if (opened.table.layout?.source === 'diary' && !asksFirst) {
+        read = await readFile(diary, opened, newNames, showProgress('import', 0, READING.import));
+        if (!canChooseOrder(read.contents.dates)) return store(read, READING.import);
+      }
+      openScreen();
+      const asksColumns = !opened.table.layout && (!opened.isRemembered || problemOf(markedColumns(opened)));
+      return asksColumns ? showColumns(opened) : showPreview(opened, read);
     },
-    editColumns: (opened) => void ask({ name: 'columns', opened }),
-    confirmColumns: (opened) => transfer(async () => showPreview(await readForPreview(opened)), explain),
-    setDateOrder: (read, dateOrder) =>
-      transfer(async () => {
-        const answers = { ...read.answers, dateOrder };
-        return showPreview({ ...(await readForPreview({ ...read, answers })), answers });
-      }, explain),
+    preview: (opened, changes) =>
+      void runJob('read', () => showPreview({ ...opened, answers: { ...opened.answers, ...changes } })),
     // The choice shows at once, and the counts follow.
     async setInsulin(earlier, label, choice) {
       const insulins = { ...earlier.answers.insulins, [label]: choice };
@@ -139,16 +128,26 @@ export function useImportCsv(): ImportActions {
       if (step?.name !== 'preview') return;
       const asked = { ...step, read };
       const isCurrent = (): boolean => useImportScreen.getState().step === asked;
-      ask(asked);
+      showStep(asked);
       try {
         const preview = await previewImport(diary, read, () => {
-          if (!isCurrent()) throw new Error('Overtaken');
+          if (!isCurrent()) throw new Error('A newer choice was made');
         });
-        if (isCurrent()) ask({ ...asked, preview });
+        if (isCurrent()) showStep({ ...asked, preview });
       } catch (error) {
-        if (isCurrent()) await transfer(() => Promise.reject(error), explain);
+        if (!isCurrent()) return;
+        showStep(null);
+        await runJob('read', () => Promise.reject(error));
       }
     },
-    confirm: (read) => transfer(() => store(read), explain),
+    confirm: (read) => void runJob('import', () => store(read)),
+    async undo(asksFirst) {
+      if (asksFirst && !(await confirmUndo())) return;
+      await runJob('undo', async () => {
+        const kept = await undoImport(diary, showProgress('undo'));
+        const details = kept > 0 ? [t('csv.undo.kept', { number: format.count(kept) })] : [];
+        return { summary: t('csv.undo.done'), details };
+      });
+    },
   };
 }

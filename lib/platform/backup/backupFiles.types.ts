@@ -9,21 +9,19 @@ export interface BackupFiles {
   read(name: string): Promise<ByteSource>;
   /** Replaces any file of that name with what `fill` writes. */
   write<Result>(name: string, fill: (write: WriteBytes) => Promise<Result>): Promise<Result>;
-  /** In one step. The new name must be free. */
+  /** Atomic. No file may have the new name. */
   rename(name: string, newName: string): Promise<void>;
-  /** There need be no such file. */
+  /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
   freeBytes(): Promise<number>;
   sha256(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
 
-  /** Null if the user picks nothing. */
-  pickFile(): Promise<ByteSource | null>;
   /** Resolves to the folder's address, or to null if the user picks none. */
   pickFolder(): Promise<string | null>;
   /** Whether a picked folder can still be written to after a restart. */
   keepsFolders: boolean;
   hasFolder(folder: string): Promise<boolean>;
-  /** Puts the file in the folder, and leaves under `name` what reads back from there. Resolves to its address. */
+  /** Moves the file to the folder, then reads it back from there into `name`. Resolves to its address in the folder. */
   send(name: string, folder: string): Promise<string>;
   removeSent(address: string): Promise<void>;
 
@@ -31,6 +29,6 @@ export interface BackupFiles {
   copyDiary(name: string, logName: string): Promise<void>;
   /** Closes and deletes the diary's file. */
   deleteDiary(): Promise<void>;
-  /** Lends `work` an empty database on disk. */
+  /** Runs `work` on a temporary database, then deletes it. */
   withScratch<Result>(work: (sql: SqlConnection) => Promise<Result>): Promise<Result>;
 }

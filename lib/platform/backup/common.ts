@@ -1,5 +1,4 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { csvFiles } from '../files/csvFiles';
 import { deleteSqlite, openSqlite } from '../sqlite';
 import type { BackupFiles } from './backupFiles.types';
 
@@ -7,9 +6,8 @@ import type { BackupFiles } from './backupFiles.types';
 let scratchesOpen = 0;
 
 /** What phones and browsers do alike. */
-export const common: Pick<BackupFiles, 'sha256' | 'pickFile' | 'deleteDiary' | 'withScratch'> = {
+export const common: Pick<BackupFiles, 'sha256' | 'deleteDiary' | 'withScratch'> = {
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
-  pickFile: () => csvFiles.pick(),
   deleteDiary: () => deleteSqlite('diary.db'),
   async withScratch(work) {
     const name = scratchesOpen === 0 ? 'scratch.db' : 'scratch-2.db';

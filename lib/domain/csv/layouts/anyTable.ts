@@ -1,219 +1,266 @@
 import { toGrams } from '../../carbs';
 import type { GlucoseUnit } from '../../glucose';
 import { memoize } from '../../memoize';
-import { amountIn, contextIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from '../cells';
-import { brandIn } from '../insulins';
-import { AMOUNTS, isHeader, type Meaning, meaningOfName } from '../meanings';
-import { clockText, dateText } from '../timestamp';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
+import { amountIn, contextIn, numberIn, textIn } from '../cells';
 import {
-  type InsulinLabel,
-  joinNotes,
-  type Layout,
-  otherPlaces,
-  type Profile,
-  type RowValues,
-} from './layout';
+  amountOf,
+  AMOUNTS,
+  CARBS,
+  type Column,
+  columnOf,
+  CONTROL_TEST,
+  isDate,
+  isHeader,
+  MARK,
+  type Meaning,
+  mostly,
+  NO_MARK,
+  proposeMeanings,
+  READINGS,
+} from '../meanings';
+import { brandIn, hasOnly, kindOf, readName } from '../names';
+import { CsvRefusal } from '../refusal';
+import { clockText, dateText, readClock } from '../timestamp';
+import {
+  checkIn,
+  CHECKS,
+  contextOf,
+  having,
+  isTooEarly,
+  isTooFrequent,
+  lacksAmPm,
+  type MarkedColumn,
+  markColumns,
+  TIMES,
+} from '../timings';
+import { type InsulinLabel, joinNotes, type Layout, type Profile, type RowValues } from './layout';
 
-const SENSOR_NAME = / (?:cgms?|sensor|sgv?|egv|histori\S*|libre|dexcom|сенсор\S*) /;
+const HALF_DAY_MS = DAY_MS / 2;
+/** A row's next time that is this much earlier than the one before is past midnight. */
+const PAST_MIDNIGHT_MS = 16 * HOUR_MS;
 
-const LABEL_NAME = / (?:type|kind|category|event|measurement|units?|uom|тип|вид|показатель|ед|единиц\S*) /;
-const READING_LABEL = / (?:scan|meter|strip|finger\S*|calibration|manual|глюкометр) /;
-const HALF_OF_DAY = /^[ap]\.?m\.?$/i;
-
-interface Column {
-  place: number;
-  name: string;
-  meaning: Meaning;
+/** Null stands for times that may lack their AM and PM, which only the user can tell. */
+export function proposeColumns(columns: Column[], profile: Profile): (Meaning | null)[] {
+  const marked = markColumns(columns, proposeMeanings(columns, profile));
+  const asksAmPm = lacksAmPm(marked);
+  return marked.map((column) => {
+    if (asksAmPm && TIMES.includes(column.meaning!)) return null;
+    return isTooFrequent(column, marked) ? 'none' : column.meaning;
+  });
 }
 
-const having = (columns: Column[], ...wanted: Meaning[]): Column[] =>
-  columns.filter(({ meaning }) => wanted.includes(meaning));
+/** The first thing that the user must settle before the table can be read. */
+export function problemOf(columns: MarkedColumn[]): CsvRefusal | null {
+  const open = columns.find(({ meaning }) => meaning === null);
+  if (open) return new CsvRefusal('noAmPm', { name: open.title || open.place + 1 });
+  const dates = having(columns, 'date', 'dateTime');
+  const lacksYear = ({ values }: Column): boolean =>
+    mostly(values, (cell) => !isDate(cell) && isDate(`${dateText(cell).replace(/\.$/, '')}/2024`));
+  if ((dates.length > 0 ? dates : columns.filter(({ name }) => name.has('date'))).some(lacksYear))
+    return new CsvRefusal('noYear');
+  if (dates.length === 0) return new CsvRefusal('noDate');
+  if (having(columns, 'date').length > 1) return new CsvRefusal('twoDates');
+  const amounts = having(columns, ...AMOUNTS);
+  const untimed = amounts.find(({ timing, values }) => timing === null && values.length > 0);
+  if (untimed) return new CsvRefusal('noTime', { name: untimed.title || untimed.place + 1 });
+  return amounts.length === 0 ? new CsvRefusal('noValues') : null;
+}
+
 const textsIn = (cells: string[], columns: Column[]): string[] =>
   columns.map(({ place }) => textIn(cells[place])).filter(Boolean);
 
-function labelOfColumn({ name, meaning }: Column): InsulinLabel {
-  if (meaning !== 'rapid' && meaning !== 'basal') return { name, kind: null };
-  return { name: brandIn(name)?.name ?? '', kind: meaning };
-}
-
-/** Returns how to read a row's values in these columns, which share one time. */
-function valueReader(columns: Column[], { gramsPerBU }: Profile): (cells: string[]) => RowValues[] {
-  const readings = having(columns, 'mgdl', 'mmol').map((column) => ({
-    ...column,
-    isSensor: SENSOR_NAME.test(wordsOf(column.name)),
-    context: contextIn(column.name),
-  }));
-  const meterContext = readings.some(({ isSensor }) => isSensor) ? 'other' : null;
-  const carbs = having(columns, 'grams', 'breadUnits');
-  const doses = having(columns, 'rapid', 'basal', 'insulin').map((column) => ({
-    ...column,
-    label: labelOfColumn(column),
-  }));
-  const [names, contexts, notes] = [
-    having(columns, 'insulinName'),
-    having(columns, 'context'),
-    having(columns, 'note'),
-  ];
-  // One column may give the name and another the kind.
-  const labelNamed = memoize((lines: string): InsulinLabel => {
-    const name = lines.split('\n')[0]!;
-    return { name, kind: brandIn(name)?.kind ?? kindIn(lines) };
+/** In a column of ticks, such as "Before meal", a tick stands for the column's title. */
+const tagsIn = (cells: string[], columns: Column[]): string[] =>
+  columns.flatMap(({ place, title }) => {
+    const text = textIn(cells[place]);
+    return MARK.test(text) ? title : text && !NO_MARK.test(text) ? text : [];
   });
 
-  return (cells) => {
-    const values: RowValues[] = [];
-    const tags = textsIn(cells, contexts);
-    for (const { place, meaning, isSensor, context } of readings) {
-      const glucoseUnit = meaning as GlucoseUnit;
+type AmountReader = (cells: string[], tags: string[]) => RowValues | null;
+
+function amountReader(column: MarkedColumn, columns: MarkedColumn[], profile: Profile): AmountReader {
+  const { place, meaning, name, title } = column;
+  if (meaning === 'value') return labelledReader(column, columns, profile);
+  if (READINGS.includes(meaning!)) {
+    const [glucoseUnit, isSensor, own] = [meaning as GlucoseUnit, name.has('sensor'), contextOf(column)];
+    // A meter reading needs a context to keep its own row among a sensor's.
+    const fallback = having(columns, ...READINGS).some((one) => one.name.has('sensor')) ? 'other' : null;
+    const contextOfTag = memoize(contextIn);
+    return (cells, tags) => {
       const glucose = numberIn(cells[place], glucoseUnit);
-      if (glucose === null) continue;
-      if (isSensor) values.push({ glucose, glucoseUnit, reading: 'sensor' });
-      else
-        values.push({
-          glucose,
-          glucoseUnit,
-          context: tags.map(contextIn).find(Boolean) ?? context ?? meterContext,
-        });
-    }
-    for (const { place, meaning } of carbs) {
+      if (glucose === null) return null;
+      if (isSensor) return { glucose, glucoseUnit, reading: 'sensor' };
+      return { glucose, glucoseUnit, context: own ?? tags.map(contextOfTag).find(Boolean) ?? fallback };
+    };
+  }
+  if (CARBS.includes(meaning!)) {
+    const units = { carbUnit: meaning === 'grams' ? 'g' : 'bu', gramsPerBU: profile.gramsPerBU } as const;
+    return (cells) => {
       const amount = amountIn(cells[place], meaning as 'grams' | 'breadUnits');
-      const carbUnit = meaning === 'grams' ? 'g' : 'bu';
-      if (amount !== null) values.push({ carbsGrams: toGrams(amount, { carbUnit, gramsPerBU }) });
-    }
-    for (const { place, meaning, label } of doses) {
-      const insulinUnits = amountIn(cells[place], 'insulin');
-      if (insulinUnits === null) continue;
-      const named = meaning === 'insulin' && textsIn(cells, names).join('\n');
-      values.push({ insulinUnits, insulin: named ? labelNamed(named) : label });
-    }
-    // A tag that is none of the diary's contexts, such as "Lunch", is kept in the note.
-    const otherTags = values.length > 0 ? tags.filter((tag) => !contextIn(tag)) : [];
-    const note = joinNotes([...otherTags, ...textsIn(cells, notes)]);
-    return note ? [...values, { note }] : values;
+      return amount === null ? null : { carbsGrams: toGrams(amount, units) };
+    };
+  }
+  const names = meaning === 'insulin' ? having(columns, 'insulinName') : [];
+  const labelOf = memoize((lines: string): InsulinLabel => {
+    if (meaning === 'rapid' || meaning === 'basal')
+      return { name: name.get('brand') ?? (name.has('unknown') ? title : ''), kind: meaning };
+    // One column may give the name and another the kind. "Temp basal" gives neither.
+    const texts = lines.split('\n');
+    const isPlain = (text: string): boolean => brandIn(text) !== undefined || !readName(text).has('unknown');
+    return { name: texts[0] || title, kind: kindOf(readName(texts.filter(isPlain).join(' '))) };
+  });
+  return (cells) => {
+    const insulinUnits = amountIn(cells[place], 'insulin');
+    return insulinUnits === null
+      ? null
+      : { insulinUnits, insulin: labelOf(textsIn(cells, names).join('\n')) };
   };
 }
 
-/**
- * Some apps list readings, meals and doses in one column, and say beside it what each is, by its type or its
- * unit. Returns the places of such labels, which 45 g needs in order not to be read as a low of 45.
- */
-function labelPlaces(header: string[], rows: string[][], columns: Column[], unread: number[]): number[] {
-  const amounts = columns.filter(({ meaning }) => AMOUNTS.includes(meaning));
-  if (amounts.length > 1 || having(amounts, 'mgdl', 'mmol').length === 0) return [];
-  // A column that is itself named as glucose holds nothing else.
-  if (meaningOfName(amounts[0]!.name) === 'glucose') return [];
-  return unread.filter(
-    (place) =>
-      LABEL_NAME.test(wordsOf(header[place]!)) &&
-      rows.some((cells) => meaningOfName(cells[place] ?? '') === 'glucose'),
-  );
-}
-
-/** Returns how to read a row whose labels, at these places, say what its glucose column holds. */
-function labelledReader(
-  columns: Column[],
-  places: number[],
-  profile: Profile,
-): (cells: string[]) => RowValues[] {
-  const readerFor = memoize((lines: string): ((cells: string[]) => RowValues[]) => {
-    const labels = lines.split('\n').filter(Boolean);
-    const isReading = (label: string): boolean =>
-      meaningOfName(label) === 'glucose' ||
-      !!contextIn(label) ||
-      [SENSOR_NAME, READING_LABEL].some((words) => words.test(wordsOf(label)));
-    const named = labels.map(meaningOfName).find((one) => one !== 'glucose' && AMOUNTS.includes(one!));
-    const asLabelled = (column: Column): Column => {
-      if (!AMOUNTS.includes(column.meaning)) return column;
-      const meaning = labels.every(isReading)
-        ? (glucoseUnitIn(lines) ?? column.meaning)
-        : named === 'carbs'
-          ? 'grams'
-          : ((named ?? 'none') as Meaning);
-      return { ...column, meaning, name: labels[0] ?? column.name };
-    };
-    const relabelled = columns.map(asLabelled);
-    const read = valueReader(relabelled, profile);
-    return having(relabelled, 'none').length > 0
-      ? (cells) => [...read(cells), { remark: 'otherMeasure' }]
-      : read;
+/** Reads the rows of each type and unit as a column of their own, so that 45 g is not taken for a low of 45. */
+function labelledReader(column: MarkedColumn, columns: MarkedColumn[], profile: Profile): AmountReader {
+  const labels = having(columns, 'label');
+  const labelsAt = (row: number): string =>
+    labels
+      .map(({ cells }) => cells[row])
+      .filter(Boolean)
+      .join('\n');
+  const readerFor = memoize((lines: string): AmountReader => {
+    const cells = column.cells.map((cell, row) => (labelsAt(row) === lines ? cell : ''));
+    const title = `${lines} ${column.title}`.replace(/\n/g, ' ');
+    const part = columnOf(
+      column.name.has('insulin') ? title : lines.replace(/\n/g, ' ') || title,
+      cells,
+      column.place,
+    );
+    // Units of something unknown may be a dose, and the preview asks.
+    const isInUnits = lines.split('\n').some((label) => label && hasOnly(readName(label), 'units'));
+    const meaning = amountOf(part, profile) ?? (isInUnits ? 'insulin' : null);
+    if (meaning) return amountReader({ ...column, ...part, meaning }, columns, profile);
+    return (row) => (textIn(row[column.place]) ? { remark: 'otherMeasure' } : null);
   });
-  return (cells) => readerFor(places.map((place) => textIn(cells[place])).join('\n'))(cells);
+  return (cells, tags) => readerFor(textsIn(cells, labels).join('\n'))(cells, tags);
 }
 
-/** Each time column with its own: those that follow it, or those before it in a table that starts with a value. */
-function groupByTime(columns: Column[], times: Column[]): { time: Column; columns: Column[] }[] {
-  const isTimeFirst = !columns.some(
-    ({ place, meaning }) => AMOUNTS.includes(meaning) && place < times[0]!.place,
-  );
-  const timeFor = ({ place }: Column): Column =>
-    isTimeFirst
-      ? (times.findLast((time) => time.place < place) ?? times[0]!)
-      : (times.find((time) => time.place > place) ?? times.at(-1)!);
-  return times.map((time) => ({ time, columns: columns.filter((column) => timeFor(column) === time) }));
-}
-
-/** A table whose columns mean what the user has said, and include a date and a time. `rows` are its first few. */
-export function anyTable(header: string[], rows: string[][], meanings: Meaning[], profile: Profile): Layout {
-  const columns = meanings
-    .map((meaning, place) => ({ place, meaning, name: header[place]?.trim() ?? '' }))
-    .filter(({ meaning }) => meaning !== 'none');
-  const [both] = having(columns, 'dateTime');
-  const [date = both!] = having(columns, 'date');
-  const times = meanings.includes('time') ? having(columns, 'time') : [both!];
-  const unread = otherPlaces(
-    header,
-    columns.map(({ place }) => place),
-  );
-  const labels = labelPlaces(header, rows, columns, unread);
-  const groups = groupByTime(columns, times).map((group) => ({
-    ...group,
-    read:
-      labels.length > 0
-        ? labelledReader(group.columns, labels, profile)
-        : valueReader(group.columns, profile),
+/** Reads a table by what its columns are marked as. Rows must be read in order, and each only once. */
+export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
+  const used = columns.filter(({ meaning }) => meaning !== 'none');
+  const [date = having(columns, 'dateTime')[0]!] = having(columns, 'date');
+  const [times, halves] = [having(columns, ...TIMES), having(columns, 'amPm')];
+  const [contexts, controls, notes] = [
+    having(columns, 'context'),
+    having(columns, 'control'),
+    having(columns, 'note'),
+  ];
+  const amounts = having(columns, ...AMOUNTS).map((column) => ({
+    ...column,
+    read: amountReader(column, columns, profile),
+    checkIn: memoize((cell: string) => checkIn(cell, column)),
   }));
-
-  // AM and PM may have a column of their own, after the time.
-  const halves = times
-    .map(({ place }) => place + 1)
-    .filter((place) => rows.some((cells) => HALF_OF_DAY.test(textIn(cells[place]))));
-  function timeIn(cells: string[], { place }: Column): string {
-    const [time, half] = [textIn(cells[place]), halves.includes(place + 1) ? textIn(cells[place + 1]) : ''];
-    return time && HALF_OF_DAY.test(half) && !/m\.?$/i.test(time) ? `${time} ${half}` : time;
-  }
-  const isUtc = / (?:utc|gmt) $/.test(wordsOf(times[0]!.name));
+  const hasOneTime =
+    times.length === 1 &&
+    times[0]!.meaning !== 'time12' &&
+    amounts.every(({ timing }) => `${timing}` === `${times[0]!.place},0`);
 
   // A sheet kept by hand often gives the date only on each day's first row.
-  const undated = rows.filter((cells) => !textIn(cells[date.place]) && textsIn(cells, times).length > 0);
-  const carriesDates = undated.length * 4 > rows.length;
-  let lastDate = '';
-  let hasBegun = false;
-  let isInOtherTable = false;
+  const undated = date.cells.filter(
+    (cell, row) => !cell && [...times, ...contexts].some(({ cells }) => cells[row]),
+  );
+  const carriesDates = undated.length * 4 > date.cells.length;
+  let day = { text: '', latestMs: 0 };
+  let [hasBegun, isInOtherTable] = [false, false];
+
+  function clockIn(cells: string[], { place }: Column): string {
+    const half = halves.find((one) => one.place > place) ?? halves[0];
+    const text = textIn(cells[place]);
+    return half && text && !/m\.?$/i.test(text) ? `${text} ${textIn(cells[half.place])}` : text;
+  }
+
+  const timestampIn = (cells: string[], time: MarkedColumn): string =>
+    time.meaning === 'dateTime' && date.meaning === 'dateTime'
+      ? clockIn(cells, time)
+      : `${day.text} ${clockText(clockIn(cells, time))}`;
+
+  /** What to add to each of a row's times, for a missing PM or for having passed midnight. */
+  function shiftsIn(cells: string[]): Map<number, number> {
+    const shifts = new Map<number, number>();
+    let previousMs = 0;
+    for (const time of times) {
+      const ms = time.meaning === 'dateTime' ? undefined : readClock(clockIn(cells, time))?.msOfDay;
+      if (ms === undefined) continue;
+      const labels = [time.title, ...textsIn(cells, [...contexts, ...notes])];
+      const isPm =
+        time.meaning === 'time12' && (isTooEarly(ms, labels) ?? (ms < day.latestMs && ms < HALF_DAY_MS));
+      const shift = isPm ? HALF_DAY_MS : previousMs - ms > PAST_MIDNIGHT_MS ? DAY_MS : 0;
+      shifts.set(time.place, shift);
+      day.latestMs = previousMs = ms + shift;
+    }
+    return shifts;
+  }
+
+  function timeOfAmount(
+    cells: string[],
+    amount: (typeof amounts)[number],
+    shifts: Map<number, number>,
+  ): RowValues {
+    const { timing } = amount;
+    const source = Array.isArray(timing) ? columns[timing[0]]! : null;
+    if (source?.place === amount.place) return { time: `${day.text} ${clockText(source.title)}` };
+    if (source && source.meaning !== 'context') {
+      return {
+        time: timestampIn(cells, source),
+        laterMs: (shifts.get(source.place) ?? 0) + (timing![1] as number) * MINUTE_MS,
+      };
+    }
+    const check = source
+      ? amount.checkIn(textIn(cells[source.place]))
+      : (timing as keyof typeof CHECKS | null);
+    return { time: check ? `${day.text} ${CHECKS[check].hour}:00` : '' };
+  }
 
   return {
     source: 'table',
-    glucoseUnit:
-      (having(columns, 'mgdl', 'mmol')[0]?.meaning as GlucoseUnit | undefined) ?? profile.glucoseUnit,
-    lastPlace: columns.at(-1)!.place,
-    unreadPlaces: unread.filter((place) => !labels.includes(place) && !halves.includes(place)),
-    ...(isUtc && { zoneOf: () => 'UTC' }),
+    glucoseUnit: (having(columns, ...READINGS)[0]?.meaning as GlucoseUnit | undefined) ?? profile.glucoseUnit,
+    lastPlace: used.at(-1)!.place,
+    unreadPlaces: having(columns, 'none').flatMap(({ place, title }) => (title ? place : [])),
+    ...(times.some(({ title }) => /\b(?:utc|gmt)\W*$/i.test(title.replace('_', ' '))) && {
+      zoneOf: () => 'UTC',
+    }),
     timeOf(cells) {
-      if (date === times[0]) return timeIn(cells, date);
-      lastDate = dateText(cells[date.place] ?? '') || (carriesDates ? lastDate : '');
-      return `${lastDate} ${clockText(times.map((time) => timeIn(cells, time)).find(Boolean) ?? '')}`;
+      if (hasOneTime && date === times[0]) return clockIn(cells, date);
+      const text = dateText(cells[date.place] ?? '') || (carriesDates ? day.text : '');
+      if (text !== day.text) day = { text, latestMs: 0 };
+      // A note alone in a row with no time is put at noon.
+      const time = hasOneTime ? times[0] : times.find((one) => readClock(clockIn(cells, one)));
+      return time ? timestampIn(cells, time) : `${text} 12:00`;
     },
     valuesOf(cells) {
       // Some apps put several tables in one file, and the next one's columns mean something else.
       if (/\d/.test(cells[date.place] ?? '')) hasBegun = true;
       else if (hasBegun && isHeader(cells)) {
-        isInOtherTable = columns.some(({ place, name }) => cells[place]?.trim() !== name);
+        isInOtherTable = used.some(({ place, title }) => !title.includes(cells[place]?.trim() ?? '?'));
         return [];
       }
       if (isInOtherTable) return 'otherTable';
-      if (groups.length === 1) return groups[0]!.read(cells);
-      return groups.flatMap(({ time, read }) =>
-        read(cells).map((one) => ({ ...one, clock: timeIn(cells, time) })),
-      );
+
+      const tags = tagsIn(cells, contexts);
+      const isControl = controls.some(({ place }) => MARK.test(textIn(cells[place])));
+      if (isControl || [...tags, ...textsIn(cells, controls)].some((text) => CONTROL_TEST.test(text)))
+        return [{ remark: 'controlTest' }];
+      const shifts = hasOneTime ? null : shiftsIn(cells);
+      const values: RowValues[] = [];
+      for (const amount of amounts) {
+        const value = amount.read(cells, tags);
+        if (value) values.push(shifts ? { ...value, ...timeOfAmount(cells, amount, shifts) } : value);
+      }
+      // A tag that is none of the diary's contexts, such as "Lunch", is kept in the note.
+      const otherTags = values.length > 0 ? tags.filter((tag) => !contextIn(tag)) : [];
+      const note = joinNotes([...otherTags, ...textsIn(cells, notes)]);
+      if (!note) return values;
+      // The note goes with the row's meal, or else with its first value.
+      const { time, laterMs } = values.find(({ carbsGrams }) => carbsGrams) ?? values[0] ?? {};
+      return [...values, { note, time, laterMs }];
     },
   };
 }

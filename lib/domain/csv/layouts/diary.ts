@@ -5,7 +5,7 @@ import { nameKey } from '../../profile/medicationForm';
 import { amountIn, bareName, contextIn, kindIn, numberIn, textIn } from '../cells';
 import { CSV_COLUMNS, type CsvColumn } from '../columns';
 import { unescapeFormula } from '../formulas';
-import { meaningOfName } from '../meanings';
+import { namesDiaryData } from '../meanings';
 import { CsvRefusal } from '../refusal';
 import { type InsulinLabel, otherPlaces, type Profile, type Recogniser, type SkipReason } from './layout';
 
@@ -40,7 +40,7 @@ export const diary: Recogniser = (header, _, profile) => {
   // A table that only shares some names with this format has its columns confirmed, so that none is passed over.
   const places = Object.values(at);
   const unreadPlaces = otherPlaces(header, places);
-  const hasOtherData = places.includes(-1) && unreadPlaces.some((place) => meaningOfName(header[place]!));
+  const hasOtherData = places.includes(-1) && unreadPlaces.some((place) => namesDiaryData(header[place]!));
   if (hasOtherData || (at.insulin_units >= 0 && at.medication < 0)) return null;
 
   // Where the file puts spaces around its cells, those around a note are not part of it.

@@ -1,5 +1,6 @@
 import { greatest } from 'd3-array';
-import { isDateOrTime, isHeader, meaningOfName } from '../meanings';
+import { isClock, isDate, isHeader, namesDiaryData } from '../meanings';
+import { readName } from '../names';
 import { CsvRefusal } from '../refusal';
 import { type Dialect, isBlank, type Opening } from '../table';
 import { clarity } from './clarity';
@@ -10,14 +11,14 @@ import { mySugr } from './mySugr';
 
 const KNOWN_LAYOUTS: Recogniser[] = [libreView, clarity, mySugr, diary];
 const HEADER_WITHIN_ROWS = 50;
-/** No diary has more, and each is a row of the column step. */
+/** The column step lists each column, and no diary has more. */
 const MOST_COLUMNS = 100;
 
 export interface Table extends Dialect {
   /** As a spreadsheet numbers it. Without a header, it is the row above the data, and the names are empty. */
   headerRow: number;
   header: string[];
-  /** The first few below the header. */
+  /** The first few hundred below the header. */
   rows: string[][];
   /** Null for a table whose columns the user must confirm. */
   layout: Layout | null;
@@ -35,8 +36,22 @@ function tablesIn(opening: Opening): Table[] {
     .filter(({ header }) => header.length > 1 && header.length <= MOST_COLUMNS);
 }
 
-const isDated = (cells: string[]): boolean => cells.length > 1 && cells.some(isDateOrTime);
+const isDated = (cells: string[]): boolean => cells.length > 1 && cells.some(isDate);
 const filled = (cells: string[]): string[] => cells.filter((cell) => cell.trim());
+const isKnown = (title: string): boolean => title.trim() !== '' && !readName(title).has('unknown');
+
+/** Joins a header of two rows, such as "Lunch" over "Before" and "After". A merged cell is saved in its first column. */
+function joinedWith(upper: string[], lower: Table): Table {
+  const { header } = lower;
+  const needsUpper = upper.some((title, place) => title.trim() && !header[place]?.trim());
+  if (upper.filter(isKnown).length < 2 || !(needsUpper || new Set(header).size < header.length)) return lower;
+  let group = '';
+  const titles = header.map((title, place) => {
+    group = upper[place]?.trim() || (title.trim() && namesDiaryData(group) ? group : '');
+    return `${group} ${title.trim()}`.trim();
+  });
+  return { ...lower, header: titles };
+}
 
 /** Finds the header among titles and notes, and the layout if it is a known one. */
 export function findTable(openings: Opening[], profile: Profile): Table {
@@ -48,20 +63,26 @@ export function findTable(openings: Opening[], profile: Profile): Table {
     }
   }
 
-  const headed = tables.filter(
-    ({ header, rows }) => filled(header).length > 1 && !isDated(header) && rows.slice(0, 3).some(isDated),
-  );
-  const likeness = ({ header }: Table): number =>
-    header.filter(meaningOfName).length * MOST_COLUMNS + filled(header).length;
-  const best = greatest(headed, likeness);
-  if (best) {
-    const next = best.rows.findIndex((cells, index) => index > 0 && isHeader(cells));
-    return next < 0 ? best : { ...best, rows: best.rows.slice(0, next) };
+  const titled = tables
+    .filter(({ header, rows }) => filled(header).length > 1 && !isDated(header) && rows.length > 0)
+    .filter(({ header }) => !header.some(isClock) || isKnown(header[0]!));
+  const likely = titled.filter(({ header, rows }) => rows.slice(0, 3).some(isDated) || isHeader(header));
+  const dated = tables.filter(({ header }) => isDated(header));
+  if (likely.length === 0 && dated.length > 0) {
+    const first = greatest(dated, ({ header, headerRow }) => header.length - headerRow / HEADER_WITHIN_ROWS)!;
+    const { header, rows, headerRow } = first;
+    return { ...first, headerRow: headerRow - 1, header: header.map(() => ''), rows: [header, ...rows] };
   }
 
-  const dated = tables.filter(({ header }) => isDated(header));
-  const first = greatest(dated, ({ header, headerRow }) => header.length - headerRow / HEADER_WITHIN_ROWS);
-  if (!first) throw new CsvRefusal(tables.some(({ header }) => isHeader(header)) ? 'noDate' : 'notDiary');
-  const { header, rows, headerRow } = first;
-  return { ...first, headerRow: headerRow - 1, header: header.map(() => ''), rows: [header, ...rows] };
+  const candidates = (likely.length > 0 ? likely : titled).map((table) => {
+    const { rows } = openings.find(({ delimiter }) => delimiter === table.delimiter)!;
+    const upper = rows.slice(0, table.headerRow - 1).findLast((cells) => !isBlank(cells));
+    return upper ? joinedWith(upper, table) : table;
+  });
+  const likeness = ({ header }: Table): number =>
+    header.filter(isKnown).length * MOST_COLUMNS + filled(header).length;
+  const best = greatest(candidates, likeness);
+  if (!best) throw new CsvRefusal('notDiary');
+  const next = best.rows.findIndex((cells, index) => index > 0 && isHeader(cells));
+  return next < 0 ? best : { ...best, rows: best.rows.slice(0, next) };
 }

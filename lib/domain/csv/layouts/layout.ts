@@ -19,8 +19,8 @@ export type SkipReason =
   | 'badMedication'
   | 'badKind';
 
-/** What else the user is told of a row: a dose or food with no amount, a reading past the sensor's limit, or a weight or the like. */
-export type Remark = 'noAmount' | 'atLimit' | 'otherMeasure';
+/** What else the user is told of a row. `atLimit` is a sensor's Low or High, and `otherMeasure` a weight or the like. */
+export type Remark = 'noAmount' | 'atLimit' | 'otherMeasure' | 'controlTest';
 
 /** An insulin as the file knows it. The name is empty where it gives only the kind. */
 export interface InsulinLabel {
@@ -34,7 +34,7 @@ export const BASAL_LABEL: InsulinLabel = { name: '', kind: 'basal' };
 /** Values as a row gives them, not yet checked. A cell that holds no number is NaN. */
 export interface RowValues {
   glucose?: number | null;
-  /** The layout's own, if not given. */
+  /** Defaults to the layout's. */
   glucoseUnit?: GlucoseUnit;
   /** A scan is a sensor's reading that the user asked for. With none given, the reading is a meter's. */
   reading?: 'sensor' | 'scan';
@@ -42,11 +42,13 @@ export interface RowValues {
   carbsGrams?: number | null;
   insulinUnits?: number | null;
   insulin?: InsulinLabel;
-  /** Alone, it is a diary note. */
+  /** With no amount beside it, it becomes a diary note. */
   note?: string;
   remark?: Remark;
-  /** The time of day, in a row that has several. */
-  clock?: string;
+  /** The date and time, in a row whose values were not all taken at once. */
+  time?: string;
+  /** To be added to `time`. */
+  laterMs?: number;
 }
 
 /** How one kind of file turns a row into values. */
@@ -61,7 +63,7 @@ export interface Layout {
   timeOf(cells: string[]): string | null;
   /** The row's zone, for a time with no offset. */
   zoneOf?(cells: string[]): string;
-  /** Those of one minute are put together later, so each holds at most one reading and one dose. */
+  /** Each item holds at most one reading and one dose. Items of the same minute are merged later. */
   valuesOf(cells: string[]): RowValues[] | SkipReason;
 }
 
@@ -69,7 +71,7 @@ export interface Profile extends Pick<Settings, 'glucoseUnit' | 'gramsPerBU'> {
   medications: Medication[];
 }
 
-/** Null unless `header`, above these rows, is this layout's. */
+/** Returns the layout if the header and first rows are in it, or else null. */
 export type Recogniser = (header: string[], rows: string[][], profile: Profile) => Layout | null;
 
 /** Each column's usual place, and words that its English name has. */
