@@ -41,7 +41,7 @@ test('a sheet taller than the screen scrolls under a finger', async ({ page }) =
 
 test('a sheet holds the keyboard’s focus, shuts on Escape and gives the focus back', async ({ page }) => {
   await openApp(page, { path: '/profile/medications' });
-  const add = button(page, 'Add medication');
+  const add = button(page, 'Add insulin');
   await add.focus();
   await page.keyboard.press('Enter');
   await field(page, 'Medication name').pressSequentially('Fisp');
@@ -75,7 +75,7 @@ test('a sheet whose field takes the focus still comes to rest at the foot of the
   page,
 }) => {
   await openApp(page, { path: '/profile/medications' });
-  await button(page, 'Add medication').click();
+  await button(page, 'Add insulin').click();
   await expect(field(page, 'Medication name')).toBeFocused();
   const save = button(page, 'Save medication');
   const gapBeneath = ({ y, height }) => Math.round(844 - y - height);

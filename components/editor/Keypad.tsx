@@ -7,7 +7,6 @@ import type { Wording } from '@/lib/domain/format';
 import { dayOf } from '@/lib/domain/time';
 import { useMedications } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
-import { useSuggestedContext } from '@/lib/hooks/editor/hints';
 import { dispatch, editorState, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { haptics } from '@/lib/platform/haptics';
 import { keepUnshielded } from '../ui/doubleTap';
@@ -27,11 +26,10 @@ function press(event: EditorEvent): void {
 function SaveKey({ t, format, className }: Wording & { className: string }): ReactElement {
   const today = useToday();
   const day = useDraft(({ moment }) => (moment ? dayOf(moment) : today));
-  const suggestion = useSuggestedContext();
   const medications = useMedications();
 
   function save(): void {
-    dispatch({ type: 'save', suggestion, medications });
+    dispatch({ type: 'save', medications });
     if (Object.keys(editorState().problems).length > 0) haptics.refused();
   }
 

@@ -36,6 +36,7 @@ export function Routes(): ReactElement {
         <Stack.Screen name="days" />
         <Stack.Screen name="import" />
         <Stack.Screen name="logbook" />
+        <Stack.Screen name="readings" />
         <Stack.Screen name="sources" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
