@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useExportCsv } from '@/lib/hooks/csv/export';
-import { CsvOutcome } from '../csv/CsvOutcome';
+import { JobOutcome } from '../backup/JobOutcome';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
@@ -22,7 +22,7 @@ function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode })
       <Button label={t('common.tryAgain')} onPress={onRetry} />
       {children}
       <Button look="outline" label={t('csv.export')} onPress={exportCsv} />
-      <CsvOutcome />
+      <JobOutcome job="export" />
     </Screen>
   );
 }
