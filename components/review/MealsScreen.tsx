@@ -1,38 +1,42 @@
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wasNote } from '@/lib/domain/charts/figures';
+import { type Period, periodOfDays } from '@/lib/domain/charts/period';
 import { joinWords } from '@/lib/domain/diary/words';
 import { dayAndTime } from '@/lib/domain/format';
 import { excerpt, spokenGlucose, withOffset } from '@/lib/domain/review/logged';
 import {
-  choiceName,
   chosenMeals,
   firstChoice,
   isSameChoice,
   type MealChoice,
+  mealChips,
   mealsInPeriod,
   type NamedChoice,
-  namedChoices,
+  withChoices,
 } from '@/lib/domain/review/mealChoice';
-import { type MealOutcome, outcomeOf } from '@/lib/domain/review/meals';
+import { type MealOutcome, outcomeOf, summaryOf } from '@/lib/domain/review/mealOutcomes';
 import { mealWords } from '@/lib/domain/review/mealWords';
-import type { PeriodRecords } from '@/lib/domain/review/records';
-import { dayOf } from '@/lib/domain/time';
+import type { MealRecords } from '@/lib/domain/review/records';
+import { dayOf, type DaySpan } from '@/lib/domain/time';
+import { useChosenSource, usePeriodSpan } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
-import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
+import { useMealRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
+import { PeriodBar } from '../charts/PeriodBar';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { MealsSummary } from './MealsSummary';
+import { MealsCard } from './MealsCard';
 import { PartPicker } from './PartPicker';
 import {
   CARD_INSETS,
   NothingToShow,
-  PeriodPage,
+  ReviewPage,
   sliceClass,
   SummaryAndList,
   useColumns,
@@ -52,15 +56,19 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const { title, figures, remarks } = mealWords(wording, outcome);
-  const when = withOffset(dayAndTime(format, outcome.meal, useToday()), outcome.meal, useTimeZone());
-  const spoken = figures.map(({ label, mgdl }) => `${label} ${spokenGlucose(format, mgdl)}`);
+  const { meal } = outcome;
+  const time = withOffset(dayAndTime(format, meal, useToday()), meal, useTimeZone());
+  const when = meal.carbsGrams === null ? t('review.meals.checkedAt', { when: time }) : time;
+  const spoken = figures.map(
+    ({ label, mgdl, context }) => `${label} ${spokenGlucose(format, mgdl, context)}`,
+  );
   return (
     <Pressable
       role="button"
       testID="meal"
       aria-label={joinWords([title, when, ...spoken, remarks], '. ')}
       accessibilityHint={t('review.opensTimeline')}
-      onPress={() => showTimeline(dayOf(outcome.meal))}
+      onPress={() => showTimeline(dayOf(meal))}
       className={`${className} flex-row flex-wrap content-center items-center gap-x-2`}
     >
       <View className={isStacked ? 'w-full' : 'flex-1'}>
@@ -70,17 +78,24 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
         </Text>
       </View>
       <View className={isStacked ? 'w-full' : 'items-end gap-[2px]'}>
-        {figures.map(({ label, mgdl }) => (
-          <Text key={label} size="small" tone="muted">
-            {label}{' '}
-            <Text size="small" bold figures tone={format.range(mgdl)}>
-              {format.glucose(mgdl)}
+        {figures.map(({ label, mgdl, context = null }) => (
+          <Fragment key={label}>
+            <Text size="small" tone="muted">
+              {label}{' '}
+              <Text size="small" bold figures tone={format.range(mgdl)}>
+                {format.glucose(mgdl)}
+              </Text>
             </Text>
-          </Text>
+            {format.targetMiss(mgdl, context) && (
+              <Text size="small" bold>
+                {format.status(mgdl, context)}
+              </Text>
+            )}
+          </Fragment>
         ))}
       </View>
       {remarks !== '' && (
-        <Text size="small" tone={outcome.meal.nextMs === null ? 'muted' : 'carbs'} className="w-full">
+        <Text size="small" tone={meal.nextMs === null ? 'muted' : 'carbs'} className="w-full">
           {remarks}
         </Text>
       )}
@@ -101,9 +116,9 @@ function NamedChips({ choices, chosen, onChoose }: ChipsProps): ReactElement {
       <ChipRow>
         {choices.map((choice) => (
           <Chip
-            key={JSON.stringify(choice)}
+            key={choice.name}
             role="radio"
-            label={excerpt(choiceName(choice), CHIP_LETTERS)}
+            label={excerpt(choice.name, CHIP_LETTERS)}
             selected={isSameChoice(choice, chosen)}
             onPress={() => onChoose(choice)}
           />
@@ -113,18 +128,29 @@ function NamedChips({ choices, chosen, onChoose }: ChipsProps): ReactElement {
   );
 }
 
-function Meals({ records, start }: { records: PeriodRecords; start: MealChoice | null }): ReactElement {
+interface ListProps {
+  records: MealRecords;
+  start: MealChoice | null;
+  ownPeriod: Period | undefined;
+}
+
+function Meals({ records, start, ownPeriod }: ListProps): ReactElement {
   const columns = useColumns();
   const canvas = useCanvas(columns.summaryWidth - CARD_INSETS);
   const { t } = canvas;
   const isStacked = useIsCramped(columns.listWidth - CARD_INSETS);
   const [picked, setPicked] = useState(start);
+  const { before } = records.review;
   const meals = mealsInPeriod(records);
-  const choice = picked ?? firstChoice(meals);
-  const choices = namedChoices(meals, start, choice);
+  const earlierMeals = mealsInPeriod({ ...before, entriesAround: records.earlierEntries });
+  const chips = mealChips(meals);
+  const choice = picked ?? firstChoice(meals, chips);
+  const choices = withChoices(chips, start, choice);
   const outcomes = chosenMeals(meals, choice)
     .map((meal) => outcomeOf(meal, records.around))
     .reverse();
+  const earlier = chosenMeals(earlierMeals, choice).map((meal) => outcomeOf(meal, before.around));
+  const figures = summaryOf({ ...records, outcomes }, { ...before, outcomes: earlier }, useChosenSource());
 
   if (meals.length === 0)
     return <NothingToShow title={t('review.meals.none')} help={t('review.meals.noneHelp')} />;
@@ -133,7 +159,7 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
       <PartPicker part={'part' in choice ? choice.part : null} onChoose={(part) => setPicked({ part })} />
       {choices.length > 0 && <NamedChips choices={choices} chosen={choice} onChoose={setPicked} />}
       {outcomes.length > 0 ? (
-        <MealsSummary outcomes={outcomes} canvas={canvas} />
+        <MealsCard summary={figures} wasNote={wasNote(records.review, canvas)} canvas={canvas} />
       ) : (
         <Text tone="muted" className="px-1">
           {t('review.meals.noneChosen')}
@@ -145,10 +171,11 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
     <SummaryAndList
       columns={columns}
       summary={summary}
+      ownPeriod={ownPeriod}
       filter={choice}
       firstRows={columns.isWide ? 10 : 4}
       items={outcomes}
-      keyOf={({ meal }) => meal.id}
+      keyOf={({ meal }) => meal.entryIds[0]!}
       row={(item, index) => (
         <MealRow outcome={item} isStacked={isStacked} className={sliceClass(index, outcomes.length)} />
       )}
@@ -156,11 +183,21 @@ function Meals({ records, start }: { records: PeriodRecords; start: MealChoice |
   );
 }
 
-export function MealsScreen({ start }: { start: MealChoice | null }): ReactElement {
+interface Props {
+  start: MealChoice | null;
+  /** The dates from Search. Without them, the screen shares the period of Charts. */
+  days: DaySpan | null;
+}
+
+export function MealsScreen({ start, days }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
+  const [ownPeriod, setOwnPeriod] = useState(days ? periodOfDays(days, today) : undefined);
+  const query = useMealRecords(usePeriodSpan(ownPeriod));
+  const bar = <PeriodBar shown={query.data?.span} period={ownPeriod} onChange={ownPeriod && setOwnPeriod} />;
   return (
-    <PeriodPage title={t('review.meals.title')} query={usePeriodRecords()}>
-      {(records) => <Meals records={records} start={start} />}
-    </PeriodPage>
+    <ReviewPage title={t('review.meals.title')} bar={bar} query={query}>
+      {(records) => <Meals records={records} start={start} ownPeriod={ownPeriod} />}
+    </ReviewPage>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Period } from '@/lib/domain/charts/period';
 import type { PeriodRecords } from '@/lib/domain/review/records';
 import { usePeriod } from '@/lib/hooks/charts/period';
 import type { Live } from '@/lib/hooks/core/live';
@@ -80,6 +81,8 @@ interface Props<Item> {
   columns: Columns;
   /** Above the rows, or in a column beside them. */
   summary: ReactNode;
+  /** For a screen with dates of its own. */
+  ownPeriod?: Period;
   /** What chose the items, besides the period. */
   filter?: unknown;
   /** About how many rows fill the first screen. They are drawn in one pass. */
@@ -91,13 +94,13 @@ interface Props<Item> {
 
 /** A summary and a list of which only the rows in view are drawn. */
 export function SummaryAndList<Item>(props: Props<Item>): ReactElement {
-  const { columns, summary, filter, firstRows, above, below, items, keyOf, row } = props;
+  const { columns, summary, ownPeriod, filter, firstRows, above, below, items, keyOf, row } = props;
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<Item | null>>(null);
   // The summary is an item because FlashList ignores a header's height, and would draw rows that are out of sight.
   const leading = !columns.isWide && summary ? 1 : 0;
   // In one column the filters scroll with the rows, and must stay under the finger.
-  const subject = JSON.stringify([usePeriod(), columns.isWide && filter]);
+  const subject = JSON.stringify([usePeriod(), ownPeriod, columns.isWide && filter]);
   const shownSubject = useRef(subject);
   useEffect(() => {
     if (shownSubject.current !== subject) list.current?.scrollToTop();

@@ -1,12 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { datesOf, periodOfDays } from '@/lib/domain/charts/period';
 import { daysName } from '@/lib/domain/charts/wording';
+import { monthOf } from '@/lib/domain/diary/calendar';
 import { CONTEXTS } from '@/lib/domain/entry';
 import { NO_FILTERS, type SearchFilters } from '@/lib/domain/search/search';
+import type { DaySpan } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
+import { useTodaySpan } from '@/lib/hooks/diary/pages';
+import { PeriodSheet } from '../charts/PeriodSheet';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-import { PeriodSheet } from './PeriodSheet';
 
 interface Option {
   label: string;
@@ -24,6 +28,20 @@ interface Props {
 export function Filters({ filters, tags, onChange }: Props): ReactElement {
   const { t, format } = useWording();
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
+  const todaySpan = useTodaySpan();
+  const today = todaySpan.lastDay;
+  const usualSpans = {
+    week: { firstDay: today - 6, lastDay: today },
+    days30: { firstDay: today - 29, lastDay: today },
+    thisMonth: { ...monthOf(today), lastDay: today },
+    lastMonth: monthOf(today, -1),
+  };
+
+  function chooseDays({ firstDay, lastDay }: DaySpan): void {
+    onChange({ span: lastDay === today ? { ...todaySpan, firstDay } : { firstDay, lastDay } });
+    setIsChoosingPeriod(false);
+  }
+
   const option = (name: Option['name'], value: Option['value'], label: string): Option => ({
     name,
     value,
@@ -69,13 +87,21 @@ export function Filters({ filters, tags, onChange }: Props): ReactElement {
       {chosen.length > 0 && <View className="flex-row flex-wrap gap-1 pb-0.5">{chosen.map(chip)}</View>}
       {isChoosingPeriod && (
         <PeriodSheet
-          span={filters.span}
-          onChoose={(span) => {
-            onChange({ span });
-            setIsChoosingPeriod(false);
-          }}
+          period={periodOfDays(filters.span ?? usualSpans.days30, today)}
+          hasDayFilter={false}
+          onChoose={(period) => chooseDays(datesOf(period, today))}
           onClose={() => setIsChoosingPeriod(false)}
-        />
+        >
+          <ChipRow>
+            {(['week', 'days30', 'thisMonth', 'lastMonth'] as const).map((name) => (
+              <Chip
+                key={name}
+                label={t(`search.period.${name}`)}
+                onPress={() => chooseDays(usualSpans[name])}
+              />
+            ))}
+          </ChipRow>
+        </PeriodSheet>
       )}
     </View>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinWords } from '@/lib/domain/diary/words';
+import type { Entry } from '@/lib/domain/entry';
 import { spokenGlucose } from '@/lib/domain/review/logged';
-import { mealExtremes } from '@/lib/domain/review/meals';
-import { mealSpan } from '@/lib/domain/search/search';
-import { useMealReadings } from '@/lib/hooks/search/search';
+import { mealExtremes, mealSpan } from '@/lib/domain/review/mealOutcomes';
+import type { Meal } from '@/lib/domain/review/meals';
+import { useMealOf } from '@/lib/hooks/search/search';
 import { useRowTools } from '../diary/RowsArea';
 import { CARD_INSETS, SmallTrace } from '../diary/SmallTrace';
 import { Pressable } from '../ui/Pressable';
@@ -13,42 +14,46 @@ import { Text } from '../ui/Text';
 
 const BOX = 'min-h-[74px] justify-center gap-0.5 px-3 pb-[9px]';
 
-/** The readings from just before a meal to five hours after. */
-export function MealTrace({ mealMs, onPress }: { mealMs: number; onPress(): void }): ReactElement {
+/** The readings around the meal that an entry belongs to, with the same figures as in Meals. */
+export function MealTrace({ entry, onPress }: { entry: Entry; onPress(meal: Meal): void }): ReactElement {
   const { t, format, width } = useRowTools();
-  const { data: series, isError } = useMealReadings(mealMs);
-  // The box keeps its height while it loads, so the results beneath hold still.
-  if (!series) return <View className={BOX}>{isError && <Problem text={t('common.notLoaded')} />}</View>;
-  const extremes = mealExtremes(series, mealMs);
+  const { data, isError } = useMealOf(entry);
+  // The box keeps its height while it loads, so the results beneath do not move.
+  if (!data) return <View className={BOX}>{isError && <Problem text={t('common.notLoaded')} />}</View>;
+  const { meal, series } = data;
+  const extremes = mealExtremes(meal, series);
   if (!extremes) {
     return (
       <Text size="small" tone="muted" className="px-3 pb-[9px]">
-        {t('search.meal.none')}
+        {t('review.meals.noReadings')}
       </Text>
     );
   }
 
-  const figures = (['highest', 'lowest'] as const).map((name) => ({
-    label: t(`search.meal.${name}`),
-    mgdl: extremes[name],
-  }));
+  const figures = [
+    ...(meal.start ? [{ label: t('search.meal.start'), mgdl: meal.start.mgdl }] : []),
+    ...(['highest', 'lowest'] as const).map((name) => ({
+      label: t(`search.meal.${name}`),
+      mgdl: extremes[name],
+    })),
+  ];
   const spoken = figures.map(({ label, mgdl }) => `${label} ${spokenGlucose(format, mgdl)}`);
   return (
     <Pressable
       role="button"
       testID="meal-trace"
       aria-label={joinWords([t('search.meal.title'), ...spoken, t('search.meal.compare')], '. ')}
-      onPress={() => onPress()}
+      onPress={() => onPress(meal)}
       className={`${BOX} active:opacity-60`}
     >
       <SmallTrace
         series={series}
-        span={mealSpan(mealMs)}
-        markedMs={mealMs}
+        span={mealSpan(meal)}
+        markedMs={meal.atMs}
         width={width - CARD_INSETS}
         height={44}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap gap-x-1.5">
         {figures.map(({ label, mgdl }) => (
           <Text key={label} size="small" tone="muted">
             {label}{' '}
@@ -58,7 +63,7 @@ export function MealTrace({ mealMs, onPress }: { mealMs: number; onPress(): void
           </Text>
         ))}
         <Text size="small" tone="muted" className="grow text-right">
-          {t('search.meal.end')}
+          {t('review.meals.hoursAfter', { hours: 4 })}
         </Text>
       </View>
     </Pressable>

@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { entryWords } from '@/lib/domain/diary/words';
 import { isDiaryNote } from '@/lib/domain/diaryNote';
-import type { Entry } from '@/lib/domain/entry';
+import type { Low } from '@/lib/domain/lows';
+import { spokenGlucose } from '@/lib/domain/review/logged';
+import { lowTimes } from '@/lib/domain/review/lows';
+import type { Meal } from '@/lib/domain/review/meals';
 import { isMeal, type ResultItem } from '@/lib/domain/search/search';
 import type { Day } from '@/lib/domain/time';
 import { showDiaryDay } from '@/lib/hooks/diary/navigation';
-import { showTimeline } from '@/lib/hooks/review/navigation';
-import { DayName } from '../diary/DayList';
+import { showLowTimeline, showTimeline } from '@/lib/hooks/review/navigation';
+import { CardRow, DayName, type Place } from '../diary/DayList';
 import { EntryRow } from '../diary/EntryRow';
 import { useRowTools } from '../diary/RowsArea';
+import { Status } from '../review/RowHead';
 import { IconButton } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -50,17 +54,45 @@ function ResultDay({ day, isStuck }: { day: Day; isStuck: boolean }): ReactEleme
   );
 }
 
+function LowResult({ low, ...place }: Place & { low: Low }): ReactElement {
+  const tools = useRowTools();
+  const { t, format, timeZone } = tools;
+  const { mgdl } = low.lowest;
+  const times = lowTimes(tools, low, timeZone);
+  return (
+    <CardRow {...place}>
+      <Pressable
+        role="button"
+        testID="found-low"
+        aria-label={`${times}, ${t('review.lows.lowest', { glucose: spokenGlucose(format, mgdl) })}`}
+        accessibilityHint={t('review.opensTimeline')}
+        onPress={() => showLowTimeline(low)}
+        className="min-h-control flex-row flex-wrap content-center items-baseline gap-x-1 px-3 py-[9px] active:opacity-60"
+      >
+        <Text size="small" tone="muted" figures className="max-w-full">
+          {times}
+        </Text>
+        <Status mgdl={mgdl} />
+        <Text size="lead" bold figures tone={format.range(mgdl)}>
+          {format.glucose(mgdl)}
+        </Text>
+      </Pressable>
+    </CardRow>
+  );
+}
+
 interface Props {
   item: ResultItem;
   terms: string[];
   isStuck: boolean;
-  onCompare(meal: Entry): void;
+  onCompare(meal: Meal): void;
 }
 
 export function Result({ item, terms, isStuck, onCompare }: Props): ReactElement {
   const tools = useRowTools();
   const { t, format, remove } = tools;
   if (item.kind === 'day') return <ResultDay day={item.day} isStuck={isStuck} />;
+  if (item.kind === 'low') return <LowResult low={item.low} isFirst={item.isFirst} isLast={item.isLast} />;
   const { entry, kind, doses, hidesDose, isFirst, isLast } = item;
   return (
     <EntryRow entry={entry} isFirst={isFirst} isLast={isLast} terms={terms} hidesDose={hidesDose}>
@@ -78,7 +110,7 @@ export function Result({ item, terms, isStuck, onCompare }: Props): ReactElement
           {t('search.doseAt', { dose: entryWords(dose, tools).insulin, time: format.time(dose) })}
         </Text>
       ))}
-      {kind === 'meal' && isMeal(entry) && <MealTrace mealMs={entry.atMs} onPress={() => onCompare(entry)} />}
+      {kind === 'meal' && isMeal(entry) && <MealTrace entry={entry} onPress={onCompare} />}
     </EntryRow>
   );
 }

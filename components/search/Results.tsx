@@ -3,24 +3,23 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinWords } from '@/lib/domain/diary/words';
-import type { Entry } from '@/lib/domain/entry';
 import type { Wording } from '@/lib/domain/format';
+import { daysAroundMeal, mealChoiceOf, wordsChoice } from '@/lib/domain/review/mealChoice';
+import type { Meal } from '@/lib/domain/review/meals';
 import {
   allTerms,
+  firstFoundMeal,
   type Found,
-  isMeal,
+  type FoundLows,
   isTag,
-  mealChoiceOf,
   MOST_COUNTED,
-  notesHave,
   type ResultItem,
   resultItems,
   type Search,
 } from '@/lib/domain/search/search';
-import type { DaySpan } from '@/lib/domain/time';
-import { useTemporaryPeriod } from '@/lib/hooks/charts/period';
+import { dayOf } from '@/lib/domain/time';
 import { useTodaySpan } from '@/lib/hooks/diary/pages';
-import { showMeals } from '@/lib/hooks/review/navigation';
+import { showFoundMeals } from '@/lib/hooks/review/navigation';
 import { useFound } from '@/lib/hooks/search/search';
 import { DayList } from '../diary/DayList';
 import { useRowTools } from '../diary/RowsArea';
@@ -31,11 +30,19 @@ import { Column } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Result } from './Result';
 
-/** A new search starts from its top, not from a result that it shares with the last one. */
+/** New results start at the top, even if one of them was in the previous list. */
 const NO_ANCHOR = { disabled: true };
 
-/** "12 entries · 1 diary note". */
-function countWords({ count, noteCount }: Found, { t, format }: Wording): string {
+/** "12 entries · 1 diary note", or "102 lows". */
+function countWords(found: Found | FoundLows, { t, format }: Wording): string {
+  if ('lows' in found) {
+    const { length } = found.lows;
+    return t('review.lows.count', {
+      count: length,
+      shown: format.count(length) + (found.hasMore ? '+' : ''),
+    });
+  }
+  const { count, noteCount } = found;
   const counted = Math.min(count, MOST_COUNTED);
   return joinWords([
     count > 0 &&
@@ -45,13 +52,12 @@ function countWords({ count, noteCount }: Found, { t, format }: Wording): string
 }
 
 interface ListProps {
-  found: Found;
-  movePeriod(days: DaySpan): void;
+  found: Found | FoundLows;
   onEndReached(): void;
 }
 
-/** Apart from the search, so that a key leaves the last results alone until the next are read. */
-function ResultList({ found, movePeriod, onEndReached }: ListProps): ReactElement {
+/** It takes the results and not the search, so typing renders nothing here until the next results are read. */
+function ResultList({ found, onEndReached }: ListProps): ReactElement {
   const tools = useRowTools();
   const { t } = tools;
   const today = useTodaySpan();
@@ -60,20 +66,24 @@ function ResultList({ found, movePeriod, onEndReached }: ListProps): ReactElemen
   useEffect(() => list.current?.scrollToTop({ animated: false }), [found.search]);
 
   const terms = allTerms(found.search);
-  const compare = (meal: Entry): void => {
-    if (found.mealDays) movePeriod(found.mealDays);
-    showMeals(mealChoiceOf(found.search, meal));
-  };
-  // Meals knows a meal by its note, not by its insulin.
-  const firstMeal =
-    terms.length > 0 && found.entries.filter(isMeal).find(({ note }) => notesHave([note], terms));
+  const mealDays = 'lows' in found ? null : found.mealDays;
+  const firstMeal = 'lows' in found ? undefined : firstFoundMeal(found);
+  const compare = (meal: Meal): void =>
+    showFoundMeals(mealChoiceOf(found.search, meal), daysAroundMeal(mealDays, dayOf(meal)));
   const header = (
     <View className="min-h-tap flex-row flex-wrap content-center items-center justify-between gap-x-2 pr-2 pl-3">
       <Text role="status" aria-live="polite" testID="result-count" bold maxScale={1.5}>
         {countWords(found, tools)}
       </Text>
       {firstMeal && (
-        <Button look="quiet" maxScale={1.5} label={t('search.meals')} onPress={() => compare(firstMeal)} />
+        <Button
+          look="quiet"
+          maxScale={1.5}
+          label={t('search.meals')}
+          onPress={() =>
+            showFoundMeals(wordsChoice(found.search), daysAroundMeal(mealDays, dayOf(firstMeal)))
+          }
+        />
       )}
     </View>
   );
@@ -98,8 +108,6 @@ function ResultList({ found, movePeriod, onEndReached }: ListProps): ReactElemen
 
 export function Results({ search }: { search: Search }): ReactElement {
   const { t } = useRowTools();
-  // Here it outlives the list, which goes when its last result is deleted.
-  const movePeriod = useTemporaryPeriod();
   const { results, readMore } = useFound(search);
   const { data: found, error, refetch } = results;
   if (error) {
@@ -110,8 +118,8 @@ export function Results({ search }: { search: Search }): ReactElement {
     );
   }
   if (found === undefined) return <Loading />;
-  if (found?.entries.length)
-    return <ResultList found={found} movePeriod={movePeriod} onEndReached={readMore} />;
+  if (found && ('lows' in found ? found.lows : found.entries).length > 0)
+    return <ResultList found={found} onEndReached={readMore} />;
 
   const help = found && allTerms(found.search).some(isTag) ? 'search.noneTagged' : 'search.noneHelp';
   return (

@@ -4,11 +4,11 @@ import { type Reading, readingAt, type SourcedSeries } from './readings';
 import { SENSOR_GAP_MS } from './charts/sensor';
 import { type Day, dayOf, MINUTE_MS } from './time';
 
-const LOW_GAP_MS = 15 * MINUTE_MS;
+export const LOW_GAP_MS = 15 * MINUTE_MS;
 /** A recheck is answered with the context Other, and often a little late. */
 const RECHECK_GAP_MS = 30 * MINUTE_MS;
 
-/** It runs from its first low reading to its last, and belongs to the day and the part in which it starts. */
+/** A low runs from its first low reading to its last, and belongs to the day and the part in which it starts. */
 export interface Low {
   start: Reading;
   end: Reading;
@@ -45,7 +45,7 @@ export function lowsOf(series: SourcedSeries): Low[] {
   return lows;
 }
 
-/** The lows that started on an earlier day and run on into this one. It shows them, but does not count them. */
+/** The lows that started on an earlier day and run on into this one. The day shows them, but does not count them. */
 export function lowsContinuedOn(lows: Low[], day: Day): Low[] {
   return lows.filter((low) => low.day < day && dayOf(low.end) >= day);
 }

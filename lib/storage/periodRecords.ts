@@ -3,7 +3,7 @@ import type { Review } from '../domain/charts/review';
 import type { DayRecords } from '../domain/charts/timeline';
 import { type EntryOrNote, isDiaryNote } from '../domain/diaryNote';
 import type { Entry } from '../domain/entry';
-import type { LowRecords, ReviewedRecords } from '../domain/review/records';
+import type { LowRecords, MealRecords, ReviewedRecords } from '../domain/review/records';
 import { DAY_MS } from '../domain/time';
 import type { Sql } from './database';
 import { diaryNotesIn } from './diaryNotes';
@@ -12,7 +12,7 @@ import { periodReadings } from './readings';
 import { everyEntry } from './review';
 
 /** What came before a low, or followed a meal, may lie outside the period. */
-function withDayEachSide(span: PeriodSpan): PeriodSpan {
+export function withDayEachSide(span: PeriodSpan): PeriodSpan {
   if ('fromMs' in span) return { fromMs: span.fromMs - DAY_MS, toMs: span.toMs + DAY_MS };
   return { firstDay: span.firstDay - 1, lastDay: span.lastDay + (span.untilMs === undefined ? 1 : 2) };
 }
@@ -36,6 +36,14 @@ export async function readLowRecords(sql: Sql, review: Review): Promise<LowRecor
   const logged = await loggedAround(sql, review.span);
   const entries = logged.flatMap((item) => (isDiaryNote(item) ? [] : item));
   return { ...withEntries(review, entries), loggedAround: logged };
+}
+
+export async function readMealRecords(sql: Sql, review: Review): Promise<MealRecords> {
+  const [records, earlierEntries] = await Promise.all([
+    readPeriodRecords(sql, review),
+    loggedEntries(sql, withDayEachSide(review.before.span)),
+  ]);
+  return { ...records, earlierEntries };
 }
 
 /** Only for a span of about a day, since it reads a row for each sensor reading. */

@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { everyMinutes } from '@/tests/support/charts';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { entryScans } from '@/tests/support/queryPlans';
 import { deleteEntry } from '../actions/deleteEntry';
@@ -7,6 +8,7 @@ import { BLANK_SEARCH, SEARCH_TEXT_MAX } from '../domain/search/search';
 import { dayOf, HOUR_MS } from '../domain/time';
 import { putDiaryNote } from './diaryNotes';
 import { findEntries } from './search';
+import { findSensorLows } from './searchLows';
 
 const TUJEO = { ...BASAL, name: 'Туджео' };
 const SCOPE = { medications: [RAPID, TUJEO], unit: 'mgdl', limit: 50 };
@@ -92,6 +94,7 @@ test('181 mg/dL is no high while it shows as 10.0 mmol/L', async () => {
 test('no search scans the entries', async () => {
   const scans = await entryScans(diary.sql, async (sql) => {
     for (const [search] of SEARCHES) await findEntries(sql, { ...BLANK_SEARCH, ...search }, SCOPE);
+    await findSensorLows(sql, BLANK_SEARCH, 50);
   });
   expect(scans).toEqual([]);
 });
@@ -164,11 +167,11 @@ test('a period alone finds the Diary’s rows, and no search finds a duplicate',
     const low = { glucoseMgdl: 60 };
     await addEntries(
       other,
-      [...sensor, at('02T08:00', 'meter', low), at('02T08:00', 'twin', low), at('04T08:00', 'later', low)],
+      [...sensor, at('02T08:00', 'meter', low), at('02T08:00', 'copy', low), at('04T08:00', 'later', low)],
       'csv',
     );
     await addEntries(other, [at('03T09:00', 'meal', { carbsGrams: 30 })]);
-    await other.sql.run("UPDATE entries SET is_duplicate = 1 WHERE id = 'twin'");
+    await other.sql.run("UPDATE entries SET is_duplicate = 1 WHERE id = 'copy'");
   });
   const firstDay = dayOf(at('01T08:00'));
   expect(idsOf(await find({ span: { firstDay, lastDay: firstDay + 2 } }))).toEqual(['meal', 'meter']);
@@ -176,4 +179,21 @@ test('a period alone finds the Diary’s rows, and no search finds a duplicate',
     count: 2,
     entries: [{ id: 'later' }, { id: 'meter' }],
   });
+});
+
+test('with a sensor the Lows filter finds each low once, and with a meter alone each reading', async () => {
+  const other = await openTestDiary();
+  const from = (time, minutes, values) => everyMinutes(minutes, `2027-01-${time}:00+01:00`, values);
+  const find = async (span, limit = 50) => {
+    const found = await findSensorLows(other.sql, { ...BLANK_SEARCH, span }, limit);
+    return found && [found.hasMore, ...found.lows.map(({ lowest }) => lowest.mgdl)];
+  };
+  await addEntries(other, [...from('01T08:00', 0, [140]), ...from('01T12:00', 17, [58, 65])], 'csv');
+  expect(await find(null)).toBeNull();
+
+  await addEntries(other, from('03T15:47', 17, [...Array(27).fill(99), 68, 66, 50, 99, 99, 62]), 'csv');
+  expect(await find(null)).toEqual([false, 62, 50, 65, 58]);
+  expect(await find(null, 3)).toEqual([true, 62]);
+  const fourth = dayOf(at('04T12:00'));
+  expect(await find({ firstDay: fourth, lastDay: fourth })).toEqual([false, 62]);
 });

@@ -2,6 +2,9 @@ import type { DiaryNote } from '../domain/diaryNote';
 import { type Entry, SENSOR_DAY_READINGS } from '../domain/entry';
 import { type GlucoseUnit, RANGE_LIMITS_MGDL, rangeOf } from '../domain/glucose';
 import type { Medication } from '../domain/medication';
+import { type ReadingSeries, seriesWithin } from '../domain/readings';
+import { mealSpan } from '../domain/review/mealOutcomes';
+import { AFTER_MEAL_MS, type Meal, mealsOf } from '../domain/review/meals';
 import {
   allTerms,
   asksForLogged,
@@ -14,14 +17,15 @@ import {
   medicationsNamed,
   MOST_COUNTED,
   type Search,
-  showsOutcomes,
 } from '../domain/search/search';
-import { ALL_TIME, type Day } from '../domain/time';
+import { ALL_TIME, type Day, HOUR_MS } from '../domain/time';
 import type { SqlValue } from '../platform/sqlConnection';
 import type { Sql } from './database';
 import { ENTRIES_BY_DAY, nearestDay } from './diaryDays';
 import { NOTE_COLUMNS } from './diaryNotes';
 import { ENTRY_COLUMNS } from './entries';
+import { loggedEntries } from './logged';
+import { readingSeries } from './readings';
 import { IN_SPAN, spanParams } from './span';
 
 export interface SearchScope {
@@ -45,7 +49,7 @@ function noteHas(term: string, bind: Bind): string {
   return isTag(term) ? `instr(note_tags, ${bind(` ${term} `)})` : `instr(note_folded, ${bind(term)})`;
 }
 
-/** A condition on entries under the name `dose`: a rapid dose near that instant, which is no other meal's. */
+/** An SQL condition on the alias `dose`: a rapid dose near that instant, in an entry with no carbs of its own. */
 function isDoseNear(mealMs: string): string {
   return `dose.medication_id IN (SELECT id FROM medications WHERE kind = 'rapid') AND dose.carbs_g IS NULL
     AND dose.deleted_at IS NULL AND dose.at_ms BETWEEN ${mealMs} - ${MEAL_DOSE_MS} AND ${mealMs} + ${MEAL_DOSE_MS}`;
@@ -64,9 +68,9 @@ const ROWS_IN_SPAN = `
       SELECT 1 FROM ${ENTRIES_BY_DAY} AND local_day = day AND is_bare LIMIT 1 OFFSET ${SENSOR_DAY_READINGS}
     )
   )
-  SELECT seq, at_ms, offset_min, carbs_g FROM entries INDEXED BY logged_for_search WHERE is_bare = 0 AND ${IN_SPAN}
+  SELECT seq, at_ms, offset_min, carbs_g, context FROM entries INDEXED BY logged_for_search WHERE is_bare = 0 AND ${IN_SPAN}
   UNION ALL
-  SELECT seq, at_ms, offset_min, NULL FROM unfolded CROSS JOIN ${ENTRIES_BY_DAY}
+  SELECT seq, at_ms, offset_min, NULL, NULL FROM unfolded CROSS JOIN ${ENTRIES_BY_DAY}
     AND local_day = day AND is_bare AND ${IN_SPAN}`;
 
 function matchingEntries(search: Search, { medications, unit }: SearchScope, bind: Bind): string {
@@ -81,7 +85,7 @@ function matchingEntries(search: Search, { medications, unit }: SearchScope, bin
   }
   const conditions = [
     IN_SPAN,
-    // Only a bare reading can be a duplicate.
+    // Only a reading with nothing else logged can be a duplicate.
     isLogged ? 'is_bare = 0' : 'NOT is_duplicate',
     level === 'lows' && `glucose_mgdl < ${low}`,
     level === 'highs' && `glucose_mgdl > ${high}`,
@@ -93,7 +97,7 @@ function matchingEntries(search: Search, { medications, unit }: SearchScope, bin
     hasInsulin &&
       `(medication_id IS NOT NULL ${joinsMealDoses(search) ? `OR carbs_g > 0 AND ${HAS_DOSE_NEAR}` : ''})`,
   ];
-  return `SELECT seq, at_ms, offset_min, carbs_g FROM entries INDEXED BY ${isLogged ? 'logged_for_search' : `${level}_by_time`}
+  return `SELECT seq, at_ms, offset_min, carbs_g, context FROM entries INDEXED BY ${isLogged ? 'logged_for_search' : `${level}_by_time`}
     WHERE ${conditions.filter(Boolean).join(' AND ')}`;
 }
 
@@ -101,7 +105,7 @@ type EntryRow = Entry & { count: number; firstDay: Day | null; lastDay: Day | nu
 
 function entryRows(sql: Sql, search: Search, scope: SearchScope): Promise<EntryRow[]> {
   const [params, bind] = startQuery(search);
-  const mealDay = 'iif(carbs_g > 0, (at_ms + offset_min * 60000) / 86400000, NULL)';
+  const mealDay = "iif(carbs_g > 0 OR context = 'afterMeal', (at_ms + offset_min * 60000) / 86400000, NULL)";
   return sql.all(
     `WITH found AS MATERIALIZED (
        ${matchingEntries(search, scope, bind)}
@@ -154,6 +158,21 @@ export async function findEntries(sql: Sql, search: Search, scope: SearchScope):
     noteCount: notes[0]?.count ?? 0,
     mealDays: firstDay === null || lastDay === null ? null : { firstDay, lastDay },
     mealDoses: joinsMealDoses(search) ? await dosesNear(sql, entries.filter(isMeal)) : [],
-    showsOutcomes: showsOutcomes(search, scope.medications),
   };
+}
+
+/** Earlier carbs decide where a meal starts, through a chain of snacks at most this long. */
+const EARLIER_CARBS_MS = 6 * HOUR_MS;
+
+export interface FoundMeal {
+  meal: Meal;
+  series: ReadingSeries;
+}
+
+/** The meal that an entry with carbs belongs to, as Meals has it. Null if the entry has been deleted. */
+export async function readMealOf(sql: Sql, { id, atMs }: Entry): Promise<FoundMeal | null> {
+  const span = { fromMs: atMs - EARLIER_CARBS_MS, toMs: atMs + AFTER_MEAL_MS };
+  const [entries, readings] = await Promise.all([loggedEntries(sql, span), readingSeries(sql, span)]);
+  const meal = mealsOf(entries, readings).find(({ entryIds }) => entryIds.includes(id));
+  return meal ? { meal, series: seriesWithin(readings, mealSpan(meal)) } : null;
 }

@@ -1,7 +1,7 @@
 import { spanOf } from '@/lib/domain/charts/period';
 import { momentNow } from '@/lib/domain/zone';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
-import { readDayRecords, readLowRecords } from '@/lib/storage/periodRecords';
+import { readDayRecords, readLowRecords, readMealRecords } from '@/lib/storage/periodRecords';
 import { readReview } from '@/lib/storage/review';
 import { dayNumber, MEDICATIONS } from '@/tests/support/charts';
 import { addEntries, openTestDiary, valuesAt } from '@/tests/support/diary';
@@ -21,7 +21,8 @@ export async function addAll(diary, { entries = [], imported = [], notes = [] })
 
 export async function readRecords({ sql, clock }, { length = 7, last, days } = {}) {
   const span = spanOf({ length, lastDay: last ? dayNumber(last) : null, days }, momentNow(clock));
-  return readLowRecords(sql, await readReview(sql, span, 'mgdl'));
+  const review = await readReview(sql, span, 'mgdl', clock.nowMs());
+  return { ...(await readLowRecords(sql, review)), ...(await readMealRecords(sql, review)) };
 }
 
 /** What the screens under Charts are given for these rows: the last `length` days, or those up to `last`. */

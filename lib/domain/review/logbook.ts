@@ -51,7 +51,7 @@ export interface Logbook {
 }
 
 /** A line that is logged on this many days of the period counts as repeated. */
-const REPEATED_DAYS = 3;
+export const REPEATED_DAYS = 3;
 
 /** Tells whether every line of a note is a repeated one. */
 function repeatedNoteTest(notes: DiaryNote[]): (note: DiaryNote) => boolean {

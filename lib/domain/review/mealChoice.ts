@@ -1,84 +1,138 @@
-import { groups, sort } from 'd3-array';
-import { includesMoment } from '../charts/period';
+import { greatest, sort } from 'd3-array';
+import { includesMoment, MAX_PERIOD_DAYS } from '../charts/period';
 import type { DayPart } from '../dayParts';
 import { foldText } from '../folding';
 import { memoize } from '../memoize';
-import { tagsIn } from '../note';
-import { notesHave, termsOf } from '../search/search';
+import { lineKey, linesOf, tagsIn } from '../note';
+import { allTerms, isTag, notesHave, type Search, termsOf } from '../search/search';
+import type { Day, DaySpan } from '../time';
 import { type Meal, mealsOf } from './meals';
 import type { PeriodRecords } from './records';
 import { partParam } from './timeSlot';
 
-const MOST_OFFERED = 8;
-const FIRST_SHOWN: DayPart[] = ['morning', 'midday', 'evening', 'bedtime', 'night'];
+const PARTS_IN_ORDER: DayPart[] = ['morning', 'midday', 'evening', 'bedtime', 'night'];
+const FIRST_WORD = /^\p{L}[\p{L}\p{M}]{2,}/u;
 
-/** A usual meal's note, a tag with its #, or words as typed in Search. */
-export type NamedChoice = { note: string } | { tag: string } | { text: string };
+/** For each kind of chip: the names that a note has, how many meals must share one, and how many are offered. */
+const CHIPS = {
+  word: {
+    namesIn: (note: string) => linesOf(note).flatMap((line) => FIRST_WORD.exec(line)?.[0] ?? []),
+    least: 3,
+    most: 4,
+  },
+  note: { namesIn: linesOf, least: 2, most: 8 },
+  tag: { namesIn: (note: string) => tagsIn(note).map(({ tag }) => tag), least: 1, most: 8 },
+};
+type ChipKind = keyof typeof CHIPS;
+
+/** The first word of a note's line, a whole line, a tag with its #, or words as typed in Search. */
+export interface NamedChoice {
+  kind: ChipKind | 'text';
+  name: string;
+}
 export type MealChoice = { part: DayPart } | NamedChoice;
 
-/** A link can carry anything. */
-export function mealChoiceParam({ part, note, tag, text }: Record<string, unknown>): MealChoice | null {
-  const isText = (param: unknown): param is string => typeof param === 'string' && param.trim() !== '';
-  if (isText(note)) return { note };
-  if (isText(tag)) return { tag };
-  if (isText(text)) return { text };
-  const known = partParam(part);
-  return known && { part: known };
-}
-
-export function choiceName(choice: NamedChoice): string {
-  return 'note' in choice ? choice.note : 'tag' in choice ? choice.tag : choice.text;
+/** Null unless the route parameters name a choice. */
+export function mealChoiceParam(params: Record<string, unknown>): MealChoice | null {
+  for (const kind of ['word', 'note', 'tag', 'text'] as const) {
+    const name = params[kind];
+    if (typeof name === 'string' && name.trim() !== '') return { kind, name };
+  }
+  const part = partParam(params.part);
+  return part && { part };
 }
 
 /** Oldest first. */
-export function mealsInPeriod({ span, entriesAround }: PeriodRecords): Meal[] {
-  return mealsOf(entriesAround).filter((meal) => includesMoment(span, meal));
-}
-
-/** The editor joins the notes of several usual meals, a line for each. */
-function namesIn({ notes }: Meal): string[] {
-  return notes.flatMap((note) => note.split('\n').map((line) => line.trim())).filter(Boolean);
-}
-
-function tagsOf({ notes }: Meal): string[] {
-  return notes.flatMap(tagsIn).map(({ tag }) => tag);
+export function mealsInPeriod(records: Pick<PeriodRecords, 'span' | 'entriesAround' | 'around'>): Meal[] {
+  return mealsOf(records.entriesAround, records.around).filter((meal) => includesMoment(records.span, meal));
 }
 
 export function chosenMeals(meals: Meal[], choice: MealChoice): Meal[] {
   if ('part' in choice) return meals.filter((meal) => meal.part === choice.part);
-  if ('text' in choice) {
-    const terms = termsOf(choice.text);
+  const { kind, name } = choice;
+  if (kind === 'text') {
+    const terms = termsOf(name);
     return meals.filter(({ notes }) => notesHave(notes, terms));
   }
-  const fold = memoize(foldText);
-  const wanted = foldText(choiceName(choice).trim());
-  const textsOf = 'tag' in choice ? tagsOf : (meal: Meal) => [...meal.notes, ...namesIn(meal)];
-  return meals.filter((meal) => textsOf(meal).some((text) => fold(text.trim()) === wanted));
+  const wanted = lineKey(name);
+  const hasName = memoize((note: string) => CHIPS[kind].namesIn(note).some((one) => lineKey(one) === wanted));
+  return meals.filter(({ notes }) => notes.some(hasName));
 }
 
-/** The most used first, as last spelled. */
-function commonest(texts: string[], leastTimes: number): string[] {
-  const uses = groups(texts, memoize(foldText)).filter(([, same]) => same.length >= leastTimes);
-  return sort(uses, ([, same]) => -same.length)
-    .slice(0, MOST_OFFERED)
-    .map(([, same]) => same.at(-1)!);
+export interface Chip extends NamedChoice {
+  count: number;
+}
+
+/** The names of one kind that enough meals share, the most frequent first, as last spelled. */
+function frequentNames(meals: Meal[], kind: ChipKind): Chip[] {
+  const [namesIn, keyOf] = [memoize(CHIPS[kind].namesIn), memoize(lineKey)];
+  const chips = new Map<string, Chip>();
+  for (const { notes } of meals) {
+    const names = new Map(notes.flatMap(namesIn).map((name) => [keyOf(name), name]));
+    for (const [key, name] of names) chips.set(key, { kind, name, count: (chips.get(key)?.count ?? 0) + 1 });
+  }
+  const frequent = [...chips.values()].filter(({ count }) => count >= CHIPS[kind].least);
+  return sort(frequent, ({ count }) => -count);
+}
+
+/** Frequent first words, usual meals and tags, the most frequent first. */
+export function mealChips(meals: Meal[]): Chip[] {
+  const lines = frequentNames(meals, 'note');
+  // "Lentil" adds nothing where all its meals are "Lentil soup".
+  const words = frequentNames(meals, 'word').filter(
+    (word) =>
+      !lines.some(({ name, count }) => count === word.count && lineKey(name).startsWith(lineKey(word.name))),
+  );
+  const others = [
+    ...words.slice(0, CHIPS.word.most),
+    ...frequentNames(meals, 'tag').slice(0, CHIPS.tag.most),
+  ];
+  const taken = others.map(({ name }) => lineKey(name));
+  const notes = lines.filter(({ name }) => !taken.includes(lineKey(name))).slice(0, CHIPS.note.most);
+  return sort([...notes, ...others], ({ count }) => -count);
 }
 
 export function isSameChoice(a: MealChoice, b: MealChoice): boolean {
-  return foldText(JSON.stringify(a)) === foldText(JSON.stringify(b));
+  if ('part' in a || 'part' in b) return 'part' in a && 'part' in b && a.part === b.part;
+  return foldText(a.name) === foldText(b.name);
 }
 
-/** The meals that the period has at least twice, then its tags. What the screen opened on, or shows, stays. */
-export function namedChoices(meals: Meal[], start?: MealChoice | null, chosen?: MealChoice): NamedChoice[] {
-  const tags = commonest(meals.flatMap(tagsOf), 1);
-  const notes = commonest(meals.flatMap(namesIn), 2).filter((note) => !tags.includes(note));
-  const all = [start, ...notes.map((note) => ({ note })), ...tags.map((tag) => ({ tag })), chosen];
-  return all
-    .flatMap((choice) => (choice && !('part' in choice) ? choice : []))
-    .filter((choice, index, named) => named.findIndex((other) => isSameChoice(choice, other)) === index);
+/** The chips, with the choice that the screen opened on and the current one, which other dates may not offer. */
+export function withChoices(
+  chips: NamedChoice[],
+  start: MealChoice | null,
+  chosen: MealChoice,
+): NamedChoice[] {
+  return [start, ...chips, chosen]
+    .flatMap((choice) => (choice && 'name' in choice ? choice : []))
+    .filter((choice, index, all) => all.findIndex((other) => isSameChoice(choice, other)) === index);
 }
 
-/** The first part of the day that has a meal. */
-export function firstChoice(meals: Meal[]): MealChoice {
-  return { part: FIRST_SHOWN.find((part) => meals.some((meal) => meal.part === part)) ?? 'morning' };
+/** The part of the day or the chip with the most meals. A tie goes to a part of the day. */
+export function firstChoice(meals: Meal[], chips: Chip[]): MealChoice {
+  const parts = PARTS_IN_ORDER.map((part) => ({ part, count: chosenMeals(meals, { part }).length }));
+  return greatest([...parts, ...chips], ({ count }) => count)!;
+}
+
+/** The meals that a search's words and tag find. It must have some. */
+export function wordsChoice(search: Search): NamedChoice {
+  const terms = allTerms(search);
+  const kind = terms.length === 1 && isTag(terms[0]!) ? 'tag' : 'text';
+  return { kind, name: `${search.text} ${search.tag ?? ''}`.trim() };
+}
+
+/** The meals to compare with one that Search found: those that its words find, or else those like it. */
+export function mealChoiceOf(search: Search, { notes, part }: Meal): MealChoice {
+  if (allTerms(search).length > 0) return wordsChoice(search);
+  const [name] = notes.flatMap(linesOf);
+  return name ? { kind: 'note', name } : { part };
+}
+
+/** The days of the meals found, cut down to the longest period. They always include `day`. */
+export function daysAroundMeal(found: DaySpan | null, day: Day): DaySpan {
+  const lastDay = Math.min(Math.max(found?.lastDay ?? day, day), day + MAX_PERIOD_DAYS - 1);
+  return {
+    firstDay: Math.max(Math.min(found?.firstDay ?? day, day), lastDay - MAX_PERIOD_DAYS + 1),
+    lastDay,
+  };
 }

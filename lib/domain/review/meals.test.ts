@@ -1,17 +1,38 @@
 import { expect, test } from 'vitest';
-import { chosenMeals, firstChoice, mealChoiceParam, mealsInPeriod, namedChoices } from './mealChoice';
-import { checkpointMedians, mealsToDraw, outcomeOf, pairMedians } from './meals';
+import { BLANK_SEARCH } from '../search/search';
+import {
+  chosenMeals,
+  daysAroundMeal,
+  firstChoice,
+  mealChips,
+  mealChoiceOf,
+  mealChoiceParam,
+  mealsInPeriod,
+  withChoices,
+} from './mealChoice';
+import { outcomeOf, summaryOf } from './mealOutcomes';
 import { mealsChart } from './mealsChart';
-import { mealWords } from './mealWords';
+import { mealWords, summaryRemarks } from './mealWords';
 import { everyMinutes, reading, testCanvas } from '@/tests/support/charts';
 import { at, dose, meal, plain, recordsOf } from '@/tests/support/periodRecords';
 
 const canvas = testCanvas();
 
-async function outcomesOf(rows, period) {
-  const records = await recordsOf(rows, period);
-  return mealsInPeriod(records).map((found) => outcomeOf(found, records.around));
+function withOutcomes(records) {
+  return { ...records, outcomes: mealsInPeriod(records).map((found) => outcomeOf(found, records.around)) };
 }
+
+const outcomesOf = async (rows, period) => withOutcomes(await recordsOf(rows, period)).outcomes;
+
+async function summaryFor(rows, chosen = null, period = undefined) {
+  const records = await recordsOf(rows, period);
+  const earlier = withOutcomes({ ...records.review.before, entriesAround: records.earlierEntries });
+  return summaryOf(withOutcomes(records), earlier, chosen);
+}
+
+const mediansOf = ({ medians }) => medians.map(({ mgdl }) => mgdl);
+const pathOf = (summary, ink) =>
+  mealsChart(summary, canvas).shapes.findLast((shape) => shape.ink === ink).path;
 
 function lineOf(outcome) {
   const { title, figures, remarks } = mealWords(canvas, outcome);
@@ -33,19 +54,18 @@ test('medians are taken at the meal and after 1, 2 and 4 hours, from three meals
     entries: starts.map((_, index) => meal(at(index + 1, '08:00'), 45)),
     imported: starts.flatMap((mgdl, index) => rising(index + 1, mgdl)),
   });
-  const medians = async (starts) => checkpointMedians(await outcomesOf(rows(starts))).map(({ mgdl }) => mgdl);
+  const medians = async (starts) => mediansOf(await summaryFor(rows(starts)));
   expect(await medians([100, 200, 110])).toEqual([110, 122, 134, 158]);
   expect(await medians([100, 200, 110, 120])).toEqual([115, 127, 139, 163]);
   expect(await medians([100, 200])).toEqual([null, null, null, null]);
 
-  const medianOf = async (starts) =>
-    mealsChart(await outcomesOf(rows(starts)), canvas).shapes.find(({ ink }) => ink === 'median').path;
+  const medianOf = async (starts) => pathOf(await summaryFor(rows(starts)), 'median');
   expect((await medianOf([100, 200, 110])).match(/[ML]/g).join('')).toBe(`M${'L'.repeat(18)}`);
   expect(await medianOf([100, 200])).toBe('');
 });
 
 test('a sensor’s meals and a meter’s are never in one median', async () => {
-  const outcomes = await outcomesOf({
+  const rows = {
     entries: [
       ...[1, 2].flatMap((date) => [
         meal(at(date, '08:00'), 45, '', { glucoseMgdl: 200 }),
@@ -57,63 +77,132 @@ test('a sensor’s meals and a meter’s are never in one median', async () => {
       meal(at(5, '20:00'), 45),
     ],
     imported: [3, 4, 5].flatMap((date) => rising(date, 100)),
-  });
-  const shown = (meals, chosen) => {
-    const { drawn, source } = mealsToDraw(meals, chosen);
-    return [source, ...checkpointMedians(drawn).map(({ mgdl }) => mgdl)];
   };
-  expect(shown(outcomes, null)).toEqual(['meter', 200, null, 260, null]);
-  expect(shown(outcomes, 'sensor')).toEqual(['sensor', 100, 112, 124, 148]);
-  expect(shown(outcomes.slice(4), 'meter')).toEqual([null, 100, 112, 124, 148]);
+  const [unchosen, sensor] = [await summaryFor(rows), await summaryFor(rows, 'sensor')];
+  expect([unchosen.source, ...mediansOf(unchosen)]).toEqual(['meter', 200, 260]);
+  expect([sensor.source, ...mediansOf(sensor)]).toEqual(['sensor', 100, 112, 124, 148]);
+  expect(summaryRemarks(canvas, sensor).map(plain)).toEqual([
+    'Not drawn: 1 meal with no readings after.',
+    'The list has both the sensor’s and the meter’s meals.',
+  ]);
+  const later = await summaryFor(rows, 'meter', { length: 3, last: '2027-01-05' });
+  expect(later).toMatchObject({ source: 'sensor', hasBothSources: false });
 });
 
-test('readings before a meal are drawn, and are in none of its figures', async () => {
+test('a meter’s meal stays a meter’s through a low and its rechecks, and is drawn with the low', async () => {
+  const summary = await summaryFor({
+    entries: [
+      meal(at(4, '12:00'), 60, 'Lunch', { glucoseMgdl: 110 }),
+      reading(at(4, '13:50'), 120, { context: 'afterMeal' }),
+      ...everyMinutes(15, at(4, '14:20'), [48, 52, 61, 68, 85]),
+    ],
+  });
+  expect(summary.counted.map(lineOf)).toEqual([
+    ['Lunch · 60 g', 'before: 110', 'after 1 h 50 min: 120', 'lowest: 48'],
+  ]);
+  expect(pathOf(summary, 'low').match(/M/g)).toHaveLength(4);
+});
+
+test.each([null, 'beforeMeal', 'other'])(
+  'juice for a low is no part of the meal after it (%s)',
+  async (context) => {
+    const rows = {
+      entries: [
+        meal(at(4, '11:40'), 15, 'Juice', { glucoseMgdl: 55 }),
+        meal(at(4, '12:08'), 60, 'Sandwich', { glucoseMgdl: 90, context }),
+        reading(at(4, '14:15'), 190, { context: 'afterMeal' }),
+      ],
+    };
+    expect((await outcomesOf(rows)).map(lineOf)).toEqual([
+      [
+        'Juice · 15 g',
+        'before: 55',
+        'after 28 min: 90',
+        'highest: 190',
+        'Logged with a low · Another meal after 28 min',
+      ],
+      ['Sandwich · 60 g', 'before: 90', 'after 2 h 7 min: 190'],
+    ]);
+    expect(await summaryFor(rows)).toMatchObject({ counted: [{ values: [90, 190] }], treatments: 1 });
+  },
+);
+
+test.each([
+  ['07:00', null, 100],
+  ['06:59', null, null],
+  ['06:30', 'fasting', 100],
+  ['06:30', 'beforeMeal', 100],
+  ['06:29', 'fasting', null],
+  ['07:45', null, 100],
+  ['07:46', null, null],
+])('a reading at %s (%s) gives a meal at 07:30 the starting value %s', async (time, context, start) => {
+  const [outcome] = await outcomesOf({
+    entries: [reading(at(4, time), 100, { context }), meal(at(4, '07:30'), 40), reading(at(4, '09:30'), 160)],
+  });
+  expect(outcome.values).toEqual([start, 160]);
+});
+
+test('a meter has one median before and one after, each with what it was in the span before', async () => {
+  const day = (date, before, after) => [
+    reading(at(date, '07:20'), before),
+    meal(at(date, '07:30'), 40),
+    reading(at(date, '09:00'), after),
+  ];
+  const entries = [1, 2, 3, 4, 5, 6].flatMap((date) => day(date, 100 + date, 200 - date));
+  const figures = async (rows) => (await summaryFor({ entries: rows }, null, { length: 3 })).medians;
+  expect(await figures(entries)).toEqual([
+    { mgdl: 105, count: 3, was: 102 },
+    { mgdl: 195, count: 3, was: 198 },
+  ]);
+  expect(await figures(entries.slice(3))).toMatchObject([{ was: null }, { was: null }]);
+});
+
+test('readings before a meal are drawn, and only the last is in its figures', async () => {
   const [sensor] = await outcomesOf({
     entries: [meal(at(4, '08:00'), 15, 'Juice')],
-    imported: everyMinutes(5, at(4, '07:34'), [300, 200, 100, 60, 55, 50, 80, 140, 160, 150]),
+    imported: everyMinutes(5, at(4, '07:34'), [300, 200, 100, 60, 45, 50, 80, 140, 160, 150]),
   });
   expect(sensor.series.mgdl[0]).toBe(300);
-  expect(lineOf(sensor)).toEqual(['Juice · 15 g', 'at the meal: 80', 'highest: 160', 'Logged with a low']);
-
-  const [meter] = await outcomesOf({
-    entries: [
-      reading(at(4, '07:40'), 50),
-      meal(at(4, '08:00'), 40),
-      reading(at(4, '09:00'), 140),
-      reading(at(4, '10:00'), 160),
-    ],
-  });
-  expect(meter.checkpoints).toEqual([null, 140, 160, null]);
+  expect(sensor.extremes).toEqual({ highest: 160, lowest: 80 });
+  expect(lineOf(sensor)).toEqual(['Juice · 15 g', 'at the meal: 50', 'highest: 160', 'Logged with a low']);
 });
 
-test('a meter gives pairs, also where no carbs are counted', async () => {
-  const checks = (date, before, after) => [
-    reading(at(date, '12:00'), before, { context: 'beforeMeal' }),
-    dose(at(date, '12:05'), 'rapid', 6),
-    reading(at(date, '13:40'), after, { context: 'afterMeal' }),
-  ];
-  const outcomes = await outcomesOf({
+test('an after-meal reading with no carbs is a meal’s outcome, with its note and no meal time', async () => {
+  const after = (time, mgdl, note = '') => reading(time, mgdl, { context: 'afterMeal', note });
+  const rows = {
     entries: [
-      ...checks(1, 100, 150),
-      ...checks(2, 120, 210),
-      ...checks(3, 90, 170),
+      reading(at(1, '12:00'), 100, { context: 'beforeMeal' }),
+      dose(at(1, '12:05'), 'rapid', 6),
+      after(at(1, '13:40'), 150),
+      after(at(2, '11:30'), 210, 'Pancakes'),
+      after(at(2, '11:55'), 220),
+      after(at(2, '13:25'), 140, 'Soup'),
+      meal(at(3, '08:30'), 30, 'Toast'),
+      after(at(3, '10:00'), 130),
+      reading(at(3, '11:00'), 90, { context: 'beforeMeal', note: 'Rice' }),
+      after(at(3, '12:20'), 170),
       reading(at(4, '08:00'), 100, { context: 'fasting' }),
-      reading(at(4, '11:30'), 100, { context: 'beforeMeal' }),
-      meal(at(4, '12:45'), 60),
-      reading(at(4, '14:45'), 190, { context: 'afterMeal' }),
     ],
-  });
-  expect(outcomes.map(lineOf)).toEqual([
-    ['Meal', 'before: 100', 'after 1 h 40 min: 150'],
-    ['Meal', 'before: 120', 'after 1 h 40 min: 210'],
-    ['Meal', 'before: 90', 'after 1 h 40 min: 170'],
-    ['Meal · 60 g', 'after 2 h: 190'],
+  };
+  const outcomes = await outcomesOf(rows);
+  expect(outcomes.map((outcome) => [outcome.meal.part, ...lineOf(outcome)])).toEqual([
+    ['midday', 'Meal', 'before: 100', 'after: 150'],
+    ['morning', 'Pancakes', 'after: 210', 'highest: 220'],
+    ['midday', 'Soup', 'after: 140'],
+    ['morning', 'Toast · 30 g', 'after 1 h 30 min: 130', 'highest: 170'],
+    ['midday', 'Rice', 'before: 90', 'after: 170'],
   ]);
-  expect(pairMedians(outcomes)).toEqual({ before: { mgdl: 100, count: 3 }, after: { mgdl: 170, count: 3 } });
+  const summary = await summaryFor(rows);
+  expect(mediansOf(summary)).toEqual([null, 150]);
+  expect(
+    mealsChart(summary, canvas)
+      .labels.map(({ text }) => text)
+      .slice(-2),
+  ).toEqual(['Before', 'After']);
 });
 
 test('carbs within 30 minutes are one meal, and a later meal within 4 hours is marked', async () => {
-  const outcomes = await outcomesOf({
+  const rows = {
     entries: [
       meal(at(4, '08:00'), 45, 'Porridge', { insulinUnits: 6, medicationId: 'rapid' }),
       meal(at(4, '08:30'), 10, 'Coffee'),
@@ -122,13 +211,13 @@ test('carbs within 30 minutes are one meal, and a later meal within 4 hours is m
       meal(at(4, '15:01'), 30, 'Scone'),
     ],
     imported: rising(4, 100),
-  });
-  expect(outcomes.map(lineOf)).toEqual([
+  };
+  expect((await outcomesOf(rows)).map(lineOf)).toEqual([
     ['Porridge, Coffee · 55 g', 'at the meal: 100', 'highest: 148', 'Another meal after 3 h'],
     ['Apple · 20 g', 'at the meal: 136', 'highest: 148'],
     ['Scone · 30 g', 'No readings in the 4 h after'],
   ]);
-  const { key, shapes } = mealsChart(outcomes.slice(0, 1), canvas);
+  const { key, shapes } = mealsChart(await summaryFor(rows), canvas);
   expect(key.map(({ text }) => text)).toEqual(['Each meal', 'After another meal']);
   expect(shapes.find(({ dashes }) => dashes).path.match(/L/g)).toHaveLength(12);
 });
@@ -143,7 +232,7 @@ test('a meal at the end of a period keeps the readings and the meal that followe
 
 test('a line does not cross a gap in a sensor’s readings', async () => {
   const imported = rising(4, 100).filter((_, index) => index < 20 || index > 30);
-  const { shapes } = mealsChart(await outcomesOf({ entries: [meal(at(4, '08:00'), 45)], imported }), canvas);
+  const { shapes } = mealsChart(await summaryFor({ entries: [meal(at(4, '08:00'), 45)], imported }), canvas);
   expect(shapes.find(({ ink, opacity }) => ink === 'line' && opacity).path.match(/M/g)).toHaveLength(2);
 });
 
@@ -160,23 +249,60 @@ test('meals are chosen by part of the day, usual meal, exact tag or words', asyn
     }),
   );
   const grams = (choice) => chosenMeals(meals, choice).map(({ carbsGrams }) => carbsGrams);
-  expect(grams(firstChoice(meals))).toEqual([1]);
+  const named = (kind, name) => ({ kind, name });
   expect(grams({ part: 'evening' })).toEqual([3, 4, 5]);
-  expect(grams({ note: 'Café' })).toEqual([1, 2]);
-  expect(grams({ note: 'cafe\nToast' })).toEqual([2]);
-  expect(grams({ tag: '#pizza' })).toEqual([3]);
-  expect(grams({ text: 'latte CAF' })).toEqual([5]);
-  expect(grams({ text: 'pi #pizza' })).toEqual([3]);
-  expect(namedChoices(meals, { text: 'latte' }, { tag: '#pizza' })).toEqual([
-    { text: 'latte' },
-    { note: 'cafe' },
-    { tag: '#Pizza' },
-    { tag: '#pizzahut' },
+  expect(grams(named('note', 'Café'))).toEqual([1, 2]);
+  expect(grams(named('word', 'cafe'))).toEqual([1, 2, 5]);
+  expect(grams(named('tag', '#pizza'))).toEqual([3]);
+  expect(grams(named('text', 'latte CAF'))).toEqual([5]);
+  expect(grams(named('text', 'pi #pizza'))).toEqual([3]);
+  const chips = withChoices(mealChips(meals), named('text', 'latte'), named('tag', '#pizza'));
+  expect(chips.map(({ kind, name }) => `${kind} ${name}`)).toEqual([
+    'text latte',
+    'word Cafe',
+    'tag #Pizza',
+    'tag #pizzahut',
   ]);
-  expect([{ part: 'x' }, { note: ['a', 'b'] }, { text: ' ' }].map(mealChoiceParam)).toEqual([
-    null,
-    null,
-    null,
+  expect(firstChoice(meals, mealChips(meals))).toMatchObject({ part: 'evening' });
+  const links = [{ part: 'x' }, { note: ['a', 'b'] }, { text: ' ' }, { word: 'Tea' }];
+  expect(links.map(mealChoiceParam)).toEqual([null, null, null, named('word', 'Tea')]);
+});
+
+test('a frequent first word is a chip, and Meals opens on it if it has the most meals', async () => {
+  const meals = mealsInPeriod(
+    await recordsOf({
+      entries: [
+        ...['07:00', '09:00', '11:30', '12:00'].map((time, day) =>
+          meal(at(day + 1, time), 40, `Breakfast: ${day}`),
+        ),
+        ...[1, 2, 3].map((date) => meal(at(date, '19:00'), 40, 'Lentil soup')),
+      ],
+    }),
+  );
+  const chips = mealChips(meals);
+  expect(chips).toEqual([
+    { kind: 'word', name: 'Breakfast', count: 4 },
+    { kind: 'note', name: 'Lentil soup', count: 3 },
+  ]);
+  expect(firstChoice(meals, chips)).toBe(chips[0]);
+});
+
+test.each([
+  [{ text: 'lasagne ' }, ['Dinner'], { kind: 'text', name: 'lasagne' }],
+  [{ text: '#Pizza' }, ['Dinner'], { kind: 'tag', name: '#Pizza' }],
+  [{ tag: '#pizza', text: 'late' }, ['Dinner'], { kind: 'text', name: 'late #pizza' }],
+  [{ hasCarbs: true }, ['Dinner\nTea'], { kind: 'note', name: 'Dinner' }],
+  [{ hasCarbs: true }, [], { part: 'evening' }],
+])('the search %j leads from a meal noted %j to the meals %j', (search, notes, choice) => {
+  expect(mealChoiceOf({ ...BLANK_SEARCH, ...search }, { notes, part: 'evening' })).toEqual(choice);
+});
+
+test('the dates from Search include the tapped meal, however old', () => {
+  const found = { firstDay: 1000, lastDay: 2000 };
+  expect([2000, 1200, 500].map((day) => daysAroundMeal(found, day))).toEqual([
+    { firstDay: 1635, lastDay: 2000 },
+    { firstDay: 1200, lastDay: 1565 },
+    { firstDay: 500, lastDay: 865 },
   ]);
 });
 

@@ -1,21 +1,23 @@
-import { range } from 'd3-array';
+import { max, min, range } from 'd3-array';
 import { footAxis, glucoseAxis, plotBox } from '../charts/axes';
 import { type Canvas, type Chart, type KeyItem, type Shape, SWATCH_PATHS } from '../charts/drawing';
-import { across, dot, type Scale } from '../charts/plot';
+import { across, type Box, dot, type Scale } from '../charts/plot';
 import { SENSOR_GAP_MS } from '../charts/sensor';
 import { BLANK } from '../charts/wording';
-import type { Wording } from '../format';
+import { isLow } from '../glucose';
 import { memoize } from '../memoize';
+import { median } from '../quantile';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import {
-  AFTER_MEAL_MS,
-  BEFORE_MEAL_MS,
-  checkpointMedians,
-  CHECKPOINTS,
   glucoseNear,
   type MealOutcome,
+  mealSpan,
+  type MealsSummary,
   medianOf,
-} from './meals';
+  SENSOR_HOURS,
+} from './mealOutcomes';
+import { AFTER_MEAL_MS, BEFORE_MEAL_MS } from './meals';
+import { medianNames } from './mealWords';
 
 const MEDIAN_STEP_MS = 15 * MINUTE_MS;
 
@@ -26,20 +28,22 @@ const LOOKS = [
   { upTo: Infinity, stepMs: 14 * MINUTE_MS, stroke: 0.7, opacity: 0.45, dotSize: 4 },
 ];
 
-/** "At the meal", "+1 h". */
-export function checkpointName({ t }: Wording, hours: number): string {
-  return hours === 0 ? t('review.meals.atMeal') : t('review.meals.hoursAfter', { hours });
+/** Where the meals and their medians lie across the chart. */
+interface Layout {
+  /** The lines up to the next meal, the lines after it, and single readings. */
+  paths: Record<'own' | 'followed' | 'dots' | 'lows', string>;
+  ticks: { x: number; text: string }[];
+  /** One for each median. */
+  medianXs: number[];
+  medianLine: string;
+  /** The upright line at the meal's time. */
+  mealLine: string;
 }
 
-/** What came after another meal goes in a path of its own. */
-function mealPaths(
-  outcomes: MealOutcome[],
-  x: Scale,
-  y: Scale,
-  stepMs: number,
-): Record<'own' | 'followed' | 'dots', string> {
-  const paths = { own: '', followed: '', dots: '' };
-  for (const { meal, series, isSensor } of outcomes) {
+function mealPaths(outcomes: MealOutcome[], x: Scale, y: Scale, stepMs: number): Layout['paths'] {
+  const paths = { own: '', followed: '', dots: '', lows: '' };
+  for (const { meal, series, source } of outcomes) {
+    const isSensor = source === 'sensor';
     const { atMs, mgdl } = series;
     let [lastMs, lastPoint, lastPath] = [-Infinity, '', ''];
     for (let index = 0; index < atMs.length; index++) {
@@ -50,7 +54,8 @@ function mealPaths(
       const [left, top] = [x(timeMs - meal.atMs), y(mgdl[index]!)];
       const point = `${left} ${top}`;
       const path = timeMs > (meal.nextMs ?? Infinity) ? 'followed' : 'own';
-      if (!isSensor || (startsLine && hasGapAfter)) paths.dots += dot(left, top);
+      if (!isSensor || (startsLine && hasGapAfter))
+        paths[isLow(mgdl[index]!) ? 'lows' : 'dots'] += dot(left, top);
       paths[path] += startsLine ? `M${point}` : path === lastPath ? `L${point}` : `M${lastPoint}L${point}`;
       [lastMs, lastPoint, lastPath] = [timeMs, point, path];
     }
@@ -58,13 +63,11 @@ function mealPaths(
   return paths;
 }
 
-/** Finger sticks are too few to make a curve, so only a sensor's meals are in it. */
-function medianLine(outcomes: MealOutcome[], x: Scale, y: Scale): string {
-  const traced = outcomes.filter(({ isSensor }) => isSensor);
+function medianCurve(outcomes: MealOutcome[], x: Scale, y: Scale): string {
   let isDrawing = false;
   const points = range(-BEFORE_MEAL_MS, AFTER_MEAL_MS + 1, MEDIAN_STEP_MS).map((afterMs) => {
     const { mgdl } = medianOf(
-      traced.map(({ meal, series }) => glucoseNear(series, meal.atMs + afterMs, SENSOR_GAP_MS / 2)),
+      outcomes.map(({ meal, series }) => glucoseNear(series, meal.atMs + afterMs, SENSOR_GAP_MS / 2)),
     );
     const point = mgdl === null ? '' : `${isDrawing ? 'L' : 'M'}${x(afterMs)} ${y(mgdl)}`;
     isDrawing = mgdl !== null;
@@ -73,51 +76,107 @@ function medianLine(outcomes: MealOutcome[], x: Scale, y: Scale): string {
   return points.join('');
 }
 
-/** Meals on one scale. There must be at least one, and each must have readings. */
-export function mealsChart(drawn: MealOutcome[], canvas: Canvas): Chart {
+/** Meals on an axis of the time since each. */
+function timeLayout(
+  { counted, source }: MealsSummary,
+  canvas: Canvas,
+  box: Box,
+  y: Scale,
+  stepMs: number,
+): Layout {
+  const { t } = canvas;
+  const x = across(
+    box,
+    min(counted, ({ meal }) => mealSpan(meal).fromMs - meal.atMs)!,
+    AFTER_MEAL_MS,
+  );
+  const afterMs =
+    source === 'sensor'
+      ? SENSOR_HOURS.map((hours) => hours * HOUR_MS)
+      : [median(counted.map(({ meal, after }) => after!.atMs - meal.atMs))!];
+  return {
+    paths: mealPaths(counted, x, y, stepMs),
+    // The ends come first, so that they keep their labels where there is no room for all.
+    ticks: [0, 4, 2, 1, 3].map((hours) => ({
+      x: x(hours * HOUR_MS),
+      text: hours === 0 ? t('review.meals.meal') : t('review.meals.hoursAfter', { hours }),
+    })),
+    medianXs: [0, ...afterMs].map((ms) => x(ms)),
+    medianLine: source === 'sensor' ? medianCurve(counted, x, y) : '',
+    mealLine: `M${x(0)} ${box.top}v${box.height}`,
+  };
+}
+
+/** A column before and a column after, for meals whose time is unknown. */
+function pairLayout({ counted }: MealsSummary, canvas: Canvas, box: Box, y: Scale): Layout {
+  const x = across(box, 0, 4);
+  const medianXs = [x(1), x(3)];
+  const paths = { own: '', followed: '', dots: '', lows: '' };
+  const addDot = (left: number, mgdl: number): string =>
+    (paths[isLow(mgdl) ? 'lows' : 'dots'] += dot(left, y(mgdl)));
+  for (const { before, after, extremes } of counted) {
+    addDot(x(3), after!.mgdl);
+    if (isLow(extremes!.lowest) && extremes!.lowest !== before?.mgdl) addDot(x(3), extremes!.lowest);
+    if (!before) continue;
+    addDot(x(1), before.mgdl);
+    paths.own += `M${x(1)} ${y(before.mgdl)}L${x(3)} ${y(after!.mgdl)}`;
+  }
+  const ticks = medianNames(canvas, 'meter').map((text, index) => ({ x: medianXs[index]!, text }));
+  return { paths, ticks, medianXs, medianLine: '', mealLine: '' };
+}
+
+/** The counted meals on one scale, with their medians. */
+export function mealsChart(summary: MealsSummary, canvas: Canvas): Chart {
+  const { counted, medians, source } = summary;
   const { t, format, width, fontSize } = canvas;
-  const { stepMs, stroke, opacity, dotSize } = LOOKS.find(({ upTo }) => drawn.length <= upTo)!;
+  const { stepMs, stroke, opacity, dotSize } = LOOKS.find(({ upTo }) => counted.length <= upTo)!;
   const box = plotBox(canvas);
   const bottom = box.top + box.height;
-  const x = across(box, -BEFORE_MEAL_MS, AFTER_MEAL_MS);
   const { y: scale, ...axis } = glucoseAxis(
     canvas,
     box,
-    Math.min(...drawn.map(({ series }) => Math.min(...series.mgdl))),
-    Math.max(...drawn.map(({ series }) => Math.max(...series.mgdl))),
+    min(counted, ({ series, before }) => Math.min(before?.mgdl ?? Infinity, ...series.mgdl))!,
+    max(counted, ({ series, before }) => Math.max(before?.mgdl ?? 0, ...series.mgdl))!,
   );
   const y = memoize(scale);
-  // The ends come first, so that they keep their labels where there is no room for all.
-  const ticks = [0, 4, 2, 1, 3].map((hours) => ({
-    x: x(hours * HOUR_MS),
-    text: hours === 0 ? t('review.meals.meal') : checkpointName(canvas, hours),
-  }));
+  const hasTimes = counted.every(({ meal }) => meal.carbsGrams !== null);
+  const { paths, ticks, medianXs, medianLine, mealLine } = (hasTimes ? timeLayout : pairLayout)(
+    summary,
+    canvas,
+    box,
+    y,
+    stepMs,
+  );
   const foot = footAxis(canvas, bottom, ticks);
 
-  const { own, followed, dots } = mealPaths(drawn, x, y, stepMs);
-  const medians = checkpointMedians(drawn).map((median, index) => ({ ...median, ...CHECKPOINTS[index]! }));
-  const line = medianLine(drawn, x, y);
-  const median: Shape = line
-    ? { path: line, ink: 'median', stroke: 3 }
+  const medianShape: Shape = medianLine
+    ? { path: medianLine, ink: 'median', stroke: 3 }
     : {
-        path: medians.map(({ mgdl, hours }) => (mgdl ? dot(x(hours * HOUR_MS), y(mgdl)) : '')).join(''),
+        path: medians.map(({ mgdl }, index) => (mgdl ? dot(medianXs[index]!, y(mgdl)) : '')).join(''),
         ink: 'median',
-        stroke: 11,
+        stroke: 13,
       };
   const each = { ink: 'line', stroke, opacity } as const;
   const afterNext: Omit<Shape, 'path'> = { ...each, ink: 'carbs', dashes: [3, 3] };
   const swatch = { path: SWATCH_PATHS.line, stroke: 1.6, opacity: 1 };
   const key: (KeyItem | '')[] = [
-    median.path && {
+    medianShape.path && {
       text: t('charts.median'),
-      shape: { ...median, path: SWATCH_PATHS[line ? 'line' : 'dot'] },
+      shape: {
+        ...medianShape,
+        ...(medianLine ? { path: SWATCH_PATHS.line } : { path: SWATCH_PATHS.dot, stroke: 11 }),
+      },
     },
-    { text: t('review.meals.each'), shape: { ...each, ...swatch } },
-    followed && { text: t('review.meals.afterNext'), shape: { ...afterNext, ...swatch } },
+    {
+      text: t('review.meals.each'),
+      shape: { ...each, ...swatch, ...(!paths.own && { path: SWATCH_PATHS.dot, stroke: 6 }) },
+    },
+    paths.followed && { text: t('review.meals.afterNext'), shape: { ...afterNext, ...swatch } },
   ];
-  const title = t('review.meals.drawn', { count: drawn.length, shown: format.count(drawn.length) });
-  const spoken = medians.flatMap(({ mgdl, hours }) =>
-    mgdl === null ? [] : `${checkpointName(canvas, hours)} ${format.glucoseWithUnit(mgdl)}`,
+  const title = t('review.meals.drawn', { count: counted.length, shown: format.count(counted.length) });
+  const names = medianNames(canvas, source);
+  const spoken = medians.flatMap(({ mgdl }, index) =>
+    mgdl === null ? [] : `${names[index]} ${format.glucoseWithUnit(mgdl)}`,
   );
 
   return {
@@ -131,21 +190,18 @@ export function mealsChart(drawn: MealOutcome[], canvas: Canvas): Chart {
     shapes: [
       ...axis.shapes,
       ...foot.shapes,
-      { path: `M${x(0)} ${box.top}V${bottom}`, ink: 'carbs', stroke: 1.2 },
-      { ...each, path: own },
-      { ...afterNext, path: followed },
-      { ...each, path: dots, stroke: dotSize },
-      median,
+      { path: mealLine, ink: 'carbs', stroke: 1.2 },
+      { ...each, path: paths.own },
+      { ...afterNext, path: paths.followed },
+      { ...each, path: paths.dots, stroke: dotSize },
+      { path: paths.lows, ink: 'low', stroke: dotSize },
+      medianShape,
     ],
     labels: [...axis.labels, ...foot.labels],
     columns: [t('charts.time'), t('charts.median'), t('review.meals.title')],
-    stops: medians.map(({ hours, mgdl, count }) => ({
-      x: x(hours * HOUR_MS),
-      cells: () => [
-        checkpointName(canvas, hours),
-        mgdl === null ? BLANK : format.glucose(mgdl),
-        format.count(count),
-      ],
+    stops: medians.map(({ mgdl, count }, index) => ({
+      x: medianXs[index]!,
+      cells: () => [names[index]!, mgdl === null ? BLANK : format.glucose(mgdl), format.count(count)],
     })),
   };
 }

@@ -24,6 +24,11 @@ export interface LowRecords extends ReviewedRecords {
   loggedAround: EntryOrNote[];
 }
 
+export interface MealRecords extends ReviewedRecords {
+  /** The same as `entriesAround`, for the span before. */
+  earlierEntries: Entry[];
+}
+
 /** Groups the readings in these runs by a key. Without a context, the key must be the same for a whole hour. */
 export function indexesBy<Key>(
   { atMs, offsetMin, context }: SourcedSeries,

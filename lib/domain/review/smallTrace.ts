@@ -1,5 +1,6 @@
 import { type Amount, AMOUNTS } from '../charts/amounts';
 import { type Canvas, type Drawing, rectangle, type Shape } from '../charts/drawing';
+import { keptBetween, withoutOverlaps } from '../charts/labels';
 import { glucoseScale, tenth } from '../charts/plot';
 import { traceOf } from '../charts/trace';
 import { RANGE_LIMITS_MGDL } from '../glucose';
@@ -82,9 +83,16 @@ export function smallTrace(
       { path: lanes.length > 0 ? `M0 ${PLOT_HEIGHT + 2 * MARGIN - 1}h${width}` : '', ink: 'grid', stroke: 1 },
       ...lanes,
     ],
-    labels: [
-      { text: format.time(from), x: 0, y: bottom + fontSize, anchor: 'start' },
-      { text: format.time(to), x: width, y: bottom + fontSize, anchor: 'end' },
-    ],
+    labels: withoutOverlaps(
+      [from, to].map((moment, index) =>
+        keptBetween(
+          0,
+          width,
+          { text: format.time(moment), x: index * width, y: bottom + fontSize },
+          fontSize,
+        ),
+      ),
+      fontSize,
+    ),
   };
 }

@@ -1,16 +1,15 @@
 import type { PeriodDays } from '../charts/period';
-import { dayPartOf } from '../dayParts';
 import { listedDay } from '../diary/day';
 import { type EntryOrNote, isDiaryNote } from '../diaryNote';
 import type { Context, Entry } from '../entry';
 import { foldText } from '../folding';
+import type { Low } from '../lows';
 import type { Medication } from '../medication';
 import { tagsIn } from '../note';
 import { momentsWithin } from '../review/logged';
-import type { MealChoice } from '../review/mealChoice';
-import { type Day, type DaySpan, HOUR_MS, type InstantSpan, MINUTE_MS } from '../time';
+import { type Day, type DaySpan, MINUTE_MS, type Moment } from '../time';
 
-/** An entry must meet all that are on. */
+/** An entry must meet every filter that is on. */
 export interface SearchFilters {
   /** With its #. */
   tag: string | null;
@@ -50,14 +49,22 @@ export interface Found {
   search: Search;
   /** Entries and diary notes, newest first. */
   entries: EntryOrNote[];
-  /** Of the entries. Anything above `MOST_COUNTED` means "at least". */
+  /** How many entries were found. Anything above `MOST_COUNTED` means "at least". */
   count: number;
   noteCount: number;
-  /** The days that the counted entries with carbs cover. */
+  /** The days that the counted meals cover. */
   mealDays: DaySpan | null;
   /** In a search for insulin: the doses that were logged apart from the meals found, oldest first. */
   mealDoses: Entry[];
-  showsOutcomes: boolean;
+}
+
+/** What the Lows filter finds where a sensor has many readings for each low. */
+export interface FoundLows {
+  search: Search;
+  /** Newest first. */
+  lows: Low[];
+  /** There are older ones. */
+  hasMore: boolean;
 }
 
 /** The folded words of the text. Each must be in the note or in the medication's name. */
@@ -87,12 +94,12 @@ export function allTerms({ text, tag }: Search): string[] {
   return termsOf(`${text} ${tag ?? ''}`);
 }
 
-/** Whether it asks for something that a diary note cannot have. */
+/** Whether the search asks for something that a diary note cannot have. */
 export function asksForValues({ level, context, hasCarbs, hasInsulin }: Search): boolean {
   return level !== null || context !== null || hasCarbs || hasInsulin;
 }
 
-/** Whether it asks for something that a bare sensor reading cannot have. */
+/** Whether the search asks for something that a plain sensor reading cannot have. */
 export function asksForLogged(search: Search): boolean {
   return allTerms(search).length > 0 || search.hasNote || asksForValues({ ...search, level: null });
 }
@@ -106,58 +113,65 @@ export function joinsMealDoses(search: Search): boolean {
   return search.hasInsulin && !isBlank({ ...search, hasInsulin: false, span: null });
 }
 
-/**
- * Results show either what followed each meal or the doses, since the two side by side would read as advice.
- * A search for insulin shows the doses, and so does a period by itself, which lists the diary.
- */
-export function showsOutcomes(search: Search, medications: Medication[]): boolean {
-  const namesInsulin = allTerms(search).some((term) => medicationsNamed(medications, term).length > 0);
-  return !search.hasInsulin && !namesInsulin && !isBlank({ ...search, span: null });
-}
-
-/** From just before a meal to five hours after it, since fat and protein act late. */
-export function mealSpan(mealMs: number): InstantSpan {
-  return { fromMs: mealMs - 30 * MINUTE_MS, toMs: mealMs + 5 * HOUR_MS };
-}
-
-/** The meals to compare with this one: those that the words or the tag find, or else its like. */
-export function mealChoiceOf(search: Search, meal: Entry): MealChoice {
-  const terms = allTerms(search);
-  if (terms.length === 0) return meal.note ? { note: meal.note } : { part: dayPartOf(meal) };
-  const text = `${search.text} ${search.tag ?? ''}`.trim();
-  return terms.length === 1 && isTag(terms[0]!) ? { tag: text } : { text };
-}
-
 export function isMeal(row: EntryOrNote): row is Entry {
   return !isDiaryNote(row) && Boolean(row.carbsGrams);
 }
 
+/**
+ * A meal's result shows either what followed it or its dose, since the two side by side would read as advice.
+ * It shows the dose if it was found by its insulin, or by a period alone, which lists the diary.
+ */
+function showsOutcome(search: Search, row: EntryOrNote): boolean {
+  if (!isMeal(row) || search.hasInsulin || isBlank({ ...search, span: null })) return false;
+  return notesHave([row.note], allTerms(search));
+}
+
+/** The newest result that Meals would list for the same words. Meals knows notes, but not insulins. */
+export function firstFoundMeal({ search, entries }: Found): Entry | undefined {
+  const terms = allTerms(search);
+  return entries.find(
+    (row): row is Entry =>
+      terms.length > 0 &&
+      !isDiaryNote(row) &&
+      (row.context === 'afterMeal' || isMeal(row)) &&
+      notesHave([row.note], terms),
+  );
+}
+
+type ResultRow =
+  | { kind: 'entry' | 'meal'; entry: EntryOrNote; doses: Entry[]; hidesDose: boolean }
+  | { kind: 'low'; low: Low };
+
 export type ResultItem = { key: string; day: Day } & (
-  | { kind: 'day' }
-  | {
-      kind: 'entry' | 'meal';
-      entry: EntryOrNote;
-      doses: Entry[];
-      hidesDose: boolean;
-      isFirst: boolean;
-      isLast: boolean;
-    }
+  { kind: 'day' } | (ResultRow & { isFirst: boolean; isLast: boolean })
 );
 
-/** Results under their days, as in the Diary. */
-export function resultItems({ entries, mealDoses, showsOutcomes }: Found, today: PeriodDays): ResultItem[] {
-  const tracedMeals = showsOutcomes ? entries.filter(isMeal).reverse() : [];
-  // After a flight west a date comes round again, so the order of instants is not that of the days.
-  const rows = entries
-    .map((entry) => ({ entry, day: listedDay(entry, today) }))
-    .sort((a, b) => b.day - a.day);
-  return rows.flatMap(({ entry, day }, index) => {
-    const [isFirst, isLast] = [rows[index - 1]?.day !== day, rows[index + 1]?.day !== day];
-    const kind = isMeal(entry) && showsOutcomes ? 'meal' : 'entry';
+type PlacedRow = [key: string, moment: Moment, row: ResultRow];
+
+function entryRows({ search, entries, mealDoses }: Found): PlacedRow[] {
+  const tracedMeals = entries.filter((entry) => showsOutcome(search, entry)).reverse();
+  return entries.map((entry) => {
     const near = { fromMs: entry.atMs - MEAL_DOSE_MS, toMs: entry.atMs + MEAL_DOSE_MS };
+    const tracedNear = momentsWithin(tracedMeals, near);
+    const kind = tracedNear.includes(entry) ? 'meal' : 'entry';
     const doses = isMeal(entry) ? momentsWithin(mealDoses, near) : [];
-    const hidesDose = momentsWithin(tracedMeals, near).length > 0;
-    const row: ResultItem = { kind, key: entry.id, day, entry, doses, hidesDose, isFirst, isLast };
-    return isFirst ? [{ kind: 'day', key: `day ${day}`, day }, row] : row;
+    return [entry.id, entry, { kind, entry, doses, hidesDose: tracedNear.length > 0 }];
+  });
+}
+
+/** Results under their days, as in the Diary. */
+export function resultItems(found: Found | FoundLows, today: PeriodDays): ResultItem[] {
+  const placed =
+    'lows' in found
+      ? found.lows.map((low): PlacedRow => [`low ${low.start.atMs}`, low.start, { kind: 'low', low }])
+      : entryRows(found);
+  // After a flight west a date comes round again, so the order of instants is not that of the days.
+  const rows = placed
+    .map(([key, moment, row]) => ({ ...row, key, day: listedDay(moment, today) }))
+    .sort((a, b) => b.day - a.day);
+  return rows.flatMap((row, index): ResultItem[] => {
+    const { day } = row;
+    const item = { ...row, isFirst: rows[index - 1]?.day !== day, isLast: rows[index + 1]?.day !== day };
+    return item.isFirst ? [{ kind: 'day', key: `day ${day}`, day }, item] : [item];
   });
 }

@@ -5,7 +5,7 @@ import type { Low } from '../../domain/lows';
 import { overnightStart } from '../../domain/review/leadUp';
 import type { MealChoice } from '../../domain/review/mealChoice';
 import type { TimeSlot } from '../../domain/review/timeSlot';
-import type { Day } from '../../domain/time';
+import type { Day, DaySpan } from '../../domain/time';
 
 // Each screen is pushed, so the one beneath keeps its scroll position and filters.
 
@@ -27,8 +27,14 @@ export function showLows(part?: DayPart): void {
   router.push({ pathname: '/lows', params: part && { part } });
 }
 
-export function showMeals(choice?: MealChoice): void {
-  router.push({ pathname: '/meals', params: choice });
+export function showMeals(): void {
+  router.push('/meals');
+}
+
+/** Opens Meals on dates of its own, and leaves the period of Charts as it is. */
+export function showFoundMeals(choice: MealChoice, days: DaySpan): void {
+  const chosen = 'part' in choice ? choice : { [choice.kind]: choice.name };
+  router.push({ pathname: '/meals', params: { ...chosen, from: days.firstDay, to: days.lastDay } });
 }
 
 export function showLogbook(): void {

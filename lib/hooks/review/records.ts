@@ -3,9 +3,14 @@ import { useIsFocused } from 'expo-router';
 import type { PeriodSpan } from '../../domain/charts/period';
 import type { Review } from '../../domain/charts/review';
 import type { DayRecords } from '../../domain/charts/timeline';
-import type { LowRecords, ReviewedRecords } from '../../domain/review/records';
+import type { LowRecords, MealRecords, ReviewedRecords } from '../../domain/review/records';
 import type { Sql } from '../../storage/database';
-import { readDayRecords, readLowRecords, readPeriodRecords } from '../../storage/periodRecords';
+import {
+  readDayRecords,
+  readLowRecords,
+  readMealRecords,
+  readPeriodRecords,
+} from '../../storage/periodRecords';
 import { useReview } from '../charts/review';
 import { useDevice } from '../core/device';
 import { type Live, useLiveQuery } from '../core/live';
@@ -35,6 +40,10 @@ export function usePeriodRecords(): Live<ReviewedRecords> {
 
 export function useLowRecords(): Live<LowRecords> {
   return useAddedToReview('lowRecords', useReview(), readLowRecords);
+}
+
+export function useMealRecords(span: PeriodSpan): Live<MealRecords> {
+  return useAddedToReview('mealRecords', useReview(span), readMealRecords);
 }
 
 /** Reads only while its screen is in front, so it never delays a Save. */
