@@ -17,7 +17,3 @@ export function idsUnder(importId: string): (entries: EntryValues[]) => EntryToI
       Object.assign(entry, { id: `${importId}.${(count++).toString(36).padStart(5, '0')}` }),
     );
 }
-
-export function importedIds(newId: () => string): ReturnType<typeof idsUnder> {
-  return idsUnder(newImportId(newId));
-}

@@ -1,6 +1,6 @@
-import { SAME_READING } from './csv/days';
 import { type Context, entryProblems, type EntryValues, FUTURE_ALLOWANCE_MS } from './entry';
 import type { InsulinKind } from './medication';
+import { withoutSecondApp } from './sameEntry';
 import { DAY_MS, type Clock } from './time';
 import { momentIn } from './zone';
 
@@ -28,7 +28,7 @@ export interface HealthReading {
   mgdl: number;
 }
 
-export type HealthEntry = EntryValues & { externalId: string };
+export type HealthEntry = EntryValues & { externalId: string; source: 'health'; isLocalTime: false };
 
 /** Health Connect lets an app read no further back than this from when it was first allowed. */
 const FIRST_IMPORT_MS = 30 * DAY_MS;
@@ -49,34 +49,22 @@ export function importedUntil(sinceMs: number, newestMs: number): number {
   return Math.max(newestMs, sinceMs + OVERLAP_MS);
 }
 
-function isCopy(entry: HealthEntry, earlier: HealthEntry[]): boolean {
-  for (let index = earlier.length - 1; index >= 0; index--) {
-    const { atMs, glucoseMgdl } = earlier[index]!;
-    if (entry.atMs - atMs >= SAME_READING.underMsInHealthStore) break;
-    if (Math.abs(entry.glucoseMgdl! - glucoseMgdl!) <= SAME_READING.withinMgdl) return true;
-  }
-  return false;
-}
-
 /** Oldest first. Leaves out invalid readings, and the second of two that different apps wrote for one measurement. */
 export function entriesOfReadings(readings: HealthReading[], clock: Clock): HealthEntry[] {
   const [nowMs, timeZone] = [clock.nowMs(), clock.timeZone()];
-  const entries: HealthEntry[] = [];
-  for (const { externalId, atMs, offsetMin, mgdl } of [...readings].sort(
-    (one, other) => one.atMs - other.atMs,
-  )) {
-    const entry = {
-      externalId,
-      atMs,
-      offsetMin: offsetMin ?? momentIn(timeZone, atMs).offsetMin,
-      glucoseMgdl: Math.round(mgdl),
-      context: null,
-      carbsGrams: null,
-      insulinUnits: null,
-      medicationId: null,
-      note: '',
-    };
-    if (entryProblems(entry, nowMs).length === 0 && !isCopy(entry, entries)) entries.push(entry);
-  }
-  return entries;
+  const entries = readings.map(({ externalId, atMs, offsetMin, mgdl }): HealthEntry => ({
+    externalId,
+    source: 'health',
+    isLocalTime: false,
+    atMs,
+    offsetMin: offsetMin ?? momentIn(timeZone, atMs).offsetMin,
+    glucoseMgdl: Math.round(mgdl),
+    context: null,
+    carbsGrams: null,
+    insulinUnits: null,
+    medicationId: null,
+    note: '',
+  }));
+  const valid = entries.filter((entry) => entryProblems(entry, nowMs).length === 0);
+  return withoutSecondApp(valid.sort((one, other) => one.atMs - other.atMs));
 }

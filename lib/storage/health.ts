@@ -1,6 +1,5 @@
 import type { HealthEntry, HealthSample, SampleKind } from '../domain/health';
 import type { Sql } from './database';
-import { isReadingHeld } from './importHeld';
 
 /** `value` is null once the entry has lost it, or has been purged. */
 export interface PendingSample extends Omit<HealthSample, 'value'> {
@@ -41,18 +40,11 @@ export async function countFailure(sql: Sql, sample: PendingSample): Promise<voi
   await sql.run(`UPDATE health_samples SET failures = failures + 1 WHERE ${THE_SAMPLE}`, keyOf(sample));
 }
 
-/** Leaves out readings that the diary has by any route, and those within a minute of one that the user dismissed. */
-export async function unseenReadings(sql: Sql, entries: HealthEntry[]): Promise<HealthEntry[]> {
-  const rows = entries.map(({ externalId, atMs, glucoseMgdl }) => [externalId, atMs, glucoseMgdl]);
-  const unseen = await sql.all<{ place: number }>(
-    `SELECT key AS place FROM json_each(?) AS incoming
-     WHERE NOT EXISTS (SELECT 1 FROM entries WHERE external_id = incoming.value ->> 0)
-       AND NOT EXISTS (
-         SELECT 1 FROM dismissed_readings
-         WHERE at_second BETWEEN (incoming.value ->> 1) / 1000 - 59 AND (incoming.value ->> 1) / 1000 + 59
-       )
-       AND NOT ${isReadingHeld('incoming.value ->> 1', 'incoming.value ->> 2')}`,
-    [JSON.stringify(rows)],
+/** Leaves out the readings that the diary has under the store's own id. */
+export async function withoutKnownIds(sql: Sql, entries: HealthEntry[]): Promise<HealthEntry[]> {
+  const unknown = await sql.all<{ place: number }>(
+    'SELECT key AS place FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM entries WHERE external_id = value)',
+    [JSON.stringify(entries.map(({ externalId }) => externalId))],
   );
-  return unseen.map(({ place }) => entries[place]!);
+  return unknown.map(({ place }) => entries[place]!);
 }

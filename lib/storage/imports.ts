@@ -1,7 +1,6 @@
-import type { Addition } from '../domain/csv/duplicates';
-import type { DiaryNoteValues } from '../domain/diaryNote';
+import type { ImportPlan, StoredRow } from '../domain/sameEntry';
 import type { Sql } from './database';
-import { noteCells } from './entries';
+import { readRows, saveRows } from './storedRows';
 
 export interface ImportRecord {
   id: string;
@@ -12,7 +11,7 @@ export interface ImportRecord {
 }
 
 /** Ids that start with the import's own, ?1, and a dot. */
-const OF_IMPORT = "id > ?1 || '.' AND id < ?1 || '/'";
+const ofImport = (id = 'id'): string => `${id} > ?1 || '.' AND ${id} < ?1 || '/'`;
 
 /** Newest first. */
 export function allImports(sql: Sql): Promise<ImportRecord[]> {
@@ -33,63 +32,57 @@ export async function markWhole(sql: Sql, id: string, added: number): Promise<vo
   await sql.run('UPDATE imports SET is_whole = 1, added = ? WHERE id = ?', [added, id]);
 }
 
-export async function insertDiaryNotes(
+/** Saves what an import changes in existing rows, and records how they were, for an undo. */
+export async function saveChanges(
   sql: Sql,
-  notes: (DiaryNoteValues & { id: string })[],
-  nowMs: number,
+  id: string,
+  changes: ImportPlan<never>['changes'],
 ): Promise<void> {
-  // To SQLite a text that starts with a NUL is empty.
-  const rows = notes.map(({ id, atMs, offsetMin, note }) => [
+  if (changes.length === 0) return;
+  await sql.run("INSERT OR IGNORE INTO import_changes SELECT ?, value ->> 'id', value FROM json_each(?)", [
     id,
-    atMs,
-    offsetMin,
-    ...noteCells(note.replace(/^\0/, '\ufffd')),
+    JSON.stringify(changes.map(({ before }) => before)),
   ]);
-  await sql.run(
-    `INSERT INTO diary_notes (id, at_ms, offset_min, note, note_folded, note_tags, created_at, updated_at)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ?2, ?2 FROM json_each(?1)`,
-    [JSON.stringify(rows), nowMs],
+  await saveRows(
+    sql,
+    changes.map(({ after }) => after),
   );
 }
 
-/** Gives an entry the note and the context that it lacks, and records that for an undo. */
-export async function fillInEntry(
-  sql: Sql,
-  importId: string,
-  { seq, context, note }: Addition,
-  nowMs: number,
-): Promise<void> {
-  await sql.run(
-    `INSERT INTO import_changes
-     SELECT ?1, id, context IS NOT NULL, note <> '', updated_at, max(?3, updated_at + 1) FROM entries WHERE seq = ?2
-     ON CONFLICT DO UPDATE SET updated_after = excluded.updated_after`,
-    [importId, seq, nowMs],
+/** Undo import will leave these rows as they are. */
+export async function forgetChanges(sql: Sql, rows: StoredRow[]): Promise<void> {
+  await sql.run('DELETE FROM import_changes WHERE entry_id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(rows.map(({ id }) => id)),
+  ]);
+}
+
+async function revertChanges(sql: Sql, id: string, limit: number): Promise<number> {
+  const changes = await sql.all<{ entryId: string; before: string }>(
+    `DELETE FROM import_changes WHERE rowid IN (SELECT rowid FROM import_changes WHERE import_id = ? LIMIT ${limit})
+     RETURNING entry_id AS entryId, before`,
+    [id],
   );
-  await sql.run(
-    `UPDATE entries SET context = coalesce(context, ?2), updated_at = max(?3, updated_at + 1),
-       note = iif(note = '', ?4, note), note_folded = iif(note = '', ?5, note_folded),
-       note_tags = iif(note = '', ?6, note_tags)
-     WHERE seq = ?1`,
-    [seq, context, nowMs, ...noteCells(note)],
-  );
+  const rows = await readRows(sql, { ids: changes.map(({ entryId }) => entryId) });
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const reverted = changes.flatMap(({ entryId, before }): StoredRow[] => {
+    // A row that is missing is a diary note which the import joined to its entry.
+    const now = byId.get(entryId);
+    const row = { ...now, ...JSON.parse(before) };
+    const isUnedited = now ? now.state === 'live' && now.updatedAt === row.updatedAt : row.id !== undefined;
+    return isUnedited ? [{ ...row, former: (now ?? row).former }] : [];
+  });
+  await saveRows(sql, reverted);
+  return changes.length;
 }
 
 /** Takes back up to `limit` of each kind of change, except where edited since. Resolves to 0 when none is left. */
 export async function takeBackSome(sql: Sql, id: string, limit: number): Promise<number> {
-  const changes = `SELECT rowid FROM import_changes WHERE import_id = ?1 ORDER BY entry_id LIMIT ${limit}`;
-  await sql.run(
-    `UPDATE entries SET context = iif(had_context, context, NULL), note = iif(had_note, note, ''),
-       note_folded = iif(had_note, note_folded, ''), note_tags = iif(had_note, note_tags, ''),
-       updated_at = updated_before
-     FROM import_changes
-     WHERE import_changes.rowid IN (${changes}) AND entries.id = entry_id AND updated_at = updated_after`,
-    [id],
-  );
-  let count = await sql.run(`DELETE FROM import_changes WHERE rowid IN (${changes})`, [id]);
+  let count = await revertChanges(sql, id, limit);
   for (const table of ['entries', 'diary_notes']) {
     count += await sql.run(
       `DELETE FROM ${table} WHERE seq IN (
-         SELECT seq FROM ${table} WHERE ${OF_IMPORT} AND updated_at = created_at LIMIT ${limit}
+         SELECT seq FROM ${table} WHERE ${ofImport()} AND (updated_at = created_at OR deleted_at IS NOT NULL)
+         LIMIT ${limit}
        )`,
       [id],
     );
@@ -97,21 +90,34 @@ export async function takeBackSome(sql: Sql, id: string, limit: number): Promise
   return count;
 }
 
-/** Also drops the insulins that it added, unless they have been put to use. Resolves to how many rows it leaves. */
-export async function forgetImport(sql: Sql, id: string): Promise<number> {
+/** Drops the insulins that an import made, or that this one made, unless something uses them. */
+export async function dropUnusedInsulins(sql: Sql, importId = '*'): Promise<void> {
   await sql.run(
-    `DELETE FROM medications WHERE ${OF_IMPORT}
+    `DELETE FROM medications WHERE id GLOB ? AND edited_at = 0
        AND NOT EXISTS (SELECT 1 FROM entries WHERE medication_id = medications.id)
        AND NOT EXISTS (SELECT 1 FROM reminders WHERE medication_id = medications.id)`,
-    [id],
+    [`${importId}.*`],
   );
+}
+
+/** Also forgets which of its rows the user deleted. Resolves to how many rows it leaves in the diary. */
+export async function forgetImport(sql: Sql, id: string): Promise<number> {
+  await dropUnusedInsulins(sql, id);
   await sql.run('DELETE FROM imports WHERE id = ?', [id]);
-  const [row] = await sql.all<{ kept: number }>(
-    `SELECT (SELECT count(*) FROM entries WHERE ${OF_IMPORT} AND deleted_at IS NULL)
-       + (SELECT count(*) FROM diary_notes WHERE ${OF_IMPORT} AND deleted_at IS NULL) AS kept`,
-    [id],
-  );
-  return row!.kept;
+  const kept = `SELECT id FROM entries WHERE ${ofImport()} UNION ALL SELECT id FROM diary_notes WHERE ${ofImport()}`;
+  await sql.run(`DELETE FROM former_values WHERE ${ofImport('entry_id')} AND entry_id NOT IN (${kept})`, [
+    id,
+  ]);
+  const [row] = await sql.all<{ count: number }>(`SELECT count(*) AS count FROM (${kept})`, [id]);
+  return row!.count;
+}
+
+export async function markUndone(sql: Sql, id: string): Promise<void> {
+  await sql.run('INSERT OR IGNORE INTO undone_imports VALUES (?)', [id]);
+}
+
+export async function undoneImports(sql: Sql): Promise<string[]> {
+  return (await sql.all<{ id: string }>('SELECT id FROM undone_imports')).map(({ id }) => id);
 }
 
 /** What the user answered the last time that a file had this header. */

@@ -5,11 +5,11 @@ import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import type { CsvFiles } from '../../platform/files/csvFiles.types';
 import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
-import { newestSeq } from '../../storage/importHeld';
+import { undoneImports } from '../../storage/imports';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readSettings } from '../../storage/settings';
 import { type CsvExport, writeCsv } from '../csv/exportCsv';
-import { takeBackUnfinishedImports } from '../csv/undoImport';
+import { takeBack, takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
 import {
   checkBackup,
@@ -20,9 +20,10 @@ import {
   writeBackup,
 } from './backupFile';
 import { logName, removeCopy } from './copies';
-import { abandonRestore, commitToRestore, mergeBackup, stageBackup } from './restore';
+import { mergeProfile, mergeRows } from './merge';
+import { abandonRestore, commitToRestore, withBackupDiary } from './restore';
 
-/** A diary whose `db` may refuse every statement, and what else it takes to get its entries out. */
+/** Its `db` may refuse every statement. */
 export interface DamagedDiary extends Pick<Diary, 'db' | 'clock'> {
   files: BackupFiles;
   /** For insulins whose own names are lost. */
@@ -34,13 +35,13 @@ export interface Salvage {
   /** Null if the file no longer tells how many it had. */
   lost: number | null;
   unknownInsulins: number;
-  /** No restore switches the health store on, a repair's included. */
+  /** The health switches are off after a repair, as after any restore. */
   usedHealthStore: boolean;
 }
 
 const STAGED_COPY = 'staged';
 
-/** Lends `work` a sound diary with every row that can be read from the copy of a diary's file under `name`. */
+/** Runs `work` on a temporary diary with every row that can be read from the damaged file `name`. */
 async function withReadableRows<Result>(
   files: BackupFiles,
   name: string,
@@ -57,7 +58,7 @@ async function withReadableRows<Result>(
     });
     await sink.finish();
   }
-  // Older rows fit today's tables too, which is all there is to go by without a header.
+  // Without a header the format is unknown, but older entries fit today's tables too.
   const format = Math.min(file.userVersion || Infinity, MIGRATIONS.length);
   return withScratchDiary(files, format, fill, work);
 }
@@ -79,7 +80,7 @@ async function settle(db: Database, listed: number | null, unknownInsulin: strin
 /** Copies the diary's file while nothing writes to it. Resolves to how many entries it lists. */
 function copyDiary({ db, files }: DamagedDiary, name: string): Promise<number | null> {
   return db.read(async (sql) => {
-    // Under its real name only when whole, since the diary is deleted on the strength of it.
+    // The diary is deleted once this copy exists, so it gets its real name only when it is whole.
     await files.copyDiary(UNFINISHED, logName(name));
     await files.rename(UNFINISHED, name);
     return entriesListed(sql);
@@ -123,6 +124,20 @@ export function backupFromDamagedCopy(
   });
 }
 
+/** Adds what the damage took. What the user deleted, or undid, since the copy was made stays gone. */
+async function addCopy(
+  db: Database,
+  files: BackupFiles,
+  file: ByteSource,
+  onProgress: OnProgress,
+): Promise<void> {
+  const { format } = await checkBackup(files, file);
+  await withBackupDiary(files, file, { format }, async (copy) => {
+    for (const id of await db.read(undoneImports)) await takeBack(copy, id);
+    await mergeRows(db, copy, { insulinIds: await mergeProfile(db, copy), keepsDeleted: true }, onProgress);
+  });
+}
+
 /** What the next diary starts with: what can be read, that and the latest copy, or nothing. */
 export type RepairSource = 'readable' | 'latestCopy' | 'nothing';
 
@@ -138,15 +153,8 @@ export function repairDiary(
   const { db, clock, files, unknownInsulin } = diary;
 
   async function salvage(name: string, listed: number | null, latestName: string | null): Promise<Salvage> {
-    if (latestName) {
-      const copy = await files.read(latestName);
-      await stageBackup(files, copy, await checkBackup(files, copy), STAGED_COPY);
-    }
     return withReadableRows(files, name, partOf(onProgress, 0, 0.7), async (sound) => {
-      if (latestName) {
-        const [copy, heldSeq] = [await files.read(STAGED_COPY), await sound.read(newestSeq)];
-        await mergeBackup(sound, files, copy, heldSeq, partOf(onProgress, 0.7, 0.9));
-      }
+      if (latestName) await addCopy(sound, files, await files.read(latestName), partOf(onProgress, 0.7, 0.9));
       const saved = await settle(sound, listed, unknownInsulin);
       await writeBackup(
         sound,
@@ -172,7 +180,7 @@ export function repairDiary(
       throw error;
     }
     await abandonRestore(files);
-    if (saved) await commitToRestore(files, UNFINISHED, 0);
+    if (saved) await commitToRestore(files);
     // The new diary's daily copies must not push out the last one of the old.
     if (latest?.kind === 'daily') await files.rename(copyName(latest), copyName({ ...latest, kind: 'kept' }));
     await files.deleteDiary();

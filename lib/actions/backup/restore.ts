@@ -1,63 +1,41 @@
-import { groups } from 'd3-array';
 import type { BackupSummary, Page } from '../../domain/backup/format';
-import { claimOn } from '../../domain/csv/duplicates';
 import type { ByteSource } from '../../domain/csv/table';
 import { failureCause } from '../../domain/failure';
-import type { Medication } from '../../domain/medication';
-import { twinsOf } from '../../domain/profile/medicationForm';
-import { dayOf } from '../../domain/time';
+import type { RestoreCounts } from '../../domain/sameEntry';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
-import {
-  addPage,
-  type IncomingPage,
-  remindersIn,
-  rowsOf,
-  takeLaterEdits,
-  withoutHealthQueue,
-} from '../../storage/backup/addPages';
+import { addPage } from '../../storage/backup/addPages';
+import { areEmpty, dropScreenIndexes } from '../../storage/backup/profile';
 import { recordRestoredBackup } from '../../storage/backup/state';
-import {
-  archiveTwinInsulin,
-  dropOutdatedTwins,
-  mergeIntoNoteTwins,
-  mergeIntoTwins,
-  sortEntriesById,
-  type Twin,
-} from '../../storage/backup/twins';
 import type { Database, Sql, Topic } from '../../storage/database';
-import { heldTwins, newestSeq } from '../../storage/importHeld';
-import { allMedications } from '../../storage/medications';
 import { MIGRATIONS } from '../../storage/migrations';
-import { readSettings } from '../../storage/settings';
-import { restoreReminders } from '../reminders/edit';
+import { allReminders } from '../../storage/reminders';
+import { withoutHealthQueue } from '../../storage/storedRows';
 import {
+  checkBackup,
   forEachPage,
   type OnProgress,
   partOf,
   UNFINISHED,
   withScratchDiary,
-  writeBackup,
 } from './backupFile';
+import { mergeProfile, mergeRows } from './merge';
 
-export interface RestoreReport {
-  /** Entries and diary notes. */
-  added: number;
-  /** Those that the backup had in a later version. */
-  updated: number;
+export interface RestoreReport extends RestoreCounts {
+  /** The backup's entries and diary notes that no diary would accept. */
+  skipped: number;
   setsReminders: boolean;
 }
 
-/** A restore under way is a file with this name, and then the highest `seq` that the diary had before it. */
-const UNDER_WAY = 'restoring-';
+/** The backup that is being restored is kept under this name until all of it is in the diary. */
+const RESTORING = 'restoring';
 const COPIED_BYTES = 2 ** 20;
-/** The diary's entries on these many days are read at once, to be compared with a backup's. */
-const DAYS_COMPARED = 16;
-/** Identical rows lie close together, so only the entries that were matched last need be remembered. */
-const MATCHES_REMEMBERED = 20_000;
 
+const LISTED_TABLES = ['entries', 'diary_notes'];
+const ROW_TABLES = [...LISTED_TABLES, 'former_values'];
 const TOPICS: Topic[] = ['entries', 'medications', 'settings', 'reminders', 'backup'];
 
-export const isRestoreUnderWay = (name: string): boolean => name.startsWith(UNDER_WAY);
+/** Version 1.1.0 put a number after the name. */
+export const isRestoreUnderWay = (name: string): boolean => name.startsWith(RESTORING);
 
 export async function hasRestoreUnderWay(files: BackupFiles): Promise<boolean> {
   return (await files.list()).some(isRestoreUnderWay);
@@ -67,142 +45,88 @@ export async function abandonRestore(files: BackupFiles): Promise<void> {
   for (const name of (await files.list()).filter(isRestoreUnderWay)) await files.remove(name);
 }
 
-/** From here on the restore is finished whatever happens, at the next start if need be. */
-export function commitToRestore(files: BackupFiles, name: string, heldSeq: number): Promise<void> {
-  return files.rename(name, UNDER_WAY + heldSeq);
+/** From here on the backup named `UNFINISHED` is restored whatever happens, at the next start if need be. */
+export function commitToRestore(files: BackupFiles): Promise<void> {
+  return files.rename(UNFINISHED, RESTORING);
 }
 
-/** Puts a checked backup under `name` in today's format. An older one goes through the diary's own migrations. */
-export async function stageBackup(
+export function isDiaryEmpty(db: Database): Promise<boolean> {
+  return db.read((sql) => areEmpty(sql, ...LISTED_TABLES));
+}
+
+const listedIn = ({ table }: Page, rows: number): number => (LISTED_TABLES.includes(table) ? rows : 0);
+
+/** Runs `work` on the backup as a temporary diary. An older one goes through the diary's own migrations. */
+export function withBackupDiary<Result>(
   files: BackupFiles,
   file: ByteSource,
-  { format, createdAt }: BackupSummary,
-  name: string,
-  onProgress?: OnProgress,
-): Promise<void> {
-  if (format === MIGRATIONS.length) {
-    return files.write(name, async (write) => {
-      for (let start = 0; start < file.size; start += COPIED_BYTES)
-        await write(await file.read(start, COPIED_BYTES));
-    });
-  }
-  const fill = (sql: Sql): Promise<unknown> =>
-    forEachPage(files, file, async (page, progress) => {
-      await addPage(sql, page);
+  { format, without = [], onProgress }: { format: number; without?: string[]; onProgress?: OnProgress },
+  work: (backup: Database, skipped: number) => Promise<Result>,
+): Promise<Result> {
+  let skipped = 0;
+  async function fill(sql: Sql): Promise<void> {
+    if (format === MIGRATIONS.length) await dropScreenIndexes(sql);
+    await forEachPage(files, file, async (page, progress) => {
+      if (!without.includes(page.table)) skipped += listedIn(page, page.count - (await addPage(sql, page)));
       onProgress?.(progress);
     });
-  await withScratchDiary(files, format, fill, (db) => writeBackup(db, files, { name, createdAt }));
+  }
+  return withScratchDiary(files, format, fill, (backup) => work(backup, skipped));
 }
 
-/**
- * Adds what the diary lacks, in one write for each page. Running it twice does no harm. Only the entries up
- * to `heldSeq` can stand for a backup's entry with another id, as they do when a CSV file brought them.
- */
-export async function mergeBackup(
+/** Restores the file `name`, and then deletes it. */
+async function restore(
   db: Database,
   files: BackupFiles,
-  file: ByteSource,
-  heldSeq: number,
+  name: string,
+  format: number,
   onProgress?: OnProgress,
 ): Promise<RestoreReport> {
-  const report = { added: 0, updated: 0, setsReminders: false };
-  const takesSettings = heldSeq === 0 || !(await db.read(readSettings)).onboarded;
-  const medicationIds: Record<string, string> = {};
-  let matched = new Set<number>();
+  const file = await files.read(name);
+  const report = { added: 0, updated: 0, removed: 0, skipped: 0, setsReminders: false };
+  // With nothing to compare them with, the entries go straight from the file into the diary.
+  const isDirect = format === MIGRATIONS.length && (await db.read((sql) => areEmpty(sql, ...ROW_TABLES)));
+  const opened = isDirect ? 0.05 : 0.4;
+  const opening = { format, without: isDirect ? ROW_TABLES : [], onProgress: partOf(onProgress, 0, opened) };
+  const onAdding = partOf(onProgress, opened, 1);
 
-  async function addMedications(sql: Sql, page: Page): Promise<void> {
-    const [held, restored] = [await allMedications(sql), await rowsOf<Medication>(sql, page)];
-    const isIn = (medications: Medication[], id: string): boolean => medications.some((one) => one.id === id);
-    const others = held.filter(({ id }) => !isIn(restored, id));
-    const skipped: number[] = [];
-    for (const medication of restored) {
-      const [twin] = isIn(held, medication.id) ? [] : twinsOf(medication, others);
-      if (!twin) continue;
-      medicationIds[medication.id] = twin.id;
-      skipped.push(medication.place);
-      if ([medication, ...twinsOf(medication, restored)].every(({ archived }) => archived))
-        await archiveTwinInsulin(sql, twin.id);
-    }
-    await addPage(sql, { ...page, skipped });
-  }
-
-  async function twinsIn(page: IncomingPage): Promise<Twin[]> {
-    const { heldSeqs, twins, unknown } = await db.read((sql) => sortEntriesById(sql, page));
-    if (unknown.length === 0) return twins;
-    const taken = [...heldSeqs, ...twins.map(([, seq]) => seq)].map((seq) => claimOn(seq));
-    matched = new Set([...matched, ...taken].slice(-MATCHES_REMEMBERED));
-    for (const [, entries] of groups(unknown, (entry) => Math.floor(dayOf(entry) / DAYS_COMPARED))) {
-      for (const [{ place }, seq] of await db.read((sql) => heldTwins(sql, entries, heldSeq, matched)))
-        twins.push([place, seq]);
-    }
-    return twins;
-  }
-
-  async function addEntries(sql: Sql, page: IncomingPage, twins: Twin[]): Promise<void> {
-    if (heldSeq > 0) report.updated += await takeLaterEdits(sql, page);
-    await withoutHealthQueue(sql, async () => {
-      await mergeIntoTwins(sql, page, twins);
-      report.added += await addPage(sql, { ...page, skipped: twins.map(([place]) => place) });
+  async function addDirectly(insulinIds: Record<string, string>): Promise<void> {
+    await forEachPage(files, file, async (page, progress) => {
+      if (!ROW_TABLES.includes(page.table)) return;
+      const added = await db.write([], (sql) =>
+        withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)),
+      );
+      report.added += listedIn(page, added);
+      report.skipped += listedIn(page, page.count - added);
+      onAdding(progress);
     });
-  }
-
-  async function add(sql: Sql, page: IncomingPage, twins: Twin[]): Promise<unknown> {
-    switch (page.table) {
-      case 'medications':
-        return addMedications(sql, page);
-      case 'entries':
-        return addEntries(sql, page, twins);
-      case 'earlier_values': {
-        const outdated = await dropOutdatedTwins(sql, page, heldSeq);
-        report.added = Math.max(0, report.added - outdated);
-        report.updated += outdated;
-        return addPage(sql, page);
-      }
-      case 'diary_notes': {
-        const skipped = await mergeIntoNoteTwins(sql, page);
-        report.updated += await takeLaterEdits(sql, page);
-        return (report.added += await addPage(sql, { ...page, skipped }));
-      }
-      case 'reminders':
-        return (report.setsReminders = await restoreReminders(sql, await remindersIn(sql, page)));
-      case 'report_options':
-      case 'settings':
-        return takesSettings && addPage(sql, page);
-      default:
-        return addPage(sql, page);
-    }
   }
 
   try {
-    await forEachPage(files, file, async (read, progress) => {
-      const page: IncomingPage = { ...read, medicationIds };
-      const twins = page.table === 'entries' && heldSeq > 0 ? await twinsIn(page) : [];
-      // A screen must know an insulin before it meets a dose of it. The rest can wait for the end.
-      await db.write(page.table === 'medications' ? ['medications'] : [], (sql) => add(sql, page, twins));
-      onProgress?.(progress);
+    await withBackupDiary(files, file, opening, async (backup, skipped) => {
+      report.skipped = skipped;
+      const insulinIds = await mergeProfile(db, backup);
+      if (isDirect) await addDirectly(insulinIds);
+      else Object.assign(report, await mergeRows(db, backup, { insulinIds, keepsDeleted: false }, onAdding));
+      const reminders = await Promise.all([backup.read(allReminders), db.read(allReminders)]);
+      report.setsReminders = reminders.every((list) => list.some(({ enabled }) => enabled));
     });
   } finally {
     await db.write(TOPICS, async () => {}).catch(() => {});
   }
+  await files.remove(name);
   return report;
 }
 
-async function finish(
+async function resume(
   db: Database,
   files: BackupFiles,
   onProgress?: OnProgress,
 ): Promise<RestoreReport | null> {
   const name = (await files.list()).find(isRestoreUnderWay);
   if (!name) return null;
-  const report = await mergeBackup(
-    db,
-    files,
-    await files.read(name),
-    Number(name.slice(UNDER_WAY.length)),
-    onProgress,
-  );
-  await files.remove(name);
-  return report;
+  const { format } = await checkBackup(files, await files.read(name));
+  return restore(db, files, name, format, onProgress);
 }
 
 /** Finishes a restore that a kill or a full disk cut short. Resolves to null if there is none. */
@@ -211,7 +135,7 @@ export function finishRestore(
   files: BackupFiles,
   onProgress?: OnProgress,
 ): Promise<RestoreReport | null> {
-  return db.longJob(() => finish(db, files, onProgress));
+  return db.longJob(() => resume(db, files, onProgress));
 }
 
 export interface CheckedBackup {
@@ -230,20 +154,17 @@ export function restoreBackup(
 ): Promise<RestoreReport> {
   return db.longJob(async () => {
     // An earlier restore that still cannot be finished must not stand in the way of this one for ever.
-    await finish(db, files).catch(async (error: unknown) => {
+    await resume(db, files).catch(async (error: unknown) => {
       if (failureCause(error) !== 'unknown') throw error;
       await abandonRestore(files);
     });
-    const staging = summary.format === MIGRATIONS.length ? 0 : 0.5;
-    await stageBackup(files, file, summary, UNFINISHED, partOf(onProgress, 0, staging));
-    const heldSeq = await db.read(newestSeq);
-    await commitToRestore(files, UNFINISHED, heldSeq);
-    if (isOffPhone && heldSeq === 0)
+    await files.write(UNFINISHED, async (write) => {
+      for (let start = 0; start < file.size; start += COPIED_BYTES)
+        await write(await file.read(start, COPIED_BYTES));
+    });
+    await commitToRestore(files);
+    if (isOffPhone && (await isDiaryEmpty(db)))
       await db.write([], (sql) => recordRestoredBackup(sql, summary.createdAt));
-    return (await finish(db, files, partOf(onProgress, staging, 1)))!;
+    return restore(db, files, RESTORING, summary.format, onProgress);
   });
-}
-
-export async function isDiaryEmpty(db: Database): Promise<boolean> {
-  return (await db.read(newestSeq)) === 0;
 }

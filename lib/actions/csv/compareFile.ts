@@ -1,115 +1,92 @@
-import { entriesOn, type FileEntry, isDiaryNote } from '../../domain/csv/days';
-import { type Addition, sortRows } from '../../domain/csv/duplicates';
-import { type EarlierName, inferEarlierNames, insulinKey, insulinMatcher } from '../../domain/csv/insulins';
+import { entriesOn, type FileEntry } from '../../domain/csv/days';
+import { insulinKey } from '../../domain/csv/insulins';
 import type { ImportReport } from '../../domain/csv/report';
 import type { EntryValues } from '../../domain/entry';
 import type { Medication } from '../../domain/medication';
-import type { Day, DaySpan } from '../../domain/time';
-import type { Database } from '../../storage/database';
-import { dosesFromVersion1, earlierNames, heldAround, newestSeq } from '../../storage/importHeld';
+import { hasNumbers, type ImportPlan, planImport, startComparison } from '../../domain/sameEntry';
+import type { DaySpan } from '../../domain/time';
+import type { Database, Sql } from '../../storage/database';
 import { allMedications } from '../../storage/medications';
+import { inBatches, namedInsulins, readRows, withNeighbours } from '../../storage/storedRows';
 import type { Diary } from '../diary';
 import type { ReadFile } from './readFile';
-import { ROWS_PER_WRITE } from './undoImport';
 
-/** Bounds what is read from the diary at once, however few rows the file has on those days. */
-const DAYS_PER_READ = 30;
-/** Days are compared in order, so only the latest claims can matter again. */
-const CLAIMS_KEPT = 100_000;
 const SAMPLES = 3;
 
-export interface Batch {
-  /** Entries and diary notes that the diary lacks. */
-  fresh: FileEntry[];
-  additions: Addition[];
-  /** The diary's, then those that it would have to be given. */
-  medications: { held: Medication[]; added: Medication[] };
+interface Batch {
+  /** A few days of the file. `compare` takes from them what the diary has. */
+  rows: FileEntry[];
+  compare(sql: Sql): Promise<ImportPlan<FileEntry>>;
+  /** From 0 to 1, once this batch is done. */
   progress: number;
 }
 
-/** The medication for each of the file's labels that has an answer, or null to leave its doses out. */
-function medicationsFor({ answers }: ReadFile, held: Medication[], importId: string) {
-  const archivedFirst = [...held].sort((one, other) => Number(other.archived) - Number(one.archived));
-  const byKey = new Map(archivedFirst.map((medication) => [insulinKey(medication), medication]));
-  const added: Medication[] = [];
-  const idOf = new Map<string, string | null>();
-  for (const [label, choice] of Object.entries(answers.insulins)) {
-    if (choice && !byKey.has(insulinKey(choice))) {
-      added.push({ ...choice, id: `${importId}.${added.length}`, rxcui: null, archived: false });
-      byKey.set(insulinKey(choice), added.at(-1)!);
-    }
-    idOf.set(label, choice && byKey.get(insulinKey(choice))!.id);
-  }
-  return { added, idOf };
+interface FileComparison {
+  /** The insulins that the file needs and the diary lacks. */
+  newInsulins: Medication[];
+  /** `take` must call each batch's `compare` once. */
+  forEachBatch(take: (batch: Batch) => Promise<void>): Promise<ImportReport>;
 }
 
-/** Those on record, and those that an export from version 1 shows. */
-async function earlierNamesFor(
-  db: Database,
-  { contents }: ReadFile,
-  held: Medication[],
-): Promise<EarlierName[]> {
-  const recorded = await db.read(earlierNames);
-  if (!contents.isOwn || contents.insulins.size === 0) return recorded;
-  const doses = Array.from(contents.days.values()).flatMap((rows) =>
-    rows.filter((row): row is FileEntry => typeof row !== 'number' && row.medicationId !== null),
-  );
-  return [
-    ...recorded,
-    ...inferEarlierNames(doses, contents.insulins, await db.read(dosesFromVersion1), held),
-  ];
-}
+const daysOf = ({ contents }: ReadFile): number[] =>
+  [...contents.days.keys()].sort((one, other) => one - other);
 
-/** Goes through the file day by day, and hands `take` what the diary lacks. Inside a long job. */
-export async function compareFile(
-  { db }: Diary,
-  read: ReadFile,
-  importId: string,
-  take: (batch: Batch) => Promise<void> | void,
-): Promise<ImportReport> {
-  const { contents } = read;
+/** The preview and the import go through a file in the same way, inside a long job. */
+export async function compareFile(db: Database, read: ReadFile, importId: string): Promise<FileComparison> {
+  const { contents, answers } = read;
   const { skipped, remarks, unreadColumns, isOwn, layout } = contents;
   const report: ImportReport = {
     ...{ skipped, remarks, unreadColumns, glucoseUnit: layout.glucoseUnit },
-    ...{ imported: 0, alreadyPresent: 0, otherNotes: 0, loggedByHand: 0 },
+    ...{ imported: 0, alreadyPresent: 0, otherNotes: 0, loggedByHand: 0, deleted: 0 },
     ...{ nearScans: 0, repeatedReadings: 0, dosesLeftOut: 0 },
   };
-  // Only what was there before counts as held, so identical rows of one file all come in.
-  const seqBefore = await db.read(newestSeq);
-  const held = await db.read(allMedications);
-  const { added, idOf } = medicationsFor(read, held, importId);
-  const matching = {
-    isOwn,
-    insulins: insulinMatcher(held, added, await earlierNamesFor(db, read, held)),
-    claimed: new Set<number>(),
-  };
 
-  function isKept(entry: FileEntry): boolean {
-    const id = entry.medicationId === null ? undefined : idOf.get(entry.medicationId);
-    if (id !== undefined) entry.medicationId = id;
-    if (id !== null) return true;
-    entry.insulinUnits = null;
-    report.dosesLeftOut++;
-    return !isDiaryNote(entry) || entry.note !== '';
-  }
-
-  const days = [...contents.days.keys()].sort((one, other) => one - other);
-  for (let next = 0; next < days.length;) {
-    const batchDays: Day[] = [];
-    let rows: FileEntry[] = [];
-    while (next < days.length && rows.length < ROWS_PER_WRITE * 0.8 && batchDays.length < DAYS_PER_READ) {
-      batchDays.push(days[next]!);
-      rows = rows.concat(entriesOn(contents, days[next++]!, report).filter(isKept));
+  const archivedFirst = (await db.read(allMedications)).sort(
+    (a, b) => Number(b.archived) - Number(a.archived),
+  );
+  const byKey = new Map(archivedFirst.map((medication) => [insulinKey(medication), medication]));
+  const newInsulins: Medication[] = [];
+  /** By the file's label. Null leaves its doses out, and a label with no answer yet is missing. */
+  const insulinIds = new Map<string, string | null>();
+  for (const [label, choice] of Object.entries(answers.insulins)) {
+    if (choice && !byKey.has(insulinKey(choice))) {
+      newInsulins.push({ ...choice, id: `${importId}.${newInsulins.length}`, rxcui: null, archived: false });
+      byKey.set(insulinKey(choice), newInsulins.at(-1)!);
     }
-    const sorted = sortRows(rows, await db.read((sql) => heldAround(sql, batchDays, seqBefore)), matching);
-    if (matching.claimed.size > CLAIMS_KEPT * 2)
-      matching.claimed = new Set([...matching.claimed].slice(-CLAIMS_KEPT));
-    report.imported += sorted.fresh.length;
-    for (const count of ['alreadyPresent', 'otherNotes', 'loggedByHand'] as const)
-      report[count] += sorted[count];
-    await take({ ...sorted, medications: { held, added }, progress: next / days.length });
+    insulinIds.set(label, choice && byKey.get(insulinKey(choice))!.id);
   }
-  return report;
+  const comparison = startComparison([...(await db.read(namedInsulins)), ...newInsulins]);
+
+  /** Returns whether anything is left of the row. */
+  function nameInsulin(row: FileEntry): boolean {
+    const id = row.medicationId === null ? undefined : insulinIds.get(row.medicationId);
+    if (id !== undefined) row.medicationId = id;
+    if (id !== null) return true;
+    row.insulinUnits = null;
+    report.dosesLeftOut++;
+    return hasNumbers(row) || row.note !== '';
+  }
+
+  async function forEachBatch(take: (batch: Batch) => Promise<void>): Promise<ImportReport> {
+    const batches = inBatches(daysOf(read).map((day) => ({ day, count: contents.days.get(day)!.length })));
+    for (const [index, days] of batches.entries()) {
+      const rows = ([] as FileEntry[]).concat(
+        ...days.map((day) => entriesOn(contents, day, report).filter(nameInsulin)),
+      );
+      async function compare(sql: Sql): Promise<ImportPlan<FileEntry>> {
+        // The file is never compared with itself, so its identical rows all come in.
+        const existing = await readRows(sql, { days: withNeighbours(days), exceptImport: importId });
+        const plan = planImport(rows, existing, comparison, !isOwn);
+        report.imported += plan.added.length + plan.joined.length;
+        for (const name of ['alreadyPresent', 'otherNotes', 'loggedByHand', 'deleted'] as const)
+          report[name] += plan.counts[name];
+        return plan;
+      }
+      await take({ rows, compare, progress: (index + 1) / batches.length });
+    }
+    return report;
+  }
+  return { newInsulins, forEachBatch };
 }
 
 export interface Preview {
@@ -118,46 +95,64 @@ export interface Preview {
   span: DaySpan | null;
   /** Of what is new. */
   counts: Record<'readings' | 'meals' | 'doses' | 'notes', number>;
+  /** Of the whole file, new or not. `otherUnits` are of insulins that have no answer yet. */
+  averageDay: Record<
+    'readings' | 'carbsGrams' | 'doses' | 'rapidUnits' | 'basalUnits' | 'otherUnits',
+    number
+  >;
   samples: EntryValues[];
   /** Those that the samples name. */
   medications: Medication[];
 }
 
 /** What an import with these answers would do. `onProgress` may throw, to stop. */
-export async function previewImport(
-  diary: Diary,
+export function previewImport(
+  { db }: Diary,
   read: ReadFile,
   onProgress?: (progress: number) => void,
 ): Promise<Preview> {
   const counts = { readings: 0, meals: 0, doses: 0, notes: 0 };
+  const totals = { readings: 0, carbsGrams: 0, doses: 0, rapidUnits: 0, basalUnits: 0, otherUnits: 0 };
   const first: Partial<Record<keyof typeof counts, EntryValues>> = {};
   let opening: EntryValues[] = [];
-  let medications: Medication[] = [];
-  function count(kind: keyof typeof counts, entry: EntryValues): void {
+  function count(kind: keyof typeof counts, row: EntryValues): void {
     counts[kind]++;
-    first[kind] ??= entry;
+    first[kind] ??= row;
   }
 
-  const report = await diary.db.longJob(() =>
-    compareFile(diary, read, 'preview', ({ fresh, medications: { held, added }, progress }) => {
-      for (const entry of fresh) {
-        if (entry.glucoseMgdl !== null) count('readings', entry);
-        if (entry.carbsGrams !== null) count('meals', entry);
-        if (entry.insulinUnits !== null) count('doses', entry);
-        if (entry.note !== '') count('notes', entry);
+  return db.longJob(async () => {
+    const { newInsulins, forEachBatch } = await compareFile(db, read, 'preview');
+    const medications = [...(await db.read(allMedications)), ...newInsulins];
+    const kinds = new Map(medications.map(({ id, kind }) => [id, kind]));
+    const report = await forEachBatch(async ({ rows, compare, progress }) => {
+      for (const { glucoseMgdl, carbsGrams, insulinUnits, medicationId } of rows) {
+        if (glucoseMgdl !== null) totals.readings++;
+        totals.carbsGrams += carbsGrams ?? 0;
+        if (insulinUnits === null) continue;
+        totals.doses++;
+        totals[`${kinds.get(medicationId!) ?? 'other'}Units`] += insulinUnits;
       }
-      opening = [...opening, ...fresh.slice(0, SAMPLES)].slice(0, SAMPLES);
-      medications = [...held, ...added];
+      const { added, joined } = await db.read(compare);
+      for (const row of joined.concat(added)) {
+        if (row.glucoseMgdl !== null) count('readings', row);
+        if (row.carbsGrams !== null) count('meals', row);
+        if (row.insulinUnits !== null) count('doses', row);
+        if (row.note !== '') count('notes', row);
+      }
+      opening = [...opening, ...added.slice(0, SAMPLES)].slice(0, SAMPLES);
       onProgress?.(progress);
-    }),
-  );
+    });
 
-  // One of each kind shows more of how the file was read than its first three rows would.
-  const varied = new Set([first.readings, first.doses, first.meals, first.notes, ...opening].filter(Boolean));
-  const samples = ([...varied] as EntryValues[])
-    .slice(0, SAMPLES)
-    .sort((one, other) => one.atMs - other.atMs);
-  const days = [...read.contents.days.keys()].sort((one, other) => one - other);
-  const span = days.length > 0 ? { firstDay: days[0]!, lastDay: days.at(-1)! } : null;
-  return { report, span, counts, samples, medications };
+    // One of each kind shows more of how the file was read than its first three rows would.
+    const varied = new Set(
+      [first.readings, first.doses, first.meals, first.notes, ...opening].filter(Boolean),
+    );
+    const samples = ([...varied] as EntryValues[])
+      .slice(0, SAMPLES)
+      .sort((one, other) => one.atMs - other.atMs);
+    const days = daysOf(read);
+    const span = days.length > 0 ? { firstDay: days[0]!, lastDay: days.at(-1)! } : null;
+    const averages = Object.entries(totals).map(([name, total]) => [name, total / (days.length || 1)]);
+    return { report, span, counts, averageDay: Object.fromEntries(averages), samples, medications };
+  });
 }

@@ -27,7 +27,7 @@ async function diaryWith(values, source) {
     const original = await entryById(diary.sql, id);
     await saveEntries(diary, [{ ...original, ...changes }], original);
   };
-  return { diary, id, edit, backup: await exportText(diary) };
+  return { diary, id, edit, exported: await exportText(diary) };
 }
 
 test('identical rows all come in the first time, however far apart, and none the second', async () => {
@@ -45,10 +45,10 @@ test.each([
   ['another offset and case', '2024-01-31T07:30:12Z,142,,,4,FIASP,rapid', 0],
   ['its time rounded to the second', '2024-01-31 08:30:13,142,,,4,Fiasp', 0],
   ['its seconds dropped', '1/31/2024 8:30,142,,,4,Fiasp', 0],
-  ['another second', '2024-01-31 08:30:40,142,,,4,Fiasp', 1],
-  ['another minute', '2024-01-31 08:31,142,,,4,Fiasp', 1],
+  ['another second', '2024-01-31 08:30:40,142,,,4,Fiasp', 0],
+  ['a time six minutes later', '2024-01-31 08:36,142,,,4,Fiasp', 1],
   ['another dose', `${AT},142,,,4.5,Fiasp`, 1],
-  ['another insulin', `${AT},142,,,4,Tresiba`, 1],
+  ['an insulin of the other kind', `${AT},142,,,4,Tresiba`, 1],
 ])('an entry’s row with %s', async (_, row, imported) => {
   const { diary } = await diaryWith(MEAL);
   expect(await importText(diary, csvOf(row))).toMatchObject({ imported, alreadyPresent: 1 - imported });
@@ -57,16 +57,16 @@ test.each([
 
 test('the original of a file that lost its seconds adds nothing to it', async () => {
   const { diary } = await diaryWith({ ...MEAL, atMs: Date.parse(AT) }, 'csv');
-  expect(await importText(diary, (await diaryWith(MEAL)).backup)).toMatchObject(NOTHING_NEW);
+  expect(await importText(diary, (await diaryWith(MEAL)).exported)).toMatchObject(NOTHING_NEW);
 });
 
 test.each([{ name: 'Fiasp pen' }, { kind: 'basal' }])(
-  'a backup doubles no dose after its insulin became %j',
+  'an export doubles no dose after its insulin became %j',
   async (changes) => {
-    const { diary, backup } = await diaryWith(MEAL);
+    const { diary, exported } = await diaryWith(MEAL);
     await putMedication(diary.sql, { ...RAPID, ...changes });
     await removeMedication(diary, BASAL.id);
-    expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+    expect(await importText(diary, exported)).toMatchObject(NOTHING_NEW);
     expect(await allMedications(diary.sql)).toHaveLength(1);
   },
 );
@@ -77,23 +77,21 @@ test.each([
   { carbsGrams: 45 },
   { atMs: MEAL.atMs - HOUR_MS },
   { medicationId: BASAL.id },
-])('a backup doubles no dose after its entry was corrected to %j', async (changes) => {
-  const { diary, edit, backup } = await diaryWith(MEAL);
+])('an export doubles no dose after its entry was corrected to %j', async (changes) => {
+  const { diary, edit, exported } = await diaryWith(MEAL);
   await edit(changes);
   await edit({ glucoseMgdl: 100 });
   await removeMedication(diary, RAPID.id);
-  expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+  expect(await importText(diary, exported)).toMatchObject(NOTHING_NEW);
   expect(await loggedEntries(diary.sql, ALL_TIME)).toMatchObject([{ ...changes, glucoseMgdl: 100 }]);
 });
 
-test('a deleted entry takes its earlier values with it, and a backup brings it back', async () => {
-  const { diary, id, edit, backup } = await diaryWith(MEAL);
+test('an entry that was corrected and then deleted does not come back from an export', async () => {
+  const { diary, id, edit, exported } = await diaryWith(MEAL);
   await edit({ insulinUnits: 5 });
   await deleteEntry(diary, id);
   await purgeEntries(diary);
-  // This one is given the purged entry's place in the table.
-  await addEntries(diary, [valuesAt(AT, { carbsGrams: 10 })]);
-  expect(await importText(diary, backup)).toMatchObject({ imported: 1, alreadyPresent: 0 });
+  expect(await importText(diary, exported)).toMatchObject({ imported: 0, alreadyPresent: 0, deleted: 1 });
 });
 
 test('a reading that the health store brought first gets its note and context from the file', async () => {
@@ -105,15 +103,15 @@ test('a reading that the health store brought first gets its note and context fr
 });
 
 test('an entry keeps its own note and context, and the report says so', async () => {
-  const { diary, backup } = await diaryWith({ ...MEAL, context: 'fasting', note: 'Mine' });
+  const { diary, exported } = await diaryWith({ ...MEAL, context: 'fasting', note: 'Mine' });
   const { t, format } = testFormat();
   const detailsOf = async (file) => describeImport(t, format, await importText(diary, file)).details;
-  expect(await detailsOf(backup)).toEqual(['1 already in your diary']);
-  expect(await detailsOf(backup.replace('Mine', 'Other').replace('fasting', 'night'))).toEqual([
+  expect(await detailsOf(exported)).toEqual(['1 already in your diary']);
+  expect(await detailsOf(exported.replace('Mine', 'Other').replace('fasting', 'night'))).toEqual([
     '1 already in your diary',
     '1 of those with another note in the file. The diary’s note was kept',
   ]);
-  expect(await exportText(diary)).toBe(backup);
+  expect(await exportText(diary)).toBe(exported);
 });
 
 const HUMALOG = { ...RAPID, id: 'humalog', name: 'Humalog' };
@@ -129,24 +127,17 @@ test('an export doubles no dose when a deleted insulin and a renamed one share a
   expect(await importText(diary, await exportText(diary))).toMatchObject({ imported: 0, alreadyPresent: 2 });
 });
 
-test.each([
-  ['its name and kind changed together', [{ ...RAPID, name: 'Lantus', kind: 'basal' }]],
-  [
-    'its old name went to another',
-    [
-      { ...RAPID, name: 'Old pen' },
-      { ...HUMALOG, name: RAPID.name },
-    ],
-  ],
-])('an older export doubles no dose after %s', async (_, changes) => {
-  const { diary, backup } = await diaryWith(dose(RAPID, 4));
-  for (const medication of changes) await putMedication(diary.sql, medication);
-  expect(await importText(diary, backup)).toMatchObject(NOTHING_NEW);
+test('an older export doubles no dose after its insulin’s name went to another', async () => {
+  const { diary, exported } = await diaryWith(dose(RAPID, 4));
+  await putMedication(diary.sql, { ...RAPID, name: 'Old pen' });
+  await putMedication(diary.sql, { ...HUMALOG, name: RAPID.name });
+  expect(await importText(diary, exported)).toMatchObject(NOTHING_NEW);
 });
 
-test('another insulin at the same time is another dose', async () => {
+test('another insulin of the same kind at the same time is the same dose, and is not added to the list', async () => {
   const { diary } = await diaryWith(dose(RAPID, 4));
-  expect(await importText(diary, csvOf(`${AT},,,,4,Humalog,rapid,`))).toMatchObject({ imported: 1 });
+  expect(await importText(diary, csvOf(`${AT},,,,4,Humalog,rapid,`))).toMatchObject(NOTHING_NEW);
+  expect(await allMedications(diary.sql)).toEqual([RAPID, BASAL]);
 });
 
 test('of two equal doses, the one that a typo skipped comes in once it is corrected', async () => {
@@ -173,17 +164,17 @@ test.each([
   ['a one-minute sensor’s other route', 'health', sensorDay(0, 0, 60_000), sensorDay(30, 0, 60_000), 0],
   ['a whole minute away', 'health', sensorDay(0), sensorDay(60), 288],
   ['3 mg/dL away', 'health', sensorDay(0), sensorDay(0, 3), 288],
-])('sensor readings that the diary has from %s', async (_, source, held, rows, imported) => {
+])('sensor readings that the diary has from %s', async (_, source, existing, rows, imported) => {
   const diary = await openTestDiary();
-  await addEntries(diary, held, source);
+  await addEntries(diary, existing, source);
   expect(await importText(diary, fileOf(rows))).toMatchObject({ imported, alreadyPresent: 288 - imported });
 });
 
-test('a sensor reading that got a meal on the old phone brings only the meal', async () => {
+test('a sensor reading that got a meal on the old phone gets it here too', async () => {
   const { diary } = await diaryWith(valuesAt(AT, { glucoseMgdl: 55 }), 'health');
   await importText(diary, csvOf(`${AT},55,,15,,,,Juice`));
   expect(await loggedEntries(diary.sql, ALL_TIME)).toMatchObject([
-    { glucoseMgdl: null, carbsGrams: 15, note: 'Juice' },
+    { glucoseMgdl: 55, carbsGrams: 15, note: 'Juice' },
   ]);
 });
 
@@ -193,5 +184,5 @@ test('an older export does not bring back a diary note’s earlier text', async 
   await importText(diary, file);
   const [{ id }] = await diary.sql.all('SELECT id FROM diary_notes');
   await putDiaryNote(diary.sql, id, valuesAt(AT, { note: 'Fever' }), diary.clock.now);
-  expect(await importText(diary, file)).toMatchObject({ ...NOTHING_NEW, otherNotes: 1 });
+  expect(await importText(diary, file)).toMatchObject(NOTHING_NEW);
 });

@@ -1,24 +1,40 @@
-import { isDiaryNote } from '../../domain/csv/days';
 import type { ImportReport } from '../../domain/csv/report';
+import { hasNumbers } from '../../domain/sameEntry';
 import type { Sql } from '../../storage/database';
-import { insertEntries } from '../../storage/entries';
+import { type EntryToInsert, insertEntries } from '../../storage/entries';
 import {
-  fillInEntry,
-  insertDiaryNotes,
+  dropUnusedInsulins,
+  forgetImport,
   markUnfinished,
   markWhole,
   rememberAnswers,
+  saveChanges,
 } from '../../storage/imports';
 import { putMedication } from '../../storage/medications';
+import { ROWS_PER_WRITE, saveRows } from '../../storage/storedRows';
 import type { Diary } from '../diary';
 import { idsUnder, newImportId } from '../importedIds';
 import { countUse } from '../sideEffects';
-import { type Batch, compareFile } from './compareFile';
+import { compareFile } from './compareFile';
 import { headerKey, openQuestion, type ReadFile } from './readFile';
-import { IMPORT_TOPICS, ROWS_PER_WRITE, takeBack, takeBackUnfinished } from './undoImport';
+import { IMPORT_TOPICS, takeBack, takeBackUnfinished } from './undoImport';
 
-/** Each is two statements, where any number of new rows is one. */
-const ADDITIONS_PER_WRITE = 50;
+async function insertRows(sql: Sql, rows: EntryToInsert[], nowMs: number): Promise<void> {
+  await insertEntries(sql, rows.filter(hasNumbers), 'csv', nowMs);
+  const origin = {
+    source: 'csv',
+    state: 'live',
+    externalId: null,
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  } as const;
+  const notes = rows.filter((row) => !hasNumbers(row));
+  // To SQLite a text that starts with a NUL is empty.
+  await saveRows(
+    sql,
+    notes.map((row) => ({ ...row, ...origin, note: row.note.replace(/^\0/, '\ufffd'), former: [] })),
+  );
+}
 
 /**
  * Stores what is new, in many short writes so that a Save never waits long. It is still all or nothing: a failure
@@ -34,63 +50,51 @@ export async function importCsv(
   const { db, clock } = diary;
   const importId = newImportId(diary.newId);
   const withIds = idsUnder(importId);
-  const saved = new Set<string>();
-  let hasBegun = false;
 
-  // No topic, so that no screen reads half an import again after each write.
-  async function write(work: (sql: Sql) => Promise<void>): Promise<void> {
-    await db.write([], async (sql) => {
-      if (!hasBegun) await markUnfinished(sql, importId, clock.nowMs());
-      await work(sql);
+  async function store(): Promise<ImportReport> {
+    const { newInsulins, forEachBatch } = await compareFile(db, read, importId);
+    // A screen must know an insulin before it meets a dose of it.
+    await db.write(newInsulins.length > 0 ? ['medications'] : [], async (sql) => {
+      await markUnfinished(sql, importId, clock.nowMs());
+      for (const insulin of newInsulins) await putMedication(sql, insulin);
     });
-    hasBegun = true;
-  }
 
-  async function store({ fresh, additions, medications, progress }: Batch): Promise<void> {
-    for (let start = 0; start < fresh.length; start += ROWS_PER_WRITE) {
-      const rows = withIds(fresh.slice(start, start + ROWS_PER_WRITE));
-      const used = new Set(rows.map(({ medicationId }) => medicationId));
-      const notes = rows.filter(isDiaryNote);
-      await write(async (sql) => {
-        for (const medication of medications.added) {
-          if (used.has(medication.id) && !saved.has(medication.id)) await putMedication(sql, medication);
-        }
-        await insertEntries(
-          sql,
-          rows.filter((row) => !isDiaryNote(row)),
-          'csv',
-          clock.nowMs(),
+    let changed = 0;
+    // These writes name no topic, so that no screen reads half an import again after each.
+    const report = await forEachBatch(async ({ compare, progress }) => {
+      const added = await db.write([], async (sql) => {
+        const plan = await compare(sql);
+        await saveChanges(sql, importId, plan.changes);
+        changed += plan.changes.length;
+        return withIds(plan.added);
+      });
+      for (let start = 0; start < added.length; start += ROWS_PER_WRITE) {
+        onProgress?.(progress);
+        await db.write([], (sql) =>
+          insertRows(sql, added.slice(start, start + ROWS_PER_WRITE), clock.nowMs()),
         );
-        if (notes.length > 0) await insertDiaryNotes(sql, notes, clock.nowMs());
-      });
-      for (const id of used) if (id !== null) saved.add(id);
+      }
       onProgress?.(progress);
-    }
-    for (let start = 0; start < additions.length; start += ADDITIONS_PER_WRITE) {
-      await write(async (sql) => {
-        for (const addition of additions.slice(start, start + ADDITIONS_PER_WRITE)) {
-          await fillInEntry(sql, importId, addition, clock.nowMs());
-        }
-      });
-    }
-    onProgress?.(progress);
+    });
+
+    const header = read.contents.isOwn ? '' : headerKey(read.table);
+    await db.write(IMPORT_TOPICS, async (sql) => {
+      await dropUnusedInsulins(sql, importId);
+      // An import that did nothing leaves the one before it to be undone.
+      if (report.imported + changed > 0) await markWhole(sql, importId, report.imported);
+      else await forgetImport(sql, importId);
+      if (header) await rememberAnswers(sql, header, read.answers);
+    });
+    return report;
   }
 
   const report = await db.longJob(async () => {
     await takeBackUnfinished(db);
-    try {
-      const found = await compareFile(diary, read, importId, store);
-      const header = read.contents.isOwn ? '' : headerKey(read.table);
-      await db.write(IMPORT_TOPICS, async (sql) => {
-        if (hasBegun) await markWhole(sql, importId, found.imported);
-        if (header) await rememberAnswers(sql, header, read.answers);
-      });
-      return found;
-    } catch (error) {
+    return store().catch(async (error: unknown) => {
       // If this fails too, the import stays marked as unfinished, and the next start tries again.
-      if (hasBegun) await takeBack(db, importId).catch(() => {});
+      await takeBack(db, importId).catch(() => {});
       throw error;
-    }
+    });
   });
   countUse(diary, 'csvImported');
   return report;

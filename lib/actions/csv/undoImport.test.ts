@@ -25,7 +25,7 @@ async function usedDiary() {
   return diary;
 }
 
-const TABLES = ['entries', 'diary_notes', 'medications', 'earlier_values', 'imports', 'import_changes'];
+const TABLES = ['entries', 'diary_notes', 'medications', 'former_values', 'imports', 'import_changes'];
 const contentOf = ({ sql }) => Promise.all(TABLES.map((table) => sql.all(`SELECT * FROM ${table}`)));
 const countOf = async (sql) => (await sql.all('SELECT count(*) AS count FROM entries'))[0].count;
 

@@ -1,11 +1,10 @@
 import { importStart } from '../../domain/health';
 import type { Database, Topic } from '../../storage/database';
-import { allImports, forgetImport, markUnfinished, takeBackSome } from '../../storage/imports';
+import { allImports, forgetImport, markUndone, markUnfinished, takeBackSome } from '../../storage/imports';
 import { readSettings, writeSettings } from '../../storage/settings';
+import { ROWS_PER_WRITE } from '../../storage/storedRows';
 import type { Diary } from '../diary';
 
-/** Few enough that a Save behind them waits a fraction of a second. */
-export const ROWS_PER_WRITE = 3000;
 export const IMPORT_TOPICS: Topic[] = ['entries', 'medications', 'imports'];
 
 /** Inside a long job. Resolves to how many of the import's entries and notes stay, having been edited. */
@@ -33,9 +32,12 @@ export function undoImport({ db, clock }: Diary, onProgress?: (progress: number)
   return db.longJob(async () => {
     const [last] = await db.read(allImports);
     if (!last) return 0;
-    await db.write([], (sql) => markUnfinished(sql, last.id, last.atMs));
+    await db.write([], async (sql) => {
+      await markUnfinished(sql, last.id, last.atMs);
+      await markUndone(sql, last.id);
+    });
     const kept = await takeBack(db, last.id, (count) => onProgress?.(count / Math.max(count, last.added)));
-    // The health import passed over readings that the file had brought, so it must look back as at first.
+    // The health import skipped the readings that the file had brought, so it must read its first 30 days again.
     const { lastHealthImport } = await db.read(readSettings);
     if (lastHealthImport !== null && lastHealthImport > importStart(null, clock.nowMs())) {
       await db.write(['settings'], (sql) => writeSettings(sql, { lastHealthImport: null }));

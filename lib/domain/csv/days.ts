@@ -1,20 +1,10 @@
 import { bisectLeft } from 'd3-array';
-import type { EntryValues } from '../entry';
+import { CONTEXTS, type EntryValues } from '../entry';
 import { characterCount, NOTE_MAX } from '../note';
+import { hasNumbers } from '../sameEntry';
 import { type Day, DAY_MS, MINUTE_MS, startOfMinute, wallMsOf } from '../time';
 import { momentIn } from '../zone';
 import { joinNotes } from './layouts/layout';
-
-/** One reading that came by two routes. */
-export const SAME_READING = { underMs: MINUTE_MS, underMsInHealthStore: 50_000, withinMgdl: 2 };
-/** How near twins are, and how far the next pair is at least: for a five-minute sensor, then a one-minute one. */
-const RHYTHMS = [
-  { underMs: SAME_READING.underMs, pauseMs: 3 * MINUTE_MS },
-  { underMs: 25_000, pauseMs: 35_000 },
-];
-const MOST_ROUTES = 4;
-/** More than anybody's double checks with a meter in a day. */
-const FEWEST_PAIRS = 12;
 
 const READINGS = ['meter', 'sensor', 'scan'] as const;
 const SCAN_NEAR_MS = 15 * MINUTE_MS;
@@ -41,8 +31,8 @@ export interface FileDays {
 export const isReadingOnly = (entry: EntryValues): boolean =>
   (entry.context ?? entry.carbsGrams ?? entry.insulinUnits ?? entry.note) === '';
 
-export const isDiaryNote = (entry: EntryValues): boolean =>
-  (entry.glucoseMgdl ?? entry.carbsGrams ?? entry.insulinUnits) === null;
+export const isNoteOnly = (entry: EntryValues): boolean => !hasNumbers(entry);
+export const isDiaryNote = isNoteOnly;
 
 // 27 bits of time, 12 of offset, 10 of glucose and 3 of flags: a double holds them exactly.
 const [OFFSETS, LEVELS, FLAGS] = [4096, 1024, 8];
@@ -149,32 +139,6 @@ function mergeMinutes(parts: FileEntry[]): FileEntry[] {
   return entries;
 }
 
-/**
- * Version 1.0.0 could store a sensor's readings twice, by two routes, and its export does not say which came by
- * which. Such a day runs in pairs that are seconds apart, with a pause between them, as no sensor's own readings
- * do. Rows at the same time and value are no such pair, since 1.0.0 never added those to each other.
- */
-function withoutSecondRoute(rows: FileEntry[], { underMs, pauseMs }: (typeof RHYTHMS)[number]): FileEntry[] {
-  const readings = rows.filter(({ glucoseMgdl }) => glucoseMgdl !== null);
-  const apartMs = (one: FileEntry, other: FileEntry | undefined): number =>
-    other ? Math.abs(one.atMs - other.atMs) : Infinity;
-  const copies = new Set<FileEntry>();
-  for (let start = 0, end = 1; start < readings.length; start = end++) {
-    const first = readings[start]!;
-    while (apartMs(first, readings[end]) < underMs) end++;
-    if (end - start === 1 || end - start > MOST_ROUTES) continue;
-    if (apartMs(readings[end - 1]!, readings[end]) < pauseMs) continue;
-    const close = readings.slice(start, end);
-    const kept = close.find((one) => !isReadingOnly(one)) ?? first;
-    for (const one of close) {
-      const rise = Math.abs(one.glucoseMgdl! - kept.glucoseMgdl!);
-      const isIdentical = rise === 0 && one.atMs === kept.atMs;
-      if (!isIdentical && rise <= SAME_READING.withinMgdl && isReadingOnly(one)) copies.add(one);
-    }
-  }
-  return copies.size < FEWEST_PAIRS ? rows : rows.filter((row) => !copies.has(row));
-}
-
 export interface TidyCounts {
   nearScans: number;
   repeatedReadings: number;
@@ -183,11 +147,7 @@ export interface TidyCounts {
 /** One day's entries as they would be stored. They are the caller's to change. */
 export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEntry[] {
   const rows = rowsOn(file, day);
-  if (file.isOwn) {
-    const once = RHYTHMS.reduce(withoutSecondRoute, rows);
-    counts.repeatedReadings += rows.length - once.length;
-    return once;
-  }
+  if (file.isOwn) return rows;
   placeRepeatedHour(rows, day, file.timeZone);
   const kept = withoutNearScans(rows, file, day);
   counts.nearScans += rows.length - kept.length;
@@ -197,7 +157,9 @@ export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEnt
   for (const entry of kept) {
     const isMeter = entry.reading === 'meter';
     if (entry.glucoseMgdl !== null) {
-      const key = ((entry.atMs - day * DAY_MS) * LEVELS + entry.glucoseMgdl) * 2 + Number(isMeter);
+      // A logbook's checks can share one time, so the context tells two equal readings apart.
+      const kind = isMeter ? CONTEXTS.indexOf(entry.context!) + 2 : 0;
+      const key = ((entry.atMs - day * DAY_MS) * LEVELS + entry.glucoseMgdl) * 8 + kind;
       if (seen.has(key)) {
         counts.repeatedReadings++;
         entry.glucoseMgdl = entry.context = null;

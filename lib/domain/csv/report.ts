@@ -1,15 +1,15 @@
 import type { TFunction } from 'i18next';
 import { type Formatter, isolate } from '../format';
 import type { GlucoseUnit } from '../glucose';
+import type { ImportCounts } from '../sameEntry';
 import type { DaySpan } from '../time';
 import type { Leftovers } from './contents';
 import type { TidyCounts } from './days';
-import type { SortedRows } from './duplicates';
 import type { Remark, SkipReason } from './layouts/layout';
 import type { CsvRefusal } from './refusal';
 
-export interface ImportReport extends Leftovers, TidyCounts, Omit<SortedRows<never>, 'fresh' | 'additions'> {
-  /** Entries and diary notes. */
+export interface ImportReport extends Leftovers, TidyCounts, ImportCounts {
+  /** Entries and diary notes, with the rows that gave an existing entry a value that it lacked. */
   imported: number;
   /** Of the insulins that the user chose to leave out. */
   dosesLeftOut: number;
@@ -46,8 +46,8 @@ function countLines(t: TFunction, format: Counter, counts: Record<string, number
 
 /** A line for each way in which the diary has some of the file already. */
 export function describeHeld(t: TFunction, format: Counter, report: ImportReport): string[] {
-  const { alreadyPresent, otherNotes, loggedByHand } = report;
-  return countLines(t, format, { alreadyPresent, otherNotes, loggedByHand });
+  const { alreadyPresent, otherNotes, loggedByHand, deleted } = report;
+  return countLines(t, format, { alreadyPresent, otherNotes, loggedByHand, deleted });
 }
 
 /** A line for each reason why something is not imported as it stands. */

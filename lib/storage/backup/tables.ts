@@ -9,20 +9,19 @@ export interface CarriedTable {
   key?: [column: string, lowest: string];
   /** One row, which a restore overwrites. */
   isSingle?: true;
-  /** Nothing stops a row from being added twice. */
-  isKeyless?: true;
 }
 
 const LIVE_ROWS = { omitted: ['seq', 'deleted_at'], where: 'deleted_at IS NULL' };
 
-/** What a backup holds, in the order in which it is restored, with every column that is not omitted. */
+/** What a backup holds, with every column that is not omitted. A table comes after those that it refers to. */
 export const CARRIED_TABLES: CarriedTable[] = [
   { name: 'medications' },
-  // Before the doses, which a CSV file may have brought under such a name.
-  { name: 'earlier_names', isKeyless: true },
   { name: 'entries', ...LIVE_ROWS },
   { name: 'diary_notes', ...LIVE_ROWS },
-  { name: 'earlier_values', isKeyless: true },
+  { name: 'former_values' },
+  // Only formats 1 and 2 have these three.
+  { name: 'earlier_names' },
+  { name: 'earlier_values' },
   { name: 'dismissed_readings' },
   // So that editing or deleting a restored entry still puts the health store right.
   { name: 'health_samples', where: 'is_written = 1', key: ['entry_id', ''] },
@@ -30,7 +29,6 @@ export const CARRIED_TABLES: CarriedTable[] = [
   { name: 'target_ranges' },
   { name: 'reminders' },
   { name: 'report_options', omitted: ['id'], isSingle: true },
-  // Last, because it ends set-up.
   { name: 'settings', omitted: ['id', 'health_write', 'health_read', 'last_health_import'], isSingle: true },
 ];
 

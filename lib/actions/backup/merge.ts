@@ -1,0 +1,111 @@
+import {
+  planInsulins,
+  planRestore,
+  type RestoreCounts,
+  startComparison,
+  type StoredRow,
+} from '../../domain/sameEntry';
+import { type Day, dayOf } from '../../domain/time';
+import {
+  areEmpty,
+  copyTable,
+  dropRemindersOfFormerInsulins,
+  saveInsulin,
+  storedInsulins,
+} from '../../storage/backup/profile';
+import type { Database, Sql } from '../../storage/database';
+import { dropUnusedInsulins, forgetChanges } from '../../storage/imports';
+import { readSettings } from '../../storage/settings';
+import {
+  inBatches,
+  namedInsulins,
+  readRows,
+  renameEntries,
+  rowsPerDay,
+  saveRows,
+  withNeighbours,
+} from '../../storage/storedRows';
+import type { OnProgress } from './backupFile';
+
+// Adds a backup, opened as a temporary diary, to the user's diary. Running either step twice does no harm.
+
+type InsulinIds = Record<string, string>;
+
+/** All but the entries and diary notes. Resolves to the diary's id for each insulin that it has under another. */
+export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds> {
+  // A screen must know an insulin before it meets a dose of it.
+  return db.write(['medications'], async (sql) => {
+    const { saved, ids } = planInsulins(await backup.read(storedInsulins), await storedInsulins(sql));
+    for (const insulin of saved) await saveInsulin(sql, insulin);
+    const copy = (table: string): Promise<void> => backup.read((from) => copyTable(from, sql, table, ids));
+
+    const { onboarded, targetSet } = await readSettings(sql);
+    const takesSettings = !onboarded || (await areEmpty(sql, 'entries', 'diary_notes'));
+    if (takesSettings) for (const table of ['settings', 'report_options']) await copy(table);
+    // Under the custom set, having no target is the user's choice.
+    if ((takesSettings || targetSet !== 'custom') && (await areEmpty(sql, 'target_ranges')))
+      await copy('target_ranges');
+    if (await areEmpty(sql, 'reminders')) {
+      await copy('reminders');
+      await dropRemindersOfFormerInsulins(sql);
+    }
+    for (const table of ['health_samples', 'import_answers']) await copy(table);
+    return ids;
+  });
+}
+
+/** The backup's rows of these days, naming the diary's insulins. */
+async function rowsOn(backup: Database, days: Day[], insulinIds: InsulinIds): Promise<StoredRow[]> {
+  const found = await backup.read((sql) => readRows(sql, { days }));
+  const rows = found.filter((row) => days.includes(dayOf(row)));
+  for (const row of rows) {
+    for (const value of row.former.length > 0 || row.medicationId ? [row, ...row.former] : [])
+      value.medicationId &&= insulinIds[value.medicationId] ?? value.medicationId;
+  }
+  return rows;
+}
+
+/** The diary's rows that may be the same as these. One that the backup has on other days is compared there. */
+async function counterparts(
+  sql: Sql,
+  backup: Database,
+  rows: StoredRow[],
+  days: Day[],
+): Promise<StoredRow[]> {
+  const formerDays = rows.flatMap(({ former }) => former).map(dayOf);
+  const near = await readRows(sql, { days: withNeighbours([...days, ...formerDays]) });
+  const missing = new Set(rows.map(({ id }) => id));
+  const ids = near.map(({ id }) => id).filter((id) => !missing.delete(id));
+  const elsewhere = new Map(
+    (await backup.read((from) => readRows(from, { ids }))).map((row) => [row.id, row.state]),
+  );
+  return near
+    .filter(({ id, state }) => (state === 'deleted' ? !elsewhere.has(id) : elsewhere.get(id) !== 'live'))
+    .concat(await readRows(sql, { ids: [...missing] }));
+}
+
+/** Entries and diary notes, a few days in each write, so that a Save passes between them. */
+export async function mergeRows(
+  db: Database,
+  backup: Database,
+  { insulinIds, keepsDeleted }: { insulinIds: InsulinIds; keepsDeleted: boolean },
+  onProgress?: OnProgress,
+): Promise<RestoreCounts> {
+  const total = { added: 0, updated: 0, removed: 0 };
+  const comparison = startComparison(await db.read(namedInsulins));
+  const batches = inBatches(await backup.read(rowsPerDay));
+  for (const [index, days] of batches.entries()) {
+    const rows = await rowsOn(backup, days, insulinIds);
+    await db.write([], async (sql) => {
+      const existing = await counterparts(sql, backup, rows, days);
+      const { saved, renamed, counts } = planRestore(rows, existing, comparison, keepsDeleted);
+      await saveRows(sql, saved);
+      await forgetChanges(sql, saved);
+      await renameEntries(sql, renamed);
+      for (const name of ['added', 'updated', 'removed'] as const) total[name] += counts[name];
+    });
+    onProgress?.((index + 1) / batches.length);
+  }
+  await db.write([], (sql) => dropUnusedInsulins(sql));
+  return total;
+}

@@ -1,0 +1,73 @@
+import type { StoredInsulin } from '../../domain/sameEntry';
+import type { SqlValue } from '../../platform/sqlConnection';
+import type { Sql } from '../database';
+import { addPage } from './addPages';
+import { pageReader } from './readPages';
+import { CARRIED_TABLES } from './tables';
+
+export async function areEmpty(sql: Sql, ...tables: string[]): Promise<boolean> {
+  const queries = tables.map((table) => `SELECT 1 FROM ${table}`);
+  return (await sql.all(`${queries.join(' UNION ALL ')} LIMIT 1`)).length === 0;
+}
+
+/** Adds the rows whose keys are free, from one diary to another of the same format. */
+export async function copyTable(
+  from: Sql,
+  to: Sql,
+  name: string,
+  insulinIds: Record<string, string>,
+): Promise<void> {
+  const readPage = (await pageReader(
+    from,
+    CARRIED_TABLES.find((table) => table.name === name)!,
+  ))!;
+  let after: SqlValue = null;
+  do {
+    const { heading, rows, last } = await readPage(from, after);
+    if (heading.count > 0) await addPage(to, { ...heading, rows }, insulinIds);
+    after = last;
+  } while (after !== null);
+}
+
+export async function storedInsulins(sql: Sql): Promise<StoredInsulin[]> {
+  const rows = await sql.all<StoredInsulin>(
+    `SELECT id, name, kind, rxcui, archived, edited_at AS editedAt,
+       EXISTS (SELECT 1 FROM reminders WHERE medication_id = medications.id) AS hasReminder,
+       instr(id, '.') AND NOT EXISTS (
+         SELECT 1 FROM entries WHERE medication_id = medications.id AND source = 'manual'
+       ) AS isImported
+     FROM medications ORDER BY rowid`,
+  );
+  return rows.map(({ archived, hasReminder, isImported, ...row }) => ({
+    ...row,
+    archived: Boolean(archived),
+    hasReminder: Boolean(hasReminder),
+    isImported: Boolean(isImported),
+  }));
+}
+
+export async function saveInsulin(
+  sql: Sql,
+  { id, name, kind, rxcui, archived, editedAt }: StoredInsulin,
+): Promise<void> {
+  await sql.run(
+    `INSERT INTO medications (id, name, kind, rxcui, archived, edited_at) VALUES (?1, ?2, ?3, ?4, ?5, ?6)
+     ON CONFLICT (id) DO UPDATE SET name = ?2, kind = ?3, rxcui = ?4, archived = ?5, edited_at = ?6`,
+    [id, name, kind, rxcui, Number(archived), editedAt],
+  );
+}
+
+export async function dropRemindersOfFormerInsulins(sql: Sql): Promise<void> {
+  await sql.run(
+    "DELETE FROM reminders WHERE medication_id IN (SELECT id FROM medications WHERE archived OR kind <> 'basal')",
+  );
+}
+
+/** For a temporary diary that is only read day by day. Each index makes it slower to fill. */
+export async function dropScreenIndexes(sql: Sql): Promise<void> {
+  const indexes = await sql.all<{ name: string; type: string }>(
+    `SELECT name, type FROM sqlite_schema WHERE tbl_name = 'entries' AND type IN ('index', 'trigger')
+       AND sql IS NOT NULL AND name NOT IN ('entries_by_day', 'doses_by_medication')`,
+  );
+  await sql.exec(indexes.map(({ name, type }) => `DROP ${type} ${name};`).join(''));
+}
