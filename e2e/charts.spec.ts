@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { everyMinutes, hoursAgo, reading } from '@/tests/support/charts';
+import { everyMinutes, hoursAgo, meterDays, reading } from '@/tests/support/charts';
 import { importPublicDiary } from '@/tests/support/csv';
 import { addEntries } from '@/tests/support/diary';
 import { fillDiary } from '@/tests/support/generatedDiary';
 import { hasPublicData, publicDataPath } from '@/tests/support/publicData';
+import { under } from '@/lib/domain/targets';
+import { writeCustomTarget } from '@/lib/storage/targets';
 import { button, field, openApp, radio, setTextScale, tab } from './support/app';
 import { controlStorage } from './support/storageFaults';
 import { expect, test } from './support/test';
@@ -58,7 +60,7 @@ test('periods step, an empty one offers the latest data, and the length is remem
   await expect(periodName(page)).toHaveText('14 Nov – 20 Nov 2026');
   await button(page, 'Later period').tap();
   await expect(periodName(page)).toHaveText('21 Nov – 27 Nov 2026');
-  await button(page, 'Current period').tap();
+  await button(page, 'Today. Current period').tap();
   await expect(button(page, 'Later period')).toBeDisabled();
   await radio(page, '24 h').tap();
   await button(page, 'Earlier period').tap();
@@ -79,7 +81,7 @@ test('since a date, between two dates, on weekends and for the last year', async
   await button(page, 'Show').tap();
   await expect(periodName(page)).toHaveText('15 Dec 2026 – 6 Jan 2027');
   await expect(page.getByTestId('statistics')).toContainText('“Was” is 22 Nov – 14 Dec 2026');
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(page.getByRole('radio', { name: /^\d+ [hd]$/, checked: true })).toHaveCount(0);
 
   await periodName(page).tap();
   await button(page, 'Previous month').tap();
@@ -91,6 +93,11 @@ test('since a date, between two dates, on weekends and for the last year', async
   await expect(figure(page, 'Readings')).toHaveAccessibleName(/^Readings, 24, on 6 of 6\sdays/);
   await radio(page, '7 d').tap();
   await expect(periodName(page)).toHaveText('14 Dec – 20 Dec 2026, weekends');
+
+  await periodName(page).tap();
+  await pickDay(page, '5 Dec');
+  await button(page, 'Show').tap();
+  await expect(periodName(page)).toHaveText('5 Dec – 20 Dec 2026, weekends');
 
   await periodName(page).tap();
   await radio(page, 'All days').tap();
@@ -109,7 +116,64 @@ test('finger sticks and a sensor have figures of their own', async ({ page }) =>
   await radio(page, 'Sensor').tap();
   await expect(figure(page, 'Mean')).toContainText('120');
   await expect(chart(page, 'typical-day')).toHaveAccessibleName(/from 96\sreadings/);
-  await expect(page.getByTestId('context-averages')).toHaveCount(0);
+  await expect(page.getByTestId('targets')).toHaveCount(0);
+  await radio(page, '14 d').tap();
+  await expect(figure(page, 'Readings')).toContainText('14\u00a0days');
+  await expect(radio(page, 'Sensor')).toBeChecked();
+});
+
+test('the first screen says how many were over, fasting and after each meal, and a row opens its readings', async ({
+  page,
+}) => {
+  const checks = [
+    ['07:00', 'fasting', (daysAgo) => (daysAgo === 9 ? 65 : daysAgo < 2 ? 99 : 90)],
+    ['09:30', 'afterMeal', (daysAgo) => (daysAgo === 0 ? 130 : 160)],
+    ['12:10', 'beforeMeal', () => 100],
+    ['14:00', 'afterMeal', () => 125],
+    ['18:10', 'beforeMeal', () => 100],
+    ['20:30', 'afterMeal', () => 134],
+  ];
+  const fill = async (diary) => {
+    await addEntries(diary, meterDays(14, checks));
+    await writeCustomTarget(diary.sql, 'fasting', under(95));
+    await writeCustomTarget(diary.sql, 'afterMeal', under(140));
+  };
+  await openApp(page, {
+    path: '/charts',
+    fill,
+    settings: { targetSet: 'custom' },
+    now: '2027-01-06T22:00:00+01:00',
+  });
+  const [statistics, targets] = [page.getByTestId('statistics'), page.getByTestId('targets')];
+  await expect(statistics).toContainText(
+    /20 of 28\s*within your targets\s*was 20 of 28\s*100% of readings in range, 70–180/,
+  );
+  const tabsTop = (await tab(page, 'Charts').boundingBox()).y;
+  for (const name of [
+    /^Fasting, under 95, .* 2 of 7 over/,
+    /^Breakfast, .* 6 of 7 over, was 7 of 7/,
+    /^Dinner, After meal, .* 0 of 7 over/,
+  ]) {
+    const row = await targets.getByRole('button', { name }).boundingBox();
+    expect(row.y + row.height).toBeLessThanOrEqual(tabsTop);
+  }
+  await expect(page.getByTestId('time-of-day').getByRole('button')).toHaveCount(3);
+
+  await radio(page.getByTestId('trend'), 'Fasting').tap();
+  await expect(page.getByTestId('trend')).toContainText('Your target, under 95');
+  await targets.getByRole('button', { name: /^Breakfast/ }).tap();
+  await expect(page).toHaveURL(/\/readings\?context=afterMeal&meal=breakfast/);
+});
+
+test('a lab result is added from the explanation of eA1c, and stands under it', async ({ page }) => {
+  await openCharts(page, these([1, 2, 3].map((hours) => reading(hoursAgo(hours), 100))));
+  await figure(page, 'eA1c').tap();
+  await button(page, 'Add a lab result').tap();
+  await expect(field(page, 'Note')).toHaveValue('#a1c ');
+  await expect(field(page, 'Note')).toBeFocused();
+  await page.keyboard.type('7.2%');
+  await button(page, 'Keep as a diary note').tap();
+  await expect(page.getByTestId('lab-result')).toHaveText('Lab result, 6 Jan 2027: #a1c 7.2%');
 });
 
 test('the period moves on at midnight', async ({ page }) => {
@@ -298,5 +362,23 @@ test('the screen gives the expected figures for chosen dates of the sensor diary
       );
       await expect(page.getByRole('button', { name })).toHaveCount(1);
     }
+  }
+});
+
+test('the screen gives the expected figures against the targets of a meter diary', async ({ page }) => {
+  test.skip(!hasPublicData);
+  const name = 'meter-diary-meals.csv';
+  const expected = JSON.parse(readFileSync(publicDataPath('expected-targets.json'), 'utf8'))[name];
+  await openCharts(page, (diary) => importPublicDiary(diary, name), 90, {
+    now: '1990-08-13T12:00:00Z',
+    medications: [],
+  });
+  for (const [key, { reading_count: count, mean_mgdl: mean, over, under: below }] of Object.entries(
+    expected,
+  )) {
+    const row = key.replace(/^(before|after)(.*)/, '$2, $1 meal');
+    const counts = `${over} of ${count} over${below > 0 ? `, ${below} under` : ''}`;
+    const label = new RegExp(`^${row},.* mean ${Math.round(mean)}\\smg/dL, ${counts}$`, 'i');
+    await expect(page.getByTestId('targets').getByRole('button', { name: label })).toHaveCount(1);
   }
 });

@@ -50,6 +50,11 @@ test('a custom target is checked, kept and removed', async ({ page }) => {
   await page.reload();
   await button(page, 'Night').click();
   await expect(field(page, 'From, mmol/L')).toHaveValue('5.5');
+  await field(page, 'From, mmol/L').fill('');
+  await button(page, 'Save target').click();
+  await expect(button(page, 'Night')).toContainText('under 8.0 mmol/L');
+  await button(page, 'Night').click();
+  await expect(field(page, 'From, mmol/L')).toHaveValue('');
   await button(page, 'Remove target').click();
   await expect(button(page, 'Night')).toContainText('Not set');
 });

@@ -5,7 +5,7 @@ import { countByTarget, type TargetCounts } from '../lib/domain/charts/targetFig
 import { weighted } from '../lib/domain/charts/weights';
 import type { ImportReport } from '../lib/domain/csv/report';
 import type { SourcedSeries } from '../lib/domain/readings';
-import { glucoseStatistics } from '../lib/domain/statistics';
+import { glucoseStatistics, rangeShares } from '../lib/domain/statistics';
 import { targetsFor } from '../lib/domain/targets';
 import { ALL_TIME, type Day, DAY_MS, isoDate, type Moment, wallMsOf } from '../lib/domain/time';
 import { dailyTotals } from '../lib/storage/logged';
@@ -63,7 +63,9 @@ export async function diaryFigures(
 ): Promise<object> {
   const { t } = createTranslator('en');
   const readings = await db.read((sql) => periodReadings(sql, period ?? ALL_TIME));
-  const [series, lows] = [weighted(readings.series, readings), readings.lows];
+  const { series, lows } = readings;
+  const withWeights = weighted(series, readings);
+  const byInterval = withWeights.weight && glucoseStatistics(withWeights, 'mgdl');
   const statistics = glucoseStatistics(series, 'mgdl');
   const { veryLow = 0, low = 0, inRange = 0, high = 0, veryHigh = 0 } = statistics?.rangeCounts ?? {};
   const days = await db.read((sql) => dailyTotals(sql, period ?? ALL_TIME));
@@ -84,6 +86,13 @@ export async function diaryFigures(
     total_rapid_units: total('rapidUnits'),
     total_basal_units: total('basalUnits'),
     distinct_local_dates_with_reading: statistics?.daysWithReadings ?? 0,
+    ...(byInterval && {
+      weighted_by_interval: {
+        mean_mgdl: byInterval.meanMgdl,
+        cv_percent: byInterval.cvPercent,
+        in_range_percent: rangeShares(byInterval).inRange.percent,
+      },
+    }),
     targets: againstAdaTargets(series),
     ...(period && {
       parts_of_day: Object.fromEntries(

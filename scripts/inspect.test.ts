@@ -4,7 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { CSV_HEADER } from '@/tests/support/csv';
+import { openTestDiary } from '@/tests/support/diary';
 import { hasPublicData, publicDataPath } from '@/tests/support/publicData';
+import { bytesAsFile } from './bytesAsFile';
+import { diaryFigures } from './diaryFigures';
+import { importUnasked } from './inspectImport';
 
 const folder = mkdtempSync(join(tmpdir(), 'inspect-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -41,12 +45,29 @@ test('a question with no proposal exits 1 and names the option that answers it',
   );
 });
 
+/** What the command prints, without the second that each start of Node costs. */
+async function figuresOf(name, answers) {
+  const diary = await openTestDiary({ zone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+  return diaryFigures(
+    diary,
+    await importUnasked(diary, bytesAsFile(readFileSync(publicDataPath(name))), answers),
+  );
+}
+
+test('the figures are printed as JSON', () => {
+  writeFileSync(join(folder, 'fasting.csv'), `${CSV_HEADER}\n2024-01-31T08:30:00+01:00,162,fasting,,,,,\n`);
+  expect(JSON.parse(inspect('fasting.csv').stdout)).toMatchObject({
+    mean_mgdl: 162,
+    targets: { fasting: { over: 1 } },
+  });
+});
+
 describe.skipIf(!hasPublicData)('the public diaries', () => {
-  test('give their published figures', () => {
+  test('give their published figures', async () => {
     const { files } = JSON.parse(readFileSync(publicDataPath('expected.json'), 'utf8'));
     expect(Object.keys(files)).toContain('t1d-sensor.csv');
     for (const [name, expected] of Object.entries(files)) {
-      const { invalid_reasons: reasons, ...figures } = JSON.parse(inspect(publicDataPath(name)).stdout);
+      const { invalid_reasons: reasons, targets: _, ...figures } = await figuresOf(name);
       expect(Object.keys(figures)).toHaveLength(12);
       expect(Object.keys(reasons)).toEqual(Object.keys(expected.invalid_reasons));
       for (const [key, value] of Object.entries(figures)) {
@@ -59,20 +80,16 @@ describe.skipIf(!hasPublicData)('the public diaries', () => {
   });
 });
 
-test.skipIf(!hasPublicData)(
-  'other apps’ public files give their figures',
-  () => {
-    const samples = JSON.parse(readFileSync(publicDataPath('../imports/expected.json'), 'utf8'));
-    expect(Object.keys(samples)).toContain('clarity-mgdl.csv');
-    for (const [name, { mean_mgdl: mean, ...counts }] of Object.entries(samples)) {
-      const columns = name === 'sheet-own-names.csv' ? ['--columns', 'date,time,glucose'] : [];
-      const figures = JSON.parse(inspect(publicDataPath(`../imports/${name}`), ...columns).stdout);
-      expect(figures, name).toMatchObject({
-        ...counts,
-        mean_mgdl: expect.closeTo(mean, 2),
-        invalid_rows: [],
-      });
-    }
-  },
-  120_000,
-);
+test.skipIf(!hasPublicData)('other apps’ public files give their figures', async () => {
+  const samples = JSON.parse(readFileSync(publicDataPath('../imports/expected.json'), 'utf8'));
+  expect(Object.keys(samples)).toContain('clarity-mgdl.csv');
+  for (const [name, { mean_mgdl: mean, ...counts }] of Object.entries(samples)) {
+    const columns = name === 'sheet-own-names.csv' ? ['date', 'time', 'glucose'] : undefined;
+    const figures = await figuresOf(`../imports/${name}`, { columns });
+    expect(figures, name).toMatchObject({
+      ...counts,
+      mean_mgdl: expect.closeTo(mean, 2),
+      invalid_rows: [],
+    });
+  }
+});

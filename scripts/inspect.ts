@@ -9,6 +9,7 @@ import { DATE_ORDERS } from '../lib/domain/csv/dates';
 import { MEANINGS } from '../lib/domain/csv/meanings';
 import { CsvRefusal } from '../lib/domain/csv/refusal';
 import { describeImport, describeRefusal } from '../lib/domain/csv/report';
+import { type Check, CHECKS } from '../lib/domain/csv/timings';
 import { INSULIN_KINDS } from '../lib/domain/medication';
 import { openDiaryDatabase } from '../lib/storage/open';
 import { createTranslator } from '../locales';
@@ -20,9 +21,13 @@ import { openMemorySqlite } from './memorySqlite';
 const { t } = createTranslator('en');
 
 const USAGE = `Usage: npm run -s inspect -- FILE [--export] [--from DATE --to DATE [--days weekdays|weekends]]
-  [--columns date,time,glucose,…] [--dates dayFirst|monthFirst] [--insulin rapid|basal]`;
+  [--columns date,time,glucose,…] [--dates dayFirst|monthFirst] [--insulin rapid|basal]
+  [--check fasting|beforeLunch|…]`;
 const OPTION_FOR: Partial<Record<CsvRefusal['reason'], string>> = {
   noValues: '--columns date,time,glucose,…',
+  noDate: '--columns date,time,glucose,…',
+  noTime: '--check fasting, beforeLunch, afterDinner, bedtime, …',
+  noAmPm: '--columns with time12, or with time to take them as written',
   dateOrderNeeded: '--dates dayFirst or --dates monthFirst',
   insulinNeeded: '--insulin rapid or --insulin basal',
 };
@@ -43,6 +48,7 @@ async function inspect(): Promise<void> {
       columns: text,
       dates: text,
       insulin: text,
+      check: text,
     },
     allowPositionals: true,
   });
@@ -54,6 +60,7 @@ async function inspect(): Promise<void> {
       .map((name) => oneOf([...MEANINGS, 'glucose', 'carbs'] as const, name.trim() || 'none')),
     dateOrder: values.dates === undefined ? undefined : oneOf(DATE_ORDERS, values.dates),
     insulin: values.insulin === undefined ? undefined : oneOf(INSULIN_KINDS, values.insulin),
+    check: values.check === undefined ? undefined : oneOf(Object.keys(CHECKS) as Check[], values.check),
   };
   // npm runs scripts from the project's root, and keeps the user's own folder in INIT_CWD.
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', positionals[0]!));

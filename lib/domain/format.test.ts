@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { valuesAt } from '@/tests/support/diary';
+import { ADA } from '@/tests/support/charts';
 import { testFormat } from '@/tests/support/format';
 import { isolate } from './format';
 import { shareOf } from './statistics';
@@ -81,5 +82,31 @@ test('text beside a number cannot turn the number round', () => {
     'Левемир',
     'Fiasp',
     '\u200e\u2068aنوفو\u2069',
+  ]);
+});
+
+test.each([
+  [162, 'fasting', 'mgdl', 'Over target', 'Over target, in range 70–180'],
+  [79, 'fasting', 'mgdl', 'Under target', 'Under target, in range 70–180'],
+  [79, 'fasting', 'mmol', 'In range', 'In range'],
+  [130, 'beforeMeal', 'mgdl', 'In range', 'In range'],
+  [180, 'afterMeal', 'mgdl', 'Over target', 'Over target, in range 70–180'],
+  [181, 'afterMeal', 'mgdl', 'High', 'High'],
+  [181, 'afterMeal', 'mmol', 'Over target', 'Over target, in range 3.9–10.0'],
+  [69, 'fasting', 'mgdl', 'Low', 'Low'],
+  [162, 'night', 'mgdl', 'In range', 'In range'],
+  [162, null, 'mgdl', 'In range', 'In range'],
+])('%i %s in %s reads "%s"', (mgdl, context, glucoseUnit, shown, spoken) => {
+  const { format } = testFormat({ glucoseUnit, targets: ADA });
+  expect([format.status(mgdl, context), format.spokenStatus(mgdl, context)]).toEqual([shown, spoken]);
+});
+
+test('a context’s target is named only where it has one', () => {
+  const { format } = testFormat({ targets: ADA });
+  expect(['fasting', 'afterMeal', 'night', null].map(format.yourTarget)).toEqual([
+    'Your target, 80–130',
+    'Your target, under 180',
+    null,
+    null,
   ]);
 });

@@ -1,4 +1,6 @@
 import { spanOf } from '@/lib/domain/charts/period';
+import { countByTarget } from '@/lib/domain/charts/targetFigures';
+import { targetsFor } from '@/lib/domain/targets';
 import { momentNow } from '@/lib/domain/zone';
 import { readReview } from '@/lib/storage/review';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt } from './diary';
@@ -30,7 +32,7 @@ export async function reviewOf(
   await addEntries(diary, imported, 'csv');
   await fill?.(diary);
   const span = spanOf({ length, lastDay: last ? dayNumber(last) : null, days }, momentNow(diary.clock));
-  return readReview(diary.sql, span, unit);
+  return readReview(diary.sql, span, unit, diary.clock.nowMs());
 }
 
 /**
@@ -50,7 +52,19 @@ export function testCanvas({ width = 330, fontSize = 14, ...conventions } = {}) 
   return { ...testFormat(conventions), width, fontSize, plotHeight: 180 };
 }
 
-/** The same figures, with room for the last digits of a sum. It takes the test runner's `expect`. */
+export const ADA = targetsFor({ targetSet: 'ada', individualA1c: null }, {});
+
+/** Adds each source's counts against the ADA's targets, as the plain reference gives them. */
+export function withTargetCounts(review) {
+  const counted = (own) => ({
+    ...own,
+    targets: countByTarget(own.byContext, ADA, 'mgdl'),
+    previousTargets: countByTarget(own.previousByContext, ADA, 'mgdl'),
+  });
+  return { ...counted(review), other: review.other && counted(review.other) };
+}
+
+/** A matcher for the same figures that allows for rounding in sums. It takes the test runner's `expect`. */
 export function nearly(expect, value) {
   if (typeof value === 'number') return expect.closeTo(value, 7);
   if (Array.isArray(value)) return value.map((part) => nearly(expect, part));

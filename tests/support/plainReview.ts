@@ -1,5 +1,5 @@
 // The rules for Charts, worked out the slow and obvious way from timestamps as text. It imports nothing of the app's.
-// A row is { time, mgdl, carbs, rapid, basal, context, isImported }, with null where a value is absent.
+// A row is { time, mgdl, carbs, rapid, basal, context, note, isImported }, with null where a value is absent.
 
 const total = (values) => values.reduce((sum, value) => sum + value, 0);
 const dateOf = ({ time }) => time.slice(0, 10);
@@ -11,10 +11,47 @@ const dateAfter = (date, days) => new Date((dayOf(date) + days) * 86_400_000).to
 const on = (date, rows) => rows.filter((row) => dateOf(row) === date);
 
 const PARTS = ['night', 'morning', 'midday', 'evening', 'bedtime'];
+const clockOf = ({ time }) => time.slice(11, 16);
+
+function mealOf(row) {
+  const starts = { beforeMeal: ['10:00', '15:30'], afterMeal: ['12:00', '17:00'] }[row.context];
+  if (!starts) return null;
+  if (clockOf(row) < '04:00' || clockOf(row) >= starts[1]) return 'dinner';
+  return clockOf(row) < starts[0] ? 'breakfast' : 'lunch';
+}
+
 function partOf(row) {
   const hour = hourOf(row);
-  if (hour < 6) return row.context === 'fasting' ? 'morning' : 'night';
+  if (row.context === 'fasting' && hour < 12) return 'morning';
+  if (mealOf(row) && hour >= 4)
+    return { breakfast: 'morning', lunch: 'midday', dinner: 'evening' }[mealOf(row)];
+  if (hour < 6) return 'night';
   return hour < 11 ? 'morning' : hour < 16 ? 'midday' : hour < 21 ? 'evening' : 'bedtime';
+}
+
+/** The ADA's targets in mg/dL, both ends included. */
+const ADA = { fasting: [80, 130], beforeMeal: [80, 130], afterMeal: [70, 179], bedtime: [90, 150] };
+
+function plainPlace({ mgdl, context }) {
+  if (!ADA[context]) return null;
+  return mgdl < ADA[context][0] ? 'under' : mgdl > ADA[context][1] ? 'over' : 'within';
+}
+
+/** The rows of Your targets, against the ADA's. */
+function targetRows(readings) {
+  const counts = (own) => ({
+    count: own.length,
+    meanMgdl: total(own.map(({ mgdl }) => mgdl)) / own.length,
+    over: own.filter((row) => plainPlace(row) === 'over').length,
+    under: own.filter((row) => plainPlace(row) === 'under').length,
+  });
+  return ['fasting', 'afterMeal', 'beforeMeal', 'bedtime', 'night', 'other'].flatMap((context) => {
+    const own = readings.filter((row) => row.context === context);
+    const meals = ['breakfast', 'lunch', 'dinner']
+      .map((mealtime) => ({ mealtime, ...counts(own.filter((row) => mealOf(row) === mealtime)) }))
+      .filter(({ count }) => count > 0);
+    return own.length > 0 ? { context, ...counts(own), meals } : [];
+  });
 }
 
 function spread(readings) {
@@ -32,9 +69,10 @@ function valueStatistics(readings) {
   if (readings.length === 0) return null;
   const values = readings.map(({ mgdl }) => mgdl);
   const count = values.length;
-  const meanMgdl = total(values) / count;
-  const sdMgdl =
-    count < 2 ? null : Math.sqrt(total(values.map((value) => (value - meanMgdl) ** 2)) / (count - 1));
+  const weightOf = (some, valueOf = () => 1) => total(some.map((row) => (row.weight ?? 1) * valueOf(row)));
+  const meanMgdl = weightOf(readings, ({ mgdl }) => mgdl) / weightOf(readings);
+  const variance = weightOf(readings, ({ mgdl }) => (mgdl - meanMgdl) ** 2) / weightOf(readings);
+  const sdMgdl = count < 2 ? null : Math.sqrt((variance * count) / (count - 1));
   const between = (from, to) => values.filter((value) => value >= from && value <= to).length;
   return {
     count,
@@ -50,6 +88,7 @@ function valueStatistics(readings) {
       high: between(181, 250),
       veryHigh: between(251, 600),
     },
+    rangeWeights: { inRange: weightOf(readings.filter(({ mgdl }) => mgdl >= 70 && mgdl <= 180)) },
   };
 }
 
@@ -65,20 +104,30 @@ export function plainReadings(rows) {
     .sort((a, b) => Date.parse(a.time) - Date.parse(b.time))
     .map((row, index, all) => ({
       ...row,
+      wait:
+        index > 0 && dateOf(all[index - 1]) === dateOf(row) ? minutesBetween(row, all[index - 1]) : Infinity,
       isBare: !!row.isImported && (row.context ?? row.carbs ?? row.rapid ?? row.basal ?? null) === null,
       hasNeighbour: [all[index - 1], all[index + 1]].some(
         (other) => other && minutesBetween(row, other) <= 20,
       ),
     }));
   const kindOf = (own) => {
-    const bare = own.filter(({ isBare }) => isBare).length;
+    const bare = own.filter(({ isBare, note }) => isBare && !note).length;
     if (bare > 24) return 'sensor';
     return bare > 0 && own.every(({ hasNeighbour }) => hasNeighbour) ? 'sensorPart' : 'meter';
   };
-  const kinds = Object.fromEntries(
-    distinct(readings.map(dateOf)).map((date) => [date, kindOf(on(date, readings))]),
+  const intervalOf = (own) => {
+    const waits = own.filter(({ wait }) => wait >= 0.5 && wait <= 20).map(({ wait }) => Math.round(wait));
+    const times = (wait) => waits.filter((other) => other === wait).length;
+    const [usual] = distinct(waits).sort((a, b) => times(b) - times(a));
+    return usual && (usual <= 3 ? 1 : usual <= 10 ? 5 : 15);
+  };
+  const days = distinct(readings.map(dateOf)).map((date) => [date, on(date, readings)]);
+  const kinds = Object.fromEntries(days.map(([date, own]) => [date, kindOf(own)]));
+  const intervals = Object.fromEntries(
+    days.map(([date, own]) => [date, kinds[date] !== 'meter' && intervalOf(own)]),
   );
-  // Goes from reading to reading, 20 minutes at most, until it meets a sensor day. A part day's sensor ends the search.
+  // Whether an unbroken run of readings leads from this one to a sensor day, without passing a part day's sensor.
   const leadsToSensorDay = (index, step) => {
     const [row, next] = [readings[index], readings[index + step]];
     if (!next || minutesBetween(row, next) > 20) return false;
@@ -88,6 +137,7 @@ export function plainReadings(rows) {
   return readings.map((row, index) => ({
     ...row,
     kind: kinds[dateOf(row)],
+    interval: intervals[dateOf(row)],
     isSensor:
       row.isBare &&
       (kinds[dateOf(row)] !== 'meter' || leadsToSensorDay(index, -1) || leadsToSensorDay(index, 1)),
@@ -113,8 +163,17 @@ function bySource(readings) {
   );
   const meterDays = kinds.filter((kind) => kind === 'meter').length;
   const [first, second] = meterDays > kinds.length - meterDays ? ['meter', 'sensor'] : ['sensor', 'meter'];
-  if (!kinds.includes('sensor') || meterDays < kinds.length / 5) return { [first]: readings };
-  const from = (source) => readings.filter(({ isSensor }) => isSensor === (source === 'sensor'));
+  const intervals = distinct(readings.flatMap(({ kind, interval }) => (kind === 'sensor' && interval) || []));
+  const weighed = (source, own) =>
+    source === 'sensor' && intervals.length > 1
+      ? own.map((row) => ({ ...row, weight: row.interval || intervals[0] }))
+      : own;
+  if (!kinds.includes('sensor') || meterDays < kinds.length / 5) return { [first]: weighed(first, readings) };
+  const from = (source) =>
+    weighed(
+      source,
+      readings.filter(({ isSensor }) => isSensor === (source === 'sensor')),
+    );
   return { [first]: from(first), [second]: from(second) };
 }
 
@@ -136,10 +195,13 @@ export function plainReview(rows, firstDate, lastDate, { days = 'all', until } =
   const earlier = bySource(all.filter(isEarlier));
   const [main, other = null] = Object.entries(bySource(readings)).map(([source, own]) => {
     const [now, was] = [statistics(own), statistics(earlier[source] ?? [])];
+    const isComparable = now && was?.count >= 3 && was.daysWithReadings >= now.daysWithReadings / 2;
     return {
       source,
+      targets: targetRows(own),
+      previousTargets: isComparable && own.some(({ context }) => context) ? targetRows(earlier[source]) : [],
       statistics: now,
-      previous: now && was?.count >= 3 && was.daysWithReadings >= now.daysWithReadings / 2 ? was : null,
+      previous: isComparable ? was : null,
       hours: distinct(own.map(hourOf)).map((hour) => ({
         hour,
         ...spread(own.filter((row) => hourOf(row) === hour)),

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { dayNumber } from '@/tests/support/charts';
 import { valuesAt } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
-import { periodOfDays, periodSince, spanBefore, spanOf, stepped } from './period';
+import { periodOfDays, periodSince, spanBefore, spanOf, stepped, withFirstDay } from './period';
 import { periodName } from './wording';
 
 const TODAY = 1000;
@@ -35,6 +35,15 @@ test('no period is longer than 366 days', () => {
   expect(periodOfDays({ firstDay: 100, lastDay: 900 }, TODAY)).toEqual({ length: 366, lastDay: 900 });
   const period = periodSince(dayNumber('2024-01-01'), dayNumber('2024-01-02'));
   expect(nameAt('2025-06-01T12:00:00+00:00', period)).toBe('1 Jun 2024 – 1 Jun 2025');
+});
+
+test.each([
+  ['keeps To', 880, 920, { length: 41, lastDay: 920 }],
+  ['keeps an end of today moving', 990, TODAY, { length: 11, lastDay: null, since: 990 }],
+  ['past To runs to today', 950, 920, { length: 51, lastDay: null, since: 950 }],
+  ['to over 366 days before To takes 366 days', 100, 920, { length: 366, lastDay: 465 }],
+])('changing From %s', (_, firstDay, lastDay, period) => {
+  expect(withFirstDay({ firstDay: 900, lastDay }, firstDay, TODAY)).toEqual(period);
 });
 
 test('today alone is a calendar day, which no filter hides', () => {

@@ -31,6 +31,21 @@ describe('sensor and meter', () => {
     expect(withSource(switched, 'meter').statistics).toEqual(review.statistics);
   });
 
+  test('each source’s eA1c has its dates', async () => {
+    const review = await reviewOf(sticks(29, 14), { length: 30, imported: sensor(13, 0) });
+    const dates = [review, withSource(review, 'sensor')].map((own) => figuresOf(own).ea1c.dates);
+    expect(dates).toEqual(['8 Dec – 23 Dec 2026', '24 Dec 2026 – 6 Jan 2027']);
+  });
+
+  test('a reading with a note makes no sensor day, but stays the sensor’s on one', async () => {
+    const dayOf = (count) => {
+      const [first, ...rest] = everyMinutes(30, midnight(1), Array(count).fill(100));
+      return reviewOf([], { imported: [{ ...first, note: 'shaky' }, ...rest] });
+    };
+    expect([...(await dayOf(25)).dayKinds.values()]).toEqual(['meter']);
+    expect((await dayOf(26)).series.isSensor).toEqual(Array(26).fill(1));
+  });
+
   test('lows cover every reading, whichever source is shown', async () => {
     const review = await reviewOf([...sticks(6, 4), ...sticks(3, 3, 60)], {
       imported: [...sensor(2, 1), ...sensor(0, 0, 50)],
@@ -62,6 +77,40 @@ describe('sensor and meter', () => {
       statistics: { count: 16 },
       other: { statistics: { count: 144 } },
     });
+  });
+});
+
+describe('sensors of different intervals', () => {
+  const week = (from, minutes, mgdl) =>
+    everyMinutes(minutes, midnight(from), Array((7 * 1440) / minutes).fill(mgdl));
+  const reviewOfSensor = (imported) => reviewOf([], { length: 14, last: '2027-01-05', imported });
+
+  test('a week at 220 every 15 minutes and one at 120 every 5 weigh the same', async () => {
+    const review = await reviewOfSensor([...week(14, 15, 220), ...week(7, 5, 120)]);
+    const { figures, ranges } = keyFigures(review, wording);
+    expect(figures).toMatchObject({
+      inRange: { value: '50%' },
+      mean: { value: '170' },
+      cv: { value: '29.4%' },
+      readings: { value: '2,688' },
+    });
+    expect(ranges[3]).toMatchObject({ percent: 50, readings: 672 });
+    expect(review.parts.map(({ statistics }) => statistics.meanMgdl)).toEqual(Array(5).fill(170));
+  });
+
+  test.each([
+    ['a 5-minute sensor that loses readings', 5, (all) => all.filter((_, index) => index % 6 < 4)],
+    [
+      'a 15-minute sensor that is often scanned',
+      15,
+      (all) =>
+        all.flatMap((row, index) =>
+          index % 2 ? row : [row, { ...row, atMs: row.atMs + (2 + (index % 11)) * 60_000 }],
+        ),
+    ],
+  ])('%s keeps its interval', async (_, minutes, change) => {
+    const review = await reviewOfSensor([...week(14, minutes, 220), ...change(week(7, minutes, 120))]);
+    expect(review.series.weight).toBeUndefined();
   });
 });
 

@@ -1,4 +1,4 @@
-import { maxIndex } from 'd3-array';
+import { least, maxIndex, sum } from 'd3-array';
 import { dayRuns, type ReadingSeries, type Run, type SourcedSeries } from '../readings';
 import { MINUTE_MS } from '../time';
 import type { PeriodReadings } from './periodReadings';
@@ -7,22 +7,23 @@ import { SENSOR_GAP_MS } from './sensor';
 const INTERVALS_MIN = [1, 5, 15];
 
 /**
- * The interval, in minutes, that covers most of a day's time. Going by time and not by count keeps a 15-minute
- * sensor at 15 however often it is scanned in between. Null if no two readings are close enough to tell.
+ * The interval nearest to a day's most common wait between readings, in minutes. Unlike an average, that wait survives
+ * both lost readings and extra scans. Null if no two readings are close enough to tell.
  */
 function usualInterval({ atMs }: ReadingSeries, runs: Run[]): number | null {
-  const [fiveFrom, fifteenFrom, gapFrom] = [2.5 * MINUTE_MS, 9 * MINUTE_MS, SENSOR_GAP_MS];
-  const halfMs = (atMs[runs.at(-1)!.end - 1]! - atMs[runs[0]!.start]!) / 2;
-  const coveredMs = [0, 0, 0];
+  const [minuteMs, longestMs] = [MINUTE_MS, SENSOR_GAP_MS];
+  const half = sum(runs, ({ start, end }) => end - start) / 2;
+  const waits = new Array<number>(longestMs / minuteMs + 1).fill(0);
   for (const { start, end } of runs) {
     for (let index = start + 1; index < end; index++) {
       const waitMs = atMs[index]! - atMs[index - 1]!;
-      if (waitMs > gapFrom) continue;
-      const kind = waitMs < fiveFrom ? 0 : waitMs < fifteenFrom ? 1 : 2;
-      if ((coveredMs[kind]! += waitMs) > halfMs) return INTERVALS_MIN[kind]!;
+      // No other wait can be more common than one that more than half of the readings have.
+      if (waitMs >= minuteMs / 2 && waitMs <= longestMs && ++waits[(waitMs / minuteMs + 0.5) | 0]! > half)
+        break;
     }
   }
-  return coveredMs.some(Boolean) ? INTERVALS_MIN[maxIndex(coveredMs)]! : null;
+  const usual = maxIndex(waits);
+  return usual > 0 ? least(INTERVALS_MIN, (interval) => Math.abs(interval - usual))! : null;
 }
 
 /**

@@ -15,11 +15,17 @@ test.each([
 test.each([
   ['69', '601', 'mgdl', { lowMgdl: 'outOfLimits', highMgdl: 'outOfLimits' }],
   ['3.8', '7', 'mmol', { lowMgdl: 'outOfLimits' }],
-  ['', '99abc', 'mgdl', { lowMgdl: 'notANumber', highMgdl: 'notANumber' }],
+  ['', '70', 'mgdl', { highMgdl: 'notAboveFloor' }],
+  ['', '', 'mgdl', { highMgdl: 'notANumber' }],
+  ['x', '99abc', 'mgdl', { lowMgdl: 'notANumber', highMgdl: 'notANumber' }],
   ['120', '120', 'mgdl', { highMgdl: 'notAboveLow' }],
   ['130', '80', 'mgdl', { highMgdl: 'notAboveLow' }],
 ])('"%s" to "%s" %s is refused', (low, high, unit, problems) => {
   expect(read(low, high, unit)).toEqual({ problems });
+});
+
+test('with no lower end, the target is an upper limit alone', () => {
+  expect(read(' ', '95', 'mgdl').target).toEqual({ lowMgdl: 70, highMgdl: 95, isUnder: true });
 });
 
 test('an end that is left as shown keeps its stored value', () => {
