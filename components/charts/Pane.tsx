@@ -24,7 +24,7 @@ export function Pane({ head, children }: Props): ReactElement {
       <View
         testID="pane"
         className="gap-2"
-        // A covered screen can be laid out with no width. Its charts, and so its scroll position, stay.
+        // A screen under another can report a width of 0. Ignoring that keeps its charts and its scroll position.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
       >
         {head}

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { PeriodSheet } from './PeriodSheet';
 
 interface Props {
-  /** The span of the figures on screen, so that they never stand under the next period's name. */
+  /** The span of the figures on screen. The bar keeps its name until the next period's figures have loaded. */
   shown?: PeriodSpan;
   /** For a screen with dates of its own. Without these two, the bar moves the shared period. */
   period?: Period;

@@ -21,7 +21,7 @@ function inksOf(palette: Palette): Record<Ink, string> {
   };
 }
 
-/** Decoration to a screen reader: whatever holds it says what it shows. */
+/** Hidden from screen readers: its parent must describe it. */
 export function Picture({ drawing }: { drawing: Drawing }): ReactElement {
   const { width, height, fontSize, shapes, labels } = drawing;
   const palette = usePalette();

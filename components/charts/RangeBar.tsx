@@ -8,7 +8,7 @@ interface Props {
   className: string;
 }
 
-/** Decoration to a screen reader: whatever holds it gives the shares in words. */
+/** Hidden from screen readers: its parent must give the shares in words. */
 export function RangeBar({ counts, className }: Props): ReactElement {
   const { mark } = usePalette();
   return (

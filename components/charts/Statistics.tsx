@@ -17,7 +17,7 @@ import { RangeBar } from './RangeBar';
 import { SourceSwitch } from './SourceSwitch';
 
 const ROW_FIGURES = ['mean', 'ea1c', 'cv', 'readings'] as const;
-/** The width that one row of those needs, in ems. With less, they stand two by two. */
+/** With less width than this, in ems, the four figures take two rows. */
 const ONE_ROW_EMS = 21;
 /** Wraps "on 7 of 7 days" under Readings, so that the row still fits. */
 const DAYS_EMS = 5;

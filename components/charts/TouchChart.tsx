@@ -18,10 +18,10 @@ interface Props {
 /** A sideways drag reads the chart, a tap opens what it lands on, and an upright drag still scrolls. */
 export function TouchChart({ chart, onOpen }: Props): ReactElement {
   const { stops } = chart;
-  const [held, setHeld] = useState<Stop>();
-  // A readout goes when the chart is drawn afresh, so it never shows another period's values.
-  const stop = held && stops.includes(held) ? held : undefined;
-  const read = (finger: Point): void => setHeld(stopUnder(stops, finger));
+  const [touched, setTouched] = useState<Stop>();
+  // The readout closes when the chart is redrawn, so it never shows another period's values.
+  const stop = touched && stops.includes(touched) ? touched : undefined;
+  const read = (finger: Point): void => setTouched(stopUnder(stops, finger));
 
   function tap(finger: Point): void {
     const destination = stopTapped(stops, finger)?.opens;
@@ -54,7 +54,7 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
           <Readout
             text={stopText(chart, stop)}
             onOpen={onOpen && stop.opens && (() => onOpen(stop.opens!))}
-            onClose={() => setHeld(undefined)}
+            onClose={() => setTouched(undefined)}
           />
         )}
       </View>

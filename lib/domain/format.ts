@@ -34,7 +34,7 @@ export interface Units extends CarbScale {
 
 export type DateStyle = 'dayMonth' | 'dayMonthYear' | 'weekdayDayMonth' | 'full' | 'monthYear' | 'weekday';
 
-/** The one owner of decimals, units, dates and times, for screens and the report alike. */
+/** Writes every number, unit, date and time, for the screens and the report. */
 export interface Formatter extends Conventions, Units {
   /** With exactly `decimals` places, or else with as many as it has: 4, 0.5, 2.35. */
   number(value: number, decimals?: number): string;
@@ -80,7 +80,7 @@ export interface Formatter extends Conventions, Units {
   failure(error: unknown): string;
 }
 
-/** What it takes to put a value into words. */
+/** The translator and the formatter, which most text needs together. */
 export interface Wording {
   t: TFunction;
   format: Formatter;
@@ -99,7 +99,7 @@ export function createFormatter(
   const glucoseUnitName = t(`common.glucoseUnit.${glucoseUnit}`);
   const carbUnitName = t(`common.carbUnit.${carbUnit}`);
 
-  // Twelve digits keep every logged value as it is and shed the floating-point dust of sums.
+  // Twelve digits keep every logged value as it is and drop the rounding errors of sums.
   const number = (value: number, decimals?: number): string =>
     (decimals === undefined ? String(Number(value.toPrecision(12))) : value.toFixed(decimals)).replace(
       '.',
@@ -211,7 +211,7 @@ const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 
-/** For users' text beside a number, which a name in Arabic or a stray control character would reorder. */
+/** Wraps users' text so that a name in Arabic, or a stray control character, cannot reorder the numbers beside it. */
 export function isolate(text: string): string {
   const plain = text.replace(DIRECTION_CONTROLS, '');
   // The leading mark keeps a line that starts with the text running left to right.

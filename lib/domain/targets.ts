@@ -56,11 +56,15 @@ export function targetsFor({ targetSet, individualA1c }: TargetChoice, custom: T
   return { ada: ADA, older: OLDER, custom }[targetSet];
 }
 
-/** Compares the numbers on screen, so 4.4 mmol/L meets a floor of 80 mg/dL. */
+/** The lowest and highest number on screen, in steps, that meet a target. So 4.4 mmol/L meets a floor of 80 mg/dL. */
+export function stepsWithin({ lowMgdl, highMgdl, isUnder }: Target, unit: GlucoseUnit): [number, number] {
+  return [glucoseSteps(lowMgdl, unit), glucoseSteps(highMgdl, unit) - (isUnder ? 1 : 0)];
+}
+
 export function placeAgainst(target: Target, mgdl: number, unit: GlucoseUnit): TargetMiss | 'within' {
-  const steps = glucoseSteps(mgdl, unit);
-  if (steps < glucoseSteps(target.lowMgdl, unit)) return 'under';
-  return steps > glucoseSteps(target.highMgdl, unit) - (target.isUnder ? 1 : 0) ? 'over' : 'within';
+  const [steps, limits] = [glucoseSteps(mgdl, unit), stepsWithin(target, unit)];
+  if (steps < limits[0]) return 'under';
+  return steps > limits[1] ? 'over' : 'within';
 }
 
 export type TargetMiss = 'over' | 'under';

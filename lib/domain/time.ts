@@ -2,7 +2,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** An instant and the UTC offset at which it was lived. Its day and hour never depend on the phone's zone. */
+/** An instant and the UTC offset where it was logged. Its day and hour never depend on the phone's zone. */
 export interface Moment {
   atMs: number;
   offsetMin: number;
@@ -34,7 +34,7 @@ export interface Clock {
   timeZone(): string;
 }
 
-/** The time on the wall, as milliseconds that read right when taken as UTC. */
+/** The local date and time, as the UTC milliseconds of that same date and time. */
 export function wallMsOf({ atMs, offsetMin }: Moment): number {
   return atMs + offsetMin * MINUTE_MS;
 }

@@ -53,7 +53,7 @@ export function momentIn(timeZone: string, atMs: number): Moment {
   return { atMs, offsetMin: isSteady ? offsetMin : printedOffset(timeZone, atMs) };
 }
 
-/** A wall time that a clock change repeats is its first; one that it skips moves on by the gap. */
+/** If a clock change repeats this local time, gives the first. If it skips the time, gives one later by the gap. */
 export function momentOfWallTime(timeZone: string, wallMs: number): Moment {
   const assuming = (nearMs: number): Moment =>
     momentIn(timeZone, wallMs - momentIn(timeZone, nearMs).offsetMin * MINUTE_MS);

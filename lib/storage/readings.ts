@@ -12,7 +12,7 @@ const READINGS = 'entries INDEXED BY readings_by_time WHERE glucose_mgdl IS NOT 
 
 const SERIES_COLUMNS = { atMs: 'at_ms', offsetMin: 'offset_min', mgdl: 'glucose_mgdl' };
 
-// Only a reading that is not bare is looked up in the table.
+// The index alone answers for a sensor's readings (`is_bare`). Only the others are looked up in the table.
 const STORED_COLUMNS = {
   ...SERIES_COLUMNS,
   context: 'iif(is_bare, NULL, context)',
@@ -42,7 +42,7 @@ export function readingSeries(sql: Sql, span: PeriodSpan): Promise<ReadingSeries
   return readColumns<ReadingSeries>(sql, span, SERIES_COLUMNS);
 }
 
-/** Whole days show which readings are a sensor's, and one more on each side shows where lows start and end. */
+/** The days to read: whole ones, to tell a sensor from a meter, and one more on each side, to see lows whole. */
 function daysAround(span: PeriodSpan): DaySpan {
   if ('fromMs' in span) {
     return { firstDay: Math.floor(span.fromMs / DAY_MS) - 1, lastDay: Math.floor(span.toMs / DAY_MS) + 2 };

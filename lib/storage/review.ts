@@ -13,7 +13,7 @@ import { dailyTotals } from './logged';
 import { periodReadings } from './readings';
 import { IN_SPAN, spanParams } from './span';
 
-/** Sensor readings too, a row each, so only for a day. No offset moves an instant by more than a date. */
+/** A row for each entry, sensor readings included, so use it only for about a day. */
 export function everyEntry(sql: Sql, span: PeriodSpan): Promise<Entry[]> {
   // iOS binds every number as REAL, which would divide into fractions of a day.
   return sql.all(

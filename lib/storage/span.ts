@@ -4,7 +4,7 @@ import { instantsAround } from '../domain/time';
 /**
  * A condition on `entries` that the indexes by time can serve. It takes `spanParams` as ?1 to ?4, and
  * leaves the choice of weekdays or weekends to `allowsDay`.
- * The day is worked out afresh because `readings_by_time` then answers without touching the table.
+ * It computes the day, and does not read `local_day`, so that `readings_by_time` can answer without the table.
  */
 export const IN_SPAN = `deleted_at IS NULL AND at_ms BETWEEN ?1 AND ?2
   AND (at_ms + offset_min * 60000) / 86400000 BETWEEN ?3 AND ?4`;

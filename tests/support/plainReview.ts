@@ -127,7 +127,7 @@ export function plainReadings(rows) {
   const intervals = Object.fromEntries(
     days.map(([date, own]) => [date, kinds[date] !== 'meter' && intervalOf(own)]),
   );
-  // Whether an unbroken run of readings leads from this one to a sensor day, without passing a part day's sensor.
+  // Whether an unbroken run of readings leads from this one to a sensor day, with no part day's sensor in between.
   const leadsToSensorDay = (index, step) => {
     const [row, next] = [readings[index], readings[index + step]];
     if (!next || minutesBetween(row, next) > 20) return false;

@@ -32,7 +32,7 @@ export function Setup(): ReactElement {
   function start(): void {
     if (!lacksA1c(chooser.choice)) return void change({ ...chooser.choice, onboarded: true });
     setWasRefused(true);
-    // The question is the last thing on the page, once its message has been laid out.
+    // The A1c question is at the end of the page. Scroll there once its error has been laid out.
     requestAnimationFrame(() => column.current?.scrollToEnd({ animated: false }));
   }
 

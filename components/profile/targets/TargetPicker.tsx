@@ -16,7 +16,7 @@ interface Props extends TargetChooser {
   a1cProblem?: string;
 }
 
-/** The four sets, over the figures of the chosen one. */
+/** The choice of a target set, and the chosen set's targets. */
 export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();

@@ -20,7 +20,7 @@ export interface Panel {
   /** From the bottom of the stack upwards. */
   amounts: Amount[];
   days: { day: Day; isWhole: boolean; heights: (number | null)[] }[];
-  /** A round number that no stack passes. */
+  /** The top of the scale: a round number at or above the tallest stack. */
   top: number;
 }
 

@@ -3,7 +3,7 @@ import type { GlucoseRange } from '../glucose';
 import type { InsulinKind } from '../medication';
 import type { Day } from '../time';
 
-/** A colour by its job. The screen and the report each have their own. */
+/** A colour's role. The screen and the report each map roles to their own colours. */
 export type Ink = GlucoseRange | InsulinKind | 'carbs' | 'band' | 'grid' | 'line' | 'median' | 'text';
 
 export interface Shape {
@@ -45,16 +45,16 @@ export interface Canvas extends Wording {
 
 export type Destination = { day: Day } | { hour: number } | { entryId: string } | { noteId: string };
 
-/** A place where the finger rests, and a row of the chart's table. Its texts are made only when asked for. */
+/** A point of a chart that can be touched, and its row in the chart's table. Its texts are made on demand. */
 export interface Stop {
   x: number;
   cells(): string[];
   /** Replaces the line that is otherwise made from its cells. */
   text?(): string;
   opens?: Destination;
-  /** Where its marks are. Without them, the whole height of the chart belongs to it. */
+  /** Where its marks are. Without them, a touch at any height reaches it. */
   markYs?: number[];
-  /** Wins over the close neighbours that would otherwise make it impossible to land on. */
+  /** Preferred to nearby stops, which would otherwise make it too hard to hit. */
   isMagnet?: boolean;
 }
 
@@ -68,7 +68,7 @@ export interface Chart extends Drawing {
   /** What a screen reader says in place of the picture. */
   summary: string;
   key: KeyItem[];
-  /** Where the line under the finger ends, so that it strikes through no number. */
+  /** Where the line under the finger ends, so that it does not cross the axis labels. */
   plotBottom: number;
   columns: string[];
   stops: Stop[];

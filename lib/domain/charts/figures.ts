@@ -69,7 +69,7 @@ function valuesOf(
   };
 }
 
-/** From the classifier's own limits, so the legend cannot drift from it. */
+/** Made from the limits that `rangeOf` uses, so that the legend always matches it. */
 function rangeLimits({ format }: Wording): Record<GlucoseRange, string> {
   const unit = format.glucoseUnit;
   const shown = (limit: keyof typeof RANGE_LIMITS_MGDL, steps = 0): string =>

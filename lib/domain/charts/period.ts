@@ -22,7 +22,7 @@ export interface Period {
   length: number;
   /** Null for a period that ends now, and moves on with the clock. */
   lastDay: Day | null;
-  /** Holds the start of a period that ends now, which then grows by a day each midnight. */
+  /** A fixed first day for a period that ends now. The period then grows by a day each midnight. */
   since?: Day;
   days?: DayFilter;
 }
@@ -38,7 +38,7 @@ export interface PeriodDays extends DaySpan {
 
 export type PeriodSpan = PeriodDays | InstantSpan;
 
-/** From the start of the current minute. It runs on a little, since an entry may be timed ahead of the clock. */
+/** `minuteMs` is the start of the current minute. The span ends a little later, as an entry may be timed ahead. */
 export function last24Hours(minuteMs: number): InstantSpan {
   return { fromMs: minuteMs - DAY_MS, toMs: minuteMs + MINUTE_MS + FUTURE_ALLOWANCE_MS };
 }
@@ -114,7 +114,7 @@ export function periodEndingOn(length: number, day: Day, today: Day): Period {
   return { length, lastDay: day >= today ? null : day };
 }
 
-/** These dates, or their last 366. Dates that reach today go on to take in the days that follow. */
+/** These dates, or their last 366. If they reach today, the period grows with each new day. */
 export function periodOfDays({ firstDay, lastDay }: DaySpan, today: Day): Period {
   const length = Math.min(Math.max(Math.min(lastDay, today) - firstDay + 1, 1), MAX_PERIOD_DAYS);
   return lastDay >= today ? { length, lastDay: null, since: today - length + 1 } : { length, lastDay };

@@ -14,9 +14,9 @@ export interface PeriodReadings {
   aroundRuns: Map<Day, Run[]>;
   /** Only the days with a reading in the period. */
   dayKinds: Map<Day, DayKind>;
-  /** Those that start in the period, oldest first. They may end after it. */
+  /** The lows that start in the period, oldest first. They may end after it. */
   lows: Low[];
-  /** Those that start outside the period and run on into it. It does not count them. */
+  /** The lows that start outside the period and run on into it. They are not counted. */
   continuedLows: Low[];
 }
 

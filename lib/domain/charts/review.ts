@@ -1,4 +1,4 @@
-import { DAY_PARTS, type DayPart, dayPartAtMinute } from '../dayParts';
+import { DAY_PART_HOURS, DAY_PARTS, type DayPart, dayPartAtMinute } from '../dayParts';
 import type { DiaryNote, DiaryNoteValues } from '../diaryNote';
 import { type Context, CONTEXTS } from '../entry';
 import type { GlucoseUnit } from '../glucose';
@@ -31,9 +31,9 @@ export interface PartFigures {
 /** Only the contexts that have readings. */
 export type ByContext = Partial<Record<Context, ReadingSeries>>;
 
-/** The figures that are given apart for a sensor and a meter, where a period has much of both. */
+/** The figures that a sensor and a meter each get for themselves when a period has much of both: a split period. */
 export interface GlucoseFigures {
-  /** What these figures describe. Unless the period is split, they hold its few other readings too. */
+  /** Unless the period is split, the figures include its few readings from the other source. */
   source: ReadingSource;
   series: SourcedSeries;
   /** Null without readings. */
@@ -68,7 +68,7 @@ export interface ReviewInput extends Pick<Review, 'span' | 'before' | 'totals' |
 
 type SourceReadings = Pick<GlucoseFigures, 'series' | 'statistics'>;
 
-/** The readings that stand for one source in a period, or null if it has no figures for that source. */
+/** A source's readings in a period, or null if the period has no figures for that source. */
 function readingsOf(
   readings: PeriodReadings,
   source: ReadingSource,
@@ -91,17 +91,26 @@ export function byTimeOfDay(
 ): Pick<Review, 'hours' | 'parts'> {
   const { mgdl, context, weight } = series;
   const minutes = minutesOfDay(series);
-  const byHour = Array.from({ length: 24 }, (): number[] => []);
-  const byPart = Object.fromEntries(
-    DAY_PARTS.map((part) => [part, { values: [] as number[], weights: [] as number[] }]),
-  );
-  const partByHour = byHour.map((_, hour) => byPart[dayPartAtMinute(hour * 60)]!);
+  const perHour = (): number[][] => Array.from({ length: 24 }, () => []);
+  // A reading with no context is in the part that its hour is in, so those are sorted into parts an hour at a time.
+  const [byHour, weightsByHour] = [perHour(), perHour()];
+  const withContext: number[] = [];
   for (let index = 0; index < mgdl.length; index++) {
     const hour = (minutes[index]! / 60) | 0;
-    const part = context[index]
-      ? byPart[dayPartAtMinute(minutes[index]!, context[index])]!
-      : partByHour[hour]!;
-    byHour[hour]!.push(mgdl[index]!);
+    if (context[index]) withContext.push(index);
+    else {
+      byHour[hour]!.push(mgdl[index]!);
+      if (weight) weightsByHour[hour]!.push(weight[index]!);
+    }
+  }
+  const inPart = (hours: number[][], part: DayPart): number[] =>
+    ([] as number[]).concat(...hours.slice(...DAY_PART_HOURS[part]));
+  const byPart = Object.fromEntries(
+    DAY_PARTS.map((part) => [part, { values: inPart(byHour, part), weights: inPart(weightsByHour, part) }]),
+  );
+  for (const index of withContext) {
+    const part = byPart[dayPartAtMinute(minutes[index]!, context[index])]!;
+    byHour[(minutes[index]! / 60) | 0]!.push(mgdl[index]!);
     part.values.push(mgdl[index]!);
     if (weight) part.weights.push(weight[index]!);
   }

@@ -21,7 +21,7 @@ const DAY_MINUTES = 24 * 60;
 
 interface Place {
   range: GlucoseRange;
-  /** Stands for the range among those that have a dot in a cell. */
+  /** The range's bit in a cell's record of which ranges already have a dot there. */
   bit: number;
   top: number;
   firstCell: number;

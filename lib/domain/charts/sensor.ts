@@ -2,7 +2,7 @@ import { SENSOR_DAY_READINGS } from '../entry';
 import { dayRuns, type ReadingSeries, type Run, type SourcedSeries } from '../readings';
 import { type Day, MINUTE_MS } from '../time';
 
-/** A 15-minute sensor often takes 16 to 18. */
+/** The longest wait between a sensor's readings that is no gap. A 15-minute sensor often takes 16 to 18. */
 export const SENSOR_GAP_MS = 20 * MINUTE_MS;
 
 /** `meter` stands for every reading that is not a sensor's. */
@@ -33,7 +33,7 @@ function dayKind(series: StoredSeries, runs: Run[]): DayKind {
   return bare > 0 && runs.every((run) => eachHasNeighbour(series, run)) ? 'sensorPart' : 'meter';
 }
 
-/** A sensor that starts before midnight, or stops after it, leaves a few readings on a meter day. */
+/** Marks the readings that run on from a sensor day over midnight, into a meter day, as the sensor's. */
 function followSensor(
   { atMs, isImported }: StoredSeries,
   isSensor: number[],

@@ -16,7 +16,7 @@ const texts = (rows) =>
   ]);
 const inContexts = (values) => values.map(([context, mgdl]) => reading(hoursAgo(1), mgdl, { context }));
 
-test('a passing mean does not hide that 6 of 7 breakfasts were over', async () => {
+test('a mean within target does not hide that 6 of 7 breakfasts were over', async () => {
   const entries = meterDays(14, [
     ['07:00', 'fasting', (daysAgo) => (daysAgo < 2 ? 95 : 92)],
     ['11:30', 'afterMeal', (daysAgo) => (daysAgo === 0 || daysAgo > 10 ? 139 : 159)],

@@ -1,10 +1,10 @@
-import { mean, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { type Mealtime, mealtimeAtMinute, MEALTIMES } from '../dayParts';
 import type { Context } from '../entry';
 import type { Wording } from '../format';
-import type { GlucoseUnit } from '../glucose';
-import { minutesOfDay } from '../readings';
-import { placeAgainst, type Target, type Targets, type TargetSet } from '../targets';
+import { glucoseSteps, type GlucoseUnit } from '../glucose';
+import { minutesOfDay, type ReadingSeries } from '../readings';
+import { stepsWithin, type Target, type Targets, type TargetSet } from '../targets';
 import type { ByContext, GlucoseFigures } from './review';
 import { readingCount } from './wording';
 
@@ -27,9 +27,24 @@ export interface ContextCounts extends TargetCounts {
 }
 
 function countsOf(mgdl: number[], target: Target | undefined, unit: GlucoseUnit): TargetCounts {
-  const places = { under: 0, within: 0, over: 0 };
-  if (target) for (const value of mgdl) places[placeAgainst(target, value, unit)]++;
-  return { count: mgdl.length, meanMgdl: mean(mgdl)!, over: places.over, under: places.under };
+  const [lowest, highest] = target ? stepsWithin(target, unit) : [0, Infinity];
+  let [total, over, under] = [0, 0, 0];
+  for (let index = 0; index < mgdl.length; index++) {
+    const steps = glucoseSteps(mgdl[index]!, unit);
+    total += mgdl[index]!;
+    if (steps > highest) over++;
+    else if (steps < lowest) under++;
+  }
+  return { count: mgdl.length, meanMgdl: total / mgdl.length, over, under };
+}
+
+function valuesByMealtime(series: ReadingSeries, context: Context): Partial<Record<Mealtime, number[]>> {
+  const values: Partial<Record<Mealtime, number[]>> = {};
+  if (context !== 'beforeMeal' && context !== 'afterMeal') return values;
+  minutesOfDay(series).forEach((minute, index) => {
+    (values[mealtimeAtMinute(minute, context)!] ??= []).push(series.mgdl[index]!);
+  });
+  return values;
 }
 
 /** Only the contexts that have readings. */
@@ -37,12 +52,10 @@ export function countByTarget(byContext: ByContext, targets: Targets, unit: Gluc
   return CONTEXT_ORDER.flatMap((context) => {
     const [series, target] = [byContext[context], targets[context]];
     if (!series) return [];
-    const minutes = minutesOfDay(series);
-    const mealtimes = series.mgdl.map((_, index) => mealtimeAtMinute(minutes[index]!, context));
-    const meals = MEALTIMES.flatMap((mealtime) => {
-      const mgdl = series.mgdl.filter((_, index) => mealtimes[index] === mealtime);
-      return mgdl.length > 0 ? { mealtime, ...countsOf(mgdl, target, unit) } : [];
-    });
+    const values = valuesByMealtime(series, context);
+    const meals = MEALTIMES.flatMap((mealtime) =>
+      values[mealtime] ? { mealtime, ...countsOf(values[mealtime], target, unit) } : [],
+    );
     return { context, target, meals, ...countsOf(series.mgdl, target, unit) };
   });
 }

@@ -24,7 +24,7 @@ export interface TraceFrame {
   span: InstantSpan;
   box: Box;
   unit: GlucoseUnit;
-  /** Replaces the scale that just holds the band and the readings. */
+  /** Without one, the scale fits the band and the readings. */
   y?: Scale;
   /** Whether the readings are a sensor's. Without it, their number decides. */
   isDense?: boolean;
@@ -40,7 +40,7 @@ export interface Trace {
   marks: RangeMarks[];
   /** Sensor readings: thinned, and best drawn with smaller dots. */
   isDense: boolean;
-  /** The finger sticks among them, which keep their large dots. Only where the series tells them apart. */
+  /** The finger sticks among them, which keep their large dots. Empty unless the series has `isSensor`. */
   meterMarks: RangeMarks[];
 }
 

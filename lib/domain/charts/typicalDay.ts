@@ -9,7 +9,7 @@ import type { HourSpread, Spread } from './spread';
 import { BLANK, glucoseSpan, readingCount, titleWithSource } from './wording';
 
 const MIN_BIN_READINGS = 2;
-/** Fewer hours in a row would make only a shard of a band, so each gets a box and whiskers. */
+/** A band over fewer hours than this is too narrow to read, so each hour gets a box and whiskers. */
 const MIN_BAND_HOURS = 5;
 const OUTER = { ink: 'median', opacity: 0.14 } as const;
 const INNER = { ink: 'median', opacity: 0.28 } as const;

@@ -45,7 +45,7 @@ export function glucoseSpan(format: Formatter, fromMgdl: number, toMgdl: number)
   return from === to ? from : `${from}–${to}`;
 }
 
-/** Stands where there is no value. */
+/** Shown where there is no value. */
 export const BLANK = '—';
 
 /** A part of the day with no readings has no count: 0 would say that it was free of lows. */

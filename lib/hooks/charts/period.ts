@@ -1,12 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router, useIsFocused } from 'expo-router';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { periodSince, type Period, periodOfDays, type PeriodSpan, spanOf } from '../../domain/charts/period';
+import { periodSince, type Period, type PeriodSpan, spanOf } from '../../domain/charts/period';
 import type { ReadingSource } from '../../domain/charts/sensor';
 import type { PeriodLength } from '../../domain/settings';
-import { type Day, dayOf, type DaySpan } from '../../domain/time';
+import { type Day, dayOf } from '../../domain/time';
 import type { Sql, Topic } from '../../storage/database';
 import { useSettings } from '../core/contexts';
 import { type Live, useLiveQuery } from '../core/live';
@@ -14,9 +13,9 @@ import { useNow } from '../core/now';
 import { useChangeSettings } from '../profile/settings';
 
 interface Choice {
-  /** Null until one is chosen: the remembered length then ends now. */
+  /** Null until one is chosen. The period is then the remembered length, ending now. */
   period: Period | null;
-  /** Null until one is chosen: the source with more days then shows. */
+  /** Null until one is chosen. The source with more days is then shown. */
   source: ReadingSource | null;
 }
 
@@ -32,23 +31,7 @@ export function setPeriod(period: Period): void {
   useChoice.setState({ period });
 }
 
-/** Moves the period for a screen that is about to open, and puts it back when the calling screen returns. */
-export function useTemporaryPeriod(): (span: DaySpan) => void {
-  const earlier = useRef<Choice | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      if (earlier.current) useChoice.setState(earlier.current);
-      earlier.current = null;
-    }, []),
-  );
-  return (span) => {
-    // With ??= here, React Compiler would skip this hook, and each key in Search would render every result.
-    if (!earlier.current) earlier.current = useChoice.getState();
-    setPeriod(periodOfDays(span, dayOf(useNow.getState())));
-  };
-}
-
-/** One of the fixed lengths. It keeps the period's end, and is remembered for the next start. */
+/** Sets one of the fixed lengths, keeps the period's end, and remembers the length for the next start. */
 export function useChooseLength(): (length: PeriodLength) => void {
   const { lastDay, days } = usePeriod();
   const changeSettings = useChangeSettings();
@@ -66,7 +49,7 @@ export function setSource(source: ReadingSource): void {
   useChoice.setState({ source });
 }
 
-/** It changes at midnight, or each minute for the last 24 hours. */
+/** The period's dates. They change at midnight, or each minute for the last 24 hours. */
 export function usePeriodSpan(ownPeriod?: Period): PeriodSpan {
   const shared = usePeriod();
   return useNow(useShallow((now) => spanOf(ownPeriod ?? shared, now)));

@@ -17,7 +17,7 @@ export function useReview(ownSpan?: PeriodSpan): Live<Review> {
   );
 }
 
-/** Where an empty period can lead. Null for an empty diary. */
+/** The last day with an entry, which an empty period offers to show. Null for an empty diary. */
 export function useLatestDay(): Live<Day | null> {
   const { clock } = useDiary();
   return usePeriodQuery(['latestDay'], (sql) => latestDay(sql, clock.nowMs()));
