@@ -1,5 +1,7 @@
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { putReminder } from '@/lib/storage/reminders';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
+import { noteAt } from '@/tests/support/reminders';
 import { button, field, openApp, radio, setTextScale } from './support/app';
 import { readDiaryFile } from './support/diaryFile';
 import { pressKeys, saveAndClose } from './support/editor';
@@ -324,4 +326,32 @@ test('the empty Diary offers a restore and an import, until it has an entry', as
   for (const name of ['Restore a backup', 'Import CSV']) await expect(button(page, name)).toBeVisible();
   await logReading(page, '99', 'Other');
   await expect(button(page, 'Import CSV')).toBeHidden();
+});
+
+test('one reading a day gets two weeks over its target, no empty tiles, and a row for each tablet', async ({
+  page,
+}) => {
+  const fasting = Array.from({ length: 14 }, (_, days) =>
+    valuesAt(today('07:20').atMs - days * 86_400_000, {
+      glucoseMgdl: days < 7 ? 137 : 151,
+      context: 'fasting',
+    }),
+  );
+  await openApp(page, {
+    async fill(diary) {
+      await addEntries(diary, fasting);
+      await putDiaryNote(diary.sql, 'tablet', today('07:40', { note: 'metformin 500' }), 0);
+      await putReminder(diary.sql, noteAt('08:00', 'Metformin 500', { id: 'daily' }));
+      await putReminder(diary.sql, noteAt('09:00', 'Ozempic', { id: 'weekly' }));
+    },
+  });
+  await expect(inHero(page, 'Over target')).toBeVisible();
+  await expect(page.getByTestId('history')).toHaveText('Fasting, last 14 daysLast 7 days: 137, was 151');
+  await expect(page.getByTestId('today')).toHaveText(
+    '137Average100%In 70–180Last loggedMetformin 500Today, 07:40OzempicNone in 90 days',
+  );
+  await swipe(page, entryRow(page, 'metformin'), -200);
+  await expect(page.getByTestId('last-doses')).toContainText('Metformin 500None in 90 days');
+  await page.getByTestId('history').click();
+  await expect(page.getByTestId('period-name')).toContainText('24 Dec 2026');
 });

@@ -9,9 +9,9 @@ import { expect, test } from './support/test';
 const A_YEAR = { fill: (diary) => fillDiary(diary, { count: 1500 }) };
 const topText = async (page) => (await textsInView(page))[0];
 const countNodes = (page) => page.evaluate(() => document.querySelectorAll('*').length);
-const heldHeight = (page) => page.getByTestId('diary-list').evaluate((list) => list.scrollHeight);
+const listHeight = (page) => page.getByTestId('diary-list').evaluate((list) => list.scrollHeight);
 
-/** Resolves once the days above the one gone to have been read in. */
+/** After a jump to a date, resolves once the newer days above it have loaded. */
 const settled = (page) =>
   expect.poll(() => page.getByTestId('diary-list').evaluate((list) => list.scrollTop)).toBeGreaterThan(0);
 
@@ -65,14 +65,14 @@ test('keeps its place through a delete, an undo and an edit', async ({ page }) =
   expect((await rowsInView(page)).slice(0, 3)).toEqual(unmoved.slice(0, 3));
 });
 
-test('holds no more after 100 days of scrolling than after 40', async ({ page }) => {
+test('loads no more after 100 days of scrolling than after 40', async ({ page }) => {
   await openApp(page, A_YEAR);
   await scrollTo(page, 'Fri 27 Nov 2026');
   const nodes = await countNodes(page);
   await scrollTo(page, 'Mon 28 Sep 2026');
   expect(await countNodes(page)).toBeLessThan(nodes * 1.5);
   // All 100 days would be about 30,000 px tall.
-  expect(await heldHeight(page)).toBeLessThan(13_000);
+  expect(await listHeight(page)).toBeLessThan(13_000);
 });
 
 test('a day with nothing logged says so', async ({ page }) => {

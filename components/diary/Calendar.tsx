@@ -18,7 +18,7 @@ interface Props {
   startDay: Day;
   /** Shown as chosen. */
   marked?: DaySpan | null;
-  /** Days to come are disabled in any case, unless they have entries. */
+  /** Future days without entries are always disabled. */
   isDisabled?(day: Day): boolean;
   onChoose(day: Day): void;
 }
@@ -83,7 +83,7 @@ function Days({ month, daysWithEntries, marked, isDisabled, onChoose }: DaysProp
   );
 }
 
-/** One month's days, for use inside a sheet. Its month and its year each open a list to jump by. */
+/** A month's calendar, for a sheet. Tapping the month or the year opens a list of others. */
 export function MonthCalendar({ startDay, ...daysProps }: Props): ReactElement {
   const { t, format } = useWording();
   const today = useToday();

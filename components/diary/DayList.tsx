@@ -20,7 +20,7 @@ const kindOf = ({ kind }: Item): string => kind;
 /** FlashList otherwise fills its first screen two rows at a time, with a layout after each pair. */
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
-/** Rows under day headers, which are the items of the kind `day` and stick to the top. */
+/** A list whose `day` items are sticky headers. */
 export function DayList<Listed extends Item>(
   props: FlashListProps<Listed> & { data: Listed[]; ref?: Ref<FlashListRef<Listed>> },
 ): ReactElement {
@@ -46,12 +46,12 @@ export function DayName({ children }: { children: string }): ReactElement {
 
 interface HeaderProps {
   day: Day;
-  /** The copy that sticks to the top, which a screen reader or a keyboard should not meet twice. */
+  /** True for the sticky copy of a header, which screen readers and keyboards skip. */
   isStuck?: boolean;
   totals?: string;
 }
 
-/** It opens the day's timeline. */
+/** A tap opens the day's timeline. */
 export function DayHeader({ day, isStuck, totals = '' }: HeaderProps): ReactElement {
   const { t, format, today } = useRowTools();
   const name = format.dayName(day, today);

@@ -7,6 +7,7 @@ import { useSummary } from '@/lib/hooks/diary/summary';
 import { BackupCard } from '../backup/BackupCard';
 import { RestoreBackupButton } from '../backup/RestoreBackupButton';
 import { ImportCsvButton } from '../csv/ImportCsvButton';
+import { ImportProgress } from '../csv/ImportProgress';
 import { EatingNow } from '../reminders/EatingNow';
 import { FirstReminderOffer } from '../reminders/FirstReminderOffer';
 import { RecheckOffer } from '../reminders/RecheckOffer';
@@ -22,6 +23,7 @@ import { TodayStrip } from './TodayStrip';
 export function DiaryTop(): ReactElement {
   return (
     <>
+      <ImportProgress />
       <Loaded query={useSummary()}>
         {({ latest, last24Hours, history, today, amounts }) => (
           <>
@@ -41,7 +43,7 @@ export function DiaryTop(): ReactElement {
 interface Props {
   item: ListItem;
   isStuck?: boolean;
-  /** The list holds one part of a day. */
+  /** True if the list shows only one part of a day. */
   isPart?: boolean;
   onToggleSensor(day: Day): void;
 }

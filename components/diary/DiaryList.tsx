@@ -13,7 +13,7 @@ import { Column } from '../ui/Screen';
 import { DayList } from './DayList';
 import { DiaryItem, DiaryTop } from './DiaryItem';
 
-/** The floating button covers this much of the list's foot, and a stuck header this much of its top. */
+/** The floating button covers this much of the list's bottom, and a sticky header this much of its top. */
 const COVERED = { foot: 80, top: 44 };
 export const CLEAR_OF_BUTTON = { paddingBottom: COVERED.foot + 16 };
 
@@ -37,7 +37,7 @@ export interface ListStart {
 }
 
 interface Props {
-  /** The screen's. */
+  /** The route of the screen that shows the list. */
   path: string;
   start: ListStart;
   /** Asks for a new list that opens elsewhere. */
@@ -56,13 +56,13 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   const todaySpan = useTodaySpan();
   const today = todaySpan.lastDay;
   const summary = useSummary();
-  // The list waits for its top, which would otherwise be measured twice and push the rows down.
+  // Waiting for the cards at the top keeps the rows from jumping down when those load.
   const isTopLoading = [summary, useLastDoses(), useLastLines()].some(
     ({ isPending, isFetched }) => isPending && !isFetched,
   );
   const pageQuery = useDiaryPage(request, openDays);
   const { data: page, isPlaceholderData, error, refetch } = pageQuery;
-  // A day to come is never listed as empty: its entries may be under today.
+  // A future day is never listed as empty, since its entries may be listed under today.
   const items = page ? listItems(page, startDay !== null && startDay > today ? null : startDay) : [];
 
   function toggleSensor(day: Day): void {
@@ -81,14 +81,14 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
 
   function showSaved(row: SavedRow): void {
     if (!list.current?.getWindowSize().height || pageQuery.isFetching || summary.isFetching) return;
-    // The hero says what to do after a low, so it stands for its reading's row if that is new or it is in view.
+    // For the latest reading, show the hero and not the row: the hero says what to do after a very low one.
     const isHeroInView = items[list.current.computeVisibleIndices().startIndex]?.kind === 'summary';
     const isHero = row.id === summary.data?.latest[0]?.id && (row.isNew || isHeroInView);
     const day = isHero ? null : listedDay(row, todaySpan);
     const index = items.findIndex(({ key, kind }) => (isHero ? kind === 'summary' : key === row.id));
     if (index >= 0) bringIntoView(list.current, index);
     else if (request.topDay !== day && !items.some((item) => item.day === day)) {
-      // Today is looked for at the top first. Only entries ahead of the clock can push it off that page.
+      // Today is on the first page, unless entries ahead of the clock fill that page.
       onJump({ day: day === today && request.topDay !== null ? null : day, saved: row });
     }
     rowToShow.current = undefined;

@@ -43,7 +43,7 @@ export function AddEntryButton({
 }
 
 interface Props {
-  /** Opens on this day, over another screen, with a way back to it. */
+  /** Set when the Diary is opened on a day from another screen. It then has a Back button. */
   startDay?: Day;
 }
 

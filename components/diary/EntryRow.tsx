@@ -20,7 +20,7 @@ const CELLS = 'min-h-control flex-row flex-wrap content-center items-center gap-
 const NOTE_LINES = 3;
 const RESULT_BUTTON_WIDTH = 32;
 
-/** Sets off tags and search matches. `size` is that of the Text which this goes into. */
+/** Highlights tags and search matches. `size` must be the surrounding Text's. */
 function marked(whole: string, size: TextSize, terms: string[] = []): ReactNode {
   return textParts(whole, terms).map(({ text, isTag, isMatch }, index) =>
     isTag || isMatch ? (
@@ -53,7 +53,7 @@ interface Props extends Place {
 interface RowWords extends EntryWords {
   /** "UTC+9", for a time from another zone. */
   offset: string;
-  /** What sets the row apart: it is ahead of the clock, or dated tomorrow. */
+  /** "Ahead of the clock", or the date of an entry that another time zone dated tomorrow. */
   remark: string;
 }
 

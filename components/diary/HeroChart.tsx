@@ -19,7 +19,7 @@ const DOT = 10;
 
 interface SparklineProps {
   series: ReadingSeries;
-  /** Under a reading's target, the 70–180 band would be taken for that target. */
+  /** Set when the hero shows a target, which the 70–180 band could be mistaken for. */
   namesBand: boolean;
 }
 

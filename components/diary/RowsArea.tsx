@@ -12,7 +12,7 @@ import { useTextScale } from '@/lib/platform/textScale';
 import { useIsWide } from '../ui/layout';
 import { SwipeArea } from './Swipe';
 
-/** The margins, and the narrowest details that still read well, at normal text size. */
+/** The least width that a row's details need, with the row's margins, at normal text size. */
 const DETAILS_WIDTH = 191;
 const LARGE_SCALE = 1.25;
 
@@ -40,7 +40,7 @@ export function useRowTools(): RowTools {
   return use(RowToolsContext)!;
 }
 
-/** Goes around a list of entry rows: it measures their width, and gives them their tools and their swipe. */
+/** Wraps a list of entry rows, and provides their `RowTools` and the swipe gesture. */
 export function RowsArea({ children }: { children: ReactNode }): ReactElement {
   const { t, format } = useWording();
   const medications = useMedications();
@@ -49,7 +49,7 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
   const scale = useTextScale();
   const openEditor = useOpenEditor();
   const remove = useDeleteEntry();
-  // A good first guess spares the rows a second render.
+  // If this guess is right, measuring the width causes no second render.
   const guess = useWindowDimensions().width / (useIsWide() ? 2 : 1);
   const [width, setWidth] = useState(guess);
   const time = (format.uses24Hours ? 42 : 66) * scale;

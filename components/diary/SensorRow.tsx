@@ -17,7 +17,7 @@ interface Props {
   onToggle(): void;
 }
 
-/** A day's sensor readings as one row. Its words list them, and its trace opens the day's timeline. */
+/** A day's sensor readings as one row. A tap on its text lists them, and a tap on its trace opens the timeline. */
 export function SensorRow({ day, sensor, isOpen, onToggle }: Props): ReactElement {
   const tools = useRowTools();
   const { t, format, width, spareWidth } = tools;

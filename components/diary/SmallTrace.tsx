@@ -6,7 +6,7 @@ import type { InstantSpan } from '@/lib/domain/time';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { usePalette } from '../ui/palette';
 
-/** The page's margins and a card's padding, which a trace across the card lies within. */
+/** The page's margins plus a card's padding, on both sides. */
 export const CARD_INSETS = 60;
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
   markedMs?: number;
 }
 
-/** Readings over the in-range band, with no axes. The text beside it speaks for it. */
+/** Readings over the in-range band, with no axes. It is hidden from screen readers, so the caller must describe it. */
 export function SmallTrace({ series, span, width, height, markedMs }: Props): ReactElement {
   const palette = usePalette();
   const unit = useFormat().glucoseUnit;

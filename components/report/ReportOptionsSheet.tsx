@@ -15,7 +15,7 @@ interface Props {
   isChanged: boolean;
 }
 
-/** Closing it saves too, so that nothing typed is lost. */
+/** Closing the sheet saves too, so that nothing typed is lost. */
 export function ReportOptionsSheet({ options, isChanged }: Props): ReactElement {
   const { t, format } = useWording();
   const saving = useSaveReportOptions();

@@ -5,7 +5,7 @@ import { Text } from './Text';
 export interface Figure {
   label: string;
   value: string;
-  /** Said in place of the visible texts, with its unit. */
+  /** What a screen reader says, with the unit. */
   spoken: string;
 }
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { button } from './app';
 
-/** The one in front: a day opened from another screen has a list of its own. */
+/** The visible list. A day opened from another screen has a list of its own. */
 const diaryList = (page) => page.getByTestId('diary-list').last();
 
 export const entryRow = (page, name) => page.getByTestId('entry').and(page.getByRole('button', { name }));
@@ -51,7 +51,7 @@ export function rowsInView(page) {
 
 export const textsInView = async (page) => (await rowsInView(page)).map(({ text }) => text);
 
-/** Scrolls on until a header or row with this text is in view. The steps overlap by more than is drawn late. */
+/** Scrolls on until a header or row with this text is in view. The steps overlap, since rows near the edge are drawn late. */
 export async function scrollTo(page, text, direction = 1) {
   const list = diaryList(page);
   await expect(async () => {

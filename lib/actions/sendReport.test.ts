@@ -357,6 +357,16 @@ describe('the last 14 days', () => {
     expect(text).toContain('Bedtime 21–24 Wed 16 Dec 100 ◇40 g ●4 after 260! 60 Thu 17 Dec');
   });
 
+  test('keeps a late breakfast in Morning, and a late dinner in Evening', async () => {
+    const typed = ['11:30', '21:30'].map((time, index) =>
+      reading(`2027-01-05T${time}:00+01:00`, 150 + index, { context: 'afterMeal' }),
+    );
+    const { html } = await reportOf({ typed });
+    const [row] = /<td>Tue 5 Jan<.*?<\/tr>/.exec(html);
+    const cells = row.split('</td>').map((cell) => words(cell).trim());
+    expect(cells.slice(1, 6)).toEqual(['', 'after 150', '', 'after 151', '']);
+  });
+
   test('a crowded cell keeps its lows', async () => {
     const typed = Array.from({ length: 14 * 30 }, (_, index) =>
       reading(

@@ -12,7 +12,7 @@ import { periodReadings } from './readings';
 const IS_LISTED = 'deleted_at IS NULL AND NOT is_duplicate';
 export const ENTRIES_BY_DAY = `entries INDEXED BY entries_by_day WHERE ${IS_LISTED}`;
 
-/** The folding rule, as an aggregate over one day's entries. */
+/** An aggregate over one day's entries: true if they have enough plain imported readings to fold into a sensor row. */
 export const IS_SENSOR_DAY = `sum(is_bare) > ${SENSOR_DAY_READINGS}`;
 
 /** No two zones' dates are further apart than this. */
@@ -23,8 +23,8 @@ const LISTED_DAY = 'iif(at_ms <= ?5, min(local_day, ?4), local_day)';
 const IS_LISTED_IN_SPAN = `local_day BETWEEN ?1 AND ?3 AND ${LISTED_DAY} BETWEEN ?1 AND ?2`;
 
 function datesOf({ firstDay, lastDay }: DaySpan, today?: PeriodDays): DaySpan {
-  const holdsToday = today && firstDay <= today.lastDay && today.lastDay <= lastDay;
-  return { firstDay, lastDay: holdsToday ? Math.max(lastDay, today.lastDay + MOST_DAYS_EAST) : lastDay };
+  const includesToday = today && firstDay <= today.lastDay && today.lastDay <= lastDay;
+  return { firstDay, lastDay: includesToday ? Math.max(lastDay, today.lastDay + MOST_DAYS_EAST) : lastDay };
 }
 
 function listedParams(span: DaySpan, today?: PeriodDays): number[] {
@@ -38,7 +38,7 @@ function listedParams(span: DaySpan, today?: PeriodDays): number[] {
 }
 
 interface DayRow extends Omit<DiaryDay, 'entries' | 'notes' | 'sensor'>, InstantSpan {
-  /** How many readings fold. The instants are the first and last of them. */
+  /** How many readings fold into the sensor row. `fromMs` and `toMs` are the first and last of them. */
   folded: number;
   /** JSON: the `seq` of each entry that keeps its row. */
   ownRows: string;
@@ -107,7 +107,7 @@ export async function diaryDays(sql: Sql, span: DaySpan, today?: PeriodDays): Pr
     .sort((a, b) => a.day - b.day);
 }
 
-/** What a day's sensor row holds, oldest first. */
+/** The readings that are folded into a day's sensor row, oldest first. */
 export function sensorEntries(sql: Sql, day: Day, today?: PeriodDays): Promise<Entry[]> {
   return sql.all(
     `SELECT ${ENTRY_COLUMNS} FROM ${ENTRIES_BY_DAY} AND ${IS_LISTED_IN_SPAN} AND is_bare ORDER BY at_ms, seq`,
@@ -124,7 +124,7 @@ export function nearestDay(side: 'before' | 'after', day: string): string {
   return `(SELECT ${nearest}(found) FROM (${inEntries} UNION ALL ${inNotes}))`;
 }
 
-/** Each day costs one look into the index, however full it is. */
+/** Costs one index look-up for each day, however many entries the day has. */
 export async function daysWithEntries(sql: Sql, { firstDay, lastDay }: DaySpan): Promise<Day[]> {
   const rows = await sql.all<{ day: Day }>(
     `WITH RECURSIVE days (day) AS (

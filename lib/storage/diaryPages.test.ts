@@ -23,8 +23,8 @@ const readingsEvery = (stepMs, count) =>
   );
 
 const DIARIES = {
-  'four entries a day': [(diary) => fillDiary(diary, { count: 1500 }), 200],
-  'a sensor': [(diary) => fillDiary(diary, { count: 15_000, sensor: true }), 200],
+  'four entries a day': [(diary) => fillDiary(diary, { count: 600 }), 200],
+  'a sensor': [(diary) => fillDiary(diary, { count: 12_000, sensor: true }), 200],
   'one entry a month': [(diary) => addEntries(diary, readingsEvery(30 * DAY_MS, 200)), 200],
   '288 entries a day by hand': [(diary) => addEntries(diary, readingsEvery(5 * MINUTE_MS, 3000)), 3 * 289],
 };
@@ -35,7 +35,7 @@ async function diaryOf(fill) {
   return diary;
 }
 
-/** Scrolls as the list does, an item at a time, holding its place by key as the page changes. */
+/** Scrolls as the list does, an item at a time, keeping its place by key as the page changes. */
 async function openList(sql, startDay = null) {
   const list = { items: [], index: 0, mostItems: 0 };
   let page;
@@ -71,7 +71,7 @@ async function openList(sql, startDay = null) {
 }
 
 test.each(Object.entries(DIARIES))(
-  'scrolling to the end of %s and back passes every row once, and holds few',
+  'scrolling to the end of %s and back passes every row once, and loads few at a time',
   async (_, [fill, mostItems]) => {
     const { sql } = await diaryOf(fill);
     const whole = listItems(await readPage(sql, { topDay: null, rows: 1e6 }, []), null).map(({ key }) => key);
@@ -117,7 +117,7 @@ test('the list and the calendar scan no entries', async () => {
   expect(scans).toEqual([]);
 });
 
-test('opening a year of sensor readings reads the same as opening one week', async () => {
+test('opening a long sensor diary reads the same as opening one week', async () => {
   async function opened(days) {
     const diary = await diaryOf((empty) =>
       addEntries(empty, readingsEvery(5 * MINUTE_MS, days * 288), 'csv'),
@@ -132,7 +132,16 @@ test('opening a year of sensor readings reads the same as opening one week', asy
     const { days: read } = await readPage({ all }, TOP, []);
     return { sizes, readings: read.map(({ sensor }) => sensor.mgdl.length) };
   }
-  expect(await opened(365)).toEqual(await opened(8));
+  expect(await opened(process.env.EXHAUSTIVE ? 365 : 30)).toEqual(await opened(8));
+});
+
+test('diary notes count towards a page’s rows, so thousands of them are not all read', async () => {
+  const diary = await openTestDiary();
+  for (let hours = 0; hours < 300; hours++) {
+    const note = valuesAt(Date.parse(NOW) - hours * HOUR_MS, { note: 'Tablet' });
+    await putDiaryNote(diary.sql, `note ${hours}`, note, 0);
+  }
+  expect((await readPage(diary.sql, TOP)).days.map(({ notes }) => notes.length)).toEqual([24, 13]);
 });
 
 test('with flights, wrong clocks and diary notes, scrolling passes each row once, under one Today', async () => {

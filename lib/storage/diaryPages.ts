@@ -15,13 +15,13 @@ import {
 const BEYOND_EVERY_DAY = 10_000_000;
 
 interface Walk {
-  /** The last day that was taken in, or the start if there was none. */
+  /** The last day that was included, or the start if there was none. */
   day: Day;
   rows: number;
   hasMore: number;
 }
 
-/** Steps from one day with entries to the next, leaving out `start`, until the days passed fill `rows`. */
+/** Goes through the days before or after `start` that have something logged, until they fill `rows` list rows. */
 async function walk(sql: Sql, side: 'before' | 'after', start: Day, rows: number): Promise<Walk> {
   const [last] = await sql.all<Walk>(
     `WITH RECURSIVE walk (day, filled, next) AS (
@@ -30,7 +30,7 @@ async function walk(sql: Sql, side: 'before' | 'after', start: Day, rows: number
        SELECT next, filled + (
          SELECT 1 + count(*) - iif(${IS_SENSOR_DAY}, sum(is_bare) - 1, 0)
          FROM ${ENTRIES_BY_DAY} AND local_day = next
-       ), ${nearestDay(side, 'next')}
+       ) + (SELECT count(*) FROM diary_notes WHERE deleted_at IS NULL AND local_day = next), ${nearestDay(side, 'next')}
        FROM walk WHERE filled < ?2 AND next IS NOT NULL
      )
      SELECT day, max(filled) AS "rows", next IS NOT NULL AS hasMore FROM walk`,

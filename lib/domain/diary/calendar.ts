@@ -18,7 +18,7 @@ export function monthsAround(day: Day): DaySpan[] {
   return Array.from({ length: 12 }, (_, month) => monthOf(day, month - sinceJanuary));
 }
 
-/** The same month in another year, or the nearest to it that lies within that year's entries. */
+/** The same month in the year of `logged`, or the nearest month that `logged` covers. */
 export function monthInYear(month: DaySpan, logged: DaySpan): DaySpan {
   const { firstDay } = monthOf(month.firstDay, 12 * (yearOf(logged.firstDay) - yearOf(month.firstDay)));
   return monthOf(Math.max(logged.firstDay, Math.min(logged.lastDay, firstDay)));

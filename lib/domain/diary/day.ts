@@ -9,23 +9,23 @@ import type { DayTotals } from '../totals';
 
 /** A day's sensor row. Its series is every reading from the first folded one to the last. */
 export interface SensorFold extends ReadingSeries {
-  /** Of the folded readings. */
+  /** How many readings are folded into the row. */
   count: number;
-  /** All that start on the day, also among readings with a row of their own. */
+  /** Every low that starts on this day, including those in readings that have their own row. */
   lows: Low[];
   continuedLows: Low[];
 }
 
 /** What a day's header shows. */
 export interface DayFigures extends Omit<DayTotals, 'day'> {
-  /** Of all the day's readings, the sensor's too. Null with fewer than two. */
+  /** The mean of all the day's readings, the sensor's too. Null with fewer than two. */
   meanMgdl: number | null;
 }
 
 /** One day as the list shows it. */
 export interface DiaryDay extends DayFigures {
   day: Day;
-  /** Those that keep a row of their own, oldest first. */
+  /** The entries that are not folded into the sensor row, oldest first. */
   entries: Entry[];
   /** Oldest first. */
   notes: DiaryNote[];
@@ -33,7 +33,7 @@ export interface DiaryDay extends DayFigures {
   sensor: SensorFold | null;
 }
 
-/** The day that a row is listed under: its own, except that today takes in what a zone further east dated tomorrow. */
+/** A row is listed under its own day. A past row that a zone further east dated tomorrow is listed under today. */
 export function listedDay(moment: Moment, today?: PeriodDays): Day {
   const day = dayOf(moment);
   return today?.untilMs !== undefined && moment.atMs <= today.untilMs ? Math.min(day, today.lastDay) : day;

@@ -4,14 +4,14 @@ import type { Entry } from '../entry';
 import type { Day } from '../time';
 import { type DiaryDay, partOfDay, type SensorFold } from './day';
 
-/** The part of the diary that the list holds at one time. */
+/** The days that the list has loaded. */
 export interface DiaryPage {
   /** Its newest day, or null when it starts from the top. */
   topDay: Day | null;
   /** Oldest first. */
   days: DiaryDay[];
   hasOlder: boolean;
-  /** The next step towards the top, and the rows that it adds. */
+  /** The `topDay` for loading newer days, and how many rows they add. */
   above: { topDay: Day | null; rows: number } | null;
   /** The readings of each sensor row that is open, oldest first. */
   opened: { day: Day; entries: Entry[] }[];
@@ -59,7 +59,7 @@ function dayItems(day: Day, totals: DiaryDay | null, rows: ListItem[]): ListItem
   return rows.length > 0 ? [header, ...rows] : [header, { kind: 'nothing', key: `nothing ${day}`, day }];
 }
 
-/** Newest first. The day that the user jumped to is listed even when empty, or its neighbour would pass for it. */
+/** Newest first. The day that the user jumped to is listed even when empty, so that the day below is not mistaken for it. */
 export function listItems({ topDay, days, hasOlder, opened }: DiaryPage, startDay: Day | null): ListItem[] {
   const items = [...days]
     .reverse()
@@ -85,7 +85,7 @@ export interface WholeDay {
   readings: Entry[];
 }
 
-/** One part of a day. Its header gives no totals, since the day's would pass for the part's. */
+/** One part of a day. Its header gives no totals, since the whole day's would be mistaken for the part's. */
 export function partItems(
   { diaryDay, readings }: WholeDay,
   day: Day,

@@ -2,7 +2,7 @@ import { doseWithParts, type WholeDose } from '../doses';
 import { dayAndTime, isolate, type Wording } from '../format';
 import { dayOf, HOUR_MS, type Moment } from '../time';
 
-/** A recent dose is still at work, so its age says more than its time. */
+/** For a dose this recent, its age is easier to read than its time. */
 const SHOWS_AGE_MS = 12 * HOUR_MS;
 
 /** A note reminder's text, and when a note last had it as a line. */

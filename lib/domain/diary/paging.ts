@@ -12,9 +12,9 @@ export interface PageRequest {
 const FIRST_ROWS = 30;
 /** A page grows or shrinks by at least this much at a time. */
 export const STEP_ROWS = 40;
-/** It grows when fewer rows than this are left beyond the screen. */
+/** A page grows when fewer rows than this are left beyond the screen. */
 const NEAR_ROWS = 18;
-/** It keeps this many beyond the screen when it shrinks. */
+/** A page keeps this many rows beyond the screen when it shrinks. */
 const KEPT_ROWS = 40;
 
 export function firstPage(topDay: Day | null): PageRequest {
@@ -22,12 +22,15 @@ export function firstPage(topDay: Day | null): PageRequest {
 }
 
 function rowsOf(days: DiaryDay[]): number {
-  return days.reduce((sum, { entries, sensor }) => sum + 1 + entries.length + (sensor ? 1 : 0), 0);
+  return days.reduce(
+    (sum, { entries, notes, sensor }) => sum + 1 + entries.length + notes.length + (sensor ? 1 : 0),
+    0,
+  );
 }
 
 /**
  * The page to read for the items now on screen, or null if this one will do. Only one end moves at a time,
- * because FlashList holds its scroll position only when the number of items changes.
+ * because FlashList keeps its scroll position only when the number of items changes.
  */
 export function nextPage(
   { topDay, days, hasOlder, above }: DiaryPage,

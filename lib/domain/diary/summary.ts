@@ -22,9 +22,9 @@ export interface ContextHistory {
   context: Context;
   /** Oldest first. */
   readings: Reading[];
-  /** Of the last 7 days. Null if they have no reading. */
+  /** The mean of the last 7 days. Null if they have no reading. */
   meanMgdl: number | null;
-  /** Of the 7 days before those. Null unless they have readings on at least half as many days. */
+  /** The mean of the 7 days before those. Null unless they have readings on at least half as many days. */
   previousMeanMgdl: number | null;
 }
 

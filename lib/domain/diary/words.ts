@@ -99,7 +99,7 @@ export interface ChangeWords {
   amount: string;
   /** "in 11 h". Empty for two readings in one minute. */
   time: string;
-  /** Only for readings as close as a sensor's. Over hours, an arrow would pass for a trend. */
+  /** Only for readings as close as a sensor's. Over hours, an arrow would be mistaken for a trend. */
   arrow: 'up' | 'flat' | 'down' | null;
   spoken: string;
 }

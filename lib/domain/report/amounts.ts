@@ -18,7 +18,7 @@ function totalsOf(entries: Entry[], { medications }: Report): DayTotals[] {
   });
 }
 
-/** "Fiasp, rapid: 16 units a day, over 5 days" for each insulin, the most used first, and then the carbs. */
+/** "Fiasp (rapid): 16 units a day, over 5 days" for each insulin, the most used first, and then the carbs. */
 function amountLines(report: Report): string[] {
   const { t, review, entries, medications } = report;
   const { span } = review;

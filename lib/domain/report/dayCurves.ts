@@ -34,7 +34,7 @@ interface DayCurve extends Drawing {
   leftOut: number;
 }
 
-/** Each amount's sign stands at its time, with its number after it. */
+/** Labels for carbs and doses, each starting at its time. One that has no room is undefined. */
 function amountLabels(
   entries: Entry[],
   report: Report,

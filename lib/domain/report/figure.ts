@@ -68,7 +68,7 @@ export function picture(drawing: Drawing, summary: string): Block {
   };
 }
 
-/** Stands in for a swatch and the space around it, when a line is measured. */
+/** Text as wide as a swatch and its spacing, for measuring a line. */
 const SWATCH_TEXT = 'MMM\u00a0';
 
 function swatch(shape: Shape): Html {

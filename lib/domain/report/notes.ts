@@ -2,13 +2,13 @@ import { extent, groups, sort } from 'd3-array';
 import { daysName } from '../charts/wording';
 import type { DiaryNote } from '../diaryNote';
 import { lineKey, linesOf } from '../note';
+import { REPEATED_DAYS } from '../review/logbook';
 import { dayOf } from '../time';
 import { type Block, heading, paragraph, tableOf } from './blocks';
 import type { Report } from './report';
 import { dayAndTimeOf, moreInLogbook } from './wording';
 
 const MAX_REPEATED_LINES = 15;
-const MIN_REPEATED_DAYS = 3;
 const MAX_OTHER_NOTES = 20;
 /** The logbook leaves out a line that was logged on this many days, such as a daily tablet. */
 const ROUTINE_DAYS = 7;
@@ -29,7 +29,7 @@ function repeatedLines({ review, entries }: Report): RepeatedLine[] {
     .filter(([, own]) => own.some(({ isMeal }) => !isMeal))
     .map(([key, own]) => ({ key, text: own[0]!.text, days: [...new Set(own.map(({ day }) => day))] }));
   return sort(lines, ({ days }) => -days.length)
-    .filter(({ days }) => days.length >= MIN_REPEATED_DAYS)
+    .filter(({ days }) => days.length >= REPEATED_DAYS)
     .slice(0, MAX_REPEATED_LINES);
 }
 

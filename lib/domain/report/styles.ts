@@ -11,8 +11,9 @@ const TYPE_RULES = Object.entries(TYPE).map(
 );
 
 /**
- * System fonts and no images: a phone prints the page as soon as it has loaded. Margins are padding, since
- * engines disagree about those of `@page`. Nothing has a fixed height or hides what overflows it.
+ * System fonts and no images, since a phone prints the page as soon as it has loaded. Margins are padding, since
+ * WebKit would apply those of `@page` twice. The width is the paper's at 96 pixels an inch, which WebKit shrinks
+ * to fit. Nothing hides its overflow, so a font wider than expected spills onto an extra sheet and loses no text.
  */
 export function styles(paper: Paper): Html {
   const { width, height } = sheetSize(paper);

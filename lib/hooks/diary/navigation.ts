@@ -7,7 +7,7 @@ export function showDiaryDay(day: Day): void {
   router.push({ pathname: '/entries', params: { day } });
 }
 
-/** Lists the entries of one part of a day, likewise. */
+/** Opens the entries of one part of a day, over the screen in front. */
 export function showEntries(day: Day, part: DayPart): void {
   router.push({ pathname: '/entries', params: { day, part } });
 }

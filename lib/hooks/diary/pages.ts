@@ -13,7 +13,7 @@ export function useTodaySpan(): PeriodDays {
   return useNow(useShallow(todaySpan));
 }
 
-/** The last page stays on screen until the next is read, and is then forgotten. */
+/** The previous page stays on screen while the next one loads, and is not cached. */
 export function useDiaryPage(request: PageRequest, openDays: Day[]): Live<DiaryPage> {
   const today = useTodaySpan();
   return useLiveQuery({

@@ -10,8 +10,8 @@ export interface SavedRow extends Moment {
 }
 
 /**
- * Reports each Save that the list at this path should bring into view: those made over it or beside it, and
- * any new entry for today. After the others it must keep its place, for the user who comes back to it.
+ * Calls `onSaved` for each Save that the list at `path` should scroll to: one made from this list's screen, or
+ * a new entry for today. After a Save made from another screen, the list keeps its place.
  */
 export function useOnSaved(path: string, onSaved: (saved: SavedRow) => void): void {
   const pathname = usePathname();

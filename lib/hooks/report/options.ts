@@ -5,7 +5,7 @@ import { readReportOptions, writeReportOptions } from '../../storage/reportOptio
 import { useDiary } from '../core/contexts';
 import { type Live, useLiveQuery } from '../core/live';
 
-/** What the open sheet holds. It is kept above the screen, which is laid out afresh when a phone unfolds. */
+/** The options being edited. They are kept outside the screen, which mounts again when a phone unfolds. */
 export const useOptionsDraft = create<{ draft: ReportOptions | null }>(() => ({ draft: null }));
 
 export function setOptionsDraft(draft: ReportOptions | null): void {

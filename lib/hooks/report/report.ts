@@ -9,7 +9,7 @@ import { useDevice } from '../core/device';
 import { dismissNotice, type Notice, showNotice } from '../core/notices';
 import { ask } from '../core/questions';
 
-/** Share and Print make one report at a time between them: Android refuses a second share sheet. */
+/** Share and Print make only one report at a time, since Android refuses a second share sheet. */
 const useIsBusy = create(() => false);
 
 export interface ReportSender {
