@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Draft } from '@/lib/domain/editor/draft';
 import { withTag } from '@/lib/domain/editor/tags';
-import { hasOwnCarbs, withFoundMeal } from '@/lib/domain/editor/usualMeals';
+import { hasOwnCarbs, type UsualMeal, withFoundMeal } from '@/lib/domain/editor/usualMeals';
 import type { Formatter, Wording } from '@/lib/domain/format';
 import { characterCount, NOTE_MAX } from '@/lib/domain/note';
 import { useFoundMeals, useOfferedTags } from '@/lib/hooks/editor/hints';
@@ -30,10 +30,10 @@ function Offers({
   const found = useFoundMeals(note);
   // Beside carbs that the user gave, a meal only completes its name, so its amount is not shown.
   const isNameOnly = useDraft(hasOwnCarbs);
-  const meals = found.filter(
-    (meal, index) => !isNameOnly || found.findIndex((other) => other.note === meal.note) === index,
-  );
   const tags = useOfferedTags(note);
+  const isNewName = ({ note: name }: UsualMeal, index: number): boolean =>
+    !tags.includes(name) && found.findIndex((other) => other.note === name) === index;
+  const meals = isNameOnly ? found.filter(isNewName) : found;
   if (meals.length + tags.length === 0) return null;
 
   function add(change: (draft: Draft) => Partial<Draft>): void {
