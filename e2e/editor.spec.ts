@@ -234,3 +234,24 @@ test('a draft waits in its column while another tab is shown, until a reminder c
     { medicationId: 'basal', insulinUnits: 8 },
   ]);
 });
+
+test('the context follows one rule, from a basal reminder or from Add entry during a recheck', async ({
+  page,
+}) => {
+  async function fill(diary) {
+    await addEntries(diary, [valuesAt('2027-01-06T07:00:00+01:00', { carbsGrams: 50 })]);
+    await saveReminder(diary, { ...basalAt('08:00'), context: 'fasting' });
+  }
+  await openApp(page, { now: '2027-01-06T07:58:00+01:00', fill });
+  await page.getByTestId('entry').waitFor();
+  await page.clock.fastForward('02:30');
+  await button(page, 'Log now').tap();
+  await pressKeys(page, '14');
+  await field(page, 'Glucose').fill('60');
+  await expect(radio(page, 'After meal')).toBeChecked();
+  await saveAndClose(page);
+  await page.getByRole('button', { name: /recheck/i }).tap();
+  await page.clock.fastForward('16:00');
+  await button(page, 'Add entry').tap();
+  await expect(radio(page, 'Other')).toBeChecked();
+});

@@ -47,8 +47,9 @@ test('the note stays in view with two insulins, and a dose over 100 units is log
     daysAgo(days, { note: 'Soup', carbsGrams: 30, medicationId: 'rapid', insulinUnits: 4 }),
     daysAgo(days, { medicationId: 'basal', insulinUnits: 100 }),
   ]);
-  await openApp(page, { path: '/entry', medications, fill: (diary) => addEntries(diary, history) });
-  await expect(page.getByRole('button', { name: /^Soup/ })).toBeVisible();
+  const fill = (diary) => addEntries(diary, history).then(() => withTablets(diary));
+  await openApp(page, { path: '/entry', medications, fill });
+  await expect(page.getByRole('button', { name: /^(Soup|Statin)/ })).toHaveCount(2);
   await expect(field(page, 'Note')).toBeInViewport({ ratio: 1 });
   await medication(page, 'Lantus').tap();
   await pressKeys(page, '120');
@@ -63,4 +64,14 @@ test('the note stays in view with two insulins, and a dose over 100 units is log
   for (const name of ['Glucose', 'Note']) await expect(field(page, name)).toBeInViewport({ ratio: 1 });
   await saveAndClose(page);
   await expect(page.getByTestId('last-doses')).toContainText(/120\sunits \(60 \+ 60\)/);
+});
+
+test('a weekly injection that is added as an insulin becomes a note in the same form', async ({ page }) => {
+  await openApp(page, { path: '/entry' });
+  await button(page, 'Add insulin').tap();
+  await field(page, 'Medication name').fill('Ozempic');
+  await page.getByRole('dialog').getByRole('button', { name: /note/ }).tap();
+  await expect(field(page, 'Note')).toHaveValue('Ozempic');
+  await saveAndClose(page, 'Keep as a diary note');
+  await expect.poll(() => storedRows(page, 'SELECT note FROM diary_notes')).toEqual([{ note: 'Ozempic' }]);
 });

@@ -35,7 +35,7 @@ function MedicationChoice({ t, field, canClear }: DoseProps & { canClear: boolea
   const group = offered.length > 0 && ({ role: 'radiogroup', 'aria-label': t('editor.medication') } as const);
 
   return (
-    <View {...group} className="flex-row flex-wrap gap-1 pb-0.5">
+    <View {...group} className="flex-row flex-wrap gap-1">
       {offered.map(({ id, name, kind }) => (
         <NameChip
           key={id}
@@ -75,7 +75,7 @@ function Dose({ t, field, hasSecond }: DoseProps & { hasSecond: boolean }): Reac
   const compactName = useMedications().find(({ id }) => id === compactId)?.name;
 
   return (
-    <>
+    <View className={compactName ? '-my-1' : 'gap-0.5'}>
       <AmountRow
         field={field}
         label={t('common.insulin')}
@@ -96,7 +96,7 @@ function Dose({ t, field, hasSecond }: DoseProps & { hasSecond: boolean }): Reac
         )}
       </AmountRow>
       {!compactName && <MedicationChoice t={t} field={field} canClear={isStarted || isSecond} />}
-    </>
+    </View>
   );
 }
 

@@ -4,6 +4,8 @@ import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-lib
 import { useState } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { putDiaryNote } from '@/lib/storage/diaryNotes';
+import { NOW, valuesAt } from '@/tests/support/diary';
 import { renderApp } from './support/app';
 
 const PATIENT = { timeout: 20_000 };
@@ -107,5 +109,17 @@ test('the phone’s own time picker sets the entry’s time', async () => {
   await expectHero('99');
   expect(await sql.all('SELECT at_ms AS atMs, context FROM entries')).toEqual([
     { atMs: Date.parse('2027-01-06T07:05+01:00'), context: 'fasting' },
+  ]);
+});
+
+test('a usual note is kept in three taps', async () => {
+  const earlier = valuesAt(Date.parse(NOW) - 86_400_000, { note: 'Metformin 500' });
+  const { sql } = await renderApp({
+    fill: (diary) => Promise.all(['one', 'two'].map((id) => putDiaryNote(diary.sql, id, earlier, 0))),
+  });
+  await press('Add entry', 'Metformin 500', 'Keep as a diary note');
+  await expectPath('/');
+  expect(await sql.all('SELECT note FROM diary_notes WHERE created_at > 0')).toEqual([
+    { note: 'Metformin 500' },
   ]);
 });

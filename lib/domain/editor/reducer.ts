@@ -70,7 +70,7 @@ export type EditorEvent =
   | { type: 'question'; question: Question }
   | { type: 'answer'; isYes: boolean }
   | { type: 'medicationAdded'; id: string }
-  | { type: 'save'; medications: Medication[]; suggestion?: Context | null }
+  | { type: 'save'; medications: Medication[] }
   | { type: 'checked'; slips: Slip[] }
   | { type: 'done'; saved?: EditorState['lastSaved'] }
   | { type: 'fail'; failure: string | null }
