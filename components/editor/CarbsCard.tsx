@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { CARB_UNITS } from '@/lib/domain/carbs';
 import { withCarbUnit } from '@/lib/domain/editor/carbSum';
 import { valueOf } from '@/lib/domain/editor/draft';
@@ -18,18 +19,20 @@ function UsualMeals({ format }: { format: Formatter }): ReactElement | null {
   const meals = useOfferedMeals(format);
   if (meals.length === 0) return null;
   return (
-    <ChipRow>
-      {meals.map((meal) => (
-        <NameChip
-          key={`${meal.carbsGrams} ${meal.note}`}
-          name={meal.note}
-          mostCharacters={MEAL_NAME_CHARACTERS}
-          detail={format.carbsWithUnit(meal.carbsGrams)}
-          isChosen={meal.isChosen}
-          onPress={() => editDraft('carbs', (draft) => withMealToggled(draft, meal, format, meals))}
-        />
-      ))}
-    </ChipRow>
+    <View className="-mb-0.5">
+      <ChipRow>
+        {meals.map((meal) => (
+          <NameChip
+            key={`${meal.carbsGrams} ${meal.note}`}
+            name={meal.note}
+            mostCharacters={MEAL_NAME_CHARACTERS}
+            detail={format.carbsWithUnit(meal.carbsGrams)}
+            isChosen={meal.isChosen}
+            onPress={() => editDraft('carbs', (draft) => withMealToggled(draft, meal, format, meals))}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
 

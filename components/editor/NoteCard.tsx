@@ -68,7 +68,7 @@ export function NoteCard({ t, format }: Wording): ReactElement {
 
   return (
     <FieldCard field="note">
-      <View className="-my-0.5 flex-row flex-wrap gap-x-1">
+      <View className="-my-1 flex-row flex-wrap gap-x-1">
         <Text aria-hidden bold className="min-w-[74px] py-[9px]">
           {t('common.note')}
         </Text>

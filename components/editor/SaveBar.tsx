@@ -38,9 +38,9 @@ export function SaveBar({ t }: Wording): ReactElement | null {
   const lines = useOfferedNotes();
   if (!problem && !isNoteOffered && lines.length === 0) return null;
   return (
-    <View className="gap-0.5 px-2">
+    <View className="gap-0.5 px-2 pt-0.5">
       {(problem || isNoteOffered) && (
-        <View className="flex-row flex-wrap items-center gap-1 py-0.5">
+        <View className="flex-row flex-wrap items-center gap-1 pb-0.5">
           {problem && (
             <View className="min-w-[130px] flex-1">
               <Problem text={problem} />
