@@ -6,7 +6,7 @@ import { validGlucose } from '@/lib/domain/editor/draft';
 import type { Formatter, Wording } from '@/lib/domain/format';
 import { glucoseOfSteps, glucoseSteps, toMgdl, VALID_MGDL } from '@/lib/domain/glucose';
 import { useSummary } from '@/lib/hooks/diary/summary';
-import { editDraft, useDraft } from '@/lib/hooks/editor/store';
+import { editDraft, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { FONTS } from '@/lib/platform/fonts';
 import { haptics } from '@/lib/platform/haptics';
 import { useTextScale } from '@/lib/platform/textScale';
@@ -19,7 +19,7 @@ const RESTING_MGDL = 120;
 const SIDE = 40;
 const STEP_BY: Record<string, number> = { increment: 1, Right: 1, Up: 1, decrement: -1, Left: -1, Down: -1 };
 
-/** The part of the scale around a multiple of ten steps, in place of a strip 5,000 points long. */
+/** Draws only the steps around `middle`, since the whole scale would be 5,000 points long. */
 function Scale({
   middle,
   first,
@@ -78,9 +78,12 @@ function FadedEnds(): ReactElement {
   );
 }
 
-/** Rests at the last reading, and holds no value until it is moved. */
+/** Starts at the last reading, and sets no value until it is moved. */
 export function Ruler({ t, format }: Wording): ReactElement {
   const mgdl = useDraft(validGlucose);
+  const context = useEditor(({ draft, suggestion }) =>
+    mgdl === null ? null : (draft.pickedContext ?? suggestion),
+  );
   const unit = format.glucoseUnit;
   const lastMgdl = useSummary().data?.latest[0]?.glucoseMgdl;
   const step = glucoseSteps(mgdl ?? lastMgdl ?? RESTING_MGDL, unit);
@@ -97,7 +100,7 @@ export function Ruler({ t, format }: Wording): ReactElement {
     if (by) choose(step + by);
   }
 
-  const spoken = mgdl !== null && `${format.glucoseWithUnit(mgdl)}, ${format.rangeName(format.range(mgdl))}`;
+  const spoken = mgdl !== null && `${format.glucoseWithUnit(mgdl)}, ${format.spokenStatus(mgdl, context)}`;
 
   return (
     <View

@@ -10,7 +10,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type GestureResponderEvent, type NativeTouchEvent, View, type ViewProps } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  Platform,
+  View,
+  type ViewProps,
+} from 'react-native';
 import {
   acceptPress,
   acceptTap,
@@ -30,7 +36,6 @@ const SLIDE_OFF = 20;
 
 interface MountedKey {
   control: Control;
-  setIsDown(isDown: boolean): void;
   press(): void;
 }
 
@@ -38,6 +43,13 @@ interface KeyTouch extends Point {
   identifier: NativeTouchEvent['identifier'];
   key: MountedKey;
   area: Area;
+}
+
+/** Set on the view itself, since state would add a React render to every touch. */
+function showPressed({ control: { view } }: MountedKey, isPressed: boolean): void {
+  const opacity = isPressed ? 0.6 : 1;
+  if (Platform.OS === 'web') (view as HTMLElement | null)?.style.setProperty('opacity', String(opacity));
+  else view?.setNativeProps({ style: { opacity } });
 }
 
 const pointOf = ({ pageX, pageY }: NativeTouchEvent): Point => ({ x: pageX, y: pageY });
@@ -59,7 +71,7 @@ function followTouches(keys: Set<MountedKey>): ViewProps {
   let lastStart = '';
 
   function release(): void {
-    pending?.key.setIsDown(false);
+    if (pending) showPressed(pending.key, false);
     pending = null;
   }
 
@@ -85,7 +97,7 @@ function followTouches(keys: Set<MountedKey>): ViewProps {
         if (!next) continue;
         typePending(event);
         pending = next;
-        next.key.setIsDown(true);
+        showPressed(next.key, true);
       }
     },
     onTouchMove(event) {
@@ -131,10 +143,9 @@ export function Key({ label, onPress, repeats, isTyped, className, children }: K
   const keys = use(KeysContext)!;
   const view = useRef<View>(null);
   const control = useControl(view, label, { repeats, isTyped });
-  const [isDown, setIsDown] = useState(false);
   const press = useEffectEvent(onPress);
   useLayoutEffect(() => {
-    const key = { control: control.current!, setIsDown, press: () => press() };
+    const key = { control: control.current!, press: () => press() };
     keys.add(key);
     return () => void keys.delete(key);
   }, [keys, control, label]);
@@ -153,7 +164,7 @@ export function Key({ label, onPress, repeats, isTyped, className, children }: K
       // Android and browsers report a press without a touch as a click, and iOS as an accessibility tap.
       {...{ onClick: activate }}
       onAccessibilityTap={() => activate()}
-      className={`items-center justify-center rounded-sm web:cursor-pointer web:select-none ${isDown ? 'opacity-60' : ''} ${className}`}
+      className={`items-center justify-center rounded-sm web:cursor-pointer web:select-none ${className}`}
     >
       {children}
     </View>
