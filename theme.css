@@ -4,13 +4,13 @@
 @import 'tailwindcss/utilities.css' layer(utilities);
 @import 'uniwind';
 
-/* Inline, so that no screen has to look a length up. */
+/* Inline, so that lengths compile to constants and not to variables. */
 @theme inline {
   --text-*: initial;
   --radius-*: initial;
   --shadow-*: initial;
 
-  /* Space stays put as text grows. The type scale is in components/ui/typeScale.ts. */
+  /* Spacing does not grow with the text size. The type scale is in components/ui/typeScale.ts. */
   --spacing: 6px;
   --spacing-tap: 44px;
   --spacing-control: 56px;

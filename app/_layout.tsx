@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EditorHost } from '@/components/editor/EditorHost';
 import { HealthSync } from '@/components/profile/HealthSync';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
-import { LastResort } from '@/components/shell/CrashScreen';
+import { RootErrorBoundary } from '@/components/shell/CrashScreen';
 import { Routes } from '@/components/shell/Routes';
 import { Startup } from '@/components/shell/Startup';
 import { NoticeHost } from '@/components/ui/NoticeHost';
@@ -24,7 +24,7 @@ export default function Root(): ReactElement {
         <StatusBar style="auto" />
         <Startup>
           <SheetHost>
-            <LastResort>
+            <RootErrorBoundary>
               <ReminderHost>
                 <Routes />
               </ReminderHost>
@@ -32,7 +32,7 @@ export default function Root(): ReactElement {
               <HealthSync />
               <NoticeHost />
               <QuestionHost />
-            </LastResort>
+            </RootErrorBoundary>
           </SheetHost>
         </Startup>
         <TapShield />

@@ -26,13 +26,13 @@ interface SwipeRow {
 
 interface Swipe {
   offset: SharedValue<number>;
-  /** A row calls this as a touch passes down through it. It returns false, so as not to claim the touch. */
+  /** A row calls this when it is touched. It returns false, so that the row does not become the responder. */
   onTouch(row: SwipeRow | null): false;
 }
 
 export const SwipeContext = createContext<Swipe | null>(null);
 
-/** The JavaScript thread's side of a swipe: which row it is on, and what follows it. */
+/** The JavaScript thread's side of a swipe: tracks which row is swiped, then edits or deletes it. */
 function trackRows(): Pick<Swipe, 'onTouch'> & { onStart(): void; onRest(distance: number): Promise<void> } {
   let touched: SwipeRow | null = null;
   let swiped: SwipeRow | null = null;
@@ -67,7 +67,7 @@ export function SwipeArea({ width, children }: { width: number; children: ReactN
     .activeOffsetX([-16, 16])
     .failOffsetY([-12, 12])
     .onStart(() => {
-      // This ends any slide that is still running, and so settles its row first.
+      // This ends any slide that is still running, whose callback then finishes the previous swipe.
       offset.set(0);
       scheduleOnRN(onStart);
     })

@@ -40,7 +40,7 @@ function ChartsSince({ t }: Wording): ReactElement {
   );
 }
 
-/** One form for adding and editing. The cards scroll where they must; the keypad and Save never do. */
+/** One form for adding and editing. The cards can scroll, and the keypad stays in place. */
 export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): ReactElement {
   const { isSideways, keyHeight } = useEditorLayout();
   const wording = useDraftWording();

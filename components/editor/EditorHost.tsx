@@ -20,7 +20,7 @@ function Placement(): null {
   const openEditor = useOpenEditor();
   const isOnRoute = pathname === '/entry';
   const lastPlace = useEditor((state) => state.place);
-  // On any other screen it stays where it was: a draft left in its column waits there.
+  // On other screens the place does not change, so a draft left in the column stays there.
   const place = WITH_COLUMN.includes(isOnRoute ? over : pathname)
     ? hasColumn
       ? 'column'
@@ -40,7 +40,7 @@ function Placement(): null {
     if (hasRouterMoved && !isOnRoute && needsRoute) dispatch({ type: 'close' });
     const wantsRoute = isOpen(editorState()) && place === 'screen';
     const params = pathname === '/' ? {} : { over: pathname };
-    // After the router has noted its own move, or a browser's history would lose the screen beneath.
+    // Pushed after the router has recorded its last move, or a browser's history would lose the screen beneath.
     if (wantsRoute && !isOnRoute) queueMicrotask(() => router.push({ pathname: '/entry', params }));
     if (!wantsRoute && isOnRoute) goBack();
   });

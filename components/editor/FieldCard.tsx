@@ -49,7 +49,7 @@ export function CardScroller({ children }: { children: ReactNode }): ReactElemen
       ref={scroller}
       className="flex-1"
       keyboardShouldPersistTaps="always"
-      // Every event: with a stale offset, a card would seem in view when it is not.
+      // Unthrottled: with a stale offset, a card would seem to be in view when it is not.
       scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => (size.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => reveal({ height: nativeEvent.layout.height })}

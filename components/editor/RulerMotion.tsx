@@ -43,12 +43,12 @@ interface Props {
   first: number;
   last: number;
   onStep(step: number): void;
-  /** Lies still over the scale. */
+  /** Drawn over the scale, and does not move with it. */
   cover: ReactNode;
   children: ReactNode;
 }
 
-/** Drags, flings and snaps its children on the UI thread. Most readings are typed, and need no animated view. */
+/** Drags, flings and snaps its children on the UI thread. The animated view is mounted at the first touch. */
 export function RulerMotion({ step, first, last, onStep, cover, children }: Props): ReactElement {
   const [wasTouched, setWasTouched] = useState(false);
   const position = useSharedValue(step);
@@ -65,7 +65,7 @@ export function RulerMotion({ step, first, last, onStep, cover, children }: Prop
     isReporting.current = false;
   }
 
-  // Whatever else changes the form stops a ruler that is still gliding.
+  // Any other change to the form stops a ruler that is still gliding.
   const stop = useEffectEvent(() => {
     if (isReporting.current || !isDragged.get()) return;
     isDragged.set(false);

@@ -3,12 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../ui/layout';
 
 const SHORT_BELOW = 480;
-/** The form with the keypad at its side, and the least that a list beside them needs. */
+/** The smallest widths of the form with the keypad beside it, and of a list beside both. */
 const SIDEWAYS_WIDTH = 520;
 const LIST_WIDTH = 310;
 
 interface EditorLayout {
-  /** In a short window the keypad stands beside the form, where beneath it would leave no room. */
+  /** The keypad is beside the form, because the window is too short for it to be beneath. */
   isSideways: boolean;
   hasColumn: boolean;
   keyHeight: number;

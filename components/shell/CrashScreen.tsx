@@ -10,7 +10,7 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { GoToDiary } from './GoToDiary';
 
-/** The error is not shown: it could hold health data. */
+/** The error is not shown: it could contain health data. */
 function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const exportCsv = useExportCsv();
@@ -27,7 +27,7 @@ function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode })
   );
 }
 
-/** Stands in for a screen that threw. */
+/** Shown in place of a screen that threw. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Crash onRetry={retry}>
@@ -36,8 +36,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   );
 }
 
-/** For what no screen holds, the navigators among it. With those gone there is nowhere to go to. */
-export function LastResort({ children }: { children: ReactNode }): ReactElement {
+/** Catches errors outside any screen. The navigators are gone by then, so it offers no way to the Diary. */
+export function RootErrorBoundary({ children }: { children: ReactNode }): ReactElement {
   return (
     <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <Crash onRetry={resetErrorBoundary} />}>
       {children}

@@ -2,7 +2,7 @@ import { type NavigatorContentProps, StackRouter, unstable_createStandardRouterN
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-/** As on a phone, a covered screen keeps its layout. The router's own stack drops it, and a list its place. */
+/** Keeps a covered screen's layout, as a phone does. In the router's own stack, lists lose their scroll position. */
 function Layers({ state, descriptors }: NavigatorContentProps<object>): ReactElement {
   return (
     <View className="flex-1">

@@ -24,7 +24,7 @@ function BackupUpkeep({ opened }: { opened: OpenedDiary }): null {
 
 function Unopened({ cause, hasFile }: { cause: FailureCause; hasFile: boolean }): ReactElement {
   const { t } = useTranslation();
-  // More space or an update opens the others whole.
+  // Only damage needs a repair: a full disk or a newer file does not.
   const needsRepair = hasFile && (cause === 'damaged' || cause === 'unknown');
   return (
     <SheetHost>

@@ -7,7 +7,7 @@ interface Screen {
   children: ReactNode;
 }
 
-/** The tabs' `screenLayout`. A browser would go on painting a covered tab, and let the Tab key wander into it. */
+/** The tabs' `screenLayout`. It hides inactive tabs in a browser, which would paint them and let the Tab key in. */
 export function coverable({ route, navigation, children }: Screen): ReactElement {
   const { routes, index } = navigation.getState();
   const isChosen = routes[index]?.key === route.key;

@@ -17,7 +17,7 @@ const glyphStyle = memoize(
   (fontSize: number) => StyleSheet.create({ glyph: { fontFamily: FONTS.icons, fontSize } }).glyph,
 );
 
-/** Decoration only: the control around it carries the name. Its font is loaded before any screen shows. */
+/** Decoration only: the control around it has the accessible name. Its font is loaded before any screen shows. */
 export function Icon({ name, tone = 'accent', size = 24 }: Props): ReactElement {
   return (
     <NativeText aria-hidden allowFontScaling={false} className={TONES[tone]} style={glyphStyle(size)}>

@@ -22,7 +22,7 @@ export function Input(props: InputProps): ReactElement {
   return (
     <TextInput
       aria-label={label}
-      // What is typed here is health data, which has no place in an autofill store.
+      // Health data must stay out of the autofill store.
       autoComplete="off"
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={maxScale}

@@ -32,7 +32,7 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Keeps loading, failed and empty apart: a failed query never looks like an empty diary. */
+/** Shows a query's loading and failed states, so that a failed query never looks like an empty diary. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   if (query.isError) return <LoadFailed error={query.error} onRetry={() => void query.refetch()} />;
   return query.isPending ? <Loading /> : children(query.data);

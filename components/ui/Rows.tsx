@@ -50,7 +50,7 @@ export function LinkRow({ label, caption, icon, selected, onPress }: LinkRowProp
   );
 }
 
-/** The look of a switch, for a control that has the role itself. */
+/** Only draws a switch. The control around it has the role and takes the tap. */
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   return (
     <View

@@ -10,7 +10,7 @@ interface Look {
   size?: TextSize;
   /** Sets each word on its own line, so that more choices fit in a row. */
   stacked?: boolean;
-  /** Takes only the width that its choices need, to stand beside something else. */
+  /** Takes only the width that its choices need, so that it can share a row. */
   snug?: boolean;
 }
 

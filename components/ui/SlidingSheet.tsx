@@ -48,7 +48,7 @@ interface Props extends SheetProps {
   onGone(): void;
 }
 
-/** Android's Back, or a browser's Escape. Returns how to stop listening. */
+/** Android's Back, or a browser's Escape. Returns a function that removes the listener. */
 function onBackKey(listener: () => void): () => void {
   if (Platform.OS === 'web') {
     const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && listener());

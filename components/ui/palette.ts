@@ -27,7 +27,7 @@ const TOKENS = {
   ...RANGE_TOKENS,
 } as const;
 
-/** The colours of theme.css, for what takes no class: SVG, icons and native controls. */
+/** The colours of theme.css, for SVG and native controls, which take no class names. */
 export interface Palette extends Record<keyof typeof TOKENS, string> {
   mark: Record<GlucoseRange, string>;
   tint: Record<GlucoseRange, string>;

@@ -36,7 +36,7 @@ export interface Type {
   bold?: boolean;
   /** Digits of equal width, for numbers that line up or change in place. */
   figures?: boolean;
-  /** Stops growing here. Only for text that is large already, or sits in a bar that must not scroll. */
+  /** The largest text scale that applies. Only for text that is large already, or sits in a bar that must not scroll. */
   maxScale?: number;
 }
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 export async function centreOf(control) {
-  // Each scroll waits for the control to hold still, but a sheet also does that out of sight, before it rises.
+  // Scrolling waits for the control to stop moving, as it must in a sheet that is sliding in.
   await control.scrollIntoViewIfNeeded();
   await expect(control).toBeInViewport();
   await control.scrollIntoViewIfNeeded();

@@ -15,7 +15,7 @@ function isLanguage(code: string | null): code is Language {
 
 function firstWeekdayOf(languageTag: string, countedFromSunday: number | null): number {
   if (Platform.OS !== 'web') return (countedFromSunday ?? 2) - 1 || 7;
-  // eslint-disable-next-line no-restricted-properties -- expo-localization asks a browser by a name that is gone.
+  // eslint-disable-next-line no-restricted-properties -- expo-localization reads `weekInfo`, which browsers have dropped.
   const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(languageTag);
   return locale.getWeekInfo?.().firstDay ?? 1;
 }

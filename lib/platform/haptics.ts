@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 function cue(android: Haptics.AndroidHaptics, ios: () => Promise<void>): () => void {
   return () => {
     const play = Platform.select({ android: () => Haptics.performAndroidHapticsAsync(android), ios });
-    // Older Android versions lack some of these, and a missed buzz is no failure.
+    // Older Android versions lack some of these, which is not worth reporting.
     play?.().catch(() => {});
   };
 }

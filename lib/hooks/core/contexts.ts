@@ -16,7 +16,7 @@ function useProvided<Value>(context: Context<Value | null>): Value {
   return value;
 }
 
-/** For other hooks to hand to actions. */
+/** The database and clock that hooks pass to actions. */
 export function useDiary(): Diary {
   return useProvided(DiaryContext);
 }
@@ -25,7 +25,7 @@ export function useSettings(): Settings {
   return useProvided(SettingsContext);
 }
 
-/** Archived ones too. */
+/** Includes archived medications. */
 export function useMedications(): Medication[] {
   return useProvided(MedicationsContext);
 }

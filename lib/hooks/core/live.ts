@@ -16,15 +16,15 @@ declare module '@tanstack/react-query' {
 }
 
 export function createLiveQueries(): QueryClient {
-  // An answer is shown at once, not after a timer that lets a frame slip by.
+  // Results render at once. The default timer would delay them by a frame.
   notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
-    // Writes are the only thing that makes an answer old, and nothing here needs a network.
+    // Only a write makes a result stale, and no query needs a network.
     defaultOptions: { queries: { staleTime: Infinity, gcTime: 10_000, retry: false, networkMode: 'always' } },
   });
 }
 
-/** Returns how to stop. */
+/** Runs live queries again after writes to their topics. Returns a function that stops it. */
 export function refreshOnWrites(queries: QueryClient, db: Database): () => void {
   return db.onChange((topics) => {
     void queries.invalidateQueries({

@@ -21,7 +21,7 @@ export function refreshNow(): void {
   if (!shallow(now, useNow.getState())) useNow.setState(now);
 }
 
-/** Returns how to stop. */
+/** Updates `useNow` each minute. Returns a function that stops it. */
 export function keepNowMoving(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {

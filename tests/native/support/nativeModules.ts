@@ -1,4 +1,4 @@
-// Stands in for the native code that jest-expo leaves out.
+// Mocks the native modules that jest-expo does not.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
