@@ -20,10 +20,18 @@ function findLast(fits) {
   return this[findLastIndex.call(this, fits)];
 }
 
+function outcomeOf(promise) {
+  return Promise.resolve(promise).then(
+    (value) => ({ status: 'fulfilled', value }),
+    (reason) => ({ status: 'rejected', reason }),
+  );
+}
+
 for (const { prototype } of [Array, Object.getPrototypeOf(Uint8Array)]) {
   for (const method of [at, findLast, findLastIndex]) define(prototype, method.name, method);
 }
 define(String.prototype, 'at', at);
+define(Promise, 'allSettled', (promises) => Promise.all(Array.from(promises, outcomeOf)));
 define(globalThis, 'Intl', { getCanonicalLocales: (locales) => [].concat(locales ?? []) });
 define(globalThis, 'TextDecoder', TextDecoder);
 define(globalThis, 'TextEncoder', function () {
