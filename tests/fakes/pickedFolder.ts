@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 const IS_ANDROID = Platform.OS === 'android';
-const { create, move, rename } = File.prototype;
+const { copy, create, move, open, rename } = File.prototype;
 const isProvided = ({ uri }) => uri.startsWith('content:');
 let documents = 0;
 
@@ -24,10 +24,22 @@ File.prototype.move = function (to, options) {
   return move.call(this, isProvided(to) ? new File(to, `document${++documents}`) : to, options);
 };
 
+// A network provider answers with a pipe, whose size is 0 and which cannot seek.
+const isPipe = ({ uri }) => uri.startsWith('content://network/');
+
+File.prototype.copy = async function (to, options) {
+  return isPipe(this) ? to.create() : copy.call(this, to, options);
+};
+
+File.prototype.open = function (mode) {
+  if (isPipe(this)) throw new Error("Unable to read from a file handle: 'Illegal seek'");
+  return open.call(this, mode);
+};
+
 /** Makes the folder picker give a new folder, or be closed with no choice. */
-export function willPickFolder(isPicked = true) {
+export function willPickFolder(isPicked = true, provider = 'storage') {
   const folder = IS_ANDROID
-    ? new Directory(`content://provider/tree/folder${++documents}`)
+    ? new Directory(`content://${provider}/tree/folder${++documents}`)
     : new Directory(Paths.bundle, `Picked${++documents}`);
   folder.create({ intermediates: true });
   const closed = IS_ANDROID

@@ -8,6 +8,7 @@ import { useBackupStatus } from '@/lib/hooks/backup/status';
 import { startOpening, useStartup } from '@/lib/hooks/core/startup';
 import { backupFiles } from '@/lib/platform/backup/backupFiles';
 import { excludeFromCloudBackup } from '@/lib/platform/backupExclusion';
+import { MIGRATIONS } from '@/lib/storage/migrations';
 import { backupOf, openUsedDiary } from '@/tests/support/backup';
 import { closeAll } from '@/tests/fakes/expoSqlite';
 import { willPickFolder } from '@/tests/fakes/pickedFolder';
@@ -81,7 +82,9 @@ test('Back up now writes to the picked folder, and only Android goes on using it
   await press('Back up now');
   await shown('40 entries backed up');
   await shown(/^Last backup: Today/);
-  expect(folder.list().map((file) => file.textSync().split('\n')[0])).toEqual(['GLUCOSE-DIARY-BACKUP 2']);
+  expect(folder.list().map((file) => file.textSync().split('\n')[0])).toEqual([
+    `GLUCOSE-DIARY-BACKUP ${MIGRATIONS.length}`,
+  ]);
 
   await restart('/profile', 1);
   await press('mg/dL', 'radio');
@@ -89,8 +92,8 @@ test('Back up now writes to the picked folder, and only Android goes on using it
   await until(() => expect(folder.list()).toHaveLength(IS_ANDROID ? 2 : 1));
 
   await restart('/', 20, () => folder.delete());
-  if (IS_ANDROID) await shown('The backup folder is gone, or the app may no longer use it.');
-  else expect(screen.queryByText(/backup folder/)).toBeNull();
+  if (IS_ANDROID) await shown('The daily backup was not made');
+  else expect(screen.queryByText(/daily backup/)).toBeNull();
 });
 
 test('a backup is restored from the set-up page, and leads to the Diary', async () => {
@@ -120,6 +123,13 @@ test.each(['Save what can be read', 'Restore the latest copy'])(
     expect(new Directory(Paths.document, 'SQLite').list().map(({ name }) => name)).toEqual(['diary.db']);
   },
 );
+
+test('a backup is read back from a network folder', async () => {
+  const bytes = new TextEncoder().encode('A backup');
+  await backupFiles.write('sent', (write) => write(bytes));
+  await backupFiles.send('sent', willPickFolder(true, 'network').uri);
+  expect([...(await (await backupFiles.read('sent')).read(0, 100))]).toEqual([...bytes]);
+});
 
 test('no copy is written where iCloud could take it', async () => {
   excludeFromCloudBackup.mockRejectedValueOnce(new Error('Operation not permitted'));

@@ -1,6 +1,6 @@
 import { copiesAmong, type Copy, copyName, isDailyCopyDue, outdatedCopies } from '../../domain/backup/copies';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
-import { checkAtOnce, diaryBytes, soundnessQueries } from '../../storage/backup/damage';
+import { diaryBytes, keyChecks, QUICK_CHECK, runCheck } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
 import { emptyLog, formatOf, openDiaryDatabase, rewriteFile } from '../../storage/open';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
@@ -8,9 +8,9 @@ import type { Diary } from '../diary';
 import { checkBackup, UNFINISHED, writeBackup } from './backupFile';
 import { isDiaryEmpty, isRestoreUnderWay } from './restore';
 
-/** Left free beyond the diary's own size, which is more than a copy takes. */
+/** A copy is made only if this much is free on top of the diary's own size. */
 const SPARE_BYTES = 50 * 2 ** 20;
-/** A diary up to this size, which is about 100,000 entries, can be gone through in a moment. */
+/** A diary up to this size, which is about 100,000 entries, can be checked or rewritten in a moment. */
 const SMALL_BYTES = 24 * 2 ** 20;
 
 /** For use inside a long job. Does nothing if space is short. */
@@ -31,45 +31,47 @@ async function removeOutdatedCopies(files: BackupFiles, nowMs: number): Promise<
     await files.remove(copyName(copy));
 }
 
-/** Opens the diary. One of an older format is copied first, if it can be, and `onMigrating` is told of the wait. */
+/** Opens the diary. If its format is older, calls `onMigrating` and tries to make a copy first. */
 export async function openWithCopy(
   sql: Sql,
   files: BackupFiles,
   nowMs: number,
   onMigrating: () => void,
 ): Promise<Database> {
-  let holdsDeletedText = false;
+  let hasDeletedText = false;
   const db = await openDiaryDatabase(sql, undefined, async (old) => {
     onMigrating();
-    holdsDeletedText = (await formatOf(sql)) === 1 && (await diaryBytes(sql)) <= SMALL_BYTES;
-    // A migration is all or nothing, so it goes ahead without the copy too.
-    await makeCopy(old, files, { kind: 'kept', atMs: nowMs }).catch(() => {});
+    hasDeletedText = (await formatOf(sql)) === 1 && (await diaryBytes(sql)) <= SMALL_BYTES;
+    // A migration is all or nothing, so it goes ahead even if the copy fails.
+    await checkDiary(old)
+      .then(() => makeCopy(old, files, { kind: 'kept', atMs: nowMs }))
+      .catch(() => {});
   });
-  if (holdsDeletedText) await rewriteFile(sql).catch(() => {});
+  if (hasDeletedText) await rewriteFile(sql).catch(() => {});
   return db;
 }
 
-/** Rejects if a page of the file is damaged. */
-async function checkDiary(db: Database): Promise<void> {
-  for (const query of await db.read(soundnessQueries)) await db.read((sql) => sql.all(query));
+/** Rejects if the file is damaged. A long diary is checked in steps, so that no Save waits long. */
+export async function checkDiary(db: Database, smallBytes: number = SMALL_BYTES): Promise<void> {
+  const checks = (await db.read(diaryBytes)) <= smallBytes ? [QUICK_CHECK] : await db.read(keyChecks);
+  for (const check of checks) await db.read((sql) => runCheck(sql, check));
 }
 
-/** A longer diary is checked only before its daily copy. */
+/** For each start. A longer diary is checked only before a copy, a backup or an export. */
 export async function checkSmallDiary(db: Database): Promise<void> {
-  if ((await db.read(diaryBytes)) <= SMALL_BYTES) await db.read(checkAtOnce);
+  if ((await db.read(diaryBytes)) <= SMALL_BYTES) await checkDiary(db);
 }
 
-/** A long job that sees no part of an import, not even of one that could not be taken back at the start. */
+/** Runs a long job on a diary that is sound and holds no part of an unfinished import. */
 export async function onWholeDiary<Result>(db: Database, work: () => Promise<Result>): Promise<Result> {
   await takeBackUnfinishedImports(db);
-  return db.longJob(work);
+  return db.longJob(() => checkDiary(db).then(work));
 }
 
-/** Makes today's copy if it is due. Older ones go only once it has been read back, and never for a damaged diary. */
+/** Makes today's copy if it is due. Older copies are deleted only after the new one has been read back. */
 export async function keepDailyCopy({ db, clock }: Diary, files: BackupFiles): Promise<void> {
   if (!isDailyCopyDue(copiesAmong(await files.list()), clock.nowMs())) return;
   await onWholeDiary(db, async () => {
-    await checkDiary(db);
     if (await isDiaryEmpty(db)) await removeOutdatedCopies(files, clock.nowMs());
     else await makeCopy(db, files, { kind: 'daily', atMs: clock.nowMs() });
   });
@@ -79,7 +81,7 @@ export function eraseDeleted(db: Database): Promise<void> {
   return db.read(emptyLog);
 }
 
-/** Deletes what a kill left half written. */
+/** Deletes files that were half written when the app was stopped. */
 export function removeLeftovers(db: Database, files: BackupFiles): Promise<void> {
   return db.longJob(async () => {
     const names = await files.list();

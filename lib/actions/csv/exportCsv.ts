@@ -1,4 +1,4 @@
-import { CSV_OPENING, csvLines, isDiaryNote } from '../../domain/csv/lines';
+import { CSV_OPENING, csvLines, isNoteRow } from '../../domain/csv/lines';
 import { MAX_FILE_BYTES } from '../../domain/csv/table';
 import { dayOf, isoDate } from '../../domain/time';
 import { momentNow } from '../../domain/zone';
@@ -6,6 +6,7 @@ import type { CsvFiles, OutgoingFile } from '../../platform/files/csvFiles.types
 import { BEFORE_ALL_ROWS, type CsvKey, csvRowsAfter } from '../../storage/backup/csvRows';
 import { entriesStored } from '../../storage/backup/damage';
 import type { OnProgress } from '../backup/backupFile';
+import { onWholeDiary } from '../backup/copies';
 import type { Diary } from '../diary';
 import { countUse } from '../sideEffects';
 
@@ -50,7 +51,7 @@ export async function writeCsv(
       const start: CsvKey = after;
       const { rows, last } = await db.read((sql) => csvRowsAfter(sql, start));
       await append(csvLines(rows));
-      const notes = rows.filter(isDiaryNote).length;
+      const notes = rows.filter(isNoteRow).length;
       written.notes += notes;
       written.entries += rows.length - notes;
       onProgress?.(written.entries / Math.max(total, 1));
@@ -59,7 +60,7 @@ export async function writeCsv(
   } finally {
     stopListening();
   }
-  // A Save went between two pages, and an entry that it moved in time would be missed or written twice.
+  // Start again after a Save, which may have moved an entry into or out of the pages already written.
   return writeCsv(diary, files, onProgress, maxBytes);
 }
 
@@ -67,13 +68,13 @@ export async function shareCsv({ parts }: CsvExport): Promise<void> {
   for (const part of parts) await part.share();
 }
 
-/** Writes the whole diary and offers the file. */
+/** Writes the whole diary and opens the share sheet. */
 export async function exportCsv(
   diary: Diary,
   files: Pick<CsvFiles, 'create'>,
   onProgress?: OnProgress,
 ): Promise<CsvExport> {
-  const written = await diary.db.longJob(() => writeCsv(diary, files, onProgress));
+  const written = await onWholeDiary(diary.db, () => writeCsv(diary, files, onProgress));
   await shareCsv(written);
   countUse(diary, 'csvExported');
   return written;

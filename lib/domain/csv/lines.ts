@@ -16,7 +16,7 @@ export const CSV_OPENING = Papa.BYTE_ORDER_MARK + CSV_COLUMNS.join() + NEWLINE;
 /** A spreadsheet may split at these too, and would then run what follows one as a formula. */
 const hasDelimiter = (cell: unknown): boolean => /[;\t|]/.test(String(cell));
 
-export const isDiaryNote = (cells: CsvCells): boolean => cells[CONTEXT] === 'note';
+export const isNoteRow = (cells: CsvCells): boolean => cells[CONTEXT] === 'note';
 
 function line(cells: CsvCells): string {
   // Most rows hold no text of the user's, and so nothing to quote.

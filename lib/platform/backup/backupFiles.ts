@@ -46,10 +46,13 @@ export const backupFiles: BackupFiles = {
   keepsFolders: Platform.OS === 'android',
   hasFolder: async (folder) => new Directory(folder).exists,
   async send(name, folder) {
-    // Only a move tells the new file's address, which Android's providers make up as they please.
+    // Android's providers make up the new file's address, and only `move` reports it.
     const file = ownFile(name);
     await file.move(new Directory(folder));
     await file.copy(ownFile(name));
+    // A network folder answers with a pipe, from which `copy` and file handles get nothing. `bytes` reads
+    // through a stream, but into memory, so it is not used for every folder.
+    if (ownFile(name).size === 0) appendBytes(ownFile(name), await file.bytes());
     return file.uri;
   },
   removeSent: async (address) => remove(new File(address)),

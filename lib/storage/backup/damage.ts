@@ -3,7 +3,7 @@ import { failureCause } from '../../domain/failure';
 import type { Sql } from '../database';
 import { type Column, columnsOf } from './tables';
 
-/** The same connection, but it reports each statement that meets damage, whoever catches the error. */
+/** Wraps a connection so that `onDamage` hears of every statement that meets damage, even if its error is caught. */
 export function watchForDamage(sql: Sql, onDamage: () => void): Sql {
   function report(error: unknown): never {
     if (failureCause(error) === 'damaged') onDamage();
@@ -16,25 +16,27 @@ export function watchForDamage(sql: Sql, onDamage: () => void): Sql {
   };
 }
 
-/**
- * Queries that between them visit every page of every table and index, and reject where one is damaged.
- * SQLite's own check is one statement, which would keep a Save waiting for seconds in a long diary.
- */
-export async function soundnessQueries(sql: Sql): Promise<string[]> {
-  const trees = await sql.all<{ name: string; owner: string; definition: string | null }>(
-    'SELECT name, tbl_name AS owner, sql AS definition FROM sqlite_schema WHERE rootpage > 0',
+/** SQLite's own check of every table and index. It is one statement, which takes a second for a million entries. */
+export const QUICK_CHECK = `SELECT 1 FROM sqlite_schema AS tree, pragma_quick_check(tree.name)
+  WHERE type = 'table' AND quick_check <> 'ok' LIMIT 1`;
+
+/** Shorter statements that between them read each row's key in every table and index. A wiped row has none. */
+export async function keyChecks(sql: Sql): Promise<string[]> {
+  const trees = await sql.all<{ name: string; owner: string; definition: string | null; hasNoRowid: 0 | 1 }>(
+    `SELECT tree.name, tbl_name AS owner, sql AS definition, wr AS hasNoRowid
+     FROM sqlite_schema AS tree, pragma_table_list(tbl_name) WHERE rootpage > 0`,
   );
-  return trees.map(({ name, owner, definition }) => {
-    if (name === owner) return `SELECT count(*) FROM "${name}" NOT INDEXED`;
-    const condition = /\sWHERE\s[^]*/.exec(definition ?? '')?.[0] ?? '';
-    return `SELECT count(1) FROM "${owner}" INDEXED BY "${name}" ${condition}`;
+  return trees.map(({ name, owner, definition, hasNoRowid }) => {
+    if (hasNoRowid) return `SELECT 1 FROM pragma_quick_check('${owner}') WHERE quick_check <> 'ok'`;
+    const index = name === owner ? 'NOT INDEXED' : `INDEXED BY "${name}"`;
+    const condition = (name !== owner && /\sWHERE\s([^]*)/.exec(definition ?? '')?.[1]) || 'true';
+    return `SELECT 1 FROM "${owner}" ${index} WHERE (${condition}) AND +rowid < 1 LIMIT 1`;
   });
 }
 
-/** All of `soundnessQueries` in one statement, for a diary so small that no Save would wait long behind it. */
-export async function checkAtOnce(sql: Sql): Promise<void> {
-  const counts = (await soundnessQueries(sql)).map((query) => `(${query})`);
-  await sql.all(`SELECT ${counts.join(' + ')}`);
+/** Runs one of the checks above, and rejects as SQLite does if it finds damage. */
+export async function runCheck(sql: Sql, check: string): Promise<void> {
+  if ((await sql.all(check)).length > 0) throw new Error('database disk image is malformed');
 }
 
 export async function diaryBytes(sql: Sql): Promise<number> {
@@ -44,7 +46,7 @@ export async function diaryBytes(sql: Sql): Promise<number> {
   return row!.bytes;
 }
 
-/** Every Save clears the draft, so its table must work. A damaged table cannot be dropped, only forgotten. */
+/** Replaces a damaged draft table, which every Save writes to. DROP TABLE would fail, so it is struck from the schema. */
 export async function renewDraftTable(sql: Sql): Promise<void> {
   const [table] = await sql.all<{ definition: string }>(
     "SELECT sql AS definition FROM sqlite_schema WHERE name = 'editor_draft'",
@@ -55,7 +57,7 @@ export async function renewDraftTable(sql: Sql): Promise<void> {
   );
 }
 
-/** How many entries a damaged diary had, by its index. Null if that cannot be read either. */
+/** How many entries a damaged diary's index lists. Null if the index cannot be read either. */
 export async function entriesListed(sql: Sql): Promise<number | null> {
   try {
     // With this on, SQLite reads a file that is shorter than its header says.
@@ -80,14 +82,14 @@ interface Table {
   columns: Column[];
 }
 
-/** Such a column is stored as null, beside the row's rowid. */
+/** An INTEGER PRIMARY KEY column is stored as null, because its value is the rowid. */
 const isRowid = ({ isKey, type }: Column): boolean => isKey === 1 && type === 'INTEGER';
 
 function fits({ cells }: RawRow, { columns }: Table): boolean {
   if (cells.length > columns.length) return false;
   return columns.every((column, index) => {
     const cell = cells[index];
-    // A row that is older than a column ends before it.
+    // A row written before the column was added has no cell for it.
     if (cell === undefined) return column.hasDefault || !column.isRequired;
     if (cell === null || isRowid(column)) return cell === null && (isRowid(column) || !column.isRequired);
     if (column.type === 'TEXT') return typeof cell === 'string';
@@ -101,8 +103,8 @@ export interface RawRowSink {
 }
 
 /**
- * Fills a new diary with a damaged file's rows. Each goes to the table whose columns it fits, where the
- * table's own checks have the last word. Doses may be left naming an insulin that was lost.
+ * Fills a new diary with a damaged file's rows. Each goes to the table whose columns it fits, unless that
+ * table's constraints reject it. Doses may be left naming an insulin that was lost.
  */
 export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
   await sql.exec('PRAGMA foreign_keys = OFF');
@@ -115,7 +117,7 @@ export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
     tables.push({ name, columns: await columnsOf(sql, name) });
     if (await sql.run(`DELETE FROM ${name}`)) singles.push(name);
   }
-  // Shortest first, so that a row goes to a table that it fills before one that it would only start.
+  // Narrowest first, so that a row is not taken for the first cells of a wider table.
   tables.sort((one, other) => one.columns.length - other.columns.length);
 
   return {
@@ -149,7 +151,7 @@ export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
   };
 }
 
-/** Keeps the doses of insulins that were lost, under this name and a number. Resolves to how many insulins. */
+/** Adds an insulin, with this name and a number, for each lost one that doses refer to. Resolves to how many. */
 export async function nameLostInsulins(sql: Sql, name: string): Promise<number> {
   await sql.run(
     'UPDATE reminders SET medication_id = NULL WHERE medication_id NOT IN (SELECT id FROM medications)',
