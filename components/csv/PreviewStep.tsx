@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { canChooseOrder, dateOrderOf } from '@/lib/domain/csv/dateOrder';
-import { isDiaryNote } from '@/lib/domain/csv/days';
 import { describeHeld, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { EntryValues } from '@/lib/domain/entry';
 import { isolate } from '@/lib/domain/format';
 import type { Medication } from '@/lib/domain/medication';
+import { hasNumbers } from '@/lib/domain/sameEntry';
 import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
 import {
@@ -35,7 +35,7 @@ function Sample({ entry, medications }: { entry: EntryValues; medications: Medic
         {`${format.date(dayOf(entry), 'dayMonthYear')}, ${format.time(entry)}`}
       </Text>
       <Text bold>
-        {isDiaryNote(entry)
+        {!hasNumbers(entry)
           ? t('csv.preview.diaryNote')
           : joinWords([glucose, context, carbs, insulin.trim()])}
       </Text>

@@ -26,9 +26,15 @@ const { t } = translator;
 /** The share of a restore's time that checking the file takes. */
 const CHECKING = 0.1;
 
-export function announceRestored({ added, updated }: RestoreReport): void {
-  const parts = [t('backup.restored', counted(added)), updated > 0 && t('backup.updated', counted(updated))];
-  showNotice({ text: added + updated > 0 ? parts.filter(Boolean).join('. ') : t('backup.nothingNew') });
+export function announceRestored({ added, updated, removed, skipped }: RestoreReport): void {
+  const others = Object.entries({ updated, removed, skipped }).flatMap(([name, count]) =>
+    count > 0 ? t(`backup.${name as 'updated'}`, counted(count)) : [],
+  );
+  const isUnchanged = added === 0 && others.length === 0;
+  const text = isUnchanged
+    ? t('backup.nothingNew')
+    : [t('backup.restored', counted(added)), ...others].join('. ');
+  showNotice({ text, isFailure: skipped > 0 });
 }
 
 async function confirm({ createdAt, entries }: BackupSummary, isEmpty: boolean): Promise<boolean> {

@@ -103,8 +103,8 @@ export interface RawRowSink {
 }
 
 /**
- * Fills a new diary with a damaged file's rows. Each goes to the table whose columns it fits, unless that
- * table's constraints reject it. Doses may be left naming an insulin that was lost.
+ * Fills a new diary with a damaged file's rows. Each is offered to every table whose columns it fits,
+ * and the tables' constraints decide. Doses may be left naming an insulin that was lost.
  */
 export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
   await sql.exec('PRAGMA foreign_keys = OFF');
@@ -117,18 +117,16 @@ export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
     tables.push({ name, columns: await columnsOf(sql, name) });
     if (await sql.run(`DELETE FROM ${name}`)) singles.push(name);
   }
-  // Narrowest first, so that a row is not taken for the first cells of a wider table.
-  tables.sort((one, other) => one.columns.length - other.columns.length);
 
   return {
     async add(rows) {
       const groups = new Map<string, { table: Table; rows: RawRow[] }>();
       for (const row of rows) {
-        const table = tables.find((candidate) => fits(row, candidate));
-        if (!table) continue;
-        const key = `${table.name} ${row.cells.length}`;
-        if (!groups.has(key)) groups.set(key, { table, rows: [] });
-        groups.get(key)!.rows.push(row);
+        for (const table of tables.filter((candidate) => fits(row, candidate))) {
+          const key = `${table.name} ${row.cells.length}`;
+          if (!groups.has(key)) groups.set(key, { table, rows: [] });
+          groups.get(key)!.rows.push(row);
+        }
       }
       for (const { table, rows } of groups.values()) {
         const stored = table.columns
@@ -156,9 +154,10 @@ export async function nameLostInsulins(sql: Sql, name: string): Promise<number> 
   await sql.run(
     'UPDATE reminders SET medication_id = NULL WHERE medication_id NOT IN (SELECT id FROM medications)',
   );
+  // An `edited_at` of -1 lets any backup's name and kind replace these.
   return sql.run(
-    `INSERT INTO medications (id, name, kind)
-     SELECT medication_id, ? || ' ' || row_number() OVER (), 'rapid' FROM entries
+    `INSERT INTO medications (id, name, kind, edited_at)
+     SELECT medication_id, ? || ' ' || row_number() OVER (), 'rapid', -1 FROM entries
      WHERE medication_id IS NOT NULL AND medication_id NOT IN (SELECT id FROM medications) GROUP BY medication_id`,
     [name],
   );
