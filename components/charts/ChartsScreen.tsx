@@ -62,7 +62,14 @@ export function ChartsScreen(): ReactElement {
 
   return (
     <Page>
-      <Header title={t('common.tabs.charts')} actions={<ShareReport />} />
+      <Header
+        title={t('common.tabs.charts')}
+        actions={
+          <View className="ml-auto">
+            <ShareReport />
+          </View>
+        }
+      />
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-1/2 max-w-[400px]' : 'flex-1'}>
           <Pane head={<PeriodControls shown={query.data?.span} />}>

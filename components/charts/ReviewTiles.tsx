@@ -9,7 +9,10 @@ import { showLogbook, showLows, showMeals } from '@/lib/hooks/review/navigation'
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-/** With less width than this, in ems, the tiles wrap. */
+/** In ems. These two tiles wrap their text, so that all three fit in one row on most phones. */
+const LOWS_MAX_EMS = 11.5;
+const MEALS_EMS = 6.1;
+/** With less width than this, in ems, the tiles take more rows anyway. */
 const ONE_ROW_EMS = 22;
 
 export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas }): ReactElement {
@@ -26,19 +29,26 @@ export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas
       name: t('charts.tiles.lows'),
       lines: [lows, rate, !!review.other && t('charts.sources.both')],
       show: showLows,
+      style: { maxWidth: LOWS_MAX_EMS * fontSize },
     },
-    { name: t('charts.tiles.meals'), lines: [t('charts.tiles.mealsHelp')], show: showMeals },
+    {
+      name: t('charts.tiles.meals'),
+      lines: [t('charts.tiles.mealsHelp')],
+      show: showMeals,
+      style: { flexBasis: MEALS_EMS * fontSize },
+    },
     { name: t('charts.tiles.logbook'), lines: [t('charts.tiles.logbookHelp')], show: showLogbook },
   ];
   return (
-    <View className={`flex-row gap-1 ${isOneRow ? '' : 'flex-wrap'}`}>
-      {tiles.map(({ name, lines, show }) => (
+    <View className="flex-row flex-wrap gap-1">
+      {tiles.map(({ name, lines, show, style }) => (
         <Pressable
           key={name}
           role="button"
           aria-label={joinWords([name, ...lines], ', ')}
           onPress={() => show()}
-          className={`min-h-control max-w-full grow rounded-md bg-card px-2 py-1 shadow-card active:opacity-60 ${show === showMeals ? 'shrink' : ''}`}
+          className="min-h-control max-w-full grow rounded-md bg-card px-2 py-1 shadow-card active:opacity-60"
+          style={isOneRow && style}
         >
           <Text bold tone="accent">{`${name}\u00a0›`}</Text>
           <Text size="small" tone="muted">

@@ -43,6 +43,8 @@ export interface GlucoseFigures {
   byContext: ByContext;
   /** Empty where `previous` is null. */
   previousByContext: ByContext;
+  /** The minute of the day of each reading in `series`. */
+  minutes: Uint16Array;
   hours: HourSpread[];
   parts: PartFigures[];
 }
@@ -88,7 +90,7 @@ export function byTimeOfDay(
   series: SourcedSeries,
   lows: Low[],
   unit: GlucoseUnit,
-): Pick<Review, 'hours' | 'parts'> {
+): Pick<Review, 'minutes' | 'hours' | 'parts'> {
   const { mgdl, context, weight } = series;
   const minutes = minutesOfDay(series);
   const perHour = (): number[][] => Array.from({ length: 24 }, () => []);
@@ -115,6 +117,7 @@ export function byTimeOfDay(
     if (weight) part.weights.push(weight[index]!);
   }
   return {
+    minutes,
     hours: hourSpreads(byHour),
     parts: DAY_PARTS.map((part) => ({
       part,

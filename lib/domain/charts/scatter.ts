@@ -1,5 +1,4 @@
 import { GLUCOSE_RANGES, type GlucoseRange, VALID_MGDL } from '../glucose';
-import { minutesOfDay } from '../readings';
 import type { Canvas, Shape } from './drawing';
 import { type Box, dot, marksByRange, type Scale, tenth } from './plot';
 import type { GlucoseFigures } from './review';
@@ -28,9 +27,13 @@ interface Place {
 }
 
 /** Readings by time of day, in one path per range. Those of a range that share a cell share a dot. */
-export function scatter({ series, source }: GlucoseFigures, { format }: Canvas, box: Box, y: Scale): Shape[] {
+export function scatter(
+  { series, minutes, source }: GlucoseFigures,
+  { format }: Canvas,
+  box: Box,
+  y: Scale,
+): Shape[] {
   const { mgdl } = series;
-  const minutes = minutesOfDay(series);
   const { cell, stroke, opacity, lowOpacity } = DOT_LOOKS[source].find(({ upTo }) => mgdl.length <= upTo)!;
   const columns = Math.ceil(box.width / cell);
   const taken = new Uint8Array(columns * Math.ceil(box.height / cell + 1));

@@ -103,8 +103,8 @@ function withinTargets(contexts: ContextCounts[]): { within: number; total: numb
   return { within: total - sum(judged, ({ over, under }) => over + under), total };
 }
 
-function outOf({ t, format }: Wording, part: number, total: number): string {
-  return t('charts.targets.outOf', { part: format.count(part), total: format.count(total) });
+function outOf({ t, format }: Wording, text: 'outOf' | 'over' | 'was', part: number, total: number): string {
+  return t(`charts.targets.${text}`, { part: format.count(part), total: format.count(total) });
 }
 
 function headlineOf(
@@ -116,9 +116,9 @@ function headlineOf(
   const [{ within, total }, was] = [withinTargets(now), withinTargets(earlier)];
   if (total === 0 || total * 2 < readings) return null;
   return {
-    value: outOf(wording, within, total),
+    value: outOf(wording, 'outOf', within, total),
     label: wording.t('charts.targets.within'),
-    before: was.total > 0 ? wording.t('charts.was', { value: outOf(wording, was.within, was.total) }) : null,
+    before: was.total > 0 ? outOf(wording, 'was', was.within, was.total) : null,
   };
 }
 
@@ -135,8 +135,8 @@ function rowTexts(
     now.under > 0 || was?.under ? [t('charts.targets.under', { under: format.count(counts.under) })] : [];
   return {
     mean,
-    counts: [t('charts.targets.over', { share: outOf(wording, now.over, now.count) }), ...under(now)],
-    before: was ? [t('charts.was', { value: outOf(wording, was.over, was.count) }), ...under(was)] : [],
+    counts: [outOf(wording, 'over', now.over, now.count), ...under(now)],
+    before: was ? [outOf(wording, 'was', was.over, was.count), ...under(was)] : [],
   };
 }
 

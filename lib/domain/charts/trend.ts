@@ -39,14 +39,17 @@ interface Point extends Slot<DayItem> {
 }
 
 /** A week is drawn from its days' medians, so that one sensor day cannot outweigh six with a meter. */
-function pointOf(slot: Slot<DayItem>, isWeek: boolean): Point {
-  const spreads = slot.items.flatMap(({ spread }) => spread ?? []);
+function weekOf(spreads: DaySpread[]): Point['glucose'] {
   const medians = spreads.map((spread) => spread.median);
   const [min = 0, max = 0] = extent(medians);
-  const week = { min, max, median: median(medians)!, count: sum(spreads, ({ count }) => count) };
+  return { min, max, median: median(medians)!, count: sum(spreads, ({ count }) => count) };
+}
+
+function pointOf(slot: Slot<DayItem>, isWeek: boolean): Point {
+  const spreads = slot.items.flatMap(({ spread }) => spread ?? []);
   return {
     ...slot,
-    glucose: spreads[0] ? (isWeek ? week : spreads[0]) : null,
+    glucose: spreads[0] ? (isWeek ? weekOf(spreads) : spreads[0]) : null,
     lowCount: slot.items.filter(({ startsLow }) => startsLow).length,
     notes: slot.items.flatMap(({ note }) => note ?? []),
   };
