@@ -3,7 +3,7 @@ import { fillDiary } from '@/tests/support/generatedDiary';
 import { button, field, openApp } from './support/app';
 import { medication, pressKeys, storedEntries } from './support/editor';
 import { expect, test } from './support/test';
-import { centreOf, doubleTap, rollOver } from './support/touch';
+import { centreOf, rollOver, tapInTurn } from './support/touch';
 
 const LONG_DIARY = { fill: (diary) => fillDiary(diary, { count: 200 }) };
 
@@ -77,17 +77,17 @@ for (const width of [390, 840]) {
     await openApp(page, { fill: (diary) => addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 99 })]) });
     await page.getByTestId('entry').tap();
     await button(page, 'Delete').tap();
+    await expect(page.getByTestId('entry')).toHaveCount(0);
     await button(page, 'Add entry').tap();
     await expect(field(page, 'Glucose')).toBeFocused();
     await field(page, 'Insulin').focus();
     await expect(field(page, 'Insulin')).toBeInViewport({ ratio: 1 });
     const notice = await page.getByRole('alert').boundingBox();
-    const [insulin, key] = [
-      await field(page, 'Insulin').boundingBox(),
-      await button(page, '1').boundingBox(),
-    ];
-    expect(insulin.y + insulin.height).toBeLessThanOrEqual(notice.y);
-    expect(notice.y + notice.height).toBeLessThanOrEqual(key.y);
+    for (const control of [field(page, 'Insulin'), button(page, '1'), button(page, 'Next')]) {
+      const { x, y, height } = await control.boundingBox();
+      const isClear = x >= notice.x + notice.width || y >= notice.y + notice.height || y + height <= notice.y;
+      expect(isClear, String(control)).toBe(true);
+    }
     await button(page, 'Undo').tap();
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
@@ -132,12 +132,8 @@ test('a keyboard or a mouse presses buttons, keys and choices too', async ({ pag
 test('a double tap on a bin in Search deletes one entry, and leaves its Undo', async ({ page }) => {
   await openApp(page, { ...LONG_DIARY, path: '/search' });
   await page.getByRole('checkbox', { name: 'With insulin' }).tap();
-  await doubleTap(
-    page,
-    await centreOf(page.getByRole('button', { name: 'Delete the entry' }).nth(2)),
-    undefined,
-    250,
-  );
+  const bin = await centreOf(page.getByRole('button', { name: 'Delete the entry' }).nth(2));
+  await tapInTurn(page, [bin, bin], 250);
   await expect(page.getByTestId('result-count')).toHaveText('199 entries');
   await button(page, 'Undo').tap();
   await expect(page.getByTestId('result-count')).toHaveText('200 entries');

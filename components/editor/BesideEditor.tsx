@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { blankDraft } from '@/lib/domain/editor/draft';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { dispatch, useEditor } from '@/lib/hooks/editor/store';
+import { useNoticeMargin } from '../ui/NoticeHost';
 import { Editor } from './Editor';
 import { useEditorLayout } from './layout';
 
@@ -11,28 +12,30 @@ interface ColumnProps {
   isAboveTabs?: boolean;
 }
 
-/** With no entry open, the column holds a blank form that is ready for keys. */
-function EditorColumn(props: ColumnProps): ReactElement | null {
+/** With no entry open, the column shows a blank form that is ready for keys. */
+function EditorColumn(props: ColumnProps): ReactElement {
+  const widthPercent = useEditorLayout().isSideways ? 62 : 50;
+  useNoticeMargin(widthPercent);
   const format = useFormat();
   const isInFront = useIsFocused();
   const isClosed = useEditor(({ step }) => step.status === 'closed');
   useLayoutEffect(() => {
     if (isInFront) dispatch({ type: 'idle', draft: blankDraft(format) });
   }, [isInFront, isClosed, format]);
-  return isInFront ? <Editor {...props} /> : null;
+  return (
+    <View className="border-l border-divider bg-page" style={{ width: `${widthPercent}%` }}>
+      {isInFront && <Editor isColumn {...props} />}
+    </View>
+  );
 }
 
 /** On a wide screen, sets the editor beside its children. EditorHost lists the screens that do this. */
 export function BesideEditor({ children, isAboveTabs }: ColumnProps & { children: ReactNode }): ReactElement {
-  const { hasColumn, isSideways } = useEditorLayout();
+  const { hasColumn } = useEditorLayout();
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">{children}</View>
-      {hasColumn && (
-        <View className={`border-l border-divider bg-page ${isSideways ? 'w-[62%]' : 'flex-1'}`}>
-          <EditorColumn isAboveTabs={isAboveTabs} />
-        </View>
-      )}
+      {hasColumn && <EditorColumn isAboveTabs={isAboveTabs} />}
     </View>
   );
 }

@@ -40,8 +40,14 @@ function ChartsSince({ t }: Wording): ReactElement {
   );
 }
 
+interface Props {
+  /** It is beside a list, and notices float over that list. */
+  isColumn?: boolean;
+  isAboveTabs?: boolean;
+}
+
 /** One form for adding and editing. The cards can scroll, and the keypad stays in place. */
-export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): ReactElement {
+export function Editor({ isColumn, isAboveTabs = false }: Props): ReactElement {
   const { isSideways, keyHeight } = useEditorLayout();
   const wording = useDraftWording();
   const isNote = useDraft((draft) => draft.originalNote !== null);
@@ -65,7 +71,7 @@ export function Editor({ isAboveTabs = false }: { isAboveTabs?: boolean }): Reac
               <NoteCard {...wording} />
               {isNote && <ChartsSince {...wording} />}
             </CardScroller>
-            <NoticeSlot />
+            {!isColumn && <NoticeSlot />}
             <SaveBar {...wording} />
           </View>
           <Keypad {...wording} isSideways={isSideways} isAboveTabs={isAboveTabs} keyHeight={keyHeight} />

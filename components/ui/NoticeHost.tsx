@@ -1,10 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import {
+  dismissConfirmations,
   dismissNotice,
   expireNotice,
   type Notice,
@@ -22,9 +23,10 @@ const ABOVE_TAB_BAR = 80;
 /** A longer action gets a line of its own. */
 const SHORT_ACTION_LENGTH = 10;
 
-/** What the screen in front asks for: room beneath the notice, or to show the notice itself. */
+/** What the screen in front asks for: room beneath or beside the notice, or to show the notice itself. */
 interface Placement {
   clearance?: number;
+  rightPercent?: number;
   hasSlot?: boolean;
 }
 
@@ -38,6 +40,11 @@ function addPlacement(placement: Placement): () => void {
 /** Lifts the snackbar by this much while the calling screen is in front. */
 export function useNoticeClearance(clearance: number): void {
   useFocusEffect(useCallback(() => addPlacement({ clearance }), [clearance]));
+}
+
+/** Keeps the snackbar off this much of the window's right side while the calling screen is in front. */
+export function useNoticeMargin(rightPercent: number): void {
+  useFocusEffect(useCallback(() => addPlacement({ rightPercent }), [rightPercent]));
 }
 
 const useShownNotice = (): Notice | undefined => useNotices(({ stack }) => stack.at(-1));
@@ -54,7 +61,7 @@ function useExpiry(notice: Notice | undefined): void {
   }, [notice]);
 }
 
-function NoticeBar({ notice, ...place }: { notice: Notice } & ViewProps): ReactElement {
+function NoticeBar({ notice, className }: { notice: Notice; className: string }): ReactElement {
   const { t } = useTranslation();
   const scale = useTextScale();
   const { text, action } = notice;
@@ -74,8 +81,7 @@ function NoticeBar({ notice, ...place }: { notice: Notice } & ViewProps): ReactE
   return (
     <View
       role="alert"
-      style={place.style}
-      className={`w-[94%] max-w-[520px] self-center rounded-md bg-ink pr-0.5 pl-3 ${place.className}`}
+      className={`w-[94%] max-w-[520px] self-center rounded-md bg-ink pr-0.5 pl-3 ${className}`}
     >
       <View className="flex-row items-center">
         <Text tone="page" maxScale={1.5} className="min-w-0 flex-1 pr-1">
@@ -98,13 +104,16 @@ function FloatingNotice({ notice }: { notice: Notice }): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   const placements = usePlacements();
   if (placements.some(({ hasSlot }) => hasSlot)) return null;
-  const clearance = Math.max(0, ...placements.map((placement) => placement.clearance ?? 0));
+  const most = (key: 'clearance' | 'rightPercent'): number =>
+    Math.max(0, ...placements.map((placement) => placement[key] ?? 0));
   return (
-    <NoticeBar
-      notice={notice}
-      className="absolute py-1 shadow-float"
-      style={{ bottom: bottom + ABOVE_TAB_BAR + clearance }}
-    />
+    <View
+      pointerEvents="box-none"
+      className="absolute left-0"
+      style={{ bottom: bottom + ABOVE_TAB_BAR + most('clearance'), right: `${most('rightPercent')}%` }}
+    >
+      <NoticeBar notice={notice} className="py-1 shadow-float" />
+    </View>
   );
 }
 
@@ -115,9 +124,14 @@ export function NoticeHost(): ReactElement | undefined {
   return notice && <FloatingNotice notice={notice} />;
 }
 
+function openSlot(): () => void {
+  dismissConfirmations();
+  return addPlacement({ hasSlot: true });
+}
+
 /** Shows the notice as a row of the screen's own layout, for a form whose fields it must not cover. */
 export function NoticeSlot(): ReactElement | undefined {
   const notice = useShownNotice();
-  useFocusEffect(useCallback(() => addPlacement({ hasSlot: true }), []));
+  useFocusEffect(openSlot);
   return notice && <NoticeBar notice={notice} className="my-0.5" />;
 }

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import {
+  dismissConfirmations,
   dismissNotice,
   expireNotice,
   noticeDurationMs,
@@ -72,4 +73,14 @@ test('a notice stays long enough to be read, and a short Undo stays 5 s', () => 
     const wordsPerMinute = count / (noticeDurationMs({ text: words(count) }) / 60_000);
     expect(wordsPerMinute).toBeLessThan(130);
   }
+});
+
+test('opening a form dismisses a confirmation, and keeps an Undo or a failure', () => {
+  const undo = shown('deleted');
+  shown('saved', false);
+  dismissConfirmations();
+  expect(stack()).toEqual([undo]);
+  showNotice({ text: 'not saved', isFailure: true });
+  dismissConfirmations();
+  expect(stack()).toHaveLength(2);
 });

@@ -50,6 +50,16 @@ export function dismissNotice(notice: Notice): void {
   lapse([notice]);
 }
 
+/** Dismisses notices that only confirm something, which in the next form would seem to be about that form. */
+export function dismissConfirmations(): void {
+  const { stack } = useNotices.getState();
+  lapse(
+    stack.filter(
+      ({ action, isFailure, isLasting, isLong }) => !action && !isFailure && !isLasting && !isLong,
+    ),
+  );
+}
+
 /** When the newest Undo expires, the older ones beneath it expire too. */
 export function expireNotice(notice: Notice): void {
   lapse(notice.action ? useNotices.getState().stack : [notice]);
