@@ -27,30 +27,83 @@ const METER_WEEK = {
   notes: [[at(5, '20:00'), 'Long run']],
 };
 
-test('Lows says what came before each, filters by part of the day, and opens the timeline', async ({
+test('Lows says what came before each, sorts and filters, and a night’s low opens with its evening', async ({
   page,
 }) => {
-  await openCharts(page, METER_WEEK);
+  await openCharts(page, { ...METER_WEEK, notes: [[at(3, '20:00'), 'Long run']] });
   await starting(page, 'Lows').tap();
   await expect(page.getByTestId('low-count')).toHaveAccessibleName('2 lows, 1 of them under 54');
   await expect(page.getByTestId('low').first()).toHaveAccessibleName(
-    'Yesterday, 17:45, lowest 65 mg/dL, Low. Rapid insulin: 6 units, 5 h 45 min before. Carbs: 60 g, 5 h 45 min before',
+    'Yesterday, 17:45, lowest 65 mg/dL, Low. In the 12 hours before. 12:00 60 g · Fiasp 6 units · Lasagne',
   );
+  await expect(page.getByTestId('repeats')).toHaveCount(0);
+  await radio(page, 'Lowest').tap();
   await radio(page, 'Night').tap();
   await expect(page.getByTestId('low')).toHaveCount(1);
+  await expect(page.getByTestId('low').locator('svg')).toHaveCount(0);
   await page.getByTestId('low').tap();
-  await expect(page.getByTestId('step-name')).toHaveText('Mon 4 Jan 2027');
+  await expect(page.getByTestId('timeline-entry')).toHaveText([/^Sun 20:00.*Long run/, /^Mon 03:10\s+50/]);
+  await expect(page.getByTestId('day-figures')).not.toContainText('Mean');
 
   await button(page, 'Next day').tap();
-  await expect(page.getByTestId('timeline-entry').first()).toContainText('Fiasp 6 units');
+  await expect(page.getByTestId('step-name')).toHaveText('Mon 4 Jan 2027');
   await button(page, 'Back').tap();
   await expect(radio(page, 'Night')).toBeChecked();
-  await expect(inFront(page, 'period-name')).toHaveText('31 Dec 2026 – 6 Jan 2027');
+
+  await page.setViewportSize({ width: 840, height: 700 });
+  await expect.poll(async () => (await page.getByTestId('low').boundingBox()).x).toBeGreaterThan(420);
+  await expect(radio(page, 'Night')).toBeChecked();
+
+  await button(page, 'Earlier period').tap();
+  await expect(page.getByText('No readings in this period')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(inFront(page, 'period-name')).toHaveText('24 Dec – 30 Dec 2026');
+});
+
+test('a line of What repeats opens its lows', async ({ page }) => {
+  const december = (date, time) => `2026-12-${date}T${time}:00+01:00`;
+  const gymDays = [11, 15, 19, 23];
+  await openCharts(
+    page,
+    {
+      entries: [
+        ...Array.from({ length: 21 }, (_, index) => reading(december(10 + index, '08:00'), 110)),
+        ...gymDays.map((date) => reading(december(date + 1, '03:10'), 56)),
+        reading(december(30, '17:00'), 65),
+      ],
+      notes: gymDays.map((date) => [december(date, '18:00'), 'Legs #gym']),
+    },
+    { chartPeriod: 30 },
+  );
+  await starting(page, 'Lows').tap();
+  await expect(page.getByTestId('low-details')).toHaveText('1.7 a week');
+  await expect(page.getByTestId('repeats').getByRole('button')).toHaveText([
+    /^Lows from 02:00 to 05:00 on 4 of 21\sdays/,
+    /^A low within 12\sh of #gym on 4 of 4\sdaysOn other days, at those hours: 0 of 17/,
+  ]);
+  await starting(page, 'A low within').tap();
+  await expect(inFront(page, 'low')).toHaveText(Array(4).fill(/18:00Legs #gym/));
+});
+
+test('a target’s readings are listed with their notes, and open in the editor', async ({ page }) => {
+  const entries = [
+    reading(at(4, '12:30'), 150, { context: 'beforeMeal', note: 'Late snack' }),
+    reading(at(5, '12:00'), 110, { context: 'beforeMeal' }),
+    reading(at(5, '19:00'), 75, { context: 'beforeMeal' }),
+  ];
+  await openApp(page, {
+    path: '/readings?context=beforeMeal&meal=lunch',
+    fill: (diary) => addAll(diary, { entries }),
+  });
+  await expect(page.getByTestId('reading')).toHaveText([/In range110$/, /Over target150Late snack$/]);
+  await radio(page, 'All').tap();
+  await expect(page.getByTestId('reading-figures')).toContainText(/80–1301\sover · 1\sunder · 1\swithin/);
+  await page.getByTestId('reading').filter({ hasText: 'Late snack' }).tap();
+  await expect(field(page, 'Note')).toHaveValue('Late snack');
 });
 
 for (const [name, row] of [
   ['Logbook', 'logbook-day'],
-  ['Evening', 'slot-day'],
   ['Meals', 'meal'],
 ]) {
   test(`Back returns to the same place in ${name}, and in Charts`, async ({ page }) => {
@@ -70,9 +123,13 @@ for (const [name, row] of [
       });
     await page.mouse.move(160, 500);
     await page.mouse.wheel(0, 2540);
-    await page.waitForTimeout(1000);
-    const place = await underFinger();
-    expect(place[0]).toMatch(/Dec|Nov/);
+    let place = null;
+    await expect(async () => {
+      const earlier = place;
+      place = await underFinger();
+      expect(place[0]).toMatch(/Dec|Nov/);
+      expect(place).toEqual(earlier);
+    }).toPass({ intervals: [150] });
 
     await page.touchscreen.tap(160, 500);
     await expect(inFront(page, row)).toHaveCount(0);
@@ -83,15 +140,6 @@ for (const [name, row] of [
     expect(await starting(page, name).boundingBox()).toEqual(before);
   });
 }
-
-test('the screens share the period of Charts', async ({ page }) => {
-  await openCharts(page, METER_WEEK);
-  await starting(page, 'Lows').tap();
-  await button(page, 'Earlier period').tap();
-  await expect(page.getByText('No readings in this period')).toBeVisible();
-  await button(page, 'Back').tap();
-  await expect(inFront(page, 'period-name')).toHaveText('24 Dec – 30 Dec 2026');
-});
 
 test('Meals gives medians and no dose, and a search leads to the meals that it found', async ({ page }) => {
   const dates = ['2026-11-02', '2026-11-09', '2026-11-16'];
@@ -152,15 +200,6 @@ test('at large text the logbook is a list by day', async ({ page }) => {
   await expect(starting(page, 'Yesterday, Midday')).toHaveText('Midday6.160 gRapid 6 unitsafter10.5');
 });
 
-test('unfolding sets the rows beside the summary, and keeps the filter', async ({ page }) => {
-  await openCharts(page, METER_WEEK);
-  await starting(page, 'Lows').tap();
-  await radio(page, 'Evening').tap();
-  await page.setViewportSize({ width: 840, height: 700 });
-  await expect.poll(async () => (await page.getByTestId('low').boundingBox()).x).toBeGreaterThan(420);
-  await expect(radio(page, 'Evening')).toBeChecked();
-});
-
 test('a year draws only the rows in view', async ({ page }) => {
   await openApp(page, { path: '/logbook', fill: (diary) => fillDiary(diary, { count: 1500 }) });
   await inFront(page, 'period-name').tap();
@@ -207,7 +246,9 @@ test.describe('after a flight from Tokyo to Honolulu', () => {
   });
 });
 
-test('the days behind a part of the day are those of the chosen source', async ({ page }) => {
+test('the days behind a part of the day, and the Logbook’s cells, are those of the chosen source', async ({
+  page,
+}) => {
   await openCharts(page, {
     entries: [1, 2, 5].map((date) => reading(at(date, '08:02'), 220)),
     imported: everyMinutes(5, at(5, '06:00'), Array(60).fill(120)),
@@ -217,4 +258,10 @@ test('the days behind a part of the day are those of the chosen source', async (
   await expect(rows).toHaveText([/220/, /220/, /220/]);
   await radio(page, 'Sensor').tap();
   await expect(rows).toHaveText([/12060\sreadings, 120In range/]);
+
+  await button(page, 'Back').tap();
+  await starting(page, 'Logbook').tap();
+  await expect(starting(page, 'Yesterday, Morning')).toHaveText('≈120');
+  await radio(page, 'Meter').tap();
+  await expect(starting(page, 'Yesterday, Morning')).toHaveText('220');
 });

@@ -139,13 +139,9 @@ export function DayScreen({ startDay, overnightFrom }: Props): ReactElement {
   const today = todaySpan.lastDay;
   const [{ day, from }, setShown] = useState({ day: startDay ?? today, from: overnightFrom });
   const wholeDay = day === today ? todaySpan : { firstDay: day, lastDay: day };
-  const name = from
-    ? [day - 1, day]
-        .map((date) =>
-          `${format.date(date, 'weekdayDayMonth')}, ${format.time(from)}`.replaceAll(' ', '\u00a0'),
-        )
-        .join(' – ')
-    : format.date(day, 'full');
+  const dateAndTime = (date: Day): string =>
+    `${format.date(date, 'weekdayDayMonth').replaceAll(' ', '\u00a0')}, ${format.time(from!)}`;
+  const name = from ? `${dateAndTime(day - 1)}\u00a0–\n${dateAndTime(day)}` : format.date(day, 'full');
   const bar = (
     <Stepper
       name={name}

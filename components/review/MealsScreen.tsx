@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wasNote } from '@/lib/domain/charts/figures';
@@ -77,21 +77,17 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
           {when}
         </Text>
       </View>
-      <View className={isStacked ? 'w-full' : 'items-end gap-[2px]'}>
+      <View className={isStacked ? 'w-full' : 'max-w-[60%] items-end gap-[2px]'}>
         {figures.map(({ label, mgdl, context = null }) => (
-          <Fragment key={label}>
-            <Text size="small" tone="muted">
-              {label}{' '}
-              <Text size="small" bold figures tone={format.range(mgdl)}>
-                {format.glucose(mgdl)}
-              </Text>
+          <Text key={label} size="small" tone="muted">
+            {label}{' '}
+            <Text size="small" bold figures tone={format.range(mgdl)}>
+              {format.glucose(mgdl)}
             </Text>
             {format.targetMiss(mgdl, context) && (
-              <Text size="small" bold>
-                {format.status(mgdl, context)}
-              </Text>
+              <Text size="small" bold>{` ${format.status(mgdl, context)}`}</Text>
             )}
-          </Fragment>
+          </Text>
         ))}
       </View>
       {remarks !== '' && (

@@ -37,7 +37,11 @@ export function MealTrace({ entry, onPress }: { entry: Entry; onPress(meal: Meal
       mgdl: extremes[name],
     })),
   ];
-  const spoken = figures.map(({ label, mgdl }) => `${label} ${spokenGlucose(format, mgdl)}`);
+  // "In range" is not said, because these figures are not judged against the user's targets.
+  const spoken = figures.map(
+    ({ label, mgdl }) =>
+      `${label} ${format.range(mgdl) === 'inRange' ? format.glucoseWithUnit(mgdl) : spokenGlucose(format, mgdl)}`,
+  );
   return (
     <Pressable
       role="button"

@@ -72,10 +72,12 @@ function LowResult({ low, ...place }: Place & { low: Low }): ReactElement {
         <Text size="small" tone="muted" figures className="max-w-full">
           {times}
         </Text>
-        <Status mgdl={mgdl} />
-        <Text size="lead" bold figures tone={format.range(mgdl)}>
-          {format.glucose(mgdl)}
-        </Text>
+        <View className="ml-auto max-w-full flex-row flex-wrap items-baseline gap-x-1">
+          <Status mgdl={mgdl} />
+          <Text size="lead" bold figures tone={format.range(mgdl)}>
+            {format.glucose(mgdl)}
+          </Text>
+        </View>
       </Pressable>
     </CardRow>
   );

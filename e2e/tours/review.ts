@@ -1,7 +1,7 @@
 import { at, addAll, meal } from '@/tests/support/periodRecords';
 import { reading } from '@/tests/support/charts';
 import { fillDiary } from '@/tests/support/generatedDiary';
-import { button, openApp, radio } from '../support/app';
+import { button, field, openApp, radio } from '../support/app';
 
 /** A week with a sensor after weeks with a meter, with lows, a long note and a foreign time. */
 async function fill(diary) {
@@ -12,10 +12,15 @@ async function fill(diary) {
         reading(`2026-12-${date}T08:00:00+01:00`, 60, { context: 'beforeMeal', carbsGrams: 125.5 }),
         reading(`2026-12-${date}T10:00:00+01:00`, 400, { context: 'afterMeal' }),
       ]),
+      ...[20, 21, 22].map((date) => reading(`2026-12-${date}T14:00:00+01:00`, 150, { context: 'afterMeal' })),
+      reading(at(6, '06:30'), 162, { context: 'fasting', note: 'Slept badly' }),
       meal(at(6, '09:40'), 125.5, 'Birthdaycakewithcreamandstrawberries at the office #birthday'),
       reading('2027-01-06T19:01:00+09:00', 40, { insulinUnits: 12.5, medicationId: 'rapid' }),
     ],
-    notes: [[at(6, '07:00'), 'Fever since last night, and a tablet for it #sick']],
+    notes: [
+      ...[4, 5, 6].map((date) => [at(date, '06:00'), 'Metformin 500']),
+      [at(6, '07:00'), 'Fever since last night, and a tablet for it #sick'],
+    ],
   });
 }
 
@@ -42,10 +47,15 @@ export async function tour(page, t, settings, look) {
   await openApp(page, { path: '/lows', fill, settings: { ...settings, chartPeriod: 30 } });
   await stop('lows by hour', page.getByTestId('low-count'));
   await rows('lows', 'low');
+  await page.goto('/lows?repeat=time');
+  await stop('the lows that repeat', page.getByTestId('repeats'));
 
   await page.goto('/meals');
   await stop('meals on one scale', page.getByTestId('meal-medians'));
   await rows('meals', 'meal');
+
+  await page.goto('/readings?context=fasting');
+  await rows('a target’s readings', 'reading');
 
   await page.goto('/logbook');
   await stop('logbook', radio(page, t('charts.sources.meter')));
@@ -60,4 +70,18 @@ export async function tour(page, t, settings, look) {
   await page.goto('/day');
   await stop('timeline', page.getByTestId('day-figures'));
   await rows('entries of the day', 'timeline-entry');
+
+  await page.goto('/search');
+  await stop('blank search', page.getByText(t('search.hintTitle')));
+  const lows = page.getByRole('checkbox', { name: t('search.filter.lows') });
+  await lows.click();
+  await stop('lows found', page.getByTestId('found-low'));
+  await lows.click();
+  await field(page, t('search.field')).fill('#birthday');
+  await stop('meals found', page.getByTestId('meal-trace'));
+  await button(page, t('search.period.title')).click();
+  await stop('search period', page.getByRole('dialog'));
+  await button(page, t('search.period.week')).click();
+  await page.getByRole('checkbox', { name: t('search.filter.hasInsulin') }).click();
+  await stop('search with filters', page.getByRole('status'));
 }

@@ -5,8 +5,7 @@ import { addAll, at } from '@/tests/support/periodRecords';
 import { reading } from '@/tests/support/charts';
 import { renderApp } from './support/app';
 
-const PATIENT = { timeout: 5000 };
-const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
+const find = (role, name) => screen.findByRole(role, { name }, { timeout: 5000 });
 
 async function press(role, name) {
   const control = await find(role, name);
@@ -36,7 +35,8 @@ test.each([
     '/logbook',
     /^Yesterday, Morning\. Before meal 110\smg\/dL, In range\. After meal 190\smg\/dL, High\. 45\sg$/,
   ],
-  ['/days?hour=17', /^Yesterday\. mean 65\smg\/dL, Low\. 17:45\. 1\slow$/],
+  ['/days?hour=17', /^Yesterday\. 65\smg\/dL, Low\. 17:45\. 1\slow$/],
+  ['/readings?context=afterMeal', /^Yesterday, 10:00\. 190\smg\/dL, High$/],
   ['/day?day=20823', /^20:00, Diary note · Long run$/],
 ])('%s speaks its rows', async (path, name) => {
   await renderApp({ path, fill, settings: { chartPeriod: 7 } });

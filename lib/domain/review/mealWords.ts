@@ -46,7 +46,7 @@ export function summaryRemarks(wording: Wording, summary: MealsSummary): string[
 
 /** Doses are left out: beside a meal's outcome, one would read as advice. */
 export function mealWords({ t, format }: Wording, outcome: MealOutcome): MealWords {
-  const { meal, source, extremes, before, after } = outcome;
+  const { meal, series, source, extremes, before, after } = outcome;
   const since = (atMs: number): string => format.duration(startOfMinute(atMs) - startOfMinute(meal.atMs));
   const figures: MealFigure[] = [];
   if (before) {
@@ -69,7 +69,11 @@ export function mealWords({ t, format }: Wording, outcome: MealOutcome): MealWor
     const { highest, lowest } = extremes;
     const shown = figures.map(({ mgdl }) => mgdl);
     if (source === 'sensor' || !shown.includes(highest))
-      figures.push({ label: t('review.meals.highest'), mgdl: highest });
+      figures.push({
+        label: t('review.meals.highest'),
+        mgdl: highest,
+        context: series.context[series.mgdl.lastIndexOf(highest)],
+      });
     if (isLow(lowest) && !shown.includes(lowest))
       figures.push({ label: t('review.meals.lowest'), mgdl: lowest });
   }

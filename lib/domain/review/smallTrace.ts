@@ -1,11 +1,11 @@
 import { type Amount, AMOUNTS } from '../charts/amounts';
-import { type Canvas, type Drawing, rectangle, type Shape } from '../charts/drawing';
-import { keptBetween, withoutOverlaps } from '../charts/labels';
+import { type Canvas, type Drawing, type Label, rectangle, type Shape } from '../charts/drawing';
 import { glucoseScale, tenth } from '../charts/plot';
 import { traceOf } from '../charts/trace';
 import { RANGE_LIMITS_MGDL } from '../glucose';
 import type { Medication } from '../medication';
 import { seriesWithin, type SourcedSeries } from '../readings';
+import { textWidth } from '../textWidth';
 import type { InstantSpan, Moment } from '../time';
 import { amountOf, momentsWithin } from './logged';
 import type { PeriodRecords } from './records';
@@ -69,6 +69,8 @@ export function smallTrace(
     return { ink: amount, path: logged.map(({ atMs }) => AMOUNT_MARKS[amount](x(atMs), middle)).join('') };
   });
   const edges = [...new Set([marked.fromMs, marked.toMs])].map((atMs) => `M${x(atMs)} 0V${bottom}`);
+  const first: Label = { text: format.time(from), x: 0, y: bottom + fontSize, anchor: 'start' };
+  const last: Label = { ...first, text: format.time(to), x: width, anchor: 'end' };
 
   return {
     width,
@@ -83,16 +85,6 @@ export function smallTrace(
       { path: lanes.length > 0 ? `M0 ${PLOT_HEIGHT + 2 * MARGIN - 1}h${width}` : '', ink: 'grid', stroke: 1 },
       ...lanes,
     ],
-    labels: withoutOverlaps(
-      [from, to].map((moment, index) =>
-        keptBetween(
-          0,
-          width,
-          { text: format.time(moment), x: index * width, y: bottom + fontSize },
-          fontSize,
-        ),
-      ),
-      fontSize,
-    ),
+    labels: textWidth(`${first.text} ${last.text}`, fontSize) <= width ? [first, last] : [first],
   };
 }
