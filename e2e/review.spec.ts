@@ -240,7 +240,7 @@ test.describe('after a flight from Tokyo to Honolulu', () => {
   test('today’s timeline holds all that the Diary lists under Today', async ({ page }) => {
     const entries = [reading('2027-01-07T01:00:00+09:00', 50), reading('2027-01-06T10:00:00-10:00', 200)];
     await openApp(page, { now: '2027-01-06T20:00:00-10:00', fill: (diary) => addAll(diary, { entries }) });
-    await starting(page, 'Today, Average 125').tap();
+    await starting(page, 'Today, Timeline').tap();
     await expect(page.getByTestId('day-figures')).toContainText(/125Mean.*1Lows/);
     await expect(page.getByTestId('timeline-entry')).toHaveText([/^01:00 UTC\+9\s+50/, /^10:00\s+200/]);
   });

@@ -5,7 +5,7 @@ import { tagBeingTyped } from '@/lib/domain/note';
 import { NO_FILTERS, SEARCH_TEXT_MAX, type SearchFilters } from '@/lib/domain/search/search';
 import { goBack } from '@/lib/hooks/core/navigation';
 import { useCountScreenView } from '@/lib/hooks/core/usage';
-import { useOfferedTags } from '@/lib/hooks/editor/hints';
+import { useTagFilters } from '@/lib/hooks/search/search';
 import { RowsArea } from '../diary/RowsArea';
 import { BesideEditor } from '../editor/BesideEditor';
 import { IconButton } from '../ui/Button';
@@ -18,7 +18,7 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const tags = useOfferedTags(tagBeingTyped(text)?.tag ?? '');
+  const tags = useTagFilters(text);
   useCountScreenView('searchOpened');
 
   function changeFilters(change: Partial<SearchFilters>): void {

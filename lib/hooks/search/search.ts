@@ -1,8 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
+import { tagsToOffer } from '../../domain/editor/tags';
 import type { Entry } from '../../domain/entry';
+import { tagBeingTyped } from '../../domain/note';
 import { asksForLogged, type Found, type FoundLows, isBlank, type Search } from '../../domain/search/search';
 import type { Sql } from '../../storage/database';
+import { recentTaggedNotes } from '../../storage/habits';
 import { findEntries, type FoundMeal, readMealOf, type SearchScope } from '../../storage/search';
 import { findSensorLows } from '../../storage/searchLows';
 import { useFormat, useMedications } from '../core/contexts';
@@ -38,6 +41,12 @@ export function useFound(search: Search): { results: Live<Found | FoundLows | nu
   const isFull =
     !results.isPlaceholderData && data && ('lows' in data ? data.hasMore : data.entries.length === limit);
   return { results, readMore: () => isFull && setRaised({ search, limit: 2 * limit }) };
+}
+
+/** The user's tags to offer as filters. If the text ends in a tag, only those that continue it. */
+export function useTagFilters(text: string): string[] {
+  const { data } = useLiveQuery({ key: ['taggedNotes'], topics: ['entries'], read: recentTaggedNotes });
+  return tagsToOffer(tagBeingTyped(text)?.tag ?? '', data ?? []);
 }
 
 export function useMealOf(entry: Entry): Live<FoundMeal | null> {
