@@ -159,7 +159,9 @@ test('words alone are offered as a diary note, which is edited, undone, deleted 
 
   await note('fever since noon').tap();
   await expect(page.getByRole('heading', { name: 'Diary note' })).toBeVisible();
-  await field(page, 'Note').fill('fever');
+  await expect(field(page, 'Note')).toBeFocused();
+  await page.keyboard.type(', 39');
+  await expect(field(page, 'Note')).toHaveValue('fever since noon, 39');
   await button(page, 'Save').tap();
   await expect(page.getByRole('alert')).toContainText('Note changed');
   await button(page, 'Undo').tap();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Draft } from '@/lib/domain/editor/draft';
 import { withTag } from '@/lib/domain/editor/tags';
@@ -65,6 +65,14 @@ export function NoteCard({ t, format }: Wording): ReactElement {
   const isActive = useEditor(({ activeField }) => activeField === 'note');
   const input = useFieldFocus('note');
   const length = characterCount(note);
+  // Until the field has focus the cursor is put at the end, so that typing continues a text such as "#a1c ".
+  const [hasFocus, setHasFocus] = useState(false);
+  const selection = hasFocus || note === '' ? undefined : { start: note.length, end: note.length };
+
+  function onFocus(): void {
+    setHasFocus(true);
+    dispatch({ type: 'focus', field: 'note' });
+  }
 
   return (
     <FieldCard field="note">
@@ -79,7 +87,9 @@ export function NoteCard({ t, format }: Wording): ReactElement {
           value={note}
           multiline
           scrollEnabled={false}
-          onFocus={() => dispatch({ type: 'focus', field: 'note' })}
+          selection={selection}
+          onFocus={onFocus}
+          onBlur={() => setHasFocus(false)}
           onChangeText={(text) => dispatch({ type: 'text', field: 'note', text })}
           className="min-h-[40px] min-w-[170px] flex-1 px-0 py-[9px] web:field-sizing-content web:resize-none web:outline-none"
         />

@@ -129,6 +129,23 @@ export async function contextHistory(
   };
 }
 
+export interface Habits {
+  meals: UsualMeal[];
+  notes: string[];
+  history: ContextHistory;
+}
+
+/** What the editor shows as it opens. */
+export async function readHabits(sql: Sql, around: Moment, editedId: string | null): Promise<Habits> {
+  const minute = minuteOfDay(around);
+  const [meals, notes, history] = await Promise.all([
+    usualMeals(sql, minute),
+    usualNotes(sql, minute),
+    contextHistory(sql, around, editedId),
+  ]);
+  return { meals, notes, history };
+}
+
 /** Notes with tags among the newest entries and diary notes, newest first. */
 export async function recentTaggedNotes(sql: Sql): Promise<string[]> {
   const rows = await sql.all<{ note: string }>(

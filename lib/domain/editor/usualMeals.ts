@@ -15,7 +15,7 @@ type Carbs = Pick<Draft, 'addedCarbs' | 'carbs'>;
 
 const NAME_JOIN = ', ';
 
-export function isSameMeal(one: UsualMeal, other: UsualMeal): boolean {
+function isSameMeal(one: UsualMeal, other: UsualMeal): boolean {
   return one.carbsGrams === other.carbsGrams && lineKey(one.note) === lineKey(other.note);
 }
 

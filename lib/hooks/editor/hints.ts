@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
-import { type ContextHistory, suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
+import { suggestedContext, TREATS_LOW_MS } from '../../domain/editor/context';
 import { validGlucose } from '../../domain/editor/draft';
 import { tagsToOffer } from '../../domain/editor/tags';
 import {
@@ -14,16 +14,15 @@ import { lineBeingTyped } from '../../domain/editor/usualNotes';
 import type { Context } from '../../domain/entry';
 import type { Formatter } from '../../domain/format';
 import { isLow } from '../../domain/glucose';
-import { HOUR_MS, minuteOfDay, type Moment, startOfMinute } from '../../domain/time';
+import { HOUR_MS, type Moment, startOfMinute } from '../../domain/time';
 import type { Sql } from '../../storage/database';
 import {
-  contextHistory,
+  type Habits,
   lowTreatments,
   mealsNamed,
   notesNamed,
+  readHabits,
   recentTaggedNotes,
-  usualMeals,
-  usualNotes,
 } from '../../storage/habits';
 import { useLiveQuery } from '../core/live';
 import { useNow } from '../core/now';
@@ -39,7 +38,7 @@ export function useDraftMoment(): Moment {
 
 const SHORTEST_SEARCH = 2;
 const NONE: never[] = [];
-const NO_HISTORY: ContextHistory = { carbs: NONE, readings: NONE };
+const NO_HABITS: Habits = { meals: NONE, notes: NONE, history: { carbs: NONE, readings: NONE } };
 
 /** A query that only saves taps. While it loads, and if it fails, the editor works with `none`. */
 function useHint<Data>(
@@ -60,9 +59,12 @@ function useHint<Data>(
   return (isWanted && data) || none;
 }
 
-/** Hints are read for the middle of the hour, so that the chips stay in place while the minutes pass. */
-function middleOfHour({ atMs, offsetMin }: Moment): Moment {
-  return { atMs: atMs - (atMs % HOUR_MS) + HOUR_MS / 2, offsetMin };
+/** One query for the three parts of the form that need it, so that they all appear in one render. */
+function useHabits({ atMs, offsetMin }: Moment): Habits {
+  // Read for the middle of the hour, so that the chips stay in place while the minutes pass.
+  const around = { atMs: atMs - (atMs % HOUR_MS) + HOUR_MS / 2, offsetMin };
+  const editedId = useDraft((draft) => draft.original?.id ?? null);
+  return useHint(['habits', around, editedId], (sql) => readHabits(sql, around, editedId), NO_HABITS);
 }
 
 /** Whether the entry's reading is low or, where it has none, a low has just been logged. */
@@ -76,9 +78,8 @@ function useIsAtLow({ atMs }: Moment): boolean {
 /** At a low, what was logged with earlier lows comes before the usual meals. */
 export function useOfferedMeals(format: Formatter): OfferedMeal[] {
   const moment = useDraftMoment();
-  const minute = minuteOfDay(middleOfHour(moment));
   const treatments = useHint(['lowTreatments'], lowTreatments, NONE, useIsAtLow(moment));
-  const usual = useHint(['usualMeals', minute], (sql) => usualMeals(sql, minute), NONE);
+  const usual = useHabits(moment).meals;
   const carbs = useDraft((draft) => draft.carbs);
   const addedCarbs = useDraft((draft) => draft.addedCarbs);
   return offeredMeals({ addedCarbs, carbs }, [...treatments, ...usual], format);
@@ -96,32 +97,21 @@ export function useFoundMeals(note: string): UsualMeal[] {
 
 /** The usual notes, with any that the line being typed finds in front. */
 export function useOfferedNotes(): string[] {
-  const minute = minuteOfDay(middleOfHour(useDraftMoment()));
+  const usual = useHabits(useDraftMoment()).notes;
   const typed = useEditor(({ activeField, draft }) => {
     const line = activeField === 'note' ? lineBeingTyped(draft).trim() : '';
     return line.length >= SHORTEST_SEARCH ? line : '';
   });
-  async function read(sql: Sql): Promise<string[]> {
-    const found = typed === '' ? [] : await notesNamed(sql, typed);
-    return Array.from(new Set([...found, ...(await usualNotes(sql, minute))]));
-  }
-  return useHint(['usualNotes', minute, typed], read, NONE);
+  const found = useHint(['notesNamed', typed], (sql) => notesNamed(sql, typed), NONE, typed !== '');
+  return Array.from(new Set([...found, ...usual]));
 }
 
 /** Also tells the editor, so that Save stores the context that was shown. Null where a stored reading has none. */
 export function useSuggestedContext(): Context | null {
   const moment = useDraftMoment();
-  const around = middleOfHour(moment);
-  const original = useDraft((draft) => draft.original);
+  const { history } = useHabits(moment);
   const reminderContext = useDraft((draft) => draft.reminderContext);
-  const isWanted = (original?.glucoseMgdl ?? null) === null;
-  const editedId = original?.id ?? null;
-  const history = useHint(
-    ['contextHistory', around, editedId],
-    (sql) => contextHistory(sql, around, editedId),
-    NO_HISTORY,
-    isWanted,
-  );
+  const isWanted = useDraft(({ original }) => (original?.glucoseMgdl ?? null) === null);
   const dueChecks = useDueChecks(moment.atMs);
   const context = isWanted ? suggestedContext(moment, { ...history, ...dueChecks, reminderContext }) : null;
   useLayoutEffect(() => dispatch({ type: 'suggest', context }), [context]);
