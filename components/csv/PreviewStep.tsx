@@ -18,13 +18,39 @@ import {
 } from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Figures } from '../ui/Figures';
+import { type Figure, Figures } from '../ui/Figures';
 import { Text } from '../ui/Text';
 import { DateOrderQuestion, InsulinQuestions } from './PreviewQuestions';
 import { StepPage } from './StepPage';
 import { describeTimings } from './timingWords';
 
 const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
+
+const figureOf = (label: string, value: string): Figure => ({ label, value, spoken: `${label}: ${value}` });
+
+/** Makes a misread column plain to see, such as a pump's rate taken for 288 doses a day. */
+function AverageDay({
+  readings,
+  carbsGrams,
+  doses,
+  rapidUnits,
+  basalUnits,
+  otherUnits,
+}: Preview['averageDay']): ReactElement {
+  const { t, format } = useWording();
+  const rounded = (value: number): string => format.number(Number(value.toFixed(value < 10 ? 1 : 0)));
+  const figures = [
+    figureOf(t('csv.preview.readings'), rounded(readings)),
+    figureOf(t('csv.preview.carbs'), format.carbsWithUnit(Math.round(carbsGrams))),
+    figureOf(t('csv.preview.doses'), rounded(doses)),
+    figureOf(t('csv.preview.units'), rounded(rapidUnits + basalUnits + otherUnits)),
+  ];
+  return (
+    <Card testID="average-day" title={t('csv.preview.averageDay')}>
+      <Figures figures={figures} />
+    </Card>
+  );
+}
 
 function Sample({ entry, medications }: { entry: EntryValues; medications: Medication[] }): ReactElement {
   const { t, format } = useWording();
@@ -77,10 +103,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
   }
 
   const isAnswered = [...contents.insulins.keys()].every((key) => key in answers.insulins);
-  const figures = COUNTS.map((kind) => {
-    const [label, value] = [t(`csv.preview.${kind}`), format.count(counts[kind])];
-    return { label, value, spoken: `${label}: ${value}` };
-  });
+  const figures = COUNTS.map((kind) => figureOf(t(`csv.preview.${kind}`), format.count(counts[kind])));
 
   const footer = span && (
     <>
@@ -109,6 +132,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           <Button look="outline" label={t('csv.columns.change')} onPress={() => showColumns(read)} />
         )}
       </Card>
+      {span && <AverageDay {...preview.averageDay} />}
       <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
       {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
       {samples.length > 0 && (

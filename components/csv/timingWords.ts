@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { Column } from '@/lib/domain/csv/meanings';
 import { type Check, CHECKS, having, type MarkedColumn, TIMES, type Timing } from '@/lib/domain/csv/timings';
 import { type Formatter, isolate } from '@/lib/domain/format';
-import { DAY_MS, HOUR_MS } from '@/lib/domain/time';
 
 const LONGEST_TEXT = 40;
 
@@ -13,7 +12,7 @@ export const titleOf = (t: TFunction, { title, place }: Column): string =>
   shortened(title) || t('csv.columns.unnamed', { number: place + 1 });
 
 const checkLabel = (t: TFunction, format: Formatter, check: Check): string =>
-  `${t(`csv.checks.${check}`)}, ${format.time({ atMs: DAY_MS + CHECKS[check].hour * HOUR_MS, offsetMin: 0 })}`;
+  `${t(`csv.checks.${check}`)}, ${format.timeOfDay(CHECKS[check].hour * 60)}`;
 
 export function timingLabel(
   t: TFunction,

@@ -28,6 +28,8 @@ export async function tour(page, t, settings, look) {
   await page.clock.setSystemTime(Date.parse(NOW) + 8 * DAY_MS);
   await page.reload();
   await at('backup reminder', page.getByTestId('backup-card'));
+  await page.getByTestId('backup-card').getByRole('button').click();
+  await dialog('backup reminder’s sheet');
   await expect.poll(() => ownFiles(page)).toContainEqual(expect.stringMatching(/^daily/));
 
   await tab(page, t('common.tabs.profile')).click();
@@ -40,8 +42,8 @@ export async function tour(page, t, settings, look) {
 
   const file = await diaryBytes({ settings, fill });
   await startOn(withOldEntriesZeroed(file).file, '/profile');
-  await at('damage noticed', button(page, t('backup.damage.repair')));
-  await press('backup.damage.repair');
+  await at('damage noticed', button(page, t('backup.damage.title')));
+  await press('backup.damage.title');
   await dialog('repair choices');
 
   await startOn(Buffer.from(file).fill(0, 0, 100), '/');

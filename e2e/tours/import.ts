@@ -1,11 +1,10 @@
 import { libreViewOf } from '@/tests/support/csv';
 import { addEntries, RAPID, valuesAt } from '@/tests/support/diary';
-import { button, openApp, radio } from '../support/app';
+import { button, openApp } from '../support/app';
 
 const SHEET = [
-  'Date,Time,Blood sugar before breakfast (mmol/L),Insulin,Weight,Notes',
-  '01/02/2026,8:30,5.5,4,81,Porridge with blueberries and a long walk afterwards',
-  '01/02/2026,12:30,55,0.2,81,',
+  'Date,Blood sugar before breakfast (mmol/L),After dinner,Insulin,Weight,Notes',
+  '01/02/2026,5.5,55,4,81,Porridge with blueberries and a long walk afterwards',
 ].join('\n');
 const SENSOR = libreViewOf([
   ['24-12-2026 08:00', 'historic', 120],
@@ -35,13 +34,15 @@ export async function tour(page, t, settings, look) {
   await openApp(page, { path: '/profile', settings, fill });
   await pick(SHEET);
   await at('import columns', button(page, t('csv.columns.continue')));
-  await page.getByRole('button', { name: /^Weight/ }).click();
+  await page.getByRole('button', { name: /^Insulin/ }).click();
   await at('import column', page.getByRole('dialog'));
-  await radio(page, t('csv.meanings.none')).click();
+  await page.getByRole('radio', { name: t('csv.checks.bedtime') }).click();
   await button(page, t('csv.columns.continue')).click();
   await at('import date order', page.getByRole('radiogroup', { name: t('csv.preview.dateOrder') }));
   await page.getByRole('radio').first().click();
   await at('import table preview', page.getByTestId('import-preview'));
+  await button(page, t('common.back')).click();
+  await button(page, t('csv.columns.continue')).waitFor();
   await button(page, t('common.back')).click();
 
   await pick(SENSOR);
@@ -49,7 +50,7 @@ export async function tour(page, t, settings, look) {
   await button(page, t('csv.preview.confirm')).click();
   await at('import report', button(page, t('csv.done')));
   await button(page, t('csv.done')).click();
-  await pick('name,price\ntea,3\n');
+  await pick('%PDF');
   await at('import refusal', page.getByRole('alert'));
   await button(page, t('csv.undo.action')).click();
   await at('undo import', page.getByRole('dialog'));
