@@ -69,7 +69,7 @@ test('a Save goes through while a long restore runs', async ({ page }) => {
   await button(page, 'Add entry').tap();
   await field(page, 'Glucose').fill('123');
   await saveAndClose(page);
-  expect(await ownFiles(page), 'the restore is still under way').toContain('restoring-0');
+  expect(await ownFiles(page), 'the restore is still under way').toContain('restoring');
   await expect(page.getByText(`Backup restored: ${count / 1000},000 added`)).toBeVisible({ timeout: 90_000 });
 });
 

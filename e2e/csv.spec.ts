@@ -149,7 +149,7 @@ test('a file picked under the wrong button leads to the right one, which asks fi
   await expect(page.getByTestId('import-preview')).toContainText('This app’s file');
   await button(page, 'Back').click();
   await importFile(page, Buffer.from('89504e47', 'hex'), 'Restore a backup');
-  await expect(page.getByRole('alert')).toContainText('This is a photo.');
+  await expect(page.getByText('Not restored. This is a photo.')).toBeVisible();
   await importFile(page, await backupOf(await openUsedDiary(20)));
   await button(page, 'Restore').click();
   await expect(page.getByText('Backup restored: 21 added')).toBeVisible();

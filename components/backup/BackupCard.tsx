@@ -15,25 +15,27 @@ import { RepairChoices } from './RepairChoices';
 
 interface RowProps {
   label: string;
+  caption?: string;
   isAlert?: boolean;
   /** The title and content of the sheet that the row opens. */
   title: string;
   children: ReactNode;
 }
 
-function SheetRow({ label, isAlert, title, children }: RowProps): ReactElement {
+function SheetRow({ label, caption, isAlert, title, children }: RowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card flush testID="backup-card" role={isAlert ? 'alert' : undefined}>
       <Pressable
         role="button"
         aria-label={label}
+        accessibilityHint={caption}
         onPress={() => setIsOpen(true)}
         className="min-h-tap flex-row items-center gap-1 px-2 py-1 active:bg-well"
       >
         <Icon name={isAlert ? 'alert-circle' : 'save-outline'} tone={isAlert ? 'low' : 'accent'} size={18} />
         <Text size="small" bold tone={isAlert ? 'low' : 'ink'} className="flex-1">
-          {label}
+          {caption ? `${caption}. ${label}` : label}
         </Text>
         <Icon name="chevron-forward" tone="muted" size={18} />
       </Pressable>
@@ -49,7 +51,12 @@ function SheetRow({ label, isAlert, title, children }: RowProps): ReactElement {
 export function DamageRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <SheetRow isAlert label={t('backup.damage.title')} title={t('backup.damage.repair')}>
+    <SheetRow
+      isAlert
+      label={t('backup.damage.repair')}
+      caption={t('backup.damage.title')}
+      title={t('backup.damage.repair')}
+    >
       <Text>{t('backup.damage.help')}</Text>
       <RepairChoices />
     </SheetRow>

@@ -42,8 +42,8 @@ export async function tour(page, t, settings, look) {
 
   const file = await diaryBytes({ settings, fill });
   await startOn(withOldEntriesZeroed(file).file, '/profile');
-  await at('damage noticed', button(page, t('backup.damage.title')));
-  await press('backup.damage.title');
+  await at('damage noticed', button(page, t('backup.damage.repair')));
+  await press('backup.damage.repair');
   await dialog('repair choices');
 
   await startOn(Buffer.from(file).fill(0, 0, 100), '/');
