@@ -9,7 +9,7 @@ import { exportText, importText } from './support/csv';
 import { BASAL, NOW, openTestDiary, RAPID } from './support/diary';
 import { seededRandom } from './support/random';
 
-const ACTIONS = 10_000;
+const ACTIONS = process.env.EXHAUSTIVE ? 10_000 : 2000;
 const random = seededRandom(8);
 const maybe = (value) => (random() < 0.5 ? value : null);
 const dateOf = ({ atMs, offsetMin }) => Math.floor((atMs + offsetMin * MINUTE_MS) / DAY_MS);

@@ -16,7 +16,6 @@ import { allFollowUps, allReminders } from '@/lib/storage/reminders';
 import { readReportOptions } from '@/lib/storage/reportOptions';
 import { findEntries } from '@/lib/storage/search';
 import { readSettings } from '@/lib/storage/settings';
-import { readCustomTargets } from '@/lib/storage/targets';
 import { readCounters } from '@/lib/storage/usage';
 import { restoreBytes } from './support/backup';
 import { fakeHealthStore } from './fakes/healthStore';
@@ -107,7 +106,7 @@ test('settings, targets, medications and counters are whole', async () => {
     lastHealthImport: NOW_MS,
     chartPeriod: 30,
   });
-  expect(await readCustomTargets(sql)).toMatchObject({
+  expect((await readSettings(sql)).customTargets).toMatchObject({
     fasting: { lowMgdl: 85, highMgdl: 120 },
     afterMeal: { lowMgdl: 90, highMgdl: 160 },
   });
@@ -187,7 +186,9 @@ describe('format 2', () => {
       '2027-01-05T07:30:00+01:00,151,fasting,37.5,4.5,Fiasp,rapid,Ёжик #Pizza',
     ]);
     expect(await readSettings(diary.sql)).toMatchObject({ glucoseUnit: 'mmol', targetSet: 'custom' });
-    expect(await readCustomTargets(diary.sql)).toEqual({ fasting: { lowMgdl: 85, highMgdl: 120 } });
+    expect((await readSettings(diary.sql)).customTargets).toEqual({
+      fasting: { lowMgdl: 85, highMgdl: 120 },
+    });
     expect(await allReminders(diary.sql)).toMatchObject([{ id: 'nightly', medicationId: 'basal' }]);
     expect(await readReportOptions(diary.sql)).toEqual({
       name: 'A. Name',

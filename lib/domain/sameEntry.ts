@@ -61,6 +61,8 @@ export function startComparison(medications: Pick<Medication, 'id' | 'name' | 'k
 export const hasNumbers = (row: EntryValues): boolean =>
   (row.glucoseMgdl ?? row.carbsGrams ?? row.insulinUnits) !== null;
 
+export const isEmpty = (row: EntryValues): boolean => !hasNumbers(row) && row.note === '';
+
 /** Null if the row has no such value. */
 function amountOf(row: EntryValues, part: Part): number | null {
   if (part === 'note') return row.note === '' ? null : characterCount(row.note);
@@ -85,7 +87,8 @@ const isEdited = ({ createdAt = 0, updatedAt = 0 }: Row): boolean => updatedAt >
 const isAsImported = (row: Row): boolean =>
   row.source !== 'manual' && row.state !== 'deleted' && !isEdited(row);
 
-const isBare = (row: Row): boolean =>
+/** A reading with nothing else to it, as a sensor's are. */
+export const isBare = (row: Row): boolean =>
   (row.context ?? row.carbsGrams ?? row.insulinUnits ?? row.note) === '' && !row.former?.length;
 
 // What is the same
@@ -177,32 +180,31 @@ function pairOf(one: Value, other: Value, cost: number): Pair {
   };
 }
 
-/** Most of a file that was imported before is found here, without a search. */
-function pairIdenticalRows(incoming: Value[], existing: Value[]): Pair[] {
-  const keyOf = ({ atMs, amount }: Value): number => atMs * 1024 + amount;
-  // Reversed, so that the first of many identical rows comes off the end of its list.
-  const byKey = group(existing.filter(({ isFormer }) => !isFormer).reverse(), keyOf);
+const isIdentical = (one: Row, other: Row): boolean =>
+  one.offsetMin === other.offsetMin &&
+  one.glucoseMgdl === other.glucoseMgdl &&
+  one.carbsGrams === other.carbsGrams &&
+  one.insulinUnits === other.insulinUnits &&
+  one.medicationId === other.medicationId &&
+  one.note === other.note;
+
+/** Most of a file that was imported before is paired here, without a search. `times` are those of `existing`. */
+function pairIdenticalRows(incoming: Value[], existing: Value[], times: number[]): Pair[] {
+  const free: (Value | null)[] = existing.map((value) => (value.isFormer ? null : value));
   const pairs: Pair[] = [];
+  let [atMs, first] = [NaN, 0];
   for (const value of incoming) {
-    const candidates = value.isFormer ? undefined : byKey.get(keyOf(value));
-    if (!candidates) continue;
-    const one = value.row;
-    for (
-      let index = candidates.length - 1;
-      index >= 0 && index >= candidates.length - MOST_CANDIDATES;
-      index--
-    ) {
-      const other = candidates[index]!.row;
-      const isIdentical =
-        one.atMs === other.atMs &&
-        one.offsetMin === other.offsetMin &&
-        one.glucoseMgdl === other.glucoseMgdl &&
-        one.carbsGrams === other.carbsGrams &&
-        one.insulinUnits === other.insulinUnits &&
-        one.medicationId === other.medicationId &&
-        one.note === other.note;
-      if (!isIdentical) continue;
-      pairs.push(pairOf(value, candidates.splice(index, 1)[0]!, 0));
+    if (value.isFormer) continue;
+    // Files mostly run in order of time, so the next value is tried before a search.
+    const isNext = times[first + 1] === value.atMs && times[first] !== value.atMs;
+    if (value.atMs !== atMs) first = isNext ? first + 1 : bisectLeft(times, value.atMs);
+    atMs = value.atMs;
+    while (free[first] === null && times[first] === atMs) first++;
+    for (let index = first; times[index] === atMs && index < first + MOST_CANDIDATES; index++) {
+      const other = free[index];
+      if (!other || other.row === value.row || !isIdentical(value.row, other.row)) continue;
+      pairs.push(pairOf(value, other, 0));
+      free[index] = null;
       break;
     }
   }
@@ -239,7 +241,7 @@ function pairValues(incoming: Value[], allExisting: Value[], comparison: Compari
     }
   }
 
-  let pairs = pairIdenticalRows(incoming, existing);
+  let pairs = pairIdenticalRows(incoming, existing, times);
   if (pairs.length < incoming.length) {
     const valuesByRow = group(incoming, ({ row }) => row);
     const sidesWithFormer = [incoming, existing].filter((side) => side.some(({ isFormer }) => isFormer));
@@ -282,6 +284,7 @@ interface Loss {
   /** The row that kept its own. */
   to: Row;
   wasEntry: boolean;
+  lostItsReading: boolean;
   /** What the row held before it gave its remaining numbers to `to`, if it did. */
   joined?: EntryValues;
   lostItsNote?: boolean;
@@ -314,9 +317,9 @@ function removeDuplicates(pairs: Pair[], keepsIncoming: (pair: Pair) => boolean)
     const [kept, row] = isIncomingKept ? [left, right] : [right, left];
 
     const loss = losses.get(row);
-    if (!loss) losses.set(row, { to: kept, wasEntry: hasNumbers(row) });
+    if (!loss) losses.set(row, { to: kept, wasEntry: hasNumbers(row), lostItsReading: part === 'reading' });
     else if (loss.to.state === 'deleted' && part !== 'note') loss.to = kept;
-    if (!isIncomingKept && !isBare(row)) incomingLosers.add(row);
+    if (!isIncomingKept) incomingLosers.add(row);
     copyPart(part, NO_VALUES, row);
     // Its history goes with the value, so that the row does not look as if the user had removed it.
     if (!row.former?.length) continue;
@@ -326,7 +329,6 @@ function removeDuplicates(pairs: Pair[], keepsIncoming: (pair: Pair) => boolean)
 
   for (const [row, loss] of losses) {
     const { to } = loss;
-    const isLive = hasNumbers(to) || to.note !== '';
     const rest = incomingLosers.has(row) ? NUMBERS.filter((part) => amountOf(row, part) !== null) : [];
     const isSameMinute = startOfMinute(wallMsOf(row)) === startOfMinute(wallMsOf(to));
     const completes = hasNumbers(to) && to.source !== 'manual' && row.source !== 'manual' && isSameMinute;
@@ -337,15 +339,13 @@ function removeDuplicates(pairs: Pair[], keepsIncoming: (pair: Pair) => boolean)
         copyPart(part, NO_VALUES, row);
       }
     }
-    const keepsContext = row.glucoseMgdl !== null || (hasNumbers(row) && to.glucoseMgdl === null);
-    if (isLive) passOnWords(row, keepsContext ? to : row, loss);
+    const keepsContext = hasNumbers(row) && !loss.lostItsReading;
+    if (!isEmpty(to)) passOnWords(row, keepsContext ? to : row, loss);
     if (!keepsContext) row.context = null;
     if (!hasNumbers(row) && loss.wasEntry) row.note = '';
   }
   return losses;
 }
-
-const isEmpty = (row: Row): boolean => !hasNumbers(row) && row.note === '';
 
 const FIELDS = [
   'atMs',
@@ -393,19 +393,26 @@ export function planImport<Added extends Row>(
 
   const originals = new Map<StoredRow, StoredRow>();
   const byHand = new Set<Row>();
-  for (const { left, right, part } of pairs) {
-    if (!isBare(left)) originals.set(right as StoredRow, { ...(right as StoredRow) });
+  const withMore: Pair[] = [];
+  for (const pair of pairs) {
+    const { left, right, part } = pair;
+    if (isBare(left)) {
+      left.glucoseMgdl = null;
+      counts[right.state === 'deleted' ? 'deleted' : 'alreadyPresent']++;
+      continue;
+    }
+    withMore.push(pair);
+    originals.set(right as StoredRow, { ...(right as StoredRow) });
     if (isOtherApp && right.source === 'manual' && right.state === 'live' && /carbs|dose/.test(part)) {
       counts.loggedByHand++;
       byHand.add(left);
     }
   }
 
-  const losses = removeDuplicates(pairs, () => false);
+  const losses = removeDuplicates(withMore, () => false);
   const joined: EntryValues[] = [];
-  for (const row of rows) {
-    const loss = losses.get(row);
-    if (!loss || !isEmpty(row)) continue;
+  for (const [row, loss] of losses) {
+    if (row.id !== undefined || !isEmpty(row)) continue;
     if (loss.lostItsNote) counts.otherNotes++;
     if (loss.joined) {
       joined.push(loss.joined);

@@ -1,6 +1,6 @@
 import type { EntrySource } from '../domain/entry';
 import type { Medication } from '../domain/medication';
-import { type FormerValue, hasNumbers, type StoredRow } from '../domain/sameEntry';
+import { type FormerValue, hasNumbers, isBare, isEmpty, type StoredRow } from '../domain/sameEntry';
 import type { Day } from '../domain/time';
 import type { Sql } from './database';
 import { noteCells } from './entries';
@@ -10,44 +10,43 @@ import { noteCells } from './entries';
 /** SQLite's JSON keeps 15 digits of a number, and `quote` keeps them all. */
 const exact = (column: string): string => `iif(${column} IS NULL, NULL, json(quote(${column})))`;
 
-const SHARED_CELLS = 'id, at_ms, offset_min, created_at, updated_at';
+const SHARED_CELLS = 'row.id, at_ms, offset_min, created_at, updated_at';
 const ENTRY_CELLS = `iif(
   is_bare AND NOT is_duplicate,
   json_array(${SHARED_CELLS}, source, glucose_mgdl, external_id),
   json_array(${SHARED_CELLS}, source, glucose_mgdl, external_id, note, context, ${exact('carbs_g')},
     ${exact('insulin_units')}, medication_id, is_duplicate)
 )`;
-const NOTE_CELLS = `json_array(${SHARED_CELLS}, iif(instr(id, '.'), 'csv', 'manual'), NULL, NULL, note)`;
+const NOTE_CELLS = `json_array(${SHARED_CELLS}, iif(instr(row.id, '.'), 'csv', 'manual'), NULL, NULL, note)`;
 
-/** Takes days as ?1 and ids as ?2. Ids that start with ?3 are left out. */
-const ROWS = `
-  WITH days (day) AS MATERIALIZED (SELECT value FROM json_each(?1)),
-    ids (wanted) AS MATERIALIZED (
-      SELECT value FROM json_each(?2) UNION SELECT entry_id FROM days CROSS JOIN former_values ON local_day = day
-    ),
-    live (id, cells) AS MATERIALIZED (
-      ${[
-        ['entries', ENTRY_CELLS, 'entries_by_day'],
-        ['diary_notes', NOTE_CELLS, 'diary_notes_by_day'],
-      ]
-        .map(
-          ([table, cells, index]) => `
-      SELECT id, ${cells} FROM days CROSS JOIN ${table} INDEXED BY ${index}
-      WHERE deleted_at IS NULL AND local_day = day AND id NOT GLOB ?3
-      UNION ALL
-      SELECT id, ${cells} FROM ids CROSS JOIN ${table} ON id = wanted WHERE deleted_at IS NULL AND +local_day NOT IN days`,
-        )
-        .join(' UNION ALL ')}
-    )
-  SELECT (SELECT '[' || coalesce(group_concat(cells), '') || ']' FROM live) AS live, (
-    SELECT json_group_array(json_array(entry_id, source, at_ms, offset_min, part, ${exact('amount')}, medication_id))
-    FROM (SELECT wanted FROM ids UNION ALL SELECT id FROM live WHERE id NOT IN ids)
-      CROSS JOIN former_values ON entry_id = wanted
-  ) AS former`;
+const liveRows = (condition: string): string => `
+  SELECT '[' || coalesce(group_concat(cells), '') || ']' AS found FROM (
+    SELECT ${ENTRY_CELLS} AS cells FROM json_each(?1) AS wanted CROSS JOIN entries AS row
+    WHERE deleted_at IS NULL AND ${condition}
+    UNION ALL
+    SELECT ${NOTE_CELLS} FROM json_each(?1) AS wanted CROSS JOIN diary_notes AS row
+    WHERE deleted_at IS NULL AND ${condition}
+  )`;
+
+const ROWS_ON_DAYS = liveRows('local_day = value AND row.id NOT GLOB ?2');
+const ROWS_BY_ID = liveRows('row.id = value');
+
+/** Of the ids ?1, and of every id that has one on the days ?2. */
+const FORMER_VALUES = `
+  SELECT json_group_array(json_array(entry_id, source, at_ms, offset_min, part, ${exact('amount')}, medication_id))
+    AS found
+  FROM former_values WHERE EXISTS (SELECT 1 FROM former_values) AND entry_id IN (
+    SELECT value FROM json_each(?1) UNION ALL SELECT entry_id FROM json_each(?2) CROSS JOIN former_values ON local_day = value
+  )`;
+
+async function readJson<Item>(sql: Sql, query: string, params: string[]): Promise<Item[]> {
+  const [row] = await sql.all<{ found: string }>(query, params);
+  return JSON.parse(row!.found);
+}
 
 /** Cells that a row lacks are empty. */
 function rowOf(cells: never[]): StoredRow {
-  return {
+  const row: StoredRow = {
     id: cells[0]!,
     atMs: cells[1]!,
     offsetMin: cells[2]!,
@@ -61,9 +60,13 @@ function rowOf(cells: never[]): StoredRow {
     carbsGrams: cells[10] ?? null,
     insulinUnits: cells[11] ?? null,
     medicationId: cells[12] ?? null,
-    state: cells[13] ? 'hidden' : 'live',
+    state: 'live',
     former: [],
   };
+  if (!cells[13]) return row;
+  const { atMs, offsetMin, glucoseMgdl } = row;
+  const former = [{ atMs, offsetMin, part: 'reading' as const, amount: glucoseMgdl!, medicationId: null }];
+  return { ...row, state: 'hidden', glucoseMgdl: null, former };
 }
 
 type FormerCells = [string, EntrySource, number, number, FormerValue['part'], number, string];
@@ -82,29 +85,26 @@ export async function readRows(
   { days = [], ids = [], exceptImport }: Selection,
 ): Promise<StoredRow[]> {
   if (days.length + ids.length === 0) return [];
-  const [found] = await sql.all<{ live: string; former: string }>(ROWS, [
-    JSON.stringify(days),
-    JSON.stringify(ids),
-    exceptImport ? `${exceptImport}.*` : '',
+  const [onDays, except] = [JSON.stringify(days), exceptImport ? `${exceptImport}.*` : ''];
+  const rows = (await readJson<never[]>(sql, ROWS_ON_DAYS, [onDays, except])).map(rowOf);
+  // A sensor's reading that was never edited has no former values on other days.
+  const withHistory = rows.filter((row) => row.updatedAt > row.createdAt || !isBare(row)).map(({ id }) => id);
+  const former = await readJson<FormerCells>(sql, FORMER_VALUES, [
+    JSON.stringify(ids.concat(withHistory)),
+    onDays,
   ]);
-  const rows = (JSON.parse(found!.live) as never[][]).map(rowOf);
-  for (const row of rows) {
-    if (row.state !== 'hidden') continue;
-    const { atMs, offsetMin, glucoseMgdl } = row;
-    row.former = [{ atMs, offsetMin, part: 'reading', amount: glucoseMgdl!, medicationId: null }];
-    row.glucoseMgdl = null;
-  }
+  if (former.length + ids.length === 0) return rows;
 
-  const former = JSON.parse(found!.former) as FormerCells[];
-  const byId = new Map(former.length > 0 ? rows.map((row) => [row.id, row]) : []);
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const missing = [...new Set(ids.concat(former.map(([id]) => id)))].filter((id) => !byId.has(id));
+  for (const cells of await readJson<never[]>(sql, ROWS_BY_ID, [JSON.stringify(missing)]))
+    byId.set(cells[0]!, rowOf(cells));
   for (const [id, source, atMs, offsetMin, part, amount, medicationId] of former) {
-    if (!byId.has(id)) {
-      rows.push({ ...rowOf([id, atMs, offsetMin, 0, 0, source] as never[]), state: 'deleted' });
-      byId.set(id, rows.at(-1)!);
-    }
+    if (!byId.has(id))
+      byId.set(id, { ...rowOf([id, atMs, offsetMin, 0, 0, source] as never[]), state: 'deleted' });
     byId.get(id)!.former.push({ atMs, offsetMin, part, amount, medicationId: medicationId || null });
   }
-  return rows;
+  return [...byId.values()];
 }
 
 /** Few enough that a Save behind them waits a fraction of a second. */
@@ -147,41 +147,52 @@ export function rowsPerDay(sql: Sql): Promise<{ day: Day; count: number }[]> {
   );
 }
 
-const NOTE_COLUMNS = [...SHARED_CELLS.split(', '), 'note', 'note_folded', 'note_tags'];
-const ENTRY_COLUMNS = [
-  ...NOTE_COLUMNS,
-  ...['source', 'glucose_mgdl', 'external_id', 'context', 'carbs_g', 'insulin_units', 'medication_id'],
+/** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
+const READING_COLUMNS = [
+  'id',
+  'at_ms',
+  'offset_min',
+  'created_at',
+  'updated_at',
+  'source',
+  'glucose_mgdl',
+  'external_id',
 ];
+const TEXT_COLUMNS = ['note', 'note_folded', 'note_tags'];
+const ENTRY_COLUMNS = [
+  ...READING_COLUMNS,
+  ...TEXT_COLUMNS,
+  'context',
+  'carbs_g',
+  'insulin_units',
+  'medication_id',
+];
+const NOTE_COLUMNS = [...READING_COLUMNS.slice(0, 5), ...TEXT_COLUMNS];
 
 function cellsOf(row: StoredRow): unknown[] {
-  const { id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId, context } = row;
-  const amounts = [row.carbsGrams, row.insulinUnits, row.medicationId];
-  return [
-    id,
-    atMs,
-    offsetMin,
-    createdAt,
-    updatedAt,
-    ...noteCells(row.note),
-    source,
-    glucoseMgdl,
-    externalId,
-    context,
-    ...amounts,
-  ];
+  const { id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId } = row;
+  const cells = [id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId];
+  if (isBare(row)) return cells;
+  return [...cells, ...noteCells(row.note), row.context, row.carbsGrams, row.insulinUnits, row.medicationId];
+}
+
+function cellOf(column: string): string {
+  const cell = `cells ->> ${ENTRY_COLUMNS.indexOf(column)}`;
+  if (column === 'external_id')
+    return `iif(EXISTS (SELECT 1 FROM entries WHERE external_id = ${cell}), NULL, ${cell})`;
+  return READING_COLUMNS.includes(column)
+    ? cell
+    : `iif(isReading, ${TEXT_COLUMNS.includes(column) ? "''" : 'NULL'}, ${cell})`;
 }
 
 async function upsert(sql: Sql, table: string, columns: string[], rows: StoredRow[]): Promise<void> {
   if (rows.length === 0) return;
-  const cells = columns.map((column, index) => {
-    const cell = `cells ->> ${index}`;
-    if (column !== 'external_id') return cell;
-    return `(SELECT wanted FROM (SELECT ${cell} AS wanted) WHERE NOT EXISTS (SELECT 1 FROM entries WHERE external_id = wanted))`;
-  });
   const updated = columns.filter((column) => column !== 'id' && column !== 'external_id');
   await sql.run(
-    `WITH incoming (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-     INSERT INTO ${table} (${columns.join()}) SELECT ${cells.join()} FROM incoming WHERE true
+    `WITH incoming (cells, isReading) AS MATERIALIZED (
+       SELECT jsonb(value), json_array_length(value) = ${READING_COLUMNS.length} FROM json_each(?)
+     )
+     INSERT INTO ${table} (${columns.join()}) SELECT ${columns.map(cellOf).join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET deleted_at = NULL, ${table === 'entries' ? 'is_duplicate = 0,' : ''}
        ${updated.map((column) => `${column} = excluded.${column}`).join()}`,
     [JSON.stringify(rows.map(cellsOf))],
@@ -193,16 +204,15 @@ export async function saveRows(sql: Sql, rows: StoredRow[]): Promise<void> {
   if (rows.length === 0) return;
   const idsOf = (some: StoredRow[]): string[] => [JSON.stringify(some.map(({ id }) => id))];
   const LISTED = 'IN (SELECT value FROM json_each(?))';
-  const rest = rows.filter((row) => !hasNumbers(row));
   await withoutHealthQueue(sql, async () => {
     for (const table of ['entries', 'diary_notes'])
-      await sql.run(`DELETE FROM ${table} WHERE id ${LISTED}`, idsOf(rest.filter(({ note }) => note === '')));
+      await sql.run(`DELETE FROM ${table} WHERE id ${LISTED}`, idsOf(rows.filter(isEmpty)));
     await upsert(sql, 'entries', ENTRY_COLUMNS, rows.filter(hasNumbers));
     await upsert(
       sql,
       'diary_notes',
       NOTE_COLUMNS,
-      rest.filter(({ note }) => note !== ''),
+      rows.filter((row) => !hasNumbers(row) && !isEmpty(row)),
     );
   });
 

@@ -4,6 +4,8 @@ import { ALL_TIME, DAY_MS, MINUTE_MS } from '@/lib/domain/time';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { entryById, updateEntry } from '@/lib/storage/entries';
 import { allMedications, putMedication } from '@/lib/storage/medications';
+import { MIGRATIONS } from '@/lib/storage/migrations';
+import { openDiaryDatabase } from '@/lib/storage/open';
 import { readingSeries } from '@/lib/storage/readings';
 import { backupOf, openFormat1Diary, openUsedDiary, restoreBytes } from '@/tests/support/backup';
 import { exportText, importText } from '@/tests/support/csv';
@@ -89,6 +91,19 @@ test('a duplicate keeps what only it has, and notes that were typed on both phon
     { grams: 15, note: '' },
     { grams: null, note: 'New phone\nOld phone' },
     { grams: null, note: 'Old phone' },
+  ]);
+});
+
+test('an older backup brings its hidden copies to an empty diary, still hidden', async () => {
+  const [first, phone] = [await openFormat1Diary(), await openNewPhone()];
+  await addEntries(first, sensor(30, { hasIds: false }), 'csv');
+  await addEntries(first, sensor(30, { second: 3 }), 'health');
+  await restoreBytes(
+    phone,
+    await backupOf({ ...first, db: await openDiaryDatabase(first.sql, MIGRATIONS.slice(0, 2)) }),
+  );
+  expect(await phone.sql.all('SELECT count(*) AS stored, sum(is_duplicate) AS hidden FROM entries')).toEqual([
+    { stored: 60, hidden: 30 },
   ]);
 });
 

@@ -6,15 +6,16 @@ import {
   type StoredRow,
 } from '../../domain/sameEntry';
 import { type Day, dayOf } from '../../domain/time';
+import { addPage } from '../../storage/backup/addPages';
 import {
   areEmpty,
-  copyTable,
+  forEachTablePage,
   dropRemindersOfFormerInsulins,
   saveInsulin,
   storedInsulins,
 } from '../../storage/backup/profile';
 import type { Database, Sql } from '../../storage/database';
-import { dropUnusedInsulins, forgetChanges } from '../../storage/imports';
+import { dropUnusedInsulins, forgetChanges, forgetImport, undoneImports } from '../../storage/imports';
 import { readSettings } from '../../storage/settings';
 import {
   inBatches,
@@ -25,6 +26,7 @@ import {
   saveRows,
   withNeighbours,
 } from '../../storage/storedRows';
+import { takeBack } from '../csv/undoImport';
 import type { OnProgress } from './backupFile';
 
 // Adds a backup, opened as a temporary diary, to the user's diary. Running either step twice does no harm.
@@ -37,7 +39,8 @@ export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds
   return db.write(['medications'], async (sql) => {
     const { saved, ids } = planInsulins(await backup.read(storedInsulins), await storedInsulins(sql));
     for (const insulin of saved) await saveInsulin(sql, insulin);
-    const copy = (table: string): Promise<void> => backup.read((from) => copyTable(from, sql, table, ids));
+    const copy = (table: string): Promise<void> =>
+      forEachTablePage(backup, table, (page) => addPage(sql, page, ids));
 
     const { onboarded, targetSet } = await readSettings(sql);
     const takesSettings = !onboarded || (await areEmpty(sql, 'entries', 'diary_notes'));
@@ -91,6 +94,10 @@ export async function mergeRows(
   { insulinIds, keepsDeleted }: { insulinIds: InsulinIds; keepsDeleted: boolean },
   onProgress?: OnProgress,
 ): Promise<RestoreCounts> {
+  // The backup may be older than an Undo import, which removed those rows and forgot which of them were deleted.
+  for (const id of await db.read(undoneImports))
+    await (keepsDeleted ? takeBack(backup, id) : backup.write([], (sql) => forgetImport(sql, id)));
+
   const total = { added: 0, updated: 0, removed: 0 };
   const comparison = startComparison(await db.read(namedInsulins));
   const batches = inBatches(await backup.read(rowsPerDay));
@@ -100,7 +107,7 @@ export async function mergeRows(
       const existing = await counterparts(sql, backup, rows, days);
       const { saved, renamed, counts } = planRestore(rows, existing, comparison, keepsDeleted);
       await saveRows(sql, saved);
-      await forgetChanges(sql, saved);
+      if (existing.length > 0) await forgetChanges(sql, saved);
       await renameEntries(sql, renamed);
       for (const name of ['added', 'updated', 'removed'] as const) total[name] += counts[name];
     });

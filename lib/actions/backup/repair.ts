@@ -5,11 +5,10 @@ import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import type { CsvFiles } from '../../platform/files/csvFiles.types';
 import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
-import { undoneImports } from '../../storage/imports';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readSettings } from '../../storage/settings';
 import { type CsvExport, writeCsv } from '../csv/exportCsv';
-import { takeBack, takeBackUnfinishedImports } from '../csv/undoImport';
+import { takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
 import {
   checkBackup,
@@ -133,7 +132,6 @@ async function addCopy(
 ): Promise<void> {
   const { format } = await checkBackup(files, file);
   await withBackupDiary(files, file, { format }, async (copy) => {
-    for (const id of await db.read(undoneImports)) await takeBack(copy, id);
     await mergeRows(db, copy, { insulinIds: await mergeProfile(db, copy), keepsDeleted: true }, onProgress);
   });
 }

@@ -229,7 +229,7 @@ const lines = (backup) => backup.toString().split(/(?<=\n)/);
 test.each([
   ['foreign', () => Buffer.from('SQLite format 3\0')],
   ['foreign', () => Buffer.alloc(0)],
-  ['csv', () => Buffer.from('\ufefftimestamp,glucose_mgdl\n')],
+  ['foreign', () => Buffer.from('\ufefftimestamp,glucose_mgdl\n')],
   ['newer', (backup) => Buffer.from(backup.toString().replace(/\d+/, '99'))],
   ['altered', (backup) => Buffer.from(backup.toString().replace(/\d+/, '1'))],
   ['altered', (backup) => Buffer.from(backup.toString().replaceAll('\n', '\r\n'))],

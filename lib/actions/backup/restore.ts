@@ -1,10 +1,10 @@
-import type { BackupSummary, Page } from '../../domain/backup/format';
+import type { BackupSummary, PageHeading } from '../../domain/backup/format';
 import type { ByteSource } from '../../domain/csv/table';
 import { failureCause } from '../../domain/failure';
 import type { RestoreCounts } from '../../domain/sameEntry';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import { addPage } from '../../storage/backup/addPages';
-import { areEmpty, dropScreenIndexes } from '../../storage/backup/profile';
+import { areEmpty, dropScreenIndexes, forEachTablePage } from '../../storage/backup/profile';
 import { recordRestoredBackup } from '../../storage/backup/state';
 import type { Database, Sql, Topic } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
@@ -54,7 +54,7 @@ export function isDiaryEmpty(db: Database): Promise<boolean> {
   return db.read((sql) => areEmpty(sql, ...LISTED_TABLES));
 }
 
-const listedIn = ({ table }: Page, rows: number): number => (LISTED_TABLES.includes(table) ? rows : 0);
+const listedIn = ({ table }: PageHeading, rows: number): number => (LISTED_TABLES.includes(table) ? rows : 0);
 
 /** Runs `work` on the backup as a temporary diary. An older one goes through the diary's own migrations. */
 export function withBackupDiary<Result>(
@@ -79,35 +79,36 @@ async function restore(
   db: Database,
   files: BackupFiles,
   name: string,
-  format: number,
+  { format, entries }: BackupSummary,
   onProgress?: OnProgress,
 ): Promise<RestoreReport> {
   const file = await files.read(name);
   const report = { added: 0, updated: 0, removed: 0, skipped: 0, setsReminders: false };
-  // With nothing to compare them with, the entries go straight from the file into the diary.
-  const isDirect = format === MIGRATIONS.length && (await db.read((sql) => areEmpty(sql, ...ROW_TABLES)));
+  // An empty diary has nothing to compare, so it takes whole pages, straight from the file if the format is today's.
+  const isEmpty = await db.read((sql) => areEmpty(sql, ...ROW_TABLES));
+  const isDirect = isEmpty && format === MIGRATIONS.length;
   const opened = isDirect ? 0.05 : 0.4;
   const opening = { format, without: isDirect ? ROW_TABLES : [], onProgress: partOf(onProgress, 0, opened) };
   const onAdding = partOf(onProgress, opened, 1);
-
-  async function addDirectly(insulinIds: Record<string, string>): Promise<void> {
-    await forEachPage(files, file, async (page, progress) => {
-      if (!ROW_TABLES.includes(page.table)) return;
-      const added = await db.write([], (sql) =>
-        withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)),
-      );
-      report.added += listedIn(page, added);
-      report.skipped += listedIn(page, page.count - added);
-      onAdding(progress);
-    });
-  }
 
   try {
     await withBackupDiary(files, file, opening, async (backup, skipped) => {
       report.skipped = skipped;
       const insulinIds = await mergeProfile(db, backup);
-      if (isDirect) await addDirectly(insulinIds);
+      async function addWhole(page: Parameters<typeof addPage>[1]): Promise<void> {
+        if (!ROW_TABLES.includes(page.table)) return;
+        const added = await db.write([], (sql) =>
+          withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)),
+        );
+        report.added += listedIn(page, added);
+        report.skipped += listedIn(page, page.count - added);
+        onAdding(Math.min(1, report.added / (entries || 1)));
+      }
+
+      if (isDirect) await forEachPage(files, file, addWhole);
+      else if (isEmpty) for (const table of ROW_TABLES) await forEachTablePage(backup, table, addWhole);
       else Object.assign(report, await mergeRows(db, backup, { insulinIds, keepsDeleted: false }, onAdding));
+
       const reminders = await Promise.all([backup.read(allReminders), db.read(allReminders)]);
       report.setsReminders = reminders.every((list) => list.some(({ enabled }) => enabled));
     });
@@ -125,8 +126,7 @@ async function resume(
 ): Promise<RestoreReport | null> {
   const name = (await files.list()).find(isRestoreUnderWay);
   if (!name) return null;
-  const { format } = await checkBackup(files, await files.read(name));
-  return restore(db, files, name, format, onProgress);
+  return restore(db, files, name, await checkBackup(files, await files.read(name)), onProgress);
 }
 
 /** Finishes a restore that a kill or a full disk cut short. Resolves to null if there is none. */
@@ -165,6 +165,6 @@ export function restoreBackup(
     await commitToRestore(files);
     if (isOffPhone && (await isDiaryEmpty(db)))
       await db.write([], (sql) => recordRestoredBackup(sql, summary.createdAt));
-    return restore(db, files, RESTORING, summary.format, onProgress);
+    return restore(db, files, RESTORING, summary, onProgress);
   });
 }

@@ -1,7 +1,6 @@
 import { bisectLeft } from 'd3-array';
 import { CONTEXTS, type EntryValues } from '../entry';
 import { characterCount, NOTE_MAX } from '../note';
-import { hasNumbers } from '../sameEntry';
 import { type Day, DAY_MS, MINUTE_MS, startOfMinute, wallMsOf } from '../time';
 import { momentIn } from '../zone';
 import { joinNotes } from './layouts/layout';
@@ -30,9 +29,6 @@ export interface FileDays {
 
 export const isReadingOnly = (entry: EntryValues): boolean =>
   (entry.context ?? entry.carbsGrams ?? entry.insulinUnits ?? entry.note) === '';
-
-export const isNoteOnly = (entry: EntryValues): boolean => !hasNumbers(entry);
-export const isDiaryNote = isNoteOnly;
 
 // 27 bits of time, 12 of offset, 10 of glucose and 3 of flags: a double holds them exactly.
 const [OFFSETS, LEVELS, FLAGS] = [4096, 1024, 8];

@@ -45,10 +45,12 @@ function countLines(t: TFunction, format: Counter, counts: Record<string, number
 }
 
 /** A line for each way in which the diary has some of the file already. */
-export function describeHeld(t: TFunction, format: Counter, report: ImportReport): string[] {
+export function describeExisting(t: TFunction, format: Counter, report: ImportReport): string[] {
   const { alreadyPresent, otherNotes, loggedByHand, deleted } = report;
   return countLines(t, format, { alreadyPresent, otherNotes, loggedByHand, deleted });
 }
+
+export const describeHeld = describeExisting;
 
 /** A line for each reason why something is not imported as it stands. */
 export function describeLeftovers(t: TFunction, format: Counter, report: ImportReport): string[] {
@@ -101,7 +103,7 @@ export function describeImport(
   const where = t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, ROWS_IN_SUMMARY) });
   return {
     summary: rows.length > 0 ? `${counts} (${where})` : counts,
-    details: [...describeHeld(t, format, report), ...describeLeftovers(t, format, report)],
+    details: [...describeExisting(t, format, report), ...describeLeftovers(t, format, report)],
   };
 }
 

@@ -1,8 +1,8 @@
+import type { PageHeading } from '../../domain/backup/format';
 import type { StoredInsulin } from '../../domain/sameEntry';
 import type { SqlValue } from '../../platform/sqlConnection';
-import type { Sql } from '../database';
-import { addPage } from './addPages';
-import { pageReader } from './readPages';
+import type { Database, Sql } from '../database';
+import { type PageRead, pageReader } from './readPages';
 import { CARRIED_TABLES } from './tables';
 
 export async function areEmpty(sql: Sql, ...tables: string[]): Promise<boolean> {
@@ -10,22 +10,19 @@ export async function areEmpty(sql: Sql, ...tables: string[]): Promise<boolean> 
   return (await sql.all(`${queries.join(' UNION ALL ')} LIMIT 1`)).length === 0;
 }
 
-/** Adds the rows whose keys are free, from one diary to another of the same format. */
-export async function copyTable(
-  from: Sql,
-  to: Sql,
+/** Reads a table of a temporary diary as the pages that a backup of it would have. */
+export async function forEachTablePage(
+  db: Database,
   name: string,
-  insulinIds: Record<string, string>,
+  take: (page: PageHeading & { rows: string }) => Promise<unknown>,
 ): Promise<void> {
-  const readPage = (await pageReader(
-    from,
-    CARRIED_TABLES.find((table) => table.name === name)!,
-  ))!;
+  const table = CARRIED_TABLES.find((one) => one.name === name)!;
+  const readPage = (await db.read((sql) => pageReader(sql, table)))!;
   let after: SqlValue = null;
   do {
-    const { heading, rows, last } = await readPage(from, after);
-    if (heading.count > 0) await addPage(to, { ...heading, rows }, insulinIds);
-    after = last;
+    const page: PageRead = await db.read((sql) => readPage(sql, after));
+    if (page.heading.count > 0) await take({ ...page.heading, rows: page.rows });
+    after = page.last;
   } while (after !== null);
 }
 
