@@ -35,7 +35,7 @@ export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas
       name: t('charts.tiles.meals'),
       lines: [t('charts.tiles.mealsHelp')],
       show: showMeals,
-      style: { flexBasis: MEALS_EMS * fontSize },
+      style: lowCount > 0 || rate ? { flexBasis: MEALS_EMS * fontSize } : null,
     },
     { name: t('charts.tiles.logbook'), lines: [t('charts.tiles.logbookHelp')], show: showLogbook },
   ];
@@ -52,7 +52,8 @@ export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas
         >
           <Text bold tone="accent">{`${name}\u00a0›`}</Text>
           <Text size="small" tone="muted">
-            {joinWords(lines, '\n')}
+            {/* "was 6.1" stays on one line. */}
+            {joinWords(lines, '\n').replace(/(, \S+) /, '$1\u00a0')}
           </Text>
         </Pressable>
       ))}

@@ -36,3 +36,13 @@ test('the picker shows the weekends since a date', async () => {
   await press('button', 'Show');
   expect(await screen.findByRole('button', { name: /^Readings, 8, on 2 of 2\sdays/ })).toBeTruthy();
 });
+
+test('a row of Your targets opens its readings, and Trend shows one context', async () => {
+  await openCharts();
+  await press('radio', 'Fasting');
+  expect(
+    await screen.findByRole('img', { name: /^Trend\..* Fasting\. Your target, 80–130\.$/ }),
+  ).toBeTruthy();
+  await press('button', /^Lunch, Before meal, .* of \d+ over/);
+  expect(screen).toHavePathnameWithParams('/readings?context=beforeMeal&meal=lunch');
+});

@@ -140,7 +140,10 @@ export function keyFigures(review: Review, wording: Wording): KeyFigures | null 
   const earlier: Partial<typeof values> = previous ? valuesOf(previous, wording) : {};
   const figure = (name: FigureName, remark?: string): KeyFigure => ({
     name,
-    label: t(`charts.figure.${name}.label`),
+    label:
+      name === 'inRange'
+        ? t('charts.inLimits', { limits: format.inRangeLimits })
+        : t(`charts.figure.${name}.label`),
     value: values[name],
     remark,
     before: earlier[name] && earlier[name] !== BLANK ? t('charts.was', { value: earlier[name] }) : undefined,
@@ -157,7 +160,7 @@ export function keyFigures(review: Review, wording: Wording): KeyFigures | null 
 
   return {
     figures: {
-      inRange: { ...figure('inRange'), label: t('charts.inLimits', { limits: format.inRangeLimits }) },
+      inRange: figure('inRange'),
       mean: figure('mean', format.glucoseUnitName),
       ea1c: {
         ...figure('ea1c', t(values.ea1c === BLANK ? 'charts.needsDays' : 'charts.estimate')),
