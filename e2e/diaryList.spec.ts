@@ -162,7 +162,7 @@ test('an edit made in Search leaves the Diary where it was', async ({ page }) =>
   await field(page, 'Note').fill('Porridge with honey');
   await button(page, 'Save').click();
   await expect(page.getByTestId('results')).toContainText('with honey');
-  await page.waitForTimeout(500);
+  await page.clock.runFor(500);
   await button(page, 'Back').click();
   await expect(page.getByTestId('hero')).toBeInViewport();
 });
@@ -183,7 +183,7 @@ test('a day’s header and both traces open a timeline, and Back finds the list 
   await openApp(page, { fill: (diary) => fillDiary(diary, { count: 3000, sensor: true }) });
   async function opens(control, date) {
     await control.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await page.waitForTimeout(500);
+    await page.clock.runFor(500);
     const before = await rowsInView(page);
     await control.click();
     await expect(page).toHaveURL(`/day?day=${Date.parse(date) / 86_400_000}`);

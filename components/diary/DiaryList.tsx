@@ -5,7 +5,7 @@ import { type ListItem, listItems } from '@/lib/domain/diary/items';
 import { firstPage, nextPage } from '@/lib/domain/diary/paging';
 import type { Day } from '@/lib/domain/time';
 import { useLastDoses, useLastLines } from '@/lib/hooks/diary/lastLogged';
-import { useDiaryPage, useTodaySpan } from '@/lib/hooks/diary/pages';
+import { useDiaryPage, useIsReloading, useTodaySpan } from '@/lib/hooks/diary/pages';
 import { type SavedRow, useOnSaved } from '@/lib/hooks/diary/saved';
 import { useSummary } from '@/lib/hooks/diary/summary';
 import { LoadFailed, Loading } from '../ui/Loaded';
@@ -60,8 +60,8 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   const isTopLoading = [summary, useLastDoses(), useLastLines()].some(
     ({ isPending, isFetched }) => isPending && !isFetched,
   );
-  const pageQuery = useDiaryPage(request, openDays);
-  const { data: page, isPlaceholderData, error, refetch } = pageQuery;
+  const { data: page, isPlaceholderData, error, refetch } = useDiaryPage(request, openDays);
+  const isReloading = useIsReloading();
   // A future day is never listed as empty, since its entries may be listed under today.
   const items = page ? listItems(page, startDay !== null && startDay > today ? null : startDay) : [];
 
@@ -80,7 +80,7 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   }
 
   function showSaved(row: SavedRow): void {
-    if (!list.current?.getWindowSize().height || pageQuery.isFetching || summary.isFetching) return;
+    if (!list.current?.getWindowSize().height) return;
     // For the latest reading, show the hero and not the row: the hero says what to do after a very low one.
     const isHeroInView = items[list.current.computeVisibleIndices().startIndex]?.kind === 'summary';
     const isHero = row.id === summary.data?.latest[0]?.id && (row.isNew || isHeroInView);
@@ -95,11 +95,13 @@ export function DiaryList({ path, start, onJump, onDayChange }: Props): ReactEle
   }
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => (rowToShow.current ? showSaved(rowToShow.current) : followScroll()),
-      SETTLE_MS,
-    );
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => {
+      if (rowToShow.current && isReloading()) return;
+      clearInterval(timer);
+      if (rowToShow.current) showSaved(rowToShow.current);
+      else followScroll();
+    }, SETTLE_MS);
+    return () => clearInterval(timer);
   });
 
   if (error) {

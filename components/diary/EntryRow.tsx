@@ -1,6 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
 import { textParts } from '@/lib/domain/diary/highlight';
 import { isAhead } from '@/lib/domain/diary/latest';
@@ -140,7 +141,9 @@ function rowWords(
   };
 }
 
-function Row({ entry, isFirst, isLast, terms, hidesDose, children }: Props): ReactElement {
+function Row({ entry: latest, isFirst, isLast, terms, hidesDose, children }: Props): ReactElement {
+  // Keeps the same object while the values are the same, so that a change of `isFirst` redraws only the card.
+  const entry = useShallow((values: EntryOrNote) => values)(latest);
   const tools = useRowTools();
   const { onTouch } = use(SwipeContext)!;
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [entry.id]);

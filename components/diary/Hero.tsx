@@ -17,7 +17,7 @@ const ARROW_TURNS = { up: '-45deg', flat: '0deg', down: '45deg' };
 
 function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElement {
   const tools = useRowTools();
-  const { t, format, today, edit, isLargeText } = tools;
+  const { t, format, today, edit, isLargeText, isTight } = tools;
   const nowMs = useNow(({ atMs }) => atMs);
   const latest = readings[0]!;
   const words = entryWords(latest, tools);
@@ -27,7 +27,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
   const target = format.yourTarget(latest.context);
   const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');
-  const pill = <RangePill range={range} status={words.range} compact={isLargeText} />;
+  const pill = <RangePill range={range} status={words.range} compact={isTight} />;
   const targetText = target && (
     <Text size="small" tone="muted" maxScale={1.5}>
       {target}
@@ -45,7 +45,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
       onPress={() => edit(latest)}
       className="active:opacity-60"
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
+      <View className="flex-row items-center justify-between gap-x-1">
         <Text size="small" tone="muted" className="shrink">
           {joinWords(when)}
         </Text>
@@ -62,7 +62,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
         </View>
         {isLargeText && pill}
         <View className={`max-w-full items-end ${isLargeText ? '' : 'grow'}`}>
-          {!isLargeText && targetText}
+          {!isTight && targetText}
           <View className="max-w-full flex-row items-baseline">
             {change.arrow && (
               <View className="self-center" style={{ transform: [{ rotate: ARROW_TURNS[change.arrow] }] }}>
@@ -80,7 +80,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
           </View>
         </View>
       </View>
-      {isLargeText && targetText}
+      {isTight && targetText}
       {warning && (
         <View className="mt-1 rounded-sm bg-very-low-tint p-2">
           <Text bold tone="veryLow" maxScale={1.75}>

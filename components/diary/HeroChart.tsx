@@ -25,7 +25,7 @@ interface SparklineProps {
 
 /** The last 24 hours. A tap opens the timeline of the last reading's day. */
 export function Sparkline({ series, namesBand }: SparklineProps): ReactElement {
-  const { t, format, width, isLargeText } = useRowTools();
+  const { t, format, width, isLargeText, isTight } = useRowTools();
   const nowMs = useNow(({ atMs }) => atMs);
   const count = series.mgdl.length;
   if (count === 0) {
@@ -41,7 +41,8 @@ export function Sparkline({ series, namesBand }: SparklineProps): ReactElement {
     highest: format.glucoseWithUnit(Math.max(...series.mgdl)),
   });
   const band = namesBand && t('diary.sparkline.band', { limits: format.inRangeLimits });
-  const captions = isLargeText ? [band] : [t('diary.sparkline.start'), band, t('diary.sparkline.end')];
+  const captions =
+    isLargeText || (isTight && band) ? [band] : [t('diary.sparkline.start'), band, t('diary.sparkline.end')];
   const last = readingAt(series, count - 1);
   // A reading may be a few minutes ahead of the clock.
   const span = { fromMs: nowMs - DAY_MS, toMs: Math.max(nowMs, last.atMs) };

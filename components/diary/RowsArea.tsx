@@ -15,6 +15,7 @@ import { SwipeArea } from './Swipe';
 /** The least width that a row's details need, with the row's margins, at normal text size. */
 const DETAILS_WIDTH = 191;
 const LARGE_SCALE = 1.25;
+const NARROW_WIDTH = 360;
 
 /** What every row needs. The list gathers it once, which costs far less than each row asking for itself. */
 export interface RowTools extends EntryWording {
@@ -22,6 +23,8 @@ export interface RowTools extends EntryWording {
   timeZone: string;
   /** The text is so large that the top of the Diary must save space, to leave room for an entry. */
   isLargeText: boolean;
+  /** The text is large, or the list is narrow. */
+  isTight: boolean;
   /** The list's width. */
   width: number;
   /** The widths of the time and glucose columns. */
@@ -61,6 +64,7 @@ export function RowsArea({ children }: { children: ReactNode }): ReactElement {
     today,
     timeZone,
     isLargeText: scale > LARGE_SCALE,
+    isTight: scale > LARGE_SCALE || width < NARROW_WIDTH,
     width,
     columns: { time, glucose },
     spareWidth: width - time - glucose - DETAILS_WIDTH * scale,

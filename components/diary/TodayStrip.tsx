@@ -56,7 +56,7 @@ function figuresOf({ today, amounts }: Props, { t, format }: RowTools): Figure[]
   ];
 }
 
-/** At large text the tiles would fill the screen, so each group is a line of text. */
+/** At large text or on a narrow screen the tiles would wrap, so each group is a line of text. */
 function FigureLines({ groups }: { groups: Figure[][] }): ReactElement[] {
   return groups.map((figures, index) => (
     <View key={index} className="flex-row flex-wrap gap-x-2 px-2.5">
@@ -78,14 +78,14 @@ export function TodayStrip(props: Props): ReactElement | null {
   const hasLastLogged = [useLastDoses(), lines].some(({ isError, data }) => isError || data?.length);
   const groups = figuresOf(props, tools);
   const [glucose = [], amounts = []] = groups.map((figures) => figures.filter(({ value }) => value !== GAP));
-  const hasFigures = !tools.isLargeText || glucose.length + amounts.length > 0;
+  const hasFigures = !tools.isTight || glucose.length + amounts.length > 0;
   if (!hasFigures && !hasLastLogged) return null;
   return (
     <Card flush testID="today" className="px-0.5 py-2">
-      {tools.isLargeText ? <FigureLines groups={[glucose, amounts]} /> : <Figures figures={groups.flat()} />}
+      {tools.isTight ? <FigureLines groups={[glucose, amounts]} /> : <Figures figures={groups.flat()} />}
       {hasLastLogged && (
         <View className={hasFigures ? 'mx-2.5 mt-1 border-t border-divider pt-1' : 'mx-2.5'}>
-          <LastDoses lines={lines} isRoomy={!tools.isLargeText} />
+          <LastDoses lines={lines} isRoomy={!tools.isTight} />
         </View>
       )}
     </Card>

@@ -11,7 +11,7 @@ import { Text } from './Text';
 interface Props {
   /** The texts of note reminders, to list after the doses. */
   lines?: Live<LastLine[]>;
-  /** Full-size rows under the title, where the default is small rows beside it. */
+  /** Full-size rows under the title. Otherwise they are small lines beside it. */
   isRoomy?: boolean;
 }
 
@@ -26,7 +26,6 @@ export function LastDoses({ lines, isRoomy }: Props): ReactElement | null {
   const rows = lastLoggedRows(doses.data ?? [], lines?.data ?? [], now, wording);
   if (rows.length === 0) return null;
 
-  const size = isRoomy ? 'body' : 'small';
   return (
     <View
       accessible
@@ -38,18 +37,20 @@ export function LastDoses({ lines, isRoomy }: Props): ReactElement | null {
       <Text size="small" tone="muted">
         {title}
       </Text>
-      <View className="max-w-full grow gap-[2px]">
-        {rows.map(({ what, when }, index) => (
+      {isRoomy ? (
+        rows.map(({ what, when }, index) => (
           <View key={index} className="flex-row flex-wrap justify-between gap-x-2">
-            <Text size={size} numberOfLines={2} className="shrink">
+            <Text numberOfLines={2} className="shrink">
               {what}
             </Text>
-            <Text size={size} className="grow text-right">
-              {when}
-            </Text>
+            <Text className="grow text-right">{when}</Text>
           </View>
-        ))}
-      </View>
+        ))
+      ) : (
+        <Text size="small" className="max-w-full">
+          {rows.map(({ what, when }) => `${what} · ${when}`).join('\n')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { type PeriodDays, todaySpan } from '../../domain/charts/period';
 import type { DiaryPage, WholeDay } from '../../domain/diary/items';
@@ -23,6 +23,12 @@ export function useDiaryPage(request: PageRequest, openDays: Day[]): Live<DiaryP
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+}
+
+/** Tells whether the list or the hero is being read again, without a render each time that changes. */
+export function useIsReloading(): () => boolean {
+  const queries = useQueryClient();
+  return () => ['diaryPage', 'summary'].some((name) => queries.isFetching({ queryKey: [name] }) > 0);
 }
 
 export function useWholeDay(day: Day): Live<WholeDay> {
