@@ -99,19 +99,19 @@ test.each([
   ['deleted', (diary, id) => deleteEntry(diary, id).then(() => purgeEntries(diary)), []],
 ])(
   'whichever statement of a health sync fails, the next puts the store right for an entry that is %s',
-  async (_, then, held) => {
-    for (let passing = 0; ; passing++) {
+  async (_, then, expected) => {
+    for (let allowed = 0; ; allowed++) {
       const { diary, store, sync } = await openSyncedDiary();
       const [id] = await addEntries(diary, [valuesAt(NOW, { carbsGrams: 45 })]);
       store.sensorWrites(NOW, 110);
-      const countdown = failAfter(diary, { left: passing });
+      const countdown = failAfter(diary, { left: allowed });
       const outcomes = Object.values(await sync());
-      if (countdown.left >= 0) return expect(passing).toBeGreaterThan(10);
+      if (countdown.left >= 0) return expect(allowed).toBeGreaterThan(10);
 
       expect(outcomes).toContain('failed');
       await then(diary, id);
       expect(await sync()).toEqual({ write: null, read: null });
-      expect(store.samples.map(({ value, kind }) => `${value} ${kind}`)).toEqual(held);
+      expect(store.samples.map(({ value, kind }) => `${value} ${kind}`)).toEqual(expected);
       expect(await diary.sql.all("SELECT glucose_mgdl FROM entries WHERE source = 'health'")).toEqual([
         { glucose_mgdl: 110 },
       ]);

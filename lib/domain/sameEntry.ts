@@ -1,5 +1,5 @@
 import { bisectLeft, group } from 'd3-array';
-import type { Entry, EntrySource, EntryValues } from './entry';
+import type { Entry, EntryValues } from './entry';
 import { RANGE_LIMITS_MGDL } from './glucose';
 import { type Edge, maximumMatching } from './matching';
 import type { Medication } from './medication';
@@ -14,14 +14,15 @@ const NUMBERS = ['reading', 'carbs', 'dose'] as const;
 const PARTS = [...NUMBERS, 'note'] as const;
 type Part = (typeof PARTS)[number];
 
-const READING = { underMs: MINUTE_MS, withinMgdl: 2 };
-/** Between two readings of the health store, which may be a one-minute sensor's own, 59 seconds apart. */
-const HEALTH_READING_UNDER_MS = 50_000;
+const READING_WITHIN_MGDL = 2;
+/** The health store may hold a one-minute sensor's own readings, which can be 59 seconds apart. */
+const READING_UNDER_MS = { usual: MINUTE_MS, bothFromHealthStore: 50_000 };
 const MEAL_WITHIN_MS = 5 * MINUTE_MS;
 /** Formats 1 and 2 recorded only when a deleted reading or an edited note was. Such a value matches any. */
 const UNKNOWN_AMOUNT = 0;
 /** More than any few minutes hold, except in a file that would take hours to compare. */
 const MOST_CANDIDATES = 200;
+const MOST_APPS = 8;
 
 /** A value that was edited away or deleted. A note's `amount` is its length: deleted text is never kept. */
 export interface FormerValue extends Moment {
@@ -98,11 +99,10 @@ interface Value extends FormerValue {
   isFormer: boolean;
 }
 
-/** An incoming row on the left, and the existing row that has the same value on the right. */
+/** An incoming row on the left and an existing row on the right, with the value that each has. */
 interface Pair extends Edge<Row> {
-  part: Part;
-  isLeftFormer: boolean;
-  isRightFormer: boolean;
+  incoming: Value;
+  existing: Value;
 }
 
 /** Present and former. */
@@ -120,29 +120,21 @@ function valuesOf(rows: Row[], part: Part): Value[] {
 }
 
 const isEqualValue = (one: FormerValue, other: FormerValue): boolean =>
-  one.part === other.part &&
-  one.atMs === other.atMs &&
-  one.amount === other.amount &&
-  one.medicationId === other.medicationId;
+  one.atMs === other.atMs && one.amount === other.amount && one.medicationId === other.medicationId;
 
-function isSameReading(mgdl: number, other: number, gapMs: number, sources: (EntrySource | undefined)[]) {
-  const { low, veryLow } = RANGE_LIMITS_MGDL;
-  const underMs =
-    sources[0] === 'health' && sources[1] === 'health' ? HEALTH_READING_UNDER_MS : READING.underMs;
-  if (gapMs >= underMs) return false;
+function isSameReading(mgdl: number, other: number, gapMs: number, areFromStore: boolean): boolean {
+  if (gapMs >= READING_UNDER_MS[areFromStore ? 'bothFromHealthStore' : 'usual']) return false;
   if (mgdl === UNKNOWN_AMOUNT || other === UNKNOWN_AMOUNT) return true;
-  return (
-    Math.abs(mgdl - other) <= READING.withinMgdl &&
-    mgdl < low === other < low &&
-    mgdl < veryLow === other < veryLow
-  );
+  const { low, veryLow } = RANGE_LIMITS_MGDL;
+  const isSameSide = mgdl < low === other < low && mgdl < veryLow === other < veryLow;
+  return isSameSide && Math.abs(mgdl - other) <= READING_WITHIN_MGDL;
 }
 
-/** `atMs` is the time of `one`, as the clock of `other` would have it. */
+/** `atMs` stands for the time of `one`, which may have been read in another zone. */
 function isSameValue(one: Value, other: Value, atMs: number, { insulins }: Comparison): boolean {
   const gapMs = Math.abs(atMs - other.atMs);
-  if (one.part === 'reading')
-    return isSameReading(one.amount, other.amount, gapMs, [one.row.source, other.row.source]);
+  const areFromStore = one.row.source === 'health' && other.row.source === 'health';
+  if (one.part === 'reading') return isSameReading(one.amount, other.amount, gapMs, areFromStore);
   if (one.part === 'note') {
     // A spreadsheet rounds 08:30:59.7 into the next minute.
     if (gapMs >= 1000 && startOfMinute(atMs) !== startOfMinute(other.atMs)) return false;
@@ -152,35 +144,26 @@ function isSameValue(one: Value, other: Value, atMs: number, { insulins }: Compa
   // A spreadsheet keeps six decimal places.
   if (gapMs > MEAL_WITHIN_MS || Math.abs(one.amount - other.amount) > 1e-6) return false;
   // Carbs have no insulin, and one that has been deleted or lost could have been any.
-  const [insulin, otherInsulin] = [one, other].map(({ medicationId }) => insulins.get(medicationId!));
-  return (
-    !insulin || !otherInsulin || insulin.kind === otherInsulin.kind || insulin.name === otherInsulin.name
-  );
+  const [a, b] = [insulins.get(one.medicationId!), insulins.get(other.medicationId!)];
+  return !a || !b || a.kind === b.kind || a.name === b.name;
 }
 
-/** A former value stands only for a copy of its own entry, and two hand-logged entries are no copies. */
+/** A former value can only match a copy of its entry, and of two hand-logged entries neither is a copy. */
 function mayMatch({ row: one, isFormer }: Value, { row: other, isFormer: isOtherFormer }: Value): boolean {
   if (one.state === 'deleted') return isAsImported(other);
   if (other.state === 'deleted') return isAsImported(one);
-  return (
-    one !== other && (!(isFormer || isOtherFormer) || one.source !== 'manual' || other.source !== 'manual')
-  );
+  const areHandLogged = one.source === 'manual' && other.source === 'manual';
+  return one !== other && !(areHandLogged && (isFormer || isOtherFormer));
 }
 
-function pairOf(one: Value, other: Value, cost: number): Pair {
-  // Equal to the millisecond is no chance, unless both times were picked.
-  const isCertain = cost === 0 && one.atMs % MINUTE_MS !== 0 && !one.isFormer && !other.isFormer;
-  return {
-    left: one.row,
-    right: other.row,
-    cost: isCertain ? -1 : cost,
-    part: one.part,
-    isLeftFormer: one.isFormer,
-    isRightFormer: other.isFormer,
-  };
+function pairOf(incoming: Value, existing: Value, cost: number): Pair {
+  // Two times that agree to the second are the same entry for certain. Whole minutes can agree by chance.
+  const isCertain = cost === 0 && incoming.atMs % MINUTE_MS !== 0 && !incoming.isFormer && !existing.isFormer;
+  return { left: incoming.row, right: existing.row, cost: isCertain ? -1 : cost, incoming, existing };
 }
 
 const isIdentical = (one: Row, other: Row): boolean =>
+  one !== other &&
   one.offsetMin === other.offsetMin &&
   one.glucoseMgdl === other.glucoseMgdl &&
   one.carbsGrams === other.carbsGrams &&
@@ -188,21 +171,17 @@ const isIdentical = (one: Row, other: Row): boolean =>
   one.medicationId === other.medicationId &&
   one.note === other.note;
 
-/** Most of a file that was imported before is paired here, without a search. `times` are those of `existing`. */
-function pairIdenticalRows(incoming: Value[], existing: Value[], times: number[]): Pair[] {
-  const free: (Value | null)[] = existing.map((value) => (value.isFormer ? null : value));
+/** Pairs most of a file that was imported before, in one walk through both lists. They are in order of time. */
+function pairIdenticalRows(incoming: Value[], existing: Value[]): Pair[] {
+  const free: (Value | null)[] = existing.filter(({ isFormer }) => !isFormer);
   const pairs: Pair[] = [];
-  let [atMs, first] = [NaN, 0];
-  for (const value of incoming) {
-    if (value.isFormer) continue;
-    // Files mostly run in order of time, so the next value is tried before a search.
-    const isNext = times[first + 1] === value.atMs && times[first] !== value.atMs;
-    if (value.atMs !== atMs) first = isNext ? first + 1 : bisectLeft(times, value.atMs);
-    atMs = value.atMs;
-    while (free[first] === null && times[first] === atMs) first++;
-    for (let index = first; times[index] === atMs && index < first + MOST_CANDIDATES; index++) {
+  let first = 0;
+  for (const value of incoming.filter(({ isFormer }) => !isFormer)) {
+    while (first < free.length && (free[first]?.atMs ?? 0) < value.atMs) first++;
+    for (let index = first; index < first + MOST_CANDIDATES && index < free.length; index++) {
       const other = free[index];
-      if (!other || other.row === value.row || !isIdentical(value.row, other.row)) continue;
+      if (other && other.atMs > value.atMs) break;
+      if (!other || !isIdentical(value.row, other.row)) continue;
       pairs.push(pairOf(value, other, 0));
       free[index] = null;
       break;
@@ -211,18 +190,20 @@ function pairIdenticalRows(incoming: Value[], existing: Value[], times: number[]
   return pairs;
 }
 
+const byTime = (one: Moment, other: Moment): number => one.atMs - other.atMs;
+
 /** Pairs one part's values one to one, as many as possible, and present values before former ones. */
 function pairValues(incoming: Value[], allExisting: Value[], comparison: Comparison): Pair[] {
   const part = incoming[0]?.part;
   if (!part) return [];
   const matched = comparison.matched[part];
-  const existing = allExisting.filter(({ row }) => !matched.has(row.id!)).sort((a, b) => a.atMs - b.atMs);
+  const existing = allExisting.filter(({ row }) => !matched.has(row.id!)).sort(byTime);
   if (existing.length === 0) return [];
   const times = existing.map(({ atMs }) => atMs);
   const offsets = [...new Set(existing.map(({ offsetMin }) => offsetMin))];
-  const withinMs = part === 'reading' ? READING.underMs : MEAL_WITHIN_MS;
+  const withinMs = part === 'reading' ? READING_UNDER_MS.usual : MEAL_WITHIN_MS;
 
-  /** With `offsetMin`, among the values of that zone, at the same time on the wall. */
+  /** Looks around the value's instant or, given `offsetMin`, around the same clock time in that zone. */
   function addEdges(edges: Pair[], value: Value, mostFormer: number, offsetMin?: number): void {
     const atMs = offsetMin === undefined ? value.atMs : wallMsOf(value) - offsetMin * MINUTE_MS;
     const { isLocalTime, source } = value.row;
@@ -230,7 +211,7 @@ function pairValues(incoming: Value[], allExisting: Value[], comparison: Compari
     for (let index = first; index < first + MOST_CANDIDATES && times[index]! <= atMs + withinMs; index++) {
       const other = existing[index]!;
       if (Number(value.isFormer) + Number(other.isFormer) > mostFormer) continue;
-      // A file with no offsets was read in the zone that the phone was in, which need not be where it was lived.
+      // Times with no offset were read in the phone's zone of that day, so only their clock time can be trusted.
       const isOtherFromFile = other.row.source === 'csv';
       const isComparable =
         offsetMin === undefined
@@ -241,7 +222,7 @@ function pairValues(incoming: Value[], allExisting: Value[], comparison: Compari
     }
   }
 
-  let pairs = pairIdenticalRows(incoming, existing, times);
+  let pairs = pairIdenticalRows(incoming.sort(byTime), existing);
   if (pairs.length < incoming.length) {
     const valuesByRow = group(incoming, ({ row }) => row);
     const sidesWithFormer = [incoming, existing].filter((side) => side.some(({ isFormer }) => isFormer));
@@ -264,99 +245,93 @@ function pairValues(incoming: Value[], allExisting: Value[], comparison: Compari
   return pairs;
 }
 
-/** Leaves out the second of two readings that different apps wrote for one measurement. Both lists are by time. */
+/** For the health store's readings, in order of time. Two apps may each have written the same measurement. */
 export function withoutSecondApp<Reading extends EntryValues>(readings: Reading[]): Reading[] {
   const kept: Reading[] = [];
   for (const reading of readings) {
-    const isCopy = ({ atMs, glucoseMgdl }: Reading): boolean =>
-      isSameReading(reading.glucoseMgdl!, glucoseMgdl!, reading.atMs - atMs, ['health', 'health']);
-    let index = kept.length - 1;
-    while (index >= 0 && reading.atMs - kept[index]!.atMs < READING.underMs && !isCopy(kept[index]!)) index--;
-    if (index < 0 || !isCopy(kept[index]!)) kept.push(reading);
+    const isCopyOf = ({ atMs, glucoseMgdl }: Reading): boolean =>
+      isSameReading(reading.glucoseMgdl!, glucoseMgdl!, reading.atMs - atMs, true);
+    if (!kept.slice(-MOST_APPS).some(isCopyOf)) kept.push(reading);
   }
   return kept;
 }
 
 // Whose values are kept
 
-/** A row that gave a value up. */
+/** What became of a row that gave up a value. */
 interface Loss {
-  /** The row that kept its own. */
-  to: Row;
+  /** The row that kept that value. */
+  keeper: Row;
+  isIncoming: boolean;
   wasEntry: boolean;
   lostItsReading: boolean;
-  /** What the row held before it gave its remaining numbers to `to`, if it did. */
+  /** The row's other numbers, if the keeper took them. */
   joined?: EntryValues;
   lostItsNote?: boolean;
 }
 
-/** Gives `to` what it lacks of a row that is no longer needed. What the user removed from `to` stays removed. */
-function passOnWords(row: Row, { context }: EntryValues, loss: Loss): void {
-  const { to } = loss;
-  if (hasNumbers(to) && (!isEdited(to) || isEdited(row))) to.context ??= context;
-  if (hasNumbers(row) || to.note.includes(row.note)) return;
-  const joined = `${to.note}\n${row.note}`.trim();
-  if (!everHad(to, 'note') || (isAsImported(to) && row.note.includes(to.note))) to.note = row.note;
-  else if (!isAsImported(row) && characterCount(joined) <= NOTE_MAX) to.note = joined;
+/** Gives the keeper what it lacks of the rest of the row. What the user removed from the keeper stays removed. */
+function passOn(row: Row, loss: Loss): void {
+  const { keeper } = loss;
+  const rest = NUMBERS.filter((part) => amountOf(row, part) !== null);
+  const isOneImportedEntry =
+    keeper.source !== 'manual' &&
+    row.source !== 'manual' &&
+    startOfMinute(wallMsOf(row)) === startOfMinute(wallMsOf(keeper));
+  const hasRoom = hasNumbers(keeper) && rest.length > 0 && !rest.some((part) => everHad(keeper, part));
+  if (loss.isIncoming && isOneImportedEntry && hasRoom) {
+    loss.joined = { ...row };
+    for (const part of rest) copyPart(part, row, keeper);
+    for (const part of rest) copyPart(part, NO_VALUES, row);
+  }
+
+  const isContextFree = loss.lostItsReading || !hasNumbers(row);
+  if (isContextFree && hasNumbers(keeper) && (!isEdited(keeper) || isEdited(row)))
+    keeper.context ??= row.context;
+
+  if (keeper.note.includes(row.note) && isAsImported(row)) row.note = '';
+  if (hasNumbers(row) || keeper.note.includes(row.note)) return;
+  const both = `${keeper.note}\n${row.note}`.trim();
+  if (!everHad(keeper, 'note') || (isAsImported(keeper) && row.note.includes(keeper.note)))
+    keeper.note = row.note;
+  else if (!isAsImported(row) && characterCount(both) <= NOTE_MAX) keeper.note = both;
   else loss.lostItsNote = true;
 }
 
-/**
- * Takes each paired value away from one of its two rows, in place. A row that is left with no number passes its
- * note and context on, and ends with no values at all.
- */
+/** Takes each paired value away from one of its two rows, in place. An entry left with no number ends empty. */
 function removeDuplicates(pairs: Pair[], keepsIncoming: (pair: Pair) => boolean): Map<Row, Loss> {
   const losses = new Map<Row, Loss>();
-  const incomingLosers = new Set<Row>();
   for (const pair of pairs) {
-    const { part, left, right } = pair;
-    // An imported diary note gives way to an entry with its text: it is what a faulty row left of that entry.
-    const isLeftover = (row: Row, entry: Row): boolean =>
-      part === 'note' && !hasNumbers(row) && isAsImported(row) && !losses.has(row) && hasNumbers(entry);
-    const isIncomingKept = isLeftover(right, left) || (!isLeftover(left, right) && keepsIncoming(pair));
-    const [kept, row] = isIncomingKept ? [left, right] : [right, left];
+    const [{ left, right }, { part }] = [pair, pair.incoming];
+    // A file's row whose numbers were faulty came in as a diary note. It gives way to the entry with its text.
+    const givesWay = (note: Row, entry: Row): boolean =>
+      part === 'note' && !hasNumbers(note) && isAsImported(note) && !losses.has(note) && hasNumbers(entry);
+    const isIncoming = givesWay(left, right) || (!givesWay(right, left) && !keepsIncoming(pair));
+    const [row, keeper] = isIncoming ? [left, right] : [right, left];
 
     const loss = losses.get(row);
-    if (!loss) losses.set(row, { to: kept, wasEntry: hasNumbers(row), lostItsReading: part === 'reading' });
-    else if (loss.to.state === 'deleted' && part !== 'note') loss.to = kept;
-    if (!isIncomingKept) incomingLosers.add(row);
+    if (!loss)
+      losses.set(row, { keeper, isIncoming, wasEntry: hasNumbers(row), lostItsReading: part === 'reading' });
+    else if (loss.keeper.state === 'deleted' && part !== 'note') loss.keeper = keeper;
     copyPart(part, NO_VALUES, row);
-    // Its history goes with the value, so that the row does not look as if the user had removed it.
+    // The value's history moves too, so that the row does not look as if the user had removed the value.
     if (!row.former?.length) continue;
-    kept.former = [...(kept.former ?? []), ...row.former.filter((value) => value.part === part)];
+    keeper.former = [...(keeper.former ?? []), ...row.former.filter((value) => value.part === part)];
     row.former = row.former.filter((value) => value.part !== part);
   }
 
   for (const [row, loss] of losses) {
-    const { to } = loss;
-    const rest = incomingLosers.has(row) ? NUMBERS.filter((part) => amountOf(row, part) !== null) : [];
-    const isSameMinute = startOfMinute(wallMsOf(row)) === startOfMinute(wallMsOf(to));
-    const completes = hasNumbers(to) && to.source !== 'manual' && row.source !== 'manual' && isSameMinute;
-    if (completes && rest.length > 0 && !rest.some((part) => everHad(to, part))) {
-      loss.joined = { ...row };
-      for (const part of rest) {
-        copyPart(part, row, to);
-        copyPart(part, NO_VALUES, row);
-      }
-    }
-    const keepsContext = hasNumbers(row) && !loss.lostItsReading;
-    if (!isEmpty(to)) passOnWords(row, keepsContext ? to : row, loss);
-    if (!keepsContext) row.context = null;
-    if (!hasNumbers(row) && loss.wasEntry) row.note = '';
+    if (!isEmpty(loss.keeper)) passOn(row, loss);
+    if (loss.lostItsReading) row.context = null;
+    if (loss.wasEntry && !hasNumbers(row)) row.note = '';
   }
   return losses;
 }
 
-const FIELDS = [
-  'atMs',
-  'offsetMin',
-  'context',
-  'updatedAt',
-  ...Object.keys(NO_VALUES),
-] as (keyof StoredRow)[];
+const COMPARED = ['atMs', 'context', 'updatedAt', ...Object.keys(NO_VALUES)] as (keyof StoredRow)[];
 
 const differ = (one: StoredRow, other: StoredRow): boolean =>
-  one.former.length !== other.former.length || FIELDS.some((field) => one[field] !== other[field]);
+  one.former.length !== other.former.length || COMPARED.some((field) => one[field] !== other[field]);
 
 export interface ImportCounts {
   /** Rows that the diary has. */
@@ -395,7 +370,8 @@ export function planImport<Added extends Row>(
   const byHand = new Set<Row>();
   const withMore: Pair[] = [];
   for (const pair of pairs) {
-    const { left, right, part } = pair;
+    const [{ left, right }, { part }] = [pair, pair.incoming];
+    // A sensor's reading has nothing to pass on.
     if (isBare(left)) {
       left.glucoseMgdl = null;
       counts[right.state === 'deleted' ? 'deleted' : 'alreadyPresent']++;
@@ -416,27 +392,21 @@ export function planImport<Added extends Row>(
     if (loss.lostItsNote) counts.otherNotes++;
     if (loss.joined) {
       joined.push(loss.joined);
-      for (const part of NUMBERS) comparison.matched[part].add(loss.to.id!);
-    } else if (loss.to.state === 'deleted') counts.deleted++;
+      for (const part of NUMBERS) comparison.matched[part].add(loss.keeper.id!);
+    } else if (loss.keeper.state === 'deleted') counts.deleted++;
     else if (!byHand.has(row)) counts.alreadyPresent++;
   }
-  const changes = Array.from(originals, ([after, before]) => ({ before, after }));
-  return {
-    added: rows.filter((row) => !isEmpty(row)),
-    joined,
-    changes: changes.filter(({ before, after }) => differ(before, after)),
-    counts,
-  };
+  const changes = [...originals].flatMap(([after, before]) =>
+    differ(before, after) ? { before, after } : [],
+  );
+  return { added: rows.filter((row) => !isEmpty(row)), joined, changes, counts };
 }
 
 /** Whether the user changed this value, and not only its time. */
 function wasCorrected(row: StoredRow, part: Part): boolean {
-  const [present] = valuesOf([row], part).filter(({ isFormer }) => !isFormer);
-  return row.former.some(
-    (value) =>
-      value.part === part &&
-      (part === 'note' || !present || !isEqualValue({ ...value, atMs: row.atMs }, present)),
-  );
+  const [first, ...rest] = valuesOf([row], part).map((value) => ({ ...value, atMs: 0 }));
+  // Another text can have the same length.
+  return (first?.isFormer ?? false) || rest.some((value) => part === 'note' || !isEqualValue(value, first!));
 }
 
 const wasMoved = ({ former, atMs }: StoredRow): boolean => former.some((value) => value.atMs !== atMs);
@@ -458,7 +428,7 @@ function mergeVersions(existing: StoredRow, incoming: StoredRow): StoredRow {
   merged.former = [...existing.former];
   for (const part of PARTS) {
     for (const { row: _, isFormer, ...value } of valuesOf([existing, incoming], part)) {
-      const known = isFormer ? merged.former : valuesOf([merged], part);
+      const known = valuesOf([merged], part).filter((other) => other.isFormer || !isFormer);
       if (!known.some((other) => isEqualValue(value, other))) merged.former.push(value);
     }
   }
@@ -526,30 +496,28 @@ export function planRestore(
   );
 
   const renamed: RestorePlan['renamed'] = [];
-  const [duplicates, corrected, involved] = [new Set<Row>(), new Set<Row>(), new Set<Row>()];
-  const pairs = allPairs.filter(({ left, right, isLeftFormer, isRightFormer }) => {
-    duplicates.add(left);
-    if (isLeftFormer) corrected.add(left);
-    if (isRightFormer) corrected.add(right);
-    // A sensor's readings are too many to be replaced one by one.
-    const isSensorReading = isBare(left) && isBare(right) && isAsImported(left) && isAsImported(right);
-    if (!isSensorReading) involved.add(right);
-    else if (right.source === 'csv') renamed.push([right.id!, left.id!]);
-    if (isSensorReading) left.glucoseMgdl = null;
-    return !isSensorReading;
+  const duplicates = new Set(allPairs.map(({ left }) => left));
+  // A sensor's readings are too many to be replaced one by one, so the diary's stay.
+  const pairs = allPairs.filter(({ left, right }) => {
+    if (!isBare(left) || !isBare(right) || !isAsImported(left) || !isAsImported(right)) return true;
+    if (right.source === 'csv') renamed.push([right.id!, left.id!]);
+    left.glucoseMgdl = null;
   });
 
-  // A correction, then a hand-logged value, then an edited one. Between two imports, the backup's.
-  const rank = (row: Row): number => (row.source === 'manual' ? 2 : Number(isEdited(row)));
-  const losses = removeDuplicates(pairs, ({ left, right, isLeftFormer, isRightFormer }) => {
-    if (isLeftFormer !== isRightFormer) return isLeftFormer;
+  const values = pairs.flatMap(({ incoming, existing }) => [incoming, existing]);
+  const involved = new Set(values.map(({ row }) => row));
+  const corrected = new Set(values.filter(({ isFormer }) => isFormer).map(({ row }) => row));
+  // A correction wins, then what was logged by hand, then the later edit. Between two imports, the backup's wins.
+  const losses = removeDuplicates(pairs, ({ left, right, incoming, existing }) => {
+    if (incoming.isFormer !== existing.isFormer) return incoming.isFormer;
     if (corrected.has(left) !== corrected.has(right)) return corrected.has(left);
-    if (rank(left) !== rank(right) && !isLeftFormer) return rank(left) > rank(right);
-    return isAsImported(right) || left.updatedAt! > right.updatedAt!;
+    if ((left.source === 'manual') !== (right.source === 'manual') && !incoming.isFormer)
+      return left.source === 'manual';
+    return isAsImported(right) || (!isAsImported(left) && left.updatedAt! > right.updatedAt!);
   });
 
   const saved = others.filter((row) => involved.has(row) && row.state === 'live');
-  counts.removed = saved.filter((row) => isEmpty(row) && losses.get(row)?.to.state === 'deleted').length;
+  counts.removed = saved.filter((row) => isEmpty(row) && losses.get(row)?.keeper.state === 'deleted').length;
   for (const { merged, ours } of versions) {
     if (differ(merged, ours) || involved.has(merged)) saved.push(merged);
     if (differ({ ...merged, former: ours.former }, ours)) counts.updated++;
@@ -570,7 +538,7 @@ export interface StoredInsulin extends Medication {
   isImported: boolean;
 }
 
-/** Resolves a backup's insulins to those to save, and to the diary's id for each that it has under another. */
+/** Returns the backup's insulins to save, and the diary's id for each that it has under another. */
 export function planInsulins(
   backup: StoredInsulin[],
   existing: StoredInsulin[],

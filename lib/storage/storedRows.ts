@@ -28,7 +28,7 @@ const liveRows = (condition: string): string => `
     WHERE deleted_at IS NULL AND ${condition}
   )`;
 
-const ROWS_ON_DAYS = liveRows('local_day = value AND row.id NOT GLOB ?2');
+const ROWS_ON_DAYS = liveRows('local_day = value AND row.id NOT GLOB (?2 ->> 0)');
 const ROWS_BY_ID = liveRows('row.id = value');
 
 /** Of the ids ?1, and of every id that has one on the days ?2. */
@@ -39,8 +39,11 @@ const FORMER_VALUES = `
     SELECT value FROM json_each(?1) UNION ALL SELECT entry_id FROM json_each(?2) CROSS JOIN former_values ON local_day = value
   )`;
 
-async function readJson<Item>(sql: Sql, query: string, params: string[]): Promise<Item[]> {
-  const [row] = await sql.all<{ found: string }>(query, params);
+async function readJson<Item>(sql: Sql, query: string, ...params: unknown[]): Promise<Item[]> {
+  const [row] = await sql.all<{ found: string }>(
+    query,
+    params.map((param) => JSON.stringify(param)),
+  );
   return JSON.parse(row!.found);
 }
 
@@ -82,23 +85,18 @@ interface Selection {
 /** A deleted row has the time of one of its former values, the same one in every read. */
 export async function readRows(
   sql: Sql,
-  { days = [], ids = [], exceptImport }: Selection,
+  { days = [], ids = [], exceptImport = '' }: Selection,
 ): Promise<StoredRow[]> {
   if (days.length + ids.length === 0) return [];
-  const [onDays, except] = [JSON.stringify(days), exceptImport ? `${exceptImport}.*` : ''];
-  const rows = (await readJson<never[]>(sql, ROWS_ON_DAYS, [onDays, except])).map(rowOf);
+  const rows = (await readJson<never[]>(sql, ROWS_ON_DAYS, days, [`${exceptImport}.*`])).map(rowOf);
   // A sensor's reading that was never edited has no former values on other days.
   const withHistory = rows.filter((row) => row.updatedAt > row.createdAt || !isBare(row)).map(({ id }) => id);
-  const former = await readJson<FormerCells>(sql, FORMER_VALUES, [
-    JSON.stringify(ids.concat(withHistory)),
-    onDays,
-  ]);
+  const former = await readJson<FormerCells>(sql, FORMER_VALUES, ids.concat(withHistory), days);
   if (former.length + ids.length === 0) return rows;
 
   const byId = new Map(rows.map((row) => [row.id, row]));
   const missing = [...new Set(ids.concat(former.map(([id]) => id)))].filter((id) => !byId.has(id));
-  for (const cells of await readJson<never[]>(sql, ROWS_BY_ID, [JSON.stringify(missing)]))
-    byId.set(cells[0]!, rowOf(cells));
+  for (const cells of await readJson<never[]>(sql, ROWS_BY_ID, missing)) byId.set(cells[0]!, rowOf(cells));
   for (const [id, source, atMs, offsetMin, part, amount, medicationId] of former) {
     if (!byId.has(id))
       byId.set(id, { ...rowOf([id, atMs, offsetMin, 0, 0, source] as never[]), state: 'deleted' });
@@ -132,7 +130,7 @@ export function namedInsulins(sql: Sql): Promise<Pick<Medication, 'id' | 'name' 
 }
 
 /** A row on one of these days may be the same as a row on the next, or in another zone. */
-export const withNeighbours = (days: Iterable<Day>): Day[] => [
+export const withNeighbours = (days: Day[]): Day[] => [
   ...new Set([...new Set(days)].flatMap((day) => [day - 1, day, day + 1])),
 ];
 
@@ -148,25 +146,12 @@ export function rowsPerDay(sql: Sql): Promise<{ day: Day; count: number }[]> {
 }
 
 /** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
-const READING_COLUMNS = [
-  'id',
-  'at_ms',
-  'offset_min',
-  'created_at',
-  'updated_at',
-  'source',
-  'glucose_mgdl',
-  'external_id',
-];
+const READING_COLUMNS = 'id at_ms offset_min created_at updated_at source glucose_mgdl external_id'.split(
+  ' ',
+);
 const TEXT_COLUMNS = ['note', 'note_folded', 'note_tags'];
-const ENTRY_COLUMNS = [
-  ...READING_COLUMNS,
-  ...TEXT_COLUMNS,
-  'context',
-  'carbs_g',
-  'insulin_units',
-  'medication_id',
-];
+const OTHER_COLUMNS = ['context', 'carbs_g', 'insulin_units', 'medication_id'];
+const ENTRY_COLUMNS = [...READING_COLUMNS, ...TEXT_COLUMNS, ...OTHER_COLUMNS];
 const NOTE_COLUMNS = [...READING_COLUMNS.slice(0, 5), ...TEXT_COLUMNS];
 
 function cellsOf(row: StoredRow): unknown[] {
@@ -178,11 +163,11 @@ function cellsOf(row: StoredRow): unknown[] {
 
 function cellOf(column: string): string {
   const cell = `cells ->> ${ENTRY_COLUMNS.indexOf(column)}`;
+  // A hidden copy may hold the health store's id already.
   if (column === 'external_id')
     return `iif(EXISTS (SELECT 1 FROM entries WHERE external_id = ${cell}), NULL, ${cell})`;
-  return READING_COLUMNS.includes(column)
-    ? cell
-    : `iif(isReading, ${TEXT_COLUMNS.includes(column) ? "''" : 'NULL'}, ${cell})`;
+  if (READING_COLUMNS.includes(column)) return cell;
+  return `iif(isReading, ${TEXT_COLUMNS.includes(column) ? "''" : 'NULL'}, ${cell})`;
 }
 
 async function upsert(sql: Sql, table: string, columns: string[], rows: StoredRow[]): Promise<void> {
@@ -199,21 +184,17 @@ async function upsert(sql: Sql, table: string, columns: string[], rows: StoredRo
   );
 }
 
-/** Stores each row and its former values under its id. A row with no values is removed. Nothing is sent to the health store anew. */
+/** Stores each row and its former values under its id. A row with no values is removed. */
 export async function saveRows(sql: Sql, rows: StoredRow[]): Promise<void> {
   if (rows.length === 0) return;
   const idsOf = (some: StoredRow[]): string[] => [JSON.stringify(some.map(({ id }) => id))];
   const LISTED = 'IN (SELECT value FROM json_each(?))';
+  const notes = rows.filter((row) => !hasNumbers(row) && !isEmpty(row));
   await withoutHealthQueue(sql, async () => {
     for (const table of ['entries', 'diary_notes'])
       await sql.run(`DELETE FROM ${table} WHERE id ${LISTED}`, idsOf(rows.filter(isEmpty)));
     await upsert(sql, 'entries', ENTRY_COLUMNS, rows.filter(hasNumbers));
-    await upsert(
-      sql,
-      'diary_notes',
-      NOTE_COLUMNS,
-      rows.filter((row) => !hasNumbers(row) && !isEmpty(row)),
-    );
+    await upsert(sql, 'diary_notes', NOTE_COLUMNS, notes);
   });
 
   await sql.run(`DELETE FROM former_values WHERE entry_id ${LISTED}`, idsOf(rows));

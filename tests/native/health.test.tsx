@@ -35,7 +35,7 @@ jest.mock('expo-constants', () => ({
 
 const isIos = Platform.OS === 'ios';
 const native = isIos ? jest.requireMock('react-native-nitro-modules').kit : NativeModules.HealthConnect;
-const held = () => (isIos ? native.samples : native.records);
+const written = () => (isIos ? native.samples : native.records);
 const NOW_MS = Date.parse(NOW);
 const MEAL = {
   glucoseMgdl: 120,
@@ -46,7 +46,7 @@ const MEAL = {
 };
 
 afterEach(() => {
-  held().length = 0;
+  written().length = 0;
   native.isRefusing = false;
 });
 
@@ -62,7 +62,7 @@ test('an entry reaches the store in the store’s own terms', async () => {
   await addEntries(diary, [valuesAt(NOW, MEAL), valuesAt(NOW, { insulinUnits: 14, medicationId: BASAL.id })]);
   expect(await sync()).toEqual({ write: null, read: null });
   const time = new Date(NOW).toISOString();
-  expect(held()).toMatchObject(
+  expect(written()).toMatchObject(
     isIos
       ? [
           inAppleHealth('DietaryCarbohydrates', 100),
@@ -83,11 +83,11 @@ test('an edit leaves one sample, and a purge none', async () => {
   await sync();
   await updateEntry(diary.sql, id, valuesAt(NOW, { carbsGrams: 120 }), NOW_MS);
   await sync();
-  expect(held()).toMatchObject([isIos ? { quantity: 120 } : { totalCarbohydrate: { value: 120 } }]);
+  expect(written()).toMatchObject([isIos ? { quantity: 120 } : { totalCarbohydrate: { value: 120 } }]);
   await deleteEntry(diary, id);
   await purgeEntries(diary);
   expect((await sync()).write).toBeNull();
-  expect(held()).toEqual([]);
+  expect(written()).toEqual([]);
 });
 
 test('after a restore nothing is written twice or read back, and an edit replaces the old phone’s sample', async () => {
@@ -95,18 +95,18 @@ test('after a restore nothing is written twice or read back, and an edit replace
   const [id] = await addEntries(old.diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
   native.sensorWrites(NOW_MS - 10 * MINUTE_MS, 100);
   await old.sync();
-  const before = [...held()];
+  const before = [...written()];
 
   const { diary, sync } = await openSyncedDiary(healthStore);
   await restoreBytes(diary, await backupOf(old.diary));
   await sync();
-  expect(held()).toEqual(before);
+  expect(written()).toEqual(before);
   expect(await newestReadings(diary.sql, 10)).toMatchObject([{ glucoseMgdl: 120 }, { glucoseMgdl: 100 }]);
 
   await updateEntry(diary.sql, id, valuesAt(NOW, { glucoseMgdl: 130 }), NOW_MS);
   await sync();
-  expect(held()).toHaveLength(2);
-  expect(held()).toContainEqual(
+  expect(written()).toHaveLength(2);
+  expect(written()).toContainEqual(
     expect.objectContaining(isIos ? { quantity: 130 } : { level: expect.objectContaining({ value: 130 }) }),
   );
 });
@@ -122,7 +122,7 @@ async function purgeWrittenReading() {
 
 test('a sample that the user has deleted in the store is not tried for ever', async () => {
   const { diary, sync } = await purgeWrittenReading();
-  held().length = 0;
+  written().length = 0;
   expect((await sync()).write).toBeNull();
   expect(await diary.db.read(pendingSamples)).toEqual([]);
 });
@@ -133,12 +133,12 @@ if (!isIos) {
     ['Rate limited request quota has been exceeded', ['deleteRecordsByUuids']],
   ])('“%s” does not pass for a record that is gone', async (message, calls) => {
     const { sync } = await purgeWrittenReading();
-    const [{ metadata }] = held();
+    const [{ metadata }] = written();
     const spies = calls.map((call) => jest.spyOn(native, call).mockRejectedValue(remoteError(message)));
     await expect(healthStore.remove(metadata.clientRecordId, 'glucose')).rejects.toThrow(message);
     for (const spy of spies) spy.mockRestore();
     await sync();
-    expect(held()).toEqual([]);
+    expect(written()).toEqual([]);
   });
 }
 
@@ -160,7 +160,7 @@ if (isIos) {
     const { diary, sync } = await openSyncedDiary(healthStore);
     for (let count = 1; count <= 1001; count++) native.sensorWrites(NOW_MS - count * 2 * MINUTE_MS, 100);
     await sync();
-    native.remove([...held()]);
+    native.remove([...written()]);
     native.sensorWrites(NOW_MS, 140);
     await sync();
     const readings = await newestReadings(diary.sql, 5000);
@@ -184,7 +184,7 @@ test('the switch stays off until access is allowed, and then a new entry is writ
   expect(screen.queryByText('Allow access in Settings')).toBeNull();
   await addEntries(diary, [valuesAt(NOW, { glucoseMgdl: 120 })]);
   await act(() => jest.advanceTimersByTimeAsync(2000));
-  expect(held()).toHaveLength(1);
+  expect(written()).toHaveLength(1);
 });
 
 test('three taps on Save during a slow write make one entry, one sample and one reminder', async () => {
@@ -201,5 +201,5 @@ test('three taps on Save during a slow write make one entry, one sample and one 
   }
   await act(() => jest.advanceTimersByTimeAsync(10_000));
   const entries = await sql.all('SELECT id FROM entries');
-  expect([entries.length, held().length, phone.scheduler.requests().length]).toEqual([1, 1, 1]);
+  expect([entries.length, written().length, phone.scheduler.requests().length]).toEqual([1, 1, 1]);
 });

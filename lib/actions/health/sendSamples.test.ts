@@ -18,7 +18,7 @@ const MEAL = {
 const log = async (diary, values) => (await addEntries(diary, [valuesAt(NOW, values)]))[0];
 const edit = (diary, id, values) =>
   diary.db.write(['entries'], (sql) => updateEntry(sql, id, valuesAt(NOW, values), diary.clock.nowMs()));
-const held = (store) => store.samples.map(({ kind, value }) => `${value} ${kind}`).sort();
+const written = (store) => store.samples.map(({ kind, value }) => `${value} ${kind}`).sort();
 
 test('an entry is written once, as a sample for each of its values', async () => {
   const { diary, store, sync } = await openSyncedDiary();
@@ -26,7 +26,7 @@ test('an entry is written once, as a sample for each of its values', async () =>
   await sync();
   await edit(diary, id, { ...MEAL, note: 'only the note changed' });
   await sync();
-  expect(held(store)).toEqual(['120 glucose', '4 insulin', '45 carbs']);
+  expect(written(store)).toEqual(['120 glucose', '4 insulin', '45 carbs']);
   expect(store.calls.filter((call) => call === 'put')).toHaveLength(3);
   expect(store.samples[0]).toMatchObject({ entryId: id, atMs: Date.parse(NOW), insulinKind: 'rapid' });
 });
@@ -41,10 +41,10 @@ test('the store follows an edit, and a delete once it can no longer be undone', 
   await sync();
   await deleteEntry(diary, id);
   await sync();
-  expect(held(store)).toEqual(['120 carbs']);
+  expect(written(store)).toEqual(['120 carbs']);
   await purgeEntries(diary);
   expect(await sync()).toEqual({ write: null, read: null });
-  expect([held(store), await diary.sql.all('SELECT * FROM health_samples')]).toEqual([[], []]);
+  expect([written(store), await diary.sql.all('SELECT * FROM health_samples')]).toEqual([[], []]);
 });
 
 test('a dose follows its medication’s kind', async () => {
@@ -63,7 +63,7 @@ test('a failed write keeps the entry, and goes through after a restart', async (
   expect((await sync()).write).toBe('failed');
   store.fails = () => false;
   expect(await syncHealth(await openTestDiary({ file: diary.sql.bytes() }), store, 'write')).toBeNull();
-  expect(held(store)).toEqual(['120 glucose']);
+  expect(written(store)).toEqual(['120 glucose']);
 });
 
 test('samples that the store keeps refusing do not hold up the rest', async () => {
@@ -72,7 +72,7 @@ test('samples that the store keeps refusing do not hold up the rest', async () =
   for (const carbsGrams of [1, 2, 3, 4, 50]) await log(diary, { carbsGrams });
   await sync();
   await sync();
-  expect(held(store)).toEqual(['50 carbs']);
+  expect(written(store)).toEqual(['50 carbs']);
 });
 
 test.each([
@@ -85,14 +85,14 @@ test.each([
   await sync();
   store.fails = () => false;
   await sync();
-  expect(held(store)).toEqual(expected);
+  expect(written(store)).toEqual(expected);
 });
 
 test('a store with no place for insulin gets the rest, and nothing stays pending', async () => {
   const { diary, store, sync } = await openSyncedDiary(fakeHealthStore({ kinds: ['glucose', 'carbs'] }));
   await log(diary, MEAL);
   expect((await sync()).write).toBeNull();
-  expect(held(store)).toEqual(['120 glucose', '45 carbs']);
+  expect(written(store)).toEqual(['120 glucose', '45 carbs']);
   expect(await diary.sql.all('SELECT * FROM health_samples WHERE pending > 0')).toEqual([]);
 });
 
@@ -107,5 +107,5 @@ test('imported readings, CSV rows and what was logged with the switch off are no
   const [{ id }] = await diary.sql.all("SELECT id FROM entries WHERE source = 'health'");
   await edit(diary, id, { glucoseMgdl: 110, carbsGrams: 15 });
   await sync();
-  expect(held(store)).toEqual(['15 carbs']);
+  expect(written(store)).toEqual(['15 carbs']);
 });
