@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import initSqlJs from 'sql.js';
+import { afterEach, expect, test, vi } from 'vitest';
 import { keepDailyCopy } from '@/lib/actions/backup/copies';
 import { repairDiary } from '@/lib/actions/backup/repair';
 import { finishRestore } from '@/lib/actions/backup/restore';
@@ -26,6 +27,13 @@ const [STEPS, HOURS] = [16, 4];
 const START_MS = Date.parse('2027-01-04T22:00:00+01:00');
 const [MEAL_MS, SENSOR_MS] = [20 * MINUTE_MS, 50 * MINUTE_MS];
 const FIELDS = { meter: 'glucoseMgdl', carbs: 'carbsGrams', dose: 'insulinUnits' };
+
+// A long run opens more databases than SQLite's memory holds, unless each is closed.
+const exec = vi.spyOn((await initSqlJs()).Database.prototype, 'exec');
+afterEach(() => {
+  for (const database of new Set(exec.mock.contexts)) database.close();
+  exec.mockClear();
+});
 
 function whatHappened(random) {
   return Array.from({ length: HOURS }, (_, hour) => {
