@@ -51,7 +51,7 @@ export function withOldEntriesZeroed(file) {
   const bytes = Buffer.from(file);
   for (let start = PAGE_BYTES; ; start += PAGE_BYTES) {
     const page = bytes.subarray(start, start + PAGE_BYTES);
-    if (page[0] === 13 && page.includes('manual')) {
+    if (page[0] === 13 && page.includes('manual') && !page.includes('CREATE ')) {
       return { file: zeroed(file, start / PAGE_BYTES + 1), lost: page.readUInt16BE(3) };
     }
   }
