@@ -214,6 +214,22 @@ const SHAPES = {
     ['Time,Basal/Bolus // D1 13:00,14', '? insulinNeeded'],
   ],
   'other numbers': [
+    ['Date,Fasting BG,Before lunch,Before dinner // D1,110,4.5,6', '14 07:00 110 fasting'],
+    ['Date,Fasting,Before lunch,Bedtime // D1,110,120,22', '14 07:00 110 fasting | 14 12:00 120 beforeMeal'],
+    [
+      ',Glucose,,Ketones, // Date,Fasting,Bedtime,Fasting,Bedtime // D1,5.5,7,2.6,3.1',
+      '14 07:00 99 fasting | 14 22:00 126 bedtime',
+    ],
+    [
+      ',Humalog,, // Date,Before breakfast,Before lunch,Notes // D1,4.5,6,Tea',
+      '14 07:00 4.5rapid Tea | 14 12:00 6rapid',
+    ],
+    ['Unit:,mmol/L // Date,Time,Sugar,Carbs // D1,13:00,5.5,40', '14 13:00 99 40g'],
+    ['Time,Glucose,Unit,Amount,Humalog // D1 13:00,110,mg/dL,45,4', '14 13:00 110 4rapid'],
+    ['Time,Glucose,Unit,Insulin // D1 13:00,110,mg/dL,4', '? insulinNeeded'],
+    ['Time,Bolus,Meal bolus,Corr. bolus,Basal // D1 13:00,5,4,1,', '14 13:00 5rapid'],
+    ['Timestamp,Date,Fasting // D3 21:00,D1,110', '14 07:00 110 fasting'],
+    ['Date,Time,Glucose // D1,13:00,110 // Date,Time,Weight // D2,13:00,82', '14 13:00 110'],
     ['Time,Food,Carbs,Sugar,Fat // D1 13:00,Cake,60,45,12', '14 13:00 60g Cake'],
     ['Time,BG,Carbs // D1 13:00,110,3 // D1 19:00,120,4', '14 13:00 110 | 14 19:00 120'],
     ['Time,BG,Carbs per 100 g,Carbs (10g) // D1 13:00,110,55,14', '14 13:00 110'],

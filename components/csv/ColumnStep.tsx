@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { problemOf } from '@/lib/domain/csv/layouts/anyTable';
+import { problemOf } from '@/lib/domain/csv/proposal';
 import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/meanings';
 import { type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
 import { useWording } from '@/lib/hooks/core/contexts';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { canChooseOrder, dateOrderOf } from '@/lib/domain/csv/dateOrder';
-import { describeHeld, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
+import { describeExisting, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { EntryValues } from '@/lib/domain/entry';
 import { isolate } from '@/lib/domain/format';
@@ -133,8 +133,8 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
         )}
       </Card>
       {span && <AverageDay {...preview.averageDay} />}
-      <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
       {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
+      <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
       {samples.length > 0 && (
         <Card title={t('csv.preview.samples')}>
           {samples.map((entry, index) => (
@@ -142,7 +142,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           ))}
         </Card>
       )}
-      <Lines title={t('csv.preview.existing')} lines={describeHeld(t, format, report)} />
+      <Lines title={t('csv.preview.existing')} lines={describeExisting(t, format, report)} />
       <Lines title={t('csv.preview.leftOut')} lines={describeLeftovers(t, format, report)} />
     </StepPage>
   );

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { exportCsv } from '@/lib/actions/csv/exportCsv';
 import { openFile, readFile } from '@/lib/actions/csv/readFile';
-import { CSV_COLUMNS } from '@/lib/domain/csv/columns';
+import { CSV_COLUMNS } from '@/lib/domain/csv/ownFormat';
 import { describeImport } from '@/lib/domain/csv/report';
 import { bytesAsFile } from '@/scripts/bytesAsFile';
 import { importUnasked, NEW_INSULIN_NAMES } from '@/scripts/inspectImport';

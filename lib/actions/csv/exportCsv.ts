@@ -1,4 +1,4 @@
-import { CSV_OPENING, csvLines, isNoteRow } from '../../domain/csv/lines';
+import { CSV_OPENING, csvLines, isNoteRow } from '../../domain/csv/ownFormat';
 import { MAX_FILE_BYTES } from '../../domain/csv/table';
 import { dayOf, isoDate } from '../../domain/time';
 import { momentNow } from '../../domain/zone';

@@ -78,7 +78,7 @@ describe('nothing is imported, and the message names the cause, for', () => {
     ['a PDF', '%PDF-1.7', /PDF.*as CSV/],
     ['a photo', Buffer.from('ffd8ffe000104a464946', 'hex'), /is a photo/],
     ['an iPhone’s photo', '\0\0\0\x18ftypheic', /is a photo/],
-    ['a letter', 'Dear diary\nAll is well\n', /not a table/],
+    ['a letter', 'Dear diary\nAll is well\n', /no table/],
     ['dates as serial numbers', 'Date,Sugar\n45321.35,5.5\n', /column that holds the date/],
     ['a table of days', 'Date,Breakfast sugar\n2024-01-31,5.5\n', /no time of day/],
     ['dates padded with midnight', 'Date,Sugar\n2024-01-31 00:00:00,5.5\n', /no time of day/],

@@ -1,21 +1,20 @@
 import { sum } from 'd3-array';
 import type { Context } from '../entry';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS } from '../time';
 import { numberIn } from './cells';
 import {
   AMOUNTS,
   CARBS,
   type Column,
-  dayIn,
   DOSES,
   isClock,
   type Meaning,
   mostly,
   READINGS,
-  WHEN,
+  whenOf,
 } from './meanings';
 import { hasAny, type Name, readName, type Word } from './names';
-import { clockText, readClock } from './timestamp';
+import { readClock } from './timestamp';
 
 /** A logbook has a column for each check and no times, so its readings get these. */
 export const CHECKS = {
@@ -113,7 +112,7 @@ function timesFor(column: MarkedColumn, times: MarkedColumn[]): MarkedColumn[] {
   return fitting.filter((time) => closeness(time) === best);
 }
 
-const isFilled = (cell: string): boolean => cell !== '' && numberIn(cell, 'insulin') !== 0;
+export const isFilled = (cell: string): boolean => cell !== '' && numberIn(cell, 'insulin') !== 0;
 const shareRows = (one: Column, other: Column): boolean =>
   one.cells.some((cell, row) => isFilled(cell) && isFilled(other.cells[row]!));
 
@@ -121,8 +120,7 @@ const shareRows = (one: Column, other: Column): boolean =>
 function areAlike(one: MarkedColumn, other: MarkedColumn): boolean {
   if (isReading(one) || isReading(other))
     return isReading(one) && isReading(other) && one.name.has('sensor') === other.name.has('sensor');
-  const when = ({ name }: Column): string => WHEN.map((word) => name.get(word)).join();
-  return CARBS.includes(one.meaning!) === CARBS.includes(other.meaning!) && when(one) !== when(other);
+  return CARBS.includes(one.meaning!) === CARBS.includes(other.meaning!) && whenOf(one) !== whenOf(other);
 }
 
 function proposeTiming(column: MarkedColumn, columns: MarkedColumn[]): Timing | null {
@@ -179,24 +177,18 @@ export function markColumns(
     const choice = chosen[column.place];
     const isOffered = timingOptions(column, marked).some((option) => `${option}` === `${choice}`);
     column.timing = choice && isOffered ? choice : proposeTiming(column, marked);
-    // Two readings of one row at the same moment: the second one's time is not known.
-    const isTaken = amounts.some(
-      (one) =>
-        one.place < column.place &&
-        isReading(one) &&
-        `${one.timing}` === `${column.timing}` &&
-        contextsMeet(one, column, marked) &&
-        areAlike(one, column) &&
-        shareRows(one, column),
+    // A column that names each row's meal gives "before" and "after" different times.
+    const isByRow = marked[column.timing?.[0] as number]?.meaning === 'context';
+    const isAtOnce = (one: MarkedColumn): boolean =>
+      `${one.timing}` === `${column.timing}` && (!isByRow || contextOf(one) === contextOf(column));
+    // Two readings of one row were not taken at the same moment, so the second one's time is unknown.
+    const earlier = amounts.filter(
+      (one) => one.place < column.place && isReading(one) && areAlike(one, column),
     );
-    if (isTaken && !isOffered) column.timing = null;
+    if (!isOffered && earlier.some((one) => isAtOnce(one) && shareRows(one, column))) column.timing = null;
   }
   return marked;
 }
-
-/** A column that names each row's meal gives "before" and "after" different times. */
-const contextsMeet = (one: MarkedColumn, other: MarkedColumn, columns: MarkedColumn[]): boolean =>
-  columns[one.timing?.[0] as number]?.meaning !== 'context' || contextOf(one) === contextOf(other);
 
 export function timingOptions(column: MarkedColumn, columns: MarkedColumn[]): Timing[] {
   const later = minutesLater(column.name);
@@ -214,45 +206,4 @@ export function isTooEarly(msOfDay: number, labels: string[]): boolean | undefin
   const names = labels.map(readName).filter((name) => !name.has('unknown'));
   const check = names.map((name) => checkOf(name, false)).find(Boolean);
   return check ? CHECKS[check].hour * HOUR_MS - msOfDay > 7 * HOUR_MS : undefined;
-}
-
-/** Whether the times look like a 12-hour clock's with no AM or PM: all from 1:00 to 12:59, and out of order. */
-export function lacksAmPm(columns: MarkedColumn[]): boolean {
-  const [date] = having(columns, 'date', 'dateTime');
-  const [times, labels] = [having(columns, ...TIMES), having(columns, 'context', 'note')];
-  const areUnderThirteen = ({ values }: Column): boolean =>
-    values.every((cell) => /^(?:0?[1-9]|1[0-2]):\d\d(?::00)?$/.test(clockText(cell)) || !readClock(cell));
-  if (!date || having(columns, 'amPm').length > 0 || !times.every(areUnderThirteen)) return false;
-
-  const directions = new Set<number>();
-  let [day, last] = [NaN, { day: NaN, msOfDay: 0 }];
-  for (const [row, cell] of date.cells.entries()) {
-    day = dayIn(cell) ?? day;
-    for (const { cells, title } of times) {
-      const msOfDay = readClock(cells[row]!)?.msOfDay;
-      if (msOfDay === undefined) continue;
-      if (isTooEarly(msOfDay, [title, ...labels.map((label) => label.cells[row]!)])) return true;
-      directions.add(day === last.day ? Math.sign(msOfDay - last.msOfDay) * 2 : Math.sign(day - last.day));
-      last = { day, msOfDay };
-    }
-  }
-  const hasSteps = (...steps: number[]): boolean => steps.some((step) => directions.has(step));
-  return (hasSteps(-2) && hasSteps(1, 2)) || (hasSteps(2) && hasSteps(-1));
-}
-
-/** Whether amounts follow each other as closely as a pump's rates or a running total do, and no meals or doses. */
-export function isTooFrequent({ cells, meaning, timing }: MarkedColumn, columns: MarkedColumn[]): boolean {
-  const [date] = having(columns, 'date', 'dateTime');
-  const time = columns[timing?.[0] as number];
-  if (!date || !time || ![...CARBS, ...DOSES].includes(meaning!)) return false;
-  const moments = cells.flatMap((cell, row) =>
-    isFilled(cell)
-      ? (dayIn(date.cells[row]!) ?? NaN) * DAY_MS + (readClock(time.cells[row]!)?.msOfDay ?? NaN)
-      : [],
-  );
-  const gaps = moments.slice(1).map((moment, index) => Math.abs(moment - moments[index]!));
-  return (
-    gaps.length > 1 &&
-    mostly(gaps, (ms) => ms > 0 && ms <= (meaning === 'basal' ? 6 * HOUR_MS : 15 * MINUTE_MS))
-  );
 }

@@ -14,7 +14,7 @@ import {
 import { undoImport } from '../../actions/csv/undoImport';
 import { canChooseOrder } from '../../domain/csv/dateOrder';
 import type { InsulinChoice } from '../../domain/csv/insulins';
-import { problemOf } from '../../domain/csv/layouts/anyTable';
+import { problemOf } from '../../domain/csv/proposal';
 import { describeImport } from '../../domain/csv/report';
 import type { ByteSource } from '../../domain/csv/table';
 import { allImports, type ImportRecord } from '../../storage/imports';

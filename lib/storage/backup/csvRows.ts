@@ -1,4 +1,4 @@
-import type { CsvCells } from '../../domain/csv/lines';
+import type { CsvCells } from '../../domain/csv/ownFormat';
 import type { Sql } from '../database';
 
 const ISO_TIME = `strftime('%Y-%m-%dT%H:%M:%S', at_ms / 1000 + offset_min * 60, 'unixepoch')

@@ -10,62 +10,20 @@ import {
   type Column,
   columnOf,
   CONTROL_TEST,
-  isDate,
   isHeader,
+  isTimeName,
   MARK,
-  type Meaning,
-  mostly,
   NO_MARK,
-  proposeMeanings,
   READINGS,
 } from '../meanings';
 import { brandIn, hasOnly, kindOf, readName } from '../names';
-import { CsvRefusal } from '../refusal';
 import { clockText, dateText, readClock } from '../timestamp';
-import {
-  checkIn,
-  CHECKS,
-  contextOf,
-  having,
-  isTooEarly,
-  isTooFrequent,
-  lacksAmPm,
-  type MarkedColumn,
-  markColumns,
-  TIMES,
-} from '../timings';
+import { checkIn, CHECKS, contextOf, having, isTooEarly, type MarkedColumn, TIMES } from '../timings';
 import { type InsulinLabel, joinNotes, type Layout, type Profile, type RowValues } from './layout';
 
 const HALF_DAY_MS = DAY_MS / 2;
 /** A row's next time that is this much earlier than the one before is past midnight. */
 const PAST_MIDNIGHT_MS = 16 * HOUR_MS;
-
-/** Null stands for times that may lack their AM and PM, which only the user can tell. */
-export function proposeColumns(columns: Column[], profile: Profile): (Meaning | null)[] {
-  const marked = markColumns(columns, proposeMeanings(columns, profile));
-  const asksAmPm = lacksAmPm(marked);
-  return marked.map((column) => {
-    if (asksAmPm && TIMES.includes(column.meaning!)) return null;
-    return isTooFrequent(column, marked) ? 'none' : column.meaning;
-  });
-}
-
-/** The first thing that the user must settle before the table can be read. */
-export function problemOf(columns: MarkedColumn[]): CsvRefusal | null {
-  const open = columns.find(({ meaning }) => meaning === null);
-  if (open) return new CsvRefusal('noAmPm', { name: open.title || open.place + 1 });
-  const dates = having(columns, 'date', 'dateTime');
-  const lacksYear = ({ values }: Column): boolean =>
-    mostly(values, (cell) => !isDate(cell) && isDate(`${dateText(cell).replace(/\.$/, '')}/2024`));
-  if ((dates.length > 0 ? dates : columns.filter(({ name }) => name.has('date'))).some(lacksYear))
-    return new CsvRefusal('noYear');
-  if (dates.length === 0) return new CsvRefusal('noDate');
-  if (having(columns, 'date').length > 1) return new CsvRefusal('twoDates');
-  const amounts = having(columns, ...AMOUNTS);
-  const untimed = amounts.find(({ timing, values }) => timing === null && values.length > 0);
-  if (untimed) return new CsvRefusal('noTime', { name: untimed.title || untimed.place + 1 });
-  return amounts.length === 0 ? new CsvRefusal('noValues') : null;
-}
 
 const textsIn = (cells: string[], columns: Column[]): string[] =>
   columns.map(({ place }) => textIn(cells[place])).filter(Boolean);
@@ -237,8 +195,9 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
     },
     valuesOf(cells) {
       // Some apps put several tables in one file, and the next one's columns mean something else.
-      if (/\d/.test(cells[date.place] ?? '')) hasBegun = true;
-      else if (hasBegun && isHeader(cells)) {
+      const dateCell = cells[date.place] ?? '';
+      if (/\d/.test(dateCell)) hasBegun = true;
+      else if (hasBegun && (isHeader(cells) || (dateCell && isTimeName(readName(dateCell))))) {
         isInOtherTable = used.some(({ place, title }) => !title.includes(cells[place]?.trim() ?? '?'));
         return [];
       }

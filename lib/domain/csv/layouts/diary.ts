@@ -3,9 +3,8 @@ import { memoize } from '../../memoize';
 import { characterCount } from '../../note';
 import { nameKey } from '../../profile/medicationForm';
 import { amountIn, bareName, contextIn, kindIn, numberIn, textIn } from '../cells';
-import { CSV_COLUMNS, type CsvColumn } from '../columns';
-import { unescapeFormula } from '../formulas';
 import { namesDiaryData } from '../meanings';
+import { CSV_COLUMNS, type CsvColumn, unescapeFormula } from '../ownFormat';
 import { CsvRefusal } from '../refusal';
 import { type InsulinLabel, otherPlaces, type Profile, type Recogniser, type SkipReason } from './layout';
 
@@ -27,7 +26,7 @@ function labelReader({ medications }: Profile): (name: string, kind: string) => 
   };
 }
 
-/** The app's own export, also after a spreadsheet has had it. */
+/** The app's own export, even after a spreadsheet has saved it again. */
 export const diary: Recogniser = (header, _, profile) => {
   const names = header.map(bareName);
   const at = Object.fromEntries(

@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
-import { isClock, isDate, isHeader, namesDiaryData } from '../meanings';
-import { readName } from '../names';
+import { columnOf, isCheck, isClock, isDate, isHeader, namesDiaryData } from '../meanings';
+import { hasOnly, readName } from '../names';
 import { CsvRefusal } from '../refusal';
 import { type Dialect, isBlank, type Opening } from '../table';
 import { clarity } from './clarity';
@@ -42,15 +42,19 @@ const isKnown = (title: string): boolean => title.trim() !== '' && !readName(tit
 
 /** Joins a header of two rows, such as "Lunch" over "Before" and "After". A merged cell is saved in its first column. */
 function joinedWith(upper: string[], lower: Table): Table {
-  const { header } = lower;
-  const needsUpper = upper.some((title, place) => title.trim() && !header[place]?.trim());
-  if (upper.filter(isKnown).length < 2 || !(needsUpper || new Set(header).size < header.length)) return lower;
+  if (!upper.slice(1).some((title) => isKnown(title) && namesDiaryData(title))) return lower;
   let group = '';
-  const titles = header.map((title, place) => {
-    group = upper[place]?.trim() || (title.trim() && namesDiaryData(group) ? group : '');
-    return `${group} ${title.trim()}`.trim();
+  const header = lower.header.map((title, place) => {
+    group = upper[place]?.trim() || (title.trim() && group);
+    const [isPart, isUnderCheck] = [title, group].map((text) => isCheck(columnOf(text, [], place)));
+    const belongs =
+      !title.trim() ||
+      isPart ||
+      (isUnderCheck && isKnown(title)) ||
+      hasOnly(readName(title), 'glucoseUnit', 'grams', 'units');
+    return belongs ? `${group} ${title.trim()}`.trim() : title;
   });
-  return { ...lower, header: titles };
+  return { ...lower, header };
 }
 
 /** Finds the header among titles and notes, and the layout if it is a known one. */

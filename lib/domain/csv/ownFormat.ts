@@ -1,6 +1,24 @@
 import Papa from 'papaparse';
-import { CSV_COLUMNS } from './columns';
-import { NEEDS_ESCAPE } from './formulas';
+
+export const CSV_COLUMNS = [
+  'timestamp',
+  'glucose_mgdl',
+  'context',
+  'carbs_g',
+  'insulin_units',
+  'medication',
+  'medication_kind',
+  'note',
+] as const;
+export type CsvColumn = (typeof CSV_COLUMNS)[number];
+
+// Text that already starts with an apostrophe gets another, so that import can always take one off.
+const NEEDS_ESCAPE = /^'*(?:[\t\r]|\s*[=+\-@])/;
+
+/** Takes off the apostrophe that stops a spreadsheet from running a cell as a formula. */
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && NEEDS_ESCAPE.test(cell) ? cell.slice(1) : cell;
+}
 
 /** One entry's cells, in the order of `CSV_COLUMNS`. */
 export type CsvCells = (string | number | null)[];

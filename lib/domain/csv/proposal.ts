@@ -1,0 +1,211 @@
+// What a whole table's columns are proposed as. A wrong guess is worse than a question.
+import { sum } from 'd3-array';
+import { type GlucoseUnit, toMgdl } from '../glucose';
+import { median } from '../quantile';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { numberIn, wordsOf } from './cells';
+import type { Profile } from './layouts/layout';
+import {
+  amountOf,
+  AMOUNTS,
+  CARBS,
+  type Column,
+  dayIn,
+  DOSES,
+  isCheck,
+  isDate,
+  isText,
+  isTimeName,
+  type Meaning,
+  mostly,
+  numbersIn,
+  READINGS,
+  textOf,
+  timeOf,
+  unitOf,
+  whenOf,
+} from './meanings';
+import { hasAny, hasOnly } from './names';
+import { CsvRefusal } from './refusal';
+import { clockText, dateText, readClock } from './timestamp';
+import { having, isFilled, isTooEarly, type MarkedColumn, markColumns, TIMES } from './timings';
+
+/** Under a title such as "Before lunch", a lower median could as well be grams of carbs. */
+const LOWEST_CHECK_MGDL = 70;
+
+/** The unit of a logbook's checks. Null if their numbers could as well be doses or carbs. */
+function checkUnitOf(columns: Column[]): GlucoseUnit | null {
+  const named = columns
+    .filter(({ name }) => name.has('glucose'))
+    .map(unitOf)
+    .find(Boolean);
+  const numbers = columns.filter(isCheck).flatMap(({ values }) => numbersIn(values));
+  if (median(numbers)! >= LOWEST_CHECK_MGDL) return 'mgdl';
+  return named !== 'mgdl' && numbers.some((number) => !Number.isInteger(number)) ? 'mmol' : null;
+}
+
+/** The column of numbers in a table that lists readings, meals and doses together, each with its type or unit. */
+function valueColumnOf(columns: Column[]): Column | undefined {
+  const numeric = columns.filter(
+    ({ name, values }) => name.size > 0 && mostly(values, (cell) => !isText(cell)),
+  );
+  const [vague, other] = numeric.filter(({ name }) => hasOnly(name, 'value', 'reading', 'testing'));
+  if (other || numeric.some(({ name }) => name.has('glucose'))) return undefined;
+  const isAlone = !numeric.some(({ name }) => name.has('carbs'));
+  return vague ?? numeric.find(({ name }) => isAlone && hasOnly(name, 'insulin', 'units'));
+}
+
+/** Of several columns of dates, those to read: the plainly named ones, with times only if no other column has them. */
+function datesToRead(columns: Column[], meanings: Meaning[]): Column[] {
+  const all = columns.filter(({ place }) => meanings[place] === 'date' || meanings[place] === 'dateTime');
+  const named = all.filter(({ name }) => isTimeName(name));
+  const distinct = (named.length > 0 ? named : all).filter(
+    (column, index, list) => !list.slice(0, index).some(({ cells }) => `${cells}` === `${column.cells}`),
+  );
+  const [dates, timed] = ['date', 'dateTime'].map((wanted) =>
+    distinct.filter(({ place }) => meanings[place] === wanted),
+  ) as [Column[], Column[]];
+  if (!dates[0] || !timed[0]) return distinct;
+  // A form's own timestamp may say when a row was typed, and not the day that it is about.
+  const agree = dates[0].cells.every((cell, row) => !cell || dayIn(cell) === dayIn(timed[0]!.cells[row]!));
+  return agree && !meanings.includes('time') ? timed : dates;
+}
+
+/** Whether reading this column as well as the others would double a reading, a meal or a dose. */
+function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): boolean {
+  const others = (...wanted: Meaning[]): Column[] =>
+    columns.filter(
+      (one) => one !== column && wanted.includes(meanings[one.place]!) && whenOf(one) === whenOf(column),
+    );
+  function amountAt({ cells, place }: Column, row: number): number {
+    const unit = meanings[place] as GlucoseUnit;
+    return (
+      (READINGS.includes(unit)
+        ? toMgdl(numberIn(cells[row], unit)!, unit)
+        : numberIn(cells[row], 'insulin')) || 0
+    );
+  }
+  function isSum(total: Column, parts: Column[], within = 0.01): boolean {
+    const rows = total.cells.flatMap((_, row) => (amountAt(total, row) ? row : []));
+    const isRight = (row: number): boolean =>
+      Math.abs(sum(parts, (part) => amountAt(part, row)) - amountAt(total, row)) <= within;
+    return rows.length > 0 && rows.every(isRight);
+  }
+  const repeats = (alike: Column[], within?: number): boolean =>
+    alike.some((one) => one.place < column.place && isSum(column, [one], within));
+
+  const meaning = meanings[column.place]!;
+  // A rounded mmol/L is up to 1 mg/dL off.
+  if (READINGS.includes(meaning)) return repeats(others(...READINGS), 1);
+  if (meaning === 'breadUnits') return others('grams').some(({ values }) => values.length > 0);
+  if (meaning === 'grams') return repeats(others('grams'));
+  if (!DOSES.includes(meaning) || hasAny(column.name, 'basal', 'brand')) return false;
+  const boluses = others('rapid', 'insulin');
+  const unread = others('none').filter(
+    ({ name, values }) => hasAny(name, 'bolus', 'insulin', 'dosing') && values.some(isFilled),
+  );
+  if (boluses.some((total) => unread.some((rest) => isSum(total, [column, rest])))) return true;
+  if (/^(?:correc|коррек|подкол)/.test(column.name.get('rapid') ?? '')) return false;
+  return (
+    repeats(boluses) || [boluses, others(...DOSES)].some((parts) => parts.length > 1 && isSum(column, parts))
+  );
+}
+
+function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
+  const texts = columns.map((column) => timeOf(column) ?? textOf(column));
+  const rest = columns.filter(({ place }) => !texts[place]);
+  const [checkUnit, valueColumn] = [checkUnitOf(rest), texts.includes('label') && valueColumnOf(rest)];
+  const isFoodLog = rest.some(({ title }) => / (?:proteins?|fat|fib(?:er|re)|белки) /.test(wordsOf(title)));
+  const hasBasal = columns.some(({ name }) => name.has('basal'));
+
+  function meaningOf(column: Column): Meaning | null {
+    const { name, values } = column;
+    if (column === valueColumn) return 'value';
+    // Beside protein and fat, it is the sugar that was eaten.
+    if (isFoodLog && name.size === 1 && /^(?:sugar|сахар)/.test(name.get('glucose') ?? '')) return null;
+    if (isCheck(column)) return values.length === 0 || unitOf(column) === checkUnit ? checkUnit : null;
+    const amount = amountOf(column, profile);
+    // An app with no basal column, such as xDrip+, writes every dose under "bolus".
+    return amount === 'rapid' && name.has('bolus') && !hasBasal && !hasAny(name, 'rapid', 'food')
+      ? 'insulin'
+      : amount;
+  }
+
+  const meanings = columns.map((column) => texts[column.place] ?? meaningOf(column) ?? 'none');
+  const dates = datesToRead(columns, meanings);
+  function isWanted(column: Column, meaning: Meaning): boolean {
+    if (meaning === 'date' || meaning === 'dateTime') return dates.includes(column);
+    if (meaning === 'label') return meanings.includes('value');
+    if (meaning === 'insulinName') return meanings.includes('value') || meanings.includes('insulin');
+    return !isDoubled(column, columns, meanings);
+  }
+  return meanings.map((meaning, place) => (isWanted(columns[place]!, meaning) ? meaning : 'none'));
+}
+
+/** Whether the times look like a 12-hour clock's with no AM or PM: all from 1:00 to 12:59, and out of order. */
+function lacksAmPm(columns: MarkedColumn[]): boolean {
+  const [date] = having(columns, 'date', 'dateTime');
+  const [times, labels] = [having(columns, ...TIMES), having(columns, 'context', 'note')];
+  const areUnderThirteen = ({ values }: Column): boolean =>
+    values.every((cell) => /^(?:0?[1-9]|1[0-2]):\d\d(?::00)?$/.test(clockText(cell)) || !readClock(cell));
+  if (!date || having(columns, 'amPm').length > 0 || !times.every(areUnderThirteen)) return false;
+
+  const directions = new Set<number>();
+  let [day, last] = [NaN, { day: NaN, msOfDay: 0 }];
+  for (const [row, cell] of date.cells.entries()) {
+    day = dayIn(cell) ?? day;
+    for (const { cells, title } of times) {
+      const msOfDay = readClock(cells[row]!)?.msOfDay;
+      if (msOfDay === undefined) continue;
+      if (isTooEarly(msOfDay, [title, ...labels.map((label) => label.cells[row]!)])) return true;
+      directions.add(day === last.day ? Math.sign(msOfDay - last.msOfDay) * 2 : Math.sign(day - last.day));
+      last = { day, msOfDay };
+    }
+  }
+  const hasSteps = (...steps: number[]): boolean => steps.some((step) => directions.has(step));
+  return (hasSteps(-2) && hasSteps(1, 2)) || (hasSteps(2) && hasSteps(-1));
+}
+
+/** Whether amounts follow each other too closely to be meals or doses, as a pump's rates do. */
+function isTooFrequent({ cells, meaning, timing }: MarkedColumn, columns: MarkedColumn[]): boolean {
+  const [date] = having(columns, 'date', 'dateTime');
+  const time = columns[timing?.[0] as number];
+  if (!date || !time || ![...CARBS, ...DOSES].includes(meaning!)) return false;
+  const moments = cells.flatMap((cell, row) =>
+    isFilled(cell)
+      ? (dayIn(date.cells[row]!) ?? NaN) * DAY_MS + (readClock(time.cells[row]!)?.msOfDay ?? NaN)
+      : [],
+  );
+  const gaps = moments.slice(1).map((moment, index) => Math.abs(moment - moments[index]!));
+  return (
+    gaps.length > 1 &&
+    mostly(gaps, (ms) => ms > 0 && ms <= (meaning === 'basal' ? 6 * HOUR_MS : 15 * MINUTE_MS))
+  );
+}
+
+/** A column that is not plainly known is `none`, for the user to mark. Times that may lack AM and PM are null. */
+export function proposeColumns(columns: Column[], profile: Profile): (Meaning | null)[] {
+  const marked = markColumns(columns, proposeMeanings(columns, profile));
+  const asksAmPm = lacksAmPm(marked);
+  return marked.map((column) => {
+    if (asksAmPm && TIMES.includes(column.meaning!)) return null;
+    return isTooFrequent(column, marked) ? 'none' : column.meaning;
+  });
+}
+
+/** The first thing that the user must settle before the table can be read. */
+export function problemOf(columns: MarkedColumn[]): CsvRefusal | null {
+  const open = columns.find(({ meaning }) => meaning === null);
+  if (open) return new CsvRefusal('noAmPm', { name: open.title || open.place + 1 });
+  const dates = having(columns, 'date', 'dateTime');
+  const lacksYear = ({ values }: Column): boolean =>
+    mostly(values, (cell) => !isDate(cell) && isDate(`${dateText(cell).replace(/\.$/, '')}/2024`));
+  if ((dates.length > 0 ? dates : columns.filter(({ name }) => name.has('date'))).some(lacksYear))
+    return new CsvRefusal('noYear');
+  if (dates.length === 0) return new CsvRefusal('noDate');
+  if (having(columns, 'date').length > 1) return new CsvRefusal('twoDates');
+  const amounts = having(columns, ...AMOUNTS);
+  const untimed = amounts.find(({ timing, values }) => timing === null && values.length > 0);
+  if (untimed) return new CsvRefusal('noTime', { name: untimed.title || untimed.place + 1 });
+  return amounts.length === 0 ? new CsvRefusal('noValues') : null;
+}
