@@ -255,7 +255,7 @@ test('the ruler rests at the last reading, empty, then stays in step with the fi
   await page.mouse.up();
 
   await pressKeys(page, '70');
-  await expect(ruler).toHaveAttribute('aria-valuetext', /^70\smg\/dL, In range/);
+  await expect(ruler).toHaveAttribute('aria-valuetext', /^70\smg\/dL, Under target, in range/);
   await ruler.press('ArrowLeft');
   await expect(field(page, 'Glucose')).toHaveValue('69');
 });
