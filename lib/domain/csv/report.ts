@@ -50,8 +50,6 @@ export function describeExisting(t: TFunction, format: Counter, report: ImportRe
   return countLines(t, format, { alreadyPresent, otherNotes, loggedByHand, deleted });
 }
 
-export const describeHeld = describeExisting;
-
 /** A line for each reason why something is not imported as it stands. */
 export function describeLeftovers(t: TFunction, format: Counter, report: ImportReport): string[] {
   const { skipped, remarks, unreadColumns, nearScans, repeatedReadings, dosesLeftOut, glucoseUnit } = report;
