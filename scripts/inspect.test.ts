@@ -30,7 +30,7 @@ test('a refused file exits 1 with the user’s message', () => {
   writeFileSync(join(folder, 'other.csv'), 'name,price\ntea,3\n');
   const { status, stdout, stderr } = inspect('other.csv');
   expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
-  expect(stderr).toMatch(/^Nothing was imported\. This file does not look like a diary/);
+  expect(stderr).toMatch(/^Nothing was imported\. Mark the column that holds the date/);
 });
 
 test('a question with no proposal exits 1 and names the option that answers it', () => {

@@ -16,11 +16,6 @@ export function parseCustomTargets(json: string): Targets {
   );
 }
 
-export async function readCustomTargets(sql: Sql): Promise<Targets> {
-  const [row] = await sql.all<{ json: string }>(`SELECT ${CUSTOM_TARGETS_JSON} AS json`);
-  return parseCustomTargets(row!.json);
-}
-
 /** Null leaves the context without a target. */
 export async function writeCustomTarget(sql: Sql, context: Context, target: Target | null): Promise<void> {
   await sql.run('DELETE FROM target_ranges WHERE context = ?', [context]);

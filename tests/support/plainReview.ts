@@ -195,7 +195,8 @@ export function plainReview(rows, firstDate, lastDate, { days = 'all', until } =
   const earlier = bySource(all.filter(isEarlier));
   const [main, other = null] = Object.entries(bySource(readings)).map(([source, own]) => {
     const [now, was] = [statistics(own), statistics(earlier[source] ?? [])];
-    const isComparable = now && was?.count >= 3 && was.daysWithReadings >= now.daysWithReadings / 2;
+    const isComparable =
+      now?.count >= 3 && was?.count >= 3 && was.daysWithReadings >= now.daysWithReadings / 2;
     return {
       source,
       targets: targetRows(own),

@@ -38,7 +38,7 @@ export interface GlucoseFigures {
   series: SourcedSeries;
   /** Null without readings. */
   statistics: GlucoseStatistics | null;
-  /** Of the span just before. Null unless that has readings of this kind on at least half as many days. */
+  /** Of the span just before. Null unless both have enough readings, and it has this kind on half as many days. */
   previous: GlucoseStatistics | null;
   byContext: ByContext;
   /** Empty where `previous` is null. */
@@ -150,6 +150,7 @@ function figuresFor(
   const earlier = readingsOf(before, source, unit);
   const isComparable =
     statistics &&
+    statistics.count >= MIN_READINGS &&
     earlier?.statistics &&
     earlier.statistics.count >= MIN_READINGS &&
     earlier.statistics.daysWithReadings * 2 >= statistics.daysWithReadings;

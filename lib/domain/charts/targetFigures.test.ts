@@ -76,3 +76,8 @@ test('readings are judged in the unit on screen', async () => {
     (await figuresOf(inContexts([['fasting', 79]]), { glucoseUnit })).rows[0].under;
   expect([await underIn('mgdl'), await underIn('mmol')]).toEqual([1, 0]);
 });
+
+test('two readings get no "was", since the figures that name its dates are not shown', async () => {
+  const entries = [1, 2, 170, 171, 172].map((hours) => reading(hoursAgo(hours), 150, { context: 'fasting' }));
+  expect((await figuresOf(entries)).rows[0]).toMatchObject({ counts: ['2 of 2 over'], before: [] });
+});
