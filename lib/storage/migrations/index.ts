@@ -10,7 +10,6 @@ import { DIARY_NOTES } from './v2/diaryNotes';
 import { IMPORTS } from './v2/imports';
 import { READINGS } from './v2/readings';
 import { REPORT } from './v2/report';
-import { NOTES } from './v3/notes';
 import { REMINDERS } from './v3/reminders';
 import { SAME_ENTRY } from './v3/sameEntry';
 import { readTagsAgain } from './v3/tags';
@@ -24,7 +23,7 @@ export const MIGRATIONS: Migration[] = [
   [PROFILE_TABLES, ENTRY_TABLES, EARLIER_VALUES, REMINDER_TABLES, HEALTH_TABLES, SEARCH_INDEXES].join('\n'),
   [DIARY_NOTES, IMPORTS, READINGS, REPORT, BACKUP].join('\n'),
   async (sql) => {
-    await sql.exec([SAME_ENTRY, TARGETS, REMINDERS, NOTES].join('\n'));
+    await sql.exec([SAME_ENTRY, TARGETS, REMINDERS].join('\n'));
     await readTagsAgain(sql);
   },
 ];
