@@ -22,7 +22,7 @@ import { fakeHealthStore } from './fakes/healthStore';
 import { csvOf, exportText, importText } from './support/csv';
 import { NOW, openTestDiary } from './support/diary';
 import { resolved } from './support/editor';
-import { afterMeals, basalAt, checkAt } from './support/reminders';
+import { afterMeals, basalAt, checkAt, noteAt } from './support/reminders';
 
 // Each release's own actions wrote its files. They stand for the diaries and backups on
 // people's phones, so they are never made again: if a test here fails, mend the migration.
@@ -31,7 +31,7 @@ const NOW_MS = Date.parse(NOW);
 
 const openReleased = (format = 1) => openTestDiary({ file: gunzipSync(fixture(`diary-v${format}.db.gz`)) });
 
-test.each([1, 2])('format %i is sound, and ends with the same schema as a new diary', async (format) => {
+test.each([1, 2, 3])('format %i is sound, and ends with the same schema as a new diary', async (format) => {
   const schemaOf = ({ sql }) => sql.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
   const diary = await openReleased(format);
   expect(await schemaOf(diary)).toEqual(await schemaOf(await openTestDiary()));
@@ -166,19 +166,18 @@ test('the kept draft still saves as it was typed', async () => {
   ]);
 });
 
-describe('format 2', () => {
-  const rowsOf = async (diary) => (await exportText(diary)).split('\r\n').slice(1, -1);
-  async function restored() {
-    const diary = await openTestDiary();
-    await restoreBytes(diary, fixture('diary-v2.diarybackup'));
-    return diary;
-  }
+const rowsOf = async (diary) => (await exportText(diary)).split('\r\n').slice(1, -1);
 
-  test.each([
-    ['diary', () => openReleased(2)],
-    ['backup', restored],
-  ])('its %s keeps entries, diary notes, choices and an insulin’s earlier name', async (_, open) => {
-    const diary = await open();
+async function openFrom(kind, format) {
+  if (kind === 'diary') return openReleased(format);
+  const diary = await openTestDiary();
+  await restoreBytes(diary, fixture(`diary-v${format}.diarybackup`));
+  return diary;
+}
+
+describe('format 2', () => {
+  test.each(['diary', 'backup'])('its %s keeps entries, diary notes and choices', async (kind) => {
+    const diary = await openFrom(kind, 2);
     expect(await rowsOf(diary)).toEqual([
       '2027-01-04T03:00:00+01:00,110,,,,,,',
       '2027-01-04T22:00:00+01:00,,,,14,Degludec,basal,',
@@ -204,5 +203,38 @@ describe('format 2', () => {
     await undoImport(diary);
     expect((await rowsOf(diary)).map((row) => row.slice(0, 10))).toEqual(['2027-01-05', '2027-01-05']);
     expect(resolved((await readDraft(diary.sql)).draft).entries).toMatchObject([{ carbsGrams: 78 }]);
+  });
+});
+
+describe('format 3', () => {
+  test.each(['diary', 'backup'])('its %s keeps entries, choices, corrections and deletes', async (kind) => {
+    const diary = await openFrom(kind, 3);
+    expect(await rowsOf(diary)).toEqual([
+      '2027-01-04T22:00:00+01:00,,,,14,Degludec,basal,',
+      '2027-01-05T12:00:00+09:00,,note,,,,,Metformin',
+      '2027-01-05T07:30:00+01:00,151,fasting,37.5,4,Fiasp,rapid,Ёжик #low-carb',
+      '2027-01-05T22:00:00+01:00,120,bedtime,,,,,',
+    ]);
+    expect(await readSettings(diary.sql)).toMatchObject({
+      glucoseUnit: 'mmol',
+      targetSet: 'custom',
+      customTargets: { fasting: { highMgdl: 95, isUnder: true }, bedtime: { lowMgdl: 90, highMgdl: 150 } },
+    });
+    expect(await allReminders(diary.sql)).toMatchObject([
+      noteAt('08:00', 'Metformin', { id: 'tablet' }),
+      basalAt('22:00', { id: 'nightly' }),
+    ]);
+    expect(await readReportOptions(diary.sql)).toMatchObject({ questions: 'Night lows?' });
+    const gone = csvOf('2027-01-05T07:30:00+01:00,,,,40,Fiasp,rapid,', '2027-01-05T15:00:00+01:00,48');
+    expect(await importText(diary, gone)).toMatchObject({ imported: 0, alreadyPresent: 1, deleted: 1 });
+  });
+
+  test('its last import can still be undone, and its draft still saves', async () => {
+    const diary = await openReleased(3);
+    await undoImport(diary);
+    expect((await rowsOf(diary)).slice(2)).toEqual(['2027-01-05T22:00:00+01:00,120,,,,,,']);
+    expect(resolved((await readDraft(diary.sql)).draft).entries).toMatchObject([
+      { carbsGrams: 78, note: 'Half typed' },
+    ]);
   });
 });
