@@ -62,9 +62,13 @@ async function edit(phone, id, changes) {
 
 const remove = (phone, id) => deleteEntry(phone, id).then(() => purgeEntries(phone));
 
-/** Resolves to the new diary. */
-async function repaired(phone, files, source, spoil = (file) => file) {
-  const file = spoil(Buffer.from(phone.sql.bytes()));
+/** Resolves to the new diary. `lostTable` names a table of one page, which is zeroed first. */
+async function repaired(phone, files, source, lostTable = '') {
+  const file = Buffer.from(phone.sql.bytes());
+  for (const { page } of await phone.sql.all('SELECT rootpage AS page FROM sqlite_schema WHERE name = ?', [
+    lostTable,
+  ]))
+    file.fill(0, (page - 1) * PAGE_BYTES, page * PAGE_BYTES);
   files.diary = () => file;
   await repairDiary({ ...phone, files, unknownInsulin: 'Unknown insulin' }, source);
   const next = await openTestDiary();
@@ -190,6 +194,21 @@ describe('a correction stays', () => {
     for (const { sql } of [phone, other])
       expect(await allMedications(sql)).toMatchObject([{ name: 'Fiasp pen' }]);
   });
+});
+
+test('a repair gets a corrected entry that damage took from the latest copy, and leaves a deleted one out', async () => {
+  const [phone, files] = [await openPhone([RAPID]), fakeBackupFiles()];
+  const [corrected, undeleted, deleted] = await addEntries(phone, [
+    dose('08:00', 40),
+    dose('12:00', 6),
+    dose('18:00', 9),
+  ]);
+  await edit(phone, corrected, { insulinUnits: 4 });
+  await keepDailyCopy(phone, files);
+  await deleteEntry(phone, undeleted).then(() => restoreEntry(phone, undeleted));
+  await remove(phone, deleted);
+  const next = await repaired(phone, files, 'latestCopy', 'entries');
+  expect(await units(next)).toEqual({ Fiasp: 10 });
 });
 
 describe('no reading is lost', () => {
@@ -344,12 +363,7 @@ describe('a restore', () => {
     const phone = await openPhone([RAPID, BASAL]);
     await addEntries(phone, [dose('08:00', 6), dose('22:00', 18, BASAL)]);
     const backup = await backupOf(phone);
-    const [{ page }] = await phone.sql.all(
-      "SELECT rootpage AS page FROM sqlite_schema WHERE name = 'medications'",
-    );
-    const next = await repaired(phone, fakeBackupFiles(), 'readable', (file) =>
-      file.fill(0, (page - 1) * PAGE_BYTES, page * PAGE_BYTES),
-    );
+    const next = await repaired(phone, fakeBackupFiles(), 'readable', 'medications');
     expect(Object.keys(await units(next))).toEqual(['Unknown insulin 1', 'Unknown insulin 2']);
     expect(await importText(next, await exportText(phone))).toMatchObject({ imported: 0 });
     await restoreBytes(next, backup);

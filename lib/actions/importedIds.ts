@@ -1,7 +1,7 @@
 import type { EntryValues } from '../domain/entry';
 import type { EntryToInsert } from '../storage/entries';
 
-/** The last group of a UUID. Each id is stored twice, so a whole one would be over half of a reading's size. */
+/** An import's id is the last group of a UUID. A whole UUID would take over half of each stored reading. */
 const PREFIX_LENGTH = 12;
 
 export const newImportId = (newId: () => string): string => newId().slice(-PREFIX_LENGTH);

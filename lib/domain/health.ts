@@ -35,7 +35,7 @@ const FIRST_IMPORT_MS = 30 * DAY_MS;
 /** Sensor apps write hours late, and later still after a time without signal. */
 const OVERLAP_MS = 3 * DAY_MS;
 
-/** A `lastImportMs` ahead of the clock was noted under a wrong one, and says nothing of what has been read. */
+/** When to read from. A `lastImportMs` in the future was stored while the clock was wrong, and is ignored. */
 export function importStart(lastImportMs: number | null, nowMs: number): number {
   const isKnown = lastImportMs !== null && lastImportMs <= nowMs + FUTURE_ALLOWANCE_MS;
   return isKnown ? lastImportMs - OVERLAP_MS : nowMs - FIRST_IMPORT_MS;

@@ -75,7 +75,7 @@ export async function insertEntries(
   );
 }
 
-/** `updatedAt` always rises, even if the clock fell. */
+/** `updatedAt` always rises, even if the clock was set back. */
 export async function updateEntry(sql: Sql, id: string, values: EntryValues, nowMs: number): Promise<void> {
   await sql.run(
     `UPDATE entries SET ${VALUE_COLUMNS.map((column) => `${column} = ?`).join()},

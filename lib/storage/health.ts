@@ -8,7 +8,7 @@ export interface PendingSample extends Omit<HealthSample, 'value'> {
   isWritten: 0 | 1;
 }
 
-/** Those that have failed least come first. An entry that can still be undeleted waits. */
+/** Samples that have failed least come first. Those of a deleted entry wait until Undo has passed. */
 export function pendingSamples(sql: Sql): Promise<PendingSample[]> {
   return sql.all(
     `SELECT entry_id AS entryId, health_samples.kind, pending, is_written AS isWritten, at_ms AS atMs, context,
@@ -24,7 +24,7 @@ export function pendingSamples(sql: Sql): Promise<PendingSample[]> {
 const THE_SAMPLE = 'entry_id = ?1 AND kind = ?2';
 const keyOf = ({ entryId, kind }: PendingSample): [string, SampleKind] => [entryId, kind];
 
-/** A change made since the sample was read stays pending. */
+/** Records that the store is up to date. A change made since the sample was read stays pending. */
 export async function settleSample(sql: Sql, sample: PendingSample, isWritten: boolean): Promise<void> {
   await sql.run(
     `UPDATE health_samples SET pending = pending - ?3, failures = 0, is_written = ?4 WHERE ${THE_SAMPLE}`,

@@ -10,7 +10,7 @@ export interface ImportRecord {
   isWhole: 0 | 1;
 }
 
-/** Ids that start with the import's own, ?1, and a dot. */
+/** A condition: the id starts with the import's id, ?1, and a dot. */
 const ofImport = (id = 'id'): string => `${id} > ?1 || '.' AND ${id} < ?1 || '/'`;
 
 /** Newest first. */
@@ -26,7 +26,7 @@ export async function markUnfinished(sql: Sql, id: string, nowMs: number): Promi
   ]);
 }
 
-/** It takes the place of the import before it, which can no longer be undone. */
+/** Finishes an import. The one before it can no longer be undone. */
 export async function markWhole(sql: Sql, id: string, added: number): Promise<void> {
   await sql.run('DELETE FROM imports WHERE is_whole = 1');
   await sql.run('UPDATE imports SET is_whole = 1, added = ? WHERE id = ?', [added, id]);
@@ -90,7 +90,7 @@ export async function takeBackSome(sql: Sql, id: string, limit: number): Promise
   return count;
 }
 
-/** Drops the insulins that an import made, or that this one made, unless something uses them. */
+/** Drops unused insulins that this import made or, with no id, that any import made. */
 export async function dropUnusedInsulins(sql: Sql, importId = '*'): Promise<void> {
   await sql.run(
     `DELETE FROM medications WHERE id GLOB ? AND edited_at = 0
@@ -100,7 +100,7 @@ export async function dropUnusedInsulins(sql: Sql, importId = '*'): Promise<void
   );
 }
 
-/** Also forgets which of its rows the user deleted. Resolves to how many rows it leaves in the diary. */
+/** Forgets an import, and which of its rows the user deleted. Resolves to how many of its rows remain. */
 export async function forgetImport(sql: Sql, id: string): Promise<number> {
   await dropUnusedInsulins(sql, id);
   await sql.run('DELETE FROM imports WHERE id = ?', [id]);

@@ -21,7 +21,7 @@ export async function openDiaryDatabase(
   const format = await formatOf(sql);
   if (format > migrations.length) throw new NewerDiaryError();
 
-  // Large pages take a long import or a 90-day chart to the disk far less often. Only a new file heeds this.
+  // Large pages mean far fewer disk reads for a long import or chart. Only a new file takes the page size.
   await sql.exec(
     `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
      PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`,
@@ -38,7 +38,7 @@ export async function openDiaryDatabase(
   return db;
 }
 
-/** `secure_delete` blanks what is deleted in the file, but the write-ahead log has older pages until this. */
+/** Erases deleted text from the write-ahead log. `secure_delete` erases it only from the main file. */
 export function emptyLog(sql: Sql): Promise<void> {
   return sql.exec('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -198,13 +198,23 @@ export async function saveRows(sql: Sql, rows: StoredRow[]): Promise<void> {
   });
 
   await sql.run(`DELETE FROM former_values WHERE entry_id ${LISTED}`, idsOf(rows));
-  const former = rows.flatMap(({ id, source, former }) =>
-    former.map((one) => [id, source, one.atMs, one.offsetMin, one.part, one.amount, one.medicationId ?? '']),
+  const former = rows.flatMap((row) =>
+    row.former.map(({ atMs, offsetMin, part, amount, medicationId }) => {
+      return [row.id, row.source, atMs, offsetMin, part, amount, medicationId ?? '', isEmpty(row)];
+    }),
   );
+  const cells = Array.from({ length: 8 }, (_, index) => `value ->> ${index}`);
+  await sql.run(`INSERT OR IGNORE INTO former_values SELECT ${cells.join()} FROM json_each(?)`, [
+    JSON.stringify(former),
+  ]);
+}
+
+/** For a salvaged diary, where the history of a row that was lost would make it look deleted. */
+export async function forgetLostRows(sql: Sql): Promise<void> {
   await sql.run(
-    `INSERT OR IGNORE INTO former_values
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
-    [JSON.stringify(former)],
+    `DELETE FROM former_values WHERE entry_id NOT IN (SELECT entry_id FROM former_values WHERE is_deleted)
+       AND NOT EXISTS (SELECT 1 FROM entries WHERE id = entry_id)
+       AND NOT EXISTS (SELECT 1 FROM diary_notes WHERE id = entry_id)`,
   );
 }
 

@@ -7,6 +7,7 @@ import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../.
 import type { Database, Sql } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readSettings } from '../../storage/settings';
+import { forgetLostRows } from '../../storage/storedRows';
 import { type CsvExport, writeCsv } from '../csv/exportCsv';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
@@ -22,16 +23,16 @@ import { logName, removeCopy } from './copies';
 import { mergeProfile, mergeRows } from './merge';
 import { abandonRestore, commitToRestore, withBackupDiary } from './restore';
 
-/** Its `db` may refuse every statement. */
+/** A diary whose `db` may refuse every statement. */
 export interface DamagedDiary extends Pick<Diary, 'db' | 'clock'> {
   files: BackupFiles;
-  /** For insulins whose own names are lost. */
+  /** The name to give insulins whose own names are lost. */
   unknownInsulin: string;
 }
 
 export interface Salvage {
   entries: number;
-  /** Null if the file no longer tells how many it had. */
+  /** How many entries could not be read, or null if the file no longer tells. */
   lost: number | null;
   unknownInsulins: number;
   /** The health switches are off after a repair, as after any restore. */
@@ -59,11 +60,11 @@ async function withReadableRows<Result>(
   }
   // Without a header the format is unknown, but older entries fit today's tables too.
   const format = Math.min(file.userVersion || Infinity, MIGRATIONS.length);
-  return withScratchDiary(files, format, fill, work);
+  return withScratchDiary(files, format, fill, (db) => db.write([], forgetLostRows).then(() => work(db)));
 }
 
-/** The last steps of a salvage. `listed` is how many entries the damaged diary had. */
-async function settle(db: Database, listed: number | null, unknownInsulin: string): Promise<Salvage> {
+/** Names lost insulins, drops half an import and counts what was saved. `listed` is the damaged diary's count. */
+async function finishSalvage(db: Database, listed: number | null, unknownInsulin: string): Promise<Salvage> {
   const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
   const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));
   await takeBackUnfinishedImports(db);
@@ -99,7 +100,7 @@ export function salvageToCsv(
     try {
       const listed = await copyDiary(diary, name);
       return await withReadableRows(files, name, partOf(onProgress, 0, 0.8), async (sound) => ({
-        ...(await settle(sound, listed, unknownInsulin)),
+        ...(await finishSalvage(sound, listed, unknownInsulin)),
         ...(await writeCsv({ db: sound, clock }, csvFiles, partOf(onProgress, 0.8, 1))),
       }));
     } finally {
@@ -116,7 +117,7 @@ export function backupFromDamagedCopy(
 ): Promise<ByteSource> {
   return db.longJob(async () => {
     await withReadableRows(files, copyName(copy), onProgress, async (sound) => {
-      await settle(sound, null, unknownInsulin);
+      await finishSalvage(sound, null, unknownInsulin);
       await writeBackup(sound, files, { name: STAGED_COPY, createdAt: copy.atMs });
     });
     return files.read(STAGED_COPY);
@@ -140,8 +141,8 @@ async function addCopy(
 export type RepairSource = 'readable' | 'latestCopy' | 'nothing';
 
 /**
- * Keeps the damaged file among the copies, and deletes the diary once what is saved from it lies ready as a
- * restore for the next opening to finish. A kill at any moment leaves either the old diary or that restore.
+ * Keeps the damaged file, writes what can be saved as a backup, and only then deletes the diary. The next opening
+ * restores that backup, so a kill at any moment leaves either the old diary or the restore.
  */
 export function repairDiary(
   diary: DamagedDiary,
@@ -153,7 +154,7 @@ export function repairDiary(
   async function salvage(name: string, listed: number | null, latestName: string | null): Promise<Salvage> {
     return withReadableRows(files, name, partOf(onProgress, 0, 0.7), async (sound) => {
       if (latestName) await addCopy(sound, files, await files.read(latestName), partOf(onProgress, 0.7, 0.9));
-      const saved = await settle(sound, listed, unknownInsulin);
+      const saved = await finishSalvage(sound, listed, unknownInsulin);
       await writeBackup(
         sound,
         files,
@@ -179,7 +180,7 @@ export function repairDiary(
     }
     await abandonRestore(files);
     if (saved) await commitToRestore(files);
-    // The new diary's daily copies must not push out the last one of the old.
+    // Otherwise the new diary's daily copies would replace the old diary's last one.
     if (latest?.kind === 'daily') await files.rename(copyName(latest), copyName({ ...latest, kind: 'kept' }));
     await files.deleteDiary();
     return saved;

@@ -7,7 +7,7 @@ import type { Diary } from '../diary';
 
 export const IMPORT_TOPICS: Topic[] = ['entries', 'medications', 'imports'];
 
-/** Inside a long job. Resolves to how many of the import's entries and notes stay, having been edited. */
+/** Reverts an import, inside a long job. Resolves to how many of its rows stay because the user edited them. */
 export async function takeBack(db: Database, id: string, onTaken?: (count: number) => void): Promise<number> {
   let total = 0;
   for (;;) {
@@ -17,7 +17,7 @@ export async function takeBack(db: Database, id: string, onTaken?: (count: numbe
   }
 }
 
-/** Inside a long job. */
+/** For use inside a long job. */
 export async function takeBackUnfinished(db: Database): Promise<void> {
   for (const { id, isWhole } of await db.read(allImports)) if (!isWhole) await takeBack(db, id);
 }
@@ -27,7 +27,7 @@ export function takeBackUnfinishedImports(db: Database): Promise<void> {
   return db.longJob(() => takeBackUnfinished(db));
 }
 
-/** Takes back the last import. Resolves to how many of its entries and notes stay, having been edited. */
+/** Takes back the last import. Resolves to how many of its rows stay because the user edited them. */
 export function undoImport({ db, clock }: Diary, onProgress?: (progress: number) => void): Promise<number> {
   return db.longJob(async () => {
     const [last] = await db.read(allImports);

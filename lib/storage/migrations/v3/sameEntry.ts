@@ -1,16 +1,25 @@
-const COLUMNS = 'entry_id, source, at_ms, offset_min, part, amount, medication_id';
+const COLUMNS = 'entry_id, source, at_ms, offset_min, part, amount, medication_id, is_deleted';
 
-const OLD_VALUES = `
-  SELECT 'reading' AS part, OLD.glucose_mgdl AS amount, '' AS insulin,
-    OLD.glucose_mgdl IS NOT NEW.glucose_mgdl AS is_changed
-  UNION ALL SELECT 'carbs', OLD.carbs_g, '', OLD.carbs_g IS NOT NEW.carbs_g
-  UNION ALL SELECT 'dose', OLD.insulin_units, OLD.medication_id,
-    (OLD.insulin_units, OLD.medication_id) IS NOT (NEW.insulin_units, NEW.medication_id)
-  UNION ALL SELECT 'note', nullif(length(OLD.note), 0), '', OLD.note <> NEW.note`;
+// Each of a row's values before an update: its part, amount and insulin, and whether the update changes it.
+const OLD_NUMBERS = `
+  SELECT 'reading', OLD.glucose_mgdl, '', OLD.glucose_mgdl IS NOT NEW.glucose_mgdl UNION ALL
+  SELECT 'carbs', OLD.carbs_g, '', OLD.carbs_g IS NOT NEW.carbs_g UNION ALL
+  SELECT 'dose', OLD.insulin_units, OLD.medication_id,
+    (OLD.insulin_units, OLD.medication_id) IS NOT (NEW.insulin_units, NEW.medication_id) UNION ALL`;
+const OLD_NOTE = " SELECT 'note', nullif(length(OLD.note), 0), '', OLD.note <> NEW.note";
 
-/** Only the user's edits raise `updated_at`. What an import fills in is no edit. */
-const IS_EDITED_OR_DELETED = 'NEW.deleted_at IS NOT NULL OR NEW.updated_at > OLD.updated_at';
-const IS_MOVED_OR_DELETED = 'NEW.at_ms <> OLD.at_ms OR NEW.deleted_at IS NOT NULL';
+/** Only the user's edits raise `updated_at`, so what an import fills in is not recorded. Undo forgets a delete. */
+const keepFormerValues = (table: string, source: string, values: string): string => `
+CREATE TRIGGER ${table}_changed AFTER UPDATE OF deleted_at, updated_at ON ${table}
+WHEN coalesce(OLD.deleted_at, NEW.deleted_at) IS NOT NULL OR NEW.updated_at > OLD.updated_at
+BEGIN
+  DELETE FROM former_values WHERE entry_id = OLD.id AND is_deleted;
+  INSERT INTO former_values (${COLUMNS})
+  SELECT OLD.id, ${source}, OLD.at_ms, OLD.offset_min, part, amount, insulin, NEW.deleted_at IS NOT NULL
+  FROM (WITH was (part, amount, insulin, is_changed) AS (${values}) SELECT * FROM was)
+  WHERE amount IS NOT NULL AND (is_changed OR NEW.at_ms <> OLD.at_ms OR NEW.deleted_at IS NOT NULL)
+  ON CONFLICT DO UPDATE SET is_deleted = excluded.is_deleted;
+END;`;
 
 /** A diary note has no source, but only an import's ids have a dot. */
 const noteSource = (id: string): string => `iif(instr(${id}, '.'), 'csv', 'manual')`;
@@ -27,28 +36,19 @@ CREATE TABLE former_values (
   amount REAL NOT NULL,
   -- Empty except for a dose, since a unique key takes no two nulls as equal.
   medication_id TEXT NOT NULL,
+  -- The value went with its whole row. A repair tells a deleted row from a lost one by this.
+  is_deleted INTEGER NOT NULL CHECK (is_deleted IN (0, 1)),
   local_day INTEGER GENERATED ALWAYS AS ((at_ms + offset_min * 60000) / 86400000) STORED,
   UNIQUE (entry_id, part, at_ms, amount, medication_id)
 ) STRICT;
 CREATE INDEX former_values_by_day ON former_values (local_day);
 
-CREATE TRIGGER entry_values_kept AFTER UPDATE OF deleted_at, updated_at ON entries WHEN ${IS_EDITED_OR_DELETED}
-BEGIN
-  INSERT INTO former_values (${COLUMNS})
-  SELECT OLD.id, OLD.source, OLD.at_ms, OLD.offset_min, part, amount, insulin FROM (${OLD_VALUES})
-  WHERE amount IS NOT NULL AND (is_changed OR ${IS_MOVED_OR_DELETED}) ON CONFLICT DO NOTHING;
-END;
-
-CREATE TRIGGER note_length_kept AFTER UPDATE OF deleted_at, updated_at ON diary_notes WHEN ${IS_EDITED_OR_DELETED}
-BEGIN
-  INSERT INTO former_values (${COLUMNS})
-  SELECT OLD.id, ${noteSource('OLD.id')}, OLD.at_ms, OLD.offset_min, 'note', length(OLD.note), ''
-  WHERE NEW.note <> OLD.note OR ${IS_MOVED_OR_DELETED} ON CONFLICT DO NOTHING;
-END;`;
+${keepFormerValues('entries', 'OLD.source', OLD_NUMBERS + OLD_NOTE)}
+${keepFormerValues('diary_notes', noteSource('OLD.id'), OLD_NOTE)}`;
 
 const earlierValues = (part: string, column: string, insulin = "''"): string => `
 INSERT OR IGNORE INTO former_values (${COLUMNS})
-SELECT id, source, was.at_ms, offset_min, '${part}', was.${column}, ${insulin}
+SELECT id, source, was.at_ms, offset_min, '${part}', was.${column}, ${insulin}, 0
 FROM earlier_values AS was CROSS JOIN entries ON seq = entry_seq
 WHERE was.${column} IS NOT NULL AND (was.at_ms, was.${column}, ${insulin})
   IS NOT (entries.at_ms, entries.${column}, ${insulin.replace('was.', 'entries.')});`;
@@ -70,14 +70,14 @@ ${earlierValues('carbs', 'carbs_g')}
 ${earlierValues('dose', 'insulin_units', 'was.medication_id')}
 
 INSERT INTO former_values (${COLUMNS})
-SELECT id, ${noteSource('id')}, at_ms, offset_min, 'note', 0, '' FROM diary_notes WHERE updated_at > created_at;
+SELECT id, ${noteSource('id')}, at_ms, offset_min, 'note', 0, '', 0 FROM diary_notes WHERE updated_at > created_at;
 
 INSERT OR IGNORE INTO former_values (${COLUMNS})
 SELECT 'dismissed-' || at_second, 'csv', at_second * 1000, (
     SELECT offset_min FROM entries INDEXED BY readings_by_time
     WHERE deleted_at IS NULL AND glucose_mgdl IS NOT NULL AND source <> 'manual'
       AND at_ms BETWEEN at_second * 1000 - ${WEEK_MS} AND at_second * 1000 + ${WEEK_MS}
-  ), 'reading', 0, ''
+  ), 'reading', 0, '', 1
 FROM dismissed_readings
 WHERE NOT EXISTS (
     SELECT 1 FROM entries INDEXED BY readings_by_time
