@@ -10,10 +10,10 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** In ems. These two tiles wrap their text, so that all three fit in one row on most phones. */
-const LOWS_MAX_EMS = 11.5;
-const MEALS_EMS = 6.1;
+const LOWS_MAX_EMS = 11.1;
+const MEALS_EMS = 5.7;
 /** With less width than this, in ems, the tiles take more rows anyway. */
-const ONE_ROW_EMS = 22;
+const ONE_ROW_EMS = 21;
 
 export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas }): ReactElement {
   const { t, format, width, fontSize } = canvas;
@@ -47,7 +47,7 @@ export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas
           role="button"
           aria-label={joinWords([name, ...lines], ', ')}
           onPress={() => show()}
-          className="min-h-control max-w-full grow rounded-md bg-card px-2 py-1 shadow-card active:opacity-60"
+          className="min-h-control max-w-full grow rounded-md bg-card px-1.5 py-1 shadow-card active:opacity-60"
           style={isOneRow && style}
         >
           <Text bold tone="accent">{`${name}\u00a0›`}</Text>

@@ -19,7 +19,7 @@ import { SourceSwitch } from './SourceSwitch';
 const ROW_FIGURES = ['mean', 'ea1c', 'cv', 'readings'] as const;
 /** With less width than this, in ems, the four figures take two rows. */
 const ONE_ROW_EMS = 21;
-/** Wraps "on 7 of 7 days" under Readings, so that the row still fits. */
+/** Wraps "on 7 of 7 days" and "needs 14 days", so that the row still fits. */
 const DAYS_EMS = 5;
 
 interface Props {
@@ -136,7 +136,9 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
               <Text
                 size="small"
                 tone="muted"
-                style={name === 'readings' && isOneRow && { maxWidth: DAYS_EMS * fontSize }}
+                style={
+                  (name === 'readings' || value === BLANK) && isOneRow && { maxWidth: DAYS_EMS * fontSize }
+                }
               >
                 {isFlagged ? (
                   <Text size="small" bold tone="veryHigh">

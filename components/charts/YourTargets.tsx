@@ -15,7 +15,7 @@ const TRACK_MARGIN_MGDL = 25;
 /** The widths of a meal's name and mean, in ems, so that its counts line up with the other rows'. */
 const COLUMN_EMS = { name: 6.1, mean: 2.6 };
 /** With less width than this, in ems, a meal's counts take a line of their own. */
-const ONE_LINE_EMS = 22;
+const ONE_LINE_EMS = 21;
 
 /** One scale for all contexts, so that they can be compared. */
 function trackScale(rows: ContextRow[]): Scale {
@@ -48,7 +48,7 @@ function Track({ row: { target, meanMgdl }, x }: { row: ContextRow; x: Scale }):
 function Counts({ row, separator }: { row: TargetRow; separator: string }): ReactElement {
   const { counts, before, count, over, under } = row;
   return (
-    <View className="max-w-full grow flex-row items-center justify-end gap-0.5">
+    <View className="max-w-full shrink grow flex-row items-center justify-end gap-0.5">
       <View className="shrink flex-row flex-wrap justify-end gap-x-1.5">
         <Text size="small" bold={(over + under) * 2 > count} className="text-right">
           {counts.join(separator)}
@@ -88,14 +88,15 @@ function MealRow({
       aria-label={spoken(canvas, row, [row.name, context])}
       accessibilityHint={t('charts.targets.hint')}
       onPress={() => showReadings(row.context, row.mealtime)}
-      className={`min-h-tap flex-row flex-wrap content-center items-center border-t border-divider active:opacity-60 ${isOneLine ? '' : 'py-0.5'}`}
+      className={`min-h-tap flex-row content-center items-center border-t border-divider active:opacity-60 ${isOneLine ? '' : 'flex-wrap py-0.5'}`}
     >
       <Text
+        className="shrink-0"
         style={{ width: isOneLine ? COLUMN_EMS.name * fontSize : width - COLUMN_EMS.mean * fontSize * 1.2 }}
       >
         {row.name}
       </Text>
-      <Text bold figures className={isOneLine ? '' : 'grow text-right'}>
+      <Text bold figures className={isOneLine ? 'shrink-0 pr-2' : 'grow text-right'}>
         {row.mean}
       </Text>
       <Counts row={row} separator={isOneLine ? '\n' : ', '} />
