@@ -1,4 +1,5 @@
-import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useGlobalSearchParams, useNavigationContainerRef, usePathname } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { isOpen } from '@/lib/domain/editor/reducer';
 import { goBack } from '@/lib/hooks/core/navigation';
@@ -14,6 +15,7 @@ const WITH_COLUMN = ['/', '/entries', '/search'];
 
 /** Chooses between the editor's column and its route, and keeps the router in step with that choice. */
 function Placement(): null {
+  const navigation = useNavigationContainerRef();
   const pathname = usePathname();
   const { over = '/' } = useGlobalSearchParams<{ over?: string }>();
   const { hasColumn } = useEditorLayout();
@@ -39,9 +41,10 @@ function Placement(): null {
     if (hasRouterMoved && isOnRoute && !isOpen(editorState())) openEditor();
     if (hasRouterMoved && !isOnRoute && needsRoute) dispatch({ type: 'close' });
     const wantsRoute = isOpen(editorState()) && place === 'screen';
-    const params = pathname === '/' ? {} : { over: pathname };
+    // By name, because `router.push` would build a URL and match it against every route.
+    const push = StackActions.push('entry', pathname === '/' ? {} : { over: pathname });
     // Pushed after the router has recorded its last move, or a browser's history would lose the screen beneath.
-    if (wantsRoute && !isOnRoute) queueMicrotask(() => router.push({ pathname: '/entry', params }));
+    if (wantsRoute && !isOnRoute) queueMicrotask(() => navigation.dispatch(push));
     if (!wantsRoute && isOnRoute) goBack();
   });
   useEffect(() => follow(), [needsRoute, isOnRoute]);
