@@ -33,7 +33,10 @@ export function refreshOnWrites(queries: QueryClient, db: Database): () => void 
   });
 }
 
-export interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'meta'> {
+export interface LiveQuery<Data, Selected = Data> extends Omit<
+  UseQueryOptions<Data, Error, Selected>,
+  'queryKey' | 'queryFn' | 'meta'
+> {
   /** A name, then everything that `read` depends on. */
   key: [string, ...unknown[]];
   topics: Topic[];
@@ -42,7 +45,12 @@ export interface LiveQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' 
 
 export type Live<Data> = UseQueryResult<Data>;
 
-export function useLiveQuery<Data>({ key, topics, read, ...options }: LiveQuery<Data>): Live<Data> {
+export function useLiveQuery<Data, Selected = Data>({
+  key,
+  topics,
+  read,
+  ...options
+}: LiveQuery<Data, Selected>): Live<Selected> {
   const { db } = useDiary();
   return useQuery({ ...options, queryKey: key, meta: { topics }, queryFn: () => db.read(read) });
 }
