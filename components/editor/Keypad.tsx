@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BACKSPACE, PLUS } from '@/lib/domain/editor/draft';
 import type { EditorEvent } from '@/lib/domain/editor/reducer';
@@ -54,11 +54,11 @@ function SaveKey({ t, format, className }: Wording & { className: string }): Rea
   );
 }
 
-function DigitKeys({ t, format, height }: Wording & { height: number }): ReactElement {
+function DigitKeys({ t, format, style }: Wording & { style: ViewStyle }): ReactElement {
   const { decimalMark } = format;
   const labels = { [decimalMark]: t('editor.key.decimal'), [BACKSPACE]: t('editor.key.backspace') };
   return (
-    <View className="w-[144px] grow-3 gap-1" style={{ height }}>
+    <View className="w-[144px] grow-3 gap-1" style={style}>
       {['123', '456', '789', `${decimalMark}0${BACKSPACE}`].map((row) => (
         <View key={row} className="flex-1 flex-row gap-1">
           {Array.from(row, (key) => (
@@ -85,10 +85,10 @@ function DigitKeys({ t, format, height }: Wording & { height: number }): ReactEl
   );
 }
 
-function NextAndPlusKeys({ t }: Pick<Wording, 't'>): ReactElement {
+function NextAndPlusKeys({ t, style }: Pick<Wording, 't'> & { style: ViewStyle }): ReactElement {
   const isInCarbs = useEditor(({ activeField }) => activeField === 'carbs');
   return (
-    <>
+    <View className="gap-1" style={style}>
       <Key label={t('editor.key.next')} isTyped onPress={() => press({ type: 'next' })} className={KEY}>
         <Text bold maxScale={1.2}>
           {t('editor.key.next')}
@@ -102,7 +102,7 @@ function NextAndPlusKeys({ t }: Pick<Wording, 't'>): ReactElement {
       >
         <Icon name="add" tone={isInCarbs ? 'ink' : 'muted'} size={isInCarbs ? 28 : 20} />
       </Key>
-    </>
+    </View>
   );
 }
 
@@ -112,7 +112,9 @@ type Props = Wording & { isSideways: boolean; isAboveTabs: boolean; keyHeight: n
 export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props): ReactElement {
   const isWriting = useEditor(({ activeField }) => activeField === 'note');
   const { bottom } = useSafeAreaInsets();
-  const height = 4 * keyHeight + 3 * KEY_GAP;
+  // Hidden keys stay mounted, because Android sends a second thumb's events to the key that the first touched.
+  const rows = (count: number): ViewStyle =>
+    isWriting ? { display: 'none' } : { height: count * (keyHeight + KEY_GAP) - KEY_GAP };
 
   return (
     <View
@@ -121,14 +123,13 @@ export function Keypad({ t, format, isSideways, isAboveTabs, keyHeight }: Props)
       className={`flex-row items-end justify-end gap-1 border-divider bg-card px-2 pt-1.5 web:touch-none ${isSideways ? 'rounded-tl-lg' : 'border-t'}`}
       style={{ paddingBottom: isAboveTabs ? 9 : Math.max(bottom, 9) }}
     >
-      {!isWriting && <DigitKeys t={t} format={format} height={height} />}
-      {/* Save stays mounted when Next reaches the note, since the other thumb may already be on it. */}
+      <DigitKeys t={t} format={format} style={rows(4)} />
       <View
         className={isWriting ? 'min-w-2/5' : 'min-w-[48px] grow gap-1'}
-        style={isWriting ? undefined : { height }}
+        style={isWriting ? undefined : rows(4)}
       >
-        {!isWriting && <NextAndPlusKeys t={t} />}
-        <SaveKey t={t} format={format} className={isWriting ? 'min-h-control' : 'grow-2 basis-1'} />
+        <NextAndPlusKeys t={t} style={rows(2)} />
+        <SaveKey t={t} format={format} className={isWriting ? 'min-h-control' : 'flex-1'} />
       </View>
     </View>
   );

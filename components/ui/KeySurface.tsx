@@ -59,7 +59,8 @@ function keyTouchAt(keys: Set<MountedKey>, touch: NativeTouchEvent): KeyTouch | 
   const point = pointOf(touch);
   for (const key of keys) {
     const area = areaOf(key.control.view);
-    if (area && contains(area, point, KEY_GAP / 2))
+    // A hidden key has no width.
+    if (area && area.right > area.left && contains(area, point, KEY_GAP / 2))
       return { ...point, identifier: touch.identifier, key, area };
   }
   return null;
@@ -82,8 +83,8 @@ function followTouches(keys: Set<MountedKey>): ViewProps {
     if (acceptTap({ x, y, timeStamp, control: key.control, area })) key.press();
   }
 
-  const pendingIn = ({ nativeEvent }: GestureResponderEvent): NativeTouchEvent | undefined =>
-    Array.from(nativeEvent.changedTouches).find(({ identifier }) => identifier === pending?.identifier);
+  const pendingAmong = (touches: NativeTouchEvent[]): NativeTouchEvent | undefined =>
+    Array.from(touches).find(({ identifier }) => identifier === pending?.identifier);
 
   return {
     onTouchStart(event) {
@@ -92,6 +93,8 @@ function followTouches(keys: Set<MountedKey>): ViewProps {
       const start = [event.timeStamp, ...touches.map(({ identifier }) => identifier)].join();
       if (start === lastStart) return;
       lastStart = start;
+      // The end of a touch never arrives if its view was unmounted. That key must not type now.
+      if (!pendingAmong(event.nativeEvent.touches) || pendingAmong(touches)) release();
       for (const touch of touches) {
         const next = keyTouchAt(keys, touch);
         if (!next) continue;
@@ -101,19 +104,19 @@ function followTouches(keys: Set<MountedKey>): ViewProps {
       }
     },
     onTouchMove(event) {
-      const touch = pendingIn(event);
+      const touch = pendingAmong(event.nativeEvent.changedTouches);
       if (touch && !contains(pending!.area, pointOf(touch), SLIDE_OFF)) release();
     },
     onTouchEnd(event) {
       lastStart = '';
-      if (!pendingIn(event)) return;
+      if (!pendingAmong(event.nativeEvent.changedTouches)) return;
       // A browser would follow the touch with a click, and type the key twice.
       event.preventDefault();
       typePending(event);
     },
     onTouchCancel(event) {
       lastStart = '';
-      if (pendingIn(event)) release();
+      if (pendingAmong(event.nativeEvent.changedTouches)) release();
     },
   };
 }

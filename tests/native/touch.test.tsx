@@ -56,6 +56,8 @@ test('each finger types once or not at all, whatever the other does', async () =
   await slide(slipped, 80);
   await lift(slipped);
   await lift((await touchDown('8'))[0], 'touchCancel');
+  await lift((await touchDown('3'))[0], 'noEndArrives');
+  await wait(100);
   expect(typed()[0]).toBe('12');
 
   const [resting] = await touchDown('Fiasp');
@@ -100,15 +102,16 @@ test('a row deleted twice has one Undo, and a double tap on Undo takes back one 
     valuesAt(Date.parse(NOW) - glucoseMgdl * 1000, { glucoseMgdl }),
   );
   const { sql } = await renderApp({ fill: (diary) => addEntries(diary, readings) });
-  async function remove(times) {
-    const [row] = await screen.findAllByTestId('entry');
+  async function remove(glucose, times = 1) {
+    const rows = await screen.findAllByTestId('entry');
+    const row = rows.find(({ props }) => props.accessibilityLabel.includes(glucose));
     await act(async () => {
       for (let time = 0; time < times; time++)
         fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     });
     await wait(200);
   }
-  await remove(2);
+  await remove('101', 2);
   await tap('Undo');
   await expectStored(sql, [
     [101, null, null],
@@ -117,8 +120,8 @@ test('a row deleted twice has one Undo, and a double tap on Undo takes back one 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 
   await wait(200);
-  await remove(1);
-  await remove(1);
+  await remove('101');
+  await remove('102');
   await tap('Undo');
   await tap('Undo', 130);
   await expectStored(sql, [[102, null, null]]);

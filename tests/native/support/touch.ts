@@ -36,6 +36,8 @@ export function centreOf(label) {
 
 const control = (label) => screen.getByLabelText(label.length > 1 ? new RegExp(`^\\W?${label}`) : label);
 
+const touchOf = ({ identifier, pageX, pageY }) => ({ identifier, pageX, pageY });
+
 let timeStamp = 0;
 let down = [];
 
@@ -51,9 +53,13 @@ async function send(type, fingers) {
       ? fingers.map(({ view }) => [view, fingers])
       : fingers.map((one) => [one.view, [one]]);
   for (const [view, changed] of events) {
-    const changedTouches = changed.map(({ identifier, pageX, pageY }) => ({ identifier, pageX, pageY }));
+    const changedTouches = changed.map(touchOf);
     await act(async () =>
-      fireEvent(view, type, { timeStamp, preventDefault() {}, nativeEvent: { changedTouches } }),
+      fireEvent(view, type, {
+        timeStamp,
+        preventDefault() {},
+        nativeEvent: { changedTouches, touches: down.map(touchOf) },
+      }),
     );
   }
 }
