@@ -19,7 +19,8 @@ import { KindBadge } from './KindBadge';
 /** The banner cannot scroll, and its height is taken from the screen below. */
 const MAX_SCALE = 1.4;
 const COMPACT_MAX_SCALE = 1.15;
-const SHORT_WINDOW = 480;
+/** The full banner needs a window of this height, so that it takes about a quarter of it. */
+const FULL_BANNER_WINDOW = { base: 520, perRing: 70 };
 
 interface Props {
   /** Oldest first. */
@@ -27,14 +28,15 @@ interface Props {
   onHeight(height: number): void;
 }
 
-/** One banner for all that is ringing. It shrinks to a row while the editor needs the height. */
+/** One banner for all that is ringing. It shrinks to a row where the screen below needs the height. */
 export function RingBanner({ rings, onHeight }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const { top, left, right } = useSafeAreaInsets();
   const { open, snooze, close } = useRingActions();
   const textScale = useTextScale();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW * Math.min(textScale, MAX_SCALE);
+  const neededHeight = FULL_BANNER_WINDOW.base + FULL_BANNER_WINDOW.perRing * rings.length;
+  const isShortWindow = useWindowDimensions().height < neededHeight * Math.min(textScale, MAX_SCALE);
   const isEditorOpen = useIsEditorOpen();
   // A wide window has the editor beside the Diary all the time.
   const isWide = useIsWide();
@@ -69,10 +71,10 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
         {isCompact ? (
           <View className="flex-row flex-wrap items-center justify-end">
             <View className="min-w-[160px] flex-1 py-0.5">
-              <Text size="small" bold maxScale={COMPACT_MAX_SCALE}>
-                {titles.join(isWide ? ' · ' : '\n')}
+              <Text size="small" bold maxScale={COMPACT_MAX_SCALE} numberOfLines={3}>
+                {titles.join(isWide || titles.length > 2 ? ' · ' : '\n')}
               </Text>
-              {(isWide || !isEditorOpen) && (
+              {(isWide || (!isEditorOpen && rings.length === 1)) && (
                 <Text size="small" tone="muted" maxScale={COMPACT_MAX_SCALE}>
                   {call}
                 </Text>

@@ -135,5 +135,3 @@ export async function forgetEvents(
 /** The prefix of the event that a tap on "Eating now" leaves. */
 export const EATING_EVENT = 'eating ';
 export const FIRST_OFFER_EVENT = 'first reminder offered';
-
-export { reminderRecords } from './reminderRecords';
