@@ -35,7 +35,7 @@ test('a premixed insulin leaves the kind to the user', async ({ page }) => {
   await startAdding(page, 'novomix');
   await radio(page, 'Rapid').click();
   await button(page, 'NovoMix 30 · Premixed').click();
-  await expect(page.getByText('holds both kinds')).toBeVisible();
+  await expect(page.getByText('contains both kinds')).toBeVisible();
   await expect(page.getByRole('dialog').getByRole('radio', { checked: false })).toHaveCount(2);
 });
 

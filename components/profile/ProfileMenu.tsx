@@ -30,7 +30,7 @@ export function ProfileMenu({ pages, selected }: Props): ReactElement {
     medications: inUse.map(({ name }) => name).join(', '),
   };
 
-  // Pages never pile up, so after folding one step back is always the menu.
+  // One page replaces another, so after folding, Back always leads to the menu.
   function open(page: ProfilePage): void {
     if (page === selected) return;
     if (page === 'settings') router.dismissTo('/profile');

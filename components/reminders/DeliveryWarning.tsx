@@ -18,7 +18,7 @@ function Warning({ text, remedy, onPress }: { text: string; remedy: string; onPr
   );
 }
 
-/** Says so when what is set to ring will not, and offers the remedy. */
+/** Warns that reminders cannot ring, and offers the remedy. */
 export function DeliveryWarning(): ReactElement | null {
   const { t } = useTranslation();
   const diary = useDiary();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type UsualCheck, usualCheck } from '@/lib/domain/reminders/firstReminder';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { useFirstReminder } from '@/lib/hooks/reminders/list';
-import { useHandReadings, useReminderSetup } from '@/lib/hooks/reminders/setup';
+import { useFromHandReadings, useReminderSetup } from '@/lib/hooks/reminders/setup';
 import { Button, IconButton } from '../ui/Button';
 
 function Offer({ check }: { check: UsualCheck }): ReactElement {
@@ -26,8 +26,8 @@ function Offer({ check }: { check: UsualCheck }): ReactElement {
 }
 
 function OfferIfUsual(): ReactElement | null {
-  const check = usualCheck(useHandReadings() ?? []);
-  return check && <Offer check={check} />;
+  const check = useFromHandReadings(usualCheck);
+  return check ? <Offer check={check} /> : null;
 }
 
 /** Offers a newcomer a reminder at the time when they usually test. Either answer ends the offer for good. */

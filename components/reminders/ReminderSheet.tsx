@@ -8,10 +8,11 @@ import { isTimed, MEAL_OFFSETS, type Reminder, REMINDER_TYPES } from '@/lib/doma
 import { describeQuietRule } from '@/lib/domain/reminders/wording';
 import { DAY_MS, MINUTE_MS, minuteOfDay } from '@/lib/domain/time';
 import { useFormat, useMedications } from '@/lib/hooks/core/contexts';
-import { useReminderEditing } from '@/lib/hooks/reminders/list';
+import { useReminderEditing, useUsualNotes } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button } from '../ui/Button';
-import { ChipGroup } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { Segments } from '../ui/Segments';
@@ -19,6 +20,38 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { WallTimePicker } from '../ui/WallTimePicker';
 import { WeekdayPicker } from './WeekdayPicker';
+
+interface TextProps {
+  text: string;
+  minuteOfDay: number;
+  problem: string | null;
+  onChange(text: string): void;
+}
+
+function TextToLog({ text, minuteOfDay, problem, onChange }: TextProps): ReactElement {
+  const { t } = useTranslation();
+  const usual = useUsualNotes(minuteOfDay);
+  return (
+    <View className="gap-1">
+      <LabelledInput
+        label={t('reminders.form.text')}
+        placeholder={t('reminders.form.textExample')}
+        value={text}
+        onChangeText={onChange}
+        autoCorrect={false}
+        returnKeyType="done"
+        problem={problem}
+      />
+      {usual.length > 0 && (
+        <ChipRow>
+          {usual.map((line) => (
+            <Chip key={line} label={line} selected={line === text} onPress={() => onChange(line)} />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
 
 interface Props {
   initial: ReminderDraft;
@@ -65,14 +98,11 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
         onChange={(type) => update({ type })}
       />
       {reminder.type === 'note' && (
-        <LabelledInput
-          label={t('reminders.form.text')}
-          placeholder={t('reminders.form.textExample')}
-          value={draft.text}
-          onChangeText={(text) => update({ text })}
-          autoCorrect={false}
-          returnKeyType="done"
+        <TextToLog
+          text={draft.text}
+          minuteOfDay={reminder.minuteOfDay}
           problem={fieldProblem}
+          onChange={(text) => update({ text })}
         />
       )}
       {isTimed(reminder) ? (

@@ -1,7 +1,7 @@
 import type { Medication } from '../domain/medication';
 import type { Sql } from './database';
 
-/** Archived ones too, since entries name them. Rapid first, then in the order they were added. */
+/** Includes archived medications, since entries name them. Rapid first, then in the order they were added. */
 export async function allMedications(sql: Sql): Promise<Medication[]> {
   const rows = await sql.all<Omit<Medication, 'archived'> & { archived: number }>(
     "SELECT id, name, kind, rxcui, archived FROM medications ORDER BY kind = 'basal', rowid",
@@ -20,7 +20,7 @@ export async function putMedication(
   );
 }
 
-/** Archives one that entries name, counting deleted entries that Undo could still bring back. */
+/** Deletes a medication, or archives it if an entry names it, even a deleted entry that Undo could bring back. */
 export async function dropOrArchiveMedication(sql: Sql, id: string): Promise<void> {
   await sql.run(
     'DELETE FROM medications WHERE id = ?1 AND NOT EXISTS (SELECT 1 FROM entries WHERE medication_id = ?1)',

@@ -65,26 +65,6 @@ export async function declineFirstReminder({ db, clock }: Diary): Promise<void> 
   await db.write(['reminders'], (sql) => recordEvent(sql, FIRST_OFFER_EVENT, clock.nowMs()));
 }
 
-/**
- * Adds a backup's reminders if the diary has none, leaving out those for an archived insulin.
- * Resolves to whether any reminder is on afterwards.
- */
-export async function restoreReminders(sql: Sql, restored: Reminder[]): Promise<boolean> {
-  const [reminders, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);
-  const leftOut = medications
-    .filter(({ archived }) => archived)
-    .flatMap(({ id }) => remindersFor(id, restored));
-  for (const reminder of reminders.length === 0 ? restored : []) {
-    const weekdays = reminder.enabled ? freeDays(reminder, reminders, medications) : reminder.weekdays;
-    if (weekdays.length === 0 || leftOut.some(({ id }) => id === reminder.id)) continue;
-    const added = { ...reminder, weekdays };
-    added.enabled &&= fitTogether([...reminders, added]);
-    await putReminder(sql, added);
-    reminders.push(added);
-  }
-  return reminders.some(({ enabled }) => enabled);
-}
-
 /** Deletes or moves an insulin's reminders. A moved one gives up the days on which it would be a duplicate. */
 export async function releaseReminders(sql: Sql, insulinId: string, choice: ReminderChoice): Promise<void> {
   const [existing, medications] = await Promise.all([allReminders(sql), allMedications(sql)]);

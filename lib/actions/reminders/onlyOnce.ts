@@ -6,7 +6,10 @@ import type { Diary } from '../diary';
 const TAP = 'tap ';
 const TAPS_KEPT_MS = 30 * DAY_MS;
 
-/** A tap can arrive twice at a cold start, and again when Android restores the app. True the first time. */
+/**
+ * Resolves to true the first time that a tap arrives. It can come twice at a cold start, and again when Android
+ * restores the app.
+ */
 export function claimResponse({ db, clock }: Diary, { ring, action }: RingResponse): Promise<boolean> {
   const claim = db.write([], async (sql) => {
     await forgetEvents(sql, TAP, { toMs: clock.nowMs() - TAPS_KEPT_MS });

@@ -164,6 +164,11 @@ test.each([
   },
 );
 
+test('a tablet that was left unanswered in the morning does not join the evening’s reading', async () => {
+  const phone = await phoneWith([noteAt('08:00', 'Metformin 500'), checkAt('18:00')], MORNING);
+  expect(await answerAt(phone, '18:01')).toEqual({ startAt: 'glucose', context: 'fasting' });
+});
+
 test('stored rings come back at the next start, except those that were answered meanwhile', async () => {
   const { phone, rings, ringOf } = await allRinging();
   expect(await storedRings(phone.diary)).toBeNull();

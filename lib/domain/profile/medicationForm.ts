@@ -33,5 +33,3 @@ export function nameProblem(form: MedicationForm, medications: Medication[]): Na
   if (length > MEDICATION_NAME_MAX) return 'nameTooLong';
   return duplicatesOf(form, medications).some(({ archived }) => !archived) ? 'nameTaken' : null;
 }
-
-export const twinsOf = duplicatesOf;

@@ -12,9 +12,9 @@ export interface KnownInsulin {
 
 const MIN_LETTERS = 2;
 const MAX_MATCHES = 5;
-/** One slip in five letters. Two in seven would already turn Novolog into Novolin. */
+/** Allows one typo in five letters. Two in seven would already turn Novolog into Novolin. */
 const THRESHOLD = 0.2;
-/** Less than one slip costs in the longest name. */
+/** Scores this close are a tie: one typo costs more, even in the longest name. */
 const SCORE_TIE = 0.01;
 
 interface Spelling {

@@ -17,7 +17,7 @@ export interface Outlook {
   isSnoozed: boolean;
   /** When what it asks for was logged, for the coming ring or for today's. */
   logged: Moment | null;
-  /** It is logged, but silencing the ring would take more requests than are left. */
+  /** The answer is logged, but silencing the ring would take more requests than are left. */
   ringsAnyway: boolean;
 }
 
@@ -49,7 +49,7 @@ function resumesOn(reminder: Reminder, { nowMs, timeZone }: Situation): Day | nu
   return daysOff > 0 ? dueDay + daysOff : null;
 }
 
-/** Read from the plan itself, so a row cannot promise what is not scheduled. */
+/** Reads the next ring from the plan, so that a row never promises one that is not scheduled. */
 export function outlookOf(reminder: Reminder, plan: Plan, situation: Situation): Outlook {
   const { nowMs, timeZone } = situation;
   const rings = plan.requests

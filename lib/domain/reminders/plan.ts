@@ -116,7 +116,7 @@ export function ringsSince(sinceMs: number, situation: Situation): Ring[] {
     .filter(({ atMs }) => atMs <= situation.nowMs);
 }
 
-/** Whether the plan stays empty whatever is logged. */
+/** Whether nothing is set to ring, so that no entry can change the plan. */
 export function isIdle({
   reminders,
   followUps,

@@ -12,7 +12,7 @@ const DATED_WEEKS = { min: 4, max: 13 };
 
 const repeatingCost = (reminder: TimedReminder): number => (isDaily(reminder) ? 1 : reminder.weekdays.length);
 
-/** Whether all of these could ring, and be snoozed, at the worst moment. */
+/** Whether the limit leaves room for all these reminders, a snooze of each and a recheck at once. */
 export function fitTogether(reminders: Reminder[]): boolean {
   const costs = reminders
     .filter(({ enabled }) => enabled)

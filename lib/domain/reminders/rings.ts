@@ -18,7 +18,7 @@ import {
 import { occurrenceAfter } from './triggers';
 
 const CONTEXT_LASTS_MS = 2 * HOUR_MS;
-/** A notification's own time can be a little off. */
+/** The time that the system gives a notification can differ this much from the clock. */
 const TOLERANCE_MS = MINUTE_MS;
 
 /** A ring's context fits for two hours, or until the next meal. */
@@ -62,7 +62,7 @@ export function snoozeOf(ring: Ring, situation: Situation): FollowUp {
 
 /** Whether a ring has nothing left to ask, so that it can leave the banner and the tray. */
 export function isSettled(ring: Ring, situation: Situation): boolean {
-  // It rang while the clock was ahead.
+  // A ring in the future went off while the clock was wrong.
   if (ring.atMs > situation.nowMs + TOLERANCE_MS) return true;
   if (ring.prompt.kind === 'test') return false;
   if (ring.prompt.kind !== 'recheck') return followUpDue(snoozeOf(ring, situation), situation) === null;
@@ -103,11 +103,14 @@ export function answerOf(chosen: Ring[], situation: Situation, others: Ring[] = 
   const startAt = checks.some(isChosen) ? 'glucose' : basals.some(isChosen) ? 'insulin' : 'note';
   const context = [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean);
   const insulin = basals[0] && insulinOf(sourceOf(basals[0].prompt, situation), situation.medications);
-  // Saving a line logs a tablet. One that the user did not choose is added only where the note is in front of them.
-  const notes = (startAt === 'note' ? [...chosen, ...others] : chosen).flatMap(({ prompt }) => {
-    const reminder = sourceOf(prompt, situation);
-    return reminder?.type === 'note' ? reminder.text : [];
-  });
+  // Saving a line logs a tablet. Unless the editor opens at the note, only a chosen ring of this hour adds one.
+  const isCurrent = ({ atMs }: Ring): boolean => chosen.at(-1)!.atMs - atMs <= LATE_MS;
+  const notes = (startAt === 'note' ? [...chosen, ...others] : chosen.filter(isCurrent)).flatMap(
+    ({ prompt }) => {
+      const reminder = sourceOf(prompt, situation);
+      return reminder?.type === 'note' ? reminder.text : [];
+    },
+  );
   return {
     startAt,
     ...(context && { context }),

@@ -13,7 +13,7 @@ interface Timetable {
   minuteOfDay: number;
 }
 
-/** The first time that the timetable comes round, strictly after an instant. It needs a weekday. */
+/** The timetable's first occurrence after `afterMs`. The timetable must have at least one weekday. */
 export function occurrenceAfter({ weekdays, minuteOfDay }: Timetable, afterMs: number, zone: string): Moment {
   for (let day = dayOf(momentIn(zone, afterMs)); ; day++) {
     if (!weekdays.includes(weekdayOf(day))) continue;
@@ -22,7 +22,7 @@ export function occurrenceAfter({ weekdays, minuteOfDay }: Timetable, afterMs: n
   }
 }
 
-/** Infinity once a one-off has passed. */
+/** When a trigger next fires after `afterMs`. Infinity for a one-off that has passed. */
 export function ringAfter(trigger: Trigger, afterMs: number, zone: string): number {
   if (trigger.kind === 'once') return trigger.atMs > afterMs ? trigger.atMs : Infinity;
   const weekdays = trigger.kind === 'daily' ? WEEKDAYS : [trigger.weekday];

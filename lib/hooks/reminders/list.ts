@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { declineFirstReminder, deleteReminder, saveReminder } from '../../actions/reminders/edit';
 import { blankDraft, type ReminderDraft, reminderOf } from '../../domain/reminders/draft';
@@ -5,6 +6,7 @@ import type { UsualCheck } from '../../domain/reminders/firstReminder';
 import type { Records, Reminder } from '../../domain/reminders/reminder';
 import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
 import { haptics } from '../../platform/haptics';
+import { usualNotes } from '../../storage/habits';
 import { reminderRecords } from '../../storage/reminderRecords';
 import { attempt } from '../core/attempt';
 import { useDiary, useFormat } from '../core/contexts';
@@ -83,4 +85,15 @@ export function useFirstReminder(check: UsualCheck): { accept(): void; decline()
     showNotice({ text, isFailure: problem !== null, isLong: true });
   }
   return { accept: () => void accept(), decline: () => void attempt(declineFirstReminder(diary)) };
+}
+
+/** The lines that the user keeps most, so that a note reminder can take one exactly as it is logged. */
+export function useUsualNotes(minuteOfDay: number): string[] {
+  const { data = [] } = useLiveQuery({
+    key: ['reminderTexts', minuteOfDay],
+    topics: ['entries'],
+    placeholderData: keepPreviousData,
+    read: (sql) => usualNotes(sql, minuteOfDay),
+  });
+  return data;
 }

@@ -37,7 +37,7 @@ async function askToRing(diary: Diary): Promise<boolean> {
   return isAllowed;
 }
 
-/** For just after something is set to ring. The system prompts only while it is willing to. */
+/** Asks for notification permission. Call it after setting something to ring; the system decides whether to prompt. */
 export function useAskToRing(): () => void {
   const diary = useDiary();
   // If asking fails, the replan finds out whether reminders can ring, and says so.

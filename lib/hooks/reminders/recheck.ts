@@ -7,7 +7,7 @@ import { useDiary } from '../core/contexts';
 import { useNow } from '../core/now';
 import { useDelivery } from './delivery';
 import { useAskToRing } from './permission';
-import { useHandReadings, useReminderSetup } from './setup';
+import { useFromHandReadings, useReminderSetup } from './setup';
 
 type Recheck = { due: Moment; cancel(): void } | { due: null; start(): void };
 
@@ -20,13 +20,12 @@ export function useRecheck(): Recheck | null {
   const isRinging = useDelivery(({ ringing }) => ringing.some(({ prompt }) => prompt.kind === 'recheck'));
   // `useNow` moves once a minute. The replan after a ring has the exact time, so the card goes when it rings.
   const replannedMs = useDelivery(({ situation }) => situation?.nowMs ?? 0);
-  const followUps = useReminderSetup()?.followUps;
-  const readings = useHandReadings();
-  if (!followUps || !readings || isRinging) return null;
-
-  const recheck = followUps.find(({ prompt }) => prompt.kind === 'recheck');
-  const status = recheckStatus(recheck, readings, Math.max(minuteMs, replannedMs));
-  if (!status) return null;
+  const setup = useReminderSetup();
+  const recheck = setup?.followUps.find(({ prompt }) => prompt.kind === 'recheck');
+  const status = useFromHandReadings((readings) =>
+    recheckStatus(recheck, readings, Math.max(minuteMs, replannedMs)),
+  );
+  if (!setup || !status || isRinging) return null;
   if ('dueMs' in status) {
     return {
       due: momentIn(clock.timeZone(), status.dueMs),

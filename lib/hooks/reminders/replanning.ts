@@ -19,7 +19,7 @@ const TOPICS: Topic[] = ['entries', 'medications', 'reminders'];
 /** Lets the first screen's queries go first. */
 const START_DELAY_MS = 500;
 
-/** When a replan became due. What falls due before it runs, as when a laptop sleeps, rings in the app. */
+/** Since when a replan has been needed. If it runs late, as after a laptop's sleep, the rings it missed show in the app. */
 let neededSinceMs: number | null = null;
 let replansUnderWay = 0;
 

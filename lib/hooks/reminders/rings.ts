@@ -25,7 +25,7 @@ function close(rings: Ring[]): void {
 
 type RingActions = Record<RingResponse['action'] | 'close', (rings: Ring[]) => void>;
 
-/** The same for the app's banner as for the system's notification. */
+/** Log now, Snooze and Dismiss, for both the app's banner and the system's notification. */
 export function useRingActions(): RingActions {
   const diary = useDiary();
   const { db, clock } = diary;

@@ -24,11 +24,13 @@ export function useReminderSetup(): Setup | undefined {
   return useLiveQuery({ key: ['reminderSetup'], topics: ['reminders'], read: readSetup }).data;
 }
 
-export function useHandReadings(): HandReading[] | undefined {
+/** What `select` makes of the recent readings. A Save that leaves that equal renders nothing. */
+export function useFromHandReadings<Result>(select: (readings: HandReading[]) => Result): Result | undefined {
   const { clock } = useDiary();
   return useLiveQuery({
     key: ['handReadings'],
     topics: ['entries', 'reminders'],
     read: (sql) => recentHandReadings(sql, clock.nowMs()),
+    select,
   }).data;
 }

@@ -35,7 +35,7 @@ export interface Scheduler {
   outlivesApp: boolean;
   /** Android lists a request even when its alarm is lost, or was set before exact alarms were allowed. */
   needsRearming: boolean;
-  /** Null where there is no such page. */
+  /** Null except on Android 12 and later. */
   openExactAlarmSettings: (() => Promise<void>) | null;
   openSettings(): Promise<void>;
   /** What can silence a reminder that is allowed, and the page on which to let it through. Null in a browser. */

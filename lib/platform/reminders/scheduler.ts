@@ -19,7 +19,7 @@ const isAndroid = Platform.OS === 'android';
 
 let listenerCount = 0;
 
-/** A test is left to the system, because the app's banner would show even where the system holds it back. */
+/** The system shows a test reminder, because the app's banner would appear even when notifications are silenced. */
 function isForBanner(notification: Notifications.Notification): boolean {
   return listenerCount > 0 && ringsOf(notification).some(({ prompt }) => prompt.kind !== 'test');
 }
@@ -104,7 +104,7 @@ export const scheduler: Scheduler = {
       });
       await Notifications.deleteNotificationChannelAsync(FIRST_CHANNEL);
     }
-    // An app that has been killed hears of an action only if the action opens it.
+    // A closed app receives an action only if the action opens it.
     await Notifications.setNotificationCategoryAsync(CATEGORY, [
       { identifier: SNOOZE, buttonTitle: snooze, options: { opensAppToForeground: true } },
     ]);
@@ -129,7 +129,7 @@ export const scheduler: Scheduler = {
         title,
         body,
         sound: true,
-        // Without this, iOS's Sleep and Do Not Disturb hold it back.
+        // Without this, iOS's Sleep and Do Not Disturb silence the reminder.
         interruptionLevel: 'timeSensitive',
         ...(prompt.kind !== 'test' && { categoryIdentifier: CATEGORY }),
         data: { prompt, fingerprint },
