@@ -19,6 +19,7 @@ import { KindBadge } from './KindBadge';
 /** The banner cannot scroll, and its height is taken from the screen below. */
 const MAX_SCALE = 1.4;
 const COMPACT_MAX_SCALE = 1.15;
+const COMPACT_LINES = 3;
 /** The full banner needs a window of this height, so that it takes about a quarter of it. */
 const FULL_BANNER_WINDOW = { base: 520, perRing: 70 };
 
@@ -33,7 +34,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const { top, left, right } = useSafeAreaInsets();
-  const { open, snooze, close } = useRingActions();
+  const { logNow, snooze, close } = useRingActions();
   const textScale = useTextScale();
   const neededHeight = FULL_BANNER_WINDOW.base + FULL_BANNER_WINDOW.perRing * rings.length;
   const isShortWindow = useWindowDimensions().height < neededHeight * Math.min(textScale, MAX_SCALE);
@@ -53,7 +54,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
   const hasActions = toAnswer.length > 0;
   const actions = {
     snooze: { label: t('reminders.snooze'), onPress: () => snooze(toAnswer) },
-    log: { label: t('reminders.logNow'), onPress: () => open(toAnswer) },
+    log: { label: t('reminders.logNow'), onPress: () => logNow(toAnswer) },
     dismiss: { label: t('reminders.dismiss'), onPress: () => close(rings) },
   };
 
@@ -71,8 +72,8 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
         {isCompact ? (
           <View className="flex-row flex-wrap items-center justify-end">
             <View className="min-w-[160px] flex-1 py-0.5">
-              <Text size="small" bold maxScale={COMPACT_MAX_SCALE} numberOfLines={3}>
-                {titles.join(isWide || titles.length > 2 ? ' · ' : '\n')}
+              <Text size="small" bold maxScale={COMPACT_MAX_SCALE} numberOfLines={COMPACT_LINES}>
+                {titles.join(isWide || titles.length > COMPACT_LINES ? ' · ' : '\n')}
               </Text>
               {(isWide || (!isEditorOpen && rings.length === 1)) && (
                 <Text size="small" tone="muted" maxScale={COMPACT_MAX_SCALE}>

@@ -223,6 +223,19 @@ test('Log now on a check keeps the basal dose that the open entry is still waiti
   expect(screen.getByText(/^.?Tresiba.?, 22:00/)).toBeTruthy();
 });
 
+test('a key pressed straight after Log now goes to the basal dose, not to the number being typed', async () => {
+  await openWith([basalAt('22:00')]);
+  await press('button', 'Add entry');
+  for (const key of '14') await press('button', key);
+  await passMinutes(10);
+  await settle();
+  fireEvent.press(control('button', 'Log now'));
+  fireEvent.press(control('button', '8'));
+  await settle();
+  expect(screen.getByLabelText('Glucose')).toHaveDisplayValue('14');
+  expect(screen.getByLabelText('Insulin')).toHaveDisplayValue('8');
+});
+
 test('a scheduler that fails is reported, and Try again mends it', async () => {
   const add = jest.spyOn(phone.scheduler, 'add').mockRejectedValue(new Error('Refused'));
   await openWith([basalAt('22:00')], { path: PAGE });

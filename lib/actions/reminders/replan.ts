@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { type PlannedRequest, planReminders } from '../../domain/reminders/plan';
-import { FOLLOW_UP_MINUTES, type Situation } from '../../domain/reminders/reminder';
+import { FOLLOW_UP_MINUTES, type Ring, type Situation } from '../../domain/reminders/reminder';
 import { MAX_REQUESTS } from '../../domain/reminders/requestLimit';
 import { isSettled } from '../../domain/reminders/rings';
 import type { NotificationRequest, Permission, Scheduler } from '../../platform/reminders/contract';
@@ -16,6 +16,8 @@ export const TEST_DELAY_SECONDS = 10;
 interface Replanned {
   permission: Permission;
   situation: Situation;
+  /** The notifications that have rung and are still unanswered. */
+  tray: Ring[];
 }
 
 export function prepareScheduler(scheduler: Scheduler, t: TFunction): Promise<void> {
@@ -87,11 +89,12 @@ async function reconcile(
   await finishAll(toCancel.map(({ id }) => scheduler.cancel(id)));
 
   // Left in the tray, a basal reminder would go on asking after the dose is logged.
-  const settled = (await scheduler.shown()).filter((ring) => isSettled(ring, situation));
+  const shown = await scheduler.shown();
+  const settled = shown.filter((ring) => isSettled(ring, situation));
   await finishAll(settled.map(({ requestId }) => scheduler.dismiss(requestId)));
 
   if (misdated) await db.write(['reminders'], (sql) => setAsideMisdated(sql, misdated));
-  return { permission, situation };
+  return { permission, situation, tray: shown.filter((ring) => !settled.includes(ring)) };
 }
 
 let lastReplan: Promise<unknown> = Promise.resolve();

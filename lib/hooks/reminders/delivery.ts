@@ -7,6 +7,8 @@ interface Delivery {
   permission: Permission | null;
   /** What the last replan read from the diary. */
   situation: Situation | null;
+  /** The unanswered notifications that the last replan found. */
+  tray: Ring[];
   /** The last replan failed, so the system's list may not be the plan. */
   hasFailed: boolean;
   /** What has rung while the app was open and still waits for an answer, oldest first. */
@@ -18,6 +20,7 @@ interface Delivery {
 export const useDelivery = create<Delivery>(() => ({
   permission: null,
   situation: null,
+  tray: [],
   hasFailed: false,
   ringing: [],
   answering: [],

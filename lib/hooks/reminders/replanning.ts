@@ -29,8 +29,8 @@ export async function replan(diary: Diary, options?: { rearm: boolean }): Promis
   neededSinceMs = null;
   replansUnderWay++;
   try {
-    const { permission, situation } = await replanReminders(diary, scheduler, translator.t, options);
-    useDelivery.setState({ permission, situation, hasFailed: false });
+    const { permission, situation, tray } = await replanReminders(diary, scheduler, translator.t, options);
+    useDelivery.setState({ permission, situation, tray, hasFailed: false });
     if (sinceMs !== null) ringsSince(sinceMs, situation).forEach(showRing);
     for (const ring of useDelivery.getState().ringing) if (isSettled(ring, situation)) hideRing(ring);
   } catch {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { snoozeRing } from '../../actions/reminders/followUps';
 import { claimResponse } from '../../actions/reminders/onlyOnce';
-import { NO_RECORDS, type Ring } from '../../domain/reminders/reminder';
+import { NO_RECORDS, type Ring, type Situation } from '../../domain/reminders/reminder';
 import { answerOf, isLeftUnanswered, ringsBeside } from '../../domain/reminders/rings';
 import { describeSnooze } from '../../domain/reminders/wording';
 import type { RingResponse } from '../../platform/reminders/contract';
@@ -16,6 +16,8 @@ import { replan } from './replanning';
 import { keepRingsStored, showStoredRings } from './storedRings';
 
 function close(rings: Ring[]): void {
+  const isClosed = ({ requestId }: Ring): boolean => rings.some((ring) => ring.requestId === requestId);
+  useDelivery.setState(({ tray }) => ({ tray: tray.filter((ring) => !isClosed(ring)) }));
   for (const ring of rings) {
     hideRing(ring);
     // If this fails, a later replan clears the notification once it is answered.
@@ -23,9 +25,9 @@ function close(rings: Ring[]): void {
   }
 }
 
-type RingActions = Record<RingResponse['action'] | 'close', (rings: Ring[]) => void>;
+/** `logNow` is for the banner, and `open` for a tap on a notification. */
+type RingActions = Record<RingResponse['action'] | 'logNow' | 'close', (rings: Ring[]) => void>;
 
-/** Log now, Snooze and Dismiss, for both the app's banner and the system's notification. */
 export function useRingActions(): RingActions {
   const diary = useDiary();
   const { db, clock } = diary;
@@ -39,8 +41,14 @@ export function useRingActions(): RingActions {
     showNotice({ text: describeSnooze(until, logged, wording) });
   }
 
-  async function open(rings: Ring[]): Promise<void> {
+  function openEntry(rings: Ring[], situation: Situation, tray: Ring[]): void {
+    // A closed app shows a notification for each reminder, and only one of them can be tapped.
+    const answering = giveToEntry([...ringsBeside(rings, tray, situation), ...rings]);
     close(rings);
+    openEditor(answerOf(rings, situation, answering));
+  }
+
+  async function open(rings: Ring[]): Promise<void> {
     const [nowMs, timeZone] = [clock.nowMs(), clock.timeZone()];
     // The editor opens even if the diary cannot be read.
     const situation = await db
@@ -48,12 +56,17 @@ export function useRingActions(): RingActions {
       .catch(() => ({ ...NO_RECORDS, nowMs, timeZone }));
     // At a cold start, the editor needs the due checks before the first replan has read them.
     useDelivery.setState((delivery) => ({ situation: delivery.situation ?? situation }));
-    // A closed app shows a notification for each reminder, and only one of them can be tapped.
-    const beside = ringsBeside(rings, await scheduler.shown().catch(() => []), situation);
-    openEditor(answerOf(rings, situation, giveToEntry([...beside, ...rings])));
+    openEntry(rings, situation, await scheduler.shown().catch(() => []));
   }
 
-  return { close, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
+  /** Uses what the last replan read. A key pressed while the diary was being read would go to the wrong field. */
+  function logNow(rings: Ring[]): void {
+    const { situation, tray, hasFailed } = useDelivery.getState();
+    if (!situation || hasFailed) void open(rings);
+    else openEntry(rings, { ...situation, nowMs: clock.nowMs() }, tray);
+  }
+
+  return { close, logNow, snooze: (rings) => void attempt(snooze(rings)), open: (rings) => void open(rings) };
 }
 
 /** Shows a ring again if the editor is closed, or saved without what the ring asked for. */
