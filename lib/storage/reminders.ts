@@ -7,6 +7,7 @@ import {
   type Ring,
   WEEKDAYS,
 } from '../domain/reminders/reminder';
+import type { InstantSpan } from '../domain/time';
 import type { Sql } from './database';
 
 const bitOf = (weekday: number): number => 1 << (weekday - 1);
@@ -123,7 +124,7 @@ export async function eventTimes(sql: Sql, prefix: string, sinceMs = 0): Promise
 export async function forgetEvents(
   sql: Sql,
   prefix: string,
-  { fromMs = 0, toMs = Number.MAX_SAFE_INTEGER },
+  { fromMs = 0, toMs = Number.MAX_SAFE_INTEGER }: Partial<InstantSpan>,
 ): Promise<void> {
   await sql.run('DELETE FROM reminder_events WHERE name GLOB ? AND at_ms BETWEEN ? AND ?', [
     `${prefix}*`,
