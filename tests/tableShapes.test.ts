@@ -1,9 +1,11 @@
 // Tables in the shapes that people and devices write. Each gives the right entries or a question, never other numbers.
 import { existsSync, readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { importCsv } from '@/lib/actions/csv/importCsv';
 import { openFile, readFile } from '@/lib/actions/csv/readFile';
 import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
+import { MEANINGS } from '@/lib/domain/csv/meanings';
 import { brandIn } from '@/lib/domain/csv/names';
 import { CsvRefusal } from '@/lib/domain/csv/refusal';
 import insulins from '@/lib/domain/profile/insulins.json';
@@ -97,7 +99,7 @@ const SHAPES = {
     ['Date,Before breakfast,2h after,Before lunch,2h after // D1,100,150,110,160', '? noTime'],
     ['Date,Before breakfast,Before lunch,Before dinner // D1,4,6,8 // D2,4,5,8', '? noValues'],
     ['Date,Before breakfast,Before lunch // D1,45,60', '? noValues'],
-    ['Date,Fasting,Sleep // D1,100,7:30', '14 07:00 100 fasting'],
+    ['Date,Fasting,Sleep,Wake up,Bedtime // D1,5.5,7.5,6.30,22:30', '14 07:00 99 fasting'],
     ['Date,Before breakfast // Thu. 14/Mar.,100 // Fri. 15/Mar.,110', '? noYear'],
     ['Дата;Время;Сахар // 14.03;8:00;5,5', '? noYear'],
     ['Check,D1,D2 // Fasting,100,110 // Bedtime,120,130', '? noDate'],
@@ -187,7 +189,7 @@ const SHAPES = {
       'Date;Time;Result;Unit;Before meal;After meal;Control test // D2;12:10;6.2;mmol/l;X;; // D2;09:00;2.8;mmol/l;;;X // D1;20:10;9.4;mmol/l;;X; // D1;10:10;HI;mmol/l;;;',
       '14 20:10 169 afterMeal | 15 12:10 112 beforeMeal',
     ],
-    ['Time,Glucose,Sample // D1 13:00,110,Blood // D1 14:00,45,Control', '14 13:00 110'],
+    ['Time,Glucose,Sample // D1 13:00,110,Blood // D1 14:00,45,Control', '14 13:00 110 Blood'],
     ['Time,Glucose,Tag // D1 13:00,110,Fasting // D1 14:00,45,Control solution', '14 13:00 110 fasting'],
     ['Time,Glucose,Fasting // D1 07:00,110,yes // D1 14:00,150,no', '14 07:00 110 fasting | 14 14:00 150'],
     [
@@ -293,6 +295,43 @@ test('a second pass through a file starts afresh, although the first ended in an
   expect(await outcomeOf(sheet, { columns: ['date', 'time', 'mgdl'] })).toBe('09 13:00 100');
 });
 
+test('any of these tables, mangled and marked at random, gets entries or a question', async () => {
+  const diary = await openTestDiary();
+  const tables = Object.values(SHAPES).flatMap((shapes) => shapes.map(([table]) => tableOf(table)));
+  const piece = fc.constantFrom(
+    '',
+    '"',
+    ',',
+    ';',
+    '\n',
+    ':',
+    '.',
+    '0',
+    '99999',
+    ' ',
+    'after ',
+    'Time',
+    'constructor',
+  );
+  const edits = fc.array(fc.tuple(fc.nat(120), fc.nat(8), piece), { maxLength: 4 });
+  const marks = fc.option(fc.array(fc.constantFrom(...MEANINGS), { minLength: 6 }), {
+    nil: undefined,
+    freq: 2,
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...tables), edits, marks, async (table, changes, rest) => {
+      const text = changes.reduce(
+        (file, [at, cut, put]) => file.slice(0, at) + put + file.slice(at + cut),
+        table,
+      );
+      const answers = { columns: rest && ['date', ...rest], check: 'bedtime', insulin: 'rapid' };
+      const outcome = await importText(diary, text, answers).catch((error) => error);
+      expect(outcome instanceof CsvRefusal || outcome.imported >= 0 || outcome).toBe(true);
+    }),
+    { numRuns: process.env.EXHAUSTIVE ? 5000 : 150 },
+  );
+});
+
 test('every insulin of the bundled list is known, in any case', () => {
   for (const { spellings, kind } of insulins) {
     for (const name of spellings.flatMap((one) => [one, one.toLowerCase(), one.toUpperCase()])) {
@@ -315,7 +354,7 @@ describe.skipIf(!existsSync(samplePath('hard')))('the shared samples', () => {
       calibration: '14 08:00 90 other | 14 12:00 120 other',
       'control-test': '14 20:10 169 afterMeal | 15 12:10 112 beforeMeal',
       'two-insulins':
-        '14 08:00 108 beforeMeal | 14 08:05 6rapid | 15 07:00 126 Out Of Bed | 16 03:00 144 night | 16 22:00 20basal',
+        '14 08:00 108 beforeMeal | 14 08:05 6rapid | 15 07:00 126 fasting | 16 03:00 144 night | 16 22:00 20basal',
       'before-and-after':
         '14 08:00 100 beforeMeal 40g Porridge | 14 10:00 200 afterMeal | 14 13:00 110 beforeMeal 60g Pasta | 14 16:30 60 afterMeal | 15 08:00 120 beforeMeal 40g Toast | 15 10:15 120 afterMeal',
       'last-meal-time': '14 11:30 99 | 14 17:45 108 | 15 10:00 126',

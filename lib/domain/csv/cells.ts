@@ -1,8 +1,6 @@
 import { parseDecimal } from '../decimal';
-import { type Context, CONTEXTS } from '../entry';
 import { foldText } from '../folding';
 import type { GlucoseUnit } from '../glucose';
-import type { InsulinKind } from '../medication';
 
 /** What spreadsheets and statistics programs write in place of nothing. */
 const NO_VALUE = /^(?:[-–—]|#?n\/?a|null|nan|none)$/i;
@@ -55,37 +53,4 @@ export function amountIn(cell: string | undefined, unit: keyof typeof UNITS): nu
 export function glucoseUnitIn(text = ''): GlucoseUnit | null {
   if (/mg[ /_.]*d ?l|мг[ /_.]*дл/i.test(text)) return 'mgdl';
   return /mmol|ммоль/i.test(text) ? 'mmol' : null;
-}
-
-// Matched against `wordsOf`, which turns й into и.
-const MEAL = '(?:the |a |dem )?(?:meal|food|eating|breakfast|lunch|dinner|supper|essen|ед|завтрак|обед|ужин)';
-const CONTEXT_WORDS: Record<Context, RegExp> = {
-  fasting: / (?:fasting|nuchtern|fastende|натощак)/,
-  beforeMeal: new RegExp(` (?:before|pre|vor|до|перед) ?${MEAL}| pre ?prandial`),
-  afterMeal: new RegExp(` (?:after|post|nach|после) ?${MEAL}| post ?prandial`),
-  bedtime: / (?:bed ?time|before (?:bed|sleep)|schlafenszeit|vor dem schlafen|перед сном|на ночь)/,
-  night: /^ (?:at |during )?(?:night|nachts?|ночью?) $/,
-  other: /^ (?:other|другое) $/,
-};
-
-/** Null for an empty cell, and undefined for one that names no context. */
-export function contextIn(cell: string | undefined): Context | null | undefined {
-  const text = textIn(cell);
-  if (!text) return null;
-  if (CONTEXTS.includes(text as Context)) return text as Context;
-  const words = wordsOf(text);
-  return CONTEXTS.find((context) => CONTEXT_WORDS[context].test(words));
-}
-
-const KIND_WORDS: Record<InsulinKind, RegExp> = {
-  rapid: / (?:rapid|fast(?:acting)? |short|quick|bolus|schnell|коротк|ультра|быстр|болюс)/,
-  basal: / (?:basal|long|slow|background|lang|prolongad|баз[аи]|продлен|длин|длител)/,
-};
-
-/** The kind that a label speaks of, if it speaks of just one. */
-export function kindIn(text: string): InsulinKind | null {
-  const words = wordsOf(text);
-  const [isRapid, isBasal] = [KIND_WORDS.rapid.test(words), KIND_WORDS.basal.test(words)];
-  if (isRapid === isBasal) return null;
-  return isRapid ? 'rapid' : 'basal';
 }

@@ -22,15 +22,10 @@ const MOST_ENTRIES_WITH_MORE = 2_000_000;
 const MOST_INSULINS = 20;
 const ROWS_NAMED = 1000;
 
-export interface SkippedRow {
-  row: number;
-  reason: SkipReason;
-}
-
 /** What is left out of the file, or changed. */
 export interface Leftovers {
   /** Whole rows, in the file's order. */
-  skipped: SkippedRow[];
+  skipped: { row: number; reason: SkipReason }[];
   /** Single values, with the first of their rows. */
   remarks: Map<SkipReason | Remark, { count: number; rows: number[] }>;
   unreadColumns: string[];
@@ -45,11 +40,15 @@ export interface FileContents extends FileDays, Leftovers {
   dateOrder: DateOrder;
 }
 
-/** Known only at the file's end. The first pass guesses, and a wrong guess takes a second pass. */
-interface Assumptions {
-  dateOrder: DateOrder | undefined;
+/** One pass through a file. A second is made if the file's end shows that the first guessed wrong. */
+interface Pass {
+  table: Table;
+  /** A layout may carry a date from row to row, so each pass needs a new one. */
+  createLayout(): Layout;
+  clock: Clock;
+  dateOrder?: DateOrder;
   /** Where some readings are in mmol/L, a whole 21 is one of them too. */
-  hasMmol: boolean;
+  hasMmol?: boolean;
 }
 
 /** The fields that each problem clears in another app's row. The rest of the row is kept. */
@@ -78,19 +77,15 @@ class FileReader {
     memoize((name: string) => insulinKey({ name, kind })),
   );
   private readonly layout;
-  private unreadPlaces;
+  private readonly lastPlace;
   private entriesWithMore = 0;
 
-  constructor(
-    private readonly table: Table,
-    private readonly createLayout: () => Layout,
-    private readonly clock: Clock,
-    private readonly assumed: Assumptions,
-  ) {
-    const layout = (this.layout = createLayout());
+  constructor(private readonly pass: Pass) {
+    const { clock } = pass;
+    const layout = (this.layout = pass.createLayout());
     this.nowMs = clock.nowMs();
     this.dates = dateWatcher(dayOf(momentNow(clock)));
-    this.unreadPlaces = layout.unreadPlaces;
+    this.lastPlace = layout.lastPlace ?? Math.max(...layout.places);
     this.contents = {
       layout,
       isOwn: layout.source === 'diary',
@@ -106,16 +101,19 @@ class FileReader {
   }
 
   readChunk(rows: TableRow[]): void {
-    const { contents, layout, table } = this;
-    contents.dateOrder = this.assumed.dateOrder ??= this.guessDateOrder(rows);
+    const { contents, layout } = this;
+    contents.dateOrder = this.pass.dateOrder ??= this.guessDateOrder(rows);
     for (const row of rows) {
       const reason = this.readRow(row);
       if (reason) contents.skipped.push({ row: row.number, reason });
     }
-    this.unreadPlaces = this.unreadPlaces.filter((place) => !rows.some(({ cells }) => cells[place]?.trim()));
-    contents.unreadColumns = layout.unreadPlaces
-      .filter((place) => !this.unreadPlaces.includes(place))
-      .map((place) => table.header[place]!.trim());
+    const isUnread = (title: string, place: number): boolean =>
+      title !== '' &&
+      !layout.places.includes(place) &&
+      (contents.unreadColumns.includes(title) || rows.some(({ cells }) => cells[place]?.trim()));
+    contents.unreadColumns = this.pass.table.header.flatMap((title, place) =>
+      isUnread(title.trim(), place) ? title.trim() : [],
+    );
 
     if (contents.skipped.length > MOST_SKIPPED)
       throw new CsvRefusal('tooManySkipped', { ...contents.skipped[0] });
@@ -124,8 +122,8 @@ class FileReader {
   }
 
   private guessDateOrder(rows: TableRow[]): DateOrder {
-    const { evidence, see } = dateWatcher(dayOf(momentNow(this.clock)));
-    const layout = this.createLayout();
+    const { evidence, see } = dateWatcher(dayOf(momentNow(this.pass.clock)));
+    const layout = this.pass.createLayout();
     for (const { cells } of rows) {
       const time = readTimestamp(layout.timeOf(cells)?.trim() ?? '');
       if (time) see(time.date);
@@ -136,10 +134,10 @@ class FileReader {
   /** Returns why, if the whole row is skipped. */
   private readRow({ number, cells, isCutShort }: TableRow): SkipReason | undefined {
     const { layout, contents } = this;
-    const width = this.table.header.length;
+    const width = this.pass.table.header.length;
     const text = layout.timeOf(cells);
     if (text === null) return;
-    if (isCutShort && cells.length <= layout.lastPlace + 1) return 'cutShort';
+    if (isCutShort && cells.length <= this.lastPlace + 1) return 'cutShort';
     if (cells.length > width && !isBlank(cells.slice(width))) return 'extraCells';
 
     const time = readTimestamp(text.trim());
@@ -169,13 +167,7 @@ class FileReader {
   }
 
   private entryOf(values: RowValues, { atMs, offsetMin }: Moment, isLocalTime: boolean): FileEntry {
-    const {
-      glucose = null,
-      glucoseUnit = this.layout.glucoseUnit,
-      insulinUnits = null,
-      insulin,
-      note,
-    } = values;
+    const { glucose = null, glucoseUnit = this.layout.glucoseUnit, insulinUnits = null, insulin } = values;
     return {
       atMs,
       offsetMin,
@@ -184,7 +176,7 @@ class FileReader {
       carbsGrams: values.carbsGrams ?? null,
       insulinUnits,
       medicationId: insulin && insulinUnits !== null ? this.keyOf(insulin.kind)(insulin.name) : null,
-      note: note ?? '',
+      note: values.note ?? '',
       reading: values.reading ?? 'meter',
       isLocalTime,
     };
@@ -201,7 +193,7 @@ class FileReader {
     const isFraction = !Number.isInteger(glucose);
     readings[isFraction ? 'fractions' : glucose < VALID_MGDL.min ? 'underLimit' : 'doubtful']++;
     if (isFraction || glucose < VALID_MGDL.min) readings.firstInMmol ||= row;
-    return isFraction || this.assumed.hasMmol;
+    return isFraction || this.pass.hasMmol === true;
   }
 
   /** In the app's own format one bad cell skips the row. Another app's row only loses that value. */
@@ -248,41 +240,29 @@ class FileReader {
   }
 }
 
-interface Reading {
-  table: Table;
-  /** A layout may carry a date from row to row, so each pass through the file needs a new one. */
-  createLayout(): Layout;
-  clock: Clock;
-  /** The user's answer, if there is one. */
-  dateOrder?: DateOrder;
-}
-
-/**
- * Reads and checks the whole file before anything is stored, or rejects with a `CsvRefusal`.
- * `onProgress` may throw, to stop.
- */
+/** Reads and checks the whole file, or rejects with a `CsvRefusal`. `onProgress` may throw, to stop. */
 export async function readContents(
   file: ByteSource,
-  { table, createLayout, clock, dateOrder }: Reading,
+  first: Pass,
   onProgress?: (progress: number) => void,
 ): Promise<FileContents> {
-  async function read(assumed: Assumptions): Promise<FileReader> {
-    const reader = new FileReader(table, createLayout, clock, assumed);
-    await readRows(file, table, (rows, progress) => {
+  async function read(changes?: Partial<Pass>): Promise<FileReader> {
+    const reader = new FileReader({ ...first, ...changes });
+    await readRows(file, first.table, (rows, progress) => {
       reader.readChunk(rows);
       onProgress?.(progress);
     });
     return reader;
   }
 
-  const { contents, readings } = await read({ dateOrder, hasMmol: false });
+  const { contents, readings } = await read();
   const { fractions, underLimit, doubtful, higher, firstInMmol } = readings;
   // One whole number under the limit is more likely a slip than another unit.
   const hasMmol = fractions > 0 || underLimit > 1;
   if (contents.isOwn && hasMmol && higher === 0 && fractions + underLimit + doubtful > 1) {
     throw new CsvRefusal('glucoseInMmol', { row: firstInMmol });
   }
-  const order = dateOrderOf(contents.dates, dateOrder) ?? contents.dateOrder;
+  const order = dateOrderOf(contents.dates, first.dateOrder) ?? contents.dateOrder;
   const guessedRight = order === contents.dateOrder && !(hasMmol && underLimit + doubtful > 0);
   return guessedRight ? contents : (await read({ dateOrder: order, hasMmol })).contents;
 }

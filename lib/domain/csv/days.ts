@@ -7,9 +7,9 @@ import { joinNotes } from './layouts/layout';
 
 const READINGS = ['meter', 'sensor', 'scan'] as const;
 const SCAN_NEAR_MS = 15 * MINUTE_MS;
-/** Nearer than any sensor's own readings are. */
+/** No sensor takes two readings this close together. */
 const SAME_WALL_TIME_MS = 30_000;
-/** More than one minute ever holds, except in a file that would take minutes to search. */
+/** How many of a minute's entries a value may join. The limit keeps a malformed file from taking minutes. */
 const ENTRIES_TRIED = 8;
 
 /** With only a note, it is a diary note. */
@@ -140,7 +140,7 @@ export interface TidyCounts {
   repeatedReadings: number;
 }
 
-/** One day's entries as they would be stored. They are the caller's to change. */
+/** One day's entries as they would be stored. The caller may change them. */
 export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEntry[] {
   const rows = rowsOn(file, day);
   if (file.isOwn) return rows;

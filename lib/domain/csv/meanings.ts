@@ -1,10 +1,10 @@
 import { VALID_UNITS } from '../entry';
 import { type GlucoseUnit, shownGlucose, VALID_MGDL } from '../glucose';
 import { median } from '../quantile';
-import { bareName, contextIn, glucoseUnitIn, numberIn, textIn, wordsOf } from './cells';
+import { bareName, glucoseUnitIn, numberIn, textIn, wordsOf } from './cells';
 import { readDate } from './dates';
 import type { Profile } from './layouts/layout';
-import { hasAny, hasOnly, kindOf, type Name, readName, type Word } from './names';
+import { contextIn, hasAny, hasOnly, kindOf, type Name, readName, WHEN, type Word } from './names';
 import { dateText, readClock } from './timestamp';
 
 /** What a column of any table can hold. */
@@ -25,7 +25,6 @@ export const MEANINGS = [
   'note',
   'time12',
   'amPm',
-  'control',
   // A number that is a reading, carbs or a dose, as the row's `label` columns say.
   'value',
   'label',
@@ -41,8 +40,8 @@ export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
 /** A column whose median is lower holds something else, such as ketones or glucose in g/L. */
 const LOWEST_MEDIAN = { mmol: 2.5, mgdl: 40 };
 
-export const MARK = /^(?:[xх+✓✔1]|y|yes|true|да)$/i;
-export const NO_MARK = /^(?:0|n|no|false|нет)$/i;
+const MARK = /^(?:[xх+✓✔1]|y|yes|true|да)$/i;
+const NO_MARK = /^(?:0|n|no|false|нет)$/i;
 export const CONTROL_TEST = /^control$|control (?:test|solution)|контрольн\S* раствор/i;
 const NOTE_NAME = / (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/;
 const CONTEXT_NAME = / (?:context|tags?|label|timing|period|marker|slot|метк\S*|контекст|когда|период) /;
@@ -50,18 +49,6 @@ const LABEL_NAME = / (?:type|kind|category|event|measurement|units?|uom|тип|�
 const INSULIN_NAME =
   / (?:medication|medicine|drug|препарат) |(?=.* (?:insulin|инсулина?) ).* (?:type|name|kind|brand|тип|вид|название) /;
 
-/** Words that say when in the day. */
-const WHEN: Word[] = [
-  'before',
-  'after',
-  'breakfast',
-  'lunch',
-  'dinner',
-  'fasting',
-  'bedtime',
-  'night',
-  'otherPart',
-];
 const DETAILS: Word[] = [...WHEN, 'food', 'number', 'value'];
 const DOSE_WORDS: Word[] = ['insulin', 'units', 'bolus', 'rapid', 'basal', 'mixed', 'brand'];
 const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
@@ -74,20 +61,23 @@ export interface Column {
   cells: string[];
   /** The cells that are not empty. */
   values: string[];
+  /** The title's words that say when, as text to compare. */
+  when: string;
+  /** The title says only when, as a logbook's "Before lunch" and "7:00" do. */
+  isCheck: boolean;
 }
 
 export function columnOf(title: string, cells: string[], place: number): Column {
-  return { place, title: title.trim(), name: readName(title), cells, values: cells.filter(Boolean) };
+  const name = readName(title);
+  const when = isClock(title) ? title : WHEN.flatMap((word) => name.get(word) ?? []).join();
+  const isCheck = isClock(title) || (when !== '' && hasOnly(name, ...DETAILS, 'testing'));
+  return { place, title: title.trim(), name, cells, values: cells.filter(Boolean), when, isCheck };
 }
 
 export function columnsOf({ header, rows }: { header: string[]; rows: string[][] }): Column[] {
   const cellsAt = (place: number): string[] => rows.map((cells) => textIn(cells[place]));
   return header.map((title, place) => columnOf(title, cellsAt(place), place));
 }
-
-/** The words of a name that say when, as text to compare. */
-export const whenOf = ({ name, title }: Column): string =>
-  isClock(title) ? title : [...WHEN, 'later' as const].map((word) => name.get(word)).join();
 
 export const mostly = <Value>(values: Value[], test: (value: Value) => unknown): boolean =>
   values.filter(test).length * 2 > values.length;
@@ -118,7 +108,11 @@ export function amountOf(column: Column, { glucoseUnit, medications }: Profile):
   const { title, name, values } = column;
   const own = medications.find((medication) => bareName(medication.name) === bareName(title));
   if (own && name.has('unknown')) return own.kind;
-  if (hasAny(name, ...DOSE_WORDS) && hasOnly(name, ...DOSE_WORDS, ...DETAILS, 'dosing')) {
+  if (
+    hasAny(name, ...DOSE_WORDS) &&
+    hasOnly(name, ...DOSE_WORDS, ...DETAILS, 'dosing') &&
+    !name.has('later')
+  ) {
     const [kind, doses] = [kindOf(name), numbersIn(values, 'insulin')];
     // A pump's basal rates, such as 0.85, are smaller and finer than any injection.
     const isRate = (units: number): boolean => kind === 'basal' && (units < 2 || units % 0.5 !== 0);
@@ -133,13 +127,9 @@ export function amountOf(column: Column, { glucoseUnit, medications }: Profile):
   }
   const isNamed =
     hasAny(name, ...READING_WORDS) || mostly(values, (cell) => !isText(cell) && glucoseUnitIn(cell));
-  if (!isNamed || !hasOnly(name, ...READING_WORDS, ...DETAILS, 'later', 'testing')) return null;
+  if (!isNamed || !hasOnly(name, ...READING_WORDS, ...DETAILS, 'testing')) return null;
   return unitOf(column) ?? (numbersIn(values).length === 0 ? glucoseUnit : null);
 }
-
-/** Named only by when, as a logbook's "Before lunch" and "7:00" are. */
-export const isCheck = ({ name, title }: Column): boolean =>
-  isClock(title) || (hasAny(name, ...WHEN, 'later') && hasOnly(name, ...DETAILS, 'later', 'testing'));
 
 /** A column of dates is plain from its values. One of times needs its name too, or it may be a duration. */
 export function timeOf({ title, name, values }: Column): Meaning | null {
@@ -151,22 +141,20 @@ export function timeOf({ title, name, values }: Column): Meaning | null {
   if (!title) return mostly(values, isClock) ? 'time' : null;
   // Under "Lunch time", 145 and 152 are readings.
   const areSmallNumbers = values.every((cell) => /^\d+$/.test(cell) && Number(cell) < VALID_MGDL.max);
-  return isTimeName(name) && name.has('time') && !areSmallNumbers && mostly(values, readClock)
-    ? 'time'
-    : null;
+  const isNamed = isTimeName(name) && name.has('time');
+  return isNamed && !areSmallNumbers && mostly(values, readClock) ? 'time' : null;
 }
 
 export const isTimeName = (name: Name): boolean => hasAny(name, 'date', 'time') && !name.has('unknown');
 
 /** What a column of words holds. */
-export function textOf(column: Column): Meaning | null {
-  const { title, name, values } = column;
+export function textOf({ title, name, values, isCheck }: Column): Meaning | null {
   const words = wordsOf(title);
   const isPartOfDay = (cell: string): boolean => !!contextIn(cell) || hasOnly(readName(cell), ...WHEN);
   const distinct = [...new Set(values)].slice(0, 30);
   if (NOTE_NAME.test(words)) return 'note';
-  if (CONTROL_TEST.test(title) || distinct.some((cell) => /^control$/i.test(cell))) return 'control';
-  if (isCheck(column) && mostly(values, (cell) => MARK.test(cell) || NO_MARK.test(cell))) return 'context';
+  if ([title, ...distinct].some((text) => text.length < 25 && CONTROL_TEST.test(text))) return 'context';
+  if (isCheck && mostly(values, (cell) => MARK.test(cell) || NO_MARK.test(cell))) return 'context';
   if (mostly(values, (cell) => !isText(cell))) return null;
   if (CONTEXT_NAME.test(words) || mostly(distinct, (cell) => cell.length < 25 && isPartOfDay(cell)))
     return 'context';
@@ -178,12 +166,16 @@ export function textOf(column: Column): Meaning | null {
   return labels.some((label) => label.has('brand')) ? 'insulinName' : null;
 }
 
+/** In a column of ticks, such as "Before meal", a tick stands for the column's title. */
+export const tagIn = (text: string, { title }: Column): string =>
+  MARK.test(text) ? title : NO_MARK.test(text) ? '' : text;
+
 /** Whether a title so much as mentions something that a diary holds. */
 export const namesDiaryData = (title: string): boolean =>
   hasAny(readName(title), ...READING_WORDS, ...DOSE_WORDS, ...WHEN, 'carbs', 'breadUnits', 'food') ||
   NOTE_NAME.test(wordsOf(title));
 
-export function isHeader(cells: string[]): boolean {
-  if (cells.some((cell) => /^\s*\d[\d\s.,:/-]*$/.test(cell))) return false;
-  return cells.some((cell) => isTimeName(readName(cell))) && cells.some(namesDiaryData);
-}
+export const isHeader = (cells: string[]): boolean =>
+  !cells.some((cell) => /^\s*\d[\d\s.,:/-]*$/.test(cell)) &&
+  cells.map(readName).some(isTimeName) &&
+  cells.some(namesDiaryData);

@@ -1,26 +1,32 @@
+import { type Context, CONTEXTS } from '../entry';
 import type { InsulinKind } from '../medication';
 import insulins from '../profile/insulins.json';
-import { wordsOf } from './cells';
+import { textIn, wordsOf } from './cells';
+import type { InsulinLabel } from './layouts/layout';
 
-// The words that a column's name may be made of, as `wordsOf` spells them: it turns й into и, and ё into е.
-// Each group takes its words out of the name in turn, so a phrase must come before its parts.
-const VOCABULARY = {
+// The words that a column's title or a row's tag may be made of, as `wordsOf` spells them: it turns й into и.
+// Each group takes its words out of the text in turn, so a phrase must come before its parts.
+const WHEN_WORDS = {
   later:
     '(?:через )?(?:\\d+(?: 5)?|one|two|два) (?:h|hrs?|hours?|mins?|minutes|ч|часа?|мин|минут)(?: later)?|через час',
-  bedtime: '(?:before |pre )?(?:bed ?time|bed|sleep)|hs|перед сном|на ночь|ко сну',
-  fasting: 'fasting|fasted|(?:up)?on waking|waking|wake up|натощак',
-  night: '(?:during |middle of )?(?:the )?(?:over ?)?night|3 am|ночью?|ночнои',
-  before: 'before|pre|preprandial|до|перед',
-  after: 'after|post|postprandial|после',
+  fasting: 'fasting|fasted|(?:up)?on waking|waking|out of bed|nuchtern|fastende|натощак',
+  bedtime:
+    '(?:before|pre) (?:bed ?time|bed|sleep)|bed ?time|bed|hs|schlafenszeit|vor dem schlafen\\S*|перед сном|на ночь|ко сну',
+  night: '(?:during |middle of )?(?:the )?(?:over ?)?night|nachts?|3 am|ночью?|ночнои',
+  before: 'before|pre|vor|до|перед',
+  after: 'after|post|nach|после',
   breakfast: 'breakfast(?: ?time(?= \\S))?|b ?fast|завтрак\\S*',
   lunch: 'lunch(?: ?time(?= \\S))?|lunchtime|обед\\S*',
   dinner: '(?:dinner|supper)(?: ?time(?= \\S))?|dinnertime|evening meal|ужин\\S*',
   otherPart: 'morning|noon|midday|afternoon|evening|am|pm|tea|snack|random|утро\\S*|днем|вечер\\S*|перекус',
-  food: 'meal ?time(?= \\S)|meals?|food|eating|прием\\S* пищи|ед[аыуе]|едои|блюдо',
+};
+const VOCABULARY = {
+  ...WHEN_WORDS,
+  food: 'meal ?time(?= \\S)|meals?|food|eating|prandial|essen|прием\\S* пищи|ед[аыуе]|едои|блюдо',
   rapid:
-    'carbs? (?:bolus|dose)|fast (?:acting|insulin)|rapid|short|quick|correction|(?:ультра)?коротк\\S*|ультра|быстр\\S*|коррекци\\S*|подколка',
+    'carbs? (?:bolus|dose)|fast ?(?:acting|insulin)|rapid[ao]?|schnell\\S*|short|quick|correction|(?:ультра)?коротк\\S*|ультра|быстр\\S*|коррекци\\S*|подколка',
   basal:
-    'basal|long|slow|background|intermediate|nph|баз[аы]|базальн\\S*|базисн\\S*|продлен\\S*|длинн\\S*|нпх',
+    'basal|long(?:acting)?|lang\\S*|prolongad[ao]|slow|background|intermediate|nph|баз[аы]|базальн\\S*|базисн\\S*|продлен\\S*|длинн\\S*|длительн\\S*|нпх',
   mixed: 'mix|mixed|premix|novomix|mixtard|humulin|novolin|микс|новомикс|хумулин',
   bolus: 'bolus|болюс\\S*',
   insulin: 'insulin|dos(?:es?|age)|injections?|инсулина?|доз[аы]|укол',
@@ -47,13 +53,11 @@ const VOCABULARY = {
 
 export type Word = keyof typeof VOCABULARY | 'brand' | 'unknown';
 
+export const WHEN = Object.keys(WHEN_WORDS) as Word[];
+export const MEALS: Word[] = ['breakfast', 'lunch', 'dinner'];
+
 /** The kinds of word that a name has, each with its text. */
 export type Name = Map<Word, string>;
-
-interface Brand {
-  name: string;
-  kind: InsulinKind | null;
-}
 
 const wholeWords = (pattern: string): RegExp => new RegExp(` (?:${pattern})(?= )`, 'g');
 const spaced = (text: string): string =>
@@ -61,7 +65,7 @@ const spaced = (text: string): string =>
     .replace(/([^\d ])(\d)/g, '$1 $2')
     .replace(/(\d)([^\d ])/g, '$1 $2');
 
-let patterns: { brands: (Brand & { pattern: RegExp })[]; words: [Word, RegExp][] } | undefined;
+let patterns: { brands: (InsulinLabel & { pattern: RegExp })[]; words: [Word, RegExp][] } | undefined;
 
 function compile(): NonNullable<typeof patterns> {
   const spellings = insulins.flatMap(({ spellings, kind }) =>
@@ -86,7 +90,7 @@ function compile(): NonNullable<typeof patterns> {
 export function readName(text: string): Name {
   const name: Name = new Map();
   let rest = spaced(text)
-    .replace(/ (pre|post)(?=meal|breakfast|lunch|dinner|bed)/g, ' $1 ')
+    .replace(/ (pre|post)(?=meal|prandial|breakfast|lunch|dinner|bed)/g, ' $1 ')
     .replace(/ fb[gs](?= )/, ' fasting bg')
     .replace(/ (?:pp|ppb?[gs])(?= )/, ' after bg');
   function take(word: Word, pattern: RegExp, spelling?: string): boolean {
@@ -116,7 +120,24 @@ export function kindOf(name: Name): InsulinKind | null {
 }
 
 /** The insulin of the bundled list that a text names. */
-export function brandIn(text: string): Brand | undefined {
+export function brandIn(text: string): InsulinLabel | undefined {
   const name = readName(text);
   return patterns!.brands.find((brand) => brand.name === name.get('brand') && brand.kind === kindOf(name));
+}
+
+/** A bare "before" or "after" is about a meal. "Before exercise" is not. */
+export function contextOf(name: Name): Context | undefined {
+  const isPlain = !name.has('unknown');
+  const part = (['fasting', 'bedtime'] as const).find((word) => name.has(word));
+  if (part || (isPlain && name.has('night'))) return part ?? 'night';
+  const [isBefore, isAfter] = [name.has('before'), hasAny(name, 'after', 'later')];
+  if (isBefore === isAfter || !(isPlain || hasAny(name, 'food', ...MEALS))) return undefined;
+  return isBefore ? 'beforeMeal' : 'afterMeal';
+}
+
+/** Null for an empty cell, and undefined for one that names no context. Slow for any other, so memoize it. */
+export function contextIn(cell: string | undefined): Context | null | undefined {
+  const text = textIn(cell);
+  if (!text || CONTEXTS.includes(text as Context)) return (text as Context) || null;
+  return /^(?:other|другое)$/i.test(text) ? 'other' : contextOf(readName(text));
 }

@@ -1,5 +1,5 @@
 // What a whole table's columns are proposed as. A wrong guess is worse than a question.
-import { sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 import { type GlucoseUnit, toMgdl } from '../glucose';
 import { median } from '../quantile';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
@@ -12,7 +12,6 @@ import {
   type Column,
   dayIn,
   DOSES,
-  isCheck,
   isDate,
   isText,
   isTimeName,
@@ -23,7 +22,6 @@ import {
   textOf,
   timeOf,
   unitOf,
-  whenOf,
 } from './meanings';
 import { hasAny, hasOnly } from './names';
 import { CsvRefusal } from './refusal';
@@ -35,20 +33,15 @@ const LOWEST_CHECK_MGDL = 70;
 
 /** The unit of a logbook's checks. Null if their numbers could as well be doses or carbs. */
 function checkUnitOf(columns: Column[]): GlucoseUnit | null {
-  const named = columns
-    .filter(({ name }) => name.has('glucose'))
-    .map(unitOf)
-    .find(Boolean);
-  const numbers = columns.filter(isCheck).flatMap(({ values }) => numbersIn(values));
+  const hasMgdl = columns.some((column) => column.name.has('glucose') && unitOf(column) === 'mgdl');
+  const numbers = columns.filter(({ isCheck }) => isCheck).flatMap(({ values }) => numbersIn(values));
   if (median(numbers)! >= LOWEST_CHECK_MGDL) return 'mgdl';
-  return named !== 'mgdl' && numbers.some((number) => !Number.isInteger(number)) ? 'mmol' : null;
+  return !hasMgdl && numbers.some((number) => !Number.isInteger(number)) ? 'mmol' : null;
 }
 
 /** The column of numbers in a table that lists readings, meals and doses together, each with its type or unit. */
 function valueColumnOf(columns: Column[]): Column | undefined {
-  const numeric = columns.filter(
-    ({ name, values }) => name.size > 0 && mostly(values, (cell) => !isText(cell)),
-  );
+  const numeric = columns.filter(({ title, values }) => title && values[0] && !mostly(values, isText));
   const [vague, other] = numeric.filter(({ name }) => hasOnly(name, 'value', 'reading', 'testing'));
   if (other || numeric.some(({ name }) => name.has('glucose'))) return undefined;
   const isAlone = !numeric.some(({ name }) => name.has('carbs'));
@@ -62,9 +55,8 @@ function datesToRead(columns: Column[], meanings: Meaning[]): Column[] {
   const distinct = (named.length > 0 ? named : all).filter(
     (column, index, list) => !list.slice(0, index).some(({ cells }) => `${cells}` === `${column.cells}`),
   );
-  const [dates, timed] = ['date', 'dateTime'].map((wanted) =>
-    distinct.filter(({ place }) => meanings[place] === wanted),
-  ) as [Column[], Column[]];
+  const dates = distinct.filter(({ place }) => meanings[place] === 'date');
+  const timed = distinct.filter((column) => !dates.includes(column));
   if (!dates[0] || !timed[0]) return distinct;
   // A form's own timestamp may say when a row was typed, and not the day that it is about.
   const agree = dates[0].cells.every((cell, row) => !cell || dayIn(cell) === dayIn(timed[0]!.cells[row]!));
@@ -73,17 +65,13 @@ function datesToRead(columns: Column[], meanings: Meaning[]): Column[] {
 
 /** Whether reading this column as well as the others would double a reading, a meal or a dose. */
 function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): boolean {
+  const beside = columns.filter((one) => one !== column && one.when === column.when);
   const others = (...wanted: Meaning[]): Column[] =>
-    columns.filter(
-      (one) => one !== column && wanted.includes(meanings[one.place]!) && whenOf(one) === whenOf(column),
-    );
+    beside.filter((one) => wanted.includes(meanings[one.place]!));
   function amountAt({ cells, place }: Column, row: number): number {
     const unit = meanings[place] as GlucoseUnit;
-    return (
-      (READINGS.includes(unit)
-        ? toMgdl(numberIn(cells[row], unit)!, unit)
-        : numberIn(cells[row], 'insulin')) || 0
-    );
+    if (READINGS.includes(unit)) return toMgdl(numberIn(cells[row], unit) || 0, unit);
+    return numberIn(cells[row], 'insulin') || 0;
   }
   function isSum(total: Column, parts: Column[], within = 0.01): boolean {
     const rows = total.cells.flatMap((_, row) => (amountAt(total, row) ? row : []));
@@ -101,14 +89,14 @@ function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): bool
   if (meaning === 'grams') return repeats(others('grams'));
   if (!DOSES.includes(meaning) || hasAny(column.name, 'basal', 'brand')) return false;
   const boluses = others('rapid', 'insulin');
-  const unread = others('none').filter(
-    ({ name, values }) => hasAny(name, 'bolus', 'insulin', 'dosing') && values.some(isFilled),
-  );
-  if (boluses.some((total) => unread.some((rest) => isSum(total, [column, rest])))) return true;
+  // A part is left out where a total takes in a column that is not read, and a total where all parts are read.
+  const unread = others('none').filter(({ name }) => hasAny(name, 'bolus', 'insulin', 'dosing'));
+  if (
+    boluses.some((total) => unread.some((rest) => rest.values.some(isFilled) && isSum(total, [column, rest])))
+  )
+    return true;
   if (/^(?:correc|коррек|подкол)/.test(column.name.get('rapid') ?? '')) return false;
-  return (
-    repeats(boluses) || [boluses, others(...DOSES)].some((parts) => parts.length > 1 && isSum(column, parts))
-  );
+  return repeats(boluses) || [boluses, others(...DOSES)].some((parts) => parts[1] && isSum(column, parts));
 }
 
 function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
@@ -123,12 +111,11 @@ function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
     if (column === valueColumn) return 'value';
     // Beside protein and fat, it is the sugar that was eaten.
     if (isFoodLog && name.size === 1 && /^(?:sugar|сахар)/.test(name.get('glucose') ?? '')) return null;
-    if (isCheck(column)) return values.length === 0 || unitOf(column) === checkUnit ? checkUnit : null;
+    if (column.isCheck) return values.length === 0 || unitOf(column) === checkUnit ? checkUnit : null;
     const amount = amountOf(column, profile);
     // An app with no basal column, such as xDrip+, writes every dose under "bolus".
-    return amount === 'rapid' && name.has('bolus') && !hasBasal && !hasAny(name, 'rapid', 'food')
-      ? 'insulin'
-      : amount;
+    const isBolus = name.has('bolus') && !hasAny(name, 'rapid', 'food');
+    return amount === 'rapid' && isBolus && !hasBasal ? 'insulin' : amount;
   }
 
   const meanings = columns.map((column) => texts[column.place] ?? meaningOf(column) ?? 'none');
@@ -150,7 +137,8 @@ function lacksAmPm(columns: MarkedColumn[]): boolean {
     values.every((cell) => /^(?:0?[1-9]|1[0-2]):\d\d(?::00)?$/.test(clockText(cell)) || !readClock(cell));
   if (!date || having(columns, 'amPm').length > 0 || !times.every(areUnderThirteen)) return false;
 
-  const directions = new Set<number>();
+  // Each step is 1 or -1 to another day, and 2 or -2 within a day.
+  const steps = new Set<number>();
   let [day, last] = [NaN, { day: NaN, msOfDay: 0 }];
   for (const [row, cell] of date.cells.entries()) {
     day = dayIn(cell) ?? day;
@@ -158,12 +146,11 @@ function lacksAmPm(columns: MarkedColumn[]): boolean {
       const msOfDay = readClock(cells[row]!)?.msOfDay;
       if (msOfDay === undefined) continue;
       if (isTooEarly(msOfDay, [title, ...labels.map((label) => label.cells[row]!)])) return true;
-      directions.add(day === last.day ? Math.sign(msOfDay - last.msOfDay) * 2 : Math.sign(day - last.day));
+      steps.add(day === last.day ? Math.sign(msOfDay - last.msOfDay) * 2 : Math.sign(day - last.day));
       last = { day, msOfDay };
     }
   }
-  const hasSteps = (...steps: number[]): boolean => steps.some((step) => directions.has(step));
-  return (hasSteps(-2) && hasSteps(1, 2)) || (hasSteps(2) && hasSteps(-1));
+  return (steps.has(-2) && (steps.has(1) || steps.has(2))) || (steps.has(2) && steps.has(-1));
 }
 
 /** Whether amounts follow each other too closely to be meals or doses, as a pump's rates do. */
@@ -171,16 +158,12 @@ function isTooFrequent({ cells, meaning, timing }: MarkedColumn, columns: Marked
   const [date] = having(columns, 'date', 'dateTime');
   const time = columns[timing?.[0] as number];
   if (!date || !time || ![...CARBS, ...DOSES].includes(meaning!)) return false;
-  const moments = cells.flatMap((cell, row) =>
-    isFilled(cell)
-      ? (dayIn(date.cells[row]!) ?? NaN) * DAY_MS + (readClock(time.cells[row]!)?.msOfDay ?? NaN)
-      : [],
-  );
-  const gaps = moments.slice(1).map((moment, index) => Math.abs(moment - moments[index]!));
-  return (
-    gaps.length > 1 &&
-    mostly(gaps, (ms) => ms > 0 && ms <= (meaning === 'basal' ? 6 * HOUR_MS : 15 * MINUTE_MS))
-  );
+  const msAt = (row: number): number =>
+    dayIn(date.cells[row]!)! * DAY_MS + (readClock(time.cells[row]!)?.msOfDay ?? NaN);
+  const moments = cells.flatMap((cell, row) => (isFilled(cell) ? msAt(row) : []));
+  const gaps = pairs(moments, (one, next) => Math.abs(next - one));
+  const shortestMs = meaning === 'basal' ? 6 * HOUR_MS : 15 * MINUTE_MS;
+  return gaps.length > 1 && mostly(gaps, (ms) => ms > 0 && ms <= shortestMs);
 }
 
 /** A column that is not plainly known is `none`, for the user to mark. Times that may lack AM and PM are null. */

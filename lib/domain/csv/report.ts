@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import type { TFunction } from 'i18next';
 import { type Formatter, isolate } from '../format';
 import type { GlucoseUnit } from '../glucose';
@@ -11,9 +12,9 @@ import type { CsvRefusal } from './refusal';
 export interface ImportReport extends Leftovers, TidyCounts, ImportCounts {
   /** Entries and diary notes, with the rows that gave an existing entry a value that it lacked. */
   imported: number;
-  /** Of the insulins that the user chose to leave out. */
+  /** Doses of the insulins that the user chose to leave out. */
   dosesLeftOut: number;
-  /** The file's. */
+  /** The unit that the file uses. */
   glucoseUnit: GlucoseUnit;
 }
 
@@ -53,20 +54,14 @@ export function describeExisting(t: TFunction, format: Counter, report: ImportRe
 /** A line for each reason why something is not imported as it stands. */
 export function describeLeftovers(t: TFunction, format: Counter, report: ImportReport): string[] {
   const { skipped, remarks, unreadColumns, nearScans, repeatedReadings, dosesLeftOut, glucoseUnit } = report;
-  const byReason = new Map<SkipReason, number[]>();
-  for (const { row, reason } of skipped) {
-    if (!byReason.has(reason)) byReason.set(reason, []);
-    byReason.get(reason)!.push(row);
-  }
   const reasonText = (reason: SkipReason | Exclude<Remark, 'atLimit'>): string =>
     t(`csv.skipped.${reason === 'glucoseOutOfRange' && glucoseUnit === 'mmol' ? 'mmolOutOfRange' : reason}`);
 
-  const rowLines = Array.from(byReason, ([reason, rows]) =>
-    t(`csv.report.${rowOrRows(rows)}Reason`, {
-      rows: rowList(rows, RUNS_PER_REASON, 3),
-      reason: reasonText(reason),
-    }),
-  );
+  const rowLines = groups(skipped, ({ reason }) => reason).map(([reason, group]) => {
+    const rows = group.map(({ row }) => row);
+    const list = rowList(rows, RUNS_PER_REASON, 3);
+    return t(`csv.report.${rowOrRows(rows)}Reason`, { rows: list, reason: reasonText(reason) });
+  });
   const valueLines = Array.from(remarks).flatMap(([reason, { count, rows }]) =>
     reason === 'atLimit'
       ? countLines(t, format, { atLimit: count })
@@ -77,13 +72,12 @@ export function describeLeftovers(t: TFunction, format: Counter, report: ImportR
           where: t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, 3) }),
         }),
   );
+  const columns = unreadColumns.map(isolate).join(', ');
   return [
     ...rowLines,
     ...valueLines,
     ...countLines(t, format, { nearScans, repeatedReadings, dosesLeftOut }),
-    ...(unreadColumns.length > 0
-      ? [t('csv.report.unread', { columns: unreadColumns.map(isolate).join(', ') })]
-      : []),
+    ...(columns ? [t('csv.report.unread', { columns })] : []),
   ];
 }
 

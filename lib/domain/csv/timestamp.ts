@@ -49,7 +49,7 @@ export function readTimestamp(text: string): WrittenTime | null {
   };
 }
 
-/** A cell that holds a time of day, spelt as `readTimestamp` takes it. A date in front of it is dropped. */
+/** Respells a cell's time of day for `readTimestamp`, and drops any date in front of it. */
 export function clockText(cell: string): string {
   const text = cell
     .trim()
@@ -69,12 +69,10 @@ export function clockText(cell: string): string {
   );
 }
 
-/** Null unless the cell holds a time of day. Its date means nothing. */
-export function readClock(cell: string): WrittenTime | null {
-  return readTimestamp(`2000-01-01 ${clockText(cell)}`);
-}
+/** Null unless the cell holds a time of day. The result's date is a placeholder. */
+export const readClock = (cell: string): WrittenTime | null => readTimestamp(`2000-01-01 ${clockText(cell)}`);
 
-/** A cell that holds a date, less any time of day after it. */
+/** A cell's date, without any time of day after it. */
 export function dateText(cell: string): string {
   const text = cell.trim();
   return (text.includes(':') && text.length <= LONGEST_TEXT && TIMESTAMP.exec(text)?.[1]) || text;

@@ -2,18 +2,8 @@ import { sum } from 'd3-array';
 import type { Context } from '../entry';
 import { HOUR_MS } from '../time';
 import { numberIn } from './cells';
-import {
-  AMOUNTS,
-  CARBS,
-  type Column,
-  DOSES,
-  isClock,
-  type Meaning,
-  mostly,
-  READINGS,
-  whenOf,
-} from './meanings';
-import { hasAny, type Name, readName, type Word } from './names';
+import { AMOUNTS, CARBS, type Column, DOSES, isClock, type Meaning, mostly, READINGS } from './meanings';
+import { contextOf, hasAny, MEALS, type Name, readName, type Word } from './names';
 import { readClock } from './timestamp';
 
 /** A logbook has a column for each check and no times, so its readings get these. */
@@ -44,33 +34,24 @@ export interface MarkedColumn extends Column {
 }
 
 export const TIMES: Meaning[] = ['time', 'time12', 'dateTime'];
-const MEALS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' } as const;
-const PARTS_OF_DAY: Word[] = ['breakfast', 'lunch', 'dinner', 'fasting', 'bedtime', 'night'];
+const PARTS_OF_DAY: Word[] = [...MEALS, 'fasting', 'bedtime', 'night'];
 
 export const having = (columns: MarkedColumn[], ...wanted: Meaning[]): MarkedColumn[] =>
   columns.filter(({ meaning }) => wanted.includes(meaning!));
 
-export const isReading = ({ meaning }: MarkedColumn): boolean =>
-  meaning === 'value' || READINGS.includes(meaning!);
-const isAfter = (name: Name): boolean => hasAny(name, 'after', 'later') && !name.has('before');
+const isReading = ({ meaning }: MarkedColumn): boolean => [...READINGS, 'value'].includes(meaning!);
 
 /** A meal's carbs and dose are at its start. A reading named only "Lunch" could be before it or after. */
 export function checkOf(name: Name, isOfReading: boolean): Check | null {
-  if (name.has('fasting')) return 'fasting';
-  if (name.has('bedtime')) return 'bedtime';
-  if (name.has('night')) return isOfReading ? 'night' : null;
-  const [meal, otherMeal] = Object.entries(MEALS).filter(([word]) => name.has(word as Word));
-  if (!meal || otherMeal || name.has('otherPart')) return null;
-  if (hasAny(name, 'after', 'later')) return isAfter(name) ? `after${meal[1]}` : null;
-  return name.has('before') || !isOfReading ? `before${meal[1]}` : null;
+  const context = contextOf(name) ?? (isOfReading || hasAny(name, 'before', 'after') ? null : 'beforeMeal');
+  if (context === 'fasting' || context === 'bedtime' || (context === 'night' && isOfReading)) return context;
+  const [meal, otherMeal] = MEALS.filter((word) => name.has(word));
+  if (!meal || otherMeal || name.has('otherPart') || !context?.endsWith('Meal')) return null;
+  return context.replace('Meal', meal[0]!.toUpperCase() + meal.slice(1)) as Check;
 }
 
-export function contextOf({ name, timing }: MarkedColumn): Context | null {
-  const check = typeof timing === 'string' ? timing : checkOf(name, true);
-  if (check) return CHECKS[check].context;
-  if (isAfter(name) || timing?.[1]) return 'afterMeal';
-  return name.has('before') ? 'beforeMeal' : null;
-}
+export const contextOfColumn = ({ name, timing }: MarkedColumn): Context | undefined =>
+  typeof timing === 'string' ? CHECKS[timing].context : timing?.[1] ? 'afterMeal' : contextOf(name);
 
 /** The check that a cell and its amounts' column name together, such as "Lunch" and "Glucose after". */
 export const checkIn = (cell: string, column: MarkedColumn): Check | null =>
@@ -120,7 +101,7 @@ const shareRows = (one: Column, other: Column): boolean =>
 function areAlike(one: MarkedColumn, other: MarkedColumn): boolean {
   if (isReading(one) || isReading(other))
     return isReading(one) && isReading(other) && one.name.has('sensor') === other.name.has('sensor');
-  return CARBS.includes(one.meaning!) === CARBS.includes(other.meaning!) && whenOf(one) !== whenOf(other);
+  return CARBS.includes(one.meaning!) === CARBS.includes(other.meaning!) && one.when !== other.when;
 }
 
 function proposeTiming(column: MarkedColumn, columns: MarkedColumn[]): Timing | null {
@@ -144,19 +125,14 @@ function proposeTiming(column: MarkedColumn, columns: MarkedColumn[]): Timing | 
     (one) => one !== column && timesFor(one, times).includes(time) && shareRows(one, column),
   );
   const rivals = beside.filter((one) => areAlike(one, column));
-  // A row for each day with a single time: that time can only be the one of the check nearest to it.
-  if (
-    check &&
-    rivals.length > 0 &&
-    rivals.every(checkFor) &&
-    !hasAny(time.name, 'breakfast', 'lunch', 'dinner')
-  ) {
+  const isMealTime = timeKeys.includes('food') || hasAny(time.name, ...MEALS);
+  // Where a day's checks share a single time, it belongs only to the check that is near it.
+  if (check && rivals.length > 0 && rivals.every(checkFor) && !isMealTime) {
     const isNear = (cell: string): boolean =>
       Math.abs((readClock(cell)?.msOfDay ?? 0) - CHECKS[check].hour * HOUR_MS) < HOUR_MS;
     return mostly(time.values, isNear) ? [time.place, 0] : check;
   }
-  const isMealTime = timeKeys.some((key) => key === 'food' || key in MEALS);
-  if (isAfter(name) && (isMealTime || (later ? beside : rivals).length > 0))
+  if (contextOf(name) === 'afterMeal' && (isMealTime || (later ? beside : rivals).length > 0))
     return later ? [time.place, later] : null;
   return rivals.length > 0 && !isReading(column) && timeKeys.length === 0 ? check : [time.place, 0];
 }
@@ -167,9 +143,9 @@ export function markColumns(
   meanings: (Meaning | null)[],
   chosen: Record<number, Timing> = {},
 ): MarkedColumn[] {
-  const marked = columns.map((column): MarkedColumn => ({
-    ...column,
-    meaning: meanings[column.place] as Meaning,
+  const marked: MarkedColumn[] = columns.map((one) => ({
+    ...one,
+    meaning: meanings[one.place]!,
     timing: null,
   }));
   const amounts = having(marked, ...AMOUNTS);
@@ -179,13 +155,14 @@ export function markColumns(
     column.timing = choice && isOffered ? choice : proposeTiming(column, marked);
     // A column that names each row's meal gives "before" and "after" different times.
     const isByRow = marked[column.timing?.[0] as number]?.meaning === 'context';
-    const isAtOnce = (one: MarkedColumn): boolean =>
-      `${one.timing}` === `${column.timing}` && (!isByRow || contextOf(one) === contextOf(column));
     // Two readings of one row were not taken at the same moment, so the second one's time is unknown.
-    const earlier = amounts.filter(
-      (one) => one.place < column.place && isReading(one) && areAlike(one, column),
-    );
-    if (!isOffered && earlier.some((one) => isAtOnce(one) && shareRows(one, column))) column.timing = null;
+    const collides = (one: MarkedColumn): boolean =>
+      `${one.timing}` === `${column.timing}` &&
+      one.place < column.place &&
+      areAlike(one, column) &&
+      shareRows(one, column) &&
+      !(isByRow && one.when !== column.when);
+    if (!isOffered && isReading(column) && amounts.some(collides)) column.timing = null;
   }
   return marked;
 }

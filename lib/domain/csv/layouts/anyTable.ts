@@ -2,54 +2,43 @@ import { toGrams } from '../../carbs';
 import type { GlucoseUnit } from '../../glucose';
 import { memoize } from '../../memoize';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
-import { amountIn, contextIn, numberIn, textIn } from '../cells';
+import { amountIn, glucoseUnitIn, numberIn, textIn } from '../cells';
 import {
   amountOf,
   AMOUNTS,
   CARBS,
-  type Column,
   columnOf,
   CONTROL_TEST,
   isHeader,
-  isTimeName,
-  MARK,
-  NO_MARK,
   READINGS,
+  tagIn,
+  unitOf,
 } from '../meanings';
-import { brandIn, hasOnly, kindOf, readName } from '../names';
+import { brandIn, contextIn, hasOnly, kindOf, readName } from '../names';
 import { clockText, dateText, readClock } from '../timestamp';
-import { checkIn, CHECKS, contextOf, having, isTooEarly, type MarkedColumn, TIMES } from '../timings';
+import { checkIn, CHECKS, contextOfColumn, having, isTooEarly, type MarkedColumn, TIMES } from '../timings';
 import { type InsulinLabel, joinNotes, type Layout, type Profile, type RowValues } from './layout';
 
 const HALF_DAY_MS = DAY_MS / 2;
 /** A row's next time that is this much earlier than the one before is past midnight. */
 const PAST_MIDNIGHT_MS = 16 * HOUR_MS;
 
-const textsIn = (cells: string[], columns: Column[]): string[] =>
+const textsIn = (cells: string[], columns: MarkedColumn[]): string[] =>
   columns.map(({ place }) => textIn(cells[place])).filter(Boolean);
 
-/** In a column of ticks, such as "Before meal", a tick stands for the column's title. */
-const tagsIn = (cells: string[], columns: Column[]): string[] =>
-  columns.flatMap(({ place, title }) => {
-    const text = textIn(cells[place]);
-    return MARK.test(text) ? title : text && !NO_MARK.test(text) ? text : [];
-  });
-
-type AmountReader = (cells: string[], tags: string[]) => RowValues | null;
+type AmountReader = (cells: string[]) => RowValues | null;
 
 function amountReader(column: MarkedColumn, columns: MarkedColumn[], profile: Profile): AmountReader {
   const { place, meaning, name, title } = column;
   if (meaning === 'value') return labelledReader(column, columns, profile);
   if (READINGS.includes(meaning!)) {
-    const [glucoseUnit, isSensor, own] = [meaning as GlucoseUnit, name.has('sensor'), contextOf(column)];
-    // A meter reading needs a context to keep its own row among a sensor's.
-    const fallback = having(columns, ...READINGS).some((one) => one.name.has('sensor')) ? 'other' : null;
-    const contextOfTag = memoize(contextIn);
-    return (cells, tags) => {
+    const glucoseUnit = meaning as GlucoseUnit;
+    const [reading, context] = name.has('sensor')
+      ? (['sensor', null] as const)
+      : [undefined, contextOfColumn(column)];
+    return (cells) => {
       const glucose = numberIn(cells[place], glucoseUnit);
-      if (glucose === null) return null;
-      if (isSensor) return { glucose, glucoseUnit, reading: 'sensor' };
-      return { glucose, glucoseUnit, context: own ?? tags.map(contextOfTag).find(Boolean) ?? fallback };
+      return glucose === null ? null : { glucose, glucoseUnit, reading, context };
     };
   }
   if (CARBS.includes(meaning!)) {
@@ -70,35 +59,26 @@ function amountReader(column: MarkedColumn, columns: MarkedColumn[], profile: Pr
   });
   return (cells) => {
     const insulinUnits = amountIn(cells[place], 'insulin');
-    return insulinUnits === null
-      ? null
-      : { insulinUnits, insulin: labelOf(textsIn(cells, names).join('\n')) };
+    if (insulinUnits === null) return null;
+    return { insulinUnits, insulin: labelOf(textsIn(cells, names).join('\n')) };
   };
 }
 
 /** Reads the rows of each type and unit as a column of their own, so that 45 g is not taken for a low of 45. */
 function labelledReader(column: MarkedColumn, columns: MarkedColumn[], profile: Profile): AmountReader {
   const labels = having(columns, 'label');
-  const labelsAt = (row: number): string =>
-    labels
-      .map(({ cells }) => cells[row])
-      .filter(Boolean)
-      .join('\n');
+  const rowLabels = column.cells.map((_, row) => labels.map(({ cells }) => cells[row]).join('\n'));
   const readerFor = memoize((lines: string): AmountReader => {
-    const cells = column.cells.map((cell, row) => (labelsAt(row) === lines ? cell : ''));
-    const title = `${lines} ${column.title}`.replace(/\n/g, ' ');
-    const part = columnOf(
-      column.name.has('insulin') ? title : lines.replace(/\n/g, ' ') || title,
-      cells,
-      column.place,
-    );
+    const title = column.name.has('insulin') || !lines.trim() ? `${lines} ${column.title}` : lines;
+    const cells = column.cells.filter((_, row) => rowLabels[row] === lines);
+    const part = columnOf(title.replace(/\s+/g, ' '), cells, column.place);
     // Units of something unknown may be a dose, and the preview asks.
     const isInUnits = lines.split('\n').some((label) => label && hasOnly(readName(label), 'units'));
     const meaning = amountOf(part, profile) ?? (isInUnits ? 'insulin' : null);
     if (meaning) return amountReader({ ...column, ...part, meaning }, columns, profile);
     return (row) => (textIn(row[column.place]) ? { remark: 'otherMeasure' } : null);
   });
-  return (cells, tags) => readerFor(textsIn(cells, labels).join('\n'))(cells, tags);
+  return (cells) => readerFor(labels.map(({ place }) => textIn(cells[place])).join('\n'))(cells);
 }
 
 /** Reads a table by what its columns are marked as. Rows must be read in order, and each only once. */
@@ -106,16 +86,18 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
   const used = columns.filter(({ meaning }) => meaning !== 'none');
   const [date = having(columns, 'dateTime')[0]!] = having(columns, 'date');
   const [times, halves] = [having(columns, ...TIMES), having(columns, 'amPm')];
-  const [contexts, controls, notes] = [
-    having(columns, 'context'),
-    having(columns, 'control'),
-    having(columns, 'note'),
-  ];
+  const [contexts, notes] = [having(columns, 'context'), having(columns, 'note')];
+  const contextOfTag = memoize(contextIn);
   const amounts = having(columns, ...AMOUNTS).map((column) => ({
     ...column,
     read: amountReader(column, columns, profile),
     checkIn: memoize((cell: string) => checkIn(cell, column)),
   }));
+  // A meter reading needs a context to keep its own row among a sensor's.
+  const meterContext = amounts.some(({ name }) => name.has('sensor')) ? 'other' : null;
+  const [first] = having(columns, ...READINGS, 'value');
+  const labelledUnit =
+    first && (glucoseUnitIn(`${having(columns, 'label').map(({ values }) => values)}`) ?? unitOf(first));
   const hasOneTime =
     times.length === 1 &&
     times[0]!.meaning !== 'time12' &&
@@ -126,10 +108,11 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
     (cell, row) => !cell && [...times, ...contexts].some(({ cells }) => cells[row]),
   );
   const carriesDates = undated.length * 4 > date.cells.length;
+  const zone = times.some(({ title }) => /(?:utc|gmt)\W*$/i.test(title)) ? 'UTC' : '';
   let day = { text: '', latestMs: 0 };
   let [hasBegun, isInOtherTable] = [false, false];
 
-  function clockIn(cells: string[], { place }: Column): string {
+  function clockIn(cells: string[], { place }: MarkedColumn): string {
     const half = halves.find((one) => one.place > place) ?? halves[0];
     const text = textIn(cells[place]);
     return half && text && !/m\.?$/i.test(text) ? `${text} ${textIn(cells[half.place])}` : text;
@@ -157,34 +140,21 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
     return shifts;
   }
 
-  function timeOfAmount(
-    cells: string[],
-    amount: (typeof amounts)[number],
-    shifts: Map<number, number>,
-  ): RowValues {
-    const { timing } = amount;
+  function timeOfAmount(cells: string[], amount: (typeof amounts)[number]): string {
+    const { timing, place, title } = amount;
     const source = Array.isArray(timing) ? columns[timing[0]]! : null;
-    if (source?.place === amount.place) return { time: `${day.text} ${clockText(source.title)}` };
-    if (source && source.meaning !== 'context') {
-      return {
-        time: timestampIn(cells, source),
-        laterMs: (shifts.get(source.place) ?? 0) + (timing![1] as number) * MINUTE_MS,
-      };
-    }
-    const check = source
-      ? amount.checkIn(textIn(cells[source.place]))
-      : (timing as keyof typeof CHECKS | null);
-    return { time: check ? `${day.text} ${CHECKS[check].hour}:00` : '' };
+    if (source?.place === place) return `${day.text} ${clockText(title)}`;
+    if (source && source.meaning !== 'context') return timestampIn(cells, source);
+    const check = source ? amount.checkIn(textIn(cells[source.place])) : (timing as keyof typeof CHECKS);
+    return check ? `${day.text} ${CHECKS[check].hour}:00` : '';
   }
 
   return {
     source: 'table',
-    glucoseUnit: (having(columns, ...READINGS)[0]?.meaning as GlucoseUnit | undefined) ?? profile.glucoseUnit,
-    lastPlace: used.at(-1)!.place,
-    unreadPlaces: having(columns, 'none').flatMap(({ place, title }) => (title ? place : [])),
-    ...(times.some(({ title }) => /\b(?:utc|gmt)\W*$/i.test(title.replace('_', ' '))) && {
-      zoneOf: () => 'UTC',
-    }),
+    glucoseUnit:
+      (first?.meaning === 'value' ? labelledUnit : (first?.meaning as GlucoseUnit)) ?? profile.glucoseUnit,
+    places: used.map(({ place }) => place),
+    zoneOf: () => zone,
     timeOf(cells) {
       if (hasOneTime && date === times[0]) return clockIn(cells, date);
       const text = dateText(cells[date.place] ?? '') || (carriesDates ? day.text : '');
@@ -197,24 +167,27 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
       // Some apps put several tables in one file, and the next one's columns mean something else.
       const dateCell = cells[date.place] ?? '';
       if (/\d/.test(dateCell)) hasBegun = true;
-      else if (hasBegun && (isHeader(cells) || (dateCell && isTimeName(readName(dateCell))))) {
+      else if (hasBegun && (isHeader(cells) || (dateCell && readName(dateCell).has('date')))) {
         isInOtherTable = used.some(({ place, title }) => !title.includes(cells[place]?.trim() ?? '?'));
         return [];
       }
       if (isInOtherTable) return 'otherTable';
 
-      const tags = tagsIn(cells, contexts);
-      const isControl = controls.some(({ place }) => MARK.test(textIn(cells[place])));
-      if (isControl || [...tags, ...textsIn(cells, controls)].some((text) => CONTROL_TEST.test(text)))
-        return [{ remark: 'controlTest' }];
+      const tags = contexts.map((column) => tagIn(textIn(cells[column.place]), column)).filter(Boolean);
+      if (tags.some((tag) => CONTROL_TEST.test(tag))) return [{ remark: 'controlTest' }];
       const shifts = hasOneTime ? null : shiftsIn(cells);
       const values: RowValues[] = [];
       for (const amount of amounts) {
-        const value = amount.read(cells, tags);
-        if (value) values.push(shifts ? { ...value, ...timeOfAmount(cells, amount, shifts) } : value);
+        const value = amount.read(cells);
+        if (!value) continue;
+        if (value.glucoseUnit && !value.reading)
+          value.context ??= tags.map(contextOfTag).find(Boolean) ?? meterContext;
+        const [place = -1, minutes = 0] = Array.isArray(amount.timing) ? amount.timing : [];
+        const laterMs = (shifts?.get(place) ?? 0) + minutes * MINUTE_MS;
+        values.push(shifts ? { ...value, time: timeOfAmount(cells, amount), laterMs } : value);
       }
       // A tag that is none of the diary's contexts, such as "Lunch", is kept in the note.
-      const otherTags = values.length > 0 ? tags.filter((tag) => !contextIn(tag)) : [];
+      const otherTags = values.length > 0 ? tags.filter((tag) => !contextOfTag(tag)) : [];
       const note = joinNotes([...otherTags, ...textsIn(cells, notes)]);
       if (!note) return values;
       // The note goes with the row's meal, or else with its first value.

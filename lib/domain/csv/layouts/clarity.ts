@@ -1,5 +1,6 @@
 import { memoize } from '../../memoize';
-import { amountIn, glucoseUnitIn, kindIn, numberIn, textIn, wordsOf } from '../cells';
+import { amountIn, glucoseUnitIn, numberIn, textIn, wordsOf } from '../cells';
+import { kindOf, readName } from '../names';
 import { type Columns, type InsulinLabel, placesOf, type Recogniser, type RowValues } from './layout';
 
 const COLUMNS = {
@@ -13,16 +14,10 @@ const COLUMNS = {
 } satisfies Columns<string>;
 
 /** The words that stand for the sensor's limits, in mg/dL. */
-const LIMITS: [RegExp, number][] = [
-  [
-    / (?:low|niedrig|baj[oa]|bas|bass[eo]|baixo|laag|lagt?|lavt?|nisk\S*|nizk\S*|matala|dusuk|alacsony|низк\S*) /,
-    40,
-  ],
-  [
-    / (?:high|hoch|alt[oa]|haute?|elevee?|hoog|hogt?|ho[jy]t?|[vw]ysok\S*|korkea|yuksek|magas|высок\S*) /,
-    400,
-  ],
-];
+const LIMITS = Object.entries({
+  40: / (?:low|niedrig|baj[oa]|bas|bass[eo]|baixo|laag|lagt?|lavt?|ni[sz]k\S*|matala|dusuk|alacsony|низк\S*) /,
+  400: / (?:high|hoch|alt[oa]|haute?|elevee?|hoog|hogt?|ho[jy]t?|[vw]ysok\S*|korkea|yuksek|magas|высок\S*) /,
+});
 const SENSOR_EVENT = /\bEGV\b|estima/i;
 const ALERT_EVENT = /al[ae]r[mt]|warn/i;
 
@@ -33,7 +28,7 @@ export const clarity: Recogniser = (header) => {
   if (!glucoseUnit) return null;
 
   const labelOf = memoize((subtype: string): InsulinLabel => {
-    const kind = kindIn(subtype);
+    const kind = kindOf(readName(subtype));
     return { name: kind ? '' : subtype || header[at.insulin]!.trim(), kind };
   });
 
@@ -41,8 +36,9 @@ export const clarity: Recogniser = (header) => {
     // The event's name is translated, but in any language only the sensor's rows have the transmitter's time.
     const isSensor = SENSOR_EVENT.test(cells[at!.type] ?? '') || textIn(cells[at!.transmitterTime]) !== '';
     if (!isSensor || /[ck]alib/i.test(cells[at!.type] ?? '')) return { glucose, context: 'other' };
-    const limit = Number.isNaN(glucose) && LIMITS.find(([words]) => words.test(wordsOf(cells[at!.glucose]!)));
-    if (limit) return { glucose: limit[1], glucoseUnit: 'mgdl', reading: 'sensor', remark: 'atLimit' };
+    const limit = Number.isNaN(glucose) && LIMITS.find(([, text]) => text.test(wordsOf(cells[at!.glucose]!)));
+    if (limit)
+      return { glucose: Number(limit[0]), glucoseUnit: 'mgdl', reading: 'sensor', remark: 'atLimit' };
     return { glucose, reading: 'sensor' };
   }
 
@@ -50,7 +46,7 @@ export const clarity: Recogniser = (header) => {
     source: 'clarity',
     glucoseUnit,
     lastPlace: Math.max(at.glucose, at.insulin, at.carbs),
-    unreadPlaces: [],
+    places: header.map((_, place) => place),
     // Settings have no time, and an alert's glucose is its threshold.
     timeOf(cells) {
       const [time, type] = [textIn(cells[at.time]), cells[at.type] ?? ''];

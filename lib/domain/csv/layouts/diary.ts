@@ -2,11 +2,12 @@ import { type InsulinKind, MEDICATION_NAME_MAX } from '../../medication';
 import { memoize } from '../../memoize';
 import { characterCount } from '../../note';
 import { nameKey } from '../../profile/medicationForm';
-import { amountIn, bareName, contextIn, kindIn, numberIn, textIn } from '../cells';
+import { amountIn, bareName, numberIn, textIn } from '../cells';
 import { namesDiaryData } from '../meanings';
+import { contextIn, kindOf, readName } from '../names';
 import { CSV_COLUMNS, type CsvColumn, unescapeFormula } from '../ownFormat';
 import { CsvRefusal } from '../refusal';
-import { type InsulinLabel, otherPlaces, type Profile, type Recogniser, type SkipReason } from './layout';
+import { type InsulinLabel, type Profile, type Recogniser, type SkipReason } from './layout';
 
 const VALUE_COLUMNS: CsvColumn[] = ['glucose_mgdl', 'carbs_g', 'insulin_units'];
 
@@ -14,12 +15,12 @@ const VALUE_COLUMNS: CsvColumn[] = ['glucose_mgdl', 'carbs_g', 'insulin_units'];
 function labelReader({ medications }: Profile): (name: string, kind: string) => InsulinLabel | SkipReason {
   const kindsOf = memoize((_key: string) => new Set<InsulinKind>());
   for (const { name, kind } of medications) kindsOf(nameKey(name)).add(kind);
-  const [keyOf, kindOf] = [memoize(nameKey), memoize(kindIn)];
+  const [keyOf, kindIn] = [memoize(nameKey), memoize((text: string) => kindOf(readName(text)))];
 
   return (name, kindText) => {
     if (characterCount(name) > MEDICATION_NAME_MAX || name.includes('\0')) return 'badMedication';
     const known = kindsOf(keyOf(name));
-    const kind = kindText ? kindOf(kindText) : known.size === 1 && [...known][0];
+    const kind = kindText ? kindIn(kindText) : known.size === 1 && [...known][0];
     if (!kind) return 'badKind';
     known.add(kind);
     return { name, kind };
@@ -38,18 +39,17 @@ export const diary: Recogniser = (header, _, profile) => {
   if (repeated) throw new CsvRefusal('repeatedColumn', { column: repeated });
   // A table that only shares some names with this format has its columns confirmed, so that none is passed over.
   const places = Object.values(at);
-  const unreadPlaces = otherPlaces(header, places);
-  const hasOtherData = places.includes(-1) && unreadPlaces.some((place) => namesDiaryData(header[place]!));
+  const hasOtherData =
+    places.includes(-1) && header.some((title, place) => !places.includes(place) && namesDiaryData(title));
   if (hasOtherData || (at.insulin_units >= 0 && at.medication < 0)) return null;
 
   // Where the file puts spaces around its cells, those around a note are not part of it.
   const isPadded = header.slice(1).every((name) => name !== name.trim());
-  const labelOf = labelReader(profile);
+  const [labelOf, contextOfCell] = [labelReader(profile), memoize(contextIn)];
   return {
     source: 'diary',
     glucoseUnit: 'mgdl',
-    lastPlace: Math.max(...places),
-    unreadPlaces,
+    places,
     timeOf: (cells) => cells[at.timestamp] ?? '',
     valuesOf(cells) {
       const glucose = numberIn(cells[at.glucose_mgdl], 'mgdl');
@@ -58,7 +58,7 @@ export const diary: Recogniser = (header, _, profile) => {
       const written = cells[at.note] ?? '';
       const note = written && unescapeFormula(isPadded ? written.trim() : written);
 
-      const context = contextIn(cells[at.context]);
+      const context = contextOfCell(cells[at.context]);
       if ((glucose ?? carbsGrams ?? insulinUnits) === null) {
         return /^\s*note\s*$/i.test(cells[at.context] ?? '') && note.trim() ? [{ note }] : 'empty';
       }

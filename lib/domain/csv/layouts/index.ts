@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { columnOf, isCheck, isClock, isDate, isHeader, namesDiaryData } from '../meanings';
+import { columnOf, isClock, isDate, isHeader, namesDiaryData } from '../meanings';
 import { hasOnly, readName } from '../names';
 import { CsvRefusal } from '../refusal';
 import { type Dialect, isBlank, type Opening } from '../table';
@@ -24,16 +24,13 @@ export interface Table extends Dialect {
   layout: Layout | null;
 }
 
-function tableAt({ rows, ...dialect }: Opening, headerRow: number, header: string[]): Table {
-  const below = rows.slice(headerRow).filter((cells) => !isBlank(cells));
-  return { ...dialect, headerRow, header, rows: below, layout: null };
-}
-
-function tablesIn(opening: Opening): Table[] {
-  return opening.rows
-    .slice(0, HEADER_WITHIN_ROWS)
-    .map((cells, index) => tableAt(opening, index + 1, cells))
-    .filter(({ header }) => header.length > 1 && header.length <= MOST_COLUMNS);
+/** One for each row that could be the header. */
+function tablesIn({ rows, ...dialect }: Opening): Table[] {
+  return rows.slice(0, HEADER_WITHIN_ROWS).flatMap((header, index) => {
+    if (header.length < 2 || header.length > MOST_COLUMNS) return [];
+    const below = rows.slice(index + 1).filter((cells) => !isBlank(cells));
+    return { ...dialect, headerRow: index + 1, header, rows: below, layout: null };
+  });
 }
 
 const isDated = (cells: string[]): boolean => cells.length > 1 && cells.some(isDate);
@@ -46,7 +43,7 @@ function joinedWith(upper: string[], lower: Table): Table {
   let group = '';
   const header = lower.header.map((title, place) => {
     group = upper[place]?.trim() || (title.trim() && group);
-    const [isPart, isUnderCheck] = [title, group].map((text) => isCheck(columnOf(text, [], place)));
+    const [isPart, isUnderCheck] = [title, group].map((text) => columnOf(text, [], place).isCheck);
     const belongs =
       !title.trim() ||
       isPart ||

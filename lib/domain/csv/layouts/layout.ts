@@ -1,26 +1,16 @@
-import type { Context, EntryProblem } from '../../entry';
+import type { Context } from '../../entry';
 import type { GlucoseUnit } from '../../glucose';
 import type { InsulinKind, Medication } from '../../medication';
 import type { Settings } from '../../settings';
 import { wordsOf } from '../cells';
+import type { CsvTexts } from '../refusal';
 
 export type Source = 'diary' | 'libreView' | 'clarity' | 'mySugr' | 'table';
 
-/** Why a row, or in another app's file one value of it, is not imported. */
-export type SkipReason =
-  | EntryProblem
-  | 'cutShort'
-  | 'extraCells'
-  | 'otherTable'
-  | 'badTime'
-  | 'badNumber'
-  | 'glucoseInMmol'
-  | 'badContext'
-  | 'badMedication'
-  | 'badKind';
-
 /** What else the user is told of a row. `atLimit` is a sensor's Low or High, and `otherMeasure` a weight or the like. */
 export type Remark = 'noAmount' | 'atLimit' | 'otherMeasure' | 'controlTest';
+/** Why a row, or in another app's file one value of it, is not imported. */
+export type SkipReason = Exclude<keyof CsvTexts['skipped'], Remark>;
 
 /** An insulin as the file knows it. The name is empty where it gives only the kind. */
 export interface InsulinLabel {
@@ -55,10 +45,10 @@ export interface RowValues {
 export interface Layout {
   source: Source;
   glucoseUnit: GlucoseUnit;
-  /** The place of the last column that is read. */
-  lastPlace: number;
-  /** Columns that the user is told are not read, if they hold anything. */
-  unreadPlaces: number[];
+  /** The columns that are read. The user is told of any other that holds something. */
+  places: number[];
+  /** The last column whose number a file that ends early could cut short. Defaults to the last one read. */
+  lastPlace?: number;
   /** The date and time, or null for a row that is no diary data. */
   timeOf(cells: string[]): string | null;
   /** The row's zone, for a time with no offset. */
@@ -92,11 +82,6 @@ export function placesOf<Name extends string>(
   const byName = placesBy(([, pattern]) => words.findIndex((name) => pattern.test(name)));
   if (named.every((name) => byName[name] >= 0)) return byName;
   return hasShape ? placesBy(([place]) => place) : null;
-}
-
-/** The places of the header's named columns that are not among `known`. */
-export function otherPlaces(header: string[], known: number[]): number[] {
-  return header.flatMap((name, place) => (name.trim() && !known.includes(place) ? [place] : []));
 }
 
 export const joinNotes = (notes: string[]): string => [...new Set(notes.filter(Boolean))].join('; ');

@@ -1,14 +1,6 @@
 import { amountIn, glucoseUnitIn, numberIn } from '../cells';
 import { readTimestamp } from '../timestamp';
-import {
-  BASAL_LABEL,
-  type Columns,
-  otherPlaces,
-  placesOf,
-  RAPID_LABEL,
-  type Recogniser,
-  type RowValues,
-} from './layout';
+import { BASAL_LABEL, type Columns, placesOf, RAPID_LABEL, type Recogniser, type RowValues } from './layout';
 
 const COLUMNS = {
   device: [0, /^ (?:device|meter|id) $/],
@@ -31,7 +23,7 @@ const WIDTH = 19;
 export const libreView: Recogniser = (header, rows) => {
   const isRecord = (cells: string[]): boolean =>
     /^\s*\d(?:[.,]0+)?\s*$/.test(cells[3] ?? '') && readTimestamp(cells[2]!.trim()) !== null;
-  // Those that name a unit are the two of the sensor, then the strip's. A column put in between moves that one.
+  // Three titles name a unit: the sensor's two and the strip's. An inserted column would move the strip's.
   const [historic, scan, strip = 14] = header.flatMap((name, place) => (glucoseUnitIn(name) ? [place] : []));
   const hasShape =
     header.length >= WIDTH && historic === 4 && scan === 5 && strip === 14 && rows.some(isRecord);
@@ -43,8 +35,7 @@ export const libreView: Recogniser = (header, rows) => {
   return {
     source: 'libreView',
     glucoseUnit,
-    lastPlace: Math.max(...Object.values(at)),
-    unreadPlaces: otherPlaces(header, Object.values(at)),
+    places: Object.values(at),
     timeOf: (cells) => cells[at.time] ?? '',
     valuesOf(cells) {
       const historic = numberIn(cells[at.historic], glucoseUnit);

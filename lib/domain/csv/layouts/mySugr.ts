@@ -1,16 +1,10 @@
 import { toGrams } from '../../carbs';
 import { parseDecimal } from '../../decimal';
-import { amountIn, contextIn, glucoseUnitIn, numberIn, textIn } from '../cells';
+import { memoize } from '../../memoize';
+import { amountIn, glucoseUnitIn, numberIn, textIn } from '../cells';
+import { contextIn } from '../names';
 import { clockText, dateText } from '../timestamp';
-import {
-  BASAL_LABEL,
-  type Columns,
-  joinNotes,
-  otherPlaces,
-  placesOf,
-  RAPID_LABEL,
-  type Recogniser,
-} from './layout';
+import { BASAL_LABEL, type Columns, joinNotes, placesOf, RAPID_LABEL, type Recogniser } from './layout';
 
 const COLUMNS = {
   date: [0, /^ date $/],
@@ -43,11 +37,12 @@ export const mySugr: Recogniser = (header) => {
   const gramsPerBU = at && parseDecimal(/(\d+(?:[.,]\d+)?)\D*$/.exec(header[at.carbs]!)?.[1] ?? '');
   if (!glucoseUnit || !gramsPerBU) return null;
 
+  const contextOfTag = memoize(contextIn);
   return {
     source: 'mySugr',
     glucoseUnit,
     lastPlace: Math.max(at.glucose, at.carbs, at.note),
-    unreadPlaces: otherPlaces(header, Object.values(at)),
+    places: Object.values(at),
     timeOf: (cells) => `${dateText(cells[at.date] ?? '')} ${clockText(cells[at.time] ?? '')}`,
     zoneOf: (cells) => textIn(cells[at.zone]),
     valuesOf(cells) {
@@ -55,7 +50,7 @@ export const mySugr: Recogniser = (header) => {
       return [
         {
           glucose: numberIn(cells[at.glucose], glucoseUnit),
-          context: cells[at.tags]?.split(',').map(contextIn).find(Boolean),
+          context: cells[at.tags]?.split(',').map(contextOfTag).find(Boolean),
           carbsGrams: carbs === null ? null : toGrams(carbs, { carbUnit: 'bu', gramsPerBU }),
           insulinUnits: sumOf(cells[at.meal], cells[at.correction]) ?? sumOf(cells[at.pen], cells[at.pump]),
           insulin: RAPID_LABEL,
