@@ -173,7 +173,7 @@ function Lows({ records, repeat, part, order, onChange }: ListProps): ReactEleme
       columns={columns}
       summary={summary}
       filter={[part, order]}
-      firstRows={columns.isWide || opened ? 3 : 2}
+      firstRows={columns.isWide || opened ? 3 : repeats.length > 0 ? 1 : 2}
       items={shown}
       keyOf={({ start }) => String(start.atMs)}
       row={(item) => <LowRow low={item} records={records} canvas={canvas} />}

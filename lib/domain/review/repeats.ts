@@ -1,4 +1,4 @@
-import { bisectRight, greatest, range, sort } from 'd3-array';
+import { bisectLeft, bisectRight, greatest, range, sort } from 'd3-array';
 import type { PeriodReadings } from '../charts/periodReadings';
 import { type ReadingSource, sourceMix } from '../charts/sensor';
 import type { DiaryNoteValues } from '../diaryNote';
@@ -60,11 +60,13 @@ function timeRepeat({ lows, dayKinds }: Readings): TimeRepeat | null {
   return { hour, days, lows: sort(hours.flat(), ({ start }) => start.atMs) };
 }
 
+/** Grows as larger ones are needed. */
+const logFactorials = [0];
+
 /** One-sided Fisher's exact test: the chance that `days` would have this many with a low, or more, by luck. */
 export function fisherP(days: DayCount, otherDays: DayCount): number {
   const [total, withLow] = [days.total + otherDays.total, days.withLow + otherDays.withLow];
-  const logFactorials = [0];
-  for (let n = 1; n <= total; n++) logFactorials.push(logFactorials[n - 1]! + Math.log(n));
+  for (let n = logFactorials.length; n <= total; n++) logFactorials.push(logFactorials[n - 1]! + Math.log(n));
   const logChoose = (n: number, k: number): number =>
     logFactorials[n]! - logFactorials[k]! - logFactorials[n - k]!;
   let p = 0;
@@ -90,20 +92,34 @@ function tagUses(logged: DiaryNoteValues[], isCounted: (moment: Moment) => boole
     if (tags.length === 0 || !isCounted(item)) continue;
     const day = dayOf(item);
     for (const { tag } of tags) {
-      const byDay = uses.get(fold(tag))?.byDay ?? new Map<Day, Moment[]>();
-      uses.set(fold(tag), { tag, byDay: byDay.set(day, [...(byDay.get(day) ?? []), item]) });
+      const key = fold(tag);
+      const byDay = uses.get(key)?.byDay ?? new Map<Day, Moment[]>();
+      uses.set(key, { tag, byDay: byDay.set(day, [...(byDay.get(day) ?? []), item]) });
     }
   }
   return [...uses.values()];
 }
 
 function tagRepeats({ around, dayKinds }: Readings, logged: DiaryNoteValues[]): TagRepeat[] {
+  if (!logged.some(({ note }) => note.includes('#'))) return [];
   // A tag on the period's last evening can be followed by a low just outside it.
   const lows = lowsOf(around);
   const starts = lows.map(({ start }) => start.atMs);
   const wallStarts = sort(lows.map(({ start }) => wallMsOf(start)));
-  const hasLowAfter = (times: number[], ms: number): boolean =>
-    times[bisectRight(times, ms)]! <= ms + LEAD_UP_MS;
+  // Finding each day's first low once saves a search for every tag on every day.
+  const firstLowOn = memoize((day: Day) => bisectLeft(wallStarts, day * DAY_MS));
+  const [dayMs, leadUpMs] = [DAY_MS, LEAD_UP_MS];
+  function hasLowOn(day: Day, timesOfDay: number[]): boolean {
+    let next = firstLowOn(day);
+    for (const time of timesOfDay) {
+      const wallMs = day * dayMs + time;
+      while (wallStarts[next]! <= wallMs) next++;
+      if (wallStarts[next]! <= wallMs + leadUpMs) return true;
+    }
+    return false;
+  }
+  const isFollowedByLow = ({ atMs }: Moment): boolean =>
+    starts[bisectRight(starts, atMs)]! <= atMs + leadUpMs;
   const isWithLow = ({ atMs }: Moment): boolean =>
     atMs <= (lows[bisectRight(starts, atMs + WITH_LOW_MS.before) - 1]?.end.atMs ?? 0) + WITH_LOW_MS.after;
   const { isSplit } = sourceMix([...dayKinds.values()]);
@@ -123,14 +139,12 @@ function tagRepeats({ around, dayKinds }: Readings, logged: DiaryNoteValues[]): 
     .filter(({ tagged, source }) => tagged.length >= LEAST_DAYS && tagged.length < daysOf(source).length);
 
   const found = compared.flatMap(({ tag, byDay, source, tagged }) => {
-    const followed = tagged.filter((uses) => uses.some(({ atMs }) => hasLowAfter(starts, atMs)));
+    const followed = tagged.filter((uses) => uses.some(isFollowedByLow));
     if (followed.length < LEAST_DAYS) return [];
     // Each other day is checked at the times of one of the tag's days, in turn, so both have the same mix of hours.
-    const timesOfDay = tagged.map((uses) => uses.map((use) => wallMsOf(use) % DAY_MS));
+    const timesOfDay = tagged.map((uses) => uses.map((use) => wallMsOf(use) % dayMs).sort((a, b) => a - b));
     const others = daysOf(source).filter((day) => !byDay.has(day));
-    const othersWithLow = others.filter((day, index) =>
-      timesOfDay[index % tagged.length]!.some((ms) => hasLowAfter(wallStarts, day * DAY_MS + ms)),
-    );
+    const othersWithLow = others.filter((day, index) => hasLowOn(day, timesOfDay[index % tagged.length]!));
     const days = { withLow: followed.length, total: tagged.length };
     const otherDays = { withLow: othersWithLow.length, total: others.length };
     const p = fisherP(days, otherDays);
