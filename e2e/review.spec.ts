@@ -250,7 +250,7 @@ test('the days behind a part of the day, and the Logbook’s cells, are those of
   page,
 }) => {
   await openCharts(page, {
-    entries: [1, 2, 5].map((date) => reading(at(date, '08:02'), 220)),
+    entries: [...[1, 2, 5].map((date) => reading(at(date, '08:02'), 220)), reading(at(2, '18:00'), 60)],
     imported: everyMinutes(5, at(5, '06:00'), Array(60).fill(120)),
   });
   await starting(page, 'Morning').tap();
@@ -264,4 +264,8 @@ test('the days behind a part of the day, and the Logbook’s cells, are those of
   await expect(starting(page, 'Yesterday, Morning')).toHaveText('≈120');
   await radio(page, 'Meter').tap();
   await expect(starting(page, 'Yesterday, Morning')).toHaveText('220');
+  await expect(page.getByText('The counts of lows include sensor and meter')).toBeVisible();
+  await button(page, 'Back').tap();
+  await starting(page, 'Lows').tap();
+  await expect(page.getByTestId('low-details')).toContainText('from both the sensor and the meter');
 });

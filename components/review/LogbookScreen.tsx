@@ -149,7 +149,7 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
   const scale = useTextScale();
   const timeZone = useTimeZone();
   const openEditor = useOpenEditor();
-  // A new part of the day opens only on the hour.
+  // Parts of the day start on the hour, so the list need not render each minute.
   const hourMs = useNow((now) => now.atMs - (wallMsOf(now) % HOUR_MS));
   const offsetMin = useNow((now) => now.offsetMin);
   const medications = useMedications();

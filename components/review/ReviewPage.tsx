@@ -83,7 +83,7 @@ interface Props<Item> {
   summary: ReactNode;
   /** For a screen with dates of its own. */
   ownPeriod?: Period;
-  /** What chose the items, besides the period. */
+  /** The current filters. In two columns, a change scrolls the list to its top. */
   filter?: unknown;
   /** About how many rows fill the first screen. They are drawn in one pass. */
   firstRows: number;
@@ -161,7 +161,7 @@ export function NothingToShow({ title, help }: EmptyProps): ReactElement {
 /** For a row that is a card of its own. */
 export const ROW_CARD = 'mx-2 mb-2 gap-0.5 rounded-lg bg-card px-3 py-2 active:opacity-70';
 
-/** For a row that is one slice of a card. */
+/** For rows that together form one card. */
 export function sliceClass(index: number, count: number): string {
   const top = index === 0 ? 'rounded-t-lg' : 'border-t border-divider';
   return `mx-2 min-h-control bg-card px-3 py-1.5 active:opacity-70 ${top} ${index === count - 1 ? 'rounded-b-lg' : ''}`;

@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 
 interface Props {
   name: string;
-  /** Of the buttons for one step back and one on. */
+  /** The accessible names of the back and forward buttons. */
   labels: [string, string];
   isLast?: boolean;
   onStep(direction: -1 | 1): void;

@@ -10,7 +10,7 @@ import { Loaded } from '../ui/Loaded';
 
 interface CardProps {
   records: DayRecords;
-  /** Inside the card's padding. */
+  /** The width inside the card's padding. */
   width: number;
   /** For a screen that is itself headed "Timeline". */
   title?: string;

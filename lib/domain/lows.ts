@@ -12,7 +12,7 @@ const RECHECK_GAP_MS = 30 * MINUTE_MS;
 export interface Low {
   start: Reading;
   end: Reading;
-  /** The first of them, if several are equal. */
+  /** The earliest, if several readings are equally low. */
   lowest: Reading;
   day: Day;
   part: DayPart;

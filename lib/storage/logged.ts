@@ -6,7 +6,7 @@ import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
 import { IN_SPAN, spanParams } from './span';
 
-/** Every entry but the bare imported readings, oldest first. A sensor adds nothing to its cost. */
+/** Every entry except imported readings with nothing else logged, oldest first. The index skips those. */
 export async function loggedEntries(sql: Sql, span: PeriodSpan): Promise<Entry[]> {
   const entries = await sql.all<Entry>(
     `SELECT ${ENTRY_COLUMNS} FROM entries INDEXED BY logged_by_time

@@ -29,6 +29,14 @@ function cellsOf(records, part) {
 
 const barTotal = ({ lows }) => sum(lowsByHourChart(lows, testCanvas()).stops, (stop) => stop.cells()[1]);
 
+/** The night's low runs on to 52 at 07:12, and the pizza's 277 comes after its fourth hour. */
+function expectOwnExtremes(records) {
+  const { cells } = logbookOf(records, MEDICATIONS, valuesAt(NOW)).rowOf(dayNumber('2024-01-17'));
+  expect(cells.slice(0, 2).map(({ low }) => low.lowestMgdl)).toEqual([68, 52]);
+  const pizza = mealsInPeriod(records).findLast(({ notes }) => notes.includes('Dinner: Pizza'));
+  expect(outcomeOf(pizza, records.around).extremes.highest).toBe(250);
+}
+
 describe.skipIf(!hasPublicData)('the public diaries', () => {
   test.each(['t1d-sensor.csv', 'meter-diary.csv'])(
     '%s has the expected figures on every screen',
@@ -39,6 +47,8 @@ describe.skipIf(!hasPublicData)('the public diaries', () => {
       const periods = JSON.parse(readFileSync(publicDataPath('expected-periods.json'), 'utf8'));
       const own = periods.filter(({ file }) => file === name);
       expect(own.length).toBeGreaterThan(1);
+      if (name === 't1d-sensor.csv')
+        expectOwnExtremes(await readRecords(diary, { length: 10, last: '2024-01-20' }));
       for (const { from, to, days, ...expected } of own) {
         const records = await readRecords(diary, {
           length: dayNumber(to) - dayNumber(from) + 1,

@@ -24,17 +24,17 @@ import { BLANK, glucoseSpan, readingCount } from './wording';
 const MAX_GUTTER_SHARE = 0.22;
 
 export interface TimelineInput extends Pick<PeriodReadings, 'lows'> {
-  /** One day, or the last 24 hours. */
+  /** One day, or any 24 hours. */
   span: PeriodSpan;
   series: ReadingSeries;
-  /** Oldest first. The finger stops only at the sensor readings that are among them. */
+  /** Oldest first. A sensor reading can be selected by touch only if it is among them. */
   entries: Entry[];
   notes: DiaryNote[];
   totals: DayTotals[];
 }
 
 export interface DayRecords extends Omit<TimelineInput, 'series' | 'entries'>, PeriodReadings {
-  /** Sensor readings too. */
+  /** Every entry, including sensor readings. */
   entries: Entry[];
 }
 
@@ -45,7 +45,7 @@ interface Curve extends Drawing {
   markYs: Map<string, number[]>;
 }
 
-/** Enough of the day to lay out its hours: what is in the lanes, and the readings at each end of an offset. */
+/** The moments that the hour axis is built from: each lane's marks, and the first and last reading at each UTC offset. */
 function offsetChanges(series: ReadingSeries, lanes: Lane[]): Moment[] {
   const { offsetMin } = series;
   const readings = [...offsetMin.keys()]

@@ -77,7 +77,7 @@ const RANKS: Record<LowOrder, (low: Low) => number> = {
   longest: (low) => -lastedMs(low),
 };
 
-/** Takes them oldest first. Ties come out newest first. */
+/** `lows` must be oldest first. Ties are sorted newest first. */
 export function sortedLows(lows: Low[], order: LowOrder): Low[] {
   return order === 'newest' ? [...lows].reverse() : sort(lows, RANKS[order], RANKS.newest);
 }

@@ -11,7 +11,7 @@ import { type Day, type DaySpan, MINUTE_MS, type Moment } from '../time';
 
 /** An entry must meet every filter that is on. */
 export interface SearchFilters {
-  /** With its #. */
+  /** The tag, including its #. */
   tag: string | null;
   level: 'lows' | 'highs' | null;
   context: Context | null;
@@ -67,7 +67,7 @@ export interface FoundLows {
   hasMore: boolean;
 }
 
-/** The folded words of the text. Each must be in the note or in the medication's name. */
+/** The text's words, without case or accents. Each must be in the note or in the medication's name. */
 export function termsOf(text: string): string[] {
   return foldText(text).split(/\s+/).filter(Boolean);
 }
