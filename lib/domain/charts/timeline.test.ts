@@ -46,7 +46,7 @@ test('it has a lane for each kind logged, and tells apart two insulins of one mo
 test('a diary note is marked and opens, even on a day with nothing else', async () => {
   const chart = await timelineOf({ notes: [[at(5, '14:00'), 'Fever']] });
   expect(texts(chart)).toEqual(['14:00 · Diary note · Fever']);
-  expect(chart.stops[0].opens).toEqual({ noteId: 'Fever' });
+  expect(chart.stops[0].opens).toEqual({ noteId: `${at(5, '14:00')} Fever` });
   expect(chart.summary).toBe('Timeline');
   expect(await timelineOf({})).toBeNull();
 });
