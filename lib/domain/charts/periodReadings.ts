@@ -31,15 +31,13 @@ export function readingsIn(span: PeriodSpan, stored: StoredSeries): PeriodReadin
 
   if ('fromMs' in span) {
     const series = seriesWithin(around, span);
-    const days = [...dayRuns(series).keys()];
-    return {
-      series,
-      around,
-      aroundRuns: runs,
-      lows,
-      continuedLows,
-      dayKinds: new Map(days.map((day) => [day, dayKinds.get(day)!])),
-    };
+    // A sensor day is a meter day here if all of its sensor readings lie outside the span.
+    const hasSensor = ({ start, end }: Run): boolean => series.isSensor.slice(start, end).includes(1);
+    const kinds = Array.from(dayRuns(series), ([day, own]): [Day, DayKind] => [
+      day,
+      own.some(hasSensor) ? dayKinds.get(day)! : 'meter',
+    ]);
+    return { series, around, aroundRuns: runs, lows, continuedLows, dayKinds: new Map(kinds) };
   }
 
   const { firstDay, lastDay, untilMs } = span;

@@ -70,6 +70,15 @@ describe('sensor and meter', () => {
     expect(await reviewOf([], { imported })).toMatchObject({ other: null, statistics: { count: 51 } });
   });
 
+  test('the last 24 hours are the meter’s if the sensor stopped before them', async () => {
+    const entries = [20, 14, 4].map((hours) => reading(hoursAgo(hours), 150));
+    expect(await reviewOf(entries, { length: 1, imported: sensor(1, 1) })).toMatchObject({
+      source: 'meter',
+      other: null,
+      statistics: { count: 3 },
+    });
+  });
+
   test('a meter’s imported readings are a meter’s', async () => {
     const review = await reviewOf([], { imported: [...sticks(6, 3), ...sensor(2, 0)] });
     expect(review).toMatchObject({
