@@ -173,6 +173,18 @@ test('the trend of one context has only its readings, over its target, with miss
   expect(inked(chart, 'inRange').map(pieces)).toEqual([1]);
 });
 
+test('the trend of one context counts each low that has such a reading', async () => {
+  const entries = [
+    ['08:00', 60, 'beforeMeal'],
+    ['08:05', 62, 'beforeMeal'],
+    ['13:00', 64, 'beforeMeal'],
+    ['22:00', 55, 'bedtime'],
+  ].map(([time, mgdl, context]) => reading(at(5, time), mgdl, { context }));
+  expect(texts(trendChart(await reviewOf(entries), canvas, 'beforeMeal'))).toEqual([
+    'Tue 5 Jan · Median 62 · Span 60–64 · Lows 2 · Readings 3',
+  ]);
+});
+
 test('a sensor’s trend offers no contexts', async () => {
   const imported = everyMinutes(15, at(5, '00:00'), Array(96).fill(100));
   expect(

@@ -4,6 +4,7 @@ import type { Context } from '../entry';
 import { isolate } from '../format';
 import { type GlucoseRange, isLow } from '../glucose';
 import { median } from '../quantile';
+import { seriesWithin } from '../readings';
 import { type Day, dayOf } from '../time';
 import { cappedPlotBox, CEILING_MGDL, footAxis, glucoseAxis, rowHeight } from './axes';
 import { type Canvas, type Chart, type KeyItem, type Label, type Shape, SWATCH_PATHS } from './drawing';
@@ -94,7 +95,10 @@ export function trendChart(review: Review, canvas: Canvas, context?: Context): C
   const [series, target] = context ? [review.byContext[context], format.targets[context]] : [];
   const days = series ? daySpreads(series) : review.days;
   if (days.length === 0 || !isSeveralDays(span)) return null;
-  const lows = series ? days.filter(({ min }) => isLow(min)) : review.lows;
+  const lows = review.lows.filter(
+    ({ start, end }) =>
+      !series || seriesWithin(series, { fromMs: start.atMs, toMs: end.atMs }).mgdl.some(isLow),
+  );
   const covered = daysCovered(span, review);
   const { lastDay } = covered;
   const notes = rarelyTagged(
