@@ -73,7 +73,7 @@ test('periods step, an empty one offers the latest data, and the length is remem
   await expect(radio(page, '90 d')).toBeChecked();
 });
 
-test('since a date, between two dates, on weekends and for the last year', async ({ page }) => {
+test('since a date, between two dates, on weekends and for the past year', async ({ page }) => {
   await openCharts(page, generated);
   await periodName(page).tap();
   await button(page, 'Previous month').tap();
@@ -101,7 +101,7 @@ test('since a date, between two dates, on weekends and for the last year', async
 
   await periodName(page).tap();
   await radio(page, 'All days').tap();
-  await button(page, 'Last year').tap();
+  await button(page, 'Past year').tap();
   await expect(periodName(page)).toHaveText('7 Jan 2026 – 6 Jan 2027');
   await expect(chart(page, 'trend')).toHaveAccessibleName(/^Trend by week/);
 });
@@ -120,6 +120,14 @@ test('finger sticks and a sensor have figures of their own', async ({ page }) =>
   await radio(page, '14 d').tap();
   await expect(figure(page, 'Readings')).toContainText('14\u00a0days');
   await expect(radio(page, 'Sensor')).toBeChecked();
+});
+
+test('too few readings from one source are not called the period’s', async ({ page }) => {
+  await openCharts(page, async (diary) => {
+    await addEntries(diary, everyMinutes(1440, '2027-01-01T08:00:00+01:00', [140, 150]));
+    await addEntries(diary, everyMinutes(15, '2027-01-05T00:00:00+01:00', Array(96).fill(120)), 'csv');
+  });
+  await expect(page.getByTestId('statistics')).toContainText('Meter: 2 readings in this period');
 });
 
 test('the first screen says how many were over, fasting and after each meal, and a row opens its readings', async ({

@@ -201,7 +201,10 @@ export function Statistics({ review, figures, headline, canvas }: Props): ReactE
             {t('charts.notEnough')}
           </Text>
           <Text tone="muted">
-            {t('charts.notEnoughHelp', { readings: readingCount(canvas, review.series.mgdl.length) })}
+            {t(review.other ? 'charts.sources.notEnough' : 'charts.notEnoughHelp', {
+              source: t(`charts.sources.${review.source}`),
+              readings: readingCount(canvas, review.series.mgdl.length),
+            })}
           </Text>
         </>
       )}

@@ -14,7 +14,7 @@ export interface TaggedNote {
   note: string;
   /** The rarest of its tags, as written. */
   tag: string;
-  /** On how many days of the period that tag stands. */
+  /** The number of days in the period that have this tag. */
   tagDays: number;
 }
 

@@ -31,14 +31,14 @@ export interface PartFigures {
 /** Only the contexts that have readings. */
 export type ByContext = Partial<Record<Context, ReadingSeries>>;
 
-/** The figures that a sensor and a meter each get for themselves when a period has much of both: a split period. */
+/** The glucose figures of one source. A period with many days of both is split: each source gets its own. */
 export interface GlucoseFigures {
   /** Unless the period is split, the figures include its few readings from the other source. */
   source: ReadingSource;
   series: SourcedSeries;
   /** Null without readings. */
   statistics: GlucoseStatistics | null;
-  /** Of the span just before. Null unless both have enough readings, and it has this kind on half as many days. */
+  /** Of the span just before. Null unless both have enough readings, and it has this source on half as many days. */
   previous: GlucoseStatistics | null;
   byContext: ByContext;
   /** Empty where `previous` is null. */
@@ -49,7 +49,7 @@ export interface GlucoseFigures {
   parts: PartFigures[];
 }
 
-/** All that Charts and the report show of one period. It starts on the source with more days. */
+/** All that Charts and the report show of one period. Its glucose figures are of the source with more days. */
 export interface Review extends GlucoseFigures, Omit<PeriodReadings, 'series'> {
   span: PeriodSpan;
   /** The other source's figures, if the period is split. The fields below cover both. */

@@ -54,7 +54,7 @@ export function findSensorReadings(stored: StoredSeries): {
 } {
   const { isImported, ...columns } = stored;
   const isSensor = isImported.slice();
-  // A note leaves a sensor's reading a sensor's.
+  // A sensor's reading is still the sensor's once a note has been added to it.
   for (let index = isSensor.indexOf(2); index >= 0; index = isSensor.indexOf(2, index)) isSensor[index] = 1;
   const runs = dayRuns(stored);
   const dayKinds = new Map(Array.from(runs, ([day, own]) => [day, dayKind(stored, own)]));
@@ -75,7 +75,7 @@ export interface SourceMix {
   isSplit: boolean;
 }
 
-/** Takes the kind of each day of a period that has readings. */
+/** `kinds` has one item for each of a period's days with readings. */
 export function sourceMix(kinds: DayKind[]): SourceMix {
   const meterDays = kinds.filter((kind) => kind === 'meter').length;
   return {

@@ -17,7 +17,7 @@ function usualInterval({ atMs }: ReadingSeries, runs: Run[]): number | null {
   for (const { start, end } of runs) {
     for (let index = start + 1; index < end; index++) {
       const waitMs = atMs[index]! - atMs[index - 1]!;
-      // No other wait can be more common than one that more than half of the readings have.
+      // Stops early once more than half of the readings share one wait, since no other can overtake it.
       if (waitMs >= minuteMs / 2 && waitMs <= longestMs && ++waits[(waitMs / minuteMs + 0.5) | 0]! > half)
         break;
     }
