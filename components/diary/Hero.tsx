@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isStale } from '@/lib/domain/diary/latest';
 import type { Summary } from '@/lib/domain/diary/summary';
-import { changeWords, entryWords, joinWords } from '@/lib/domain/diary/words';
-import { dayAndTime } from '@/lib/domain/format';
+import { changeWords, entryWords, joinWords, loggedWhen } from '@/lib/domain/diary/words';
 import { useNow } from '@/lib/hooks/core/now';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -17,13 +16,16 @@ const ARROW_TURNS = { up: '-45deg', flat: '0deg', down: '45deg' };
 
 function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElement {
   const tools = useRowTools();
-  const { t, format, today, edit, isLargeText, isTight } = tools;
+  const { t, format, today, timeZone, edit, isLargeText, isTight } = tools;
   const nowMs = useNow(({ atMs }) => atMs);
   const latest = readings[0]!;
   const words = entryWords(latest, tools);
   const range = format.range(latest.glucoseMgdl);
   const stale = isStale(latest, nowMs);
-  const when = [stale ? dayAndTime(format, latest, today) : format.age(latest.atMs, nowMs), words.context];
+  const when = [
+    stale ? loggedWhen(format, latest, today, timeZone) : format.age(latest.atMs, nowMs),
+    words.context,
+  ];
   const target = format.yourTarget(latest.context);
   const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type LastLine, lastLoggedRows } from '@/lib/domain/diary/lastLogged';
 import { useWording } from '@/lib/hooks/core/contexts';
+import { useDevice } from '@/lib/hooks/core/device';
 import type { Live } from '@/lib/hooks/core/live';
 import { useNow } from '@/lib/hooks/core/now';
 import { useLastDoses } from '@/lib/hooks/diary/lastLogged';
@@ -19,11 +20,12 @@ interface Props {
 export function LastDoses({ lines, isRoomy }: Props): ReactElement | null {
   const wording = useWording();
   const now = useNow();
+  const timeZone = useDevice((device) => device.timeZone);
   const doses = useLastDoses();
   const title = wording.t('diary.lastLogged');
   // Showing nothing would read as "nothing taken".
   if (doses.isError || lines?.isError) return <Problem text={`${title}: ${wording.t('common.notLoaded')}`} />;
-  const rows = lastLoggedRows(doses.data ?? [], lines?.data ?? [], now, wording);
+  const rows = lastLoggedRows(doses.data ?? [], lines?.data ?? [], now, timeZone, wording);
   if (rows.length === 0) return null;
 
   return (

@@ -1,6 +1,7 @@
 import { doseWithParts, type WholeDose } from '../doses';
-import { dayAndTime, isolate, type Wording } from '../format';
+import { isolate, type Wording } from '../format';
 import { dayOf, HOUR_MS, type Moment } from '../time';
+import { loggedWhen } from './words';
 
 /** For a dose this recent, its age is easier to read than its time. */
 const SHOWS_AGE_MS = 12 * HOUR_MS;
@@ -24,20 +25,18 @@ export function lastLoggedRows(
   doses: WholeDose[],
   lines: LastLine[],
   now: Moment,
+  timeZone: string,
   { t, format }: Wording,
 ): LastLoggedRow[] {
-  const today = dayOf(now);
+  const whenOf = (moment: Moment): string => loggedWhen(format, moment, dayOf(now), timeZone);
   return [
     ...doses.map((dose) => ({
       what: `${isolate(dose.name)} ${doseWithParts(dose.parts, format)}`,
-      when:
-        now.atMs - dose.atMs < SHOWS_AGE_MS
-          ? format.age(dose.atMs, now.atMs)
-          : dayAndTime(format, dose, today),
+      when: now.atMs - dose.atMs < SHOWS_AGE_MS ? format.age(dose.atMs, now.atMs) : whenOf(dose),
     })),
     ...lines.map(({ text, loggedAt, searchedDays }) => ({
       what: isolate(text),
-      when: loggedAt ? dayAndTime(format, loggedAt, today) : t('diary.notLogged', { days: searchedDays }),
+      when: loggedAt ? whenOf(loggedAt) : t('diary.notLogged', { days: searchedDays }),
     })),
   ];
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { NOW, RAPID, valuesAt } from '@/tests/support/diary';
+import { NOW, RAPID, valuesAt, ZONE } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
 import { dayOf, MINUTE_MS } from '../time';
 import { lastLoggedRows } from './lastLogged';
@@ -52,7 +52,7 @@ test.each([
   'a dose from %i minutes ago, in the parts %j, is last logged as "%s", "%s"',
   (minutes, parts, ...words) => {
     const dose = { ...valuesAt(NOW_MS - minutes * MINUTE_MS), name: 'Fiasp', parts };
-    const [{ what, when }] = lastLoggedRows([dose], [], valuesAt(NOW), testFormat());
+    const [{ what, when }] = lastLoggedRows([dose], [], valuesAt(NOW), ZONE, testFormat());
     expect([what, when].map(plain)).toEqual(words);
   },
 );
@@ -62,10 +62,18 @@ test('a reminder’s text is last logged at a day and time, or says how far back
     { text: 'Metformin 500', loggedAt: valuesAt(NOW_MS - 12 * MINUTE_MS) },
     { text: 'Ozempic', loggedAt: null, searchedDays: 90 },
   ];
-  expect(lastLoggedRows([], lines, valuesAt(NOW), testFormat())).toEqual([
+  expect(lastLoggedRows([], lines, valuesAt(NOW), ZONE, testFormat())).toEqual([
     { what: 'Metformin 500', when: 'Today, 12:17' },
     { what: 'Ozempic', when: 'None in 90 days' },
   ]);
+});
+
+test('after a flight, Last logged says which zone’s clock a time is on', () => {
+  const inTokyo = valuesAt('2027-01-06T08:00:00+09:00');
+  const dose = { ...inTokyo, name: 'Tresiba', parts: [14] };
+  const line = { text: 'Metformin 500', loggedAt: inTokyo };
+  const rows = lastLoggedRows([dose], [line], valuesAt(NOW), ZONE, testFormat());
+  expect(rows.map(({ when }) => when)).toEqual(['Today, 08:00 UTC+9', 'Today, 08:00 UTC+9']);
 });
 
 test('a history is spoken with its values, and with the dates that "was" stands for', () => {

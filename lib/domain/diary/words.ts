@@ -1,7 +1,7 @@
 import { SENSOR_GAP_MS } from '../charts/sensor';
-import { daysName } from '../charts/wording';
+import { BLANK, daysName } from '../charts/wording';
 import type { EntryValues } from '../entry';
-import { isolate, type Wording } from '../format';
+import { dayAndTime, type Formatter, isolate, type Wording } from '../format';
 import { GLUCOSE_DECIMALS } from '../glucose';
 import type { Medication } from '../medication';
 import { readingAt } from '../readings';
@@ -52,6 +52,11 @@ export function foreignOffset({ atMs, offsetMin }: Moment, timeZone: string): st
   const [hours, minutes] = [Math.floor(Math.abs(offsetMin) / 60), Math.abs(offsetMin) % 60];
   const shift = minutes === 0 ? hours : `${hours}:${String(minutes).padStart(2, '0')}`;
   return offsetMin === 0 ? 'UTC' : `UTC${offsetMin < 0 ? '−' : '+'}${shift}`;
+}
+
+/** "Yesterday, 22:00", or "Yesterday, 22:00 UTC+9" for a time on another zone's clock. */
+export function loggedWhen(format: Formatter, moment: Moment, today: Day, timeZone: string): string {
+  return joinWords([dayAndTime(format, moment, today), foreignOffset(moment, timeZone)], ' ');
 }
 
 export function joinWords(words: (string | false | null)[], separator = ' · '): string {
@@ -106,7 +111,7 @@ export interface ChangeWords {
 
 export function changeWords([latest, previous]: Summary['latest'], { t, format }: Wording): ChangeWords {
   const delta = deltaOf(latest!, previous, format.glucoseUnit);
-  if (delta === null) return { amount: '—', time: '', arrow: null, spoken: t('diary.hero.noDelta') };
+  if (delta === null) return { amount: BLANK, time: '', arrow: null, spoken: t('diary.hero.noDelta') };
 
   const direction = delta > 0 ? 'up' : delta < 0 ? 'down' : 'flat';
   const amount = format.number(Math.abs(delta), GLUCOSE_DECIMALS[format.glucoseUnit]);

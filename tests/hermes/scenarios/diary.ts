@@ -101,7 +101,7 @@ export const scenarios = {
       nextPage(page, items, { startIndex: 0, endIndex: items.length - 1 }),
       page.days.map((day) => [dayWords(day, RUSSIAN), day.sensor && sensorWords(day.sensor, RUSSIAN)]),
       DAY_PARTS.map((part) => partItems(wholeDay, today, part, false)),
-      lastLoggedRows(await newestDoses(sql), lines, now, RUSSIAN),
+      lastLoggedRows(await newestDoses(sql), lines, now, ZONE, RUSSIAN),
     ];
   },
   'the calendar, highlights and offsets': async () => [
