@@ -375,7 +375,7 @@ describe('the last 14 days', () => {
       ),
     );
     const { text } = await reportOf({ typed });
-    expect(text.match(/51! \+24 in the logbook/g)).toHaveLength(14);
+    expect(text.match(/51! \+24 more/g)).toHaveLength(14);
   });
 });
 
@@ -428,6 +428,15 @@ describe('users’ text', () => {
     expect(logbook).toContain(`<img src=x> 2.35 units ${note}`);
     expect(text).toContain(`Questions for the doctor ${note}`);
     expect(text).toContain('Name: <script>{{page}}');
+  });
+
+  test('keeps its lines apart, so that their numbers do not run together', async () => {
+    const note = 'Glipizide 5\n10 km walk';
+    const { text } = await reportOf({
+      typed: [reading(hoursAgo(1), 120, { note })],
+      notes: [valuesAt(NOW, { note })],
+    });
+    expect(text.match(/Glipizide 5 · 10 km walk/g)).toHaveLength(3);
   });
 
   test('cannot turn the numbers beside it round', async () => {

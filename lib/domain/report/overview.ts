@@ -10,6 +10,7 @@ import { typicalDayChart } from '../charts/typicalDay';
 import { BLANK, partHours, partName, titleWithSource } from '../charts/wording';
 import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES, RANGE_LIMITS_MGDL } from '../glucose';
+import { linesOf } from '../note';
 import { rangeShares, type ValueStatistics } from '../statistics';
 import {
   type Block,
@@ -151,9 +152,9 @@ function yourTargets(report: Report, width: number): Block[] {
 }
 
 function questions({ t, options }: Report, width: number): Block[] {
-  const lines = options.questions.split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  const lines = linesOf(options.questions);
   if (lines.length === 0) return [];
-  const texts = lines.length > MAX_QUESTION_LINES ? [lines.join(' • ')] : lines;
+  const texts = lines.length > MAX_QUESTION_LINES ? [options.questions] : lines;
   const pieces = texts.flatMap((text) => piecesOf(text, width));
   return [heading(t('report.options.questions'), width), ...pieces.map((piece) => paragraph(piece, width))];
 }

@@ -1,3 +1,4 @@
+import { linesOf } from '../note';
 import { BOLD_WIDTH, emsOf } from '../textWidth';
 
 export interface TextBox {
@@ -39,7 +40,13 @@ export function lineCount(text: string, box: TextBox): number {
   return lines.length + lines.slice(0, -1).filter((line) => !line.endsWith(' ')).length;
 }
 
-/** Users' text as one paragraph: 500 characters could otherwise be 500 lines. */
+/**
+ * Users' text as one paragraph: 500 characters could otherwise be 500 lines. A dot stands for each line break,
+ * so that "Glipizide 5" and "10 km" do not read as "Glipizide 5 10 km".
+ */
 export function oneParagraph(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return linesOf(text)
+    .join(' · ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
