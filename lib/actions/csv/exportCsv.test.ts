@@ -66,7 +66,7 @@ test('export then import is exact, and adds nothing to the diary that it came fr
       expect(await contents(fresh)).toEqual(await contents(old));
       expect(await importText(old, file)).toMatchObject({ imported: 0, alreadyPresent: entries.length });
     }),
-    { numRuns: 200 },
+    { numRuns: process.env.EXHAUSTIVE ? 200 : 40 },
   );
 });
 

@@ -20,7 +20,7 @@ export function watchForDamage(sql: Sql, onDamage: () => void): Sql {
 export const QUICK_CHECK = `SELECT 1 FROM sqlite_schema AS tree, pragma_quick_check(tree.name)
   WHERE type = 'table' AND quick_check <> 'ok' LIMIT 1`;
 
-/** Shorter statements that between them read each row's key in every table and index. A wiped row has none. */
+/** Shorter statements, which find wiped rows: a table's row with no key, or an index that lacks some of its rows. */
 export async function keyChecks(sql: Sql): Promise<string[]> {
   const trees = await sql.all<{ name: string; owner: string; definition: string | null; hasNoRowid: 0 | 1 }>(
     `SELECT tree.name, tbl_name AS owner, sql AS definition, wr AS hasNoRowid
@@ -28,9 +28,11 @@ export async function keyChecks(sql: Sql): Promise<string[]> {
   );
   return trees.map(({ name, owner, definition, hasNoRowid }) => {
     if (hasNoRowid) return `SELECT 1 FROM pragma_quick_check('${owner}') WHERE quick_check <> 'ok'`;
-    const index = name === owner ? 'NOT INDEXED' : `INDEXED BY "${name}"`;
-    const condition = (name !== owner && /\sWHERE\s([^]*)/.exec(definition ?? '')?.[1]) || 'true';
-    return `SELECT 1 FROM "${owner}" ${index} WHERE (${condition}) AND +rowid < 1 LIMIT 1`;
+    if (name === owner) return `SELECT 1 FROM "${owner}" NOT INDEXED WHERE +rowid < 1 LIMIT 1`;
+    const condition = /\sWHERE\s([^]*)/.exec(definition ?? '')?.[1] ?? 'true';
+    const count = (index: string): string =>
+      `(SELECT count(*) FROM "${owner}" ${index} WHERE (${condition}) AND +rowid > 0)`;
+    return `SELECT 1 WHERE ${count(`INDEXED BY "${name}"`)} <> ${count('NOT INDEXED')}`;
   });
 }
 
