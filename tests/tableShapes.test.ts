@@ -278,6 +278,13 @@ test('the times that the user pairs with readings are used, and remembered for t
   ]);
 });
 
+test('a remembered table is asked about again when its times lose their PM', async () => {
+  const diary = await openTestDiary();
+  await importText(diary, tableOf('Date,Time,BG // D1,7:00,88'));
+  const afternoon = tableOf('Date,Time,BG // D2,7:00,88 // D2,11:30,121 // D2,2:00,62');
+  await expect(importText(diary, afternoon)).rejects.toMatchObject({ reason: 'noAmPm' });
+});
+
 test('the order of day and month can be changed wherever both are possible', async () => {
   const sheet = 'Date,Fasting\n05/09/2024,100\n05/10/2024,110\n05/11/2024,120';
   const daysOf = async (text, answers) =>

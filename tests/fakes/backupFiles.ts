@@ -9,7 +9,7 @@ import { openMemorySqlite } from '@/scripts/memorySqlite';
 export function fakeBackupFiles({ keepsFolders = false, diary = null, log = null } = {}) {
   const own = new Map();
   const folders = { picked: new Map(), other: new Map() };
-  const held = (name) => own.get(name) ?? fail(`No such file: ${name}`);
+  const stored = (name) => own.get(name) ?? fail(`No such file: ${name}`);
   function fail(message) {
     throw new Error(message);
   }
@@ -23,7 +23,7 @@ export function fakeBackupFiles({ keepsFolders = false, diary = null, log = null
     spoil: (bytes) => bytes,
 
     list: async () => [...own.keys()],
-    read: async (name) => bytesAsFile(new Uint8Array(held(name))),
+    read: async (name) => bytesAsFile(new Uint8Array(stored(name))),
     async write(name, fill) {
       const pieces = [];
       own.set(name, Buffer.alloc(0));
@@ -38,7 +38,7 @@ export function fakeBackupFiles({ keepsFolders = false, diary = null, log = null
     },
     async rename(name, newName) {
       if (own.has(newName)) fail(`${newName} already exists`);
-      own.set(newName, held(name));
+      own.set(newName, stored(name));
       own.delete(name);
     },
     remove: async (name) => void own.delete(name),
@@ -49,7 +49,7 @@ export function fakeBackupFiles({ keepsFolders = false, diary = null, log = null
     hasFolder: async (folder) => folder in folders,
     async send(name, folder) {
       if (!folders[folder] || folders[folder].has(name)) fail('The destination is missing, or has that name');
-      folders[folder].set(name, files.spoil(held(name)));
+      folders[folder].set(name, files.spoil(stored(name)));
       own.set(name, folders[folder].get(name));
       return `${folder}/${name}`;
     },

@@ -8,7 +8,7 @@ import type { Database, Sql } from '../../storage/database';
 import { type Migration, MIGRATIONS } from '../../storage/migrations';
 import { formatOf, openDiaryDatabase } from '../../storage/open';
 
-/** From 0 to 1. */
+/** `progress` runs from 0 to 1. */
 export type OnProgress = (progress: number) => void;
 
 /** Reports a step as the part of a whole job from `from` to `to`. */
@@ -17,7 +17,7 @@ export const partOf =
   (progress) =>
     onProgress?.(from + progress * (to - from));
 
-/** A file gets its real name only when it is whole. Whatever has this one after a kill is deleted. */
+/** A file's name until it is completely written. One that a crash leaves behind is deleted at the next start. */
 export const UNFINISHED = 'unfinished';
 
 /** Writes the diary under `name`, a page at a time, so that Saves go on meanwhile. For use inside a long job. */
@@ -39,7 +39,7 @@ export function writeBackup(
       counts[heading.table] = (counts[heading.table] ?? 0) + heading.count;
     }
 
-    // Insulins go in again whenever they change meanwhile, so that no dose names one that the file lacks.
+    // Insulins are written again if they change during the backup, so that every dose's insulin is in the file.
     let haveMedicationsChanged = true;
     const stopListening = db.onChange(
       (topics) => (haveMedicationsChanged ||= topics.includes('medications')),

@@ -18,8 +18,8 @@ import { onWholeDiary } from './copies';
 export class FolderGoneError extends Error {}
 
 /**
- * Writes a backup to the folder, reads it back from there, and only then records it. A folder that outlives
- * a restart becomes the one that gets a backup each day.
+ * Writes a backup to the folder, reads it back from there, and only then records it. Where the platform
+ * remembers folders, this one then gets a backup each day.
  */
 export function backUpTo(
   { db, clock }: Diary,
@@ -44,7 +44,7 @@ export function backUpTo(
       );
 
       const sent = files.keepsFolders ? [...(folder === before.folder ? before.sent : []), address] : [];
-      // One that cannot be deleted is left to the user, and harms nothing.
+      // An old backup that cannot be deleted does no harm.
       for (const old of sent.splice(0, sent.length - BACKUPS_IN_FOLDER))
         await files.removeSent(old).catch(() => {});
       const state = { ...before, lastBackupAt: now.atMs, folder: files.keepsFolders ? folder : null, sent };
@@ -56,7 +56,7 @@ export function backUpTo(
   });
 }
 
-/** Backs up to the daily folder, if there is one, once on each day that finds the diary changed. */
+/** Backs up to the daily folder, if there is one, once a day and only if the diary has changed. */
 export async function keepFolderCurrent(diary: Diary, files: BackupFiles): Promise<void> {
   const { db, clock } = diary;
   const { folder, changesSinceBackup, lastBackupAt } = await db.read(readBackupState);
@@ -68,7 +68,7 @@ export async function keepFolderCurrent(diary: Diary, files: BackupFiles): Promi
 
 const BACKED_UP_TOPICS: Topic[] = ['entries', 'medications', 'settings', 'reminders'];
 
-/** Notes that the daily folder's backup is behind, where a restart will find it. Returns how to stop. */
+/** Counts changes in the database, so that a restart still knows that a backup is due. Returns how to stop. */
 export function countChanges({ db }: Diary): () => void {
   return db.onChange((topics) => {
     // The next change tries again.

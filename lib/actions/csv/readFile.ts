@@ -77,9 +77,11 @@ export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedF
   const isRemembered = remembered?.timings !== undefined;
   if (!table.layout) {
     const proposed = proposeColumns(columns, profile);
-    answers.columns = proposed.map(
-      (meaning, place) => (isRemembered && remembered.columns?.[place]) || meaning,
-    );
+    answers.columns = proposed.map((meaning, place) => {
+      const earlier = isRemembered ? remembered.columns?.[place] : null;
+      // The last file may have had only morning times, so a doubt about AM and PM is raised again.
+      return meaning === null && earlier !== 'time12' ? null : (earlier ?? meaning);
+    });
     answers.timings ??= {};
   }
   return { file, table, columns, profile, answers, isRemembered };

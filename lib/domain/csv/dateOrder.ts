@@ -41,7 +41,7 @@ export function dateWatcher(today: Day): { evidence: DateEvidence; see(date: Dat
       }
       const { firstDay = day, lastDay = day } = found.span ?? {};
       found.span = { firstDay: Math.min(firstDay, day), lastDay: Math.max(lastDay, day) };
-      // Only between dates that both orders have, or the order with fewer real dates would jump less.
+      // Jumps count only between dates that are real both ways, so that neither order is favoured.
       if (isRealBothWays && Math.abs(day - (lastRealBothWays?.[order] ?? day)) >= JUMP_DAYS) found.jumps++;
     }
     if (isRealBothWays) lastRealBothWays = date;

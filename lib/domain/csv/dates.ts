@@ -24,7 +24,7 @@ const MONTHS = [
   'nov|marr|lis|kas|но[яев]|лис|νοε|בנוב',
   'd[ei][czs]|dets|gru|ara|де[кц]|гру|δεκ|בדצמ',
 ].map((stems) => new RegExp(`^(?:${stems})`));
-/** Known by the dot after the year, because Polish has two of these names for other months. */
+/** A Croatian date is told by its final dot. Polish uses two of its month names for other months. */
 const CROATIAN = /^(\d\d?)\. (\p{L}{3})\p{L}* (\d{4})\.$/u;
 const CROATIAN_MONTHS = 'sij vel ozu tra svi lip srp kol ruj lis stu pro'.split(' ');
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|пн|пон|вт|ср|че?т|пя?т|сб|суб|вс|вос)\p{L}*\.?,? /u;
@@ -47,7 +47,7 @@ function realDay(yearText: string, month: number, day: number): Day | null {
 function dayInPlainOrder(date: string): Day | null {
   let parts = YEAR_FIRST.exec(date);
   if (parts) return realDay(parts[1]!, Number(parts[2]), Number(parts[3]));
-  // These could be Croatian or Polish.
+  // "lip" and "lis" are different months in Croatian and Polish, so they are not guessed.
   parts = /\.\s?li[ps]/.test(date) ? null : DAY_THEN_NAME.exec(date);
   if (parts) return realDay(parts[3]!, monthNamed(parts[2]!), Number(parts[1]));
   parts = NAME_THEN_DAY.exec(date);

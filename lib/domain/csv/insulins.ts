@@ -11,7 +11,7 @@ export type InsulinChoice = InsulinName | null;
 /** Equal for two spellings of one insulin. */
 export const insulinKey = ({ name, kind }: InsulinLabel): string => `${kind ?? ''}:${nameKey(name)}`;
 
-/** Undefined where nothing says which kind it is. `newNames` are for an insulin that the diary lacks. */
+/** Proposes an insulin for a label, unless its kind is unknown. `newNames` name one that the diary lacks. */
 export function proposeInsulin(
   label: InsulinLabel,
   medications: Medication[],

@@ -42,7 +42,7 @@ export const having = (columns: MarkedColumn[], ...wanted: Meaning[]): MarkedCol
 const isReading = ({ meaning }: MarkedColumn): boolean => [...READINGS, 'value'].includes(meaning!);
 
 /** A meal's carbs and dose are at its start. A reading named only "Lunch" could be before it or after. */
-export function checkOf(name: Name, isOfReading: boolean): Check | null {
+function checkOf(name: Name, isOfReading: boolean): Check | null {
   const context = contextOf(name) ?? (isOfReading || hasAny(name, 'before', 'after') ? null : 'beforeMeal');
   if (context === 'fasting' || context === 'bedtime' || (context === 'night' && isOfReading)) return context;
   const [meal, otherMeal] = MEALS.filter((word) => name.has(word));

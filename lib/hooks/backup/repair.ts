@@ -21,7 +21,7 @@ export function damagedDiary(db: Database): DamagedDiary {
   return { db, clock: deviceClock, files: backupFiles, unknownInsulin: t('backup.repair.unknownInsulin') };
 }
 
-/** Words what could not be read. */
+/** Sentences about what could not be read. */
 function lossesOf({ lost, unknownInsulins }: Salvage): string[] {
   const entries =
     lost === null

@@ -24,7 +24,7 @@ export interface OpenedDiary {
   diary: Diary;
   settings: Settings;
   medications: Medication[];
-  /** Whether a restore that was finished during the opening set reminders, which may need permission. */
+  /** A restore finished at startup added reminders, so notification permission may be needed. */
   gotReminders: boolean;
 }
 
@@ -45,7 +45,7 @@ async function openDiary(file: Sql): Promise<OpenedDiary> {
   const readProfile = (): Promise<[Settings, Medication[]]> =>
     Promise.all([db.read(readSettings), db.read(allMedications)]);
 
-  // The diary opens without either. Profile offers to undo an import that is left.
+  // The diary opens even if this fails. Profile then offers to undo the unfinished import.
   await takeBackUnfinishedImports(db).catch(() => {});
   const draft = restoreDraft(db).catch(async (error: unknown) => {
     if (failureCause(error) !== 'damaged') return;
@@ -56,7 +56,7 @@ async function openDiary(file: Sql): Promise<OpenedDiary> {
   let [[settings, medications]] = await Promise.all([readProfile(), draft]);
 
   let gotReminders = false;
-  // Set-up would ask for what such a restore is about to bring. Any other is finished behind the Diary.
+  // Before set-up, finish the restore first, because it brings the settings. Later it runs in the background.
   if (!settings.onboarded && (await hasRestoreUnderWay(backupFiles).catch(() => false))) {
     report({ phase: 'restoring' });
     gotReminders = (await finishRestore(db, backupFiles).catch(() => null))?.setsReminders ?? false;
@@ -82,7 +82,7 @@ export async function startOpening(): Promise<void> {
   );
 }
 
-/** The whole app, because a browser's SQLite cannot be started twice. */
+/** Reloads the whole app, because a browser's SQLite cannot be started twice. */
 export function tryOpeningAgain(): void {
   void reloadAppAsync();
 }

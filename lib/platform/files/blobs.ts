@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../domain/csv/table';
 
-/** The download has begun long before this. */
+/** Long enough for any download to have started. */
 const LINK_LIFE_MS = 60_000;
 
 export function bytesOfBlob(blob: Blob): ByteSource {

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const SHARED_FOLDER = 'Shared';
-/** Ours, the document picker's and expo-print's. */
+/** Where the app, the document picker and expo-print leave files. */
 const CACHE_FOLDERS = [SHARED_FOLDER, 'DocumentPicker', 'Print'];
 
 const FILE_TYPES = {
@@ -24,7 +24,7 @@ export function shareFile(file: File, type: keyof typeof FILE_TYPES): Promise<vo
   return shareAsync(file.uri, FILE_TYPES[type]);
 }
 
-/** For the start of the app: a receiver may go on reading a file after its share sheet has closed. */
+/** Runs at the next start, because a receiver may go on reading a file after its share sheet has closed. */
 export async function clearSharedFiles(): Promise<void> {
   for (const name of CACHE_FOLDERS) {
     const folder = new Directory(Paths.cache, name);

@@ -11,7 +11,7 @@ export async function readBackupState(sql: Sql): Promise<BackupState> {
   return { ...row!, sent: JSON.parse(row!.sent) };
 }
 
-/** `changesSinceBackup` are those that the backup holds: any made while it was written stay counted. */
+/** Subtracts the changes that the backup holds, so any made while it was written stay counted. */
 export async function recordBackup(
   sql: Sql,
   state: Pick<BackupState, 'lastBackupAt' | 'folder' | 'sent' | 'changesSinceBackup'>,
@@ -23,7 +23,7 @@ export async function recordBackup(
   );
 }
 
-/** For a diary that has come whole from a backup made then. */
+/** A diary restored into an empty one counts as backed up at the backup's own time. */
 export async function recordRestoredBackup(sql: Sql, createdAt: number): Promise<void> {
   await sql.run('UPDATE backup_state SET last_backup_at = ?', [createdAt]);
 }
@@ -42,7 +42,7 @@ export async function countChange(sql: Sql): Promise<void> {
   );
 }
 
-/** Entries stored or edited since then, among the newest. Above `MOST_COUNTED` there may be any number. */
+/** Counts the entries stored or edited since `sinceMs`. A result over `MOST_COUNTED` means that many or more. */
 export async function countEntriesSince(sql: Sql, sinceMs: number | null): Promise<number> {
   const [row] = await sql.all<{ count: number }>(
     `SELECT count(*) AS count FROM (

@@ -37,7 +37,7 @@ export const diary: Recogniser = (header, _, profile) => {
 
   const repeated = CSV_COLUMNS.find((column) => names.lastIndexOf(bareName(column)) !== at[column]);
   if (repeated) throw new CsvRefusal('repeatedColumn', { column: repeated });
-  // A table that only shares some names with this format has its columns confirmed, so that none is passed over.
+  // A table with only some of these columns, and other diary data, goes to the column step instead.
   const places = Object.values(at);
   const hasOtherData =
     places.includes(-1) && header.some((title, place) => !places.includes(place) && namesDiaryData(title));

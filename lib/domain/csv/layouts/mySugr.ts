@@ -24,7 +24,7 @@ const COLUMNS = {
 
 function sumOf(one: string | undefined, other: string | undefined): number | null {
   const sum = (numberIn(one, 'insulin') ?? 0) + (numberIn(other, 'insulin') ?? 0);
-  // Rounding only sheds floating-point dust.
+  // Rounds away floating-point error only.
   return sum === 0 ? null : Math.round(sum * 1e6) / 1e6;
 }
 
