@@ -192,6 +192,11 @@ describe('after a long pause', () => {
     );
   });
 
+  test('an untouched basal reminder closes, so that the morning’s 7.5 is not logged as a dose', () => {
+    const { step } = after(BASAL_RING, 9 * HOUR_MS, { type: 'tick' }, keys('7.5'), SAVE);
+    expect(step).toEqual({ status: 'closed' });
+  });
+
   test('a reminder’s context no longer holds', () => {
     expect(
       after(ring({ startAt: 'glucose', context: 'fasting' }), HOUR_MS, keys('1')).draft.reminderContext,

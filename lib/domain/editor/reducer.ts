@@ -198,7 +198,7 @@ function edit(
   nowMs: number,
 ): EditorState {
   const hasNewTime = changes.moment !== undefined && changes.moment !== state.draft.moment;
-  const isMended = (place: string): boolean =>
+  const isEdited = (place: string): boolean =>
     place === 'entry' || place === field || (place === 'time' && hasNewTime);
   const problems = Object.entries(state.problems);
   // No edit can change which entry is being edited.
@@ -211,8 +211,8 @@ function edit(
     changedAtMs: nowMs,
     activeField:
       field === 'secondInsulin' && !draft.hasSecondInsulin ? 'insulin' : (field ?? state.activeField),
-    problems: problems.some(([place]) => isMended(place))
-      ? Object.fromEntries(problems.filter(([place]) => !isMended(place)))
+    problems: problems.some(([place]) => isEdited(place))
+      ? Object.fromEntries(problems.filter(([place]) => !isEdited(place)))
       : state.problems,
   };
 }
@@ -249,7 +249,7 @@ function save(state: EditorState, circumstances: Circumstances): EditorState {
 }
 
 /** Takes typed text. A finished time sends the keys to the next field, and a + outside Carbs is refused at once. */
-function type(state: EditorState, draft: Draft, field: EditorField, nowMs: number): EditorState {
+function withTyped(state: EditorState, draft: Draft, field: EditorField, nowMs: number): EditorState {
   const typed = edit(state, draft, field, nowMs);
   if (field === 'time') return draft.typedTime ? typed : { ...typed, activeField: nextField(typed) };
   if (field === 'note' || !draft[field].text.includes(PLUS)) return typed;
@@ -260,7 +260,7 @@ function type(state: EditorState, draft: Draft, field: EditorField, nowMs: numbe
 function adjustTime(state: EditorState, draft: Draft, nowMs: number): EditorState {
   if (!state.draft.typedTime) return edit(state, draft, undefined, nowMs);
   const typedTime = draft.typedTime?.problem ? draft.typedTime : null;
-  return type(state, { ...draft, typedTime }, 'time', nowMs);
+  return withTyped(state, { ...draft, typedTime }, 'time', nowMs);
 }
 
 /** Events that the form takes only while no question or write is under way. */
@@ -271,9 +271,9 @@ function onInput(state: EditorState, event: EditorEvent, clock: Phone): EditorSt
     case 'edit':
       return edit(state, event.changes, event.field, nowMs);
     case 'key':
-      return type(state, withKeyIn(draft, field, event.key, clock), field, nowMs);
+      return withTyped(state, withKeyIn(draft, field, event.key, clock), field, nowMs);
     case 'text':
-      return type(state, withTextIn(draft, event.field, event.text, clock), event.field, nowMs);
+      return withTyped(state, withTextIn(draft, event.field, event.text, clock), event.field, nowMs);
     case 'half':
       return adjustTime(state, withHalf(draft, event.half, clock), nowMs);
     case 'day':
@@ -353,8 +353,9 @@ function withAgeChecked(state: EditorState, clock: Clock): EditorState {
     const moment = draft.moment ?? momentIn(clock.timeZone(), changedAtMs);
     return ask({ ...state, draft: { ...draft, moment } }, { kind: 'old' });
   }
-  // A reminder's tablet must not be logged with whatever is typed hours later.
-  if (draft.moment !== null || draft.presetNote !== '') return { ...state, step: CLOSED };
+  // Otherwise a reading typed hours later would log a reminder's tablet, or become a dose of its insulin.
+  const isPrefilled = draft.moment !== null || draft.presetNote !== '' || draft.reminderMedicationId !== null;
+  if (isPrefilled) return { ...state, step: CLOSED };
   return draft.reminderContext === null ? state : { ...state, draft: { ...draft, reminderContext: null } };
 }
 
