@@ -53,7 +53,7 @@ function Offers({
         />
       ))}
       {tags.map((tag) => (
-        <NameChip key={tag} name={tag} onPress={() => add(() => ({ note: withTag(note, tag) }))} />
+        <NameChip key={tag} name={tag} onPress={() => add((draft) => ({ note: withTag(draft, tag) }))} />
       ))}
     </ChipRow>
   );

@@ -71,7 +71,7 @@ async function repeatedLines(
 ): Promise<string[]> {
   const columns = 'note, note_folded, at_ms, offset_min';
   const lines = await sql.all<{ line: string }>(
-    `WITH RECURSIVE from_each_line (text, folded, at_ms, offset_min, isMeal) AS (
+    `WITH RECURSIVE note_lines (text, folded, at_ms, offset_min, isMeal) AS (
        SELECT * FROM (
          SELECT ${columns}, 0 FROM diary_notes WHERE deleted_at IS NULL ORDER BY at_ms DESC LIMIT ${rows}
        )
@@ -79,10 +79,10 @@ async function repeatedLines(
          SELECT seq, note_folded <> '' AS hasNote FROM ${LOGGED} ORDER BY at_ms DESC LIMIT ${rows}
        ) CROSS JOIN entries USING (seq) WHERE hasNote
        UNION ALL SELECT ${laterLinesOf('text')}, ${laterLinesOf('folded')}, at_ms, offset_min, 0
-       FROM from_each_line WHERE instr(text, char(10))
+       FROM note_lines WHERE instr(text, char(10))
      )
      SELECT ${firstLineOf('text')} AS line, ${firstLineOf('folded')} AS lineKey, max(at_ms) AS lastMs
-     FROM from_each_line WHERE NOT isMeal AND lineKey <> '' AND ${condition}
+     FROM note_lines WHERE NOT isMeal AND lineKey <> '' AND ${condition}
      GROUP BY lineKey HAVING count(*) >= 2
      ORDER BY ${firstOrder} count(*) DESC, lastMs DESC LIMIT ${MOST_CHIPS}`,
     [param],

@@ -68,7 +68,7 @@ export interface Draft extends Record<AmountField, Amount> {
   note: string;
   /** The text that a new draft opened with. Closing loses nothing while the note is still that. */
   presetNote: string;
-  /** Lines of the note that name no meal, such as a tablet from a chip. A meal's name never joins one. */
+  /** Lines from a chip, a reminder or the stored note that name no meal. A meal's name or a tag never joins one. */
   addedLines: string[];
 }
 
@@ -103,7 +103,7 @@ function shownAs(exact: number | null, toText: (value: number) => string): Amoun
 }
 
 function isDoseAlone({ glucoseMgdl, context, carbsGrams, note }: Entry): boolean {
-  return (glucoseMgdl ?? context ?? carbsGrams ?? note) === '';
+  return glucoseMgdl === null && context === null && carbsGrams === null && note === '';
 }
 
 /** Two doses logged together open together. `doses` are the entries with insulin at this entry's instant, oldest first. */
@@ -137,7 +137,7 @@ export function draftOf(entry: Entry, doses: Entry[], format: Formatter): Draft 
 
 export function draftOfNote(originalNote: DiaryNote, units: Units): Draft {
   const { atMs, offsetMin, note } = originalNote;
-  return { ...blankDraft(units), originalNote, moment: { atMs, offsetMin }, note };
+  return { ...blankDraft(units), originalNote, moment: { atMs, offsetMin }, note, addedLines: linesOf(note) };
 }
 
 /** Null for a new entry. */

@@ -9,9 +9,15 @@ test('tags are offered by use, narrowed by what is typed, and not twice', () => 
 });
 
 test('a chosen tag completes the one being typed, or follows the note', () => {
-  expect(['', 'out', 'out #pi'].map((note) => withTag(note, '#pizza'))).toEqual([
+  expect(['', 'out', 'out #pi'].map((note) => withTag({ note, addedLines: [] }, '#pizza'))).toEqual([
     '#pizza ',
     'out #pizza ',
     'out #pizza ',
   ]);
+});
+
+test('a tag never joins a tablet’s line', () => {
+  const addedLines = ['Metformin 500'];
+  const note = withTag({ note: 'Metformin 500', addedLines }, '#sick');
+  expect(withTag({ note, addedLines }, '#fever')).toBe('Metformin 500\n#sick #fever ');
 });

@@ -1,6 +1,8 @@
 import { groupSort } from 'd3-array';
 import { foldText } from '../folding';
-import { tagBeingTyped, tagsIn } from '../note';
+import { tagBeingTyped, tagsIn, withLine } from '../note';
+import type { Draft } from './draft';
+import { lineBeingTyped } from './usualNotes';
 
 const MOST_TAGS_OFFERED = 8;
 
@@ -22,7 +24,10 @@ export function tagsToOffer(note: string, pastNotes: string[]): string[] {
     .map((folded) => past.find((use) => use.folded === folded)!.tag);
 }
 
-export function withTag(note: string, tag: string): string {
-  const before = note.slice(0, tagBeingTyped(note)?.start);
+/** The note with the tag at its end. A tablet's line is left whole, or it would no longer count as logged. */
+export function withTag(draft: Pick<Draft, 'note' | 'addedLines'>, tag: string): string {
+  const typing = tagBeingTyped(draft.note);
+  if (!typing && lineBeingTyped(draft) === '') return `${withLine(draft.note, tag)} `;
+  const before = draft.note.slice(0, typing?.start);
   return `${before}${/\S$/.test(before) ? ' ' : ''}${tag} `;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatIn, typedDraft } from '@/tests/support/editor';
+import { draftOfNote } from './draft';
 import { withMealToggled } from './usualMeals';
 import { withLineToggled } from './usualNotes';
 
@@ -25,6 +26,11 @@ test('a line from a chip is never taken for the start of another, and a second t
     notesAfter(TABLET, 'Walk', TABLET),
     notesAfter(TABLET, TABLET),
   ]).toEqual([`Metformin\n${TABLET}`, 'Walk', '']);
+});
+
+test('one tap takes a line out of a stored diary note', () => {
+  const draft = draftOfNote({ note: `Walk\n${TABLET}` }, formatIn());
+  expect(withLineToggled(draft, TABLET, true).note).toBe('Walk');
 });
 
 test('a meal’s name never joins a tablet’s line, in a new entry or a stored one', () => {

@@ -10,7 +10,7 @@ export function hasWordStarting(text: string, typed: string): boolean {
   return ` ${lineKey(text)}`.includes(` ${lineKey(typed)}`);
 }
 
-/** The note's last line, which may be the start of a usual note. Empty if a chip or a reminder added it. */
+/** The note's last line, which may be the start of a usual note. Empty if it is one of `addedLines`. */
 export function lineBeingTyped({ note, addedLines }: Pick<Draft, 'note' | 'addedLines'>): string {
   const line = note.slice(note.lastIndexOf('\n') + 1);
   return addedLines.some((added) => hasLine(line, added)) ? '' : line;

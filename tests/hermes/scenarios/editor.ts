@@ -142,7 +142,10 @@ export const scenarios = {
         withLineToggled(found, line, false),
         withCarbUnit(withMealToggled(found, meals[1], format), 'bu', formatIn),
       ],
-      [tagsToOffer('#sport #Б', ['#бег#sport', '#Бег #low-carb']), withTag('run #б', '#бег')],
+      [
+        tagsToOffer('#sport #Б', ['#бег#sport', '#Бег #low-carb']),
+        withTag(typedDraft({ note: 'run #б' }), '#бег'),
+      ],
       [foldText('Straße Ёж ’İ'), characterCount('🍕é'), shortened('🍕🍕🍕🍕', 3)],
     ];
   },
