@@ -39,7 +39,7 @@ function Verdict({ t, format }: Wording): ReactElement {
   const scale = useTextScale();
   return (
     <View
-      className="max-w-full shrink grow-[100] items-end justify-center"
+      className="-mt-0.5 mb-1 max-w-full shrink grow-[100] items-end justify-center"
       style={{ flexBasis: VERDICT.width * scale, minHeight: VERDICT.height * scale }}
     >
       {mgdl !== null && (
