@@ -22,7 +22,7 @@ export type Migration = string | ((sql: Sql) => Promise<void>);
 export const MIGRATIONS: Migration[] = [
   [PROFILE_TABLES, ENTRY_TABLES, EARLIER_VALUES, REMINDER_TABLES, HEALTH_TABLES, SEARCH_INDEXES].join('\n'),
   [DIARY_NOTES, IMPORTS, READINGS, REPORT, BACKUP].join('\n'),
-  async (sql) => {
+  async (sql: Sql): Promise<void> => {
     await sql.exec([SAME_ENTRY, TARGETS, REMINDERS].join('\n'));
     await readTagsAgain(sql);
   },
