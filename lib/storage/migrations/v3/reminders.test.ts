@@ -42,3 +42,24 @@ test.each([
     for (const reminder of reminders) expect(await saveReminder(diary, { ...reminder, context: 'night' })).toBeNull();
   }
 });
+
+test.each([1, 2])('checks and a recheck of format %i are kept as they were', async (format) => {
+  const sql = await openMemorySqlite();
+  await sql.exec(`${MIGRATIONS.slice(0, format).join('\n')}; PRAGMA user_version = ${format};
+    INSERT INTO reminders VALUES
+      ('a', 'scheduled', 0, NULL, 3, 'night', NULL, 1), ('b', 'scheduled', 0, NULL, 64, 'bedtime', NULL, 1),
+      ('c', 'postMeal', NULL, 60, 1, 'afterMeal', NULL, 1), ('d', 'postMeal', NULL, 90, 1, 'afterMeal', NULL, 0);
+    INSERT INTO follow_ups VALUES ('low', 'recheck', NULL, 1, 2)`);
+  const diary = await openTestDiary({ file: sql.bytes() });
+  const check = { type: 'scheduled', minuteOfDay: 0, medicationId: null, enabled: true };
+  const postMeal = { type: 'postMeal', weekdays: [1], context: 'afterMeal' };
+  expect(await allReminders(diary.sql)).toEqual([
+    { ...check, id: 'a', weekdays: [1, 2], context: 'night' },
+    { ...check, id: 'b', weekdays: [7], context: 'bedtime' },
+    { ...postMeal, id: 'c', offsetMinutes: 60, enabled: true },
+    { ...postMeal, id: 'd', offsetMinutes: 90, enabled: false },
+  ]);
+  expect(await allFollowUps(diary.sql)).toEqual([
+    { prompt: { kind: 'recheck', sourceId: 'low' }, sinceMs: 1, dueMs: 2 },
+  ]);
+});

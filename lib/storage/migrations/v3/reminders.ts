@@ -9,7 +9,7 @@ UPDATE reminders SET medication_id = (
   WHERE insulin.id = reminders.medication_id OR (SELECT count(*) FROM ${BASAL_INSULINS}) = 1
 ) WHERE type = 'basal';`;
 
-// That could leave two reminders alike, and the form then refused both. The first keeps the days that they share.
+// Formats 1 and 2 could have two reminders alike, which the form refuses. The first keeps the days that they share.
 const SHARED_DAYS = `(
   SELECT coalesce(sum(DISTINCT earlier.weekdays & day.value), 0)
   FROM old_reminders AS earlier, json_each('[1, 2, 4, 8, 16, 32, 64]') AS day
