@@ -169,6 +169,40 @@ test('a tablet that was left unanswered in the morning does not join the evening
   expect(await answerAt(phone, '18:01')).toEqual({ startAt: 'glucose', context: 'fasting' });
 });
 
+test('the evening’s tablet is logged without the one that was missed in the morning, even after a snooze', async () => {
+  const phone = await phoneWith([noteAt('08:00', 'Gliclazide'), noteAt('20:00', 'Metformin 500')], MORNING);
+  const evening = { startAt: 'note', notes: ['Metformin 500'] };
+  expect(await answerAt(phone, '20:01')).toEqual(evening);
+  for (const ring of await phone.scheduler.shown()) {
+    await phone.act(snoozeRing, ring);
+    await phone.scheduler.dismiss(ring.requestId);
+  }
+  expect(await answerAt(phone, '20:17')).toEqual(evening);
+  await phone.note('20:18', 'Metformin 500');
+  expect(await answerAt(phone, '20:19')).toEqual({ startAt: 'note', notes: ['Gliclazide'] });
+});
+
+test.each([
+  ['09:00', ['Metformin 500']],
+  ['09:01', undefined],
+  ['18:00', undefined],
+])('a check and a tablet of 08:00, answered at %s, give the reading the lines %j', async (time, notes) => {
+  const phone = await phoneWith([checkAt('08:00'), noteAt('08:00', 'Metformin 500')], MORNING);
+  const request = await answerAt(phone, time);
+  expect([request.startAt, request.notes]).toEqual(['glucose', notes]);
+});
+
+test.each([
+  [checkAt('18:00', { context: 'beforeMeal' }), { startAt: 'glucose', context: 'beforeMeal' }],
+  [noteAt('18:00', 'Metformin 500'), { startAt: 'note', notes: ['Metformin 500'] }],
+])(
+  'a basal ring left from the morning does not choose the insulin at dinner: %#',
+  async (dinner, request) => {
+    const phone = await phoneWith([basalAt('08:00'), dinner], MORNING);
+    expect(await answerAt(phone, '18:01')).toEqual(request);
+  },
+);
+
 test('stored rings come back at the next start, except those that were answered meanwhile', async () => {
   const { phone, rings, ringOf } = await allRinging();
   expect(await storedRings(phone.diary)).toBeNull();

@@ -91,26 +91,38 @@ export function ringsBeside(chosen: Ring[], tray: Ring[], situation: Situation):
   );
 }
 
+/** When a ring first went off, before any snooze. */
+function firstRangAt(ring: Ring, situation: Situation): number {
+  const [reminder, snooze] = [sourceOf(ring.prompt, situation), followUpOf(ring, situation)];
+  if (!snooze || !reminder || !isTimed(reminder)) return ring.atMs;
+  return Math.min(ring.atMs, occurrenceAfter(reminder, snooze.sinceMs, situation.timeZone).atMs);
+}
+
 /**
  * What the editor is asked for, so that one entry answers the rings that the user chose (oldest first) and the others
  * that are waiting. The chosen rings decide where the keys go, and the newest check gives its context.
  */
 export function answerOf(chosen: Ring[], situation: Situation, others: Ring[] = []): ReminderRequest {
+  const rangNear = (atMs: number, ring: Ring): boolean =>
+    Math.abs(atMs - firstRangAt(ring, situation)) <= LATE_MS;
+  // An insulin or tablet that rang hours before the newest ring may have been missed, so it gets an entry of its own.
+  const newestMs = Math.max(...chosen.map((ring) => firstRangAt(ring, situation)));
   const newestFirst = [...others, ...chosen].reverse();
   const checks = newestFirst.filter(({ prompt }) => isCheck(prompt));
-  const basals = newestFirst.filter(({ prompt }) => prompt.kind === 'basal');
+  const basals = newestFirst.filter((ring) => ring.prompt.kind === 'basal' && rangNear(newestMs, ring));
   const isChosen = (ring: Ring): boolean => chosen.includes(ring);
   const startAt = checks.some(isChosen) ? 'glucose' : basals.some(isChosen) ? 'insulin' : 'note';
   const context = [...checks, ...basals].map((ring) => contextOf(ring, situation)).find(Boolean);
   const insulin = basals[0] && insulinOf(sourceOf(basals[0].prompt, situation), situation.medications);
-  // Saving a line logs a tablet. Unless the editor opens at the note, only a chosen ring of this hour adds one.
-  const isCurrent = ({ atMs }: Ring): boolean => chosen.at(-1)!.atMs - atMs <= LATE_MS;
-  const notes = (startAt === 'note' ? [...chosen, ...others] : chosen.filter(isCurrent)).flatMap(
-    ({ prompt }) => {
-      const reminder = sourceOf(prompt, situation);
-      return reminder?.type === 'note' ? reminder.text : [];
-    },
-  );
+  // Saving a line logs a tablet. Unless the editor opens at the note, only a chosen ring of the last hour adds one.
+  const noteRings =
+    startAt === 'note'
+      ? [...chosen, ...others].filter((ring) => rangNear(newestMs, ring))
+      : chosen.filter((ring) => rangNear(situation.nowMs, ring));
+  const notes = noteRings.flatMap(({ prompt }) => {
+    const reminder = sourceOf(prompt, situation);
+    return reminder?.type === 'note' ? reminder.text : [];
+  });
   return {
     startAt,
     ...(context && { context }),
