@@ -4,6 +4,8 @@ import { addEntries, NOW, openTestDiary, RAPID, valuesAt } from '@/tests/support
 import { formatIn } from '@/tests/support/editor';
 import { hasPublicData } from '@/tests/support/publicData';
 import { entryScans } from '@/tests/support/queryPlans';
+import { noteAt } from '@/tests/support/reminders';
+import { saveReminder } from '../actions/reminders/edit';
 import { doseWithParts } from '../domain/doses';
 import { suggestedContext } from '../domain/editor/context';
 import { DAY_MS, MINUTE_MS } from '../domain/time';
@@ -40,6 +42,16 @@ test('a meal is usual once logged twice, and those of this hour come first', asy
     ['Porridge', 'Crackers'],
     ['Crackers', 'Porridge'],
   ]);
+});
+
+test('a reminder’s text that was logged beside carbs is no meal', async () => {
+  const diary = await openTestDiary();
+  await saveReminder(diary, noteAt('08:00', 'Metformin 500'));
+  await addEntries(
+    diary,
+    [1, 2].flatMap((day) => [meal(day, '08:00', 'Metformin 500', 45), meal(day, '12:00', 'Soup', 30)]),
+  );
+  expect(await usualMeals(diary.sql, 8 * 60)).toMatchObject([{ note: 'Soup' }]);
 });
 
 test('0 g is no meal, and neither is the entry being edited', async () => {

@@ -44,7 +44,9 @@ function mealsQuery(condition: string, leastTimes: number, firstOrder = ''): str
       SELECT seq, note_folded, carbs_g, at_ms, offset_min, iif(carbs_g IS NULL, 0, ${condition}) AS fits
       FROM ${LOGGED} ORDER BY at_ms DESC LIMIT ${RECENT_ENTRIES}
     ) AS recent
-    WHERE fits GROUP BY ${firstLineOf('note_folded')}, carbs_g HAVING count(*) >= ${leastTimes}
+    WHERE fits GROUP BY ${firstLineOf('note_folded')}, carbs_g
+    -- A tablet logged beside carbs is no meal: its chip would log the tablet and silence its reminder.
+    HAVING count(*) >= ${leastTimes} AND note NOT IN (SELECT note FROM reminders WHERE type = 'note')
     ORDER BY ${firstOrder} count(*) DESC, lastMs DESC LIMIT ${MOST_CHIPS}`;
 }
 
