@@ -42,7 +42,7 @@ function ColumnRow({ column, columns, onPress }: ColumnProps & { onPress(): void
   const { meaning, timing } = column;
   const [title, holds] = [titleOf(t, column), t(meaning ? `csv.meanings.${meaning}` : 'csv.columns.choose')];
   const when = lacksTime(column)
-    ? t('csv.columns.chooseTime')
+    ? columns.every((one) => one.meaning) && t('csv.columns.chooseTime')
     : isAssumed(column, columns) && timingLabel(t, format, timing!, column, columns);
   return (
     <Pressable
