@@ -47,10 +47,8 @@ export function mealExtremes(meal: Meal, { atMs, mgdl }: ReadingSeries): Extreme
 /** The reading nearest to an instant, if it is at most `slackMs` away. */
 export function glucoseNear(series: ReadingSeries, atMs: number, slackMs: number): number | null {
   const next = bisectLeft(series.atMs, atMs);
-  const [behind, ahead] = [
-    atMs - (series.atMs[next - 1] ?? -Infinity),
-    (series.atMs[next] ?? Infinity) - atMs,
-  ];
+  const behind = atMs - (series.atMs[next - 1] ?? -Infinity);
+  const ahead = (series.atMs[next] ?? Infinity) - atMs;
   return Math.min(behind, ahead) > slackMs ? null : series.mgdl[behind <= ahead ? next - 1 : next]!;
 }
 

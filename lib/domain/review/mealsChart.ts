@@ -42,22 +42,28 @@ interface Layout {
 
 function mealPaths(outcomes: MealOutcome[], x: Scale, y: Scale, stepMs: number): Layout['paths'] {
   const paths = { own: '', followed: '', dots: '', lows: '' };
+  const gapMs = SENSOR_GAP_MS;
   for (const { meal, series, source } of outcomes) {
     const isSensor = source === 'sensor';
     const { atMs, mgdl } = series;
-    let [lastMs, lastPoint, lastPath] = [-Infinity, '', ''];
+    let lastMs = -Infinity;
+    let lastPoint = '';
+    let lastPath = '';
     for (let index = 0; index < atMs.length; index++) {
       const timeMs = atMs[index]!;
-      const hasGapAfter = !(atMs[index + 1]! - timeMs <= SENSOR_GAP_MS);
-      const startsLine = index === 0 || (isSensor && timeMs - atMs[index - 1]! > SENSOR_GAP_MS);
+      const hasGapAfter = !(atMs[index + 1]! - timeMs <= gapMs);
+      const startsLine = index === 0 || (isSensor && timeMs - atMs[index - 1]! > gapMs);
       if (isSensor && !startsLine && !hasGapAfter && timeMs - lastMs < stepMs) continue;
-      const [left, top] = [x(timeMs - meal.atMs), y(mgdl[index]!)];
+      const left = x(timeMs - meal.atMs);
+      const top = y(mgdl[index]!);
       const point = `${left} ${top}`;
       const path = timeMs > (meal.nextMs ?? Infinity) ? 'followed' : 'own';
       if (!isSensor || (startsLine && hasGapAfter))
         paths[isLow(mgdl[index]!) ? 'lows' : 'dots'] += dot(left, top);
       paths[path] += startsLine ? `M${point}` : path === lastPath ? `L${point}` : `M${lastPoint}L${point}`;
-      [lastMs, lastPoint, lastPath] = [timeMs, point, path];
+      lastMs = timeMs;
+      lastPoint = point;
+      lastPath = path;
     }
   }
   return paths;
