@@ -312,7 +312,20 @@ describe('what was deleted', () => {
     await importText(phone, file);
     await keepDailyCopy(phone, files);
     await undoImport(phone);
-    expect(await entries(await repaired(phone, files, 'latestCopy'))).toEqual([]);
+    const next = await repaired(phone, files, 'latestCopy');
+    expect(await entries(next)).toEqual([]);
+    next.clock.now += MINUTE_MS;
+    expect(await entries(await repaired(next, files, 'latestCopy'))).toEqual([]);
+  });
+
+  test('by Undo import, and then restored, is in the copy that a repair uses', async () => {
+    const [phone, files] = [await openPhone(), fakeBackupFiles()];
+    await importText(phone, file);
+    const backup = await backupOf(phone);
+    await undoImport(phone);
+    await restoreBytes(phone, backup);
+    await keepDailyCopy(phone, files);
+    expect(await readings(await repaired(phone, files, 'latestCopy', 'entries'))).toEqual([99]);
   });
 });
 

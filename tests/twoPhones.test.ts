@@ -81,6 +81,7 @@ function factsIn(row) {
   );
 }
 
+const hourOf = (key) => key.split(' ')[0];
 const shownOn = async (phone) => (await rowsOf(phone)).flatMap(factsIn);
 
 async function runSequence(seed, steps) {
@@ -193,7 +194,7 @@ async function runSequence(seed, steps) {
       await undoImport(phone);
       for (const key of phone.lastImport.added) {
         const fact = phone.known.get(key);
-        if (fact.state !== 'live' || phone.lastImport.restored.has(key))
+        if (fact.state !== 'live' || phone.lastImport.restored.has(hourOf(key)))
           phone.known.set(key, { ...fact, state: 'either' });
         else if (!fact.isEdited) phone.known.delete(key);
       }
@@ -216,7 +217,8 @@ async function runSequence(seed, steps) {
       await restoreBytes(phone, backup.bytes);
       for (const [key, theirs] of structuredClone(backup.known)) {
         const ours = phone.known.get(key);
-        phone.lastImport?.restored.add(key);
+        // Undo import leaves an entry that a restore has merged since, with any value that the import gave it.
+        phone.lastImport?.restored.add(hourOf(key));
         const changes = {
           isCorrected: ours?.isCorrected || theirs.isCorrected,
           isMoved: ours?.isMoved || theirs.isMoved,
@@ -254,7 +256,7 @@ async function runSequence(seed, steps) {
     expect(keys, 'nothing is doubled').toEqual([...new Set(keys)]);
     for (const [key, amount] of shown) {
       const fact = phone.known.get(key);
-      expect(fact?.state, `${key} is shown`).toMatch(/live|either/);
+      expect(fact?.state ?? 'unknown', `${key} is shown`).toMatch(/live|either/);
       // The health store has each sensor reading 1 mg/dL higher.
       const isRight = fact.amounts.some((one) => Math.abs(one - amount) <= Number(key.endsWith('sensor')));
       expect(isRight, `${key} is ${amount}, and not ${fact.amounts}`).toBe(true);

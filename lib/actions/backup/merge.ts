@@ -52,7 +52,7 @@ export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds
       await copy('reminders');
       await dropRemindersOfFormerInsulins(sql);
     }
-    for (const table of ['health_samples', 'import_answers']) await copy(table);
+    for (const table of ['health_samples', 'import_answers', 'undone_imports']) await copy(table);
     return ids;
   });
 }
@@ -95,7 +95,8 @@ export async function mergeRows(
   onProgress?: OnProgress,
 ): Promise<RestoreCounts> {
   // The backup may be older than an Undo import, which removed those rows and forgot which of them were deleted.
-  for (const id of await db.read(undoneImports))
+  const undoneBefore = await backup.read(undoneImports);
+  for (const id of (await db.read(undoneImports)).filter((one) => !undoneBefore.includes(one)))
     await (keepsDeleted ? takeBack(backup, id) : backup.write([], (sql) => forgetImport(sql, id)));
 
   const total = { added: 0, updated: 0, removed: 0 };

@@ -129,7 +129,6 @@ test('each table is either carried or known to belong to one phone', async () =>
     'imports',
     'reminder_events',
     'unanswered_rings',
-    'undone_imports',
     'usage_counters',
   ]);
 });

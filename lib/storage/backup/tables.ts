@@ -26,6 +26,7 @@ export const CARRIED_TABLES: CarriedTable[] = [
   // So that editing or deleting a restored entry still puts the health store right.
   { name: 'health_samples', where: 'is_written = 1', key: ['entry_id', ''] },
   { name: 'import_answers' },
+  { name: 'undone_imports' },
   { name: 'target_ranges' },
   { name: 'reminders' },
   { name: 'report_options', omitted: ['id'], isSingle: true },
