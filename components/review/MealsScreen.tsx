@@ -23,6 +23,7 @@ import { dayOf, type DaySpan } from '@/lib/domain/time';
 import { useChosenSource, usePeriodSpan } from '@/lib/hooks/charts/period';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { useToday } from '@/lib/hooks/core/now';
+import { useNoteReminderTexts } from '@/lib/hooks/reminders/noteTexts';
 import { showTimeline } from '@/lib/hooks/review/navigation';
 import { useMealRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { useCanvas } from '../charts/canvas';
@@ -139,7 +140,7 @@ function Meals({ records, start, ownPeriod }: ListProps): ReactElement {
   const { before } = records.review;
   const meals = mealsInPeriod(records);
   const earlierMeals = mealsInPeriod({ ...before, entriesAround: records.earlierEntries });
-  const chips = mealChips(meals);
+  const chips = mealChips(meals, useNoteReminderTexts());
   const choice = picked ?? firstChoice(meals, chips);
   const choices = withChoices(chips, start, choice);
   const outcomes = chosenMeals(meals, choice)

@@ -64,8 +64,8 @@ export interface Chip extends NamedChoice {
 }
 
 /** The names of one kind that enough meals share, the most frequent first, as last spelled. */
-function frequentNames(meals: Meal[], kind: ChipKind): Chip[] {
-  const [namesIn, keyOf] = [memoize(CHIPS[kind].namesIn), memoize(lineKey)];
+function frequentNames(meals: Meal[], kind: ChipKind, foodIn: (note: string) => string): Chip[] {
+  const [namesIn, keyOf] = [memoize((note: string) => CHIPS[kind].namesIn(foodIn(note))), memoize(lineKey)];
   const chips = new Map<string, Chip>();
   for (const { notes } of meals) {
     const names = new Map(notes.flatMap(namesIn).map((name) => [keyOf(name), name]));
@@ -75,17 +75,27 @@ function frequentNames(meals: Meal[], kind: ChipKind): Chip[] {
   return sort(frequent, ({ count }) => -count);
 }
 
-/** Frequent first words, usual meals and tags, the most frequent first. */
-export function mealChips(meals: Meal[]): Chip[] {
-  const lines = frequentNames(meals, 'note');
+/**
+ * Frequent first words, usual meals and tags, the most frequent first. A reminder's text, such as a tablet that is
+ * taken with every meal, names no meal.
+ */
+export function mealChips(meals: Meal[], reminderTexts: string[] = []): Chip[] {
+  const skipped = reminderTexts.map(lineKey);
+  const withoutReminders = memoize((note: string) =>
+    linesOf(note)
+      .filter((line) => !skipped.includes(lineKey(line)))
+      .join('\n'),
+  );
+  const foodIn = skipped.length > 0 ? withoutReminders : (note: string) => note;
+  const lines = frequentNames(meals, 'note', foodIn);
   // "Lentil" adds nothing where all its meals are "Lentil soup".
-  const words = frequentNames(meals, 'word').filter(
+  const words = frequentNames(meals, 'word', foodIn).filter(
     (word) =>
       !lines.some(({ name, count }) => count === word.count && lineKey(name).startsWith(lineKey(word.name))),
   );
   const others = [
     ...words.slice(0, CHIPS.word.most),
-    ...frequentNames(meals, 'tag').slice(0, CHIPS.tag.most),
+    ...frequentNames(meals, 'tag', foodIn).slice(0, CHIPS.tag.most),
   ];
   const taken = others.map(({ name }) => lineKey(name));
   const notes = lines.filter(({ name }) => !taken.includes(lineKey(name))).slice(0, CHIPS.note.most);

@@ -128,6 +128,23 @@ test.each([null, 'beforeMeal', 'other'])(
 );
 
 test.each([
+  ['12:08', 90, ['Juice', 'Sandwich']],
+  ['11:45', 55, ['Juice, Sandwich']],
+])(
+  'after carbs for a low, a before-meal reading at %s of %i and an after-meal one give the meals %j',
+  async (time, mgdl, names) => {
+    const outcomes = await outcomesOf({
+      entries: [
+        meal(at(4, '11:40'), 15, 'Juice', { glucoseMgdl: 55 }),
+        reading(at(4, time), mgdl, { context: 'beforeMeal' }),
+        reading(at(4, '14:15'), 190, { context: 'afterMeal', note: 'Sandwich' }),
+      ],
+    });
+    expect(outcomes.map((outcome) => outcome.meal.notes.join(', '))).toEqual(names);
+  },
+);
+
+test.each([
   ['07:00', null, 100],
   ['06:59', null, null],
   ['06:30', 'fasting', 100],
@@ -285,6 +302,20 @@ test('a frequent first word is a chip, and Meals opens on it if it has the most 
     { kind: 'note', name: 'Lentil soup', count: 3 },
   ]);
   expect(firstChoice(meals, chips)).toBe(chips[0]);
+});
+
+test('a reminder’s text that was logged with meals is no chip', async () => {
+  const meals = mealsInPeriod(
+    await recordsOf({
+      entries: [1, 2, 3].flatMap((date) => [
+        meal(at(date, '08:00'), 40, 'Porridge\nMetformin 500'),
+        reading(at(date, '21:00'), 150, { context: 'afterMeal', note: 'metformin 500' }),
+      ]),
+    }),
+  );
+  const chips = mealChips(meals, ['Metformin 500']);
+  expect(chips.map(({ name }) => name)).toEqual(['Porridge']);
+  expect(firstChoice(meals, chips)).toMatchObject({ part: 'morning' });
 });
 
 test.each([

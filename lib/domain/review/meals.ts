@@ -16,7 +16,7 @@ const LATE_START_MS = 15 * MINUTE_MS;
 /** Carbs this soon after the first belong to the same meal. */
 const ONE_MEAL_MS = 30 * MINUTE_MS;
 
-/** A meal's time is that of its first carbs. With no carbs the time is unknown, and its after-meal reading's is given. */
+/** A meal's time is that of its first carbs. A meal with no carbs has the time of its after-meal reading. */
 export interface Meal extends Moment {
   entryIds: string[];
   part: DayPart;
@@ -60,12 +60,18 @@ function addTo(meal: Meal, { id, note }: Entry): void {
   if (note && !meal.notes.includes(note)) meal.notes.push(note);
 }
 
-/** Whether an after-meal reading followed this meal, and not a later one whose carbs were not logged. */
+/**
+ * Whether an after-meal reading followed this meal, and not a later one whose carbs were not logged.
+ * `check` is the last fasting or before-meal entry between the two, which may have started such a meal.
+ */
 function isOutcomeOf(meal: Meal, reading: Entry, check: Entry | null): boolean {
   const elapsedMs = reading.atMs - meal.atMs;
   if (meal.carbsGrams === null)
     return !check && elapsedMs <= USUAL_CHECK_MS && dayPartOf(reading) === meal.part;
-  return elapsedMs <= AFTER_MEAL_MS && !(check && check.atMs - meal.atMs > ONE_MEAL_MS);
+  if (elapsedMs > AFTER_MEAL_MS) return false;
+  if (!check) return true;
+  const hasRecovered = meal.treatsLow && !isLow(check.glucoseMgdl!);
+  return check.atMs - meal.atMs <= ONE_MEAL_MS && !hasRecovered;
 }
 
 /** The meals among these entries, both oldest first. `readings` holds all readings of the same time. */

@@ -112,7 +112,7 @@ export const scenarios = {
 
   'meals with a meter, with a sensor and with no carbs': inBothLanguages((records, canvas) => {
     const meals = mealsInPeriod(records);
-    const chips = mealChips(meals);
+    const chips = mealChips(meals, ['Metformin 500']);
     const start = mealChoiceParam({ text: 'КАША' });
     const choices = [{ part: 'midday' }, ...withChoices(chips, start, firstChoice(meals, chips))];
     const earlier = { ...records.review.before, entriesAround: records.earlierEntries };
