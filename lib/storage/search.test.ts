@@ -141,6 +141,17 @@ test('a meal is "with insulin" by a rapid dose of its own within 45 minutes', as
   expect((await find({ text: 'lasagne' })).mealDays).toEqual({ firstDay: first, lastDay: first + 3 });
 });
 
+test('the days of the meals found take in the evening before a reading after midnight', async () => {
+  const find = await finderOver((other) =>
+    addEntries(other, [
+      at('01T22:30', 'carbs', { carbsGrams: 90 }),
+      at('02T00:30', 'after', { glucoseMgdl: 240, context: 'afterMeal', note: 'Pizza' }),
+    ]),
+  );
+  const first = dayOf(at('01T22:30'));
+  expect((await find({ text: 'pizza' })).mealDays).toEqual({ firstDay: first, lastDay: first + 1 });
+});
+
 test('diary notes are found by text, tag and period, and are in no count of entries', async () => {
   const find = await finderOver(async (other) => {
     await addEntries(other, [at('02T08:00', 'entry', { glucoseMgdl: 60, note: '#sick day' })]);

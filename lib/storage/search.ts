@@ -105,12 +105,14 @@ type EntryRow = Entry & { count: number; firstDay: Day | null; lastDay: Day | nu
 
 function entryRows(sql: Sql, search: Search, scope: SearchScope): Promise<EntryRow[]> {
   const [params, bind] = startQuery(search);
-  const mealDay = "iif(carbs_g > 0 OR context = 'afterMeal', (at_ms + offset_min * 60000) / 86400000, NULL)";
+  const mealMs = "iif(carbs_g > 0 OR context = 'afterMeal', at_ms + offset_min * 60000, NULL)";
+  // An entry just after midnight may belong to a meal of the evening before.
+  const mealDays = `(min(${mealMs}) - ${AFTER_MEAL_MS}) / 86400000 AS firstDay, max(${mealMs}) / 86400000 AS lastDay`;
   return sql.all(
     `WITH found AS MATERIALIZED (
        ${matchingEntries(search, scope, bind)}
        ORDER BY at_ms DESC, seq DESC LIMIT ${bind(Math.max(scope.limit, MOST_COUNTED) + 1)}
-     ), whole AS (SELECT count(*) AS count, min(${mealDay}) AS firstDay, max(${mealDay}) AS lastDay FROM found)
+     ), whole AS (SELECT count(*) AS count, ${mealDays} FROM found)
      SELECT ${ENTRY_COLUMNS}, whole.* FROM whole CROSS JOIN entries
      WHERE seq IN (SELECT seq FROM found LIMIT ${bind(scope.limit)}) ORDER BY at_ms DESC, seq DESC`,
     params,
