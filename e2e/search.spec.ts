@@ -29,14 +29,11 @@ async function searchFor(page, text) {
   await page.keyboard.type(text);
 }
 
-test('the sensor diary gives meals with what followed or with their doses, and a row for each low', async ({
+test('the sensor diary gives meals with what followed or with their doses, a row for each low, and lows a week', async ({
   page,
 }) => {
   test.skip(!hasPublicData);
-  await openApp(page, {
-    now: '2024-02-20T14:00:00Z',
-    fill: (diary) => importPublicDiary(diary, 't1d-sensor.csv'),
-  });
+  await openApp(page, { fill: (diary) => importPublicDiary(diary, 't1d-sensor.csv') });
   await searchFor(page, 'taco');
   await expect(count(page)).toHaveText('2 entries');
   await expect(page.getByTestId('match')).toHaveText(['Taco', 'Taco']);
@@ -53,6 +50,16 @@ test('the sensor diary gives meals with what followed or with their doses, and a
   await expect(count(page)).toHaveText('102 lows');
   await page.getByRole('button', { name: /^01:39–07:04/ }).click();
   await expect(page.getByTestId('step-name')).toHaveText(/^Sat\s17\sFeb, 13:00\s–\sSun\s18\sFeb/);
+
+  // The diary has 37 days of readings from 15 January 2024, and 63 before.
+  await page.goto('/lows');
+  await page.getByTestId('period-name').click();
+  await button(page, 'Year: 2027').click();
+  await button(page, '2024').click();
+  await page.getByRole('button', { name: /^Mon 15 Jan 2024/ }).click();
+  await button(page, 'Show').click();
+  await expect(page.getByTestId('low-count')).toHaveAccessibleName(/^47 lows/);
+  await expect(page.getByTestId('low-details')).toContainText('8.9 a week, was 6.1');
 });
 
 test('a meal shows its highest and lowest but not its dose, and a search for insulin the reverse', async ({
