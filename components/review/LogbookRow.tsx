@@ -31,6 +31,7 @@ interface RowProps {
   tools: LogbookTools;
 }
 
+/** Highs are outlined and lows are filled, because an arrow would pass for a trend. */
 const MARKS: Record<GlucoseRange, string> = {
   veryLow: 'overflow-hidden rounded-[6px] bg-very-low px-[3px]',
   low: 'overflow-hidden rounded-[6px] bg-low px-[3px]',

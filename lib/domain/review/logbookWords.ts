@@ -8,7 +8,7 @@ import type { LogbookCell, LogbookRow } from './logbook';
 import { excerpt, spokenGlucose } from './logged';
 import { lowCount } from './lows';
 
-/** One line of glucose in a cell. Highs are outlined and lows are filled: an arrow would pass for a trend. */
+/** One line of glucose in a cell. */
 export interface CellValue {
   /** "65", "35!", "≈142" for a sensor's mean, or "…58" for a low that runs on into the cell. */
   text: string;

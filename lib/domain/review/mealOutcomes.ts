@@ -27,7 +27,7 @@ export function mealSpan({ atMs, start, carbsGrams, untilMs }: Meal): InstantSpa
   return { fromMs: Math.min(atMs - BEFORE_MEAL_MS, start?.atMs ?? atMs), toMs: atMs + AFTER_MEAL_MS };
 }
 
-/** Readings up to this instant did not follow the meal. */
+/** Only readings later than this instant count as following the meal. */
 function beforeOutcomeMs({ atMs, start, carbsGrams }: Meal): number {
   return carbsGrams === null ? atMs - 1 : Math.max(atMs, start?.atMs ?? atMs);
 }
@@ -54,7 +54,7 @@ export function glucoseNear(series: ReadingSeries, atMs: number, slackMs: number
 
 export type ReadingInContext = Reading & { context: Context | null };
 
-/** A meter's reading after a meal: before the next meal if possible, marked so if possible, and nearest to 2 hours. */
+/** A meter's reading after a meal: by preference before the next meal, then marked after meal, then nearest to 2 hours. */
 function readingAfter(meal: Meal, series: SourcedSeries): ReadingInContext | null {
   const later = series.context
     .map((context, index) => ({ ...readingAt(series, index), context }))

@@ -60,7 +60,7 @@ function timeRepeat({ lows, dayKinds }: Readings): TimeRepeat | null {
   return { hour, days, lows: sort(hours.flat(), ({ start }) => start.atMs) };
 }
 
-/** Grows as larger ones are needed. */
+/** The logarithm of n! at index n. `fisherP` extends it as needed. */
 const logFactorials = [0];
 
 /** One-sided Fisher's exact test: the chance that `days` would have this many with a low, or more, by luck. */
@@ -164,7 +164,7 @@ export function repeatsOf(readings: Readings, logged: DiaryNoteValues[]): Repeat
   return [...(time ? [time] : []), ...tagRepeats(readings, logged)].slice(0, MOST_LINES);
 }
 
-/** Names a line in a link. */
+/** Identifies a line of What repeats in a route. */
 export function repeatKey(repeat: Repeat): string {
   return 'tag' in repeat ? foldText(repeat.tag) : 'time';
 }
