@@ -145,6 +145,16 @@ export function rowsPerDay(sql: Sql): Promise<{ day: Day; count: number }[]> {
   );
 }
 
+/** The days on which a row has been edited or deleted, or to which one has been moved. */
+export async function daysWithHistory(sql: Sql): Promise<Day[]> {
+  const rows = await sql.all<{ day: Day }>(
+    `SELECT local_day AS day FROM former_values
+     UNION SELECT local_day FROM entries WHERE id IN (SELECT entry_id FROM former_values)
+     UNION SELECT local_day FROM diary_notes WHERE id IN (SELECT entry_id FROM former_values)`,
+  );
+  return rows.map(({ day }) => day);
+}
+
 /** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
 const READING_COLUMNS = 'id at_ms offset_min created_at updated_at source glucose_mgdl external_id'.split(
   ' ',

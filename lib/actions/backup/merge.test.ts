@@ -188,3 +188,21 @@ test('a phone that took the CSV file first ends up with the diary as the old pho
     { numRuns: process.env.EXHAUSTIVE ? 200 : 15 },
   );
 });
+
+test('days that the diary lacks come whole, and a dose that was moved to one of them is not doubled', async () => {
+  const [old, phone] = [await openOldPhone(), await openNewPhone()];
+  const daysAgo = (days, values) => valuesAt(NOW_MS - days * DAY_MS, values);
+  const [moved] = await addEntries(old, [DOSE]);
+  await importText(phone, await exportText(old));
+  await changeSettings(phone, { healthWrite: true });
+  await edit(old, moved, { atMs: NOW_MS - 10 * DAY_MS });
+  await addEntries(old, [daysAgo(20, { insulinUnits: 6, medicationId: RAPID.id, note: 'Pizza #out' })]);
+  await putDiaryNote(old.sql, 'fever', daysAgo(30, { note: 'Fever' }), NOW_MS);
+
+  const backup = await backupOf(old);
+  for (const added of [2, 0]) {
+    expect(await restoreBytes(phone, backup)).toMatchObject({ added });
+    expect(await exportText(phone)).toBe(await exportText(old));
+  }
+  expect(await phone.sql.all('SELECT * FROM health_samples')).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import {
   planInsulins,
   planRestore,
@@ -6,7 +7,7 @@ import {
   type StoredRow,
 } from '../../domain/sameEntry';
 import { type Day, dayOf } from '../../domain/time';
-import { addPage } from '../../storage/backup/addPages';
+import { addPage, type AnyPage } from '../../storage/backup/addPages';
 import {
   areEmpty,
   forEachTablePage,
@@ -18,6 +19,7 @@ import type { Database, Sql } from '../../storage/database';
 import { dropUnusedInsulins, forgetChanges, forgetImport, undoneImports } from '../../storage/imports';
 import { readSettings } from '../../storage/settings';
 import {
+  daysWithHistory,
   inBatches,
   namedInsulins,
   readRows,
@@ -25,6 +27,7 @@ import {
   rowsPerDay,
   saveRows,
   withNeighbours,
+  withoutHealthQueue,
 } from '../../storage/storedRows';
 import { takeBack } from '../csv/undoImport';
 import type { OnProgress } from './backupFile';
@@ -55,6 +58,11 @@ export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds
     for (const table of ['health_samples', 'import_answers', 'undone_imports']) await copy(table);
     return ids;
   });
+}
+
+/** Adds a page of rows that need no comparing. Resolves to how many were valid and new. */
+export function addRowPage(db: Database, page: AnyPage, insulinIds: InsulinIds): Promise<number> {
+  return db.write([], (sql) => withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)));
 }
 
 /** The backup's rows of these days, naming the diary's insulins. */
@@ -101,8 +109,15 @@ export async function mergeRows(
 
   const total = { added: 0, updated: 0, removed: 0 };
   const comparison = startComparison(await db.read(namedInsulins));
-  const batches = inBatches(await backup.read(rowsPerDay));
-  for (const [index, days] of batches.entries()) {
+  const backupDays = await backup.read(rowsPerDay);
+  const diaryDays = (await db.read(rowsPerDay)).map(({ day }) => day);
+  // Rows can only have duplicates near the diary's days, unless they once had another time.
+  const toCompare = new Set([...withNeighbours(diaryDays), ...(await backup.read(daysWithHistory))]);
+  const allRows = sum(backupDays, ({ count }) => count);
+  let done = 0;
+  const advance = (rows: number): void => onProgress?.(Math.min(1, (done += rows) / allRows));
+
+  for (const days of inBatches(backupDays.filter(({ day }) => toCompare.has(day)))) {
     const rows = await rowsOn(backup, days, insulinIds);
     await db.write([], async (sql) => {
       const existing = await counterparts(sql, backup, rows, days);
@@ -112,8 +127,17 @@ export async function mergeRows(
       await renameEntries(sql, renamed);
       for (const name of ['added', 'updated', 'removed'] as const) total[name] += counts[name];
     });
-    onProgress?.((index + 1) / batches.length);
+    advance(rows.length);
   }
+
+  async function copyPage(page: AnyPage): Promise<void> {
+    total.added += await addRowPage(db, page, insulinIds);
+    advance(page.count);
+  }
+  const toCopy = backupDays.map(({ day }) => day).filter((day) => !toCompare.has(day));
+  for (const table of toCopy.length > 0 ? ['entries', 'diary_notes'] : [])
+    await forEachTablePage(backup, table, copyPage, `deleted_at IS NULL AND local_day IN (${toCopy.join()})`);
+
   await db.write([], (sql) => dropUnusedInsulins(sql));
   return total;
 }

@@ -1,15 +1,14 @@
-import type { BackupSummary, PageHeading } from '../../domain/backup/format';
+import type { BackupSummary, Page } from '../../domain/backup/format';
 import type { ByteSource } from '../../domain/csv/table';
 import { failureCause } from '../../domain/failure';
 import type { RestoreCounts } from '../../domain/sameEntry';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import { addPage } from '../../storage/backup/addPages';
-import { areEmpty, dropScreenIndexes, forEachTablePage } from '../../storage/backup/profile';
+import { areEmpty, dropScreenIndexes } from '../../storage/backup/profile';
 import { recordRestoredBackup } from '../../storage/backup/state';
 import type { Database, Sql, Topic } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
 import { allReminders } from '../../storage/reminders';
-import { withoutHealthQueue } from '../../storage/storedRows';
 import {
   checkBackup,
   forEachPage,
@@ -18,7 +17,7 @@ import {
   UNFINISHED,
   withScratchDiary,
 } from './backupFile';
-import { mergeProfile, mergeRows } from './merge';
+import { addRowPage, mergeProfile, mergeRows } from './merge';
 
 export interface RestoreReport extends RestoreCounts {
   /** The backup's entries and diary notes that no diary would accept. */
@@ -54,7 +53,7 @@ export function isDiaryEmpty(db: Database): Promise<boolean> {
   return db.read((sql) => areEmpty(sql, ...LISTED_TABLES));
 }
 
-const listedIn = ({ table }: PageHeading, rows: number): number => (LISTED_TABLES.includes(table) ? rows : 0);
+const listedIn = ({ table }: Page, rows: number): number => (LISTED_TABLES.includes(table) ? rows : 0);
 
 /** Runs `work` on the backup as a temporary diary. An older one goes through the diary's own migrations. */
 export function withBackupDiary<Result>(
@@ -84,9 +83,8 @@ async function restore(
 ): Promise<RestoreReport> {
   const file = await files.read(name);
   const report = { added: 0, updated: 0, removed: 0, skipped: 0, setsReminders: false };
-  // An empty diary has nothing to compare, so it takes whole pages, straight from the file if the format is today's.
-  const isEmpty = await db.read((sql) => areEmpty(sql, ...ROW_TABLES));
-  const isDirect = isEmpty && format === MIGRATIONS.length;
+  // An empty diary has nothing to compare, so it takes its rows straight from a file of today's format.
+  const isDirect = format === MIGRATIONS.length && (await db.read((sql) => areEmpty(sql, ...ROW_TABLES)));
   const opened = isDirect ? 0.05 : 0.4;
   const opening = { format, without: isDirect ? ROW_TABLES : [], onProgress: partOf(onProgress, 0, opened) };
   const onAdding = partOf(onProgress, opened, 1);
@@ -95,18 +93,15 @@ async function restore(
     await withBackupDiary(files, file, opening, async (backup, skipped) => {
       report.skipped = skipped;
       const insulinIds = await mergeProfile(db, backup);
-      async function addWhole(page: Parameters<typeof addPage>[1]): Promise<void> {
+      async function addWhole(page: Page): Promise<void> {
         if (!ROW_TABLES.includes(page.table)) return;
-        const added = await db.write([], (sql) =>
-          withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)),
-        );
+        const added = await addRowPage(db, page, insulinIds);
         report.added += listedIn(page, added);
         report.skipped += listedIn(page, page.count - added);
         onAdding(Math.min(1, report.added / (entries || 1)));
       }
 
       if (isDirect) await forEachPage(files, file, addWhole);
-      else if (isEmpty) for (const table of ROW_TABLES) await forEachTablePage(backup, table, addWhole);
       else Object.assign(report, await mergeRows(db, backup, { insulinIds, keepsDeleted: false }, onAdding));
 
       const reminders = await Promise.all([backup.read(allReminders), db.read(allReminders)]);

@@ -2,13 +2,16 @@ import { BackupRefusal, type PageHeading } from '../../domain/backup/format';
 import type { Sql } from '../database';
 import { CARRIED_TABLES } from './tables';
 
+/** From a backup's file, or from a temporary diary. */
+export type AnyPage = PageHeading & { rows: Uint8Array | string };
+
 /**
  * Adds a page to a diary of the backup's own format, and resolves to how many rows were valid and new.
  * `insulinIds` has the diary's id for each of the backup's insulins that it knows under another.
  */
 export function addPage(
   sql: Sql,
-  { table, same, columns, rows }: PageHeading & { rows: Uint8Array | string },
+  { table, same, columns, rows }: AnyPage,
   insulinIds: Record<string, string> = {},
 ): Promise<number> {
   const names = [...columns, ...Object.keys(same)];

@@ -1,7 +1,7 @@
-import type { PageHeading } from '../../domain/backup/format';
 import type { StoredInsulin } from '../../domain/sameEntry';
 import type { SqlValue } from '../../platform/sqlConnection';
 import type { Database, Sql } from '../database';
+import type { AnyPage } from './addPages';
 import { type PageRead, pageReader } from './readPages';
 import { CARRIED_TABLES } from './tables';
 
@@ -10,14 +10,15 @@ export async function areEmpty(sql: Sql, ...tables: string[]): Promise<boolean> 
   return (await sql.all(`${queries.join(' UNION ALL ')} LIMIT 1`)).length === 0;
 }
 
-/** Reads a table of a temporary diary as the pages that a backup of it would have. */
+/** Reads a table of a temporary diary, or the rows that meet `where`, as the pages that a backup would have. */
 export async function forEachTablePage(
   db: Database,
   name: string,
-  take: (page: PageHeading & { rows: string }) => Promise<unknown>,
+  take: (page: AnyPage) => Promise<unknown>,
+  where?: string,
 ): Promise<void> {
   const table = CARRIED_TABLES.find((one) => one.name === name)!;
-  const readPage = (await db.read((sql) => pageReader(sql, table)))!;
+  const readPage = (await db.read((sql) => pageReader(sql, { ...table, where: where ?? table.where })))!;
   let after: SqlValue = null;
   do {
     const page: PageRead = await db.read((sql) => readPage(sql, after));
