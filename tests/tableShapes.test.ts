@@ -126,6 +126,10 @@ const SHAPES = {
       'Дата;Время;Сахар до еды;ХЕ;Короткий;Сахар через 2 часа;Длинный // 14.03.2024;23:00;5,6;4;5;8,9;',
       '14 23:00 101 beforeMeal 48g 5rapid | 15 01:00 160 afterMeal',
     ],
+    [
+      'Date,Time,Glucose // D1,07:00,100 // ,22:00,110 // ,02:00,60 // D2,07:00,120',
+      '14 07:00 100 | 14 22:00 110 | 15 02:00 60 | 15 07:00 120',
+    ],
     ['Date,Time,Carbs,BG 90 min after // D1,13:00,50,150', '14 13:00 50g | 14 14:30 150 afterMeal'],
     ['Date,Time,Glucose after meal // D1,15:00,150', '14 15:00 150 afterMeal'],
     ['Date,Time,Glucose,Time since meal // D1,15:00,150,2:00', '14 15:00 150'],
@@ -215,7 +219,40 @@ const SHAPES = {
     ['Time,NovoMix 30 // D1 13:00,14', '? insulinNeeded'],
     ['Time,Basal/Bolus // D1 13:00,14', '? insulinNeeded'],
   ],
+  'rows that say what they are': [
+    [
+      'Date,,Before breakfast,Before lunch // D1,Glucose,110,150 // ,Carbs,45,80 // ,Humalog,4,8',
+      '14 07:00 110 beforeMeal 45g 4rapid | 14 12:00 150 beforeMeal 80g 8rapid',
+    ],
+    ['Date,Item,Fasting,Before lunch // D1,Glucose,6.1,7.5 // D1,Insulin,4,8', '? insulinNeeded'],
+    ['Date,Fasting,Bedtime,Unit // D1,6,7,mmol/L', '14 07:00 108 fasting | 14 22:00 126 bedtime'],
+    ['Time,Type,Value,Snack // D1 19:00,Glucose,110,45', '14 19:00 110'],
+    ['Time,Type,Reading,Humalog // D1 19:00,Glucose,110,4 // D1 20:00,Weight,82,', '14 19:00 110 4rapid'],
+    ['Time,Reading,Carbs,Type // D1 07:00,95,40,Rapid', '14 07:00 95 40g'],
+    [
+      'Time,Reading,Treatment // D1 07:00,55,Glucose // D1 08:00,110, // D1 09:00,120, // D1 12:00,60,Juice',
+      '14 07:00 55 | 14 08:00 110 | 14 09:00 120 | 14 12:00 60',
+    ],
+    ['Time,Type,Reading (mmol/L) // D1 07:00,Glucose,5.5 // D1 08:00,Ketone,3.1', '14 07:00 99'],
+    ['Time,Strip,Reading (mg/dL) // D1 07:00,GLU,110 // D1 08:00,CHOL,210', '14 07:00 110'],
+    ['Time,Type,Value (mg/dL) // D1 07:00,CGM,110 // D1 08:00,Manual,120', '14 07:00 110 | 14 08:00 120'],
+    [
+      'Time,Reading,Units,Type // D1 07:00,95,20,Lantus // D1 12:00,88,6,Humalog',
+      '14 07:00 95 20basal | 14 12:00 88 6rapid',
+    ],
+    [
+      'Time,Blood sugar,Insulin (units),Type // D1 07:00,112,20,Long // D1 12:00,140,6,Rapid',
+      '14 07:00 112 20basal | 14 12:00 140 6rapid',
+    ],
+    ['Time,Insulin,Units,Prime // D1 07:00,Fiasp,2,Yes // D1 07:01,Fiasp,6,No', '14 07:01 6rapid'],
+    ['Time,Fiasp,Status // D1 07:00,4, // D1 08:00,6,Cancelled', '14 07:00 4rapid'],
+    [
+      'Time,BGValue [mg/dL],Marker // D1 07:00,110,Fasting // D1 12:00,150,Non-fasting',
+      '14 07:00 110 fasting | 14 12:00 150 Non-fasting',
+    ],
+  ],
   'other numbers': [
+    ['Time,Meal,Sugar,Carbs,Calories // D1 13:00,Cake,45,60,500', '14 13:00 60g Cake'],
     ['Date,Fasting BG,Before lunch,Before dinner // D1,110,4.5,6', '14 07:00 110 fasting'],
     ['Date,Fasting,Before lunch,Bedtime // D1,110,120,22', '14 07:00 110 fasting | 14 12:00 120 beforeMeal'],
     [

@@ -42,7 +42,9 @@ const LOWEST_MEDIAN = { mmol: 2.5, mgdl: 40 };
 
 const MARK = /^(?:[xх+✓✔1]|y|yes|true|да)$/i;
 const NO_MARK = /^(?:0|n|no|false|нет)$/i;
-export const CONTROL_TEST = /^control$|control (?:test|solution)|контрольн\S* раствор/i;
+/** A tag on a row whose blood was not the user's, or whose insulin never went in. */
+export const NOT_TAKEN =
+  /^(?:control|prim(?:e|ing)(?: dose)?|air ?shot|cancell?ed)$|control (?:test|solution)|контрольн\S* раствор/i;
 const NOTE_NAME = / (?:notes?|comments?|remarks?|description|details|memo) | (?:замет|примеч|коммент|описан)/;
 const CONTEXT_NAME = / (?:context|tags?|label|timing|period|marker|slot|метк\S*|контекст|когда|период) /;
 const LABEL_NAME = / (?:type|kind|category|event|measurement|units?|uom|тип|вид|показатель|ед|единиц\S*) /;
@@ -51,7 +53,7 @@ const INSULIN_NAME =
 
 const DETAILS: Word[] = [...WHEN, 'food', 'number', 'value'];
 const DOSE_WORDS: Word[] = ['insulin', 'units', 'bolus', 'rapid', 'basal', 'mixed', 'brand'];
-const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
+export const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
 
 export interface Column {
   place: number;
@@ -147,22 +149,30 @@ export function timeOf({ title, name, values }: Column): Meaning | null {
 
 export const isTimeName = (name: Name): boolean => hasAny(name, 'date', 'time') && !name.has('unknown');
 
+/** Only the first few, since reading a name is slow. */
+const distinctIn = ({ values }: Column): string[] => [...new Set(values)].slice(0, 30);
+export const namesIn = (column: Column): Name[] => distinctIn(column).map(readName);
+
 /** What a column of words holds. */
-export function textOf({ title, name, values, isCheck }: Column): Meaning | null {
+export function textOf(column: Column): Meaning | null {
+  const { title, name, cells, values, isCheck } = column;
   const words = wordsOf(title);
   const isPartOfDay = (cell: string): boolean => !!contextIn(cell) || hasOnly(readName(cell), ...WHEN);
-  const distinct = [...new Set(values)].slice(0, 30);
+  const distinct = distinctIn(column);
   if (NOTE_NAME.test(words)) return 'note';
-  if ([title, ...distinct].some((text) => text.length < 25 && CONTROL_TEST.test(text))) return 'context';
+  if ([title, ...distinct].some((text) => text.length < 25 && NOT_TAKEN.test(text))) return 'context';
   if (isCheck && mostly(values, (cell) => MARK.test(cell) || NO_MARK.test(cell))) return 'context';
   if (mostly(values, (cell) => !isText(cell))) return null;
   if (CONTEXT_NAME.test(words) || mostly(distinct, (cell) => cell.length < 25 && isPartOfDay(cell)))
     return 'context';
   if (INSULIN_NAME.test(words)) return 'insulinName';
-  const labels = distinct.map(readName);
+  if (name.has('food') && hasOnly(name, 'food', 'eating')) return 'note';
+  const labels = namesIn(column);
   const namesAmount = (label: Name): boolean => hasAny(label, ...READING_WORDS, ...DOSE_WORDS, 'carbs');
   if (LABEL_NAME.test(words) && labels.some(namesAmount)) return 'label';
-  if (name.has('food') && hasOnly(name, 'food', 'eating')) return 'note';
+  // Under any title, "Glucose" shows that other rows measure something else. A sparse column lists treatments.
+  const isGlucose = (label: Name): boolean => label.has('glucose') && hasOnly(label, 'glucose', 'testing');
+  if (labels.some(isGlucose) && mostly(cells, Boolean)) return 'label';
   return labels.some((label) => label.has('brand')) ? 'insulinName' : null;
 }
 

@@ -38,11 +38,11 @@ const VOCABULARY = {
   eating: 'bwz|input|intake|eaten|consumed|съедено',
   glucoseUnit: 'mg ?dl|mmol(?: l)?|мг дл|ммоль(?: л)?',
   glucose:
-    '(?:blood)?(?:glu[ck]os[ea]|sugars?)|glyc[a]?emi[ae]|glicemia|glu?c|glu|b[gs]l?|smbg|blutzucker|bz|сахар[а]?|глюкоз[аы]|гликеми[яи]|ск|гк',
+    '(?:blood)?(?:glu[ck]os[ea]|sugars?)|glyc[a]?emi[ae]|glicemia|glu?c|glu|b[gs]l?|bgvalue|smbg|blutzucker|bz|сахар[а]?|глюкоз[аы]|гликеми[яи]|ск|гк',
   sensor: 'cgms?|sgv?|egv|sensor|historic|libre|dexcom|сенсор\\S*',
   reading: 'readings?|замер\\S*|измерени\\S*|показани\\S*',
   testing:
-    'blood|measured|measurement|check|test|meter|glucometer|finger|(?:finger)?(?:stick|prick)|strip|udt|кров[иь]|глюкометр\\S*',
+    'blood|measured|measurement|check|test|meter|glucometer|manual|finger|(?:finger)?(?:stick|prick)|strip|udt|кров[иь]|глюкометр\\S*',
   value: 'values?|levels?|results?|amount|уровень|значение|результат|количество|кол во',
   date: 'date|day|datum|fecha|data|дата|день|число',
   time: 'time(?: ?stamp)?|datetime|hour|clock|when|zeit\\S*|uhrzeit|hora|heure|ora|tijd|tid|время|час',
@@ -125,8 +125,9 @@ export function brandIn(text: string): InsulinLabel | undefined {
   return patterns!.brands.find((brand) => brand.name === name.get('brand') && brand.kind === kindOf(name));
 }
 
-/** A bare "before" or "after" is about a meal. "Before exercise" is not. */
+/** A bare "before" or "after" is about a meal. "Before exercise" is not, and "Non-fasting" names no context. */
 export function contextOf(name: Name): Context | undefined {
+  if (/ (?:no[nt]|не) /.test(` ${name.get('unknown')} `)) return undefined;
   const isPlain = !name.has('unknown');
   const part = (['fasting', 'bedtime'] as const).find((word) => name.has(word));
   if (part || (isPlain && name.has('night'))) return part ?? 'night';

@@ -17,19 +17,22 @@ import {
   isTimeName,
   type Meaning,
   mostly,
+  namesIn,
   numbersIn,
+  READING_WORDS,
   READINGS,
   textOf,
   timeOf,
   unitOf,
 } from './meanings';
-import { hasAny, hasOnly } from './names';
+import { hasAny, hasOnly, kindOf, type Word } from './names';
 import { CsvRefusal } from './refusal';
 import { clockText, dateText, readClock } from './timestamp';
 import { having, isFilled, isTooEarly, type MarkedColumn, markColumns, TIMES } from './timings';
 
 /** Under a title such as "Before lunch", a lower median could as well be grams of carbs. */
 const LOWEST_CHECK_MGDL = 70;
+const NUTRIENT = / (?:proteins?|fat|fib(?:er|re)|calories|kcal|белки|ккал|калори\S*) /;
 
 /** The unit of a logbook's checks. Null if their numbers could as well be doses or carbs. */
 function checkUnitOf(columns: Column[]): GlucoseUnit | null {
@@ -39,13 +42,22 @@ function checkUnitOf(columns: Column[]): GlucoseUnit | null {
   return !hasMgdl && numbers.some((number) => !Number.isInteger(number)) ? 'mmol' : null;
 }
 
-/** The column of numbers in a table that lists readings, meals and doses together, each with its type or unit. */
-function valueColumnOf(columns: Column[]): Column | undefined {
+/** The columns whose numbers are readings, carbs or doses, as each row's type or unit says. */
+function valueColumnsOf(columns: Column[], labels: Column[]): Column[] {
   const numeric = columns.filter(({ title, values }) => title && values[0] && !mostly(values, isText));
-  const [vague, other] = numeric.filter(({ name }) => hasOnly(name, 'value', 'reading', 'testing'));
-  if (other || numeric.some(({ name }) => name.has('glucose'))) return undefined;
-  const isAlone = !numeric.some(({ name }) => name.has('carbs'));
-  return vague ?? numeric.find(({ name }) => isAlone && hasOnly(name, 'insulin', 'units'));
+  if (labels.length === 0 || numeric.some(({ name }) => name.has('glucose'))) return [];
+  const named = (...words: Word[]): Column[] => numeric.filter(({ name }) => hasOnly(name, ...words));
+  const doses = named('insulin', 'units');
+  // With no glucose among the types, they are the insulin's, and a column of readings is not theirs.
+  if (!labels.flatMap(namesIn).some((name) => hasAny(name, ...READING_WORDS)))
+    return doses.length > 0 ? [] : named('value').slice(0, 1);
+
+  // These words do not say what was measured: ketones are in mmol/L too.
+  const [vague, other] = named('value', 'reading', 'testing', 'glucoseUnit');
+  if (vague) return other ? [] : [vague];
+  // A paper logbook may give each day a row of readings, a row of carbs and a row of doses.
+  const checks = columns.filter(({ isCheck }) => isCheck);
+  return checks.length > 0 ? checks : doses;
 }
 
 /** Of several columns of dates, those to read: the plainly named ones, with times only if no other column has them. */
@@ -102,14 +114,19 @@ function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): bool
 function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
   const texts = columns.map((column) => timeOf(column) ?? textOf(column));
   const rest = columns.filter(({ place }) => !texts[place]);
-  const [checkUnit, valueColumn] = [checkUnitOf(rest), texts.includes('label') && valueColumnOf(rest)];
-  const isFoodLog = rest.some(({ title }) => / (?:proteins?|fat|fib(?:er|re)|белки) /.test(wordsOf(title)));
+  const labels = columns.filter(({ place }) => texts[place] === 'label');
+  const [checkUnit, valueColumns] = [checkUnitOf(rest), valueColumnsOf(rest, labels)];
+  const isFoodLog = rest.some(({ title }) => NUTRIENT.test(wordsOf(title)));
   const hasBasal = columns.some(({ name }) => name.has('basal'));
 
   function meaningOf(column: Column): Meaning | null {
     const { name, values } = column;
-    if (column === valueColumn) return 'value';
-    // Beside protein and fat, it is the sugar that was eaten.
+    const text = texts[column.place];
+    if (text === 'label' && valueColumns.length === 0)
+      return namesIn(column).some(kindOf) ? 'insulinName' : null;
+    if (text) return text;
+    if (valueColumns.includes(column)) return 'value';
+    // Beside protein or calories, it is the sugar that was eaten.
     if (isFoodLog && name.size === 1 && /^(?:sugar|сахар)/.test(name.get('glucose') ?? '')) return null;
     if (column.isCheck) return values.length === 0 || unitOf(column) === checkUnit ? checkUnit : null;
     const amount = amountOf(column, profile);
@@ -118,11 +135,10 @@ function proposeMeanings(columns: Column[], profile: Profile): Meaning[] {
     return amount === 'rapid' && isBolus && !hasBasal ? 'insulin' : amount;
   }
 
-  const meanings = columns.map((column) => texts[column.place] ?? meaningOf(column) ?? 'none');
+  const meanings = columns.map((column) => meaningOf(column) ?? 'none');
   const dates = datesToRead(columns, meanings);
   function isWanted(column: Column, meaning: Meaning): boolean {
     if (meaning === 'date' || meaning === 'dateTime') return dates.includes(column);
-    if (meaning === 'label') return meanings.includes('value');
     if (meaning === 'insulinName') return meanings.includes('value') || meanings.includes('insulin');
     return !isDoubled(column, columns, meanings);
   }

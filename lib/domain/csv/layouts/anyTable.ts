@@ -8,19 +8,19 @@ import {
   AMOUNTS,
   CARBS,
   columnOf,
-  CONTROL_TEST,
   isHeader,
+  NOT_TAKEN,
   READINGS,
   tagIn,
   unitOf,
 } from '../meanings';
-import { brandIn, contextIn, hasOnly, kindOf, readName } from '../names';
+import { brandIn, contextIn, hasAny, hasOnly, kindOf, readName } from '../names';
 import { clockText, dateText, readClock } from '../timestamp';
 import { checkIn, CHECKS, contextOfColumn, having, isTooEarly, type MarkedColumn, TIMES } from '../timings';
 import { type InsulinLabel, joinNotes, type Layout, type Profile, type RowValues } from './layout';
 
 const HALF_DAY_MS = DAY_MS / 2;
-/** A row's next time that is this much earlier than the one before is past midnight. */
+/** Under one date, a time that is this much earlier than the one before it is past midnight. */
 const PAST_MIDNIGHT_MS = 16 * HOUR_MS;
 
 const textsIn = (cells: string[], columns: MarkedColumn[]): string[] =>
@@ -69,7 +69,8 @@ function labelledReader(column: MarkedColumn, columns: MarkedColumn[], profile: 
   const labels = having(columns, 'label');
   const rowLabels = column.cells.map((_, row) => labels.map(({ cells }) => cells[row]).join('\n'));
   const readerFor = memoize((lines: string): AmountReader => {
-    const title = column.name.has('insulin') || !lines.trim() ? `${lines} ${column.title}` : lines;
+    const isVague = lines.trim() && !hasAny(column.name, 'insulin', 'glucoseUnit');
+    const title = isVague ? lines : `${lines} ${column.title}`;
     const cells = column.cells.filter((_, row) => rowLabels[row] === lines);
     const part = columnOf(title.replace(/\s+/g, ' '), cells, column.place);
     // Units of something unknown may be a dose, and the preview asks.
@@ -105,7 +106,7 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
 
   // A sheet kept by hand often gives the date only on each day's first row.
   const undated = date.cells.filter(
-    (cell, row) => !cell && [...times, ...contexts].some(({ cells }) => cells[row]),
+    (cell, row) => !cell && having(columns, ...TIMES, 'context', 'label').some(({ cells }) => cells[row]),
   );
   const carriesDates = undated.length * 4 > date.cells.length;
   const zone = times.some(({ title }) => /(?:utc|gmt)\W*$/i.test(title)) ? 'UTC' : '';
@@ -126,7 +127,7 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
   /** What to add to each of a row's times, for a missing PM or for having passed midnight. */
   function shiftsIn(cells: string[]): Map<number, number> {
     const shifts = new Map<number, number>();
-    let previousMs = 0;
+    let previousMs = cells[date.place]?.trim() ? 0 : day.latestMs;
     for (const time of times) {
       const ms = time.meaning === 'dateTime' ? undefined : readClock(clockIn(cells, time))?.msOfDay;
       if (ms === undefined) continue;
@@ -174,8 +175,8 @@ export function anyTable(columns: MarkedColumn[], profile: Profile): Layout {
       if (isInOtherTable) return 'otherTable';
 
       const tags = contexts.map((column) => tagIn(textIn(cells[column.place]), column)).filter(Boolean);
-      if (tags.some((tag) => CONTROL_TEST.test(tag))) return [{ remark: 'controlTest' }];
-      const shifts = hasOneTime ? null : shiftsIn(cells);
+      if (tags.some((tag) => NOT_TAKEN.test(tag))) return [{ remark: 'controlTest' }];
+      const shifts = hasOneTime && !carriesDates ? null : shiftsIn(cells);
       const values: RowValues[] = [];
       for (const amount of amounts) {
         const value = amount.read(cells);
