@@ -4,7 +4,13 @@ import { problemOf } from '@/lib/domain/csv/proposal';
 import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/meanings';
 import { type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
 import { useWording } from '@/lib/hooks/core/contexts';
-import { markedColumns, type OpenedFile, showColumns, useImportCsv } from '@/lib/hooks/csv/import';
+import {
+  markedColumns,
+  type OpenedFile,
+  showColumns,
+  useImportCsv,
+  withAnswers,
+} from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
@@ -88,16 +94,14 @@ function ColumnSheet({
   const timings = timingOptions(column, columns);
 
   function setMeaning(meaning: Meaning): void {
-    const changes = {
-      columns: answers.columns!.map((other, place) => (place === column.place ? meaning : other)),
-    };
-    showColumns(opened, changes);
-    const marked = markedColumns({ ...opened, answers: { ...answers, ...changes } });
-    if (!lacksTime(marked[column.place]!)) onClose();
+    const meanings = answers.columns!.map((other, place) => (place === column.place ? meaning : other));
+    const changed = withAnswers(opened, { columns: meanings });
+    showColumns(changed);
+    if (!lacksTime(markedColumns(changed)[column.place]!)) onClose();
   }
 
   function setTiming(timing: Timing): void {
-    showColumns(opened, { timings: { ...answers.timings, [column.place]: timing } });
+    showColumns(withAnswers(opened, { timings: { ...answers.timings, [column.place]: timing } }));
     onClose();
   }
 

@@ -1,3 +1,4 @@
+import { index } from 'd3-array';
 import type { ReactElement } from 'react';
 import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
 import { DATE_ORDERS } from '@/lib/domain/csv/dates';
@@ -6,7 +7,7 @@ import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
 import { describeSpan } from '@/lib/domain/csv/report';
 import { isolate } from '@/lib/domain/format';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
-import { type ReadFile, useImportCsv } from '@/lib/hooks/csv/import';
+import { type ReadFile, useImportCsv, withAnswers } from '@/lib/hooks/csv/import';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 
@@ -16,12 +17,8 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
   const { preview } = useImportCsv();
   const options = DATE_ORDERS.map((value) => {
     const { span } = read.contents.dates[value];
-    return {
-      value,
-      label: t(`csv.preview.${value}`, {
-        span: span ? describeSpan(format, span) : t('csv.preview.noDates'),
-      }),
-    };
+    const dates = span ? describeSpan(format, span) : t('csv.preview.noDates');
+    return { value, label: t(`csv.preview.${value}`, { span: dates }) };
   });
   return (
     <Card>
@@ -29,7 +26,7 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
         label={t('csv.preview.dateOrder')}
         options={options}
         value={dateOrderOf(read.contents.dates, read.answers.dateOrder)}
-        onChange={(dateOrder) => preview(read, { dateOrder })}
+        onChange={(dateOrder) => preview(withAnswers(read, { dateOrder }))}
       />
     </Card>
   );
@@ -62,21 +59,15 @@ export function InsulinQuestions({ read }: { read: ReadFile }): ReactElement {
   return (
     <Card title={t('csv.preview.whichInsulin')}>
       {Array.from(read.contents.insulins, ([key, label]) => {
-        const choices = [...insulinOptions(label, medications, newNames), null];
+        const choices = index([...insulinOptions(label, medications, newNames), null], keyOf);
         const chosen = read.answers.insulins[key];
         return (
           <ChipGroup
             key={key}
             label={titleOf(label)}
-            options={choices.map((choice) => ({ value: keyOf(choice), label: nameOf(choice) }))}
+            options={Array.from(choices, ([value, choice]) => ({ value, label: nameOf(choice) }))}
             value={chosen === undefined ? null : keyOf(chosen)}
-            onChange={(value) =>
-              setInsulin(
-                read,
-                key,
-                choices.find((choice) => keyOf(choice) === value)!,
-              )
-            }
+            onChange={(value) => setInsulin(key, choices.get(value)!)}
           />
         );
       })}

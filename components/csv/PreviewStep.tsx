@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { canChooseOrder, dateOrderOf } from '@/lib/domain/csv/dateOrder';
+import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
 import { describeExisting, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { EntryValues } from '@/lib/domain/entry';
@@ -11,6 +11,7 @@ import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
 import {
   markedColumns,
+  openQuestion,
   type Preview,
   type ReadFile,
   showColumns,
@@ -29,14 +30,8 @@ const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
 const figureOf = (label: string, value: string): Figure => ({ label, value, spoken: `${label}: ${value}` });
 
 /** Makes a misread column plain to see, such as a pump's rate taken for 288 doses a day. */
-function AverageDay({
-  readings,
-  carbsGrams,
-  doses,
-  rapidUnits,
-  basalUnits,
-  otherUnits,
-}: Preview['averageDay']): ReactElement {
+function AverageDay({ day }: { day: Preview['averageDay'] }): ReactElement {
+  const { readings, carbsGrams, doses, rapidUnits, basalUnits, otherUnits } = day;
   const { t, format } = useWording();
   const rounded = (value: number): string => format.number(Number(value.toFixed(value < 10 ? 1 : 0)));
   const figures = [
@@ -91,10 +86,11 @@ function Lines({ title, lines }: { title: string; lines: string[] }): ReactEleme
 export function PreviewStep({ read, preview }: { read: ReadFile; preview: Preview }): ReactElement {
   const { t, format } = useWording();
   const { confirm } = useImportCsv();
-  const { contents, answers, table } = read;
+  const { contents, table } = read;
   const { report, span, counts, samples, medications } = preview;
   const title = t('csv.preview.title');
-  if (!dateOrderOf(contents.dates, answers.dateOrder)) {
+  const question = openQuestion(read)?.reason;
+  if (question === 'dateOrderNeeded') {
     return (
       <StepPage title={title}>
         <DateOrderQuestion read={read} />
@@ -102,17 +98,20 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
     );
   }
 
-  const isAnswered = [...contents.insulins.keys()].every((key) => key in answers.insulins);
   const figures = COUNTS.map((kind) => figureOf(t(`csv.preview.${kind}`), format.count(counts[kind])));
 
   const footer = span && (
     <>
-      {!isAnswered && (
+      {question && (
         <Text size="small" bold className="px-1">
           {t('csv.preview.answerFirst')}
         </Text>
       )}
-      <Button label={t('csv.preview.confirm')} disabled={!isAnswered} onPress={() => confirm(read)} />
+      <Button
+        label={t('csv.preview.confirm')}
+        disabled={question !== undefined}
+        onPress={() => confirm(read)}
+      />
     </>
   );
 
@@ -132,7 +131,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           <Button look="outline" label={t('csv.columns.change')} onPress={() => showColumns(read)} />
         )}
       </Card>
-      {span && <AverageDay {...preview.averageDay} />}
+      {span && <AverageDay day={preview.averageDay} />}
       {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
       <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
       {samples.length > 0 && (

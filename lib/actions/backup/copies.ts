@@ -2,7 +2,7 @@ import { copiesAmong, type Copy, copyName, isDailyCopyDue, outdatedCopies } from
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import { diaryBytes, keyChecks, QUICK_CHECK, runCheck } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
-import { emptyLog, formatOf, openDiaryDatabase, rewriteFile } from '../../storage/open';
+import { formatOf, openDiaryDatabase, rewriteFile } from '../../storage/open';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
 import { checkBackup, UNFINISHED, writeBackup } from './backupFile';
@@ -75,10 +75,6 @@ export async function keepDailyCopy({ db, clock }: Diary, files: BackupFiles): P
     if (await isDiaryEmpty(db)) await removeOutdatedCopies(files, clock.nowMs());
     else await makeCopy(db, files, { kind: 'daily', atMs: clock.nowMs() });
   });
-}
-
-export function eraseDeleted(db: Database): Promise<void> {
-  return db.read(emptyLog);
 }
 
 /** Deletes files that were half written when the app was stopped. */

@@ -111,9 +111,7 @@ class FileReader {
       title !== '' &&
       !layout.places.includes(place) &&
       (contents.unreadColumns.includes(title) || rows.some(({ cells }) => cells[place]?.trim()));
-    contents.unreadColumns = this.pass.table.header.flatMap((title, place) =>
-      isUnread(title.trim(), place) ? title.trim() : [],
-    );
+    contents.unreadColumns = this.pass.table.header.map((title) => title.trim()).filter(isUnread);
 
     if (contents.skipped.length > MOST_SKIPPED)
       throw new CsvRefusal('tooManySkipped', { ...contents.skipped[0] });

@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { INSULIN_KINDS, type InsulinKind, type Medication } from '../medication';
 import { nameKey } from '../profile/medicationForm';
 import type { InsulinLabel } from './layouts/layout';
@@ -37,8 +38,5 @@ export function insulinOptions(
     ...medications.filter((one) => !one.archived && one.kind === kind),
     { name: brandIn(label.name)?.name ?? newNames[kind], kind },
   ]);
-  const keys = options.map(insulinKey);
-  return options
-    .filter((_, index) => keys.indexOf(keys[index]!) === index)
-    .map(({ name, kind }) => ({ name, kind }));
+  return groups(options, insulinKey).map(([, [first]]) => ({ name: first!.name, kind: first!.kind }));
 }

@@ -100,7 +100,7 @@ export function describeImport(
 }
 
 export function describeRefusal(t: TFunction, { reason, details }: CsvRefusal): string {
-  return t('csv.notImported', { cause: t(`csv.refused.${reason}`, { replace: details }) });
+  return t('backup.failed.import', { cause: t(`csv.refused.${reason}`, { replace: details }) });
 }
 
 /** With the month named, so that a wrong order of day and month is plain to see. */

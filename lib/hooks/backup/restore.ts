@@ -60,7 +60,7 @@ export function useRestore(): RestoreActions {
   const diary = useDiary();
   const askToRing = useAskToRing();
 
-  async function restore(file: ByteSource, asksFirst: boolean, isOffPhone: boolean): Promise<void> {
+  async function restore(file: ByteSource, { asksFirst = false, isOffPhone = true }): Promise<void> {
     const summary = await checkBackup(backupFiles, file, showProgress('restore', 0, CHECKING));
     const isEmpty = await isDiaryEmpty(diary.db);
     if (!isEmpty || asksFirst) {
@@ -68,12 +68,8 @@ export function useRestore(): RestoreActions {
       if (!(await confirm(summary, isEmpty))) return;
     }
     const source = { file, summary, isOffPhone };
-    const report = await restoreBackup(
-      diary.db,
-      backupFiles,
-      source,
-      showProgress('restore', CHECKING),
-    ).catch(async (error: unknown) => {
+    const show = showProgress('restore', CHECKING);
+    const report = await restoreBackup(diary.db, backupFiles, source, show).catch(async (error: unknown) => {
       // A notice, because the button that shows the failure disappears once the Diary has entries.
       if (await hasRestoreUnderWay(backupFiles))
         showNotice({ text: t('backup.restoreStopped'), isFailure: true });
@@ -96,19 +92,16 @@ export function useRestore(): RestoreActions {
     if (answer === 'delete')
       await attempt(removeCopy(backupFiles, copyName(copy)), 'notDeleted').then(refreshCopies);
     if (answer !== 'salvage') return;
-    await restore(
-      await backupFromDamagedCopy(damagedDiary(diary.db), copy, showProgress('restore')),
-      true,
-      false,
-    );
+    const file = await backupFromDamagedCopy(damagedDiary(diary.db), copy, showProgress('restore'));
+    await restore(file, { asksFirst: true, isOffPhone: false });
   }
 
   return {
-    restoreFile: (file, { asksFirst }) => restore(file, asksFirst, true),
+    restoreFile: restore,
     openCopy: (copy) =>
       void runJob('restore', async () => {
         if (copy.kind === 'damaged') await openDamaged(copy);
-        else await restore(await backupFiles.read(copyName(copy)), true, false);
+        else await restore(await backupFiles.read(copyName(copy)), { asksFirst: true, isOffPhone: false });
       }),
   };
 }

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { checkSmallDiary, eraseDeleted, keepDailyCopy, removeLeftovers } from '../../actions/backup/copies';
+import { checkSmallDiary, keepDailyCopy, removeLeftovers } from '../../actions/backup/copies';
 import { countChanges, keepFolderCurrent } from '../../actions/backup/folder';
 import { finishRestore, hasRestoreUnderWay } from '../../actions/backup/restore';
 import type { Diary } from '../../actions/diary';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { onReturnToApp } from '../../platform/foreground';
+import { emptyLog } from '../../storage/open';
 import { useSettings } from '../core/contexts';
 import type { OpenedDiary } from '../core/startup';
 import { causeOf, runJob, showProgress, useLongJob } from '../longJobs';
@@ -17,7 +18,8 @@ const QUIET_MS = 3000;
 
 /** A step that fails is tried again next time. Only damage and a missed daily backup are shown. */
 async function keepUp(diary: Diary, isFirst: boolean): Promise<void> {
-  await eraseDeleted(diary.db).catch(noteDamage);
+  // The write-ahead log still holds whatever was deleted.
+  await diary.db.read(emptyLog).catch(noteDamage);
   if (isFirst) await checkSmallDiary(diary.db).catch(noteDamage);
   if (useBackupStatus.getState().isDamaged || useLongJob.getState().isRunning) return;
   if (isFirst) await removeLeftovers(diary.db, backupFiles).catch(noteDamage);

@@ -8,6 +8,7 @@ import {
   markedColumns,
   type OpenedFile,
   openFile,
+  openQuestion,
   type ReadFile,
   readFile,
 } from '../../actions/csv/readFile';
@@ -23,7 +24,7 @@ import { useLiveQuery } from '../core/live';
 import { ask } from '../core/questions';
 import { cancelJob, type Outcome, runJob, showProgress, useLongJob } from '../longJobs';
 
-export { markedColumns, type OpenedFile, type Preview, type ReadFile };
+export { markedColumns, type OpenedFile, openQuestion, type Preview, type ReadFile };
 
 /** Reading's share of the progress bar, before storing and before a preview. */
 const READING = { import: 0.25, preview: 0.7 };
@@ -54,9 +55,11 @@ export function useWhileImportScreenShows(): void {
   }, []);
 }
 
-export function showColumns(opened: OpenedFile, changes: Partial<Answers> = {}): void {
-  showStep({ name: 'columns', opened: { ...opened, answers: { ...opened.answers, ...changes } } });
+export function withAnswers<File extends OpenedFile>(file: File, changes: Partial<Answers>): File {
+  return { ...file, answers: { ...file.answers, ...changes } };
 }
+
+export const showColumns = (opened: OpenedFile): void => showStep({ name: 'columns', opened });
 
 export function useLastImport(): ImportRecord | undefined {
   return useLiveQuery({ key: ['imports'], topics: ['imports'], read: allImports }).data?.[0];
@@ -68,8 +71,8 @@ interface ImportActions {
     file: ByteSource,
     options: { showsScreen: boolean; asksFirst: boolean },
   ): Promise<Outcome | void>;
-  preview(opened: OpenedFile, changes?: Partial<Answers>): void;
-  setInsulin(read: ReadFile, label: string, choice: InsulinChoice): void;
+  preview(opened: OpenedFile): void;
+  setInsulin(label: string, choice: InsulinChoice): void;
   confirm(read: ReadFile): void;
   undo(asksFirst: boolean): void;
 }
@@ -118,14 +121,12 @@ export function useImportCsv(): ImportActions {
       const asksColumns = !opened.table.layout && (!opened.isRemembered || problemOf(markedColumns(opened)));
       return asksColumns ? showColumns(opened) : showPreview(opened, read);
     },
-    preview: (opened, changes) =>
-      void runJob('read', () => showPreview({ ...opened, answers: { ...opened.answers, ...changes } })),
+    preview: (opened) => void runJob('read', () => showPreview(opened)),
     // The choice shows at once, and the counts follow.
-    async setInsulin(earlier, label, choice) {
-      const insulins = { ...earlier.answers.insulins, [label]: choice };
-      const read = { ...earlier, answers: { ...earlier.answers, insulins } };
+    async setInsulin(label, choice) {
       const { step } = useImportScreen.getState();
       if (step?.name !== 'preview') return;
+      const read = withAnswers(step.read, { insulins: { ...step.read.answers.insulins, [label]: choice } });
       const asked = { ...step, read };
       const isCurrent = (): boolean => useImportScreen.getState().step === asked;
       showStep(asked);

@@ -7,7 +7,7 @@ import { namesDiaryData } from '../meanings';
 import { contextIn, kindOf, readName } from '../names';
 import { CSV_COLUMNS, type CsvColumn, unescapeFormula } from '../ownFormat';
 import { CsvRefusal } from '../refusal';
-import { type InsulinLabel, type Profile, type Recogniser, type SkipReason } from './layout';
+import type { InsulinLabel, Profile, Recogniser, SkipReason } from './layout';
 
 const VALUE_COLUMNS: CsvColumn[] = ['glucose_mgdl', 'carbs_g', 'insulin_units'];
 
