@@ -75,6 +75,10 @@ function datesToRead(columns: Column[], meanings: Meaning[]): Column[] {
   return agree && !meanings.includes('time') ? timed : dates;
 }
 
+const isCorrection = ({ name }: Column): boolean => /^(?:correc|коррек|подкол)/.test(name.get('rapid') ?? '');
+const isPartOfDose = (column: Column): boolean =>
+  isCorrection(column) || column.name.has('food') || /^carb/.test(column.name.get('rapid') ?? '');
+
 /** Whether reading this column as well as the others would double a reading, a meal or a dose. */
 function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): boolean {
   const beside = columns.filter((one) => one !== column && one.when === column.when);
@@ -101,13 +105,13 @@ function isDoubled(column: Column, columns: Column[], meanings: Meaning[]): bool
   if (meaning === 'grams') return repeats(others('grams'));
   if (!DOSES.includes(meaning) || hasAny(column.name, 'basal', 'brand')) return false;
   const boluses = others('rapid', 'insulin');
-  // A part is left out where a total takes in a column that is not read, and a total where all parts are read.
-  const unread = others('none').filter(({ name }) => hasAny(name, 'bolus', 'insulin', 'dosing'));
-  if (
-    boluses.some((total) => unread.some((rest) => rest.values.some(isFilled) && isSum(total, [column, rest])))
-  )
-    return true;
-  if (/^(?:correc|коррек|подкол)/.test(column.name.get('rapid') ?? '')) return false;
+  // A part is left out where a whole dose is read in each of its rows, since that may include it.
+  const mayInclude = (whole: Column): boolean =>
+    !isPartOfDose(whole) &&
+    column.cells.every((_, row) => !amountAt(column, row) || amountAt(whole, row)) &&
+    !isDoubled(whole, columns, meanings);
+  if (isPartOfDose(column) && boluses.some(mayInclude)) return true;
+  if (isCorrection(column)) return false;
   return repeats(boluses) || [boluses, others(...DOSES)].some((parts) => parts[1] && isSum(column, parts));
 }
 
