@@ -5,7 +5,7 @@ import type { Day } from '../domain/time';
 import type { Sql } from './database';
 import { noteCells } from './entries';
 
-// Entries and diary notes with their history, as the rules in domain/sameEntry.ts read and return them.
+// Entries and diary notes with their history, as the rules in domain/sameEntry read and return them.
 
 /** SQLite's JSON keeps 15 digits of a number, and `quote` keeps them all. */
 const exact = (column: string): string => `iif(${column} IS NULL, NULL, json(quote(${column})))`;

@@ -27,8 +27,8 @@ export async function forEachTablePage(
   } while (after !== null);
 }
 
-export async function storedInsulins(sql: Sql): Promise<StoredInsulin[]> {
-  const rows = await sql.all<StoredInsulin>(
+export function storedInsulins(sql: Sql): Promise<StoredInsulin[]> {
+  return sql.all(
     `SELECT id, name, kind, rxcui, archived, edited_at AS editedAt,
        EXISTS (SELECT 1 FROM reminders WHERE medication_id = medications.id) AS hasReminder,
        instr(id, '.') AND NOT EXISTS (
@@ -36,12 +36,6 @@ export async function storedInsulins(sql: Sql): Promise<StoredInsulin[]> {
        ) AS isImported
      FROM medications ORDER BY rowid`,
   );
-  return rows.map(({ archived, hasReminder, isImported, ...row }) => ({
-    ...row,
-    archived: Boolean(archived),
-    hasReminder: Boolean(hasReminder),
-    isImported: Boolean(isImported),
-  }));
 }
 
 export async function saveInsulin(
@@ -51,7 +45,7 @@ export async function saveInsulin(
   await sql.run(
     `INSERT INTO medications (id, name, kind, rxcui, archived, edited_at) VALUES (?1, ?2, ?3, ?4, ?5, ?6)
      ON CONFLICT (id) DO UPDATE SET name = ?2, kind = ?3, rxcui = ?4, archived = ?5, edited_at = ?6`,
-    [id, name, kind, rxcui, Number(archived), editedAt],
+    [id, name, kind, rxcui, archived, editedAt],
   );
 }
 
