@@ -39,14 +39,10 @@ export async function saveChanges(
   changes: ImportPlan<never>['changes'],
 ): Promise<void> {
   if (changes.length === 0) return;
-  await sql.run("INSERT OR IGNORE INTO import_changes SELECT ?, value ->> 'id', value FROM json_each(?)", [
-    id,
-    JSON.stringify(changes.map(({ before }) => before)),
-  ]);
-  await saveRows(
-    sql,
-    changes.map(({ after }) => after),
-  );
+  const [before, after] = [changes.map((one) => one.before), changes.map((one) => one.after)];
+  const record = "INSERT OR IGNORE INTO import_changes SELECT ?, value ->> 'id', value FROM json_each(?)";
+  await sql.run(record, [id, JSON.stringify(before)]);
+  await saveRows(sql, after);
 }
 
 /** Undo import will leave these rows as they are. */
@@ -112,7 +108,9 @@ export async function forgetImport(sql: Sql, id: string): Promise<number> {
   return row!.count;
 }
 
+/** Starts an undo, which the next start finishes after a kill. */
 export async function markUndone(sql: Sql, id: string): Promise<void> {
+  await sql.run('UPDATE imports SET is_whole = 0 WHERE id = ?', [id]);
   await sql.run('INSERT OR IGNORE INTO undone_imports VALUES (?)', [id]);
 }
 

@@ -19,9 +19,9 @@ const ENTRY_CELLS = `iif(
 )`;
 const NOTE_CELLS = `json_array(${SHARED_CELLS}, iif(instr(row.id, '.'), 'csv', 'manual'), NULL, NULL, note)`;
 
-const liveRows = (condition: string): string => `
+const liveRows = (condition: string, entryCells = ENTRY_CELLS): string => `
   SELECT '[' || coalesce(group_concat(cells), '') || ']' AS found FROM (
-    SELECT ${ENTRY_CELLS} AS cells FROM json_each(?1) AS wanted CROSS JOIN entries AS row
+    SELECT ${entryCells} AS cells FROM json_each(?1) AS wanted CROSS JOIN entries AS row
     WHERE deleted_at IS NULL AND ${condition}
     UNION ALL
     SELECT ${NOTE_CELLS} FROM json_each(?1) AS wanted CROSS JOIN diary_notes AS row
@@ -105,21 +105,27 @@ export async function readRows(
   return [...byId.values()];
 }
 
+/** Equal for two diaries only if they have the same rows on these days. It is far quicker than reading them. */
+export async function fingerprint(sql: Sql, days: Day[]): Promise<string> {
+  const query = liveRows('local_day = value', `iif(is_bare, row.id || updated_at, ${ENTRY_CELLS})`);
+  const [row] = await sql.all<{ found: string }>(query, [JSON.stringify(days)]);
+  return row!.found;
+}
+
 /** Few enough that a Save behind them waits a fraction of a second. */
 export const ROWS_PER_WRITE = 3000;
 /** Bounds what is read from the diary at once, however few rows arrive on those days. */
 const DAYS_PER_READ = 30;
 
 /** Splits days, each with its number of rows, into runs that can be compared and stored in one go. */
-export function inBatches(days: { day: Day; count: number }[]): Day[][] {
-  const batches: Day[][] = [];
-  let rows = Infinity;
+export function inBatches(days: { day: Day; count: number }[]): { days: Day[]; count: number }[] {
+  const batches: { days: Day[]; count: number }[] = [];
   for (const { day, count } of days) {
-    if ((rows += count) > ROWS_PER_WRITE || batches.at(-1)!.length === DAYS_PER_READ) {
-      batches.push([]);
-      rows = count;
-    }
-    batches.at(-1)!.push(day);
+    const last = batches.at(-1);
+    if (last && last.count + count <= ROWS_PER_WRITE && last.days.length < DAYS_PER_READ) {
+      last.days.push(day);
+      last.count += count;
+    } else batches.push({ days: [day], count });
   }
   return batches;
 }
@@ -131,7 +137,7 @@ export function namedInsulins(sql: Sql): Promise<Pick<Medication, 'id' | 'name' 
 
 /** A row on one of these days may be the same as a row on the next, or in another zone. */
 export const withNeighbours = (days: Day[]): Day[] => [
-  ...new Set([...new Set(days)].flatMap((day) => [day - 1, day, day + 1])),
+  ...new Set(days.flatMap((day) => [day - 1, day, day + 1])),
 ];
 
 /** How many entries, diary notes and former values each day has, oldest first. */
@@ -155,14 +161,13 @@ export async function daysWithHistory(sql: Sql): Promise<Day[]> {
   return rows.map(({ day }) => day);
 }
 
+const SHARED_COLUMNS = ['id', 'at_ms', 'offset_min', 'created_at', 'updated_at'];
 /** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
-const READING_COLUMNS = 'id at_ms offset_min created_at updated_at source glucose_mgdl external_id'.split(
-  ' ',
-);
+const READING_COLUMNS = [...SHARED_COLUMNS, 'source', 'glucose_mgdl', 'external_id'];
 const TEXT_COLUMNS = ['note', 'note_folded', 'note_tags'];
 const OTHER_COLUMNS = ['context', 'carbs_g', 'insulin_units', 'medication_id'];
 const ENTRY_COLUMNS = [...READING_COLUMNS, ...TEXT_COLUMNS, ...OTHER_COLUMNS];
-const NOTE_COLUMNS = [...READING_COLUMNS.slice(0, 5), ...TEXT_COLUMNS];
+const NOTE_COLUMNS = [...SHARED_COLUMNS, ...TEXT_COLUMNS];
 
 function cellsOf(row: StoredRow): unknown[] {
   const { id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId } = row;
@@ -213,8 +218,8 @@ export async function saveRows(sql: Sql, rows: StoredRow[]): Promise<void> {
       return [row.id, row.source, atMs, offsetMin, part, amount, medicationId ?? '', isEmpty(row)];
     }),
   );
-  const cells = Array.from({ length: 8 }, (_, index) => `value ->> ${index}`);
-  await sql.run(`INSERT OR IGNORE INTO former_values SELECT ${cells.join()} FROM json_each(?)`, [
+  const cells = Array.from({ length: 8 }, (_, index) => `value ->> ${index}`).join();
+  await sql.run(`INSERT OR IGNORE INTO former_values SELECT ${cells} FROM json_each(?)`, [
     JSON.stringify(former),
   ]);
 }

@@ -206,3 +206,12 @@ test('days that the diary lacks come whole, and a dose that was moved to one of 
   }
   expect(await phone.sql.all('SELECT * FROM health_samples')).toEqual([]);
 });
+
+test('a row with the same id and time of edit still gets the context that an import gave it elsewhere', async () => {
+  const [old, phone] = [await openOldPhone(), await openNewPhone()];
+  await addEntries(old, sensor(3, { hasIds: false }), 'health');
+  await restoreBytes(phone, await backupOf(old));
+  await old.sql.run("UPDATE entries SET context = 'fasting' WHERE seq = 2");
+  expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0, updated: 1 });
+  expect(await exportText(phone)).toBe(await exportText(old));
+});

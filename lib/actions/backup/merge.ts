@@ -20,6 +20,7 @@ import { dropUnusedInsulins, forgetChanges, forgetImport, undoneImports } from '
 import { readSettings } from '../../storage/settings';
 import {
   daysWithHistory,
+  fingerprint,
   inBatches,
   namedInsulins,
   readRows,
@@ -69,10 +70,8 @@ export function addRowPage(db: Database, page: AnyPage, insulinIds: InsulinIds):
 async function rowsOn(backup: Database, days: Day[], insulinIds: InsulinIds): Promise<StoredRow[]> {
   const found = await backup.read((sql) => readRows(sql, { days }));
   const rows = found.filter((row) => days.includes(dayOf(row)));
-  for (const row of rows) {
-    for (const value of row.former.length > 0 || row.medicationId ? [row, ...row.former] : [])
-      value.medicationId &&= insulinIds[value.medicationId] ?? value.medicationId;
-  }
+  for (const value of [...rows, ...rows.flatMap(({ former }) => former)])
+    value.medicationId &&= insulinIds[value.medicationId] ?? value.medicationId;
   return rows;
 }
 
@@ -86,7 +85,8 @@ async function counterparts(
   const formerDays = rows.flatMap(({ former }) => former).map(dayOf);
   const near = await readRows(sql, { days: withNeighbours([...days, ...formerDays]) });
   const missing = new Set(rows.map(({ id }) => id));
-  const ids = near.map(({ id }) => id).filter((id) => !missing.delete(id));
+  const ids = near.map(({ id }) => id).filter((id) => !missing.has(id));
+  for (const { id } of near) missing.delete(id);
   const elsewhere = new Map(
     (await backup.read((from) => readRows(from, { ids }))).map((row) => [row.id, row.state]),
   );
@@ -100,44 +100,52 @@ export async function mergeRows(
   db: Database,
   backup: Database,
   { insulinIds, keepsDeleted }: { insulinIds: InsulinIds; keepsDeleted: boolean },
-  onProgress?: OnProgress,
+  onProgress: OnProgress,
 ): Promise<RestoreCounts> {
   // The backup may be older than an Undo import, which removed those rows and forgot which of them were deleted.
   const undoneBefore = await backup.read(undoneImports);
   for (const id of (await db.read(undoneImports)).filter((one) => !undoneBefore.includes(one)))
     await (keepsDeleted ? takeBack(backup, id) : backup.write([], (sql) => forgetImport(sql, id)));
 
-  const total = { added: 0, updated: 0, removed: 0 };
-  const comparison = startComparison(await db.read(namedInsulins));
+  // A row can only have a duplicate near the diary's days, unless it once had another time. The rest are copied.
   const backupDays = await backup.read(rowsPerDay);
-  const diaryDays = (await db.read(rowsPerDay)).map(({ day }) => day);
-  // Rows can only have duplicates near the diary's days, unless they once had another time.
-  const toCompare = new Set([...withNeighbours(diaryDays), ...(await backup.read(daysWithHistory))]);
+  const nearDays = new Set(withNeighbours((await db.read(rowsPerDay)).map(({ day }) => day)));
+  const editedDays = new Set(await backup.read(daysWithHistory));
+  const needsComparing = ({ day }: { day: Day }): boolean => nearDays.has(day) || editedDays.has(day);
+  const counts = { added: 0, updated: 0, removed: 0 };
+  const comparison = startComparison(await db.read(namedInsulins));
   const allRows = sum(backupDays, ({ count }) => count);
-  let done = 0;
-  const advance = (rows: number): void => onProgress?.(Math.min(1, (done += rows) / allRows));
+  let doneRows = 0;
+  const advance = (rows: number): void => onProgress((doneRows += rows) / allRows);
 
-  for (const days of inBatches(backupDays.filter(({ day }) => toCompare.has(day)))) {
+  for (const batch of inBatches(backupDays.filter(needsComparing))) {
+    // Days that are alike in both need nothing, as when a backup is restored on the phone that made it.
+    const unedited = batch.days.filter((day) => !editedDays.has(day));
+    const [ours, theirs] = await Promise.all(
+      [db, backup].map((one) => one.read((sql) => fingerprint(sql, unedited))),
+    );
+    const days = ours === theirs ? batch.days.filter((day) => editedDays.has(day)) : batch.days;
     const rows = await rowsOn(backup, days, insulinIds);
     await db.write([], async (sql) => {
       const existing = await counterparts(sql, backup, rows, days);
-      const { saved, renamed, counts } = planRestore(rows, existing, comparison, keepsDeleted);
-      await saveRows(sql, saved);
-      if (existing.length > 0) await forgetChanges(sql, saved);
-      await renameEntries(sql, renamed);
-      for (const name of ['added', 'updated', 'removed'] as const) total[name] += counts[name];
+      const plan = planRestore(rows, existing, comparison, keepsDeleted);
+      await saveRows(sql, plan.saved);
+      await forgetChanges(sql, plan.saved);
+      await renameEntries(sql, plan.renamed);
+      for (const name of ['added', 'updated', 'removed'] as const) counts[name] += plan.counts[name];
     });
-    advance(rows.length);
+    advance(batch.count);
   }
 
   async function copyPage(page: AnyPage): Promise<void> {
-    total.added += await addRowPage(db, page, insulinIds);
+    counts.added += await addRowPage(db, page, insulinIds);
     advance(page.count);
   }
-  const toCopy = backupDays.map(({ day }) => day).filter((day) => !toCompare.has(day));
-  for (const table of toCopy.length > 0 ? ['entries', 'diary_notes'] : [])
-    await forEachTablePage(backup, table, copyPage, `deleted_at IS NULL AND local_day IN (${toCopy.join()})`);
+  const newDays = backupDays.filter((one) => !needsComparing(one)).map(({ day }) => day);
+  const where = `deleted_at IS NULL AND local_day IN (${newDays.join()})`;
+  if (newDays.length > 0)
+    for (const table of ['entries', 'diary_notes']) await forEachTablePage(backup, table, copyPage, where);
 
   await db.write([], (sql) => dropUnusedInsulins(sql));
-  return total;
+  return counts;
 }

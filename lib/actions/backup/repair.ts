@@ -124,19 +124,6 @@ export function backupFromDamagedCopy(
   });
 }
 
-/** Adds what the damage took. What the user deleted, or undid, since the copy was made stays gone. */
-async function addCopy(
-  db: Database,
-  files: BackupFiles,
-  file: ByteSource,
-  onProgress: OnProgress,
-): Promise<void> {
-  const { format } = await checkBackup(files, file);
-  await withBackupDiary(files, file, { format }, async (copy) => {
-    await mergeRows(db, copy, { insulinIds: await mergeProfile(db, copy), keepsDeleted: true }, onProgress);
-  });
-}
-
 /** What the next diary starts with: what can be read, that and the latest copy, or nothing. */
 export type RepairSource = 'readable' | 'latestCopy' | 'nothing';
 
@@ -151,16 +138,21 @@ export function repairDiary(
 ): Promise<Salvage | null> {
   const { db, clock, files, unknownInsulin } = diary;
 
-  async function salvage(name: string, listed: number | null, latestName: string | null): Promise<Salvage> {
+  /** Adds what the damage took. What the user deleted, or undid, since the copy was made stays gone. */
+  async function addCopy(sound: Database, copy: Copy): Promise<void> {
+    const file = await files.read(copyName(copy));
+    await withBackupDiary(files, file, await checkBackup(files, file), async (backup) => {
+      const insulinIds = await mergeProfile(sound, backup);
+      await mergeRows(sound, backup, { insulinIds, keepsDeleted: true }, partOf(onProgress, 0.7, 0.9));
+    });
+  }
+
+  async function salvage(name: string, listed: number | null, latest?: Copy | null): Promise<Salvage> {
     return withReadableRows(files, name, partOf(onProgress, 0, 0.7), async (sound) => {
-      if (latestName) await addCopy(sound, files, await files.read(latestName), partOf(onProgress, 0.7, 0.9));
+      if (source === 'latestCopy' && latest) await addCopy(sound, latest);
       const saved = await finishSalvage(sound, listed, unknownInsulin);
-      await writeBackup(
-        sound,
-        files,
-        { name: UNFINISHED, createdAt: clock.nowMs() },
-        partOf(onProgress, 0.9, 1),
-      );
+      const backup = { name: UNFINISHED, createdAt: clock.nowMs() };
+      await writeBackup(sound, files, backup, partOf(onProgress, 0.9, 1));
       await checkBackup(files, await files.read(UNFINISHED));
       return saved;
     });
@@ -172,8 +164,7 @@ export function repairDiary(
     let saved: Salvage | null = null;
     try {
       const listed = await copyDiary(diary, name);
-      const latestName = source === 'latestCopy' && latest ? copyName(latest) : null;
-      if (source !== 'nothing') saved = await salvage(name, listed, latestName);
+      if (source !== 'nothing') saved = await salvage(name, listed, latest);
     } catch (error) {
       await removeCopy(files, name);
       throw error;

@@ -33,7 +33,7 @@ const LISTED_TABLES = ['entries', 'diary_notes'];
 const ROW_TABLES = [...LISTED_TABLES, 'former_values'];
 const TOPICS: Topic[] = ['entries', 'medications', 'settings', 'reminders', 'backup'];
 
-/** Version 1.1.0 put a number after the name. */
+/** A restore that version 1.1.0 left unfinished has a number after the name. */
 export const isRestoreUnderWay = (name: string): boolean => name.startsWith(RESTORING);
 
 export async function hasRestoreUnderWay(files: BackupFiles): Promise<boolean> {

@@ -69,7 +69,7 @@ export async function compareFile(db: Database, read: ReadFile, importId: string
 
   async function forEachBatch(take: (batch: Batch) => Promise<void>): Promise<ImportReport> {
     const batches = inBatches(daysOf(read).map((day) => ({ day, count: contents.days.get(day)!.length })));
-    for (const [index, days] of batches.entries()) {
+    for (const [index, { days }] of batches.entries()) {
       const rows = ([] as FileEntry[]).concat(
         ...days.map((day) => entriesOn(contents, day, report).filter(nameInsulin)),
       );

@@ -1,6 +1,6 @@
 import { importStart } from '../../domain/health';
 import type { Database, Topic } from '../../storage/database';
-import { allImports, forgetImport, markUndone, markUnfinished, takeBackSome } from '../../storage/imports';
+import { allImports, forgetImport, markUndone, takeBackSome } from '../../storage/imports';
 import { readSettings, writeSettings } from '../../storage/settings';
 import { ROWS_PER_WRITE } from '../../storage/storedRows';
 import type { Diary } from '../diary';
@@ -32,10 +32,7 @@ export function undoImport({ db, clock }: Diary, onProgress?: (progress: number)
   return db.longJob(async () => {
     const [last] = await db.read(allImports);
     if (!last) return 0;
-    await db.write([], async (sql) => {
-      await markUnfinished(sql, last.id, last.atMs);
-      await markUndone(sql, last.id);
-    });
+    await db.write([], (sql) => markUndone(sql, last.id));
     const kept = await takeBack(db, last.id, (count) => onProgress?.(count / Math.max(count, last.added)));
     // The health import skipped the readings that the file had brought, so it must read its first 30 days again.
     const { lastHealthImport } = await db.read(readSettings);
