@@ -1,8 +1,7 @@
-import { useGlobalSearchParams, useNavigationContainerRef, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, useNavigationContainerRef, usePathname } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { isOpen } from '@/lib/domain/editor/reducer';
-import { goBack } from '@/lib/hooks/core/navigation';
 import { useDraftKeeping } from '@/lib/hooks/editor/keepDraft';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { dispatch, editorState, useEditor } from '@/lib/hooks/editor/store';
@@ -33,6 +32,12 @@ function Placement(): null {
     if (place !== lastPlace) dispatch({ type: 'fold', place });
   }, [place, lastPlace]);
 
+  /** Dispatches directly, because `router.back` queues its action and so renders the navigator twice more. */
+  function leaveRoute(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  }
+
   const wasOnRoute = useRef(false);
   const follow = useEffectEvent(() => {
     const hasRouterMoved = wasOnRoute.current !== isOnRoute;
@@ -43,9 +48,9 @@ function Placement(): null {
     const wantsRoute = isOpen(editorState()) && place === 'screen';
     // By name, because `router.push` would build a URL and match it against every route.
     const push = StackActions.push('entry', pathname === '/' ? {} : { over: pathname });
-    // Pushed after the router has recorded its last move, or a browser's history would lose the screen beneath.
+    // Both wait until the router has recorded its last move, or a browser's history would lose the screen beneath.
     if (wantsRoute && !isOnRoute) queueMicrotask(() => navigation.dispatch(push));
-    if (!wantsRoute && isOnRoute) goBack();
+    if (!wantsRoute && isOnRoute) queueMicrotask(leaveRoute);
   });
   useEffect(() => follow(), [needsRoute, isOnRoute]);
   return null;

@@ -1,4 +1,5 @@
-import { createStore, useStore } from 'zustand';
+import { useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { blankDraft, type Draft, type EditorField } from '../../domain/editor/draft';
 import { type EditorEvent, type EditorState, INITIAL_STATE, reduceEditor } from '../../domain/editor/reducer';
@@ -31,11 +32,11 @@ export function resetEditor(): void {
 }
 
 export function useEditor<Part>(select: (state: EditorState) => Part): Part {
-  return useStore(store, select);
+  return useSyncExternalStore(onEditorChange, () => select(editorState()));
 }
 
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
-  return useStore(store, ({ draft }) => select(draft));
+  return useSyncExternalStore(onEditorChange, () => select(editorState().draft));
 }
 
 /** Words numbers in the units that the draft is typed in. */
