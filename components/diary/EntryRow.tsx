@@ -152,6 +152,20 @@ function Row({ entry: latest, isFirst, isLast, terms, hidesDose, children }: Pro
   const words = rowWords(entry, tools, isAheadOfClock, hidesDose);
   const { offset, remark, glucose, spokenRange, context, carbs, insulin } = words;
   const time = joinWords([tools.format.time(entry), offset], ' ');
+  const spoken = joinWords(
+    [
+      time,
+      isDiaryNote(entry) && tools.t('diary.note'),
+      remark,
+      glucose,
+      spokenRange,
+      context,
+      carbs,
+      insulin,
+      entry.note,
+    ],
+    ', ',
+  );
   const cells = <Cells entry={entry} words={words} terms={terms} />;
   const layout = `${CELLS} ${terms ? 'pr-[50px]' : ''}`;
 
@@ -160,20 +174,7 @@ function Row({ entry: latest, isFirst, isLast, terms, hidesDose, children }: Pro
       <Pressable
         role="button"
         testID="entry"
-        aria-label={joinWords(
-          [
-            time,
-            isDiaryNote(entry) && tools.t('diary.note'),
-            remark,
-            glucose,
-            spokenRange,
-            context,
-            carbs,
-            insulin,
-            entry.note,
-          ],
-          ', ',
-        )}
+        aria-label={spoken}
         accessibilityActions={tools.actions}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? row.remove() : row.edit()

@@ -24,7 +24,7 @@ export function useLastLines(): Live<LastLine[]> {
   const texts = useNoteReminderTexts();
   return useLiveQuery({
     key: ['lastLines', texts, untilMs],
-    topics: ['entries'],
+    topics: texts.length > 0 ? ['entries'] : [],
     read: (sql) =>
       Promise.all(
         texts.map(async (text) => ({
