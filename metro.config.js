@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
 const config = getDefaultConfig(__dirname);
+// The browser build has app.json's version inlined, and a cached copy would keep the old one.
+config.cacheVersion = require('./app.json').expo.version;
 // expo-sqlite's browser engine.
 config.resolver.assetExts.push('wasm');
 // expo-router brings a 1 MB icon font for its native tabs, which the app does not use.
