@@ -94,6 +94,13 @@ test('a duplicate keeps what only it has, and notes that were typed on both phon
   ]);
 });
 
+test('two typed notes that are too long for one entry are reported', async () => {
+  const [old, phone] = [await openOldPhone(), await openNewPhone()];
+  await addEntries(old, [valuesAt(NOW, { carbsGrams: 40, note: 'a'.repeat(300) })]);
+  await addEntries(phone, [valuesAt(NOW, { carbsGrams: 40, note: 'b'.repeat(300) })]);
+  expect(await restoreBytes(phone, await backupOf(old))).toMatchObject({ added: 0, notesTooLong: 1 });
+});
+
 test('an older backup brings its hidden copies to an empty diary, still hidden', async () => {
   const [first, phone] = [await openFormat1Diary(), await openNewPhone()];
   await addEntries(first, sensor(30, { hasIds: false }), 'csv');

@@ -112,7 +112,7 @@ export async function mergeRows(
   const nearDays = new Set(withNeighbours((await db.read(rowsPerDay)).map(({ day }) => day)));
   const editedDays = new Set(await backup.read(daysWithHistory));
   const needsComparing = ({ day }: { day: Day }): boolean => nearDays.has(day) || editedDays.has(day);
-  const counts = { added: 0, updated: 0, removed: 0 };
+  const counts = { added: 0, updated: 0, removed: 0, notesTooLong: 0 };
   const comparison = startComparison(await db.read(namedInsulins));
   const allRows = sum(backupDays, ({ count }) => count);
   let doneRows = 0;
@@ -132,7 +132,8 @@ export async function mergeRows(
       await saveRows(sql, plan.saved);
       await forgetChanges(sql, plan.saved);
       await renameEntries(sql, plan.renamed);
-      for (const name of ['added', 'updated', 'removed'] as const) counts[name] += plan.counts[name];
+      for (const name of ['added', 'updated', 'removed', 'notesTooLong'] as const)
+        counts[name] += plan.counts[name];
     });
     advance(batch.count);
   }

@@ -82,7 +82,7 @@ async function restore(
   onProgress?: OnProgress,
 ): Promise<RestoreReport> {
   const file = await files.read(name);
-  const report = { added: 0, updated: 0, removed: 0, skipped: 0, setsReminders: false };
+  const report = { added: 0, updated: 0, removed: 0, notesTooLong: 0, skipped: 0, setsReminders: false };
   // An empty diary has nothing to compare, so it takes its rows straight from a file of today's format.
   const isDirect = format === MIGRATIONS.length && (await db.read((sql) => areEmpty(sql, ...ROW_TABLES)));
   const opened = isDirect ? 0.05 : 0.4;

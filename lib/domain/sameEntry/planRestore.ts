@@ -56,6 +56,8 @@ export interface RestoreCounts {
   updated: number;
   /** Imported copies of what had been deleted from the backup's diary. */
   removed: number;
+  /** Typed notes that did not fit beside the note on the entry's other copy. */
+  notesTooLong: number;
 }
 
 export interface RestorePlan {
@@ -76,7 +78,7 @@ export function planRestore(
   comparison: Comparison,
   keepsDeleted: boolean,
 ): RestorePlan {
-  const counts = { added: 0, updated: 0, removed: 0 };
+  const counts = { added: 0, updated: 0, removed: 0, notesTooLong: 0 };
   const unclaimed = new Map<string, StoredRow>();
   for (const row of existing) if (row.state !== 'hidden') unclaimed.set(row.id, row);
   const arrivals: StoredRow[] = [];
@@ -131,6 +133,7 @@ export function planRestore(
   });
 
   const saved = others.filter((row) => involved.has(row) && row.state === 'live');
+  for (const [row, { lostItsNote }] of losses) if (lostItsNote && !isAsImported(row)) counts.notesTooLong++;
   counts.removed = saved.filter((row) => isEmpty(row) && losses.get(row)?.keeper.state === 'deleted').length;
   for (const { merged, ours } of versions) {
     if (differ(merged, ours) || involved.has(merged)) saved.push(merged);

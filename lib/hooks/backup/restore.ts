@@ -26,15 +26,16 @@ const { t } = translator;
 /** The share of a restore's time that checking the file takes. */
 const CHECKING = 0.1;
 
-export function announceRestored({ added, updated, removed, skipped }: RestoreReport): void {
-  const others = Object.entries({ updated, removed, skipped }).flatMap(([name, count]) =>
+export function announceRestored(report: RestoreReport): void {
+  const { added, updated, removed, skipped, notesTooLong } = report;
+  const others = Object.entries({ updated, removed, skipped, notesTooLong }).flatMap(([name, count]) =>
     count > 0 ? t(`backup.${name as 'updated'}`, counted(count)) : [],
   );
   const isUnchanged = added === 0 && others.length === 0;
   const text = isUnchanged
     ? t('backup.nothingNew')
     : [t('backup.restored', counted(added)), ...others].join('. ');
-  showNotice({ text, isFailure: skipped > 0 });
+  showNotice({ text, isFailure: skipped + notesTooLong > 0 });
 }
 
 async function confirm({ createdAt, entries }: BackupSummary, isEmpty: boolean): Promise<boolean> {
