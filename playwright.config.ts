@@ -7,7 +7,7 @@ const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(2, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
