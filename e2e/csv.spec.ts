@@ -74,7 +74,7 @@ test('the empty Diary imports a LibreView export after its preview, and Undo imp
     ]),
   );
   const preview = page.getByTestId('import-preview');
-  await expect(preview).toContainText(/LibreView.*5 Jan 2027 – 6 Jan 2027.*Glucose in the file: mg\/dL/);
+  await expect(preview).toContainText(/LibreView.*5 Jan – 6 Jan 2027.*Glucose in the file: mg\/dL/);
   await expect(preview.getByRole('group', { name: 'Readings: 2' })).toBeVisible();
   await expect(radio(page, 'Fiasp (rapid)')).toBeChecked();
   await radio(page, 'New: Rapid insulin').click();
@@ -100,7 +100,7 @@ test('a table’s columns, dates and insulin are asked about once', async ({ pag
   await button(page, 'g1: Not read').click();
   await radio(page, 'Glucose, mmol/L').click();
   await button(page, 'Continue').click();
-  await radio(page, 'Month first: 2 Jan 2026').click();
+  await radio(page, 'Month first: Fri 2 Jan 2026').click();
   await expect(button(page, 'Import')).toBeDisabled();
   await radio(page, 'Tresiba (basal)').click();
   await button(page, 'Import').click();

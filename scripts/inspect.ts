@@ -8,14 +8,14 @@ import type { Diary } from '../lib/actions/diary';
 import { DATE_ORDERS } from '../lib/domain/csv/dates';
 import { MEANINGS } from '../lib/domain/csv/meanings';
 import { CsvRefusal } from '../lib/domain/csv/refusal';
-import { describeImport, describeRefusal } from '../lib/domain/csv/report';
+import { describeImport } from '../lib/domain/csv/report';
 import { type Check, CHECKS } from '../lib/domain/csv/timings';
 import { INSULIN_KINDS } from '../lib/domain/medication';
 import { openDiaryDatabase } from '../lib/storage/open';
 import { createTranslator } from '../locales';
 import { bytesAsFile } from './bytesAsFile';
 import { diaryFigures, periodOption } from './diaryFigures';
-import { importUnasked } from './inspectImport';
+import { describeRefusal, importUnasked } from './inspectImport';
 import { openMemorySqlite } from './memorySqlite';
 
 const { t } = createTranslator('en');

@@ -1,8 +1,10 @@
+import type { TFunction } from 'i18next';
 import { importCsv } from '../lib/actions/csv/importCsv';
 import { type Answers, markedColumns, openFile, readFile } from '../lib/actions/csv/readFile';
 import type { Diary } from '../lib/actions/diary';
 import type { DateOrder } from '../lib/domain/csv/dates';
 import { AMOUNTS, type Meaning, unitOf } from '../lib/domain/csv/meanings';
+import type { CsvRefusal } from '../lib/domain/csv/refusal';
 import type { ImportReport } from '../lib/domain/csv/report';
 import type { ByteSource } from '../lib/domain/csv/table';
 import type { Check } from '../lib/domain/csv/timings';
@@ -50,4 +52,11 @@ export async function importUnasked(
     if (insulin) read.answers.insulins[key] ??= { name: NEW_INSULIN_NAMES[insulin], kind: insulin };
   }
   return { ...(await importCsv(diary, read)), ...(!table.layout && { columns: answers.columns }) };
+}
+
+/** The message that the app would show. */
+export function describeRefusal(translate: TFunction, { reason, details }: CsvRefusal): string {
+  return translate('backup.failed.import', {
+    cause: translate(`csv.refused.${reason}`, { replace: details }),
+  });
 }

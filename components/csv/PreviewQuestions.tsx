@@ -4,7 +4,7 @@ import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
 import { DATE_ORDERS } from '@/lib/domain/csv/dates';
 import { type InsulinChoice, insulinKey, insulinOptions } from '@/lib/domain/csv/insulins';
 import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
-import { describeSpan } from '@/lib/domain/csv/report';
+import { daysName } from '@/lib/domain/charts/wording';
 import { isolate } from '@/lib/domain/format';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
 import { type ReadFile, useImportCsv, withAnswers } from '@/lib/hooks/csv/import';
@@ -17,7 +17,7 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
   const { preview } = useImportCsv();
   const options = DATE_ORDERS.map((value) => {
     const { span } = read.contents.dates[value];
-    const dates = span ? describeSpan(format, span) : t('csv.preview.noDates');
+    const dates = span ? daysName(format, span) : t('csv.preview.noDates');
     return { value, label: t(`csv.preview.${value}`, { span: dates }) };
   });
   return (

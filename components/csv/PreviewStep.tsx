@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
-import { describeExisting, describeLeftovers, describeSpan } from '@/lib/domain/csv/report';
+import { daysName } from '@/lib/domain/charts/wording';
+import { describeExisting, describeLeftovers } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { EntryValues } from '@/lib/domain/entry';
 import { isolate } from '@/lib/domain/format';
@@ -120,7 +121,7 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
       {canChooseOrder(contents.dates) && <DateOrderQuestion read={read} />}
       <Card testID="import-preview" title={t(`csv.sources.${contents.layout.source}`)}>
         <View>
-          <Text>{span ? describeSpan(format, span) : t('csv.preview.nothingRead')}</Text>
+          <Text>{span ? daysName(format, span) : t('csv.preview.nothingRead')}</Text>
           <Text size="small" tone="muted">
             {t('csv.preview.unit', { unit: t(`common.glucoseUnit.${report.glucoseUnit}`) })}
           </Text>

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CsvRefusal } from '@/lib/domain/csv/refusal';
-import { describeImport, describeRefusal } from '@/lib/domain/csv/report';
+import { describeImport } from '@/lib/domain/csv/report';
 import { putMedication } from '@/lib/storage/medications';
+import { describeRefusal } from '@/scripts/inspectImport';
 import { csvOf, exportText, importText, libreViewOf, readText } from '@/tests/support/csv';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';

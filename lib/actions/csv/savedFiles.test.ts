@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { describeRefusal } from '@/lib/domain/csv/report';
+import { describeRefusal } from '@/scripts/inspectImport';
 import { CSV_HEADER, csvOf, exportText, importText } from '@/tests/support/csv';
 import { openTestDiary } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';

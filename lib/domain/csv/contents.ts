@@ -1,11 +1,12 @@
 import { type EntryProblem, entryProblems } from '../entry';
 import { toMgdl, VALID_MGDL } from '../glucose';
 import { memoize } from '../memoize';
+import { isBare, isEmpty } from '../sameEntry';
 import { type Clock, type Day, DAY_MS, dayOf, type Moment } from '../time';
 import { momentIn, momentNow } from '../zone';
 import { type DateEvidence, dateOrderOf, dateWatcher } from './dateOrder';
 import type { DateOrder } from './dates';
-import { type FileDays, type FileEntry, isReadingOnly, pack } from './days';
+import { type FileDays, type FileEntry, pack } from './days';
 import { insulinKey } from './insulins';
 import type { Table } from './layouts';
 import type { InsulinLabel, Layout, Remark, RowValues, SkipReason } from './layouts/layout';
@@ -224,14 +225,14 @@ class FileReader {
   }
 
   private keep(day: Day, entry: FileEntry, label: InsulinLabel | undefined): void {
+    if (isEmpty(entry)) return;
     const { days, insulins } = this.contents;
-    const { glucoseMgdl, carbsGrams, insulinUnits, medicationId, note } = entry;
-    if ((glucoseMgdl ?? carbsGrams ?? insulinUnits) === null && !note) return;
+    const { medicationId } = entry;
     if (medicationId !== null) {
       if (!insulins.has(medicationId)) insulins.set(medicationId, { ...label!, doses: 0 });
       insulins.get(medicationId)!.doses++;
     }
-    const isSmall = isReadingOnly(entry);
+    const isSmall = isBare(entry);
     if (!isSmall) this.entriesWithMore++;
     if (!days.has(day)) days.set(day, []);
     days.get(day)!.push(isSmall ? pack(entry) : entry);

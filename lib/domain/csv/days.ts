@@ -1,6 +1,7 @@
 import { bisectLeft } from 'd3-array';
 import { CONTEXTS, type EntryValues } from '../entry';
 import { characterCount, NOTE_MAX } from '../note';
+import { isEmpty } from '../sameEntry';
 import { type Day, DAY_MS, MINUTE_MS, startOfMinute, wallMsOf } from '../time';
 import { momentIn } from '../zone';
 import { joinNotes } from './layouts/layout';
@@ -26,9 +27,6 @@ export interface FileDays {
   isOwn: boolean;
   timeZone: string;
 }
-
-export const isReadingOnly = (entry: EntryValues): boolean =>
-  (entry.context ?? entry.carbsGrams ?? entry.insulinUnits ?? entry.note) === '';
 
 // 27 bits of time, 12 of offset, 10 of glucose and 3 of flags: a double holds them exactly.
 const [OFFSETS, LEVELS, FLAGS] = [4096, 1024, 8];
@@ -159,7 +157,7 @@ export function entriesOn(file: FileDays, day: Day, counts: TidyCounts): FileEnt
       if (seen.has(key)) {
         counts.repeatedReadings++;
         entry.glucoseMgdl = entry.context = null;
-        if (isReadingOnly(entry)) continue;
+        if (isEmpty(entry)) continue;
       }
       seen.add(key);
     }

@@ -3,11 +3,9 @@ import type { TFunction } from 'i18next';
 import { type Formatter, isolate } from '../format';
 import type { GlucoseUnit } from '../glucose';
 import type { ImportCounts } from '../sameEntry';
-import type { DaySpan } from '../time';
 import type { Leftovers } from './contents';
 import type { TidyCounts } from './days';
 import type { Remark, SkipReason } from './layouts/layout';
-import type { CsvRefusal } from './refusal';
 
 export interface ImportReport extends Leftovers, TidyCounts, ImportCounts {
   /** Entries and diary notes, with the rows that gave an existing entry a value that it lacked. */
@@ -97,13 +95,4 @@ export function describeImport(
     summary: rows.length > 0 ? `${counts} (${where})` : counts,
     details: [...describeExisting(t, format, report), ...describeLeftovers(t, format, report)],
   };
-}
-
-export function describeRefusal(t: TFunction, { reason, details }: CsvRefusal): string {
-  return t('backup.failed.import', { cause: t(`csv.refused.${reason}`, { replace: details }) });
-}
-
-/** With the month named, so that a wrong order of day and month is plain to see. */
-export function describeSpan(format: Formatter, { firstDay, lastDay }: DaySpan): string {
-  return [...new Set([firstDay, lastDay])].map((day) => format.date(day, 'dayMonthYear')).join(' – ');
 }

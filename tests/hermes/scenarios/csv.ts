@@ -1,8 +1,8 @@
 import { previewImport } from '@/lib/actions/csv/compareFile';
 import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
 import { insulinOptions } from '@/lib/domain/csv/insulins';
-import { describeImport, describeRefusal, describeSpan } from '@/lib/domain/csv/report';
-import { NEW_INSULIN_NAMES } from '@/scripts/inspectImport';
+import { describeImport } from '@/lib/domain/csv/report';
+import { describeRefusal, NEW_INSULIN_NAMES } from '@/scripts/inspectImport';
 import { csvOf, exportText, importText, libreViewOf, readText } from '@/tests/support/csv';
 import { BASAL, openTestDiary, RAPID } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
@@ -73,11 +73,6 @@ export const scenarios = {
     const options = Array.from(read.contents.insulins.values(), (label) =>
       insulinOptions(label, [RAPID, BASAL], NEW_INSULIN_NAMES),
     );
-    return [
-      describeSpan(testFormat().format, span),
-      canChooseOrder(read.contents.dates),
-      averageDay,
-      options,
-    ];
+    return [span, canChooseOrder(read.contents.dates), averageDay, options];
   },
 };
