@@ -1,4 +1,4 @@
-// What the app finds on a phone and a desktop Hermes lacks. Nothing that a phone's Hermes lacks belongs here.
+// Polyfills for what phones have and a desktop Hermes lacks. Add nothing that phones lack too.
 import { Buffer } from 'buffer';
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
 

@@ -40,7 +40,7 @@ export type Question =
   | { kind: 'medication'; field: DoseField }
   | { kind: 'discard' | 'delete' | 'old' | 'outdated' };
 
-/** docs/architecture.md says how each step leads to the next. */
+/** docs/architecture.md lists what each step is. */
 export type Step =
   | { status: 'closed' | 'idle' | 'editing' | 'deleting' }
   | { status: 'asking'; question: Question }
