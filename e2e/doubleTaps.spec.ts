@@ -101,3 +101,16 @@ test('a double tap on a row opens its entry unchanged, wherever the row lies', a
     await expect(button(page, 'Add entry')).toBeVisible();
   }
 });
+
+test('a double tap in a sheet over the keypad does not reach a text field that moves under it', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/entry', medications: [] });
+  await button(page, 'Add insulin').tap();
+  const name = field(page, t('profile.medications.name'));
+  await name.fill('hum');
+  const point = await centreOf(page.getByRole('button', { name: /^Huminsulin Normal/ }));
+  await tapInTurn(page, [point, point], 130);
+  await expect(name).toHaveValue('Huminsulin Normal');
+  await expect(name).not.toBeFocused();
+});

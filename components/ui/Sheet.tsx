@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, type RefObject, useId, useLayoutEffe
 import { type FocusEvent, Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { moveReaderFocus } from '@/lib/platform/screenReader';
-import { type Control, lastPressedControl, screenChanged } from './doubleTap';
+import { type Control, lastPressedControl, screenChanged, setUnderSheet } from './doubleTap';
 import { type SheetProps, SlidingSheet } from './SlidingSheet';
 
 interface ShownSheet extends SheetProps {
@@ -85,6 +85,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   // In a browser, the element that had the keyboard's focus gets it back when the last sheet closes.
   const focusBehind = useRef<FocusEvent['target']>(null);
   useLayoutEffect(() => {
+    setUnderSheet(isCovered);
     if (!isCovered) focusBehind.current?.focus();
   }, [isCovered]);
 

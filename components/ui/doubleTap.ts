@@ -67,6 +67,7 @@ export function areaOf(view: View | null): Area | null {
 const EVERYWHERE: Area = { left: -Infinity, top: -Infinity, right: Infinity, bottom: Infinity };
 
 let keypad: View | null = null;
+let isUnderSheet = false;
 
 /** A `ref` for the keypad. The shield leaves it uncovered, since it would outlast the keys' own shorter guard. */
 export function keepUnshielded(view: View): () => void {
@@ -75,6 +76,12 @@ export function keepUnshielded(view: View): () => void {
   return () => {
     if (keypad === view) keypad = null;
   };
+}
+
+/** A sheet's text fields lie where the keypad is, and they do need the shield. */
+export function setUnderSheet(isCovered: boolean): void {
+  isUnderSheet = isCovered;
+  if (lastTap?.changed) raiseShield(lastTap, lastTap.changed);
 }
 
 function raiseShield({ x, y, isExpired }: Tap, changed: Area): void {
@@ -86,7 +93,7 @@ function raiseShield({ x, y, isExpired }: Tap, changed: Area): void {
     bottom: Math.min(changed.bottom, y + DOUBLE_TAP_DISTANCE),
   };
   // The keypad fills the window's bottom right corner.
-  const keys = areaOf(keypad);
+  const keys = isUnderSheet ? null : areaOf(keypad);
   if (keys && area.right > keys.left && area.bottom > keys.top) {
     if (x < keys.left && y >= keys.top) area.right = keys.left;
     else area.bottom = keys.top;
