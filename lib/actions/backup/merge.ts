@@ -38,7 +38,7 @@ import type { OnProgress } from './backupFile';
 type InsulinIds = Record<string, string>;
 
 /** All but the entries and diary notes. Resolves to the diary's id for each insulin that it has under another. */
-export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds> {
+export function mergeProfile(db: Database, backup: Database, { isRepair = false } = {}): Promise<InsulinIds> {
   // A screen must know an insulin before it meets a dose of it.
   return db.write(['medications'], async (sql) => {
     const { saved, ids } = planInsulins(await backup.read(storedInsulins), await storedInsulins(sql));
@@ -49,9 +49,9 @@ export function mergeProfile(db: Database, backup: Database): Promise<InsulinIds
     const { onboarded, targetSet } = await readSettings(sql);
     const takesSettings = !onboarded || (await areEmpty(sql, 'entries', 'diary_notes'));
     if (takesSettings) for (const table of ['settings', 'report_options']) await copy(table);
-    // Under the custom set, having no target is the user's choice.
-    if ((takesSettings || targetSet !== 'custom') && (await areEmpty(sql, 'target_ranges')))
-      await copy('target_ranges');
+    // Under the custom set, having no target is the user's choice, unless damage took them.
+    const takesTargets = isRepair || takesSettings || targetSet !== 'custom';
+    if (takesTargets && (await areEmpty(sql, 'target_ranges'))) await copy('target_ranges');
     if (await areEmpty(sql, 'reminders')) {
       await copy('reminders');
       await dropRemindersOfFormerInsulins(sql);

@@ -73,8 +73,8 @@ test('whichever page is zeroed, it is noticed, no copy is replaced, and only tha
       unnoticed.push(page);
       continue;
     }
-    // The short run repairs the header, each page of entries and every fifth of the others.
-    if (!process.env.EXHAUSTIVE && page % 5 !== 1 && lost === 0) continue;
+    // The short run repairs the header, the settings, the targets, each page of entries and every fifth of the others.
+    if (!process.env.EXHAUSTIVE && page > 3 && page % 5 !== 1 && lost === 0) continue;
     await expect(keepDailyCopy(damaged, damaged.files)).rejects.toThrow();
     expect(damaged.files.own).toEqual(withCopy.own);
 

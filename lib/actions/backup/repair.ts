@@ -142,7 +142,7 @@ export function repairDiary(
   async function addCopy(sound: Database, copy: Copy): Promise<void> {
     const file = await files.read(copyName(copy));
     await withBackupDiary(files, file, await checkBackup(files, file), async (backup) => {
-      const insulinIds = await mergeProfile(sound, backup);
+      const insulinIds = await mergeProfile(sound, backup, { isRepair: true });
       await mergeRows(sound, backup, { insulinIds, keepsDeleted: true }, partOf(onProgress, 0.7, 0.9));
     });
   }
