@@ -1,11 +1,10 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobOutcome } from '@/components/backup/JobOutcome';
+import { JobOutcome } from '@/components/backup/LongJob';
 import { ColumnStep } from '@/components/csv/ColumnStep';
-import { ImportCsvButton } from '@/components/csv/ImportCsvButton';
+import { ImportCsvButton, UndoImport } from '@/components/csv/CsvTransfer';
 import { PreviewStep } from '@/components/csv/PreviewStep';
-import { UndoImport } from '@/components/csv/UndoImport';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';

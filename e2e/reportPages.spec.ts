@@ -4,7 +4,7 @@ import { CONTEXTS } from '@/lib/domain/entry';
 import { MARGINS, sheetSize } from '@/lib/domain/report/report';
 import { targetsFor } from '@/lib/domain/targets';
 import { putDiaryNote } from '@/lib/storage/diaryNotes';
-import { writeReportOptions } from '@/lib/storage/reportOptions';
+import { writeReportOptions } from '@/lib/storage/report';
 import { hoursAgo } from '@/tests/support/charts';
 import { addEntries, BASAL, openTestDiary, RAPID, valuesAt } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';

@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { exportCsv } from '../lib/actions/csv/exportCsv';
 import type { Diary } from '../lib/actions/diary';
 import { DATE_ORDERS } from '../lib/domain/csv/dates';
-import { MEANINGS } from '../lib/domain/csv/meanings';
+import { MEANINGS } from '../lib/domain/csv/columns';
 import { CsvRefusal } from '../lib/domain/csv/refusal';
 import { describeImport } from '../lib/domain/csv/report';
 import { type Check, CHECKS } from '../lib/domain/csv/timings';

@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 import { importCsv } from '../lib/actions/csv/importCsv';
 import { type Answers, markedColumns, openFile, readFile } from '../lib/actions/csv/readFile';
 import type { Diary } from '../lib/actions/diary';
+import { AMOUNTS, type Meaning } from '../lib/domain/csv/columns';
 import type { DateOrder } from '../lib/domain/csv/dates';
-import { AMOUNTS, type Meaning, unitOf } from '../lib/domain/csv/meanings';
+import { newInsulinNames } from '../lib/domain/csv/insulins';
+import { unitOf } from '../lib/domain/csv/meanings';
 import type { CsvRefusal } from '../lib/domain/csv/refusal';
 import type { ImportReport } from '../lib/domain/csv/report';
 import type { ByteSource } from '../lib/domain/csv/table';
@@ -22,7 +24,7 @@ export interface GivenAnswers {
 }
 
 const { t } = createTranslator('en');
-export const NEW_INSULIN_NAMES = { rapid: t('csv.newInsulin.rapid'), basal: t('csv.newInsulin.basal') };
+export const NEW_INSULIN_NAMES = newInsulinNames(t);
 
 /** Imports with the answers given, or else those that the preview would propose. A question with neither rejects. */
 export async function importUnasked(

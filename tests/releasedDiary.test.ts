@@ -13,7 +13,7 @@ import { entryById } from '@/lib/storage/entries';
 import { allMedications } from '@/lib/storage/medications';
 import { readingSeries } from '@/lib/storage/readings';
 import { allFollowUps, allReminders } from '@/lib/storage/reminders';
-import { readReportOptions } from '@/lib/storage/reportOptions';
+import { readReportOptions } from '@/lib/storage/report';
 import { findEntries } from '@/lib/storage/search';
 import { readSettings } from '@/lib/storage/settings';
 import { readCounters } from '@/lib/storage/usage';

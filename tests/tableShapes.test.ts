@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { importCsv } from '@/lib/actions/csv/importCsv';
 import { openFile, readFile } from '@/lib/actions/csv/readFile';
 import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
-import { MEANINGS } from '@/lib/domain/csv/meanings';
+import { MEANINGS } from '@/lib/domain/csv/columns';
 import { brandIn } from '@/lib/domain/csv/names';
 import { CsvRefusal } from '@/lib/domain/csv/refusal';
 import insulins from '@/lib/domain/profile/insulins.json';

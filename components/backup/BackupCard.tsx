@@ -1,16 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_COUNTED } from '@/lib/domain/backup/state';
-import { HAS_DAILY_FOLDER, useBackupActions, useEntriesAtRisk } from '@/lib/hooks/backup/backUp';
+import {
+  backUp,
+  forgetFolder,
+  HAS_DAILY_FOLDER,
+  remindLater,
+  useEntriesAtRisk,
+} from '@/lib/hooks/backup/backUp';
 import { counted, useBackupStatus } from '@/lib/hooks/backup/status';
-import { useIsBusy } from '@/lib/hooks/longJobs';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { JobOutcome } from './JobOutcome';
+import { JobButton, JobOutcome } from './LongJob';
 import { RepairChoices } from './RepairChoices';
 
 interface RowProps {
@@ -18,11 +22,11 @@ interface RowProps {
   caption?: string;
   isAlert?: boolean;
   /** The title and content of the sheet that the row opens. */
-  title: string;
+  title?: string;
   children: ReactNode;
 }
 
-function SheetRow({ label, caption, isAlert, title, children }: RowProps): ReactElement {
+function SheetRow({ label, caption, isAlert, title = label, children }: RowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card flush testID="backup-card" role={isAlert ? 'alert' : undefined}>
@@ -51,12 +55,7 @@ function SheetRow({ label, caption, isAlert, title, children }: RowProps): React
 export function DamageRow(): ReactElement {
   const { t } = useTranslation();
   return (
-    <SheetRow
-      isAlert
-      label={t('backup.damage.repair')}
-      caption={t('backup.damage.title')}
-      title={t('backup.damage.repair')}
-    >
+    <SheetRow isAlert label={t('backup.damage.repair')} caption={t('backup.damage.title')}>
       <Text>{t('backup.damage.help')}</Text>
       <RepairChoices />
     </SheetRow>
@@ -65,49 +64,42 @@ export function DamageRow(): ReactElement {
 
 export function FolderButtons(): ReactElement {
   const { t } = useTranslation();
-  const { backUpElsewhere, stopDailyBackups } = useBackupActions();
-  const isBusy = useIsBusy();
   return (
     <>
-      <Button look="quiet" label={t('backup.folder.change')} disabled={isBusy} onPress={backUpElsewhere} />
-      <Button look="quiet" label={t('backup.folder.stop')} disabled={isBusy} onPress={stopDailyBackups} />
+      <JobButton
+        look="quiet"
+        label={t('backup.folder.change')}
+        onPress={() => backUp({ picksFolder: true })}
+      />
+      <JobButton look="quiet" label={t('backup.folder.stop')} onPress={forgetFolder} />
     </>
-  );
-}
-
-function ReminderRow({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
-  const { backUp, putOff } = useBackupActions();
-  const isBusy = useIsBusy();
-  const label = t(
-    `backup.reminder.${count > MOST_COUNTED ? 'many' : 'title'}`,
-    counted(Math.min(count, MOST_COUNTED)),
-  );
-  return (
-    <SheetRow label={label} title={t('backup.title')}>
-      <Text>
-        {[t('backup.reminder.help'), ...(HAS_DAILY_FOLDER ? [t('backup.folder.offer')] : [])].join(' ')}
-      </Text>
-      <JobOutcome job="backUp" />
-      <Button label={t('backup.backUp')} disabled={isBusy} onPress={backUp} />
-      <Button look="outline" label={t('backup.later')} disabled={isBusy} onPress={putOff} />
-    </SheetRow>
   );
 }
 
 /** The Diary's one row about backups and damage. Most days there is none. */
 export function BackupCard(): ReactElement | null {
   const { t } = useTranslation();
-  const isDamaged = useBackupStatus((status) => status.isDamaged);
-  const folderProblem = useBackupStatus((status) => status.folderProblem);
-  const entriesAtRisk = useEntriesAtRisk();
+  const { isDamaged, folderProblem } = useBackupStatus();
+  const atRisk = useEntriesAtRisk();
   if (isDamaged) return <DamageRow />;
-  if (!folderProblem) return entriesAtRisk > 0 ? <ReminderRow count={entriesAtRisk} /> : null;
+  if (folderProblem) {
+    return (
+      <SheetRow key="folder" isAlert label={t('backup.folder.stopped')} title={t('backup.title')}>
+        <Text>{folderProblem}</Text>
+        <JobOutcome job="backUp" />
+        <FolderButtons />
+      </SheetRow>
+    );
+  }
+  if (atRisk === 0) return null;
+  const size = atRisk > MOST_COUNTED ? 'many' : 'title';
+  const label = t(`backup.reminder.${size}`, counted(Math.min(atRisk, MOST_COUNTED)));
   return (
-    <SheetRow isAlert label={t('backup.folder.stopped')} title={t('backup.title')}>
-      <Text>{folderProblem}</Text>
+    <SheetRow label={label} title={t('backup.title')}>
+      <Text>{t('backup.reminder.help') + (HAS_DAILY_FOLDER ? ` ${t('backup.folder.offer')}` : '')}</Text>
       <JobOutcome job="backUp" />
-      <FolderButtons />
+      <JobButton label={t('backup.backUp')} onPress={backUp} />
+      <JobButton look="outline" label={t('backup.later')} onPress={remindLater} />
     </SheetRow>
   );
 }

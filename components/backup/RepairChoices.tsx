@@ -1,35 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { latestCopy } from '@/lib/domain/backup/copies';
 import { repair } from '@/lib/hooks/backup/repair';
 import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
-import { useIsBusy } from '@/lib/hooks/longJobs';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
-import { JobOutcome } from './JobOutcome';
+import { Caption, Text } from '../ui/Text';
+import { JobButton, JobOutcome } from './LongJob';
 
-interface ChoiceProps {
-  label: string;
-  help: string;
-  isBest?: boolean;
-  disabled?: boolean;
-  onPress(): void;
-}
-
-export function Choice({ label, help, isBest, disabled, onPress }: ChoiceProps): ReactElement {
-  const isBusy = useIsBusy();
+export function Choice({
+  help,
+  ...button
+}: ComponentProps<typeof JobButton> & { help: string }): ReactElement {
   return (
     <View className="gap-0.5">
-      <Button
-        look={isBest ? 'primary' : 'outline'}
-        label={label}
-        disabled={disabled || isBusy}
-        onPress={onPress}
-      />
-      <Text size="small" tone="muted" className="px-2 text-center">
-        {help}
-      </Text>
+      <JobButton look="outline" {...button} />
+      <Caption className="px-2 text-center">{help}</Caption>
     </View>
   );
 }
@@ -46,14 +31,14 @@ export function RepairChoices(): ReactElement {
       <Choice
         label={t('backup.repair.latestCopy')}
         help={copy ? t('backup.repair.latestCopyHelp', { when: when(copy.atMs) }) : t('backup.copies.none')}
-        isBest={Boolean(copy)}
+        look={copy ? 'primary' : 'outline'}
         disabled={!copy}
         onPress={() => repair('latestCopy')}
       />
       <Choice
         label={t('backup.repair.readable')}
         help={t('backup.repair.readableHelp')}
-        isBest={!copy}
+        look={copy ? 'outline' : 'primary'}
         onPress={() => repair('readable')}
       />
       <Choice

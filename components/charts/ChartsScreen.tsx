@@ -8,7 +8,7 @@ import { useChooseLength, useChosenSource, usePeriod } from '@/lib/hooks/charts/
 import { useReview } from '@/lib/hooks/charts/review';
 import { showSources } from '@/lib/hooks/core/navigation';
 import { useCountScreenView } from '@/lib/hooks/core/usage';
-import { ShareReport } from '../report/ShareReport';
+import { ShareReport } from '../report/ReportButtons';
 import { Button } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';

@@ -9,7 +9,7 @@ import { showSources } from '@/lib/hooks/core/navigation';
 import { useOpenEditor } from '@/lib/hooks/editor/openEditor';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 const SOURCE_IDS: Record<FigureName, Source['id']> = {
   inRange: 'ranges',
@@ -69,17 +69,9 @@ export function Explanation({ name, ranges = [], review, hasHeadline, onClose }:
           <Button label={t('charts.lab.add')} onPress={addLabResult} />
         </>
       )}
-      {review?.series.weight && WEIGHTED_FIGURES.includes(name) && (
-        <Text size="small" tone="muted">
-          {t('charts.weighted')}
-        </Text>
-      )}
-      <Text size="small" tone="muted">
-        {t('charts.wasMeaning')}
-      </Text>
-      <Text size="small" tone="muted">
-        {t('charts.source', { title, year })}
-      </Text>
+      {review?.series.weight && WEIGHTED_FIGURES.includes(name) && <Caption>{t('charts.weighted')}</Caption>}
+      <Caption>{t('charts.wasMeaning')}</Caption>
+      <Caption>{t('charts.source', { title, year })}</Caption>
       <Button look="outline" label={t('common.sources')} onPress={openSources} />
     </Sheet>
   );

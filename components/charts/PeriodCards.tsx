@@ -9,7 +9,7 @@ import { targetFigures } from '@/lib/domain/charts/targetFigures';
 import { typicalDayChart } from '@/lib/domain/charts/typicalDay';
 import { useSettings } from '@/lib/hooks/core/contexts';
 import { showDays, showTimeline } from '@/lib/hooks/review/navigation';
-import { PrintReport } from '../report/PrintReport';
+import { PrintReport } from '../report/ReportButtons';
 import { Timeline } from '../review/Timeline';
 import { useCanvas } from './canvas';
 import { ChartCard } from './ChartCard';

@@ -17,7 +17,7 @@ import { Button } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 const ENDS = ['from', 'to'] as const;
 const LAST_YEAR: Period = { length: 365, lastDay: null };
@@ -116,11 +116,7 @@ export function PeriodSheet({
           onChange={filter}
         />
       )}
-      {lastAllowed < today && (
-        <Text size="small" tone="muted">
-          {t('charts.period.limit')}
-        </Text>
-      )}
+      {lastAllowed < today && <Caption>{t('charts.period.limit')}</Caption>}
       <View className="flex-row flex-wrap gap-1">
         <Button
           look="outline"

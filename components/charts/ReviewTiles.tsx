@@ -7,7 +7,7 @@ import { joinWords } from '@/lib/domain/diary/words';
 import { RANGE_LIMITS_MGDL } from '@/lib/domain/glucose';
 import { showLogbook, showLows, showMeals } from '@/lib/hooks/review/navigation';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 /** In ems. These two tiles wrap their text, so that all three fit in one row on most phones. */
 const LOWS_MAX_EMS = 11.1;
@@ -51,10 +51,10 @@ export function ReviewTiles({ review, canvas }: { review: Review; canvas: Canvas
           style={isOneRow && style}
         >
           <Text bold tone="accent">{`${name}\u00a0›`}</Text>
-          <Text size="small" tone="muted">
+          <Caption>
             {/* "was 6.1" stays on one line. */}
             {joinWords(lines, '\n').replace(/(, \S+) /, '$1\u00a0')}
-          </Text>
+          </Caption>
         </Pressable>
       ))}
     </View>

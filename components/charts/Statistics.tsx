@@ -11,7 +11,7 @@ import { GLUCOSE_RANGES } from '@/lib/domain/glucose';
 import { textWidth } from '@/lib/domain/textWidth';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { Explanation } from './Explanation';
 import { RangeBar } from './RangeBar';
 import { SourceSwitch } from './SourceSwitch';
@@ -45,9 +45,7 @@ function Headline({
       <Text size={isInRange ? 'figure' : 'headline'} bold tone={isInRange ? 'inRange' : 'ink'} maxScale={1.5}>
         {value}
       </Text>
-      <Text size="small" tone="muted" className="max-w-full">
-        {joinWords([label, before], '\n')}
-      </Text>
+      <Caption className="max-w-full">{joinWords([label, before], '\n')}</Caption>
     </View>
   );
 }
@@ -93,9 +91,9 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
         {headline ? (
           <>
             <Headline {...headline} />
-            <Text size="small" tone="muted" className="w-full">
+            <Caption className="w-full">
               <Text bold>{inRange.value}</Text> {joinWords([share.label, share.before], ', ')}
-            </Text>
+            </Caption>
           </>
         ) : (
           <Headline {...share} isInRange />
@@ -127,15 +125,11 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
               onPress={() => setExplained(name)}
               className={`min-h-tap active:opacity-60 ${isOneRow ? 'min-w-tap' : 'max-w-full min-w-[47%]'}`}
             >
-              <Text size="small" tone="muted">
-                {label}
-              </Text>
+              <Caption>{label}</Caption>
               <Text size="lead" bold maxScale={1.6}>
                 {value}
               </Text>
-              <Text
-                size="small"
-                tone="muted"
+              <Caption
                 style={
                   (name === 'readings' || value === BLANK) && isOneRow && { maxWidth: DAYS_EMS * fontSize }
                 }
@@ -148,7 +142,7 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
                   remark
                 )}
                 {before && `\n${before}`}
-              </Text>
+              </Caption>
             </Pressable>
           );
         })}
@@ -160,11 +154,7 @@ function Figures({ review, figures, headline, canvas }: Props & { figures: KeyFi
               {lab}
             </Text>
           )}
-          {footnote !== '' && (
-            <Text size="small" tone="muted">
-              {footnote}
-            </Text>
-          )}
+          {footnote !== '' && <Caption>{footnote}</Caption>}
         </View>
       )}
       {explained && (
@@ -188,9 +178,7 @@ export function Statistics({ review, figures, headline, canvas }: Props): ReactE
       {review.other && (
         <>
           <SourceSwitch source={review.source} />
-          <Text size="small" tone="muted">
-            {t('charts.sources.apart', { sensor: review.dayKinds.size - meter, meter })}
-          </Text>
+          <Caption>{t('charts.sources.apart', { sensor: review.dayKinds.size - meter, meter })}</Caption>
         </>
       )}
       {figures ? (

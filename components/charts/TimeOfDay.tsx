@@ -8,7 +8,7 @@ import { rangeShares } from '@/lib/domain/statistics';
 import { showDays } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { RangeBar } from './RangeBar';
 
 /** The widths of a row's texts, in ems, so that the bars line up. */
@@ -43,22 +43,15 @@ function PartRow({ figures, canvas }: { figures: PartFigures; canvas: Canvas }):
     >
       <Text style={{ width: isOneLine ? COLUMN_EMS.name * fontSize : width - meanWidth - 1 }}>
         {`${name}\n`}
-        <Text size="small" tone="muted">
-          {hours}
-        </Text>
+        <Caption>{hours}</Caption>
       </Text>
       <Text bold figures className={isOneLine ? '' : 'text-right'} style={{ width: meanWidth }}>
         {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
       </Text>
       {statistics && <RangeBar counts={statistics.rangeWeights} className="h-[12px] min-w-[40px] flex-1" />}
-      <Text
-        size="small"
-        tone="muted"
-        className="ml-auto text-right"
-        style={{ minWidth: COLUMN_EMS.lows * fontSize }}
-      >
+      <Caption className="ml-auto text-right" style={{ minWidth: COLUMN_EMS.lows * fontSize }}>
         {`${lows}\u00a0›`}
-      </Text>
+      </Caption>
     </Pressable>
   );
 }
@@ -76,11 +69,7 @@ export function TimeOfDay({ review, canvas }: { review: Review; canvas: Canvas }
           .map((figures) => (
             <PartRow key={figures.part} figures={figures} canvas={canvas} />
           ))}
-        {review.other && review.lows.length > 0 && (
-          <Text size="small" tone="muted">
-            {canvas.t('charts.sources.lowsOfBoth')}
-          </Text>
-        )}
+        {review.other && review.lows.length > 0 && <Caption>{canvas.t('charts.sources.lowsOfBoth')}</Caption>}
       </View>
     </Card>
   );

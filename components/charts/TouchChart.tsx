@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { type Chart, type Destination, type Stop, swatchOf } from '@/lib/domain/charts/drawing';
 import { type Point, stopTapped, stopText, stopUnder } from '@/lib/domain/charts/touch';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { Picture } from './Picture';
 import { Readout } from './Readout';
 
@@ -45,9 +45,7 @@ export function TouchChart({ chart, onOpen }: Props): ReactElement {
         {chart.key.map(({ text, shape }) => (
           <View key={text} className="max-w-full flex-row items-center gap-0.5">
             <Picture drawing={swatchOf(shape)} />
-            <Text size="small" tone="muted" className="shrink">
-              {text}
-            </Text>
+            <Caption className="shrink">{text}</Caption>
           </View>
         ))}
         {stop && (

@@ -7,7 +7,7 @@ import { joinWords } from '@/lib/domain/diary/words';
 import { showReadings } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 /** A track in percent of its own width. */
 const TRACK = { left: 0, top: 0, width: 100, height: 0 };
@@ -53,15 +53,9 @@ function Counts({ row, separator }: { row: TargetRow; separator: string }): Reac
         <Text size="small" bold={(over + under) * 2 > count} className="text-right">
           {counts.join(separator)}
         </Text>
-        {before.length > 0 && (
-          <Text size="small" tone="muted" className="text-right">
-            {before.join(separator)}
-          </Text>
-        )}
+        {before.length > 0 && <Caption className="text-right">{before.join(separator)}</Caption>}
       </View>
-      <Text size="small" tone="muted">
-        ›
-      </Text>
+      <Caption>›</Caption>
     </View>
   );
 }
@@ -118,16 +112,14 @@ function ContextGroup({ row, x, canvas }: { row: ContextRow; x: Scale; canvas: C
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
           <Text bold className="max-w-full">
             {`${row.name} `}
-            <Text size="small" tone="muted">
-              {row.targetName}
-            </Text>
+            <Caption>{row.targetName}</Caption>
           </Text>
-          <Text size="small" tone="muted" className="ml-auto">
+          <Caption className="ml-auto">
             {`${t('charts.targets.mean')} `}
             <Text bold figures>
               {row.mean}
             </Text>
-          </Text>
+          </Caption>
         </View>
         <Track row={row} x={x} />
         {row.meals.length === 0 && <Counts row={row} separator=", " />}
@@ -148,11 +140,7 @@ export function YourTargets({ figures, canvas }: { figures: TargetFigures; canva
         {figures.rows.map((row) => (
           <ContextGroup key={row.context} row={row} x={x} canvas={canvas} />
         ))}
-        {figures.leftOut && (
-          <Text size="small" tone="muted">
-            {figures.leftOut}
-          </Text>
-        )}
+        {figures.leftOut && <Caption>{figures.leftOut}</Caption>}
       </View>
     </Card>
   );

@@ -1,14 +1,16 @@
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/columns';
 import { problemOf } from '@/lib/domain/csv/proposal';
-import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/meanings';
 import { type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
+import { joinWords } from '@/lib/domain/diary/words';
 import { useWording } from '@/lib/hooks/core/contexts';
+import { goBack } from '@/lib/hooks/core/navigation';
 import {
   markedColumns,
   type OpenedFile,
   showColumns,
-  useImportCsv,
+  startPreview,
   withAnswers,
 } from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
@@ -18,25 +20,13 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Problem } from '../ui/Problem';
 import { Divider } from '../ui/Rows';
+import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { StepPage } from './StepPage';
-import { isAssumed, shortened, timingLabel, titleOf } from './timingWords';
-
-const VALUES_SHOWN = 3;
+import { Caption, Text } from '../ui/Text';
+import { firstValues, isAssumed, timingLabel, titleOf } from './columnWords';
 
 const isAmount = ({ meaning }: MarkedColumn): boolean => AMOUNTS.includes(meaning!);
 const lacksTime = (column: MarkedColumn): boolean => isAmount(column) && column.timing === null;
-
-function FirstValues({ column }: { column: MarkedColumn }): ReactElement {
-  const { t } = useWording();
-  return (
-    <Text size="small" tone="muted">
-      {[...new Set(column.values)].slice(0, VALUES_SHOWN).map(shortened).join(' · ') ||
-        t('csv.columns.empty')}
-    </Text>
-  );
-}
 
 interface ColumnProps {
   column: MarkedColumn;
@@ -44,16 +34,17 @@ interface ColumnProps {
 }
 
 function ColumnRow({ column, columns, onPress }: ColumnProps & { onPress(): void }): ReactElement {
-  const { t, format } = useWording();
-  const { meaning, timing } = column;
+  const wording = useWording();
+  const [{ t }, { meaning, timing }] = [wording, column];
   const [title, holds] = [titleOf(t, column), t(meaning ? `csv.meanings.${meaning}` : 'csv.columns.choose')];
+  const tone = meaning === 'none' ? 'muted' : meaning ? 'accent' : 'low';
   const when = lacksTime(column)
     ? columns.every((one) => one.meaning) && t('csv.columns.chooseTime')
-    : isAssumed(column, columns) && timingLabel(t, format, timing!, column, columns);
+    : isAssumed(column, columns) && timingLabel(wording, timing!, column, columns);
   return (
     <Pressable
       role="button"
-      aria-label={[`${title}: ${holds}`, when].filter(Boolean).join('. ')}
+      aria-label={joinWords([`${title}: ${holds}`, when], '. ')}
       accessibilityHint={column.values[0]}
       onPress={onPress}
       className="min-h-control justify-center gap-0.5 px-3 py-1.5 active:bg-well"
@@ -63,17 +54,13 @@ function ColumnRow({ column, columns, onPress }: ColumnProps & { onPress(): void
           {title}
         </Text>
         <View className="max-w-full flex-row items-center gap-0.5">
-          <Text
-            bold={meaning !== 'none'}
-            tone={meaning === 'none' ? 'muted' : meaning ? 'accent' : 'low'}
-            className="shrink"
-          >
+          <Text bold={meaning !== 'none'} tone={tone} className="shrink">
             {holds}
           </Text>
           <Icon name="chevron-down" tone="muted" size={18} />
         </View>
       </View>
-      <FirstValues column={column} />
+      <Caption>{firstValues(t, column)}</Caption>
       {when && (
         <Text size="small" bold tone={timing ? 'accent' : 'low'}>
           {when}
@@ -83,14 +70,10 @@ function ColumnRow({ column, columns, onPress }: ColumnProps & { onPress(): void
   );
 }
 
-function ColumnSheet({
-  column,
-  columns,
-  opened,
-  onClose,
-}: ColumnProps & { opened: OpenedFile; onClose(): void }): ReactElement {
-  const { t, format } = useWording();
-  const { answers } = opened;
+function ColumnSheet(props: ColumnProps & { opened: OpenedFile; onClose(): void }): ReactElement {
+  const { column, columns, opened, onClose } = props;
+  const wording = useWording();
+  const [{ t }, { answers }] = [wording, opened];
   const timings = timingOptions(column, columns);
 
   function setMeaning(meaning: Meaning): void {
@@ -108,7 +91,7 @@ function ColumnSheet({
   const whenChoice = isAmount(column) && (
     <ChipGroup
       label={t('csv.columns.when')}
-      options={timings.map((value) => ({ value, label: timingLabel(t, format, value, column, columns) }))}
+      options={timings.map((value) => ({ value, label: timingLabel(wording, value, column, columns) }))}
       value={timings.find((timing) => `${timing}` === `${column.timing}`) ?? null}
       onChange={setTiming}
     />
@@ -116,7 +99,7 @@ function ColumnSheet({
   return (
     // Keyed, so that the question of time scrolls into view when a new meaning raises it.
     <Sheet key={String(lacksTime(column))} title={titleOf(t, column)} onClose={onClose}>
-      <FirstValues column={column} />
+      <Caption>{firstValues(t, column)}</Caption>
       {lacksTime(column) && whenChoice}
       <ChipGroup
         label={t('csv.columns.holds')}
@@ -132,47 +115,31 @@ function ColumnSheet({
 /** What each column of an unknown table holds, for the user to confirm or correct. */
 export function ColumnStep({ opened }: { opened: OpenedFile }): ReactElement {
   const { t } = useWording();
-  const { preview } = useImportCsv();
-  const [openPlace, setOpenPlace] = useState<number | null>(null);
+  const [openPlace, setOpenPlace] = useState(-1);
   const columns = useMemo(() => markedColumns(opened), [opened]);
-  const problem = problemOf(columns);
+  const [open, problem] = [columns[openPlace], problemOf(columns)];
+  const listed = columns.filter(({ title, values }) => title || values.length > 0);
+  const next = (
+    <Button label={t('csv.columns.continue')} disabled={!!problem} onPress={() => startPreview(opened)} />
+  );
 
   return (
-    <StepPage
-      title={t('csv.columns.title')}
-      footer={
-        <Button
-          label={t('csv.columns.continue')}
-          disabled={problem !== null}
-          onPress={() => preview(opened)}
-        />
-      }
-    >
+    <Screen title={t('csv.columns.title')} onBack={goBack} footer={next}>
       <View className="px-1">
-        {problem ? (
-          <Problem text={t(`csv.refused.${problem.reason}`, { replace: problem.details })} />
-        ) : (
-          <Text tone="muted">{t('csv.columns.help')}</Text>
-        )}
+        {problem && <Problem text={t(`csv.refused.${problem.reason}`, { replace: problem.details })} />}
+        {!problem && <Text tone="muted">{t('csv.columns.help')}</Text>}
       </View>
       <Card flush>
-        {columns
-          .filter(({ title, values }) => title || values.length > 0)
-          .map((column, index) => (
-            <Fragment key={column.place}>
-              {index > 0 && <Divider />}
-              <ColumnRow column={column} columns={columns} onPress={() => setOpenPlace(column.place)} />
-            </Fragment>
-          ))}
+        {listed.map((column, index) => (
+          <Fragment key={column.place}>
+            {index > 0 && <Divider />}
+            <ColumnRow column={column} columns={columns} onPress={() => setOpenPlace(column.place)} />
+          </Fragment>
+        ))}
       </Card>
-      {openPlace !== null && (
-        <ColumnSheet
-          column={columns[openPlace]!}
-          columns={columns}
-          opened={opened}
-          onClose={() => setOpenPlace(null)}
-        />
+      {open && (
+        <ColumnSheet column={open} columns={columns} opened={opened} onClose={() => setOpenPlace(-1)} />
       )}
-    </StepPage>
+    </Screen>
   );
 }

@@ -1,37 +1,58 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useExportCsv } from '@/lib/hooks/csv/export';
-import { useImportScreen } from '@/lib/hooks/csv/import';
-import { useIsBusy } from '@/lib/hooks/longJobs';
-import { JobOutcome } from '../backup/JobOutcome';
-import { Button } from '../ui/Button';
+import { counted, when } from '@/lib/hooks/backup/status';
+import { exportDiary } from '@/lib/hooks/csv/export';
+import { undoLastImport, useImportScreen, useLastImport } from '@/lib/hooks/csv/import';
+import { pickCsv } from '@/lib/hooks/csv/pickFile';
+import { useIsBusy, useLongJob } from '@/lib/hooks/longJobs';
+import { JobButton, JobOutcome, JobProgress } from '../backup/LongJob';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
-import { ImportCsvButton } from './ImportCsvButton';
-import { UndoImport } from './UndoImport';
+import { Caption } from '../ui/Text';
+
+/** For a screen with no room for the outcome, which the import screen then shows. */
+export function ImportCsvButton(): ReactElement {
+  const { t } = useTranslation();
+  return <JobButton look="outline" label={t('csv.import')} onPress={() => pickCsv(true)} />;
+}
+
+/** Tells the Diary's reader that it may be showing only part of an import. */
+export function ImportProgress(): ReactElement | null {
+  const isChanging = useLongJob(({ job, percent }) => percent !== null && ['import', 'undo'].includes(job!));
+  return isChanging ? (
+    <Card>
+      <JobProgress />
+    </Card>
+  ) : null;
+}
+
+export function UndoImport({ asksFirst }: { asksFirst: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const last = useLastImport();
+  if (useIsBusy() || !last) return null;
+  return (
+    <>
+      <Caption>
+        {t(`csv.undo.${last.isWhole ? 'last' : 'unfinished'}`, {
+          when: when(last.atMs),
+          ...counted(last.added),
+        })}
+      </Caption>
+      <JobButton look="outline" label={t('csv.undo.action')} onPress={() => undoLastImport(asksFirst)} />
+    </>
+  );
+}
 
 export function CsvTransfer(): ReactElement {
   const { t } = useTranslation();
-  const exportCsv = useExportCsv();
-  const isBusy = useIsBusy();
   // The import screen shows the same outcome, and a screen reader would announce both.
   const isCovered = useImportScreen(({ isOpen }) => isOpen);
-
   return (
     <Card title={t('csv.title')}>
-      <Text size="small" tone="muted">
-        {t('csv.help')}
-      </Text>
+      <Caption>{t('csv.help')}</Caption>
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          look="outline"
-          label={t('csv.export')}
-          disabled={isBusy}
-          onPress={exportCsv}
-          className="grow"
-        />
-        <ImportCsvButton hasOutcome className="grow" />
+        <JobButton look="outline" label={t('csv.export')} onPress={exportDiary} className="grow" />
+        <JobButton look="outline" label={t('csv.import')} onPress={() => pickCsv(false)} className="grow" />
       </View>
       {!isCovered && <JobOutcome job={['read', 'import', 'undo', 'export']} />}
       {!isCovered && <UndoImport asksFirst />}

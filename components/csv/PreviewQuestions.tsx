@@ -2,19 +2,18 @@ import { index } from 'd3-array';
 import type { ReactElement } from 'react';
 import { dateOrderOf } from '@/lib/domain/csv/dateOrder';
 import { DATE_ORDERS } from '@/lib/domain/csv/dates';
-import { type InsulinChoice, insulinKey, insulinOptions } from '@/lib/domain/csv/insulins';
+import { type InsulinChoice, insulinKey, insulinOptions, newInsulinNames } from '@/lib/domain/csv/insulins';
 import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
 import { daysName } from '@/lib/domain/charts/wording';
 import { isolate } from '@/lib/domain/format';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
-import { type ReadFile, useImportCsv, withAnswers } from '@/lib/hooks/csv/import';
+import { chooseInsulin, type ReadFile, startPreview, withAnswers } from '@/lib/hooks/csv/import';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 
 /** Each order is offered with the dates that it would give, which people know better than their file's format. */
 export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
   const { t, format } = useWording();
-  const { preview } = useImportCsv();
   const options = DATE_ORDERS.map((value) => {
     const { span } = read.contents.dates[value];
     const dates = span ? daysName(format, span) : t('csv.preview.noDates');
@@ -26,7 +25,7 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
         label={t('csv.preview.dateOrder')}
         options={options}
         value={dateOrderOf(read.contents.dates, read.answers.dateOrder)}
-        onChange={(dateOrder) => preview(withAnswers(read, { dateOrder }))}
+        onChange={(dateOrder) => startPreview(withAnswers(read, { dateOrder }))}
       />
     </Card>
   );
@@ -37,8 +36,7 @@ const keyOf = (choice: InsulinChoice): string => (choice ? insulinKey(choice) : 
 export function InsulinQuestions({ read }: { read: ReadFile }): ReactElement {
   const { t, format } = useWording();
   const medications = useMedications();
-  const { setInsulin } = useImportCsv();
-  const newNames = { rapid: t('csv.newInsulin.rapid'), basal: t('csv.newInsulin.basal') };
+  const newNames = newInsulinNames(t);
 
   function titleOf({ name, kind, doses }: InsulinLabel & { doses: number }): string {
     const number = format.count(doses);
@@ -67,7 +65,7 @@ export function InsulinQuestions({ read }: { read: ReadFile }): ReactElement {
             label={titleOf(label)}
             options={Array.from(choices, ([value, choice]) => ({ value, label: nameOf(choice) }))}
             value={chosen === undefined ? null : keyOf(chosen)}
-            onChange={(value) => setInsulin(key, choices.get(value)!)}
+            onChange={(value) => chooseInsulin(key, choices.get(value)!)}
           />
         );
       })}

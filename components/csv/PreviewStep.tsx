@@ -1,66 +1,37 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
 import { daysName } from '@/lib/domain/charts/wording';
+import { canChooseOrder } from '@/lib/domain/csv/dateOrder';
 import { describeExisting, describeLeftovers } from '@/lib/domain/csv/report';
 import { entryWords, joinWords } from '@/lib/domain/diary/words';
 import type { EntryValues } from '@/lib/domain/entry';
 import { isolate } from '@/lib/domain/format';
-import type { Medication } from '@/lib/domain/medication';
-import { hasNumbers } from '@/lib/domain/sameEntry';
 import { dayOf } from '@/lib/domain/time';
 import { useWording } from '@/lib/hooks/core/contexts';
+import { goBack } from '@/lib/hooks/core/navigation';
 import {
   markedColumns,
   openQuestion,
   type Preview,
   type ReadFile,
   showColumns,
-  useImportCsv,
+  startImport,
 } from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { type Figure, Figures } from '../ui/Figures';
-import { Text } from '../ui/Text';
+import { Screen } from '../ui/Screen';
+import { Caption, Text } from '../ui/Text';
+import { describeTimings } from './columnWords';
 import { DateOrderQuestion, InsulinQuestions } from './PreviewQuestions';
-import { StepPage } from './StepPage';
-import { describeTimings } from './timingWords';
 
-const COUNTS = ['readings', 'meals', 'doses', 'notes'] as const;
-
-const figureOf = (label: string, value: string): Figure => ({ label, value, spoken: `${label}: ${value}` });
-
-/** Makes a misread column plain to see, such as a pump's rate taken for 288 doses a day. */
-function AverageDay({ day }: { day: Preview['averageDay'] }): ReactElement {
-  const { readings, carbsGrams, doses, rapidUnits, basalUnits, otherUnits } = day;
-  const { t, format } = useWording();
-  const rounded = (value: number): string => format.number(Number(value.toFixed(value < 10 ? 1 : 0)));
-  const figures = [
-    figureOf(t('csv.preview.readings'), rounded(readings)),
-    figureOf(t('csv.preview.carbs'), format.carbsWithUnit(Math.round(carbsGrams))),
-    figureOf(t('csv.preview.doses'), rounded(doses)),
-    figureOf(t('csv.preview.units'), rounded(rapidUnits + basalUnits + otherUnits)),
-  ];
-  return (
-    <Card testID="average-day" title={t('csv.preview.averageDay')}>
-      <Figures figures={figures} />
-    </Card>
-  );
-}
-
-function Sample({ entry, medications }: { entry: EntryValues; medications: Medication[] }): ReactElement {
+function Sample({ entry, medications }: { entry: EntryValues } & Pick<Preview, 'medications'>): ReactElement {
   const { t, format } = useWording();
   const { glucose, context, carbs, insulin } = entryWords(entry, { t, format, medications });
   return (
     <View accessible>
-      <Text size="small" tone="muted" figures>
-        {`${format.date(dayOf(entry), 'dayMonthYear')}, ${format.time(entry)}`}
-      </Text>
-      <Text bold>
-        {!hasNumbers(entry)
-          ? t('csv.preview.diaryNote')
-          : joinWords([glucose, context, carbs, insulin.trim()])}
-      </Text>
+      <Caption figures>{`${format.date(dayOf(entry), 'dayMonthYear')}, ${format.time(entry)}`}</Caption>
+      <Text bold>{joinWords([glucose, context, carbs, insulin.trim()]) || t('csv.preview.diaryNote')}</Text>
       {entry.note !== '' && (
         <Text size="small" numberOfLines={3}>
           {isolate(entry.note)}
@@ -86,20 +57,28 @@ function Lines({ title, lines }: { title: string; lines: string[] }): ReactEleme
 /** What an import would add and leave out, and the questions that the file cannot answer. */
 export function PreviewStep({ read, preview }: { read: ReadFile; preview: Preview }): ReactElement {
   const { t, format } = useWording();
-  const { confirm } = useImportCsv();
   const { contents, table } = read;
-  const { report, span, counts, samples, medications } = preview;
-  const title = t('csv.preview.title');
+  const { report, span, added, whole, samples, medications } = preview;
   const question = openQuestion(read)?.reason;
   if (question === 'dateOrderNeeded') {
     return (
-      <StepPage title={title}>
+      <Screen title={t('csv.preview.title')} onBack={goBack}>
         <DateOrderQuestion read={read} />
-      </StepPage>
+      </Screen>
     );
   }
 
-  const figures = COUNTS.map((kind) => figureOf(t(`csv.preview.${kind}`), format.count(counts[kind])));
+  function figureOf(name: keyof typeof added, value = format.count(added[name])): Figure {
+    const label = t(`csv.preview.${name}`);
+    return { label, value, spoken: `${label}: ${value}` };
+  }
+  // Makes a misread column plain to see, such as a pump's rate taken for 288 doses a day.
+  const averageDay = (['readings', 'carbs', 'doses', 'units'] as const).map((name) => {
+    const average = whole[name] / contents.days.size;
+    if (name === 'carbs') return figureOf(name, format.carbsWithUnit(Math.round(average)));
+    return figureOf(name, format.number(Number(average.toFixed(average < 10 ? 1 : 0))));
+  });
+  const counts = (['readings', 'meals', 'doses', 'notes'] as const).map((name) => figureOf(name));
 
   const footer = span && (
     <>
@@ -108,33 +87,31 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
           {t('csv.preview.answerFirst')}
         </Text>
       )}
-      <Button
-        label={t('csv.preview.confirm')}
-        disabled={question !== undefined}
-        onPress={() => confirm(read)}
-      />
+      <Button label={t('csv.preview.confirm')} disabled={!!question} onPress={() => startImport(read)} />
     </>
   );
 
   return (
-    <StepPage title={title} footer={footer}>
+    <Screen title={t('csv.preview.title')} onBack={goBack} footer={footer}>
       {canChooseOrder(contents.dates) && <DateOrderQuestion read={read} />}
       <Card testID="import-preview" title={t(`csv.sources.${contents.layout.source}`)}>
         <View>
           <Text>{span ? daysName(format, span) : t('csv.preview.nothingRead')}</Text>
-          <Text size="small" tone="muted">
-            {t('csv.preview.unit', { unit: t(`common.glucoseUnit.${report.glucoseUnit}`) })}
-          </Text>
+          <Caption>{t('csv.preview.unit', { unit: t(`common.glucoseUnit.${report.glucoseUnit}`) })}</Caption>
         </View>
         {span && <Text bold>{t(report.imported > 0 ? 'csv.preview.new' : 'csv.preview.nothingNew')}</Text>}
-        {report.imported > 0 && <Figures figures={figures} />}
+        {report.imported > 0 && <Figures figures={counts} />}
         {!table.layout && (
           <Button look="outline" label={t('csv.columns.change')} onPress={() => showColumns(read)} />
         )}
       </Card>
-      {span && <AverageDay day={preview.averageDay} />}
+      {span && (
+        <Card testID="average-day" title={t('csv.preview.averageDay')}>
+          <Figures figures={averageDay} />
+        </Card>
+      )}
       {!contents.isOwn && contents.insulins.size > 0 && <InsulinQuestions read={read} />}
-      <Lines title={t('csv.preview.times')} lines={describeTimings(t, format, markedColumns(read))} />
+      <Lines title={t('csv.preview.times')} lines={describeTimings({ t, format }, markedColumns(read))} />
       {samples.length > 0 && (
         <Card title={t('csv.preview.samples')}>
           {samples.map((entry, index) => (
@@ -144,6 +121,6 @@ export function PreviewStep({ read, preview }: { read: ReadFile; preview: Previe
       )}
       <Lines title={t('csv.preview.existing')} lines={describeExisting(t, format, report)} />
       <Lines title={t('csv.preview.leftOut')} lines={describeLeftovers(t, format, report)} />
-    </StepPage>
+    </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { Day } from '@/lib/domain/time';
 import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
 
 interface Item {
@@ -66,11 +66,7 @@ export function DayHeader({ day, isStuck, totals = '' }: HeaderProps): ReactElem
       className="min-h-tap flex-row flex-wrap content-center items-center justify-between gap-x-2 bg-page py-0.5 pr-[36px] pl-3 active:bg-well"
     >
       <DayName>{name}</DayName>
-      {totals !== '' && (
-        <Text size="small" tone="muted" maxScale={1.5}>
-          {totals}
-        </Text>
-      )}
+      {totals !== '' && <Caption maxScale={1.5}>{totals}</Caption>}
       <View className="absolute inset-y-0 right-[15px] justify-center">
         <Icon name="chevron-forward" size={16} />
       </View>

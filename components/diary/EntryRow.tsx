@@ -11,7 +11,7 @@ import { isolate } from '@/lib/domain/format';
 import { dayOf } from '@/lib/domain/time';
 import { useNow } from '@/lib/hooks/core/now';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import type { TextSize } from '../ui/typeScale';
 import { CardRow, type Place } from './DayList';
 import { type RowTools, useRowTools } from './RowsArea';
@@ -72,9 +72,9 @@ function Cells({ entry, words, terms }: Pick<Props, 'entry' | 'terms'> & { words
 
   return (
     <>
-      <Text size="small" tone="muted" figures style={{ minWidth: columns.time }}>
+      <Caption figures style={{ minWidth: columns.time }}>
         {joinWords([format.time(entry), words.offset], isStacked ? ' ' : '\n')}
-      </Text>
+      </Caption>
       {mgdl !== null && (
         <View
           className={isStacked ? 'max-w-full flex-row flex-wrap items-baseline gap-x-1' : ''}

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { RangePill } from '../ui/RangePill';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { History, Sparkline } from './HeroChart';
 import { useRowTools } from './RowsArea';
 
@@ -30,11 +30,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
   const change = changeWords(readings, tools);
   const warning = range === 'veryLow' && !stale && t('diary.hero.veryLow');
   const pill = <RangePill range={range} status={words.range} compact={isTight} />;
-  const targetText = target && (
-    <Text size="small" tone="muted" maxScale={1.5}>
-      {target}
-    </Text>
-  );
+  const targetText = target && <Caption maxScale={1.5}>{target}</Caption>;
 
   return (
     <Pressable
@@ -48,9 +44,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
       className="active:opacity-60"
     >
       <View className="flex-row items-center justify-between gap-x-1">
-        <Text size="small" tone="muted" className="shrink">
-          {joinWords(when)}
-        </Text>
+        <Caption className="shrink">{joinWords(when)}</Caption>
         {!isLargeText && pill}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-1">
@@ -74,11 +68,7 @@ function LatestReading({ readings }: { readings: Summary['latest'] }): ReactElem
             <Text size="title" bold figures maxScale={1.4} tone={stale ? 'muted' : 'ink'}>
               {change.amount}
             </Text>
-            {change.time !== '' && (
-              <Text size="small" tone="muted" className="shrink">
-                {` ${change.time}`}
-              </Text>
-            )}
+            {change.time !== '' && <Caption className="shrink">{` ${change.time}`}</Caption>}
           </View>
         </View>
       </View>

@@ -10,7 +10,7 @@ import { useNow } from '@/lib/hooks/core/now';
 import { showTimeline } from '@/lib/hooks/review/navigation';
 import { usePalette } from '../ui/palette';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
 import { CARD_INSETS, SmallTrace } from './SmallTrace';
 
@@ -29,11 +29,7 @@ export function Sparkline({ series, namesBand }: SparklineProps): ReactElement {
   const nowMs = useNow(({ atMs }) => atMs);
   const count = series.mgdl.length;
   if (count === 0) {
-    return (
-      <Text size="small" tone="muted">
-        {t('diary.sparkline.empty')}
-      </Text>
-    );
+    return <Caption>{t('diary.sparkline.empty')}</Caption>;
   }
   const spoken = t('diary.sparkline.spoken', {
     count,
@@ -102,17 +98,15 @@ export function History({ history }: { history: ContextHistory }): ReactElement 
           <Path key={range} d={path} stroke={palette.mark[range]} strokeWidth={DOT} strokeLinecap="round" />
         ))}
       </Svg>
-      <Text size="small" tone="muted" maxScale={1.5}>
-        {title}
-      </Text>
+      <Caption maxScale={1.5}>{title}</Caption>
       {mean !== '' && (
-        <Text size="small" tone="muted" maxScale={1.5}>
+        <Caption maxScale={1.5}>
           {`${week} `}
           <Text size="small" bold maxScale={1.5}>
             {mean}
           </Text>
           {was && `, ${was}`}
-        </Text>
+        </Caption>
       )}
     </Pressable>
   );

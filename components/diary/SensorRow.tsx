@@ -6,7 +6,7 @@ import { type Day, HOUR_MS } from '@/lib/domain/time';
 import { showTimeline } from '@/lib/hooks/review/navigation';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { useRowTools } from './RowsArea';
 import { CARD_INSETS, SmallTrace } from './SmallTrace';
 
@@ -36,9 +36,7 @@ export function SensorRow({ day, sensor, isOpen, onToggle }: Props): ReactElemen
       >
         <View className="flex-1">
           <Text>{count}</Text>
-          <Text size="small" tone="muted" figures>
-            {span}
-          </Text>
+          <Caption figures>{span}</Caption>
           {lows || continued ? (
             <Text size="small" bold tone="low">
               {joinWords([lows, continued], '\n')}

@@ -8,7 +8,7 @@ import { dispatch, useDraft, useEditor } from '@/lib/hooks/editor/store';
 import { useTextScale } from '@/lib/platform/textScale';
 import { RangePill } from '../ui/RangePill';
 import { Segments } from '../ui/Segments';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { AmountRow } from './AmountRow';
 import { FieldCard } from './FieldCard';
 import { Ruler } from './Ruler';
@@ -54,9 +54,9 @@ function Verdict({ t, format }: Wording): ReactElement {
         >
           <RangePill range={format.range(mgdl)} status={format.status(mgdl, context)} compact />
           {target && (
-            <Text size="small" tone="muted" figures className="text-right">
+            <Caption figures className="text-right">
               {t('editor.target', { target: format.target(target) })}
-            </Text>
+            </Caption>
           )}
         </View>
       )}

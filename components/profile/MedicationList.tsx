@@ -6,7 +6,7 @@ import { useMedications } from '@/lib/hooks/core/contexts';
 import { useRemoveMedication } from '@/lib/hooks/profile/medications';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { MedicationSheet } from './MedicationSheet';
 import { RowCard } from './RowCard';
 
@@ -33,9 +33,7 @@ export function MedicationList(): ReactElement {
             >
               <View accessible className="max-w-full grow">
                 <Text bold>{medication.name}</Text>
-                <Text size="small" tone="muted">
-                  {t(`common.kind.${medication.kind}`)}
-                </Text>
+                <Caption>{t(`common.kind.${medication.kind}`)}</Caption>
               </View>
               <View className="flex-row">
                 <IconButton

@@ -14,7 +14,7 @@ import { Chip, ChipGroup } from '../ui/Chip';
 import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 interface Props {
   /** The one to change. Without it, the sheet adds one. */
@@ -124,9 +124,9 @@ export function MedicationSheet({
         onChange={(kind) => setForm({ ...form, kind })}
       />
       {wasRefused && form.kind === null && <Problem text={t('profile.medications.kindMissing')} />}
-      <Text size="small" tone="muted">
+      <Caption>
         {t(`profile.medications.${isPremixed ? 'premixedHelp' : medication ? 'editHelp' : 'kindHelp'}`)}
-      </Text>
+      </Caption>
       {saving.isError && <Problem text={t('common.notSaved', { cause: format.failure(saving.error) })} />}
       <Button
         look={isOtherDrug ? 'outline' : 'primary'}

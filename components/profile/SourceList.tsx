@@ -6,7 +6,7 @@ import { showNotice } from '@/lib/hooks/core/notices';
 import { openLink } from '@/lib/platform/browser';
 import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { RowCard } from './RowCard';
 
 export function SourceList(): ReactElement {
@@ -28,7 +28,7 @@ export function SourceList(): ReactElement {
           >
             <View className="flex-1 gap-0.5">
               <Text bold>{t(`profile.sourceUse.${id}`)}</Text>
-              <Text size="small" tone="muted">{`${title} (${year})`}</Text>
+              <Caption>{`${title} (${year})`}</Caption>
             </View>
             <Icon name="open-outline" size={20} />
           </Pressable>

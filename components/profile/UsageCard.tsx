@@ -6,7 +6,7 @@ import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
 import { useUsageCounters } from '@/lib/hooks/profile/counters';
 import { Loaded } from '../ui/Loaded';
 import { ToggleRow } from '../ui/Rows';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { FactRow } from './FactRow';
 import { RowCard } from './RowCard';
 
@@ -28,9 +28,7 @@ export function UsageCard(): ReactElement {
         <Loaded query={counters}>
           {(counted) =>
             counted.length === 0 ? (
-              <Text size="small" tone="muted">
-                {t('profile.usage.none')}
-              </Text>
+              <Caption>{t('profile.usage.none')}</Caption>
             ) : (
               counted.map(({ name, count }) => (
                 <FactRow key={name} label={t(`profile.usage.events.${name}`)} value={format.count(count)} />

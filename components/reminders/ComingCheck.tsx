@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { scheduler } from '@/lib/platform/reminders/scheduler';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { DeliveryWarning } from './DeliveryWarning';
 import { KindBadge } from './KindBadge';
 
@@ -23,11 +23,7 @@ export function ComingCheck({ kind, text, action }: Props): ReactElement {
         <KindBadge kind={kind} />
         <View role="status" aria-live="polite" className="min-w-[130px] flex-1">
           <Text bold>{text}</Text>
-          {!scheduler.outlivesApp && (
-            <Text size="small" tone="muted">
-              {t('reminders.keepOpen')}
-            </Text>
-          )}
+          {!scheduler.outlivesApp && <Caption>{t('reminders.keepOpen')}</Caption>}
         </View>
         {action && <Button look="quiet" {...action} />}
       </Card>

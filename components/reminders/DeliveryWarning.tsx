@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiary } from '@/lib/hooks/core/contexts';
 import { useDelivery } from '@/lib/hooks/reminders/delivery';
-import { openSystemPage, useAskToRing } from '@/lib/hooks/reminders/permission';
+import { askToRing, openSystemPage } from '@/lib/hooks/reminders/permission';
 import { replan } from '@/lib/hooks/reminders/replanning';
 import { scheduler } from '@/lib/platform/reminders/scheduler';
 import { Button } from '../ui/Button';
@@ -22,7 +22,6 @@ function Warning({ text, remedy, onPress }: { text: string; remedy: string; onPr
 export function DeliveryWarning(): ReactElement | null {
   const { t } = useTranslation();
   const diary = useDiary();
-  const askToRing = useAskToRing();
   const permission = useDelivery((delivery) => delivery.permission);
   const hasFailed = useDelivery((delivery) => delivery.hasFailed);
 
@@ -33,7 +32,9 @@ export function DeliveryWarning(): ReactElement | null {
     );
   }
   if (permission === 'askable') {
-    return <Warning text={t('reminders.denied')} remedy={t('reminders.allow')} onPress={askToRing} />;
+    return (
+      <Warning text={t('reminders.denied')} remedy={t('reminders.allow')} onPress={() => askToRing(diary)} />
+    );
   }
   if (!hasFailed) return null;
   return (

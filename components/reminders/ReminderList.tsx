@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Divider, LinkRow } from '../ui/Rows';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { DeliveryWarning } from './DeliveryWarning';
 import { KindBadge } from './KindBadge';
 import { ReminderRow } from './ReminderRow';
@@ -27,9 +27,7 @@ function Introduction(): ReactElement {
       {REMINDER_TYPES.map((type) => (
         <View key={type} className="flex-row items-center gap-2">
           <KindBadge kind={type} />
-          <Text size="small" tone="muted" className="flex-1">
-            {t(`reminders.purpose.${type}`)}
-          </Text>
+          <Caption className="flex-1">{t(`reminders.purpose.${type}`)}</Caption>
         </View>
       ))}
     </Card>
@@ -123,9 +121,7 @@ export function ReminderList(): ReactElement {
             {t('reminders.onlyWhileOpen')}
           </Text>
         )}
-        <Text size="small" tone="muted">
-          {t('reminders.clock', { zone: timeZone.replaceAll('_', ' ') })}
-        </Text>
+        <Caption>{t('reminders.clock', { zone: timeZone.replaceAll('_', ' ') })}</Caption>
       </View>
       {form && <ReminderSheet {...form} onClose={() => setForm(null)} />}
     </>

@@ -11,7 +11,7 @@ import { useReminderEditing } from '@/lib/hooks/reminders/list';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Pressable } from '../ui/Pressable';
 import { SwitchTrack } from '../ui/Rows';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
 
 interface Props {
@@ -49,9 +49,7 @@ export function ReminderRow({ reminder, outlook, onEdit }: Props): ReactElement 
             {when}
           </Text>
           <Text tone={enabled ? 'ink' : 'muted'}>{name}</Text>
-          <Text size="small" tone="muted">
-            {details}
-          </Text>
+          <Caption>{details}</Caption>
           <Text size="small" bold tone={willRing ? 'accent' : enabled ? 'low' : 'muted'} className="pt-0.5">
             {status.join('\n')}
           </Text>

@@ -17,7 +17,7 @@ import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { WallTimePicker } from '../ui/WallTimePicker';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -144,9 +144,7 @@ export function ReminderSheet({ initial, saved, onClose }: Props): ReactElement 
           onChange={(context) => update({ context })}
         />
       )}
-      <Text size="small" tone="muted">
-        {describeQuietRule(reminder, medications, t)}
-      </Text>
+      <Caption>{describeQuietRule(reminder, medications, t)}</Caption>
       {problem ? <Problem text={problem} /> : null}
       <View className="flex-row flex-wrap gap-1">
         {saved && (

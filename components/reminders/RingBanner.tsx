@@ -13,7 +13,7 @@ import { announce } from '@/lib/platform/screenReader';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Button, IconButton } from '../ui/Button';
 import { useIsWide } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { KindBadge } from './KindBadge';
 
 /** The banner cannot scroll, and its height is taken from the screen below. */
@@ -76,9 +76,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
                 {titles.join(isWide || titles.length > COMPACT_LINES ? ' · ' : '\n')}
               </Text>
               {(isWide || (!isEditorOpen && rings.length === 1)) && (
-                <Text size="small" tone="muted" maxScale={COMPACT_MAX_SCALE}>
-                  {call}
-                </Text>
+                <Caption maxScale={COMPACT_MAX_SCALE}>{call}</Caption>
               )}
             </View>
             <View className="flex-row">
@@ -95,9 +93,7 @@ export function RingBanner({ rings, onHeight }: Props): ReactElement {
                 <Text bold maxScale={MAX_SCALE}>
                   {titles.join('\n')}
                 </Text>
-                <Text size="small" tone="muted" maxScale={MAX_SCALE}>
-                  {call}
-                </Text>
+                <Caption maxScale={MAX_SCALE}>{call}</Caption>
               </View>
               <IconButton icon="close" tone="muted" {...actions.dismiss} />
             </View>

@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isTooLong, MAX_CHARACTERS, type ReportOptions, type TextOption } from '@/lib/domain/report/options';
 import { useWording } from '@/lib/hooks/core/contexts';
-import { setOptionsDraft, useSaveReportOptions } from '@/lib/hooks/report/options';
+import { setOptionsDraft, useSaveReportOptions } from '@/lib/hooks/report';
 import { Button } from '../ui/Button';
 import { LabelledInput } from '../ui/Input';
 import { Problem } from '../ui/Problem';
 import { ToggleRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 
-interface Props {
-  options: ReportOptions;
-  isChanged: boolean;
-}
+type Props = { options: ReportOptions; isChanged: boolean };
 
 /** Closing the sheet saves too, so that nothing typed is lost. */
 export function ReportOptionsSheet({ options, isChanged }: Props): ReactElement {
@@ -49,9 +46,7 @@ export function ReportOptionsSheet({ options, isChanged }: Props): ReactElement 
         textAlignVertical="top"
         style={{ minHeight: 110, paddingVertical: 12 }}
       />
-      <Text size="small" tone="muted">
-        {t('report.options.help')}
-      </Text>
+      <Caption>{t('report.options.help')}</Caption>
       <View className="-mx-3">
         <ToggleRow
           label={t('report.options.summaryOnly')}

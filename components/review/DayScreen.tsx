@@ -14,7 +14,7 @@ import { useDayRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { GlucoseFigures } from './GlucoseFigures';
 import { CARD_INSETS, ReviewPage, sliceClass, SummaryAndList, useColumns } from './ReviewPage';
 import { Status } from './RowHead';
@@ -44,7 +44,7 @@ function ItemRow({ item, hasWeekday, className }: RowProps): ReactElement {
       onPress={() => openEditor(isDiaryNote(item) ? { noteId: item.id } : { entryId: item.id })}
       className={`${className} justify-center`}
     >
-      <Text size="small" tone="muted" figures>
+      <Caption figures>
         {when}
         {mgdl !== null && (
           <>
@@ -52,7 +52,7 @@ function ItemRow({ item, hasWeekday, className }: RowProps): ReactElement {
             <Status mgdl={mgdl} context={context} />
           </>
         )}
-      </Text>
+      </Caption>
       {logged !== BLANK && <Text>{logged}</Text>}
     </Pressable>
   );

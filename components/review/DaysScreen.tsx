@@ -29,7 +29,7 @@ import { SourceSwitch } from '../charts/SourceSwitch';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption } from '../ui/Text';
 import { GlucoseFigures } from './GlucoseFigures';
 import { PartPicker } from './PartPicker';
 import { CARD_INSETS, PeriodPage, ROW_CARD, SummaryAndList, useColumns } from './ReviewPage';
@@ -100,19 +100,15 @@ function Days({ records, start }: { records: ReviewedRecords; start: TimeSlot })
       {other && <SourceSwitch source={source} />}
       <Card testID="slot-figures" title={'part' in slot ? slotName(canvas, slot) : undefined}>
         {statistics && <GlucoseFigures statistics={statistics} lowCount={lows.length} />}
-        <Text size="small" tone="muted">
+        <Caption>
           {statistics
             ? t('review.days.summary', {
                 readings: readingCount(canvas, statistics.count),
                 days: t('review.days.count', { count: days.length }),
               })
             : t('review.days.none')}
-        </Text>
-        {other && lows.length > 0 && (
-          <Text size="small" tone="muted">
-            {t('review.lows.bothSources')}
-          </Text>
-        )}
+        </Caption>
+        {other && lows.length > 0 && <Caption>{t('review.lows.bothSources')}</Caption>}
         {'part' in slot && lows.length > 0 && (
           <Button
             look="quiet"

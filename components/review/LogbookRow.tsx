@@ -12,7 +12,7 @@ import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import type { Day } from '@/lib/domain/time';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 /** What every row needs, gathered once for the list so that a cell has no subscriptions. */
 export interface LogbookTools extends Wording {
@@ -88,11 +88,7 @@ function cellContents(cell: LogbookCell, { t, format }: Wording, isGrid: boolean
       ) : (
         doses
       )}
-      {after.length > 0 && (
-        <Text size="small" tone="muted">
-          {t('review.logbook.after')}
-        </Text>
-      )}
+      {after.length > 0 && <Caption>{t('review.logbook.after')}</Caption>}
       {after}
     </>
   );
@@ -196,9 +192,7 @@ export function ListDay({ day, tools }: RowProps): ReactElement {
               onPress={() => openCell(cell)}
               className="min-h-tap flex-row flex-wrap content-center items-center gap-x-2 gap-y-0.5 border-t border-divider px-3 py-1 active:bg-well"
             >
-              <Text size="small" tone="muted" className="grow">
-                {partNames[cell.part]}
-              </Text>
+              <Caption className="grow">{partNames[cell.part]}</Caption>
               {cell.state === 'filled' ? cellContents(cell, tools, false) : <Icon name="add" />}
             </Pressable>
           ),

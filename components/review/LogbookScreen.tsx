@@ -21,7 +21,7 @@ import { useTextScale } from '@/lib/platform/textScale';
 import { RangeBar } from '../charts/RangeBar';
 import { SourceSwitch } from '../charts/SourceSwitch';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { GridRow, ListDay, type LogbookTools, MarkedValue } from './LogbookRow';
 import { PeriodPage, SummaryAndList, useColumns } from './ReviewPage';
 
@@ -63,9 +63,9 @@ function ColumnHeads({ parts, dayWidth, hasNames }: HeadsProps): ReactElement {
             aria-label={partSpoken(wording, figures)}
             className="flex-1 basis-0"
           >
-            <Text size="small" tone="muted" className="pb-0.5 text-center">
+            <Caption className="pb-0.5 text-center">
               {hasNames ? partName(wording, part) : partHours(wording, part)}
-            </Text>
+            </Caption>
             <Text size="small" bold className="text-center">
               {statistics ? format.glucose(statistics.meanMgdl) : BLANK}
             </Text>
@@ -89,7 +89,7 @@ function PartMeans({ parts }: { parts: PartFigures[] }): ReactElement {
         if (!statistics && lows === 0) return null;
         return (
           <View key={part} accessible role="group" aria-label={partSpoken(wording, figures)}>
-            <Text size="small" tone="muted">{`${partName(wording, part)}, ${partHours(wording, part)}`}</Text>
+            <Caption>{`${partName(wording, part)}, ${partHours(wording, part)}`}</Caption>
             <Text>
               <Text bold>{statistics ? format.glucose(statistics.meanMgdl) : BLANK}</Text>
               {lows > 0 && ` · ${lowCount(wording, lows)}`}
@@ -119,9 +119,7 @@ function Key({ records, isGrid }: { records: PeriodRecords; isGrid: boolean }): 
   ];
   return (
     <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-x-1.5 px-2 py-0.5">
-      <Text size="small" tone="muted">
-        {format.glucoseUnitName}
-      </Text>
+      <Caption>{format.glucoseUnitName}</Caption>
       <MarkedValue text={format.rangeName('high')} range="high" />
       <MarkedValue text={format.rangeName('low')} range="low" />
       {words.map((text) => (
@@ -184,9 +182,7 @@ function Logbook({ records }: { records: ReviewedRecords }): ReactElement {
     <View className="gap-0.5">
       <SourceSwitch source={source} />
       {records.lows.length > 0 && (
-        <Text size="small" tone="muted" className="text-center">
-          {wording.t('review.logbook.bothSources')}
-        </Text>
+        <Caption className="text-center">{wording.t('review.logbook.bothSources')}</Caption>
       )}
     </View>
   );

@@ -13,7 +13,7 @@ import { showLowTimeline } from '@/lib/hooks/review/navigation';
 import { useTimeZone } from '@/lib/hooks/review/records';
 import { Picture } from '../charts/Picture';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { ROW_CARD, useIsCramped } from './ReviewPage';
 import { RowHead } from './RowHead';
 
@@ -28,9 +28,7 @@ function Line({ line: { moment, parts }, canvas: { format, width }, hasSigns }: 
   const isStacked = useIsCramped(width + 40);
   return (
     <View className={isStacked ? '' : 'flex-row items-baseline gap-2'}>
-      <Text size="small" tone="muted" figures>
-        {format.time(moment)}
-      </Text>
+      <Caption figures>{format.time(moment)}</Caption>
       <Text size="small" className={isStacked ? '' : 'flex-1'}>
         {parts.flatMap(({ amount, text }, index) => [
           index > 0 && ' · ',
@@ -76,9 +74,7 @@ export function LowRow({ low, records, canvas }: Props): ReactElement {
       <RowHead title={date} details={times} mgdl={mgdl} />
       {notes !== '' && <Text size="small">{notes}</Text>}
       {hasTrace && <Picture drawing={smallTrace(records, window, medications, canvas)} />}
-      <Text size="small" tone="muted">
-        {heading}
-      </Text>
+      <Caption>{heading}</Caption>
       {lines.map((line) => (
         <Line key={line.moment.atMs} line={line} canvas={canvas} hasSigns={hasTrace} />
       ))}

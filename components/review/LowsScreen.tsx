@@ -26,7 +26,7 @@ import { TouchChart } from '../charts/TouchChart';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Segments } from '../ui/Segments';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { LowRow } from './LowRow';
 import { PartPicker } from './PartPicker';
 import { RepeatsCard } from './RepeatsCard';
@@ -69,9 +69,7 @@ function LowsByHour({ review, shown, part, canvas }: SummaryProps): ReactElement
             <Text size="headline" bold tone={shown.length > 0 ? 'low' : 'ink'}>
               {count}
             </Text>
-            <Text size="small" tone="muted" className="max-w-full">
-              {words}
-            </Text>
+            <Caption className="max-w-full">{words}</Caption>
           </View>
           <IconButton
             icon="information-circle-outline"
@@ -89,11 +87,7 @@ function LowsByHour({ review, shown, part, canvas }: SummaryProps): ReactElement
       <View className="-mt-2">
         <TouchChart chart={lowsByHourChart(review.lows, { ...canvas, plotHeight: BARS_HEIGHT }, part)} />
       </View>
-      {rate?.wasNote && (
-        <Text size="small" tone="muted" className="-mt-1">
-          {rate.wasNote}
-        </Text>
-      )}
+      {rate?.wasNote && <Caption className="-mt-1">{rate.wasNote}</Caption>}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { mealCount, medianNames, summaryRemarks } from '@/lib/domain/review/meal
 import { ChartCard } from '../charts/ChartCard';
 import { SourceSwitch } from '../charts/SourceSwitch';
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 function Medians({ summary, canvas }: { summary: MealsSummary; canvas: Canvas }): ReactElement {
   const { t, format } = canvas;
@@ -36,17 +36,11 @@ function Medians({ summary, canvas }: { summary: MealsSummary; canvas: Canvas })
             aria-label={joinWords([`${names[index]}: ${median}`, meals, earlier], ', ')}
             className="max-w-full grow"
           >
-            <Text size="small" tone="muted">
-              {names[index]}
-            </Text>
+            <Caption>{names[index]}</Caption>
             <Text size="lead" bold figures tone={mgdl === null ? 'muted' : format.range(mgdl)}>
               {mgdl === null ? BLANK : format.glucose(mgdl)}
             </Text>
-            {details !== '' && (
-              <Text size="small" tone="muted">
-                {details}
-              </Text>
-            )}
+            {details !== '' && <Caption>{details}</Caption>}
           </View>
         );
       })}
@@ -80,11 +74,7 @@ export function MealsCard({ summary, wasNote, canvas }: Props): ReactElement {
       {hasBothSources && <SourceSwitch source={source} />}
       <ChartCard testID="meals-chart" chart={mealsChart(summary, canvas)}>
         {medians.some(({ mgdl }) => mgdl !== null) && <Medians summary={summary} canvas={canvas} />}
-        {remarks !== '' && (
-          <Text size="small" tone="muted">
-            {remarks}
-          </Text>
-        )}
+        {remarks !== '' && <Caption>{remarks}</Caption>}
       </ChartCard>
     </>
   );

@@ -31,7 +31,7 @@ import { PeriodBar } from '../charts/PeriodBar';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { MealsCard } from './MealsCard';
 import { PartPicker } from './PartPicker';
 import {
@@ -74,9 +74,7 @@ function MealRow({ outcome, isStacked, className }: RowProps): ReactElement {
     >
       <View className={isStacked ? 'w-full' : 'flex-1'}>
         <Text>{title}</Text>
-        <Text size="small" tone="muted">
-          {when}
-        </Text>
+        <Caption>{when}</Caption>
       </View>
       <View className={isStacked ? 'w-full' : 'max-w-[60%] items-end gap-[2px]'}>
         {figures.map(({ label, mgdl, context = null }) => (

@@ -20,7 +20,7 @@ import { usePeriodRecords, useTimeZone } from '@/lib/hooks/review/records';
 import { Card } from '../ui/Card';
 import { Pressable } from '../ui/Pressable';
 import { Segments } from '../ui/Segments';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { PeriodPage, sliceClass, SummaryAndList, useColumns } from './ReviewPage';
 import { Status } from './RowHead';
 
@@ -39,9 +39,7 @@ function ReadingRow({ entry, className }: { entry: ReadingEntry; className: stri
       className={`${className} justify-center`}
     >
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text size="small" tone="muted" className="max-w-full">
-          {when}
-        </Text>
+        <Caption className="max-w-full">{when}</Caption>
         <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
           <Status mgdl={glucoseMgdl} context={context} />
           <Text size="lead" bold figures tone={format.range(glucoseMgdl)}>
@@ -85,9 +83,7 @@ function Readings({ records, start }: { records: PeriodRecords; start: TargetRow
       <Card testID="reading-figures" title={format.yourTarget(context) ?? undefined}>
         <View>
           {misses !== '' && <Text>{misses}</Text>}
-          <Text size="small" tone="muted">
-            {readings.length > 0 ? figures : t('review.readings.none')}
-          </Text>
+          <Caption>{readings.length > 0 ? figures : t('review.readings.none')}</Caption>
         </View>
       </Card>
     </>

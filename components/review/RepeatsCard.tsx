@@ -7,7 +7,7 @@ import { showRepeat } from '@/lib/hooks/review/navigation';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 function Words({ text, subject, comparison }: RepeatWords): ReactElement {
   const [before, ...after] = text.split(subject);
@@ -18,11 +18,7 @@ function Words({ text, subject, comparison }: RepeatWords): ReactElement {
         <Text bold>{subject}</Text>
         {after.join(subject)}
       </Text>
-      {comparison !== '' && (
-        <Text size="small" tone="muted">
-          {comparison}
-        </Text>
-      )}
+      {comparison !== '' && <Caption>{comparison}</Caption>}
     </View>
   );
 }
@@ -58,9 +54,7 @@ export function RepeatsCard({ repeats, hasLinks }: Props): ReactElement {
           );
         })}
       </View>
-      <Text size="small" tone="muted">
-        {t('review.repeats.caution')}
-      </Text>
+      <Caption>{t('review.repeats.caution')}</Caption>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { Context } from '@/lib/domain/entry';
 import type { AmountLine } from '@/lib/domain/review/logged';
 import { AMOUNT_SIGNS } from '@/lib/domain/review/smallTrace';
 import { useFormat } from '@/lib/hooks/core/contexts';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 interface Reading {
   mgdl: number;
@@ -47,9 +47,7 @@ export function RowHead({ title, details, mgdl, context }: Props): ReactElement 
         </Text>
       </View>
       <View className="flex-row flex-wrap-reverse justify-between gap-x-2">
-        <Text size="small" tone="muted" className="max-w-full">
-          {details}
-        </Text>
+        <Caption className="max-w-full">{details}</Caption>
         <Status mgdl={mgdl} context={context} />
       </View>
     </View>

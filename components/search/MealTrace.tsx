@@ -10,7 +10,7 @@ import { useRowTools } from '../diary/RowsArea';
 import { CARD_INSETS, SmallTrace } from '../diary/SmallTrace';
 import { Pressable } from '../ui/Pressable';
 import { Problem } from '../ui/Problem';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 
 const BOX = 'min-h-[74px] justify-center gap-0.5 px-3 pb-[9px]';
 
@@ -23,11 +23,7 @@ export function MealTrace({ entry, onPress }: { entry: Entry; onPress(meal: Meal
   const { meal, series } = data;
   const extremes = mealExtremes(meal, series);
   if (!extremes) {
-    return (
-      <Text size="small" tone="muted" className="px-3 pb-[9px]">
-        {t('review.meals.noReadings')}
-      </Text>
-    );
+    return <Caption className="px-3 pb-[9px]">{t('review.meals.noReadings')}</Caption>;
   }
 
   const figures = [
@@ -66,9 +62,7 @@ export function MealTrace({ entry, onPress }: { entry: Entry; onPress(meal: Meal
             </Text>
           </Text>
         ))}
-        <Text size="small" tone="muted" className="grow text-right">
-          {t('review.meals.hoursAfter', { hours: 4 })}
-        </Text>
+        <Caption className="grow text-right">{t('review.meals.hoursAfter', { hours: 4 })}</Caption>
       </View>
     </Pressable>
   );

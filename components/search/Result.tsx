@@ -16,7 +16,7 @@ import { useRowTools } from '../diary/RowsArea';
 import { Status } from '../review/RowHead';
 import { IconButton } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { MealTrace } from './MealTrace';
 
 const DAY_LINKS = [
@@ -69,9 +69,9 @@ function LowResult({ low, ...place }: Place & { low: Low }): ReactElement {
         onPress={() => showLowTimeline(low)}
         className="min-h-control flex-row flex-wrap content-center items-baseline gap-x-1 px-3 py-[9px] active:opacity-60"
       >
-        <Text size="small" tone="muted" figures className="max-w-full">
+        <Caption figures className="max-w-full">
           {times}
-        </Text>
+        </Caption>
         <View className="ml-auto max-w-full flex-row flex-wrap items-baseline gap-x-1">
           <Status mgdl={mgdl} />
           <Text size="lead" bold figures tone={format.range(mgdl)}>

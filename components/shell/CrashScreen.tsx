@@ -2,8 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { useExportCsv } from '@/lib/hooks/csv/export';
-import { JobOutcome } from '../backup/JobOutcome';
+import { exportDiary } from '@/lib/hooks/csv/export';
+import { JobOutcome } from '../backup/LongJob';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
@@ -13,7 +13,6 @@ import { GoToDiary } from './GoToDiary';
 /** The error is not shown: it could contain health data. */
 function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const exportCsv = useExportCsv();
   return (
     <Screen title={t('profile.crash.title')}>
       <Card role="alert">
@@ -21,7 +20,7 @@ function Crash({ onRetry, children }: { onRetry(): void; children?: ReactNode })
       </Card>
       <Button label={t('common.tryAgain')} onPress={onRetry} />
       {children}
-      <Button look="outline" label={t('csv.export')} onPress={exportCsv} />
+      <Button look="outline" label={t('csv.export')} onPress={exportDiary} />
       <JobOutcome job="export" />
     </Screen>
   );

@@ -2,11 +2,11 @@ import { SplashScreen } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FailureCause } from '@/lib/domain/failure';
-import { exportUnopened } from '@/lib/hooks/backup/repair';
 import { useBackupUpkeep } from '@/lib/hooks/backup/upkeep';
 import { DiaryProvider } from '@/lib/hooks/core/DiaryProvider';
 import { type OpenedDiary, tryOpeningAgain, useStartup } from '@/lib/hooks/core/startup';
-import { JobOutcome } from '../backup/JobOutcome';
+import { exportDiary } from '@/lib/hooks/csv/export';
+import { JobOutcome } from '../backup/LongJob';
 import { Choice, RepairChoices } from '../backup/RepairChoices';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -36,7 +36,7 @@ function Unopened({ cause, hasFile }: { cause: FailureCause; hasFile: boolean })
         {needsRepair && (
           <Card title={t('backup.damage.repair')}>
             <RepairChoices />
-            <Choice label={t('csv.export')} help={t('backup.repair.exportHelp')} onPress={exportUnopened} />
+            <Choice label={t('csv.export')} help={t('backup.repair.exportHelp')} onPress={exportDiary} />
             <JobOutcome job="export" />
           </Card>
         )}
@@ -57,7 +57,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
   }, [isOpening]);
 
   if (isOpening) return null;
-  if (phase === 'failed') return <Unopened cause={startup.cause} hasFile={startup.db !== null} />;
+  if (phase === 'failed') return <Unopened cause={startup.cause} hasFile={startup.diary !== null} />;
   if (phase === 'ready') {
     return (
       <DiaryProvider opened={startup.opened}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 export interface Figure {
   label: string;
@@ -20,9 +20,7 @@ function Tile({ label, value, spoken }: Figure): ReactElement {
       <Text size="lead" bold figures className="text-center">
         {value}
       </Text>
-      <Text size="small" tone="muted" className="text-center">
-        {label}
-      </Text>
+      <Caption className="text-center">{label}</Caption>
     </View>
   );
 }

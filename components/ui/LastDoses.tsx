@@ -7,7 +7,7 @@ import type { Live } from '@/lib/hooks/core/live';
 import { useNow } from '@/lib/hooks/core/now';
 import { useLastDoses } from '@/lib/hooks/diary/lastLogged';
 import { Problem } from './Problem';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 interface Props {
   /** The texts of note reminders, to list after the doses. */
@@ -36,9 +36,7 @@ export function LastDoses({ lines, isRoomy }: Props): ReactElement | null {
       testID="last-doses"
       className={isRoomy ? 'gap-[2px]' : 'flex-row flex-wrap gap-x-2'}
     >
-      <Text size="small" tone="muted">
-        {title}
-      </Text>
+      <Caption>{title}</Caption>
       {isRoomy ? (
         rows.map(({ what, when }, index) => (
           <View key={index} className="flex-row flex-wrap justify-between gap-x-2">

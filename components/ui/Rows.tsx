@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTextScale } from '@/lib/platform/textScale';
 import { Pressable } from './Pressable';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 interface RowProps {
   label: string;
@@ -16,11 +16,7 @@ function RowText({ label, caption }: RowProps): ReactElement {
   return (
     <View className="flex-1">
       <Text bold>{label}</Text>
-      {caption ? (
-        <Text size="small" tone="muted">
-          {caption}
-        </Text>
-      ) : null}
+      {caption ? <Caption>{caption}</Caption> : null}
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export const COLUMN = 'w-full max-w-[720px] gap-2 self-center px-2 pt-0.5';
+const COLUMN = 'w-full max-w-[720px] gap-2 self-center px-2 pt-0.5';
 
 /** Cards in a column that scrolls. */
 export function Column({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
@@ -53,12 +53,24 @@ export function Column({ children, ref }: { children: ReactNode; ref?: Ref<Scrol
   );
 }
 
+interface ScreenProps extends HeaderProps {
+  /** Stays in view, however long the column is. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** The usual screen: a header over one column. */
-export function Screen({ children, ...header }: HeaderProps & { children: ReactNode }): ReactElement {
+export function Screen({ children, footer, ...header }: ScreenProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
     <Page>
       <Header {...header} />
       <Column>{children}</Column>
+      {footer ? (
+        <View className="border-t border-divider pt-1" style={{ paddingBottom: bottom + 12 }}>
+          <View className={COLUMN}>{footer}</View>
+        </View>
+      ) : null}
     </Page>
   );
 }

@@ -26,3 +26,8 @@ export function Text(props: Props): ReactElement {
     />
   );
 }
+
+/** Small, muted text that explains what it stands beside. */
+export function Caption(props: Omit<Props, 'size' | 'tone'>): ReactElement {
+  return <Text {...props} size="small" tone="muted" />;
+}

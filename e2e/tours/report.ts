@@ -1,5 +1,5 @@
 import { fillDiary } from '@/tests/support/generatedDiary';
-import { writeReportOptions } from '@/lib/storage/reportOptions';
+import { writeReportOptions } from '@/lib/storage/report';
 import { button, field, openApp } from '../support/app';
 import { expect } from '../support/test';
 

@@ -9,7 +9,7 @@ import { hasPublicData } from '@/tests/support/publicData';
 import { SOURCES } from '../domain/sources';
 import { targetsFor } from '../domain/targets';
 import { putDiaryNote } from '../storage/diaryNotes';
-import { writeReportOptions } from '../storage/reportOptions';
+import { writeReportOptions } from '../storage/report';
 import { writeSettings } from '../storage/settings';
 import { sendReport } from './sendReport';
 

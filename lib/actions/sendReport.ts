@@ -3,15 +3,14 @@ import { isDiaryNote } from '../domain/diaryNote';
 import type { Wording } from '../domain/format';
 import { layOutPages, reportHtml } from '../domain/report/document';
 import type { Paper } from '../domain/report/options';
-import type { Report } from '../domain/report/report';
+import { MARGINS, type Report, sheetSize } from '../domain/report/report';
 import { dayOf, isoDate, startOfMinute } from '../domain/time';
 import { momentIn } from '../domain/zone';
 import type { Printer } from '../platform/print/printer.types';
 import type { Sql } from '../storage/database';
 import { allMedications } from '../storage/medications';
 import { loggedAround } from '../storage/periodRecords';
-import { plainReadings } from '../storage/report';
-import { readReportOptions } from '../storage/reportOptions';
+import { plainReadings, readReportOptions } from '../storage/report';
 import { readReview } from '../storage/review';
 import { readSettings } from '../storage/settings';
 import type { Diary } from './diary';
@@ -49,7 +48,8 @@ async function readReport(sql: Sql, { clock }: Diary, request: ReportRequest): P
   const [plain, logged] = await Promise.all([plainReadings(sql, span, meterDays), loggedAround(sql, span)]);
   const own = logged.flatMap((row) => (!isDiaryNote(row) && includesMoment(span, row) ? row : []));
   const entries = [...plain, ...own].sort((a, b) => a.atMs - b.atMs);
-  return { t, format, review, entries, logged, settings, medications, options, paper, madeAt, timeZone };
+  const page = { paper, width: sheetSize(paper).width - 2 * MARGINS.side };
+  return { t, format, review, entries, logged, settings, medications, options, ...page, madeAt, timeZone };
 }
 
 function fileNameOf(period: Period, { review, madeAt }: Report): string {

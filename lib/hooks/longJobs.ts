@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 import { FolderGoneError } from '../actions/backup/folder';
+import type { Diary } from '../actions/diary';
 import { BackupRefusal } from '../domain/backup/format';
 import { CsvRefusal } from '../domain/csv/refusal';
 import { failureCause } from '../domain/failure';
 import { noteDamage } from './backup/status';
 import { translator } from './core/device';
+import { currentDiary } from './core/startup';
 
 /** `read` is the part of an import that comes before its preview. */
 export type Job = 'read' | 'import' | 'undo' | 'export' | 'backUp' | 'restore' | 'repair';
@@ -66,10 +68,10 @@ export function causeOf(error: unknown, job: Job): string {
 }
 
 /** Does nothing while another job runs, and never rejects. */
-export async function runJob(first: Job, work: () => Promise<Outcome | void>): Promise<void> {
+export async function runJob(first: Job, work: (diary: Diary) => Promise<Outcome | void>): Promise<void> {
   if (useLongJob.getState().isRunning) return;
   useLongJob.setState({ ...IDLE, job: first, isRunning: true });
-  const outcome = await work().catch((error: unknown): Outcome => {
+  const outcome = await work(currentDiary()).catch((error: unknown): Outcome => {
     if (error instanceof Cancelled) return { summary: t('csv.cancelled') };
     const job = useLongJob.getState().job!;
     return { summary: t(`backup.failed.${job}`, { cause: causeOf(error, job) }), isFailure: true };

@@ -1,4 +1,4 @@
-import type { ImportPlan, StoredRow } from '../domain/sameEntry';
+import type { RowChange, StoredRow } from '../domain/sameEntry';
 import type { Sql } from './database';
 import { readRows, saveRows } from './storedRows';
 
@@ -20,36 +20,23 @@ export function allImports(sql: Sql): Promise<ImportRecord[]> {
 
 /** From here on, a kill leaves the import to be taken back at the next start. */
 export async function markUnfinished(sql: Sql, id: string, nowMs: number): Promise<void> {
-  await sql.run('INSERT INTO imports (id, at_ms) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET is_whole = 0', [
-    id,
-    nowMs,
-  ]);
+  await sql.run('INSERT INTO imports (id, at_ms) VALUES (?, ?)', [id, nowMs]);
 }
 
 /** Finishes an import. The one before it can no longer be undone. */
 export async function markWhole(sql: Sql, id: string, added: number): Promise<void> {
+  await dropUnusedInsulins(sql, id);
   await sql.run('DELETE FROM imports WHERE is_whole = 1');
   await sql.run('UPDATE imports SET is_whole = 1, added = ? WHERE id = ?', [added, id]);
 }
 
 /** Saves what an import changes in existing rows, and records how they were, for an undo. */
-export async function saveChanges(
-  sql: Sql,
-  id: string,
-  changes: ImportPlan<never>['changes'],
-): Promise<void> {
+export async function saveChanges(sql: Sql, id: string, changes: RowChange[]): Promise<void> {
   if (changes.length === 0) return;
   const [before, after] = [changes.map((one) => one.before), changes.map((one) => one.after)];
   const record = "INSERT OR IGNORE INTO import_changes SELECT ?, value ->> 'id', value FROM json_each(?)";
   await sql.run(record, [id, JSON.stringify(before)]);
   await saveRows(sql, after);
-}
-
-/** Undo import will leave these rows as they are. */
-export async function forgetChanges(sql: Sql, rows: StoredRow[]): Promise<void> {
-  await sql.run('DELETE FROM import_changes WHERE entry_id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(rows.map(({ id }) => id)),
-  ]);
 }
 
 async function revertChanges(sql: Sql, id: string, limit: number): Promise<number> {
@@ -75,13 +62,10 @@ async function revertChanges(sql: Sql, id: string, limit: number): Promise<numbe
 export async function takeBackSome(sql: Sql, id: string, limit: number): Promise<number> {
   let count = await revertChanges(sql, id, limit);
   for (const table of ['entries', 'diary_notes']) {
-    count += await sql.run(
-      `DELETE FROM ${table} WHERE seq IN (
-         SELECT seq FROM ${table} WHERE ${ofImport()} AND (updated_at = created_at OR deleted_at IS NOT NULL)
-         LIMIT ${limit}
-       )`,
-      [id],
-    );
+    const unedited = `${table} WHERE ${ofImport()} AND (updated_at = created_at OR deleted_at IS NOT NULL)`;
+    count += await sql.run(`DELETE FROM ${table} WHERE seq IN (SELECT seq FROM ${unedited} LIMIT ${limit})`, [
+      id,
+    ]);
   }
   return count;
 }
@@ -101,11 +85,9 @@ export async function forgetImport(sql: Sql, id: string): Promise<number> {
   await dropUnusedInsulins(sql, id);
   await sql.run('DELETE FROM imports WHERE id = ?', [id]);
   const kept = `SELECT id FROM entries WHERE ${ofImport()} UNION ALL SELECT id FROM diary_notes WHERE ${ofImport()}`;
-  await sql.run(`DELETE FROM former_values WHERE ${ofImport('entry_id')} AND entry_id NOT IN (${kept})`, [
-    id,
-  ]);
-  const [row] = await sql.all<{ count: number }>(`SELECT count(*) AS count FROM (${kept})`, [id]);
-  return row!.count;
+  const deleted = `${ofImport('entry_id')} AND entry_id NOT IN (${kept})`;
+  await sql.run(`DELETE FROM former_values WHERE ${deleted}`, [id]);
+  return (await sql.all<{ count: number }>(`SELECT count(*) AS count FROM (${kept})`, [id]))[0]!.count;
 }
 
 /** Starts an undo, which the next start finishes after a kill. */
@@ -120,9 +102,8 @@ export async function undoneImports(sql: Sql): Promise<string[]> {
 
 /** What the user answered the last time that a file had this header. */
 export async function rememberedAnswers(sql: Sql, header: string): Promise<unknown> {
-  const [row] = await sql.all<{ answers: string }>('SELECT answers FROM import_answers WHERE header = ?', [
-    header,
-  ]);
+  const query = 'SELECT answers FROM import_answers WHERE header = ?';
+  const [row] = await sql.all<{ answers: string }>(query, [header]);
   return row && JSON.parse(row.answers);
 }
 

@@ -1,5 +1,6 @@
 import type { PeriodSpan } from '../domain/charts/period';
 import type { Entry } from '../domain/entry';
+import type { ReportOptions } from '../domain/report/options';
 import type { Day } from '../domain/time';
 import type { Sql } from './database';
 import { ENTRY_COLUMNS } from './entries';
@@ -13,4 +14,16 @@ export function plainReadings(sql: Sql, span: PeriodSpan, days: Day[]): Promise<
      ORDER BY at_ms, seq`,
     [...spanParams(span), JSON.stringify(days)],
   );
+}
+
+export async function readReportOptions(sql: Sql): Promise<ReportOptions> {
+  const [row] = await sql.all<ReportOptions>(
+    'SELECT name, questions, summary_only AS isSummaryOnly FROM report_options',
+  );
+  return { ...row!, isSummaryOnly: Boolean(row!.isSummaryOnly) };
+}
+
+export async function writeReportOptions(sql: Sql, options: ReportOptions): Promise<void> {
+  const values = [options.name.trim(), options.questions.trim(), Number(options.isSummaryOnly)];
+  await sql.run('UPDATE report_options SET name = ?, questions = ?, summary_only = ?', values);
 }

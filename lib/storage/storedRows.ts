@@ -8,14 +8,14 @@ import { noteCells } from './entries';
 // Entries and diary notes with their history, as the rules in domain/sameEntry read and return them.
 
 /** SQLite's JSON keeps 15 digits of a number, and `quote` keeps them all. */
-const exact = (column: string): string => `iif(${column} IS NULL, NULL, json(quote(${column})))`;
+export const exactJson = (column: string): string => `iif(${column} IS NULL, NULL, json(quote(${column})))`;
 
 const SHARED_CELLS = 'row.id, at_ms, offset_min, created_at, updated_at';
 const ENTRY_CELLS = `iif(
   is_bare AND NOT is_duplicate,
   json_array(${SHARED_CELLS}, source, glucose_mgdl, external_id),
-  json_array(${SHARED_CELLS}, source, glucose_mgdl, external_id, note, context, ${exact('carbs_g')},
-    ${exact('insulin_units')}, medication_id, is_duplicate)
+  json_array(${SHARED_CELLS}, source, glucose_mgdl, external_id, note, context, ${exactJson('carbs_g')},
+    ${exactJson('insulin_units')}, medication_id, is_duplicate)
 )`;
 const NOTE_CELLS = `json_array(${SHARED_CELLS}, iif(instr(row.id, '.'), 'csv', 'manual'), NULL, NULL, note)`;
 
@@ -33,18 +33,15 @@ const ROWS_BY_ID = liveRows('row.id = value');
 
 /** Of the ids ?1, and of every id that has one on the days ?2. */
 const FORMER_VALUES = `
-  SELECT json_group_array(json_array(entry_id, source, at_ms, offset_min, part, ${exact('amount')}, medication_id))
+  SELECT json_group_array(json_array(entry_id, source, at_ms, offset_min, part, ${exactJson('amount')}, medication_id))
     AS found
   FROM former_values WHERE EXISTS (SELECT 1 FROM former_values) AND entry_id IN (
     SELECT value FROM json_each(?1) UNION ALL SELECT entry_id FROM json_each(?2) CROSS JOIN former_values ON local_day = value
   )`;
 
-async function readJson<Item>(sql: Sql, query: string, ...params: unknown[]): Promise<Item[]> {
-  const [row] = await sql.all<{ found: string }>(
-    query,
-    params.map((param) => JSON.stringify(param)),
-  );
-  return JSON.parse(row!.found);
+async function found(sql: Sql, query: string, ...params: unknown[]): Promise<string> {
+  const texts = params.map((param) => JSON.stringify(param));
+  return (await sql.all<{ found: string }>(query, texts))[0]!.found;
 }
 
 /** Cells that a row lacks are empty. */
@@ -74,29 +71,26 @@ function rowOf(cells: never[]): StoredRow {
 
 type FormerCells = [string, EntrySource, number, number, FormerValue['part'], number, string];
 
-interface Selection {
-  /** Rows that have, or once had, a value on these days. */
-  days?: Day[];
-  ids?: string[];
-  /** Leaves out what this import has added so far. */
-  exceptImport?: string;
-}
-
-/** A deleted row has the time of one of its former values, the same one in every read. */
+/**
+ * The rows with these ids, and those that have or once had a value on these days, less what `exceptImport` added.
+ * A deleted row has the time of one of its former values, the same one in every read.
+ */
 export async function readRows(
   sql: Sql,
-  { days = [], ids = [], exceptImport = '' }: Selection,
+  { days = [], ids = [], exceptImport = '' }: { days?: Day[]; ids?: string[]; exceptImport?: string },
 ): Promise<StoredRow[]> {
   if (days.length + ids.length === 0) return [];
-  const rows = (await readJson<never[]>(sql, ROWS_ON_DAYS, days, [`${exceptImport}.*`])).map(rowOf);
+  const liveRowsOf = async (query: string, ...params: unknown[]): Promise<StoredRow[]> =>
+    JSON.parse(await found(sql, query, ...params)).map(rowOf);
+  const rows = await liveRowsOf(ROWS_ON_DAYS, days, [`${exceptImport}.*`]);
   // A sensor's reading that was never edited has no former values on other days.
   const withHistory = rows.filter((row) => row.updatedAt > row.createdAt || !isBare(row)).map(({ id }) => id);
-  const former = await readJson<FormerCells>(sql, FORMER_VALUES, ids.concat(withHistory), days);
+  const former: FormerCells[] = JSON.parse(await found(sql, FORMER_VALUES, ids.concat(withHistory), days));
   if (former.length + ids.length === 0) return rows;
 
   const byId = new Map(rows.map((row) => [row.id, row]));
   const missing = [...new Set(ids.concat(former.map(([id]) => id)))].filter((id) => !byId.has(id));
-  for (const cells of await readJson<never[]>(sql, ROWS_BY_ID, missing)) byId.set(cells[0]!, rowOf(cells));
+  for (const row of await liveRowsOf(ROWS_BY_ID, missing)) byId.set(row.id, row);
   for (const [id, source, atMs, offsetMin, part, amount, medicationId] of former) {
     if (!byId.has(id))
       byId.set(id, { ...rowOf([id, atMs, offsetMin, 0, 0, source] as never[]), state: 'deleted' });
@@ -106,11 +100,8 @@ export async function readRows(
 }
 
 /** Equal for two diaries only if they have the same rows on these days. It is far quicker than reading them. */
-export async function fingerprint(sql: Sql, days: Day[]): Promise<string> {
-  const query = liveRows('local_day = value', `iif(is_bare, row.id || updated_at, ${ENTRY_CELLS})`);
-  const [row] = await sql.all<{ found: string }>(query, [JSON.stringify(days)]);
-  return row!.found;
-}
+export const fingerprint = (sql: Sql, days: Day[]): Promise<string> =>
+  found(sql, liveRows('local_day = value', `iif(is_bare, row.id || updated_at, ${ENTRY_CELLS})`), days);
 
 /** Few enough that a Save behind them waits a fraction of a second. */
 export const ROWS_PER_WRITE = 3000;
@@ -139,27 +130,6 @@ export function namedInsulins(sql: Sql): Promise<Pick<Medication, 'id' | 'name' 
 export const withNeighbours = (days: Day[]): Day[] => [
   ...new Set(days.flatMap((day) => [day - 1, day, day + 1])),
 ];
-
-/** How many entries, diary notes and former values each day has, oldest first. */
-export function rowsPerDay(sql: Sql): Promise<{ day: Day; count: number }[]> {
-  const perDay = (rows: string): string => `SELECT local_day, count(*) AS count FROM ${rows} GROUP BY 1`;
-  return sql.all(
-    `SELECT local_day AS day, sum(count) AS count FROM (
-       ${perDay('entries WHERE deleted_at IS NULL')} UNION ALL ${perDay('diary_notes WHERE deleted_at IS NULL')}
-       UNION ALL ${perDay('former_values')}
-     ) GROUP BY 1 ORDER BY 1`,
-  );
-}
-
-/** The days on which a row has been edited or deleted, or to which one has been moved. */
-export async function daysWithHistory(sql: Sql): Promise<Day[]> {
-  const rows = await sql.all<{ day: Day }>(
-    `SELECT local_day AS day FROM former_values
-     UNION SELECT local_day FROM entries WHERE id IN (SELECT entry_id FROM former_values)
-     UNION SELECT local_day FROM diary_notes WHERE id IN (SELECT entry_id FROM former_values)`,
-  );
-  return rows.map(({ day }) => day);
-}
 
 const SHARED_COLUMNS = ['id', 'at_ms', 'offset_min', 'created_at', 'updated_at'];
 /** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
@@ -219,9 +189,8 @@ export async function saveRows(sql: Sql, rows: StoredRow[]): Promise<void> {
     }),
   );
   const cells = Array.from({ length: 8 }, (_, index) => `value ->> ${index}`).join();
-  await sql.run(`INSERT OR IGNORE INTO former_values SELECT ${cells} FROM json_each(?)`, [
-    JSON.stringify(former),
-  ]);
+  const insert = `INSERT OR IGNORE INTO former_values SELECT ${cells} FROM json_each(?)`;
+  await sql.run(insert, [JSON.stringify(former)]);
 }
 
 /** For a salvaged diary, where the history of a row that was lost would make it look deleted. */
@@ -230,14 +199,6 @@ export async function forgetLostRows(sql: Sql): Promise<void> {
     `DELETE FROM former_values WHERE entry_id NOT IN (SELECT entry_id FROM former_values WHERE is_deleted)
        AND NOT EXISTS (SELECT 1 FROM entries WHERE id = entry_id)
        AND NOT EXISTS (SELECT 1 FROM diary_notes WHERE id = entry_id)`,
-  );
-}
-
-/** A reading that cannot take its new id, because a hidden or a deleted row has it, keeps the old one. */
-export async function renameEntries(sql: Sql, ids: [id: string, newId: string][]): Promise<void> {
-  await sql.run(
-    'UPDATE OR IGNORE entries SET id = value ->> 1 FROM json_each(?) WHERE entries.id = value ->> 0',
-    [JSON.stringify(ids)],
   );
 }
 

@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { LabelledInput } from '../../ui/Input';
 import { Problem } from '../../ui/Problem';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 
 const EXAMPLE_MGDL = 95;
 
@@ -50,9 +50,7 @@ export function CustomTargetSheet({ context, stored, onClose }: Props): ReactEle
 
   return (
     <Sheet title={format.contextName(context)} onClose={onClose}>
-      <Text size="small" tone="muted">
-        {t('charts.target.upperAlone', { example: format.target(under(EXAMPLE_MGDL)) })}
-      </Text>
+      <Caption>{t('charts.target.upperAlone', { example: format.target(under(EXAMPLE_MGDL)) })}</Caption>
       {TARGET_ENDS.map((end) => (
         <LabelledInput
           key={end}

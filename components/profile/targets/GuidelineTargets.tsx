@@ -5,7 +5,7 @@ import { CONTEXTS } from '@/lib/domain/entry';
 import type { Targets } from '@/lib/domain/targets';
 import { useFormat } from '@/lib/hooks/core/contexts';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { FactRow } from '../FactRow';
 
 export function GuidelineTargets({ targets }: { targets: Targets }): ReactElement {
@@ -17,16 +17,12 @@ export function GuidelineTargets({ targets }: { targets: Targets }): ReactElemen
       {CONTEXTS.filter((context) => targets[context]).map((context) => (
         <View key={context}>
           <FactRow label={format.contextName(context)} value={format.target(targets[context])} />
-          {targets[context]?.isAppDefault && (
-            <Text size="small" tone="muted">
-              {t('profile.targets.appDefault')}
-            </Text>
-          )}
+          {targets[context]?.isAppDefault && <Caption>{t('profile.targets.appDefault')}</Caption>}
         </View>
       ))}
-      <Text size="small" tone="muted">
+      <Caption>
         {`${t('common.target.none')}: ${without.map((context) => format.contextName(context)).join(', ')}`}
-      </Text>
+      </Caption>
     </Card>
   );
 }

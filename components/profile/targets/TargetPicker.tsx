@@ -5,7 +5,7 @@ import { useFormat, useSettings } from '@/lib/hooks/core/contexts';
 import type { TargetChooser } from '@/lib/hooks/profile/targets';
 import { Card } from '../../ui/Card';
 import { Problem } from '../../ui/Problem';
-import { Text } from '../../ui/Text';
+import { Caption } from '../../ui/Text';
 import { LabelledSegments } from '../LabelledSegments';
 import { CustomTargets } from './CustomTargets';
 import { GuidelineTargets } from './GuidelineTargets';
@@ -41,11 +41,7 @@ export function TargetPicker({ choice, choose, a1cProblem }: Props): ReactElemen
       ) : (
         !isBlocked && <GuidelineTargets targets={targetsFor(choice, {})} />
       )}
-      {!isBlocked && (
-        <Text size="small" tone="muted" className="px-1">
-          {t('profile.targets.scope')}
-        </Text>
-      )}
+      {!isBlocked && <Caption className="px-1">{t('profile.targets.scope')}</Caption>}
     </>
   );
 }

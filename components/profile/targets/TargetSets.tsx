@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TARGET_SETS, type TargetSet } from '@/lib/domain/targets';
 import { Pressable } from '../../ui/Pressable';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { Caption, Text } from '../../ui/Text';
 import { RowCard } from '../RowCard';
 
 interface Props {
@@ -32,9 +32,7 @@ export function TargetSets({ value, onChange }: Props): ReactElement {
           />
           <View className="flex-1">
             <Text bold>{t(`profile.targets.sets.${set}`)}</Text>
-            <Text size="small" tone="muted">
-              {t(`profile.targets.setHelp.${set}`)}
-            </Text>
+            <Caption>{t(`profile.targets.setHelp.${set}`)}</Caption>
           </View>
         </Pressable>
       ))}

@@ -1,24 +1,34 @@
-import { type BackupSummary, type Page, readBackup, startBackup } from '../../domain/backup/format';
+import { type BackupSummary, readBackup, startBackup, type TakePage } from '../../domain/backup/format';
 import type { ByteSource } from '../../domain/csv/table';
-import type { BackupFiles } from '../../platform/backup/backupFiles.types';
-import type { SqlValue } from '../../platform/sqlConnection';
-import { lastEntrySeq, type PageRead, pageReader } from '../../storage/backup/readPages';
+import type { BackupFiles, WriteBytes } from '../../platform/backup/backupFiles.types';
+import { forEachTablePage } from '../../storage/backup/pages';
 import { CARRIED_TABLES } from '../../storage/backup/tables';
-import type { Database, Sql } from '../../storage/database';
+import type { Database, Sql, Topic } from '../../storage/database';
 import { type Migration, MIGRATIONS } from '../../storage/migrations';
 import { formatOf, openDiaryDatabase } from '../../storage/open';
 
-/** `progress` runs from 0 to 1. */
+/** `progress` runs from 0 to 1. It may throw, to stop the job. */
 export type OnProgress = (progress: number) => void;
 
 /** Reports a step as the part of a whole job from `from` to `to`. */
-export const partOf =
-  (onProgress: OnProgress | undefined, from: number, to: number): OnProgress =>
-  (progress) =>
-    onProgress?.(from + progress * (to - from));
+export function partOf(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
+  return (progress) => onProgress?.(from + progress * (to - from));
+}
 
 /** A file's name until it is completely written. One that a crash leaves behind is deleted at the next start. */
 export const UNFINISHED = 'unfinished';
+
+/** Runs `work` again until a run meets no write to `topic`. A run may give up once that `hasChanged`. */
+export async function untilUnchanged<Result>(
+  db: Database,
+  topic: Topic,
+  work: (hasChanged: () => boolean) => Promise<Result>,
+): Promise<Result> {
+  let hasChanged = false;
+  const stopListening = db.onChange((topics) => (hasChanged ||= topics.includes(topic)));
+  const result = await work(() => hasChanged).finally(stopListening);
+  return hasChanged ? untilUnchanged(db, topic, work) : result;
+}
 
 /** Writes the diary under `name`, a page at a time, so that Saves go on meanwhile. For use inside a long job. */
 export function writeBackup(
@@ -27,64 +37,32 @@ export function writeBackup(
   { name, createdAt }: { name: string; createdAt: number },
   onProgress?: OnProgress,
 ): Promise<BackupSummary> {
-  return files.write(name, async (write) => {
-    const [format, lastSeq] = await db.read((sql) => Promise.all([formatOf(sql), lastEntrySeq(sql)]));
-    const writer = await startBackup(format, write, files.sha256);
-    const counts: Record<string, number> = {};
-    const [medicationTable, ...tables] = CARRIED_TABLES;
-    const readMedications = (await db.read((sql) => pageReader(sql, medicationTable!)))!;
-
-    async function writePage({ heading, rows }: PageRead): Promise<void> {
-      if (heading.count > 0) await writer.page(heading, rows);
-      counts[heading.table] = (counts[heading.table] ?? 0) + heading.count;
+  async function fill(write: WriteBytes): Promise<BackupSummary> {
+    const summary = { format: await db.read(formatOf), createdAt, entries: 0, notes: 0 };
+    const writeLine = await startBackup(summary.format, write, files.sha256);
+    for (const table of CARRIED_TABLES) {
+      await forEachTablePage(db, table.name, async ({ rows, ...heading }, progress) => {
+        await writeLine(heading, rows);
+        if (table.name === 'diary_notes') summary.notes += heading.count;
+        if (table.name !== 'entries') return;
+        summary.entries += heading.count;
+        onProgress?.(progress);
+      });
     }
-
-    // Insulins are written again if they change during the backup, so that every dose's insulin is in the file.
-    let haveMedicationsChanged = true;
-    const stopListening = db.onChange(
-      (topics) => (haveMedicationsChanged ||= topics.includes('medications')),
-    );
-    try {
-      for (const table of tables) {
-        const readPage = await db.read((sql) => pageReader(sql, table));
-        for (let after: SqlValue = null; readPage;) {
-          const pages: PageRead[] = await db.read(async (sql) => {
-            const medications: PageRead[] = [];
-            while (haveMedicationsChanged) {
-              medications.push(await readMedications(sql, medications.at(-1)?.last ?? null));
-              haveMedicationsChanged = medications.at(-1)!.last !== null;
-            }
-            return [...medications, await readPage(sql, after)];
-          });
-          for (const page of pages) await writePage(page);
-          if ((after = pages.at(-1)!.last) === null) break;
-          if (table.name === 'entries') onProgress?.(Math.min(1, Number(after) / lastSeq));
-        }
-      }
-    } finally {
-      stopListening();
-    }
-    const summary = { format, createdAt, entries: counts.entries!, notes: counts.diary_notes ?? 0 };
-    await writer.end(summary);
+    await writeLine({ summary }, '[]');
     return summary;
-  });
-}
-
-export function forEachPage(
-  files: BackupFiles,
-  file: ByteSource,
-  take: (page: Page, progress: number) => Promise<void> | void,
-): Promise<BackupSummary> {
-  return readBackup(file, { newestFormat: MIGRATIONS.length, sha256: files.sha256 }, take);
+  }
+  // The insulins come first in the file, and a dose that is saved meanwhile may name a new one.
+  return untilUnchanged(db, 'medications', () => files.write(name, fill));
 }
 
 /** Reads the whole file, and rejects with a `BackupRefusal` unless every byte of it is right. */
 export function checkBackup(
   files: BackupFiles,
   file: ByteSource,
-  onProgress?: OnProgress,
+  take: TakePage = () => {},
 ): Promise<BackupSummary> {
-  return forEachPage(files, file, (_, progress) => onProgress?.(progress));
+  return readBackup(file, { newestFormat: MIGRATIONS.length, sha256: files.sha256 }, take);
 }
 
 /** Runs `work` on a temporary diary, which `fill` fills in the given format before it is migrated to today's. */

@@ -6,7 +6,7 @@ import { formatOf, openDiaryDatabase, rewriteFile } from '../../storage/open';
 import { takeBackUnfinishedImports } from '../csv/undoImport';
 import type { Diary } from '../diary';
 import { checkBackup, UNFINISHED, writeBackup } from './backupFile';
-import { isDiaryEmpty, isRestoreUnderWay } from './restore';
+import { isDiaryEmpty, restoreUnderWay } from './restore';
 
 /** A copy is made only if this much is free on top of the diary's own size. */
 const SPARE_BYTES = 50 * 2 ** 20;
@@ -81,12 +81,9 @@ export async function keepDailyCopy({ db, clock }: Diary, files: BackupFiles): P
 export function removeLeftovers(db: Database, files: BackupFiles): Promise<void> {
   return db.longJob(async () => {
     const names = await files.list();
-    const wanted = copiesAmong(names).map(copyName);
-    for (const name of names) {
-      const isWanted =
-        isRestoreUnderWay(name) || wanted.some((copy) => name === copy || name === logName(copy));
-      if (!isWanted) await files.remove(name);
-    }
+    const copies = copiesAmong(names).map(copyName);
+    const wanted = [...copies, ...copies.map(logName), await restoreUnderWay(files)];
+    for (const name of names) if (!wanted.includes(name)) await files.remove(name);
   });
 }
 

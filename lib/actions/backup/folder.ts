@@ -3,13 +3,7 @@ import { BACKUPS_IN_FOLDER } from '../../domain/backup/state';
 import { dayOf, wallMsOf } from '../../domain/time';
 import { momentIn, momentNow } from '../../domain/zone';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
-import {
-  countChange,
-  forgetFolder,
-  readBackupState,
-  recordBackup,
-  recordPutOff,
-} from '../../storage/backup/state';
+import { changeBackupState, countChange, readBackupState } from '../../storage/backup/state';
 import type { Topic } from '../../storage/database';
 import type { Diary } from '../diary';
 import { checkBackup, type OnProgress, partOf, writeBackup } from './backupFile';
@@ -47,8 +41,13 @@ export function backUpTo(
       // An old backup that cannot be deleted does no harm.
       for (const old of sent.splice(0, sent.length - BACKUPS_IN_FOLDER))
         await files.removeSent(old).catch(() => {});
-      const state = { ...before, lastBackupAt: now.atMs, folder: files.keepsFolders ? folder : null, sent };
-      await db.write(['backup'], (sql) => recordBackup(sql, state));
+      const state = { lastBackupAt: now.atMs, folder: files.keepsFolders ? folder : null, sent };
+      await db.write(['backup'], async (sql) => {
+        // Changes made while the backup was written stay counted.
+        const changesSinceBackup =
+          (await readBackupState(sql)).changesSinceBackup - before.changesSinceBackup;
+        await changeBackupState(sql, { ...state, changesSinceBackup });
+      });
       return summary;
     } finally {
       await files.remove(name);
@@ -78,9 +77,9 @@ export function countChanges({ db }: Diary): () => void {
 
 /** The backups in the folder stay. */
 export function stopDailyBackups({ db }: Diary): Promise<void> {
-  return db.write(['backup'], forgetFolder);
+  return db.write(['backup'], (sql) => changeBackupState(sql, { folder: null, sent: [] }));
 }
 
 export function putOffReminder({ db, clock }: Diary): Promise<void> {
-  return db.write(['backup'], (sql) => recordPutOff(sql, clock.nowMs()));
+  return db.write(['backup'], (sql) => changeBackupState(sql, { putOffAt: clock.nowMs() }));
 }

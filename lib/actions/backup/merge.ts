@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import type { Page } from '../../domain/backup/format';
 import {
   planInsulins,
   planRestore,
@@ -7,29 +8,19 @@ import {
   type StoredRow,
 } from '../../domain/sameEntry';
 import { type Day, dayOf } from '../../domain/time';
-import { addPage, type AnyPage } from '../../storage/backup/addPages';
 import {
   areEmpty,
-  forEachTablePage,
-  dropRemindersOfFormerInsulins,
-  saveInsulin,
-  storedInsulins,
-} from '../../storage/backup/profile';
-import type { Database, Sql } from '../../storage/database';
-import { dropUnusedInsulins, forgetChanges, forgetImport, undoneImports } from '../../storage/imports';
-import { readSettings } from '../../storage/settings';
-import {
-  daysWithHistory,
-  fingerprint,
-  inBatches,
-  namedInsulins,
-  readRows,
-  renameEntries,
+  dropOrphanReminders,
   rowsPerDay,
-  saveRows,
-  withNeighbours,
-  withoutHealthQueue,
-} from '../../storage/storedRows';
+  saveInsulin,
+  saveRestorePlan,
+  storedInsulins,
+} from '../../storage/backup/merge';
+import { addPage, forEachTablePage } from '../../storage/backup/pages';
+import type { Database, Sql } from '../../storage/database';
+import { dropUnusedInsulins, forgetImport, undoneImports } from '../../storage/imports';
+import { readSettings } from '../../storage/settings';
+import { fingerprint, inBatches, namedInsulins, readRows, withNeighbours } from '../../storage/storedRows';
 import { takeBack } from '../csv/undoImport';
 import type { OnProgress } from './backupFile';
 
@@ -54,16 +45,11 @@ export function mergeProfile(db: Database, backup: Database, { isRepair = false 
     if (takesTargets && (await areEmpty(sql, 'target_ranges'))) await copy('target_ranges');
     if (await areEmpty(sql, 'reminders')) {
       await copy('reminders');
-      await dropRemindersOfFormerInsulins(sql);
+      await dropOrphanReminders(sql);
     }
     for (const table of ['health_samples', 'import_answers', 'undone_imports']) await copy(table);
     return ids;
   });
-}
-
-/** Adds a page of rows that need no comparing. Resolves to how many were valid and new. */
-export function addRowPage(db: Database, page: AnyPage, insulinIds: InsulinIds): Promise<number> {
-  return db.write([], (sql) => withoutHealthQueue(sql, () => addPage(sql, page, insulinIds)));
 }
 
 /** The backup's rows of these days, naming the diary's insulins. */
@@ -76,20 +62,14 @@ async function rowsOn(backup: Database, days: Day[], insulinIds: InsulinIds): Pr
 }
 
 /** The diary's rows that may be the same as these. One that the backup has on other days is compared there. */
-async function counterparts(
-  sql: Sql,
-  backup: Database,
-  rows: StoredRow[],
-  days: Day[],
-): Promise<StoredRow[]> {
+async function rowsNear(sql: Sql, backup: Database, rows: StoredRow[], days: Day[]): Promise<StoredRow[]> {
   const formerDays = rows.flatMap(({ former }) => former).map(dayOf);
   const near = await readRows(sql, { days: withNeighbours([...days, ...formerDays]) });
   const missing = new Set(rows.map(({ id }) => id));
   const ids = near.map(({ id }) => id).filter((id) => !missing.has(id));
   for (const { id } of near) missing.delete(id);
-  const elsewhere = new Map(
-    (await backup.read((from) => readRows(from, { ids }))).map((row) => [row.id, row.state]),
-  );
+  const inBackup = await backup.read((from) => readRows(from, { ids }));
+  const elsewhere = new Map(inBackup.map((row) => [row.id, row.state]));
   return near
     .filter(({ id, state }) => (state === 'deleted' ? !elsewhere.has(id) : elsewhere.get(id) !== 'live'))
     .concat(await readRows(sql, { ids: [...missing] }));
@@ -110,7 +90,7 @@ export async function mergeRows(
   // A row can only have a duplicate near the diary's days, unless it once had another time. The rest are copied.
   const backupDays = await backup.read(rowsPerDay);
   const nearDays = new Set(withNeighbours((await db.read(rowsPerDay)).map(({ day }) => day)));
-  const editedDays = new Set(await backup.read(daysWithHistory));
+  const editedDays = new Set(backupDays.flatMap(({ day, isEdited }) => (isEdited ? day : [])));
   const needsComparing = ({ day }: { day: Day }): boolean => nearDays.has(day) || editedDays.has(day);
   const counts = { added: 0, updated: 0, removed: 0, notesTooLong: 0 };
   const comparison = startComparison(await db.read(namedInsulins));
@@ -121,29 +101,25 @@ export async function mergeRows(
   for (const batch of inBatches(backupDays.filter(needsComparing))) {
     // Days that are alike in both need nothing, as when a backup is restored on the phone that made it.
     const unedited = batch.days.filter((day) => !editedDays.has(day));
-    const [ours, theirs] = await Promise.all(
-      [db, backup].map((one) => one.read((sql) => fingerprint(sql, unedited))),
-    );
-    const days = ours === theirs ? batch.days.filter((day) => editedDays.has(day)) : batch.days;
+    const summaryOf = (diary: Database): Promise<string> => diary.read((sql) => fingerprint(sql, unedited));
+    const areAlike = (await summaryOf(db)) === (await summaryOf(backup));
+    const days = areAlike ? batch.days.filter((day) => editedDays.has(day)) : batch.days;
     const rows = await rowsOn(backup, days, insulinIds);
     await db.write([], async (sql) => {
-      const existing = await counterparts(sql, backup, rows, days);
+      const existing = await rowsNear(sql, backup, rows, days);
       const plan = planRestore(rows, existing, comparison, keepsDeleted);
-      await saveRows(sql, plan.saved);
-      await forgetChanges(sql, plan.saved);
-      await renameEntries(sql, plan.renamed);
-      for (const name of ['added', 'updated', 'removed', 'notesTooLong'] as const)
-        counts[name] += plan.counts[name];
+      await saveRestorePlan(sql, plan);
+      for (const name of Object.keys(counts) as (keyof RestoreCounts)[]) counts[name] += plan.counts[name];
     });
     advance(batch.count);
   }
 
-  async function copyPage(page: AnyPage): Promise<void> {
-    counts.added += await addRowPage(db, page, insulinIds);
+  async function copyPage(page: Page): Promise<void> {
+    counts.added += await db.write([], (sql) => addPage(sql, page, insulinIds));
     advance(page.count);
   }
   const newDays = backupDays.filter((one) => !needsComparing(one)).map(({ day }) => day);
-  const where = `deleted_at IS NULL AND local_day IN (${newDays.join()})`;
+  const where = `local_day IN (${newDays.join()})`;
   if (newDays.length > 0)
     for (const table of ['entries', 'diary_notes']) await forEachTablePage(backup, table, copyPage, where);
 

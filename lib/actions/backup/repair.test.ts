@@ -7,7 +7,6 @@ import { DAY_MS } from '@/lib/domain/time';
 import { renewDraftTable } from '@/lib/storage/backup/damage';
 import { queuedDatabase } from '@/lib/storage/database';
 import { readDraft, writeDraft } from '@/lib/storage/draft';
-import { markUnfinished } from '@/lib/storage/imports';
 import { openDiaryDatabase } from '@/lib/storage/open';
 import { openMemorySqlite } from '@/scripts/memorySqlite';
 import { contentsOf, openUsedDiary } from '@/tests/support/backup';
@@ -158,7 +157,7 @@ test('doses outlive the loss of their insulins, under names that say so', async 
 test('half an import is not saved', async () => {
   const diary = await openUsedDiary(20);
   await importText(diary, csvOf('2024-01-31T08:30:00+01:00,101,,,,,,'));
-  await markUnfinished(diary.sql, (await diary.sql.all('SELECT id FROM imports'))[0].id, NOW_MS);
+  await diary.sql.exec('UPDATE imports SET is_whole = 0');
   expect((await repaired(await damagedDiary(zeroed(diary.sql.bytes(), 1)), 'readable')).saved.entries).toBe(
     20,
   );

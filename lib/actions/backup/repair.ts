@@ -3,7 +3,7 @@ import { openRawFile } from '../../domain/backup/sqliteFile';
 import type { ByteSource } from '../../domain/csv/table';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import type { CsvFiles } from '../../platform/files/csvFiles.types';
-import { entriesListed, entriesStored, nameLostInsulins, rawRowSink } from '../../storage/backup/damage';
+import { addRawRows, entriesListed, entriesStored, nameLostInsulins } from '../../storage/backup/damage';
 import type { Database, Sql } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
 import { readSettings } from '../../storage/settings';
@@ -21,7 +21,7 @@ import {
 } from './backupFile';
 import { logName, removeCopy } from './copies';
 import { mergeProfile, mergeRows } from './merge';
-import { abandonRestore, commitToRestore, withBackupDiary } from './restore';
+import { abandonRestore, RESTORING, withBackupDiary } from './restore';
 
 /** A diary whose `db` may refuse every statement. */
 export interface DamagedDiary extends Pick<Diary, 'db' | 'clock'> {
@@ -39,51 +39,53 @@ export interface Salvage {
   usedHealthStore: boolean;
 }
 
-const STAGED_COPY = 'staged';
+/** A copy of a damaged diary's file, with how many entries its index listed. */
+interface DamagedFile {
+  name: string;
+  listed: number | null;
+  /** Adds what the damage took. What the user deleted, or undid, since it was made stays gone. */
+  earlierCopy?: Copy;
+}
 
-/** Runs `work` on a temporary diary with every row that can be read from the damaged file `name`. */
-async function withReadableRows<Result>(
-  files: BackupFiles,
-  name: string,
+/** Runs `work` on a temporary diary with all that can be saved of the file, and no half of an import. */
+async function withSalvaged<Result>(
+  { files, unknownInsulin }: DamagedDiary,
+  { name, listed, earlierCopy }: DamagedFile,
   onProgress: OnProgress,
-  work: (db: Database) => Promise<Result>,
+  work: (sound: Database, salvage: Salvage) => Promise<Result>,
 ): Promise<Result> {
   const hasLog = (await files.list()).includes(logName(name));
   const file = await openRawFile(await files.read(name), hasLog ? await files.read(logName(name)) : null);
-  async function fill(sql: Sql): Promise<void> {
-    const sink = await rawRowSink(sql);
-    await file.forEachRows(async (rows, progress) => {
-      await sink.add(rows);
-      onProgress(progress);
-    });
-    await sink.finish();
-  }
   // Without a header the format is unknown, but older entries fit today's tables too.
   const format = Math.min(file.userVersion || Infinity, MIGRATIONS.length);
-  return withScratchDiary(files, format, fill, (db) => db.write([], forgetLostRows).then(() => work(db)));
+  const reading = earlierCopy ? 0.8 : 1;
+  const fill = (sql: Sql): Promise<void> => addRawRows(sql, file, partOf(onProgress, 0, reading));
+
+  return withScratchDiary(files, format, fill, async (db) => {
+    await db.write([], forgetLostRows);
+    if (earlierCopy) {
+      const copy = await files.read(copyName(earlierCopy));
+      await withBackupDiary(files, copy, await checkBackup(files, copy), async (backup) => {
+        const insulinIds = await mergeProfile(db, backup, { isRepair: true });
+        await mergeRows(db, backup, { insulinIds, keepsDeleted: true }, partOf(onProgress, reading, 1));
+      });
+    }
+    const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
+    const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));
+    await takeBackUnfinishedImports(db);
+    const entries = await db.read(entriesStored);
+    const { healthRead, healthWrite } = await db.read(readSettings);
+    return work(db, { entries, lost, unknownInsulins, usedHealthStore: healthRead || healthWrite });
+  });
 }
 
-/** Names lost insulins, drops half an import and counts what was saved. `listed` is the damaged diary's count. */
-async function finishSalvage(db: Database, listed: number | null, unknownInsulin: string): Promise<Salvage> {
-  const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
-  const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));
-  await takeBackUnfinishedImports(db);
-  const { healthRead, healthWrite } = await db.read(readSettings);
-  return {
-    entries: await db.read(entriesStored),
-    lost,
-    unknownInsulins,
-    usedHealthStore: healthRead || healthWrite,
-  };
-}
-
-/** Copies the diary's file while nothing writes to it. Resolves to how many entries it lists. */
-function copyDiary({ db, files }: DamagedDiary, name: string): Promise<number | null> {
+/** Copies the diary's file while nothing writes to it. */
+function copyDiary({ db, files }: DamagedDiary, name: string): Promise<DamagedFile> {
   return db.read(async (sql) => {
     // The diary is deleted once this copy exists, so it gets its real name only when it is whole.
     await files.copyDiary(UNFINISHED, logName(name));
     await files.rename(UNFINISHED, name);
-    return entriesListed(sql);
+    return { name, listed: await entriesListed(sql) };
   });
 }
 
@@ -93,34 +95,30 @@ export function salvageToCsv(
   csvFiles: Pick<CsvFiles, 'create'>,
   onProgress?: OnProgress,
 ): Promise<CsvExport & Salvage> {
-  const { db, clock, files, unknownInsulin } = diary;
   const name = 'exporting';
-  return db.longJob(async () => {
-    await removeCopy(files, name);
-    try {
-      const listed = await copyDiary(diary, name);
-      return await withReadableRows(files, name, partOf(onProgress, 0, 0.8), async (sound) => ({
-        ...(await finishSalvage(sound, listed, unknownInsulin)),
-        ...(await writeCsv({ db: sound, clock }, csvFiles, partOf(onProgress, 0.8, 1))),
-      }));
-    } finally {
-      await removeCopy(files, name);
-    }
+  const write = async (db: Database, salvage: Salvage): Promise<CsvExport & Salvage> => ({
+    ...salvage,
+    ...(await writeCsv({ ...diary, db }, csvFiles, partOf(onProgress, 0.8, 1))),
+  });
+  return diary.db.longJob(async () => {
+    await removeCopy(diary.files, name);
+    return copyDiary(diary, name)
+      .then((file) => withSalvaged(diary, file, partOf(onProgress, 0, 0.8), write))
+      .finally(() => removeCopy(diary.files, name));
   });
 }
 
 /** Makes a backup, to be restored like any other, of what can be read from a damaged file that was kept. */
 export function backupFromDamagedCopy(
-  { db, files, unknownInsulin }: DamagedDiary,
+  diary: DamagedDiary,
   copy: Copy,
   onProgress: OnProgress,
 ): Promise<ByteSource> {
-  return db.longJob(async () => {
-    await withReadableRows(files, copyName(copy), onProgress, async (sound) => {
-      await finishSalvage(sound, null, unknownInsulin);
-      await writeBackup(sound, files, { name: STAGED_COPY, createdAt: copy.atMs });
-    });
-    return files.read(STAGED_COPY);
+  const file = { name: copyName(copy), listed: null };
+  const backup = { name: 'staged', createdAt: copy.atMs };
+  return diary.db.longJob(async () => {
+    await withSalvaged(diary, file, onProgress, (sound) => writeBackup(sound, diary.files, backup));
+    return diary.files.read(backup.name);
   });
 }
 
@@ -136,26 +134,12 @@ export function repairDiary(
   source: RepairSource,
   onProgress?: OnProgress,
 ): Promise<Salvage | null> {
-  const { db, clock, files, unknownInsulin } = diary;
-
-  /** Adds what the damage took. What the user deleted, or undid, since the copy was made stays gone. */
-  async function addCopy(sound: Database, copy: Copy): Promise<void> {
-    const file = await files.read(copyName(copy));
-    await withBackupDiary(files, file, await checkBackup(files, file), async (backup) => {
-      const insulinIds = await mergeProfile(sound, backup, { isRepair: true });
-      await mergeRows(sound, backup, { insulinIds, keepsDeleted: true }, partOf(onProgress, 0.7, 0.9));
-    });
-  }
-
-  async function salvage(name: string, listed: number | null, latest?: Copy | null): Promise<Salvage> {
-    return withReadableRows(files, name, partOf(onProgress, 0, 0.7), async (sound) => {
-      if (source === 'latestCopy' && latest) await addCopy(sound, latest);
-      const saved = await finishSalvage(sound, listed, unknownInsulin);
-      const backup = { name: UNFINISHED, createdAt: clock.nowMs() };
-      await writeBackup(sound, files, backup, partOf(onProgress, 0.9, 1));
-      await checkBackup(files, await files.read(UNFINISHED));
-      return saved;
-    });
+  const { db, clock, files } = diary;
+  async function backUp(sound: Database, salvage: Salvage): Promise<Salvage> {
+    const backup = { name: UNFINISHED, createdAt: clock.nowMs() };
+    await writeBackup(sound, files, backup, partOf(onProgress, 0.9, 1));
+    await checkBackup(files, await files.read(UNFINISHED));
+    return salvage;
   }
 
   return db.longJob(async () => {
@@ -163,14 +147,15 @@ export function repairDiary(
     const name = copyName({ kind: 'damaged', atMs: clock.nowMs() });
     let saved: Salvage | null = null;
     try {
-      const listed = await copyDiary(diary, name);
-      if (source !== 'nothing') saved = await salvage(name, listed, latest);
+      const file = await copyDiary(diary, name);
+      if (source === 'latestCopy') file.earlierCopy = latest;
+      if (source !== 'nothing') saved = await withSalvaged(diary, file, partOf(onProgress, 0, 0.9), backUp);
     } catch (error) {
       await removeCopy(files, name);
       throw error;
     }
     await abandonRestore(files);
-    if (saved) await commitToRestore(files);
+    if (saved) await files.rename(UNFINISHED, RESTORING);
     // Otherwise the new diary's daily copies would replace the old diary's last one.
     if (latest?.kind === 'daily') await files.rename(copyName(latest), copyName({ ...latest, kind: 'kept' }));
     await files.deleteDiary();

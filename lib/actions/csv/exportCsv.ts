@@ -3,9 +3,9 @@ import { MAX_FILE_BYTES } from '../../domain/csv/table';
 import { dayOf, isoDate } from '../../domain/time';
 import { momentNow } from '../../domain/zone';
 import type { CsvFiles, OutgoingFile } from '../../platform/files/csvFiles.types';
-import { BEFORE_ALL_ROWS, type CsvKey, csvRowsAfter } from '../../storage/backup/csvRows';
+import { type CsvKey, type CsvPage, csvRowsAfter } from '../../storage/backup/csvRows';
 import { entriesStored } from '../../storage/backup/damage';
-import type { OnProgress } from '../backup/backupFile';
+import { type OnProgress, untilUnchanged } from '../backup/backupFile';
 import { onWholeDiary } from '../backup/copies';
 import type { Diary } from '../diary';
 import { countUse } from '../sideEffects';
@@ -18,54 +18,35 @@ export interface CsvExport {
 }
 
 /** Writes the whole diary as it stands at one moment. For use inside a long job. */
-export async function writeCsv(
-  diary: Pick<Diary, 'db' | 'clock'>,
+export function writeCsv(
+  { db, clock }: Pick<Diary, 'db' | 'clock'>,
   files: Pick<CsvFiles, 'create'>,
   onProgress?: OnProgress,
   maxBytes: number = MAX_FILE_BYTES,
 ): Promise<CsvExport> {
-  const { db, clock } = diary;
-  const written: CsvExport = { entries: 0, notes: 0, parts: [] };
-  const encoder = new TextEncoder();
-  let bytesLeft = -1;
-
-  async function append(text: string): Promise<void> {
-    const { length } = encoder.encode(text);
-    if (length > bytesLeft) {
-      const suffix = written.parts.length > 0 ? `-part-${written.parts.length + 1}` : '';
-      written.parts.push(
-        await files.create(`glucose-diary-${isoDate(dayOf(momentNow(clock)))}${suffix}.csv`),
-      );
-      await written.parts.at(-1)!.append(CSV_OPENING);
-      bytesLeft = maxBytes - encoder.encode(CSV_OPENING).length;
+  const name = `glucose-diary-${isoDate(dayOf(momentNow(clock)))}`;
+  const bytesIn = (text: string): number => new TextEncoder().encode(text).length;
+  // A Save may move an entry into or out of the pages already written.
+  return untilUnchanged(db, 'entries', async (hasChanged) => {
+    const [total, parts] = [await db.read(entriesStored), [] as OutgoingFile[]];
+    let [entries, notes, bytesLeft] = [0, 0, -1];
+    for (let after: CsvKey | null = [0, 0, 0]; after && !hasChanged();) {
+      const { rows, last }: CsvPage = await db.read((sql) => csvRowsAfter(sql, after!));
+      let text = csvLines(rows);
+      if ((bytesLeft -= bytesIn(text)) < 0) {
+        parts.push(
+          await files.create(parts.length > 0 ? `${name}-part-${parts.length + 1}.csv` : `${name}.csv`),
+        );
+        text = CSV_OPENING + text;
+        bytesLeft = maxBytes - bytesIn(text);
+      }
+      await parts.at(-1)!.append(text);
+      const noteRows = rows.filter(isNoteRow).length;
+      [entries, notes, after] = [entries + rows.length - noteRows, notes + noteRows, last];
+      onProgress?.(entries / Math.max(total, 1));
     }
-    await written.parts.at(-1)!.append(text);
-    bytesLeft -= length;
-  }
-
-  const total = await db.read(entriesStored);
-  let hasChanged = false;
-  const stopListening = db.onChange((topics) => (hasChanged ||= topics.includes('entries')));
-  try {
-    for (let after: CsvKey | null = BEFORE_ALL_ROWS; after && !hasChanged;) {
-      const start: CsvKey = after;
-      const { rows, last } = await db.read((sql) => csvRowsAfter(sql, start));
-      await append(csvLines(rows));
-      const notes = rows.filter(isNoteRow).length;
-      written.notes += notes;
-      written.entries += rows.length - notes;
-      onProgress?.(written.entries / Math.max(total, 1));
-      if (!(after = last)) return written;
-    }
-  } finally {
-    stopListening();
-  }
-  // Start again after a Save, which may have moved an entry into or out of the pages already written.
-  return writeCsv(diary, files, onProgress, maxBytes);
-}
-
-export async function shareCsv({ parts }: CsvExport): Promise<void> {
-  for (const part of parts) await part.share();
+    return { entries, notes, parts };
+  });
 }
 
 /** Writes the whole diary and opens the share sheet. */
@@ -75,7 +56,7 @@ export async function exportCsv(
   onProgress?: OnProgress,
 ): Promise<CsvExport> {
   const written = await onWholeDiary(diary.db, () => writeCsv(diary, files, onProgress));
-  await shareCsv(written);
+  for (const part of written.parts) await part.share();
   countUse(diary, 'csvExported');
   return written;
 }

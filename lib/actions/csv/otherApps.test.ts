@@ -105,10 +105,10 @@ test('the preview stores nothing, and foretells the import', async () => {
   await importText(diary, daysOf(14, 14));
   const before = await exportText(diary);
   const read = await readText(diary, daysOf(14, 16));
-  const { report, span, counts, samples } = await previewImport(diary, read);
+  const { report, span, added, samples } = await previewImport(diary, read);
   expect(await exportText(diary)).toBe(before);
   expect(span.lastDay - span.firstDay).toBe(2);
-  expect(counts).toEqual({ readings: 48, meals: 2, doses: 2, notes: 2 });
+  expect(added).toMatchObject({ readings: 48, meals: 2, doses: 2, notes: 2 });
   expect(samples).toMatchObject([
     { glucoseMgdl: 100 },
     { carbsGrams: 45, medicationId: RAPID.id },

@@ -1,33 +1,30 @@
 import { z } from 'zod/mini';
 import { bareName } from '../../domain/csv/cells';
+import { type Column, columnsOf, MEANINGS } from '../../domain/csv/columns';
 import { type FileContents, readContents } from '../../domain/csv/contents';
 import { dateOrderOf } from '../../domain/csv/dateOrder';
 import { DATE_ORDERS } from '../../domain/csv/dates';
-import { type InsulinChoice, insulinKey, proposeInsulin } from '../../domain/csv/insulins';
+import { insulinKey, type NewNames, proposeInsulin } from '../../domain/csv/insulins';
 import { findTable, type Table } from '../../domain/csv/layouts';
 import { anyTable } from '../../domain/csv/layouts/anyTable';
 import type { Layout, Profile } from '../../domain/csv/layouts/layout';
-import { type Column, columnsOf, isDate, MEANINGS } from '../../domain/csv/meanings';
 import { problemOf, proposeColumns } from '../../domain/csv/proposal';
 import { CsvRefusal } from '../../domain/csv/refusal';
 import { type ByteSource, readOpenings } from '../../domain/csv/table';
+import { isDate } from '../../domain/csv/timestamp';
 import { type Check, CHECKS, type MarkedColumn, markColumns } from '../../domain/csv/timings';
-import { INSULIN_KINDS, type InsulinKind } from '../../domain/medication';
+import { INSULIN_KINDS } from '../../domain/medication';
 import { rememberedAnswers } from '../../storage/imports';
 import { allMedications } from '../../storage/medications';
 import { readSettings } from '../../storage/settings';
 import type { Diary } from '../diary';
 
+const TIMING = z.union([z.enum(Object.keys(CHECKS) as Check[]), z.tuple([z.number(), z.number()])]);
 const ANSWERS = z.object({
   /** For a table of no known layout. */
   columns: z.optional(z.array(z.nullable(z.enum(MEANINGS)))),
   /** The times that the user chose for columns of amounts, by place. */
-  timings: z.optional(
-    z.record(
-      z.string(),
-      z.union([z.enum(Object.keys(CHECKS) as Check[]), z.tuple([z.number(), z.number()])]),
-    ),
-  ),
+  timings: z.optional(z.record(z.string(), TIMING)),
   dateOrder: z.optional(z.enum(DATE_ORDERS)),
   /** By the file's label. One that is missing has yet to be answered. */
   insulins: z.record(z.string(), z.nullable(z.object({ name: z.string(), kind: z.enum(INSULIN_KINDS) }))),
@@ -47,14 +44,10 @@ export interface OpenedFile {
   isRemembered: boolean;
 }
 
-export interface ReadFile extends OpenedFile {
-  contents: FileContents;
-}
+export type ReadFile = OpenedFile & { contents: FileContents };
 
 /** The key under which a table's answers are remembered. Empty for a table with no header. */
-export function headerKey({ header }: Table): string {
-  return header.map(bareName).join().replace(/,+$/, '');
-}
+export const headerKey = ({ header }: Table): string => header.map(bareName).join().replace(/,+$/, '');
 
 /** Looks at the start of a file, and rejects with a `CsvRefusal` if it is no table. */
 export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedFile> {
@@ -62,9 +55,7 @@ export async function openFile({ db }: Diary, file: ByteSource): Promise<OpenedF
   const { glucoseUnit, gramsPerBU } = await db.read(readSettings);
   const profile = { glucoseUnit, gramsPerBU, medications: await db.read(allMedications) };
   const table = findTable(openings, profile);
-  const { data: remembered } = ANSWERS.safeParse(
-    await db.read((sql) => rememberedAnswers(sql, headerKey(table))),
-  );
+  const remembered = ANSWERS.safeParse(await db.read((sql) => rememberedAnswers(sql, headerKey(table)))).data;
   // An insulin that has been deleted or renamed since is not created again.
   const inUse = new Set(profile.medications.filter(({ archived }) => !archived).map(insulinKey));
   const insulins = Object.entries(remembered?.insulins ?? {}).filter(
@@ -97,26 +88,11 @@ export function isDiaryTable(diary: Diary, file: ByteSource): Promise<boolean> {
 export const markedColumns = ({ columns, answers }: OpenedFile): MarkedColumn[] =>
   markColumns(columns, answers.columns ?? [], answers.timings);
 
-function proposeInsulins(
-  { profile: { medications }, answers }: OpenedFile,
-  { insulins, isOwn }: FileContents,
-  newNames: Record<InsulinKind, string>,
-): Answers['insulins'] {
-  return Object.fromEntries(
-    Array.from(insulins).flatMap(([key, label]): [string, InsulinChoice][] => {
-      if (isOwn) return [[key, { name: label.name, kind: label.kind! }]];
-      const choice =
-        key in answers.insulins ? answers.insulins[key] : proposeInsulin(label, medications, newNames);
-      return choice === undefined ? [] : [[key, choice && { name: choice.name, kind: choice.kind }]];
-    }),
-  );
-}
-
 /** Reads the whole file, and proposes its insulins. Nothing is stored. `onProgress` may throw, to stop. */
 export async function readFile(
   { clock }: Diary,
   opened: OpenedFile,
-  newNames: Record<InsulinKind, string>,
+  newNames: NewNames,
   onProgress?: (progress: number) => void,
 ): Promise<ReadFile> {
   const { file, table, profile, answers } = opened;
@@ -124,16 +100,16 @@ export async function readFile(
   const problem = !table.layout && problemOf(columns);
   if (problem) throw problem;
   const createLayout = (): Layout => table.layout ?? anyTable(columns, profile);
-  const contents = await readContents(
-    file,
-    { table, createLayout, clock, dateOrder: answers.dateOrder },
-    onProgress,
-  );
-  return {
-    ...opened,
-    contents,
-    answers: { ...answers, insulins: proposeInsulins(opened, contents, newNames) },
-  };
+  const pass = { table, createLayout, clock, dateOrder: answers.dateOrder };
+  const contents = await readContents(file, pass, onProgress);
+
+  const insulins: Answers['insulins'] = {};
+  for (const [key, label] of contents.insulins) {
+    const answer = contents.isOwn ? label : answers.insulins[key];
+    const choice = answer === undefined ? proposeInsulin(label, profile.medications, newNames) : answer;
+    if (choice !== undefined) insulins[key] = choice && { name: choice.name, kind: choice.kind! };
+  }
+  return { ...opened, contents, answers: { ...answers, insulins } };
 }
 
 /** The first question that has no answer yet, as a refusal for callers that cannot ask. */

@@ -24,10 +24,8 @@ export interface PageHeading {
   columns: string[];
 }
 
-/** The rows stay as bytes, for SQLite to parse: JavaScript is slow on a phone. */
-export interface Page extends PageHeading {
-  rows: Uint8Array;
-}
+/** The rows stay as JSON, in bytes or text, for SQLite to parse: JavaScript is slow on a phone. */
+export type Page<Rows = Uint8Array | string> = PageHeading & { rows: Rows };
 
 /** The last line's heading. */
 export interface BackupSummary {
@@ -50,26 +48,21 @@ async function checksumOf(bytes: Uint8Array<ArrayBuffer>, sha256: Sha256): Promi
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-export interface BackupWriter {
-  page(heading: PageHeading, rows: string): Promise<void>;
-  end(summary: BackupSummary): Promise<void>;
-}
-
+/** Writes the first line, and resolves to a writer of the others: the pages, and last the summary. */
 export async function startBackup(
   format: number,
   write: (bytes: Uint8Array) => Promise<void>,
   sha256: Sha256,
-): Promise<BackupWriter> {
+): Promise<(heading: PageHeading | { summary: BackupSummary }, rows: string) => Promise<void>> {
   const encoder = new TextEncoder();
+  await write(encoder.encode(`${SIGNATURE} ${format}\n`));
+  // Lines are numbered, so that a lost or repeated one is noticed.
   let number = 0;
-  async function writeLine(heading: object, rows: string): Promise<void> {
-    // Lines are numbered, so that a lost or repeated one is noticed.
+  return async (heading, rows) => {
     const rest = encoder.encode(`${JSON.stringify({ number: ++number, ...heading })}\t${rows}\n`);
     await write(encoder.encode(`${await checksumOf(rest, sha256)} `));
     await write(rest);
-  }
-  await write(encoder.encode(`${SIGNATURE} ${format}\n`));
-  return { page: writeLine, end: (summary) => writeLine({ summary }, '[]') };
+  };
 }
 
 /** Passes each line from `start` on to `take`, with its newline. */
@@ -90,14 +83,14 @@ async function forEachLine(
   }
 }
 
-/**
- * Checks each page and passes it to `take`, with the progress from 0 to 1.
- * A `BackupRefusal` can come after the last page, so read a file through once before acting on it.
- */
+/** `progress` runs from 0 to 1. */
+export type TakePage = (progress: number, page: Page) => Promise<void> | void;
+
+/** A `BackupRefusal` can come after the last page, so read a file through once before acting on it. */
 export async function readBackup(
   file: ByteSource,
   { newestFormat, sha256 }: { newestFormat: number; sha256: Sha256 },
-  take: (page: Page, progress: number) => Promise<void> | void,
+  take: TakePage,
 ): Promise<BackupSummary> {
   const start = ascii(await file.read(0, 64));
   const opening = OPENING.exec(start);
@@ -109,14 +102,13 @@ export async function readBackup(
   let expected = 1;
   await forEachLine(file, opening[0].length, async (line, end) => {
     const rest = line.slice(CHECKSUM_LENGTH + 1);
-    if (`${await checksumOf(rest, sha256)} ` !== ascii(line.subarray(0, CHECKSUM_LENGTH + 1))) {
-      throw new BackupRefusal('altered');
-    }
+    const written = ascii(line.subarray(0, CHECKSUM_LENGTH + 1));
+    if (written !== `${await checksumOf(rest, sha256)} `) throw new BackupRefusal('altered');
     const tab = rest.indexOf(TAB);
     const heading = JSON.parse(new TextDecoder().decode(rest.subarray(0, tab)));
     if (heading.number !== expected++) throw new BackupRefusal('altered');
     if (heading.summary) summary = heading.summary;
-    else await take({ ...heading, rows: rest.slice(tab + 1) }, end / file.size);
+    else await take(end / file.size, { ...heading, rows: rest.slice(tab + 1) });
   });
   if (!summary) throw new BackupRefusal('incomplete');
   if (summary.format !== format) throw new BackupRefusal('altered');

@@ -20,8 +20,13 @@ export function keptBetween(left: number, right: number, label: Label, fontSize:
 /** Leaves out each label that would touch an earlier one. */
 export function withoutOverlaps(labels: Label[], fontSize: number): Label[] {
   const kept: Label[] = [];
-  for (const label of labels) {
-    if (!kept.some((other) => overlap(label, other, fontSize))) kept.push(label);
-  }
+  for (const label of labels) placeLabel(kept, [label], fontSize);
   return kept;
+}
+
+/** Adds the first of `places` that touches none of `placed`. Returns whether there was one. */
+export function placeLabel(placed: Label[], places: Label[], fontSize: number): boolean {
+  const free = places.find((place) => !placed.some((other) => overlap(place, other, fontSize)));
+  if (free) placed.push(free);
+  return free !== undefined;
 }

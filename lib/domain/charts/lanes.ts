@@ -6,7 +6,7 @@ import { textWidth } from '../textWidth';
 import { amountName, AMOUNTS } from './amounts';
 import { type Axis, rowHeight } from './axes';
 import type { Canvas, Ink, Label } from './drawing';
-import { keptBetween, overlap } from './labels';
+import { keptBetween, placeLabel } from './labels';
 import { type Box, dot, type Scale } from './plot';
 
 /** Numbers that would overlap move to lower rows. If all these rows are taken, the mark is drawn without its number. */
@@ -64,8 +64,7 @@ export function drawLanes(lanes: Lane[], box: Box, x: Scale, canvas: Canvas): Dr
         const label = { text, ink, bold: true, x: x(entry.atMs), y: y + row * (index + 1) };
         return keptBetween(isNameAbove ? 0 : box.left - MARK_SIZE, width, label, fontSize);
       });
-      const free = places.find((place) => !numbers.some((other) => overlap(place, other, fontSize)));
-      if (free) numbers.push(free);
+      placeLabel(numbers, places, fontSize);
     }
     drawn.shapes.push(
       { path: `M${box.left} ${y}h${box.width}`, ink: 'grid', stroke: 1 },

@@ -54,3 +54,11 @@ export function glucoseUnitIn(text = ''): GlucoseUnit | null {
   if (/mg[ /_.]*d ?l|мг[ /_.]*дл/i.test(text)) return 'mgdl';
   return /mmol|ммоль/i.test(text) ? 'mmol' : null;
 }
+
+export const mostly = <Value>(values: Value[], test: (value: Value) => unknown): boolean =>
+  values.filter(test).length * 2 > values.length;
+
+export const isText = (cell: string): boolean => !/^[-+]?[\d.,]/.test(cell);
+
+export const numbersIn = (values: string[], unit?: keyof typeof UNITS): number[] =>
+  values.map((cell) => numberIn(cell, unit ?? glucoseUnitIn(cell) ?? 'mgdl')!).filter(Boolean);

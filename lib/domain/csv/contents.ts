@@ -38,7 +38,6 @@ export interface FileContents extends FileDays, Leftovers {
   /** By the key that stands in each dose's `medicationId`. */
   insulins: Map<string, InsulinLabel & { doses: number }>;
   dates: DateEvidence;
-  dateOrder: DateOrder;
 }
 
 /** One pass through a file. A second is made if the file's end shows that the first guessed wrong. */
@@ -48,7 +47,7 @@ interface Pass {
   createLayout(): Layout;
   clock: Clock;
   dateOrder?: DateOrder;
-  /** Where some readings are in mmol/L, a whole 21 is one of them too. */
+  /** Set for the second pass. Where some readings are in mmol/L, a whole 21 is one of them too. */
   hasMmol?: boolean;
 }
 
@@ -68,122 +67,63 @@ function isZone(name: string): boolean {
   }
 }
 
-class FileReader {
-  readonly contents: FileContents;
-  readonly readings = { fractions: 0, underLimit: 0, doubtful: 0, higher: 0, firstInMmol: 0 };
-  private readonly dates;
-  private readonly nowMs;
-  private readonly isZone = memoize(isZone);
-  private readonly keyOf = memoize((kind: InsulinLabel['kind']) =>
+function guessDateOrder(rows: TableRow[], { createLayout, clock }: Pass): DateOrder {
+  const [layout, { evidence, see }] = [createLayout(), dateWatcher(dayOf(momentNow(clock)))];
+  for (const { cells } of rows) {
+    const time = readTimestamp(layout.timeOf(cells)?.trim() ?? '');
+    if (time) see(time.date);
+  }
+  return dateOrderOf(evidence) ?? 'dayFirst';
+}
+
+/** Reads and checks the whole file, or rejects with a `CsvRefusal`. `onProgress` may throw, to stop. */
+export async function readContents(
+  file: ByteSource,
+  pass: Pass,
+  onProgress?: (progress: number) => void,
+): Promise<FileContents> {
+  const { table, clock } = pass;
+  const layout = pass.createLayout();
+  const [isOwn, nowMs, timeZone] = [layout.source === 'diary', clock.nowMs(), clock.timeZone()];
+  const lastPlace = layout.lastPlace ?? Math.max(...layout.places);
+  const { evidence: dates, see } = dateWatcher(dayOf(momentNow(clock)));
+  const [days, insulins]: [FileContents['days'], FileContents['insulins']] = [new Map(), new Map()];
+  const { skipped, remarks }: Omit<Leftovers, 'unreadColumns'> = { skipped: [], remarks: new Map() };
+  const unread = new Set<number>();
+  const readings = { fractions: 0, underLimit: 0, doubtful: 0, higher: 0, firstInMmol: 0 };
+  const isKnownZone = memoize(isZone);
+  const keyOf = memoize((kind: InsulinLabel['kind']) =>
     memoize((name: string) => insulinKey({ name, kind })),
   );
-  private readonly layout;
-  private readonly lastPlace;
-  private entriesWithMore = 0;
+  let [dateOrder, entriesWithMore] = [pass.dateOrder, 0];
 
-  constructor(private readonly pass: Pass) {
-    const { clock } = pass;
-    const layout = (this.layout = pass.createLayout());
-    this.nowMs = clock.nowMs();
-    this.dates = dateWatcher(dayOf(momentNow(clock)));
-    this.lastPlace = layout.lastPlace ?? Math.max(...layout.places);
-    this.contents = {
-      layout,
-      isOwn: layout.source === 'diary',
-      timeZone: clock.timeZone(),
-      days: new Map(),
-      insulins: new Map(),
-      skipped: [],
-      remarks: new Map(),
-      unreadColumns: [],
-      dates: this.dates.evidence,
-      dateOrder: 'dayFirst',
-    };
-  }
-
-  readChunk(rows: TableRow[]): void {
-    const { contents, layout } = this;
-    contents.dateOrder = this.pass.dateOrder ??= this.guessDateOrder(rows);
-    for (const row of rows) {
-      const reason = this.readRow(row);
-      if (reason) contents.skipped.push({ row: row.number, reason });
-    }
-    const isUnread = (title: string, place: number): boolean =>
-      title !== '' &&
-      !layout.places.includes(place) &&
-      (contents.unreadColumns.includes(title) || rows.some(({ cells }) => cells[place]?.trim()));
-    contents.unreadColumns = this.pass.table.header.map((title) => title.trim()).filter(isUnread);
-
-    if (contents.skipped.length > MOST_SKIPPED)
-      throw new CsvRefusal('tooManySkipped', { ...contents.skipped[0] });
-    if (this.entriesWithMore > MOST_ENTRIES_WITH_MORE) throw new CsvRefusal('tooManyEntries');
-    if (!contents.isOwn && contents.insulins.size > MOST_INSULINS) throw new CsvRefusal('tooManyInsulins');
-  }
-
-  private guessDateOrder(rows: TableRow[]): DateOrder {
-    const { evidence, see } = dateWatcher(dayOf(momentNow(this.pass.clock)));
-    const layout = this.pass.createLayout();
-    for (const { cells } of rows) {
-      const time = readTimestamp(layout.timeOf(cells)?.trim() ?? '');
-      if (time) see(time.date);
-    }
-    return dateOrderOf(evidence) ?? 'dayFirst';
-  }
-
-  /** Returns why, if the whole row is skipped. */
-  private readRow({ number, cells, isCutShort }: TableRow): SkipReason | undefined {
-    const { layout, contents } = this;
-    const width = this.pass.table.header.length;
-    const text = layout.timeOf(cells);
-    if (text === null) return;
-    if (isCutShort && cells.length <= this.lastPlace + 1) return 'cutShort';
-    if (cells.length > width && !isBlank(cells.slice(width))) return 'extraCells';
-
-    const time = readTimestamp(text.trim());
-    if (time) this.dates.see(time.date);
-    const values = layout.valuesOf(cells);
-    if (values.length === 0) return;
-    if (values === 'otherTable') return values;
-    if (!time || time.date[contents.dateOrder] === null) return 'badTime';
-    if (typeof values === 'string') return values;
-
-    const zone = layout.zoneOf?.(cells);
-    const hasZone = zone !== undefined && this.isZone(zone);
-    for (const one of values) {
-      const own = one.time === undefined ? time : readTimestamp(one.time);
-      const ownDay = own && own.date[contents.dateOrder];
-      let reason: SkipReason | undefined = 'badTime';
-      if (own && ownDay !== null) {
-        const later = one.laterMs ? { ...own, msOfDay: own.msOfDay + one.laterMs } : own;
-        const moment = momentOn(ownDay, later, hasZone ? zone : contents.timeZone);
-        const entry = this.entryOf(one, moment, own.offsetMin === null && !hasZone);
-        reason = this.check(entry, one, number);
-        if (!reason) this.keep(ownDay + Math.floor(later.msOfDay / DAY_MS), entry, one.insulin);
-      }
-      if (reason && one.time === undefined) return reason;
-      if (reason) this.remark(reason, number);
-    }
-  }
-
-  private entryOf(values: RowValues, { atMs, offsetMin }: Moment, isLocalTime: boolean): FileEntry {
-    const { glucose = null, glucoseUnit = this.layout.glucoseUnit, insulinUnits = null, insulin } = values;
+  function entryOf(values: RowValues, { atMs, offsetMin }: Moment, isLocalTime: boolean): FileEntry {
+    const { glucose = null, glucoseUnit = layout.glucoseUnit, insulinUnits = null, insulin } = values;
+    const { context = null, carbsGrams = null, note = '', reading = 'meter' } = values;
+    const glucoseMgdl = glucose === null ? null : toMgdl(glucose, glucoseUnit);
+    const medicationId = insulin && insulinUnits !== null ? keyOf(insulin.kind)(insulin.name) : null;
     return {
       atMs,
       offsetMin,
-      glucoseMgdl: glucose === null ? null : toMgdl(glucose, glucoseUnit),
-      context: values.context ?? null,
-      carbsGrams: values.carbsGrams ?? null,
+      glucoseMgdl,
+      context,
+      carbsGrams,
       insulinUnits,
-      medicationId: insulin && insulinUnits !== null ? this.keyOf(insulin.kind)(insulin.name) : null,
-      note: values.note ?? '',
-      reading: values.reading ?? 'meter',
+      medicationId,
+      note,
+      reading,
       isLocalTime,
     };
   }
 
+  function remark(reason: SkipReason | Remark, row: number): void {
+    const found = remarks.get(reason) ?? { count: 0, rows: [] };
+    remarks.set(reason, found);
+    if (found.count++ < ROWS_NAMED && found.rows.at(-1) !== row) found.rows.push(row);
+  }
+
   /** Spots mmol/L in a column of mg/dL: 22.2 is a very high reading that would be stored as a very low one. */
-  private isInMmol({ glucose, glucoseUnit = this.layout.glucoseUnit }: RowValues, row: number): boolean {
-    const { readings } = this;
+  function isInMmol({ glucose, glucoseUnit = layout.glucoseUnit }: RowValues, row: number): boolean {
     if (!glucose || glucoseUnit === 'mmol') return false;
     if (glucose > HIGHEST_MMOL) {
       readings.higher++;
@@ -192,76 +132,96 @@ class FileReader {
     const isFraction = !Number.isInteger(glucose);
     readings[isFraction ? 'fractions' : glucose < VALID_MGDL.min ? 'underLimit' : 'doubtful']++;
     if (isFraction || glucose < VALID_MGDL.min) readings.firstInMmol ||= row;
-    return isFraction || this.pass.hasMmol === true;
+    return isFraction || pass.hasMmol === true;
   }
 
   /** In the app's own format one bad cell skips the row. Another app's row only loses that value. */
-  private check(entry: FileEntry, values: RowValues, row: number): SkipReason | undefined {
-    const { isOwn } = this.contents;
-    if (this.isInMmol(values, row)) {
+  function check(entry: FileEntry, values: RowValues, row: number): SkipReason | undefined {
+    if (isInMmol(values, row)) {
       if (isOwn) return 'glucoseInMmol';
       entry.glucoseMgdl = null;
-      this.remark('glucoseInMmol', row);
+      remark('glucoseInMmol', row);
     }
-    for (const problem of entryProblems(entry, this.nowMs)) {
+    for (const problem of entryProblems(entry, nowMs)) {
       if (problem === 'empty') continue;
       const lost = LOST_BY[problem];
-      const isNoNumber = Object.keys(lost ?? {}).some((field) =>
-        Number.isNaN(entry[field as keyof FileEntry]),
-      );
-      const reason = isNoNumber ? 'badNumber' : problem;
+      const fields = Object.keys(lost ?? {}) as (keyof FileEntry)[];
+      const reason = fields.some((field) => Number.isNaN(entry[field])) ? 'badNumber' : problem;
       if (isOwn || !lost) return reason;
       Object.assign(entry, lost);
-      this.remark(reason, row);
+      remark(reason, row);
     }
     if (!isOwn && entry.glucoseMgdl === null) entry.context = null;
-    if (values.remark) this.remark(values.remark, row);
+    if (values.remark) remark(values.remark, row);
   }
 
-  private remark(reason: SkipReason | Remark, row: number): void {
-    const found = this.contents.remarks.get(reason) ?? { count: 0, rows: [] };
-    this.contents.remarks.set(reason, found);
-    if (found.count++ < ROWS_NAMED && found.rows.at(-1) !== row) found.rows.push(row);
-  }
-
-  private keep(day: Day, entry: FileEntry, label: InsulinLabel | undefined): void {
+  function keep(day: Day, entry: FileEntry, label: InsulinLabel | undefined): void {
     if (isEmpty(entry)) return;
-    const { days, insulins } = this.contents;
-    const { medicationId } = entry;
-    if (medicationId !== null) {
-      if (!insulins.has(medicationId)) insulins.set(medicationId, { ...label!, doses: 0 });
-      insulins.get(medicationId)!.doses++;
-    }
+    const key = entry.medicationId;
+    if (key !== null && !insulins.has(key)) insulins.set(key, { ...label!, doses: 0 });
+    if (key !== null) insulins.get(key)!.doses++;
     const isSmall = isBare(entry);
-    if (!isSmall) this.entriesWithMore++;
+    if (!isSmall) entriesWithMore++;
     if (!days.has(day)) days.set(day, []);
     days.get(day)!.push(isSmall ? pack(entry) : entry);
   }
-}
 
-/** Reads and checks the whole file, or rejects with a `CsvRefusal`. `onProgress` may throw, to stop. */
-export async function readContents(
-  file: ByteSource,
-  first: Pass,
-  onProgress?: (progress: number) => void,
-): Promise<FileContents> {
-  async function read(changes?: Partial<Pass>): Promise<FileReader> {
-    const reader = new FileReader({ ...first, ...changes });
-    await readRows(file, first.table, (rows, progress) => {
-      reader.readChunk(rows);
-      onProgress?.(progress);
-    });
-    return reader;
+  /** Returns why, if the whole row is skipped. */
+  function readRow({ number, cells, isCutShort }: TableRow, order: DateOrder): SkipReason | undefined {
+    const text = layout.timeOf(cells);
+    if (text === null) return;
+    if (isCutShort && cells.length <= lastPlace + 1) return 'cutShort';
+    if (cells.length > table.header.length && !isBlank(cells.slice(table.header.length))) return 'extraCells';
+
+    const time = readTimestamp(text.trim());
+    if (time) see(time.date);
+    const values = layout.valuesOf(cells);
+    if (values.length === 0) return;
+    if (values === 'otherTable') return values;
+    if (!time || time.date[order] === null) return 'badTime';
+    if (typeof values === 'string') return values;
+
+    const zone = layout.zoneOf?.(cells);
+    const hasZone = zone !== undefined && isKnownZone(zone);
+    for (const one of values) {
+      const own = one.time === undefined ? time : readTimestamp(one.time);
+      const ownDay = own && own.date[order];
+      let reason: SkipReason | undefined = 'badTime';
+      if (own && ownDay !== null) {
+        const later = one.laterMs ? { ...own, msOfDay: own.msOfDay + one.laterMs } : own;
+        const moment = momentOn(ownDay, later, hasZone ? zone : timeZone);
+        const entry = entryOf(one, moment, own.offsetMin === null && !hasZone);
+        reason = check(entry, one, number);
+        if (!reason) keep(ownDay + Math.floor(later.msOfDay / DAY_MS), entry, one.insulin);
+      }
+      if (reason && one.time === undefined) return reason;
+      if (reason) remark(reason, number);
+    }
   }
 
-  const { contents, readings } = await read();
+  const others = [...table.header.keys()].filter((place) => !layout.places.includes(place));
+  await readRows(file, table, (rows, progress) => {
+    dateOrder ??= guessDateOrder(rows, pass);
+    for (const row of rows) {
+      const reason = readRow(row, dateOrder);
+      if (reason) skipped.push({ row: row.number, reason });
+    }
+    for (const place of others) if (rows.some(({ cells }) => cells[place]?.trim())) unread.add(place);
+    if (skipped.length > MOST_SKIPPED) throw new CsvRefusal('tooManySkipped', { ...skipped[0] });
+    if (entriesWithMore > MOST_ENTRIES_WITH_MORE) throw new CsvRefusal('tooManyEntries');
+    if (!isOwn && insulins.size > MOST_INSULINS) throw new CsvRefusal('tooManyInsulins');
+    onProgress?.(progress);
+  });
+
   const { fractions, underLimit, doubtful, higher, firstInMmol } = readings;
   // One whole number under the limit is more likely a slip than another unit.
   const hasMmol = fractions > 0 || underLimit > 1;
-  if (contents.isOwn && hasMmol && higher === 0 && fractions + underLimit + doubtful > 1) {
+  if (isOwn && hasMmol && higher === 0 && fractions + underLimit + doubtful > 1)
     throw new CsvRefusal('glucoseInMmol', { row: firstInMmol });
-  }
-  const order = dateOrderOf(contents.dates, first.dateOrder) ?? contents.dateOrder;
-  const guessedRight = order === contents.dateOrder && !(hasMmol && underLimit + doubtful > 0);
-  return guessedRight ? contents : (await read({ dateOrder: order, hasMmol })).contents;
+  const order = dateOrderOf(dates, pass.dateOrder) ?? dateOrder;
+  const guessedWrong = order !== dateOrder || (hasMmol && underLimit + doubtful > 0);
+  if (guessedWrong && pass.hasMmol === undefined)
+    return readContents(file, { ...pass, dateOrder: order, hasMmol }, onProgress);
+  const unreadColumns = table.header.flatMap((title, place) => (unread.has(place) && title.trim()) || []);
+  return { layout, isOwn, timeZone, days, insulins, dates, skipped, remarks, unreadColumns };
 }

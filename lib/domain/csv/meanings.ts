@@ -1,40 +1,22 @@
 import { VALID_UNITS } from '../entry';
 import { type GlucoseUnit, shownGlucose, VALID_MGDL } from '../glucose';
 import { median } from '../quantile';
-import { bareName, glucoseUnitIn, numberIn, textIn, wordsOf } from './cells';
-import { readDate } from './dates';
+import { bareName, glucoseUnitIn, isText, mostly, numbersIn, wordsOf } from './cells';
+import type { Column, Meaning } from './columns';
 import type { Profile } from './layouts/layout';
-import { contextIn, hasAny, hasOnly, kindOf, type Name, readName, WHEN, type Word } from './names';
-import { dateText, readClock } from './timestamp';
-
-/** What a column of any table can hold. */
-export const MEANINGS = [
-  'none',
-  'date',
-  'time',
-  'dateTime',
-  'mgdl',
-  'mmol',
-  'grams',
-  'breadUnits',
-  'rapid',
-  'basal',
-  'insulin',
-  'insulinName',
-  'context',
-  'note',
-  'time12',
-  'amPm',
-  // A number that is a reading, carbs or a dose, as the row's `label` columns say.
-  'value',
-  'label',
-] as const;
-export type Meaning = (typeof MEANINGS)[number];
-
-export const READINGS: Meaning[] = ['mgdl', 'mmol'];
-export const CARBS: Meaning[] = ['grams', 'breadUnits'];
-export const DOSES: Meaning[] = ['rapid', 'basal', 'insulin'];
-export const AMOUNTS: Meaning[] = [...READINGS, ...CARBS, ...DOSES, 'value'];
+import {
+  contextIn,
+  DETAILS,
+  DOSE_WORDS,
+  hasAny,
+  hasOnly,
+  kindOf,
+  type Name,
+  READING_WORDS,
+  readName,
+  WHEN,
+} from './names';
+import { isClock, isDate, readClock } from './timestamp';
 
 export const HIGHEST_MMOL = shownGlucose(VALID_MGDL.max, 'mmol');
 /** A column whose median is lower holds something else, such as ketones or glucose in g/L. */
@@ -50,51 +32,6 @@ const CONTEXT_NAME = / (?:context|tags?|label|timing|period|marker|slot|метк
 const LABEL_NAME = / (?:type|kind|category|event|measurement|units?|uom|тип|вид|показатель|ед|единиц\S*) /;
 const INSULIN_NAME =
   / (?:medication|medicine|drug|препарат) |(?=.* (?:insulin|инсулина?) ).* (?:type|name|kind|brand|тип|вид|название) /;
-
-const DETAILS: Word[] = [...WHEN, 'food', 'number', 'value'];
-const DOSE_WORDS: Word[] = ['insulin', 'units', 'bolus', 'rapid', 'basal', 'mixed', 'brand'];
-export const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
-
-export interface Column {
-  place: number;
-  title: string;
-  name: Name;
-  /** From the file's first rows. */
-  cells: string[];
-  /** The cells that are not empty. */
-  values: string[];
-  /** The title's words that say when, as text to compare. */
-  when: string;
-  /** The title says only when, as a logbook's "Before lunch" and "7:00" do. */
-  isCheck: boolean;
-}
-
-export function columnOf(title: string, cells: string[], place: number): Column {
-  const name = readName(title);
-  const when = isClock(title) ? title : WHEN.flatMap((word) => name.get(word) ?? []).join();
-  const isCheck = isClock(title) || (when !== '' && hasOnly(name, ...DETAILS, 'testing'));
-  return { place, title: title.trim(), name, cells, values: cells.filter(Boolean), when, isCheck };
-}
-
-export function columnsOf({ header, rows }: { header: string[]; rows: string[][] }): Column[] {
-  const cellsAt = (place: number): string[] => rows.map((cells) => textIn(cells[place]));
-  return header.map((title, place) => columnOf(title, cellsAt(place), place));
-}
-
-export const mostly = <Value>(values: Value[], test: (value: Value) => unknown): boolean =>
-  values.filter(test).length * 2 > values.length;
-
-export function dayIn(cell: string): number | null {
-  const { dayFirst, monthFirst } = readDate(dateText(cell));
-  return dayFirst ?? monthFirst;
-}
-
-export const isDate = (cell: string): boolean => cell.length < 64 && dayIn(cell) !== null;
-export const isClock = (cell: string): boolean => /^\s*\d\d?:/.test(cell) && readClock(cell) !== null;
-export const isText = (cell: string): boolean => !/^[-+]?[\d.,]/.test(cell);
-
-export const numbersIn = (values: string[], unit?: Parameters<typeof numberIn>[1]): number[] =>
-  values.map((cell) => numberIn(cell, unit ?? glucoseUnitIn(cell) ?? 'mgdl')!).filter(Boolean);
 
 /** The values outweigh the name: nobody's readings are mostly under 34 mg/dL, or over 34 mmol/L. */
 export function unitOf({ title, values }: Column): GlucoseUnit | null {

@@ -55,6 +55,9 @@ export type Word = keyof typeof VOCABULARY | 'brand' | 'unknown';
 
 export const WHEN = Object.keys(WHEN_WORDS) as Word[];
 export const MEALS: Word[] = ['breakfast', 'lunch', 'dinner'];
+export const DETAILS: Word[] = [...WHEN, 'food', 'number', 'value'];
+export const DOSE_WORDS: Word[] = ['insulin', 'units', 'bolus', 'rapid', 'basal', 'mixed', 'brand'];
+export const READING_WORDS: Word[] = ['glucose', 'glucoseUnit', 'reading', 'sensor'];
 
 /** The kinds of word that a name has, each with its text. */
 export type Name = Map<Word, string>;

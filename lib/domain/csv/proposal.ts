@@ -3,32 +3,14 @@ import { pairs, sum } from 'd3-array';
 import { type GlucoseUnit, toMgdl } from '../glucose';
 import { median } from '../quantile';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import { numberIn, wordsOf } from './cells';
+import { isText, mostly, numberIn, numbersIn, wordsOf } from './cells';
+import { AMOUNTS, CARBS, type Column, DOSES, type Meaning, READINGS, TIMES } from './columns';
 import type { Profile } from './layouts/layout';
-import {
-  amountOf,
-  AMOUNTS,
-  CARBS,
-  type Column,
-  dayIn,
-  DOSES,
-  isDate,
-  isText,
-  isTimeName,
-  type Meaning,
-  mostly,
-  namesIn,
-  numbersIn,
-  READING_WORDS,
-  READINGS,
-  textOf,
-  timeOf,
-  unitOf,
-} from './meanings';
-import { hasAny, hasOnly, kindOf, type Word } from './names';
+import { amountOf, isTimeName, namesIn, textOf, timeOf, unitOf } from './meanings';
+import { hasAny, hasOnly, kindOf, READING_WORDS, type Word } from './names';
 import { CsvRefusal } from './refusal';
-import { clockText, dateText, readClock } from './timestamp';
-import { having, isFilled, isTooEarly, type MarkedColumn, markColumns, TIMES } from './timings';
+import { clockText, dateText, dayIn, isDate, readClock } from './timestamp';
+import { having, isFilled, isTooEarly, type MarkedColumn, markColumns } from './timings';
 
 /** Under a title such as "Before lunch", a lower median could as well be grams of carbs. */
 const LOWEST_CHECK_MGDL = 70;

@@ -17,6 +17,7 @@ export interface ImportReport extends Leftovers, TidyCounts, ImportCounts {
 }
 
 type Counter = Pick<Formatter, 'count'>;
+type Description = { summary: string; details: string[] };
 
 const ROWS_IN_SUMMARY = 10;
 const RUNS_PER_REASON = 100;
@@ -80,16 +81,10 @@ export function describeLeftovers(t: TFunction, format: Counter, report: ImportR
 }
 
 /** "586 imported, 2 skipped (rows 63, 217)", then a line for each reason and whatever else was left out. */
-export function describeImport(
-  t: TFunction,
-  format: Counter,
-  report: ImportReport,
-): { summary: string; details: string[] } {
+export function describeImport(t: TFunction, format: Counter, report: ImportReport): Description {
   const rows = report.skipped.map(({ row }) => row);
-  const counts = t('csv.report.counts', {
-    imported: format.count(report.imported),
-    skipped: format.count(rows.length),
-  });
+  const [imported, skipped] = [report.imported, rows.length].map(format.count);
+  const counts = t('csv.report.counts', { imported, skipped });
   const where = t(`csv.report.${rowOrRows(rows)}`, { rows: rowList(rows, ROWS_IN_SUMMARY, ROWS_IN_SUMMARY) });
   return {
     summary: rows.length > 0 ? `${counts} (${where})` : counts,

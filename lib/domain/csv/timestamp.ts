@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { type Day, DAY_MS, MINUTE_MS, type Moment } from '../time';
 import { momentIn, momentOfWallTime } from '../zone';
 import { type DateReadings, readDate } from './dates';
@@ -78,24 +79,28 @@ export function dateText(cell: string): string {
   return (text.includes(':') && text.length <= LONGEST_TEXT && TIMESTAMP.exec(text)?.[1]) || text;
 }
 
-let lastDay = { day: NaN, timeZone: '', offsetMin: null as number | null };
-
-/** Null on the day of a clock change. */
-function steadyOffsetOn(day: Day, timeZone: string): number | null {
-  if (day !== lastDay.day || timeZone !== lastDay.timeZone) {
-    const { offsetMin } = momentIn(timeZone, (day - 1) * DAY_MS);
-    const isSteady = offsetMin === momentIn(timeZone, (day + 2) * DAY_MS).offsetMin;
-    lastDay = { day, timeZone, offsetMin: isSteady ? offsetMin : null };
-  }
-  return lastDay.offsetMin;
+export function dayIn(cell: string): number | null {
+  const { dayFirst, monthFirst } = readDate(dateText(cell));
+  return dayFirst ?? monthFirst;
 }
+
+export const isDate = (cell: string): boolean => cell.length < 64 && dayIn(cell) !== null;
+export const isClock = (cell: string): boolean => /^\s*\d\d?:/.test(cell) && readClock(cell) !== null;
+
+/** A zone's offset on each day, or null around a clock change. */
+const steadyOffsets = memoize((timeZone: string) =>
+  memoize((day: Day) => {
+    const { offsetMin } = momentIn(timeZone, (day - 1) * DAY_MS);
+    return offsetMin === momentIn(timeZone, (day + 2) * DAY_MS).offsetMin ? offsetMin : null;
+  }),
+);
 
 /** A time with no offset is in the given zone. It keeps its wall time, even one that a clock change skipped. */
 export function momentOn(day: Day, time: WrittenTime, timeZone: string): Moment {
   const wallMs = day * DAY_MS + time.msOfDay;
   const offsetMin =
     time.offsetMin ??
-    steadyOffsetOn(day, timeZone) ??
+    steadyOffsets(timeZone)(day) ??
     (wallMs - momentOfWallTime(timeZone, wallMs).atMs) / MINUTE_MS;
   return { atMs: wallMs - offsetMin * MINUTE_MS, offsetMin };
 }

@@ -1,10 +1,10 @@
 import { sum } from 'd3-array';
 import type { Context } from '../entry';
 import { HOUR_MS } from '../time';
-import { numberIn } from './cells';
-import { AMOUNTS, CARBS, type Column, DOSES, isClock, type Meaning, mostly, READINGS } from './meanings';
+import { mostly, numberIn } from './cells';
+import { AMOUNTS, CARBS, type Column, DOSES, type Meaning, READINGS, TIMES } from './columns';
 import { contextOf, hasAny, MEALS, type Name, readName, type Word } from './names';
-import { readClock } from './timestamp';
+import { isClock, readClock } from './timestamp';
 
 /** A logbook has a column for each check and no times, so its readings get these. */
 export const CHECKS = {
@@ -33,7 +33,6 @@ export interface MarkedColumn extends Column {
   timing: Timing | null;
 }
 
-export const TIMES: Meaning[] = ['time', 'time12', 'dateTime'];
 const PARTS_OF_DAY: Word[] = [...MEALS, 'fasting', 'bedtime', 'night'];
 
 export const having = (columns: MarkedColumn[], ...wanted: Meaning[]): MarkedColumn[] =>

@@ -20,10 +20,7 @@ export const CELL = { above: 2, below: 1, rule: 1, right: 6 } as const;
 const COLUMN_GAP = 20;
 /** Longer text is split into pieces, so that a page can end inside it. */
 const MAX_LINES_TOGETHER = 20;
-
 const MOSTLY_BLANK = 0.7;
-
-const EMPTY_CELL = markup`<td></td>`;
 
 /** A piece of a page that is never split. */
 export interface Block {
@@ -37,9 +34,7 @@ export interface Block {
   columns?: number[];
 }
 
-export function heightOf(blocks: Block[]): number {
-  return sum(blocks, ({ height }) => height);
-}
+export const heightOf = (blocks: Block[]): number => sum(blocks, ({ height }) => height);
 
 export function htmlOf(blocks: Block[]): Html[] {
   const runs: Block[][] = [];
@@ -55,20 +50,18 @@ export function htmlOf(blocks: Block[]): Html[] {
   });
 }
 
-export function paragraph(text: string, width: number, type: TypeName = 'body', className = ''): Block {
+const TAGS: Partial<Record<TypeName, string>> = { title: 'h1', heading: 'h2', subheading: 'h3' };
+
+export function paragraph(text: string, width: number, type: TypeName = 'body', tag = 'p'): Block {
   const { lineHeight, above, below } = TYPE[type];
   return {
-    html: markup`<p class="${type} ${className}">${text}</p>`,
+    html: markup`<${tag} class="${type}">${text}</${tag}>`,
     height: above + lineCount(text, { ...TYPE[type], width }) * lineHeight + below,
   };
 }
 
-export function heading(text: string, width: number, type: 'heading' | 'subheading' = 'heading'): Block {
-  const html =
-    type === 'heading'
-      ? markup`<h2 class="heading">${text}</h2>`
-      : markup`<h3 class="subheading">${text}</h3>`;
-  return { ...paragraph(text, width, type), html, keepsWithNext: true };
+export function heading(text: string, width: number, type: TypeName = 'heading'): Block {
+  return { ...paragraph(text, width, type, TAGS[type]), keepsWithNext: true };
 }
 
 /** Splits users' text into pieces that each fit on a page. Nearly always there is one. */
@@ -79,24 +72,19 @@ export function piecesOf(text: string, width: number): string[] {
   );
 }
 
-export function columnWidth(width: number, count: number, gap = COLUMN_GAP): number {
-  return Math.floor((width - gap * (count - 1)) / count);
-}
+export const columnWidth = (width: number, count: number): number =>
+  Math.floor((width - COLUMN_GAP * (count - 1)) / count);
 
 export function withSpaceBelow(block: Block, space: number): Block {
-  return {
-    html: markup`<div style="padding-bottom:${space}px">${htmlOf([block])}</div>`,
-    height: block.height + space,
-  };
+  const html = markup`<div style="padding-bottom:${space}px">${htmlOf([block])}</div>`;
+  return { html, height: block.height + space };
 }
 
 /** Columns of one width, spread across the page. */
 export function sideBySide(columns: Block[][], width: number, className = ''): Block {
   const html = columns.map((blocks) => markup`<div style="width:${width}px">${htmlOf(blocks)}</div>`);
-  return {
-    html: markup`<div class="columns ${className}">${html}</div>`,
-    height: Math.max(...columns.map(heightOf)),
-  };
+  const height = Math.max(...columns.map(heightOf));
+  return { html: markup`<div class="columns ${className}">${html}</div>`, height };
 }
 
 export interface RichCell {
@@ -130,10 +118,6 @@ export function tableOf(width: number, titles: [title: string, share: number][])
   function rowOf(cells: Cell[], className: string, isHead: boolean): Block {
     let [column, mostLines] = [0, 1];
     const html = cells.map((cell) => {
-      if (cell === '' && !isHead) {
-        column++;
-        return EMPTY_CELL;
-      }
       const lines = Array.isArray(cell) ? cell : [typeof cell === 'string' ? { text: cell } : cell];
       const span = lines[0]?.span ?? 1;
       const box = { fontSize: TYPE.body.fontSize, width: roomAt(column, span) };

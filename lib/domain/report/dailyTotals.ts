@@ -1,4 +1,4 @@
-import { index, rollup } from 'd3-array';
+import { group, index } from 'd3-array';
 import { amountCell, amountName, loggedAmounts } from '../charts/amounts';
 import { dailyBarsChart } from '../charts/dailyBars';
 import { trendChart } from '../charts/trend';
@@ -9,15 +9,11 @@ import type { Report } from './report';
 import { dayWithPart } from './wording';
 
 /** The trend and the daily bars, then a row for each day with anything logged. */
-export function dailyTotals(report: Report, width: number): Block[] {
-  const { t, format, review } = report;
+export function dailyTotals(report: Report): Block[] {
+  const { t, format, review, width } = report;
   const glucoseByDay = index(review.days, ({ day }) => day);
   const totalsByDay = index(review.totals, ({ day }) => day);
-  const lowsByDay = rollup(
-    review.lows,
-    (lows) => lows.length,
-    ({ day }) => day,
-  );
+  const lowsByDay = group(review.lows, ({ day }) => day);
   const days = [...new Set([...glucoseByDay.keys(), ...totalsByDay.keys()])].sort((a, b) => a - b);
   if (days.length === 0) return [];
 
@@ -31,7 +27,7 @@ export function dailyTotals(report: Report, width: number): Block[] {
     ...amounts.map((amount): [string, number] => [amountName(report, amount), 90]),
   ]);
   const rows = days.map((day) => {
-    const [glucose, lows] = [glucoseByDay.get(day), lowsByDay.get(day)];
+    const [glucose, lows] = [glucoseByDay.get(day), lowsByDay.get(day)?.length];
     return table.row([
       dayWithPart(report, day, 'weekdayDayMonth'),
       glucose ? format.count(glucose.count) : BLANK,
@@ -41,12 +37,7 @@ export function dailyTotals(report: Report, width: number): Block[] {
       ...amounts.map((amount) => amountCell(report, totalsByDay.get(day), amount)),
     ]);
   });
-  const canvas = pageCanvas(report, width, 130);
-  return [
-    ...chartBlocks(trendChart(review, canvas)),
-    ...chartBlocks(dailyBarsChart(review, canvas)),
-    heading(t('report.dailyTotals'), width),
-    table.head,
-    ...rows,
-  ];
+  const canvas = pageCanvas(report, 130);
+  const charts = [trendChart(review, canvas), dailyBarsChart(review, canvas)].flatMap(chartBlocks);
+  return [...charts, heading(t('report.dailyTotals'), width), table.head, ...rows];
 }

@@ -13,6 +13,7 @@ import type { Report } from './report';
 import { amountsKey, dayWithPart, signedAmount } from './wording';
 
 const MAX_VALUES_IN_CELL = 6;
+const KEY_RANGES = ['high', 'low'] as const;
 
 type Marked = Pick<CellValue, 'text' | 'range'> & { missWord?: string | null };
 
@@ -21,14 +22,8 @@ function markedLine(values: Marked[], label = ''): RichCell {
   const marks = values.map(({ text, range, missWord }) =>
     missWord ? markup`<u><b>${text}</b>&nbsp;${missWord}</u> ` : markup`<b class="${range}">${text}</b> `,
   );
-  return {
-    text: joinWords(
-      [label, ...values.map(({ text, missWord }) => `\u00a0${text}\u00a0${missWord ?? ''}`)],
-      ' ',
-    ),
-    html: [label && `${label} `, marks],
-    isBold: !label,
-  };
+  const texts = values.map(({ text, missWord }) => `\u00a0${text}\u00a0${missWord ?? ''}`);
+  return { text: joinWords([label, ...texts], ' '), html: [label && `${label} `, marks], isBold: !label };
 }
 
 function cellLines(cell: LogbookCell, report: Report): RichCell[] {
@@ -41,43 +36,30 @@ function cellLines(cell: LogbookCell, report: Report): RichCell[] {
       .filter((value) => value.isAfterMeal === isAfterMeal && kept.includes(value))
       .map((value) => ({ ...value, missWord: value.miss && t(`review.logbook.miss.${value.miss}`) }));
   const [before, after] = [shown(false), shown(true)];
-  const amounts = AMOUNTS.flatMap((amount) => {
-    const value = cell[amount];
-    if (value === null) return [];
-    return { amount, text: signedAmount(report, amount, value) };
-  });
+  const amounts = AMOUNTS.filter((amount) => cell[amount] !== null);
+  const texts = amounts.map((amount) => signedAmount(report, amount, cell[amount]!));
+  const html = amounts.map((amount, index) => markup`<span class="${amount}">${texts[index]}</span> `);
+  const more = values.length - kept.length;
   const lines: (RichCell | false)[] = [
     before.length > 0 && markedLine(before),
-    amounts.length > 0 && {
-      text: amounts.map(({ text }) => text).join(' '),
-      html: amounts.map(({ amount, text }) => markup`<span class="${amount}">${text}</span> `),
-    },
+    amounts.length > 0 && { text: texts.join(' '), html },
     after.length > 0 && markedLine(after, t('review.logbook.after')),
-    values.length > kept.length && {
-      text: t('report.moreShort', { more: values.length - kept.length }),
-      className: 'muted',
-    },
+    more > 0 && { text: t('report.moreShort', { more }), className: 'muted' },
   ];
   return lines.filter((line) => line !== false);
 }
 
 /** The logbook grid: days down, and parts of the day across. */
-export function dayGrid(days: Day[], report: Report, width: number): Block[] {
-  const { t, format, review, entries, medications, madeAt } = report;
-  const { rowOf } = logbookOf(
-    { ...review, series: review.allReadings, entriesAround: entries },
-    medications,
-    madeAt,
-  );
-  const rows = days.map(rowOf);
+export function dayGrid(days: Day[], report: Report): Block[] {
+  const { t, format, review, entries, medications, madeAt, width } = report;
+  const records = { ...review, series: review.allReadings, entriesAround: entries };
+  const rows = days.map(logbookOf(records, medications, madeAt).rowOf);
   const table = tableOf(width, [
     [t('charts.day'), 5],
     ...DAY_PARTS.map((part): [string, number] => [`${partName(report, part)} ${partHours(report, part)}`, 6]),
   ]);
   const hasMeans = rows.some(({ cells }) => cells.some(({ meanMgdl }) => meanMgdl !== null));
-  const marks = markedLine(
-    (['high', 'low'] as const).map((range) => ({ text: format.rangeName(range), range })),
-  );
+  const marks = markedLine(KEY_RANGES.map((range) => ({ text: format.rangeName(range), range })));
   const signs = joinWords([
     t('review.logbook.key.very'),
     t('review.logbook.key.miss'),
@@ -85,12 +67,9 @@ export function dayGrid(days: Day[], report: Report, width: number): Block[] {
     hasMeans && t('review.logbook.key.continued'),
     review.totals.length > 0 && amountsKey(report),
   ]);
-  const key = {
-    ...paragraph(`${marks.text} ${signs}`, width, 'flag'),
-    html: markup`<p class="aside">${marks.html} ${signs}</p>`,
-  };
+  const { height } = paragraph(`${marks.text} ${signs}`, width, 'flag');
   const dayRows = rows.map(({ day, cells }) =>
     table.row([dayWithPart(report, day, 'weekdayDayMonth'), ...cells.map((cell) => cellLines(cell, report))]),
   );
-  return [table.head, ...dayRows, key];
+  return [table.head, ...dayRows, { html: markup`<p class="aside">${marks.html} ${signs}</p>`, height }];
 }

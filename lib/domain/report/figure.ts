@@ -1,15 +1,7 @@
-import {
-  type Canvas,
-  type Chart,
-  type Drawing,
-  type KeyItem,
-  paintOf,
-  type Shape,
-  swatchOf,
-} from '../charts/drawing';
-import type { Wording } from '../format';
-import { type Block, heading, paragraph } from './blocks';
+import { type Canvas, type Chart, type Drawing, paintOf, type Shape, swatchOf } from '../charts/drawing';
+import { type Block, type Cell, heading, paragraph } from './blocks';
 import { type Html, markup } from './html';
+import type { Report } from './report';
 
 /** The app's light theme. Each ink of a chart is here under its own name. */
 export const COLOURS = {
@@ -31,8 +23,8 @@ export const COLOURS = {
   lowText: '#c62828',
 };
 
-export function pageCanvas({ t, format }: Wording, width: number, plotHeight: number): Canvas {
-  return { t, format, width, plotHeight, fontSize: 10 };
+export function pageCanvas(report: Report, plotHeight: number, width = report.width): Canvas {
+  return { t: report.t, format: report.format, width, plotHeight, fontSize: 10 };
 }
 
 function path(shape: Shape, colour: string, outline = ''): Html {
@@ -53,7 +45,7 @@ function painted(shape: Shape): Html | Html[] {
   return [path(shape, colour), path({ ...shape, stroke: Math.max(0, shape.stroke - 2.5) }, '#fff')];
 }
 
-export function svg({ width, height, fontSize, shapes, labels }: Drawing, className = ''): Html {
+function svg({ width, height, fontSize, shapes, labels }: Drawing, className = ''): Html {
   const texts = labels.map(({ text, x, y, anchor = 'middle', ink, bold }) => {
     const fill = ink && markup` fill="${COLOURS[ink]}"`;
     return markup`<text x="${x}" y="${y}" text-anchor="${anchor}" class="${bold && 'bold'}"${fill}>${text}</text>`;
@@ -62,34 +54,26 @@ export function svg({ width, height, fontSize, shapes, labels }: Drawing, classN
 }
 
 export function picture(drawing: Drawing, summary: string): Block {
-  return {
-    html: markup`<div role="img" aria-label="${summary}">${svg(drawing)}</div>`,
-    height: Math.ceil(drawing.height),
-  };
+  const html = markup`<div role="img" aria-label="${summary}">${svg(drawing)}</div>`;
+  return { html, height: Math.ceil(drawing.height) };
 }
 
-/** Text as wide as a swatch and its spacing, for measuring a line. */
-const SWATCH_TEXT = 'MMM\u00a0';
-
-function swatch(shape: Shape): Html {
-  return svg(swatchOf(shape), 'mark');
-}
-
-function keyLine(key: KeyItem[], width: number): Block {
-  const items = key.map(
-    ({ text, shape }) => markup`<span class="item">${swatch(shape)}&nbsp;${text}</span> `,
-  );
-  return {
-    ...paragraph(key.map(({ text }) => SWATCH_TEXT + text).join(' '), width, 'aside'),
-    html: markup`<p class="aside">${items}</p>`,
-  };
+/** A table's cell that holds a bar. */
+export function barCell(width: number, shapes: Shape[]): Cell {
+  return { text: '', html: svg({ width, height: 12, fontSize: 0, shapes, labels: [] }) };
 }
 
 export function chartBlocks(chart: Chart | null): Block[] {
   if (!chart) return [];
-  return [
-    heading(chart.title, chart.width),
-    { ...keyLine(chart.key, chart.width), keepsWithNext: true },
-    picture(chart, chart.summary),
-  ];
+  const items = chart.key.map(
+    ({ text, shape }) => markup`<span class="item">${svg(swatchOf(shape), 'mark')}&nbsp;${text}</span> `,
+  );
+  // MMM is as wide as a swatch and its spacing.
+  const { height } = paragraph(
+    chart.key.map(({ text }) => `MMM\u00a0${text}`).join(' '),
+    chart.width,
+    'aside',
+  );
+  const key = { html: markup`<p class="aside">${items}</p>`, height, keepsWithNext: true };
+  return [heading(chart.title, chart.width), key, picture(chart, chart.summary)];
 }

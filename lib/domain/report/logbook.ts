@@ -1,13 +1,14 @@
-import { group } from 'd3-array';
+import { group, sort } from 'd3-array';
 import { glucoseSpan } from '../charts/wording';
 import { entryWords, joinWords } from '../diary/words';
+import type { DiaryNote } from '../diaryNote';
 import type { Entry } from '../entry';
 import { isLow } from '../glucose';
 import { type Low, lowsContinuedOn } from '../lows';
 import { dayRuns, readingAt, type ReadingSeries, seriesFrom, seriesOfRuns } from '../readings';
 import { lastedMs, lowCount, lowTimes } from '../review/lows';
 import { valueStatistics } from '../statistics';
-import { type Day, dayOf, type Moment } from '../time';
+import { type Day, dayOf } from '../time';
 import { type Block, type Cell, heading, piecesOf, type Table, tableOf, TYPE } from './blocks';
 import { notesForLogbook } from './notes';
 import type { Report } from './report';
@@ -17,12 +18,7 @@ import { dayAndTimeOf, dayWithPart, meanAndShare, timeOf } from './wording';
 const COLUMNS = 6;
 /** A longer note goes beneath its entry, across the page, where it takes far fewer lines. */
 const MAX_LINES_BESIDE = 2;
-
-/** Rows that stay together, and the instant by which they are sorted. */
-interface Item {
-  atMs: number;
-  rows: Block[];
-}
+const LOW = { isBold: true, className: 'low' };
 
 function entryRows(entry: Entry, table: Table, report: Report): Block[] {
   const { format } = report;
@@ -30,13 +26,8 @@ function entryRows(entry: Entry, table: Table, report: Report): Block[] {
   const { range, context, carbs, insulin } = entryWords(entry, report);
   const reading = glucoseMgdl === null ? '' : `${format.glucose(glucoseMgdl)} · ${range}`;
   const wasLow = glucoseMgdl !== null && isLow(glucoseMgdl);
-  const cells: Cell[] = [
-    timeOf(report, entry),
-    wasLow ? { text: reading, isBold: true, className: 'low' } : reading,
-    context,
-    carbs,
-    insulin,
-  ];
+  const glucose = wasLow ? { text: reading, ...LOW } : reading;
+  const cells: Cell[] = [timeOf(report, entry), glucose, context, carbs, insulin];
   const room = table.roomAt(COLUMNS - 1);
   if (lineCount(note, { ...TYPE.body, width: room }) <= MAX_LINES_BESIDE) {
     return [table.row([...cells, note && piecesOf(note, room).join('')])];
@@ -56,17 +47,9 @@ function sensorText(series: ReadingSeries, report: Report): string {
   });
 }
 
-function lowText(low: Low, report: Report): string {
-  const words = {
-    times: lowTimes(report, low, report.timeZone),
-    glucose: report.format.glucose(low.lowest.mgdl),
-  };
-  return report.t('review.timeline.low', words);
-}
-
 /** Every entry, diary note and low, by day. A sensor day's readings are one line. */
-export function logbook(report: Report, width: number): Block[] {
-  const { t, format, review } = report;
+export function logbook(report: Report): Block[] {
+  const { t, format, review, width } = report;
   const table = tableOf(width, [
     [t('charts.time'), 62],
     [`${t('common.glucose')}, ${format.glucoseUnitName}`, 140],
@@ -86,47 +69,48 @@ export function logbook(report: Report, width: number): Block[] {
 
   const acrossRow = (time: string, text: string, look = {}): Block =>
     table.row([time, { text, span: COLUMNS - 1, ...look }]);
-  const continuedText = (start: Moment, end: Moment): string =>
-    t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) });
-  const itemAt = ({ atMs }: Moment, rows: Block[]): Item => ({ atMs, rows });
+  const noteRows = (note: DiaryNote): Block[] =>
+    table.textRows([timeOf(report, note), t('diary.note')], note.note);
+
+  function continuedRow({ start, end }: Low): Block {
+    const text = t('report.lowContinued', { start: dayAndTimeOf(report, start), end: timeOf(report, end) });
+    return acrossRow('', text, { className: 'low' });
+  }
+
+  function lowRow(low: Low): Block {
+    const words = { times: lowTimes(report, low, report.timeZone), glucose: format.glucose(low.lowest.mgdl) };
+    return acrossRow(timeOf(report, low.start), t('review.timeline.low', words), LOW);
+  }
 
   function dayRows(day: Day): Block[] {
     const isSensorDay = review.dayKinds.get(day) === 'sensor';
     const ownLows = lows.get(day) ?? [];
-    const runs = isSensorDay ? sensorRuns.get(day) : undefined;
-    const continued = [
-      ...review.continuedLows.filter((low) => low.day <= day && dayOf(low.end) >= day),
-      ...lowsContinuedOn(overMidnight, day),
+    // A meter's single low reading already has its entry's row.
+    const listedLows = ownLows.filter((low) => isSensorDay || lastedMs(low) > 0);
+    const items = [
+      ...listedLows.map((low) => ({ ...low.start, rows: [lowRow(low)] })),
+      ...(entries.get(day) ?? []).map((entry) => ({
+        atMs: entry.atMs,
+        rows: entryRows(entry, table, report),
+      })),
+      ...(notes.get(day) ?? []).map((note) => ({ atMs: note.atMs, rows: noteRows(note) })),
     ];
-    const opening = [
+    const runs = isSensorDay && sensorRuns.get(day);
+    const rows = [
       ...(runs
         ? [acrossRow('', sensorText(seriesOfRuns(sensor, runs), report), { className: 'muted' })]
         : []),
-      ...continued.map(({ start, end }) => acrossRow('', continuedText(start, end), { className: 'low' })),
+      ...review.continuedLows.filter((low) => low.day <= day && dayOf(low.end) >= day).map(continuedRow),
+      ...lowsContinuedOn(overMidnight, day).map(continuedRow),
+      ...sort(items, ({ atMs }) => atMs).flatMap((item) => item.rows),
     ];
-    const items = [
-      // A meter's single low reading already has its entry's row.
-      ...ownLows
-        .filter((low) => isSensorDay || lastedMs(low) > 0)
-        .map((low) =>
-          itemAt(low.start, [
-            acrossRow(timeOf(report, low.start), lowText(low, report), { isBold: true, className: 'low' }),
-          ]),
-        ),
-      ...(entries.get(day) ?? []).map((entry) => itemAt(entry, entryRows(entry, table, report))),
-      ...(notes.get(day) ?? []).map((note) =>
-        itemAt(note, table.textRows([timeOf(report, note), t('diary.note')], note.note)),
-      ),
-    ].sort((a, b) => a.atMs - b.atMs);
 
     const name = dayWithPart(report, day, 'full');
     const dayHead = (text: string): Block => table.row([{ text, isBold: true, span: COLUMNS }], 'shaded');
     const count = ownLows.length > 0 && lowCount(report, ownLows.length);
     const repeats = [table.head, dayHead(t('report.continued', { day: name }))];
-    return [
-      { ...dayHead(joinWords([name, count])), keepsWithNext: true },
-      ...[...opening, ...items.flatMap(({ rows }) => rows)].map((row) => ({ ...row, repeats })),
-    ];
+    const head = { ...dayHead(joinWords([name, count])), keepsWithNext: true };
+    return [head, ...rows.map((row) => ({ ...row, repeats }))];
   }
 
   return [heading(t('report.logbook'), width), table.head, ...days.sort((a, b) => a - b).flatMap(dayRows)];

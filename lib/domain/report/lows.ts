@@ -15,15 +15,12 @@ const MAX_LISTED = 10;
 /** The longest five, and the lowest of the rest, oldest first. Single readings have no length to go by. */
 function worstLows(lows: Low[]): Low[] {
   const longest = sortedLows(lows, 'longest').filter((low) => lastedMs(low) > 0);
-  const worst = [...new Set([...longest.slice(0, MAX_LISTED / 2), ...sortedLows(lows, 'lowest')])].slice(
-    0,
-    MAX_LISTED,
-  );
-  return lows.filter((low) => worst.includes(low));
+  const ranked = [...new Set([...longest.slice(0, MAX_LISTED / 2), ...sortedLows(lows, 'lowest')])];
+  return ranked.slice(0, MAX_LISTED).sort((one, other) => one.start.atMs - other.start.atMs);
 }
 
-function lowTable(report: Report, width: number): Block[] {
-  const { t, format, review, logged, medications } = report;
+function lowTable(report: Report): Block[] {
+  const { t, format, review, logged, medications, width } = report;
   const listed = worstLows(review.lows);
   const unlisted = review.lows.length - listed.length;
   const table = tableOf(width, [
@@ -36,10 +33,8 @@ function lowTable(report: Report, width: number): Block[] {
     const lowest = { text: format.glucose(low.lowest.mgdl), isBold: true, className: 'low' };
     const duration = lastedMs(low) > 0 ? format.duration(lastedMs(low)) : '';
     const before = leadUpLines(report, low, logged, medications).map((line) => leadUpLineText(report, line));
-    return table.textRows(
-      [dayAndTimeOf(report, low.start), lowest, duration],
-      before.join('; ') || t('review.lows.nothingBefore'),
-    );
+    const cells = [dayAndTimeOf(report, low.start), lowest, duration];
+    return table.textRows(cells, before.join('; ') || t('review.lows.nothingBefore'));
   });
   return [
     heading(t(unlisted > 0 ? 'report.lows.worst' : 'report.lows.every'), width, 'subheading'),
@@ -49,8 +44,8 @@ function lowTable(report: Report, width: number): Block[] {
   ];
 }
 
-function whatRepeats(report: Report, width: number): Block[] {
-  const { t, review, logged } = report;
+function whatRepeats(report: Report): Block[] {
+  const { t, review, logged, width } = report;
   const lines = repeatsOf(review, logged).map((repeat) => repeatWords(report, repeat));
   if (lines.length === 0) return [];
   return [
@@ -60,8 +55,8 @@ function whatRepeats(report: Report, width: number): Block[] {
   ];
 }
 
-export function lowsSection(report: Report, width: number): Block[] {
-  const { t, format, review } = report;
+export function lowsSection(report: Report): Block[] {
+  const { t, format, review, width } = report;
   const { lows, continuedLows } = review;
   if (lows.length === 0) return [];
   const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
@@ -74,12 +69,12 @@ export function lowsSection(report: Report, width: number): Block[] {
     durationsText(report, lows),
     continuedLows.length > 0 && t('report.lows.continued', { count: continuedLows.length }),
   ];
-  const chart = lowsByHourChart(lows, pageCanvas(report, width, 60));
+  const chart = lowsByHourChart(lows, pageCanvas(report, 60));
   return [
     heading(t('review.lows.title'), width),
     paragraph(`${joinWords(facts, '. ')}.`, width),
     ...(lows.length > 1 ? [heading(chart.title, width, 'subheading'), picture(chart, chart.summary)] : []),
-    ...whatRepeats(report, width),
-    ...lowTable(report, width),
+    ...whatRepeats(report),
+    ...lowTable(report),
   ];
 }

@@ -13,11 +13,7 @@ const MAX_OTHER_NOTES = 20;
 /** The logbook leaves out a line that was logged on this many days, such as a daily tablet. */
 const ROUTINE_DAYS = 7;
 
-interface RepeatedLine {
-  key: string;
-  text: string;
-  days: number[];
-}
+type RepeatedLine = { key: string; text: string; days: number[] };
 
 /** The most frequent first. Entries' notes count too, but a line that only ever describes a meal is left out. */
 function repeatedLines({ review, entries }: Report): RepeatedLine[] {
@@ -48,8 +44,8 @@ export function notesForLogbook(report: Report): DiaryNote[] {
 }
 
 /** Each repeated line once, then the newest of the other diary notes. */
-export function notesSection(report: Report, width: number): Block[] {
-  const { t, format, review } = report;
+export function notesSection(report: Report): Block[] {
+  const { t, format, review, width } = report;
   const repeated = repeatedLines(report);
   const others = withoutLines(review.notes, repeated).reverse();
   if (repeated.length + others.length === 0) return [];

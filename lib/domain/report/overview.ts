@@ -23,8 +23,8 @@ import {
   sideBySide,
   tableOf,
 } from './blocks';
-import { chartBlocks, pageCanvas, svg } from './figure';
-import { keyTiles, rangeTable } from './keyNumbers';
+import { barCell, chartBlocks, pageCanvas } from './figure';
+import { goalGroupOf, keyTiles, rangeTable } from './keyNumbers';
 import type { Report } from './report';
 
 const PLOT_HEIGHT = { min: 110, max: 300 };
@@ -45,30 +45,21 @@ function onSharedScale(review: Review): Review {
   return { ...review, statistics: { ...own, minMgdl, maxMgdl } };
 }
 
-function keyNotes(report: Report, width: number): Block[] {
-  const { t, format, review, settings } = report;
+function keyNotes(report: Report): Block[] {
+  const { t, format, review, width } = report;
   const sources = sourcesOf(review).filter(({ statistics }) => (statistics?.count ?? 0) >= MIN_READINGS);
   if (sources.length === 0) return [];
   const wasNote = sources.map((own) => keyFigures(own, report)!.wasNote).find(Boolean) ?? null;
-  const notes = joinWords(
-    [
-      t('report.readingsNotTime'),
-      sources.some(({ source }) => source === 'sensor') &&
-        t(`report.goals.${settings.targetSet === 'older' ? 'older' : 'adults'}`),
-      wasNote && `${wasNote}.`,
-    ],
-    ' ',
+  const goals = sources.some(({ source }) => source === 'sensor') && t(`report.goals.${goalGroupOf(report)}`);
+  const notes = paragraph(
+    joinWords([t('report.readingsNotTime'), goals, wasNote && `${wasNote}.`], ' '),
+    width,
+    'aside',
   );
-  const lows = t('report.lowsOfBoth', {
-    limit: format.glucoseWithUnit(RANGE_LIMITS_MGDL.low),
-    lows: format.count(review.lows.length),
-  });
-  return [
-    ...(review.other
-      ? [paragraph(joinWords([lows, lowsAWeek(review, report)?.text ?? null]), width, 'subheading')]
-      : []),
-    paragraph(notes, width, 'aside'),
-  ];
+  if (!review.other) return [notes];
+  const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
+  const lows = t('report.lowsOfBoth', { limit, lows: format.count(review.lows.length) });
+  return [paragraph(joinWords([lows, lowsAWeek(review, report)?.text ?? null]), width, 'subheading'), notes];
 }
 
 /** In range is pale, so that what lies below and above it stands out in black and white too. */
@@ -81,11 +72,11 @@ function rangeBar({ rangeWeights }: ValueStatistics, width: number): Cell {
     const path = rectangle(tenth(start), 2, tenth(Math.max(1, length - 1)), 9);
     return length > 0 ? { path, ink, opacity: ink === 'inRange' ? 0.35 : 1 } : [];
   });
-  return { text: '', html: svg({ width, height: 12, fontSize: 0, shapes, labels: [] }) };
+  return barCell(width, shapes);
 }
 
-function partsOfDay(report: Report, width: number): Block[] {
-  const { t, format, review } = report;
+function partsOfDay(report: Report): Block[] {
+  const { t, format, review, width } = report;
   if ((review.statistics?.count ?? 0) < MIN_READINGS && !review.other) return [];
   const sources = sourcesOf(review);
   const table = tableOf(width, [
@@ -118,18 +109,13 @@ function partsOfDay(report: Report, width: number): Block[] {
   return [heading(t('charts.byPart.title'), width), table.head, ...rows];
 }
 
-function yourTargets(report: Report, width: number): Block[] {
-  const { t, format, review, settings } = report;
+function yourTargets(report: Report): Block[] {
+  const { t, format, review, settings, width } = report;
   const figures = targetFigures(withSource(review, 'meter'), report, settings.targetSet);
   if (!figures) return [];
   const { headline, rows, leftOut } = figures;
-  const targetSet = joinWords(
-    [
-      t(`profile.targets.sets.${settings.targetSet}`),
-      settings.targetSet === 'ru' && `A1c <${format.number(settings.individualA1c ?? 0, 1)}%`,
-    ],
-    ', ',
-  );
+  const a1c = settings.targetSet === 'ru' && `A1c <${format.number(settings.individualA1c ?? 0, 1)}%`;
+  const targetSet = joinWords([t(`profile.targets.sets.${settings.targetSet}`), a1c], ', ');
   const table = tableOf(width, [
     [t('report.context'), 19],
     [t('report.target'), 26],
@@ -151,7 +137,7 @@ function yourTargets(report: Report, width: number): Block[] {
   ];
 }
 
-function questions({ t, options }: Report, width: number): Block[] {
+function questions({ t, options, width }: Report): Block[] {
   const lines = linesOf(options.questions);
   if (lines.length === 0) return [];
   const texts = lines.length > MAX_QUESTION_LINES ? [options.questions] : lines;
@@ -160,8 +146,8 @@ function questions({ t, options }: Report, width: number): Block[] {
 }
 
 /** The sections of page one, which must be enough for a doctor who reads no further. */
-export function overview(report: Report, width: number, height: number): Block[][] {
-  const { t, review } = report;
+export function overview(report: Report, height: number): Block[][] {
+  const { t, review, width } = report;
   const sources = sourcesOf(review);
   const column = columnWidth(width, sources.length);
   const bySource = (blocksOf: (own: Review) => Block[]): Block => sideBySide(sources.map(blocksOf), column);
@@ -173,14 +159,14 @@ export function overview(report: Report, width: number, height: number): Block[]
     ]),
     ...lab.map((piece) => paragraph(piece, width, 'note')),
     bySource((own) => rangeTable(own, report, column)),
-    ...keyNotes(report, width),
-    ...yourTargets(report, width),
+    ...keyNotes(report),
+    ...yourTargets(report),
   ];
   const typicalDays = (plotHeight: number): Block =>
     bySource((own) =>
-      chartBlocks(typicalDayChart(onSharedScale(own), pageCanvas(report, column, plotHeight))),
+      chartBlocks(typicalDayChart(onSharedScale(own), pageCanvas(report, plotHeight, column))),
     );
-  const bottom = [partsOfDay(report, width), questions(report, width)];
+  const bottom = [partsOfDay(report), questions(report)];
   const spare = height - heightOf([...top, typicalDays(PLOT_HEIGHT.min), ...bottom.flat()]);
   const plotHeight = Math.min(PLOT_HEIGHT.min + Math.max(0, spare), PLOT_HEIGHT.max);
   return [[...top, typicalDays(plotHeight)], ...bottom];

@@ -12,12 +12,12 @@ import type { Report } from './report';
 const RECENT_DAYS = 14;
 
 /** The period's last 14 days up to its last entry, or the timeline of a single day. */
-export function recentDays(report: Report, width: number): Block[] {
-  const { t, review, entries, medications } = report;
+export function recentDays(report: Report): Block[] {
+  const { t, review, entries, medications, width } = report;
   const { span, dayKinds } = review;
   if (!isSeveralDays(span)) {
     const input = { ...review, series: review.allReadings, entries };
-    return chartBlocks(timelineChart(input, medications, pageCanvas(report, width, 170), report.timeZone));
+    return chartBlocks(timelineChart(input, medications, pageCanvas(report, 170), report.timeZone));
   }
 
   const [firstDay, lastDay] = extent([...review.days, ...review.totals], ({ day }) => day);
@@ -27,5 +27,5 @@ export function recentDays(report: Report, width: number): Block[] {
   const title = heading(t('report.lastDays', { count: days.length, dates }), width);
   const kinds = days.flatMap((day) => dayKinds.get(day) ?? []);
   const isSensor = kinds.length > 0 && sourceMix(kinds).main === 'sensor';
-  return [title, ...(isSensor ? dayCurves : dayGrid)(days, report, width)];
+  return [title, ...(isSensor ? dayCurves : dayGrid)(days, report)];
 }

@@ -16,6 +16,8 @@ export interface Report extends EntryWording {
   settings: Pick<Settings, 'diabetesType' | 'targetSet' | 'individualA1c'>;
   options: ReportOptions;
   paper: Paper;
+  /** Between the margins. */
+  width: number;
   madeAt: Moment;
   timeZone: string;
 }

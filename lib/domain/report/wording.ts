@@ -47,15 +47,12 @@ export function signedAmount({ format }: Report, amount: Amount, value: number):
   return SIGNS[amount] + (amount === 'carbs' ? format.carbsWithUnit(value) : format.number(value));
 }
 
-export function amountsKey({ t }: Report): string {
-  return t('report.signs', SIGNS);
-}
+export const amountsKey = ({ t }: Report): string => t('report.signs', SIGNS);
 
 /** The values for "mean 128 · 83% in 70–180". */
-export function meanAndShare(
-  { format }: Report,
-  statistics: ValueStatistics,
-): Record<'mean' | 'share' | 'limits', string> {
+type MeanAndShare = Record<'mean' | 'share' | 'limits', string>;
+
+export function meanAndShare({ format }: Report, statistics: ValueStatistics): MeanAndShare {
   const share = format.share(rangeShares(statistics).inRange);
   return { mean: format.glucose(statistics.meanMgdl), share, limits: format.inRangeLimits };
 }

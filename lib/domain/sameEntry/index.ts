@@ -2,7 +2,7 @@
 // such value from one of its two rows (duplicates.ts). The plans choose which, and say what to store.
 
 export { startComparison, withoutSecondApp } from './pairs';
-export { type ImportCounts, type ImportPlan, planImport } from './planImport';
+export { type ImportCounts, type ImportPlan, planImport, type RowChange } from './planImport';
 export { planInsulins, type StoredInsulin } from './planInsulins';
-export { planRestore, type RestoreCounts } from './planRestore';
+export { planRestore, type RestoreCounts, type RestorePlan } from './planRestore';
 export { type FormerValue, hasNumbers, isBare, isEmpty, type StoredRow } from './rows';

@@ -14,12 +14,14 @@ export interface ImportCounts {
   loggedByHand: number;
 }
 
+/** An existing row that is left with no values is to be removed. */
+export type RowChange = Record<'before' | 'after', StoredRow>;
+
 export interface ImportPlan<Added> {
   added: Added[];
   /** Values that the file adds to existing entries, which lacked them. */
   joined: EntryValues[];
-  /** An existing row that is left with no values is to be removed. */
-  changes: { before: StoredRow; after: StoredRow }[];
+  changes: RowChange[];
   counts: ImportCounts;
 }
 

@@ -3,11 +3,11 @@ import { type BackupState, isReminderDue } from '../../domain/backup/state';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { countEntriesSince, readBackupState } from '../../storage/backup/state';
 import { attempt } from '../core/attempt';
-import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
 import { useLiveQuery } from '../core/live';
 import { showNotice } from '../core/notices';
 import { useNow, useToday } from '../core/now';
+import { currentDiary } from '../core/startup';
 import { runJob, showProgress } from '../longJobs';
 import { counted, useBackupStatus } from './status';
 
@@ -33,35 +33,20 @@ export function useEntriesAtRisk(): number {
   return isDue ? data : 0;
 }
 
-interface BackupActions {
-  /** To the daily folder, or else to one that the user picks. */
-  backUp(): void;
-  backUpElsewhere(): void;
-  stopDailyBackups(): void;
-  putOff(): void;
+/** To the daily folder if there is one, unless the user `picksFolder`. */
+export function backUp({ picksFolder = false } = {}): void {
+  void runJob('backUp', async (diary) => {
+    const daily = picksFolder ? null : (await diary.db.read(readBackupState)).folder;
+    const folder = daily && (await backupFiles.hasFolder(daily)) ? daily : await backupFiles.pickFolder();
+    if (folder === null) return;
+    const { entries } = await backUpTo(diary, backupFiles, folder, showProgress('backUp'));
+    useBackupStatus.setState({ folderProblem: null });
+    showNotice({ text: translator.t('backup.backedUp', counted(entries)) });
+  });
 }
 
-export function useBackupActions(): BackupActions {
-  const diary = useDiary();
-
-  function backUp(keepsFolder: boolean): Promise<void> {
-    return runJob('backUp', async () => {
-      const daily = keepsFolder ? (await diary.db.read(readBackupState)).folder : null;
-      const folder =
-        daily !== null && (await backupFiles.hasFolder(daily)) ? daily : await backupFiles.pickFolder();
-      if (folder === null) return;
-      const { entries } = await backUpTo(diary, backupFiles, folder, showProgress('backUp'));
-      useBackupStatus.setState({ folderProblem: null });
-      showNotice({ text: translator.t('backup.backedUp', counted(entries)) });
-    });
-  }
-
-  return {
-    backUp: () => void backUp(true),
-    backUpElsewhere: () => void backUp(false),
-    async stopDailyBackups() {
-      if (await attempt(stopDailyBackups(diary))) useBackupStatus.setState({ folderProblem: null });
-    },
-    putOff: () => void attempt(putOffReminder(diary)),
-  };
+export async function forgetFolder(): Promise<void> {
+  if (await attempt(stopDailyBackups(currentDiary()))) useBackupStatus.setState({ folderProblem: null });
 }
+
+export const remindLater = (): void => void attempt(putOffReminder(currentDiary()));

@@ -2,23 +2,22 @@ import { checkBackup } from '../../actions/backup/backupFile';
 import { removeCopy } from '../../actions/backup/copies';
 import { backupFromDamagedCopy } from '../../actions/backup/repair';
 import {
-  hasRestoreUnderWay,
   isDiaryEmpty,
   restoreBackup,
   type RestoreReport,
+  restoreUnderWay,
 } from '../../actions/backup/restore';
+import type { Diary } from '../../actions/diary';
 import { type Copy, copyName } from '../../domain/backup/copies';
-import type { BackupSummary } from '../../domain/backup/format';
 import type { ByteSource } from '../../domain/csv/table';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { attempt } from '../core/attempt';
-import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
 import { showNotice } from '../core/notices';
-import { ask } from '../core/questions';
+import { ask, confirm } from '../core/questions';
 import { runJob, showProgress, waitForUser } from '../longJobs';
-import { useAskToRing } from '../reminders/permission';
-import { damagedDiary } from './repair';
+import { askToRing } from '../reminders/permission';
+import { asDamaged } from './repair';
 import { counted, refreshCopies, when } from './status';
 
 const { t } = translator;
@@ -26,83 +25,61 @@ const { t } = translator;
 /** The share of a restore's time that checking the file takes. */
 const CHECKING = 0.1;
 
-export function announceRestored(report: RestoreReport): void {
-  const { added, updated, removed, skipped, notesTooLong } = report;
-  const others = Object.entries({ updated, removed, skipped, notesTooLong }).flatMap(([name, count]) =>
-    count > 0 ? t(`backup.${name as 'updated'}`, counted(count)) : [],
+export function announceRestored(diary: Diary, { added, setsReminders, ...counts }: RestoreReport): void {
+  const others = Object.entries(counts).flatMap(([name, count]) =>
+    count > 0 ? t(`backup.${name as keyof typeof counts}`, counted(count)) : [],
   );
-  const isUnchanged = added === 0 && others.length === 0;
-  const text = isUnchanged
-    ? t('backup.nothingNew')
-    : [t('backup.restored', counted(added)), ...others].join('. ');
-  showNotice({ text, isFailure: skipped + notesTooLong > 0 });
+  const first = added + others.length > 0 ? t('backup.restored', counted(added)) : t('backup.nothingNew');
+  showNotice({ text: [first, ...others].join('. '), isFailure: counts.skipped + counts.notesTooLong > 0 });
+  if (setsReminders) askToRing(diary);
 }
 
-async function confirm({ createdAt, entries }: BackupSummary, isEmpty: boolean): Promise<boolean> {
-  const holds = t('backup.question.holds', { ...counted(entries), when: when(createdAt) });
+/** For use inside `runJob`. A diary with entries is always asked first. */
+export async function restoreFile(
+  diary: Diary,
+  file: ByteSource,
+  { asksFirst = true, isOffPhone = true } = {},
+): Promise<void> {
+  const summary = await checkBackup(backupFiles, file, showProgress('restore', 0, CHECKING));
+  const isEmpty = await isDiaryEmpty(diary.db);
+  if (!isEmpty || asksFirst) {
+    waitForUser();
+    const holds = t('backup.question.holds', { ...counted(summary.entries), when: when(summary.createdAt) });
+    const message = `${holds}\n\n${t(isEmpty ? 'backup.question.fills' : 'backup.question.adds')}`;
+    const question = { title: t('backup.question.title'), message, action: t('backup.question.confirm') };
+    if (!(await confirm(question))) return;
+  }
+  try {
+    const show = showProgress('restore', CHECKING);
+    announceRestored(diary, await restoreBackup(diary.db, backupFiles, { file, summary, isOffPhone }, show));
+  } catch (error) {
+    // A notice, because the button that shows the failure disappears once the Diary has entries.
+    if (await restoreUnderWay(backupFiles)) showNotice({ text: t('backup.restoreStopped'), isFailure: true });
+    throw error;
+  }
+}
+
+/** Resolves to a backup of what can be read from it, unless the user deletes it or cancels. */
+async function openDamagedCopy(diary: Diary, copy: Copy): Promise<ByteSource | undefined> {
   const answer = await ask({
-    title: t('backup.question.title'),
-    message: `${holds}\n\n${t(isEmpty ? 'backup.question.fills' : 'backup.question.adds')}`,
+    title: t('backup.copies.damaged'),
+    message: t('backup.copies.damagedHelp'),
     choices: [
-      { answer: 'restore', label: t('backup.question.confirm'), look: 'primary' },
+      { answer: 'salvage', label: t('backup.repair.readable') },
+      { answer: 'delete', label: t('backup.copies.delete'), look: 'danger' },
       { answer: 'cancel', label: t('common.cancel') },
     ],
   });
-  return answer === 'restore';
+  if (answer === 'salvage') return backupFromDamagedCopy(asDamaged(diary), copy, showProgress('restore'));
+  if (answer === 'delete') await attempt(removeCopy(backupFiles, copyName(copy)), 'notDeleted');
+  await refreshCopies();
 }
 
-interface RestoreActions {
-  /** For use inside `runJob`. A diary with entries is always asked first. */
-  restoreFile(file: ByteSource, options: { asksFirst: boolean }): Promise<void>;
-  openCopy(copy: Copy): void;
-}
-
-export function useRestore(): RestoreActions {
-  const diary = useDiary();
-  const askToRing = useAskToRing();
-
-  async function restore(file: ByteSource, { asksFirst = false, isOffPhone = true }): Promise<void> {
-    const summary = await checkBackup(backupFiles, file, showProgress('restore', 0, CHECKING));
-    const isEmpty = await isDiaryEmpty(diary.db);
-    if (!isEmpty || asksFirst) {
-      waitForUser();
-      if (!(await confirm(summary, isEmpty))) return;
-    }
-    const source = { file, summary, isOffPhone };
-    const show = showProgress('restore', CHECKING);
-    const report = await restoreBackup(diary.db, backupFiles, source, show).catch(async (error: unknown) => {
-      // A notice, because the button that shows the failure disappears once the Diary has entries.
-      if (await hasRestoreUnderWay(backupFiles))
-        showNotice({ text: t('backup.restoreStopped'), isFailure: true });
-      throw error;
-    });
-    announceRestored(report);
-    if (report.setsReminders) askToRing();
-  }
-
-  async function openDamaged(copy: Copy): Promise<void> {
-    const answer = await ask({
-      title: t('backup.copies.damaged'),
-      message: t('backup.copies.damagedHelp'),
-      choices: [
-        { answer: 'salvage', label: t('backup.repair.readable') },
-        { answer: 'delete', label: t('backup.copies.delete'), look: 'danger' },
-        { answer: 'cancel', label: t('common.cancel') },
-      ],
-    });
-    if (answer === 'delete')
-      await attempt(removeCopy(backupFiles, copyName(copy)), 'notDeleted').then(refreshCopies);
-    if (answer !== 'salvage') return;
-    const file = await backupFromDamagedCopy(damagedDiary(diary.db), copy, showProgress('restore'));
-    await restore(file, { asksFirst: true, isOffPhone: false });
-  }
-
-  return {
-    restoreFile: restore,
-    openCopy: (copy) =>
-      void runJob('restore', async () => {
-        if (copy.kind === 'damaged') await openDamaged(copy);
-        else await restore(await backupFiles.read(copyName(copy)), { asksFirst: true, isOffPhone: false });
-      }),
-  };
+export function openCopy(copy: Copy): void {
+  void runJob('restore', async (diary) => {
+    const file = await (copy.kind === 'damaged'
+      ? openDamagedCopy(diary, copy)
+      : backupFiles.read(copyName(copy)));
+    if (file) await restoreFile(diary, file, { isOffPhone: false });
+  });
 }

@@ -7,21 +7,13 @@ import { momentIn, momentNow } from '../../domain/zone';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { deviceClock, translator, useDevice } from '../core/device';
 
-interface BackupStatus {
+export const useBackupStatus = create(() => ({
   /** Whether damage has been found since the diary was opened. */
-  isDamaged: boolean;
-  /** Why the daily backup was not made. */
-  folderProblem: string | null;
-  copies: Copy[];
-}
-
-export const useBackupStatus = create<BackupStatus>(() => ({
   isDamaged: false,
-  folderProblem: null,
-  copies: [],
+  /** Why the daily backup was not made. */
+  folderProblem: null as string | null,
+  copies: [] as Copy[],
 }));
-
-const { t } = translator;
 
 export function noteDamage(error: unknown): void {
   if (failureCause(error) === 'damaged') useBackupStatus.setState({ isDamaged: true });
@@ -31,10 +23,9 @@ export async function refreshCopies(): Promise<void> {
   useBackupStatus.setState({ copies: copiesAmong(await backupFiles.list().catch(() => [])) });
 }
 
-/** Works with no open diary, because backups are worded without units. */
-function plainFormat(): Formatter {
-  return createFormatter(t, useDevice.getState(), { glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 });
-}
+/** For counts and dates, which need no open diary: its units are never shown. */
+export const plainFormat = (): Formatter =>
+  createFormatter(translator.t, useDevice.getState(), { glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 });
 
 export function counted(count: number): { count: number; number: string } {
   return { count, number: plainFormat().count(count) };

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { checkSmallDiary, keepDailyCopy, removeLeftovers } from '../../actions/backup/copies';
 import { countChanges, keepFolderCurrent } from '../../actions/backup/folder';
-import { finishRestore, hasRestoreUnderWay } from '../../actions/backup/restore';
+import { finishRestore, restoreUnderWay } from '../../actions/backup/restore';
 import type { Diary } from '../../actions/diary';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { onReturnToApp } from '../../platform/foreground';
@@ -9,7 +9,7 @@ import { emptyLog } from '../../storage/open';
 import { useSettings } from '../core/contexts';
 import type { OpenedDiary } from '../core/startup';
 import { causeOf, runJob, showProgress, useLongJob } from '../longJobs';
-import { useAskToRing } from '../reminders/permission';
+import { askToRing } from '../reminders/permission';
 import { announceRestored } from './restore';
 import { noteDamage, useBackupStatus } from './status';
 
@@ -47,23 +47,19 @@ function scheduleUpkeep(diary: Diary): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
+async function resumeRestore(diary: Diary): Promise<void> {
+  if (!(await restoreUnderWay(backupFiles))) return;
+  await runJob('restore', async () => {
+    const report = await finishRestore(diary.db, backupFiles, showProgress('restore'));
+    if (report) announceRestored(diary, report);
+  });
+}
+
 /** Makes the automatic copies and backups, and finishes a restore that was cut short. */
 export function useBackupUpkeep({ diary, gotReminders }: OpenedDiary): void {
   const { onboarded } = useSettings();
-  const askToRing = useEffectEvent(useAskToRing());
-
   useEffect(() => (onboarded ? scheduleUpkeep(diary) : undefined), [diary, onboarded]);
   useEffect(() => (backupFiles.keepsFolders ? countChanges(diary) : undefined), [diary]);
-  useEffect(() => {
-    async function resume(): Promise<void> {
-      if (gotReminders) askToRing();
-      if (!(await hasRestoreUnderWay(backupFiles))) return;
-      await runJob('restore', async () => {
-        const report = await finishRestore(diary.db, backupFiles, showProgress('restore'));
-        if (report) announceRestored(report);
-        if (report?.setsReminders) askToRing();
-      });
-    }
-    resume().catch(() => {});
-  }, [diary, gotReminders]);
+  useEffect(() => (gotReminders ? askToRing(diary) : undefined), [diary, gotReminders]);
+  useEffect(() => void resumeRestore(diary).catch(() => {}), [diary]);
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { translator } from './device';
 
 export interface Question<Answer extends string = string> {
   title: string;
@@ -30,4 +31,19 @@ export function ask<Answer extends string>(question: Question<Answer>): Promise<
     };
     useQuestions.setState(({ waiting }) => ({ waiting: [...waiting, open] }));
   });
+}
+
+interface Confirmation extends Omit<Question, 'choices'> {
+  action: string;
+  look?: 'primary' | 'danger';
+  cancel?: string;
+}
+
+/** Resolves to whether the user chose the action. */
+export async function confirm({ action, look = 'primary', cancel, ...text }: Confirmation): Promise<boolean> {
+  const choices = [
+    { answer: 'yes', label: action, look },
+    { answer: 'no', label: cancel ?? translator.t('common.cancel') },
+  ];
+  return (await ask({ ...text, choices })) === 'yes';
 }

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { openWithCopy } from '../../actions/backup/copies';
-import { finishRestore, hasRestoreUnderWay } from '../../actions/backup/restore';
+import { finishRestore, restoreUnderWay } from '../../actions/backup/restore';
 import { takeBackUnfinishedImports } from '../../actions/csv/undoImport';
 import type { Diary } from '../../actions/diary';
 import { type FailureCause, failureCause } from '../../domain/failure';
@@ -30,11 +30,19 @@ export interface OpenedDiary {
 
 type Startup =
   | { phase: 'opening' | 'waitingForOtherTab' | 'migrating' | 'restoring' | 'repairing' }
-  /** `db` is null if SQLite itself did not start. */
-  | { phase: 'failed'; cause: FailureCause; db: Database | null }
+  /** `diary` is null if SQLite itself did not start. */
+  | { phase: 'failed'; cause: FailureCause; diary: Diary | null }
   | { phase: 'ready'; opened: OpenedDiary };
 
 export const useStartup = create<Startup>(() => ({ phase: 'opening' }));
+
+/** The diary that is open, or that failed to open. For work that outlives the screen that started it. */
+export function currentDiary(): Diary {
+  const startup = useStartup.getState();
+  return (startup.phase === 'ready' ? startup.opened : (startup as { diary: Diary })).diary;
+}
+
+const diaryIn = (db: Database): Diary => ({ db, clock: deviceClock, newId: randomUUID });
 
 const report = (startup: Startup): void => useStartup.setState(startup, true);
 
@@ -57,12 +65,12 @@ async function openDiary(file: Sql): Promise<OpenedDiary> {
 
   let gotReminders = false;
   // Before set-up, finish the restore first, because it brings the settings. Later it runs in the background.
-  if (!settings.onboarded && (await hasRestoreUnderWay(backupFiles).catch(() => false))) {
+  if (!settings.onboarded && (await restoreUnderWay(backupFiles).catch(() => null))) {
     report({ phase: 'restoring' });
     gotReminders = (await finishRestore(db, backupFiles).catch(() => null))?.setsReminders ?? false;
     [settings, medications] = await readProfile();
   }
-  return { diary: { db, clock: deviceClock, newId: randomUUID }, settings, medications, gotReminders };
+  return { diary: diaryIn(db), settings, medications, gotReminders };
 }
 
 let lock: Promise<void> | undefined;
@@ -78,7 +86,11 @@ export async function startOpening(): Promise<void> {
   await Promise.all([open(), loadFonts()]).then(
     ([opened]) => report({ phase: 'ready', opened }),
     (error: unknown) =>
-      report({ phase: 'failed', cause: failureCause(error), db: file ? queuedDatabase(file) : null }),
+      report({
+        phase: 'failed',
+        cause: failureCause(error),
+        diary: file ? diaryIn(queuedDatabase(file)) : null,
+      }),
   );
 }
 

@@ -7,7 +7,7 @@ import { basalInsulins, type ReminderChoice, remindersFor } from '../../domain/r
 import { allReminders } from '../../storage/reminders';
 import { attempt } from '../core/attempt';
 import { useDiary, useMedications, useWording } from '../core/contexts';
-import { ask } from '../core/questions';
+import { ask, confirm } from '../core/questions';
 
 /** A slow or failed look-up offers nothing, and so never delays a save. */
 export function useInsulinsLike(text: string): KnownInsulin[] {
@@ -84,15 +84,8 @@ export function useRemoveMedication(): (medication: Medication) => void {
     const choice = await askAboutReminders(id, title, message);
     if (choice) return removeMedication(diary, id, choice);
     if (choice === null) return;
-    const answer = await ask({
-      title,
-      message,
-      choices: [
-        { answer: 'delete', label: t('common.delete'), look: 'danger' },
-        { answer: 'cancel', label: t('common.cancel') },
-      ],
-    });
-    if (answer === 'delete') await removeMedication(diary, id);
+    if (await confirm({ title, message, action: t('common.delete'), look: 'danger' }))
+      await removeMedication(diary, id);
   }
   return (medication) => void attempt(remove(medication), 'notDeleted');
 }

@@ -12,7 +12,7 @@ import { attempt } from '../core/attempt';
 import { useDiary, useFormat } from '../core/contexts';
 import { type Live, useLiveQuery } from '../core/live';
 import { showNotice } from '../core/notices';
-import { useAskToRing } from './permission';
+import { askToRing } from './permission';
 
 export function useReminderRecords(): Live<Records> {
   const { clock } = useDiary();
@@ -36,7 +36,6 @@ export function useReminderEditing(): ReminderEditing {
   const { t } = useTranslation();
   const diary = useDiary();
   const format = useFormat();
-  const askToRing = useAskToRing();
 
   async function save(reminder: Reminder): Promise<string | null> {
     const problem = await saveReminder(diary, reminder).then(
@@ -44,7 +43,7 @@ export function useReminderEditing(): ReminderEditing {
       (error: unknown) => t('common.notSaved', { cause: format.failure(error) }),
     );
     if (problem) haptics.refused();
-    else if (reminder.enabled) askToRing();
+    else if (reminder.enabled) askToRing(diary);
     return problem;
   }
 

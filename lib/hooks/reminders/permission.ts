@@ -5,7 +5,7 @@ import { scheduler } from '../../platform/reminders/scheduler';
 import { useDiary } from '../core/contexts';
 import { translator } from '../core/device';
 import { showNotice } from '../core/notices';
-import { ask } from '../core/questions';
+import { confirm } from '../core/questions';
 import { replan } from './replanning';
 
 const { t } = translator;
@@ -17,19 +17,17 @@ export async function openSystemPage(open: () => Promise<void>): Promise<void> {
 async function offerExactAlarms(diary: Diary): Promise<void> {
   const { openExactAlarmSettings } = scheduler;
   if (!openExactAlarmSettings || !(await claimExactAlarmOffer(diary))) return;
-  const answer = await ask({
+  const isWanted = await confirm({
     title: t('reminders.exact.title'),
     message: t('reminders.exact.why'),
-    choices: [
-      { answer: 'open', label: t('reminders.openSettings'), look: 'primary' },
-      { answer: 'later', label: t('reminders.exact.later') },
-    ],
+    action: t('reminders.openSettings'),
+    cancel: t('reminders.exact.later'),
   });
-  if (answer === 'open') await openSystemPage(openExactAlarmSettings);
+  if (isWanted) await openSystemPage(openExactAlarmSettings);
 }
 
 /** Resolves to whether reminders are allowed. */
-async function askToRing(diary: Diary): Promise<boolean> {
+async function requestPermission(diary: Diary): Promise<boolean> {
   await prepareScheduler(scheduler, t);
   const isAllowed = (await scheduler.askPermission()) === 'granted';
   await replan(diary);
@@ -38,16 +36,16 @@ async function askToRing(diary: Diary): Promise<boolean> {
 }
 
 /** Asks for notification permission. Call it after setting something to ring; the system decides whether to prompt. */
-export function useAskToRing(): () => void {
-  const diary = useDiary();
+export function askToRing(diary: Diary): void {
   // If asking fails, the replan finds out whether reminders can ring, and says so.
-  return () => void askToRing(diary).catch(() => replan(diary));
+  requestPermission(diary).catch(() => replan(diary));
 }
 
 export function useSendTestReminder(): () => void {
   const diary = useDiary();
   async function send(): Promise<void> {
-    if (!(await askToRing(diary))) return showNotice({ text: t('reminders.denied'), isFailure: true });
+    if (!(await requestPermission(diary)))
+      return showNotice({ text: t('reminders.denied'), isFailure: true });
     await sendTestReminder(diary, scheduler, t);
     const advice = scheduler.outlivesApp ? 'lockPhone' : 'keepOpen';
     showNotice({ text: t(`reminders.test.${advice}`, { seconds: TEST_DELAY_SECONDS }) });

@@ -6,7 +6,7 @@ import { attempt } from '../core/attempt';
 import { useDiary } from '../core/contexts';
 import { useNow } from '../core/now';
 import { useDelivery } from './delivery';
-import { useAskToRing } from './permission';
+import { askToRing } from './permission';
 import { useFromHandReadings, useReminderSetup } from './setup';
 
 type Recheck = { due: Moment; cancel(): void } | { due: null; start(): void };
@@ -16,7 +16,6 @@ export function useRecheck(): Recheck | null {
   const diary = useDiary();
   const { clock } = diary;
   const minuteMs = useNow(({ atMs }) => atMs);
-  const askToRing = useAskToRing();
   const isRinging = useDelivery(({ ringing }) => ringing.some(({ prompt }) => prompt.kind === 'recheck'));
   // `useNow` moves once a minute. The replan after a ring has the exact time, so the card goes when it rings.
   const replannedMs = useDelivery(({ situation }) => situation?.nowMs ?? 0);
@@ -34,6 +33,6 @@ export function useRecheck(): Recheck | null {
   }
   return {
     due: null,
-    start: () => void attempt(startRecheck(diary, status.low)).then((isSaved) => isSaved && askToRing()),
+    start: () => void attempt(startRecheck(diary, status.low)).then((isSaved) => isSaved && askToRing(diary)),
   };
 }

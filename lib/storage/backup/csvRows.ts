@@ -11,14 +11,10 @@ const PAGE_ROWS = 4000;
 const NOTE_PLACE = 2 ** 40;
 
 export type CsvKey = [day: number, atMs: number, place: number];
-
-export const BEFORE_ALL_ROWS: CsvKey = [0, 0, 0];
+export type CsvPage = { rows: CsvCells[]; last: CsvKey | null };
 
 /** The next entries and diary notes as rows of the CSV file, oldest first. `last` is null at the end. */
-export async function csvRowsAfter(
-  sql: Sql,
-  after: CsvKey,
-): Promise<{ rows: CsvCells[]; last: CsvKey | null }> {
+export async function csvRowsAfter(sql: Sql, after: CsvKey): Promise<CsvPage> {
   const [page] = await sql.all<{ rows: string; last: string | null }>(
     `WITH page AS MATERIALIZED (
        SELECT local_day, at_ms, seq AS place, json_array(

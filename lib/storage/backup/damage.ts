@@ -1,4 +1,5 @@
-import type { RawRow } from '../../domain/backup/sqliteFile';
+import { group } from 'd3-array';
+import type { RawFile, RawRow } from '../../domain/backup/sqliteFile';
 import { failureCause } from '../../domain/failure';
 import type { Sql } from '../database';
 import { type Column, columnsOf } from './tables';
@@ -79,15 +80,10 @@ export async function entriesStored(sql: Sql): Promise<number> {
   return row!.count;
 }
 
-interface Table {
-  name: string;
-  columns: Column[];
-}
-
 /** An INTEGER PRIMARY KEY column is stored as null, because its value is the rowid. */
 const isRowid = ({ isKey, type }: Column): boolean => isKey === 1 && type === 'INTEGER';
 
-function fits({ cells }: RawRow, { columns }: Table): boolean {
+function fits({ cells }: RawRow, columns: Column[]): boolean {
   if (cells.length > columns.length) return false;
   return columns.every((column, index) => {
     const cell = cells[index];
@@ -99,56 +95,53 @@ function fits({ cells }: RawRow, { columns }: Table): boolean {
   });
 }
 
-export interface RawRowSink {
-  add(rows: RawRow[]): Promise<void>;
-  finish(): Promise<void>;
+/** `rows` all have the same number of cells. */
+async function insertRaw(sql: Sql, table: string, columns: Column[], rows: RawRow[]): Promise<void> {
+  const stored = columns.filter(({ isGenerated }, index) => !isGenerated && index < rows[0]!.cells.length);
+  const places = stored.map((column) => (isRowid(column) ? null : columns.indexOf(column)));
+  await sql.run(
+    `WITH page (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+     INSERT OR IGNORE INTO ${table} (${stored.map(({ name }) => name)})
+     SELECT ${stored.map((_, index) => `cells ->> ${index}`)} FROM page`,
+    [
+      JSON.stringify(
+        rows.map(({ rowid, cells }) => places.map((place) => (place === null ? rowid : cells[place]))),
+      ),
+    ],
+  );
 }
 
 /**
  * Fills a new diary with a damaged file's rows. Each is offered to every table whose columns it fits,
  * and the tables' constraints decide. Doses may be left naming an insulin that was lost.
  */
-export async function rawRowSink(sql: Sql): Promise<RawRowSink> {
+export async function addRawRows(
+  sql: Sql,
+  file: RawFile,
+  onProgress: (progress: number) => void,
+): Promise<void> {
   await sql.exec('PRAGMA foreign_keys = OFF');
-  const tables: Table[] = [];
-  const singles: string[] = [];
-  const names = await sql.all<{ name: string }>(
-    "SELECT name FROM pragma_table_list WHERE schema = 'main' AND strict AND NOT wr",
-  );
-  for (const { name } of names) {
-    tables.push({ name, columns: await columnsOf(sql, name) });
-    if (await sql.run(`DELETE FROM ${name}`)) singles.push(name);
-  }
+  const query = `SELECT name FROM sqlite_schema JOIN pragma_table_list USING (name)
+    WHERE strict AND NOT wr ORDER BY rootpage`;
+  const tables: { name: string; columns: Column[]; hadRow: boolean }[] = [];
+  for (const { name } of await sql.all<{ name: string }>(query))
+    tables.push({
+      name,
+      columns: await columnsOf(sql, name),
+      hadRow: (await sql.run(`DELETE FROM ${name}`)) > 0,
+    });
 
-  return {
-    async add(rows) {
-      const groups = new Map<string, { table: Table; rows: RawRow[] }>();
-      for (const row of rows) {
-        for (const table of tables.filter((candidate) => fits(row, candidate))) {
-          const key = `${table.name} ${row.cells.length}`;
-          if (!groups.has(key)) groups.set(key, { table, rows: [] });
-          groups.get(key)!.rows.push(row);
-        }
-      }
-      for (const { table, rows } of groups.values()) {
-        const stored = table.columns
-          .slice(0, rows[0]!.cells.length)
-          .flatMap((column, index) => (column.isGenerated ? [] : [{ column, index }]));
-        const cells = rows.map((row) =>
-          stored.map(({ column, index }) => (isRowid(column) ? row.rowid : row.cells[index])),
-        );
-        await sql.run(
-          `WITH page (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-           INSERT OR IGNORE INTO ${table.name} (${stored.map(({ column }) => column.name).join()})
-           SELECT ${stored.map((_, index) => `cells ->> ${index}`).join()} FROM page`,
-          [JSON.stringify(cells)],
-        );
-      }
-    },
-    async finish() {
-      for (const name of singles) await sql.run(`INSERT OR IGNORE INTO ${name} (id) VALUES (1)`);
-    },
-  };
+  await file.forEachRows(async (rows, progress) => {
+    for (const { name, columns } of tables) {
+      const fitting = rows.filter((row) => fits(row, columns));
+      for (const [, alike] of group(fitting, ({ cells }) => cells.length))
+        await insertRaw(sql, name, columns, alike);
+    }
+    onProgress(progress);
+  });
+  // A table of one row, such as the settings, gets its defaults if that row was lost.
+  for (const { name, hadRow } of tables)
+    if (hadRow) await sql.run(`INSERT OR IGNORE INTO ${name} (id) VALUES (1)`);
 }
 
 /** Adds an insulin, with this name and a number, for each lost one that doses refer to. Resolves to how many. */

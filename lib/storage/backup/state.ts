@@ -11,29 +11,12 @@ export async function readBackupState(sql: Sql): Promise<BackupState> {
   return { ...row!, sent: JSON.parse(row!.sent) };
 }
 
-/** Subtracts the changes that the backup holds, so any made while it was written stay counted. */
-export async function recordBackup(
-  sql: Sql,
-  state: Pick<BackupState, 'lastBackupAt' | 'folder' | 'sent' | 'changesSinceBackup'>,
-): Promise<void> {
+export async function changeBackupState(sql: Sql, changes: Partial<BackupState>): Promise<void> {
+  const state = { ...(await readBackupState(sql)), ...changes };
   await sql.run(
-    `UPDATE backup_state SET last_backup_at = ?, folder = ?, sent = ?,
-       changes_since_backup = changes_since_backup - ?`,
-    [state.lastBackupAt, state.folder, JSON.stringify(state.sent), state.changesSinceBackup],
+    'UPDATE backup_state SET last_backup_at = ?, put_off_at = ?, folder = ?, sent = ?, changes_since_backup = ?',
+    [state.lastBackupAt, state.putOffAt, state.folder, JSON.stringify(state.sent), state.changesSinceBackup],
   );
-}
-
-/** A diary restored into an empty one counts as backed up at the backup's own time. */
-export async function recordRestoredBackup(sql: Sql, createdAt: number): Promise<void> {
-  await sql.run('UPDATE backup_state SET last_backup_at = ?', [createdAt]);
-}
-
-export async function forgetFolder(sql: Sql): Promise<void> {
-  await sql.run("UPDATE backup_state SET folder = NULL, sent = '[]'");
-}
-
-export async function recordPutOff(sql: Sql, nowMs: number): Promise<void> {
-  await sql.run('UPDATE backup_state SET put_off_at = ?', [nowMs]);
 }
 
 export async function countChange(sql: Sql): Promise<void> {

@@ -1,12 +1,12 @@
 import type { Sql } from '../database';
 
-export interface CarriedTable {
+interface CarriedTable {
   name: string;
   /** Columns that belong to one file or one phone. */
   omitted?: string[];
   where?: string;
-  /** What to page by, where there is no rowid, and a value below all others. */
-  key?: [column: string, lowest: string];
+  /** The text column to page by, where there is no rowid. */
+  key?: string;
   /** One row, which a restore overwrites. */
   isSingle?: true;
 }
@@ -24,7 +24,7 @@ export const CARRIED_TABLES: CarriedTable[] = [
   { name: 'earlier_values' },
   { name: 'dismissed_readings' },
   // So that editing or deleting a restored entry still puts the health store right.
-  { name: 'health_samples', where: 'is_written = 1', key: ['entry_id', ''] },
+  { name: 'health_samples', where: 'is_written = 1', key: 'entry_id' },
   { name: 'import_answers' },
   { name: 'undone_imports' },
   { name: 'target_ranges' },

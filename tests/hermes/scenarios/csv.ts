@@ -69,10 +69,10 @@ export const scenarios = {
   'a preview shows its dates, insulins and average day': async () => {
     const diary = await openTestDiary({ medications: [RAPID, BASAL] });
     const read = await readText(diary, 'Time,Sugar,Insulin\n05/09/2024 13:00,5.5,4\n05/10/2024 13:00,6,5\n');
-    const { span, averageDay } = await previewImport(diary, read);
+    const { span, whole } = await previewImport(diary, read);
     const options = Array.from(read.contents.insulins.values(), (label) =>
       insulinOptions(label, [RAPID, BASAL], NEW_INSULIN_NAMES),
     );
-    return [span, canChooseOrder(read.contents.dates), averageDay, options];
+    return [span, canChooseOrder(read.contents.dates), whole, options];
   },
 };

@@ -18,7 +18,7 @@ import { putDiaryNote } from '@/lib/storage/diaryNotes';
 import { readDiaryPage } from '@/lib/storage/diaryPages';
 import { readSummary } from '@/lib/storage/diarySummary';
 import { newestDoses } from '@/lib/storage/doses';
-import { writeReportOptions } from '@/lib/storage/reportOptions';
+import { writeReportOptions } from '@/lib/storage/report';
 import { addEntries, BASAL, NOW, openTestDiary, RAPID, valuesAt, ZONE } from '@/tests/support/diary';
 import { testFormat } from '@/tests/support/format';
 import { fillDiary } from '@/tests/support/generatedDiary';

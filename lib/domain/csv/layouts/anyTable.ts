@@ -3,20 +3,11 @@ import type { GlucoseUnit } from '../../glucose';
 import { memoize } from '../../memoize';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
 import { amountIn, glucoseUnitIn, numberIn, textIn } from '../cells';
-import {
-  amountOf,
-  AMOUNTS,
-  CARBS,
-  columnOf,
-  isHeader,
-  NOT_TAKEN,
-  READINGS,
-  tagIn,
-  unitOf,
-} from '../meanings';
+import { AMOUNTS, CARBS, columnOf, READINGS, TIMES } from '../columns';
+import { amountOf, isHeader, NOT_TAKEN, tagIn, unitOf } from '../meanings';
 import { brandIn, contextIn, hasAny, hasOnly, kindOf, readName } from '../names';
 import { clockText, dateText, readClock } from '../timestamp';
-import { checkIn, CHECKS, contextOfColumn, having, isTooEarly, type MarkedColumn, TIMES } from '../timings';
+import { checkIn, CHECKS, contextOfColumn, having, isTooEarly, type MarkedColumn } from '../timings';
 import { type InsulinLabel, joinNotes, type Layout, type Profile, type RowValues } from './layout';
 
 const HALF_DAY_MS = DAY_MS / 2;

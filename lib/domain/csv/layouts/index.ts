@@ -1,8 +1,10 @@
 import { greatest } from 'd3-array';
-import { columnOf, isClock, isDate, isHeader, namesDiaryData } from '../meanings';
+import { columnOf } from '../columns';
+import { isHeader, namesDiaryData } from '../meanings';
 import { hasOnly, readName } from '../names';
 import { CsvRefusal } from '../refusal';
 import { type Dialect, isBlank, type Opening } from '../table';
+import { isClock, isDate } from '../timestamp';
 import { clarity } from './clarity';
 import { diary } from './diary';
 import type { Layout, Profile, Recogniser } from './layout';

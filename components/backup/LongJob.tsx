@@ -1,11 +1,16 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { cancelJob, type Job, type Outcome, useLongJob } from '@/lib/hooks/longJobs';
+import { cancelJob, type Job, type Outcome, useIsBusy, useLongJob } from '@/lib/hooks/longJobs';
 import { announce } from '@/lib/platform/screenReader';
 import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
+
+/** Waits while any long job is at work. */
+export function JobButton({ disabled, ...props }: ComponentProps<typeof Button>): ReactElement {
+  return <Button {...props} disabled={useIsBusy() || disabled} />;
+}
 
 export function JobProgress(): ReactElement {
   const { t } = useTranslation();

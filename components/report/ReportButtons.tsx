@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { setOptionsDraft, useOptionsDraft, useReportOptions } from '@/lib/hooks/report/options';
-import { useReport } from '@/lib/hooks/report/report';
-import { IconButton } from '../ui/Button';
+import { joinWords } from '@/lib/domain/diary/words';
+import { isolate } from '@/lib/domain/format';
+import { setOptionsDraft, useReport, useReportOptions, useSendReport } from '@/lib/hooks/report';
+import { Button, IconButton } from '../ui/Button';
+import { LoadFailed } from '../ui/Loaded';
 import { usePalette } from '../ui/palette';
 import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import { ReportOptionsSheet } from './ReportOptionsSheet';
 
 /** Report options and Share, for a header. Share keeps its size while a report is being made. */
 export function ShareReport(): ReactElement {
   const { t } = useTranslation();
   const { onAccent } = usePalette();
-  const { isBusy, send } = useReport();
+  const { isBusy, draft } = useReport();
   const { data: options } = useReportOptions();
-  const { draft } = useOptionsDraft();
+  const send = useSendReport();
   return (
     <View className="flex-row">
       <IconButton
@@ -39,6 +41,33 @@ export function ShareReport(): ReactElement {
         {isBusy && <ActivityIndicator aria-hidden color={onAccent} style={{ position: 'absolute' }} />}
       </Pressable>
       {draft && <ReportOptionsSheet options={draft} isChanged={draft !== options} />}
+    </View>
+  );
+}
+
+export function PrintReport(): ReactElement {
+  const { t } = useTranslation();
+  const { isBusy } = useReport();
+  const { data: options, isError, error, refetch } = useReportOptions();
+  const send = useSendReport();
+  const print = (): void => void send('print');
+  // The options are kept for the next report, so the user should see them without opening the sheet.
+  const chosen = joinWords([
+    isolate(options?.name ?? ''),
+    !!options?.questions && t('report.options.withQuestions'),
+    !!options?.isSummaryOnly && t('report.options.summaryOnly'),
+  ]);
+  return (
+    <View className="gap-1">
+      <Button
+        look="outline"
+        icon="print-outline"
+        label={t('report.print')}
+        disabled={isBusy}
+        onPress={print}
+      />
+      {chosen !== '' && <Caption className="text-center">{chosen}</Caption>}
+      {isError && <LoadFailed error={error} onRetry={() => void refetch()} />}
     </View>
   );
 }

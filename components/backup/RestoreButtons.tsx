@@ -1,20 +1,28 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Copy, copyName } from '@/lib/domain/backup/copies';
-import { useRestore } from '@/lib/hooks/backup/restore';
+import { openCopy } from '@/lib/hooks/backup/restore';
 import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
-import { useIsBusy } from '@/lib/hooks/longJobs';
-import { Button } from '../ui/Button';
+import { pickBackup } from '@/lib/hooks/csv/pickFile';
 import { LinkRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
+import { JobButton, JobOutcome } from './LongJob';
+
+export function RestoreBackupButton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <JobButton look="outline" label={t('backup.restore')} onPress={pickBackup} />
+      <JobOutcome job="restore" />
+    </>
+  );
+}
 
 /** Lists the copies that the app keeps by itself. Restoring one shows its progress under RestoreBackupButton. */
 export function CopiesButton({ onlyIfAny }: { onlyIfAny?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const copies = useBackupStatus((status) => status.copies);
-  const { openCopy } = useRestore();
-  const isBusy = useIsBusy();
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => void refreshCopies(), [isOpen]);
 
@@ -26,17 +34,10 @@ export function CopiesButton({ onlyIfAny }: { onlyIfAny?: boolean }): ReactEleme
   if (onlyIfAny && copies.length === 0) return null;
   return (
     <>
-      <Button
-        look="quiet"
-        label={t('backup.copies.title')}
-        disabled={isBusy}
-        onPress={() => setIsOpen(true)}
-      />
+      <JobButton look="quiet" label={t('backup.copies.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('backup.copies.title')} onClose={() => setIsOpen(false)}>
-          <Text size="small" tone="muted">
-            {t('backup.copies.help')}
-          </Text>
+          <Caption>{t('backup.copies.help')}</Caption>
           {copies.length === 0 && <Text>{t('backup.copies.none')}</Text>}
           {copies.map((copy) => (
             <LinkRow
