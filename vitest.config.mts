@@ -11,7 +11,8 @@ const asPhone = (PHONE: string, TZ: string, include: string[]) => ({
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    setupFiles: ['tests/support/seedProperties.ts', 'tests/support/phoneBinding.ts'],
+    setupFiles: ['tests/support/setup.ts'],
+    isolate: false,
     testTimeout: 600_000,
     // What meets SQLite runs twice: as each phone binds numbers, and west and east of UTC.
     projects: [

@@ -1,5 +1,4 @@
-import initSqlJs from 'sql.js';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { keepDailyCopy } from '@/lib/actions/backup/copies';
 import { repairDiary } from '@/lib/actions/backup/repair';
 import { finishRestore } from '@/lib/actions/backup/restore';
@@ -16,6 +15,7 @@ import { fakeHealthStore } from './fakes/healthStore';
 import { backupOf, restoreBytes } from './support/backup';
 import { exportText, importText, libreViewOf } from './support/csv';
 import { BASAL, NOW, openTestDiary, RAPID, valuesAt } from './support/diary';
+import { closeDatabases } from '@/tests/support/phoneBinding';
 import { seededRandom } from './support/random';
 
 // Each hour has one meal or basal dose, and one sensor reading. The same facts reach two phones by hand, from
@@ -28,12 +28,7 @@ const START_MS = Date.parse('2027-01-04T22:00:00+01:00');
 const [MEAL_MS, SENSOR_MS] = [20 * MINUTE_MS, 50 * MINUTE_MS];
 const FIELDS = { meter: 'glucoseMgdl', carbs: 'carbsGrams', dose: 'insulinUnits' };
 
-// A long run opens more databases than SQLite's memory holds, unless each is closed.
-const exec = vi.spyOn((await initSqlJs()).Database.prototype, 'exec');
-afterEach(() => {
-  for (const database of new Set(exec.mock.contexts)) database.close();
-  exec.mockClear();
-});
+afterEach(closeDatabases);
 
 function whatHappened(random) {
   return Array.from({ length: HOURS }, (_, hour) => {

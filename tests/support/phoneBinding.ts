@@ -20,8 +20,17 @@ function withCasts(query, params) {
   });
 }
 
+const opened = new Set();
+
 const { prototype } = (await initSqlJs()).Database;
 const { prepare } = prototype;
 prototype.prepare = function (query, params) {
+  opened.add(this);
   return prepare.call(this, params ? withCasts(query, params) : query, params);
 };
+
+/** A run opens more databases than SQLite's memory holds, unless each is closed. */
+export function closeDatabases() {
+  for (const database of opened) database.close();
+  opened.clear();
+}
