@@ -4,6 +4,9 @@ import { launchOptions } from './scripts/chromium.mjs';
 
 const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
+// A test's page lives for seconds, which is too short for V8's optimisers to earn back their CPU.
+const SHORT_LIVED = ['--js-flags=--max-lazy --no-opt --no-maglev --single-threaded-gc', '--disable-gpu'];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -13,7 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
-    launchOptions,
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, ...SHORT_LIVED] },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -50,7 +50,7 @@ export function PrintReport(): ReactElement {
   const { isBusy } = useReport();
   const { data: options, isError, error, refetch } = useReportOptions();
   const send = useSendReport();
-  const print = (): void => void send('print');
+  const print = (): void => send('print');
   // The options are kept for the next report, so the user should see them without opening the sheet.
   const chosen = joinWords([
     isolate(options?.name ?? ''),

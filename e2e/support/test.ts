@@ -1,4 +1,5 @@
 import { test as base } from '@playwright/test';
+import { migrateOnce } from '@/tests/support/diary';
 
 export { expect } from '@playwright/test';
 
@@ -31,6 +32,7 @@ export const test = base.extend({
       const locators = Object.getPrototypeOf(page.locator('body'));
       await page.close();
       for (const name of ['click', 'tap']) locators[name] = pausing(locators[name]);
+      await migrateOnce();
       await run();
     },
     { scope: 'worker', auto: true },

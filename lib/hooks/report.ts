@@ -35,7 +35,7 @@ export function useSaveReportOptions(): UseMutationResult<void, Error, ReportOpt
 }
 
 /** For the period that Charts shows. */
-export function useSendReport(): (delivery: Delivery) => Promise<void> {
+export function useSendReport(): (delivery: Delivery) => void {
   const diary = useDiary();
   const period = usePeriod();
   const { t, format } = useWording();
@@ -51,7 +51,7 @@ export function useSendReport(): (delivery: Delivery) => Promise<void> {
     });
   }
 
-  return async (delivery) => {
+  async function send(delivery: Delivery): Promise<void> {
     if (useReport.getState().isBusy) return;
     useReport.setState({ isBusy: true });
     let notice: Notice | null = null;
@@ -70,5 +70,6 @@ export function useSendReport(): (delivery: Delivery) => Promise<void> {
     } finally {
       useReport.setState({ isBusy: false });
     }
-  };
+  }
+  return (delivery) => void send(delivery);
 }
