@@ -3,9 +3,10 @@ import { amountCell, amountName, loggedAmounts } from '../charts/amounts';
 import { dailyBarsChart } from '../charts/dailyBars';
 import { trendChart } from '../charts/trend';
 import { BLANK, glucoseSpan } from '../charts/wording';
-import { type Block, heading, tableOf } from './blocks';
+import { type Block, heading } from './blocks';
 import { chartBlocks, pageCanvas } from './figure';
 import type { Report } from './report';
+import { tableOf } from './table';
 import { dayWithPart } from './wording';
 
 /** The trend and the daily bars, then a row for each day with anything logged. */

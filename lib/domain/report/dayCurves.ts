@@ -20,8 +20,8 @@ import { amountsKey, dayWithPart, meanAndShare, moreInLogbook, signedAmount } fr
 const FONT_SIZE = 9;
 /** Fourteen days then fit on a page of either paper. */
 const PLOT_HEIGHT = 60;
-/** The rows of text beneath a plot. Amounts that would touch go on further rows. */
-const [HOURS_Y, AMOUNT_YS] = [10, [20, 30, 40]];
+/** How far beneath a plot its rows of text are. Amounts that would touch go on further rows. */
+const ROWS = { hours: [10], amounts: [20, 30, 40] };
 
 function captionOf(day: Day, series: ReadingSeries, report: Report): string {
   const { t, format, review } = report;
@@ -45,7 +45,7 @@ export function dayCurves(days: Day[], report: Report): Block[] {
   const box = cappedPlotBox(canvas, highest);
   const bottom = box.top + box.height;
   const { y, ...axis } = glucoseAxis(canvas, box, lowest, highest, CEILING_MGDL);
-  const empty = { ...axis, width, height: bottom + AMOUNT_YS.at(-1)! + 3, fontSize: FONT_SIZE };
+  const empty = { ...axis, width, height: bottom + ROWS.amounts.at(-1)! + 3, fontSize: FONT_SIZE };
   let leftOut = 0;
 
   function curveOf(day: Day, series: ReadingSeries): Drawing {
@@ -54,12 +54,8 @@ export function dayCurves(days: Day[], report: Report): Block[] {
     const moments = sort([...ends.map((index) => readingAt(series, index)), ...entries], ({ atMs }) => atMs);
     if (moments.length === 0) return empty;
     const span = instantsOf({ firstDay: day, lastDay: day }, moments);
-    const { x, line, marks, isDense, meterMarks } = traceOf(series, {
-      span,
-      box,
-      y,
-      unit: format.glucoseUnit,
-    });
+    const frame = { span, box, y, unit: format.glucoseUnit };
+    const { x, line, marks, isDense, meterMarks } = traceOf(series, frame);
     const hours = hourTicks(span, hourLabels(canvas, box), moments);
 
     const labels: Label[] = [];
@@ -67,13 +63,13 @@ export function dayCurves(days: Day[], report: Report): Block[] {
       const places = rows.map((row) => keptBetween(0, width, { ...label, y: bottom + row }, FONT_SIZE));
       return placeLabel(labels, places, FONT_SIZE);
     }
-    for (const { atMs, text } of hours) place({ text, x: x(atMs) }, [HOURS_Y]);
+    for (const { atMs, text } of hours) place({ text, x: x(atMs) }, ROWS.hours);
     // Doses come first, so they are the last to be left out. Each label starts at its time.
     for (const ink of [...INSULIN_KINDS, 'carbs' as const]) {
       for (const entry of entries.filter((one) => amountOf(one, ink, medications) !== null)) {
         const text = signedAmount(report, ink, amountOf(entry, ink, medications)!);
-        if (!place({ text, ink, x: x(entry.atMs) + textWidth(text.slice(1), FONT_SIZE) / 2 }, AMOUNT_YS))
-          leftOut++;
+        const middle = x(entry.atMs) + textWidth(text.slice(1), FONT_SIZE) / 2;
+        if (!place({ text, ink, x: middle }, ROWS.amounts)) leftOut++;
       }
     }
     const dotSize = (ink: string): number => (!isDense ? 5 : ink === 'low' || ink === 'veryLow' ? 3.4 : 1.8);

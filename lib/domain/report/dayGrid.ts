@@ -7,9 +7,10 @@ import { GLUCOSE_RANGES } from '../glucose';
 import { type LogbookCell, logbookOf } from '../review/logbook';
 import { type CellValue, cellValues } from '../review/logbookWords';
 import type { Day } from '../time';
-import { type Block, paragraph, type RichCell, tableOf } from './blocks';
+import { type Block, paragraph } from './blocks';
 import { markup } from './html';
 import type { Report } from './report';
+import { type RichCell, tableOf } from './table';
 import { amountsKey, dayWithPart, signedAmount } from './wording';
 
 const MAX_VALUES_IN_CELL = 6;

@@ -6,16 +6,7 @@ import { RANGE_LIMITS_MGDL } from '../glucose';
 import { SOURCES } from '../sources';
 import { dayOf } from '../time';
 import { amountsSection } from './amounts';
-import {
-  type Block,
-  heading,
-  heightOf,
-  htmlOf,
-  paginate,
-  paragraph,
-  tableOf,
-  withSpaceBelow,
-} from './blocks';
+import { type Block, heading, heightOf, htmlOf, paginate, paragraph, withSpaceBelow } from './blocks';
 import { dailyTotals } from './dailyTotals';
 import { markup } from './html';
 import { logbook } from './logbook';
@@ -25,6 +16,7 @@ import { overview } from './overview';
 import { recentDays } from './recentDays';
 import { MARGINS, type Report, sheetSize } from './report';
 import { styles } from './styles';
+import { tableOf } from './table';
 import { oneParagraph } from './text';
 
 /** Printed where no name was given, to write one by hand. */

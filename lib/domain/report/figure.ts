@@ -1,7 +1,8 @@
 import { type Canvas, type Chart, type Drawing, paintOf, type Shape, swatchOf } from '../charts/drawing';
-import { type Block, type Cell, heading, paragraph } from './blocks';
+import { type Block, heading, paragraph } from './blocks';
 import { type Html, markup } from './html';
 import type { Report } from './report';
+import { type Cell } from './table';
 
 /** The app's light theme. Each ink of a chart is here under its own name. */
 export const COLOURS = {

@@ -8,9 +8,10 @@ import { type GlucoseRange, RANGE_LIMITS_MGDL } from '../glucose';
 import { seriesFrom } from '../readings';
 import { type Share, shareOf } from '../statistics';
 import { DAY_MS, dayOf, minuteOfDay, MINUTE_MS, type Moment } from '../time';
-import { type Block, type Cell, paragraph, sideBySide, tableOf, withSpaceBelow } from './blocks';
+import { type Block, paragraph, sideBySide, withSpaceBelow } from './blocks';
 import { barCell } from './figure';
 import type { Report } from './report';
+import { type Cell, tableOf } from './table';
 
 const TILE_PADDING = 11;
 const TILE_WIDTH = 100;

@@ -9,9 +9,10 @@ import { dayRuns, readingAt, type ReadingSeries, seriesFrom, seriesOfRuns } from
 import { lastedMs, lowCount, lowTimes } from '../review/lows';
 import { valueStatistics } from '../statistics';
 import { type Day, dayOf } from '../time';
-import { type Block, type Cell, heading, piecesOf, type Table, tableOf, TYPE } from './blocks';
+import { type Block, heading, piecesOf, TYPE } from './blocks';
 import { notesForLogbook } from './notes';
 import type { Report } from './report';
+import { type Cell, type Table, tableOf } from './table';
 import { lineCount } from './text';
 import { dayAndTimeOf, dayWithPart, meanAndShare, timeOf } from './wording';
 
@@ -88,21 +89,17 @@ export function logbook(report: Report): Block[] {
     // A meter's single low reading already has its entry's row.
     const listedLows = ownLows.filter((low) => isSensorDay || lastedMs(low) > 0);
     const items = [
-      ...listedLows.map((low) => ({ ...low.start, rows: [lowRow(low)] })),
-      ...(entries.get(day) ?? []).map((entry) => ({
-        atMs: entry.atMs,
-        rows: entryRows(entry, table, report),
-      })),
-      ...(notes.get(day) ?? []).map((note) => ({ atMs: note.atMs, rows: noteRows(note) })),
+      ...listedLows.map((low) => ({ at: low.start, rows: [lowRow(low)] })),
+      ...(entries.get(day) ?? []).map((entry) => ({ at: entry, rows: entryRows(entry, table, report) })),
+      ...(notes.get(day) ?? []).map((note) => ({ at: note, rows: noteRows(note) })),
     ];
     const runs = isSensorDay && sensorRuns.get(day);
+    const summary = runs && sensorText(seriesOfRuns(sensor, runs), report);
     const rows = [
-      ...(runs
-        ? [acrossRow('', sensorText(seriesOfRuns(sensor, runs), report), { className: 'muted' })]
-        : []),
+      ...(summary ? [acrossRow('', summary, { className: 'muted' })] : []),
       ...review.continuedLows.filter((low) => low.day <= day && dayOf(low.end) >= day).map(continuedRow),
       ...lowsContinuedOn(overMidnight, day).map(continuedRow),
-      ...sort(items, ({ atMs }) => atMs).flatMap((item) => item.rows),
+      ...sort(items, ({ at }) => at.atMs).flatMap((item) => item.rows),
     ];
 
     const name = dayWithPart(report, day, 'full');

@@ -5,9 +5,10 @@ import type { Low } from '../lows';
 import { leadUpLines, leadUpLineText } from '../review/leadUp';
 import { durationsText, lastedMs, lowCount, lowsByHourChart, sortedLows, veryLowCount } from '../review/lows';
 import { repeatsOf, repeatWords } from '../review/repeats';
-import { type Block, heading, paragraph, tableOf } from './blocks';
+import { type Block, heading, paragraph } from './blocks';
 import { pageCanvas, picture } from './figure';
 import type { Report } from './report';
+import { tableOf } from './table';
 import { dayAndTimeOf, moreInLogbook } from './wording';
 
 const MAX_LISTED = 10;

@@ -4,8 +4,9 @@ import type { DiaryNote } from '../diaryNote';
 import { lineKey, linesOf } from '../note';
 import { REPEATED_DAYS } from '../review/logbook';
 import { dayOf } from '../time';
-import { type Block, heading, paragraph, tableOf } from './blocks';
+import { type Block, heading, paragraph } from './blocks';
 import type { Report } from './report';
+import { tableOf } from './table';
 import { dayAndTimeOf, moreInLogbook } from './wording';
 
 const MAX_REPEATED_LINES = 15;

@@ -12,20 +12,11 @@ import { joinWords } from '../diary/words';
 import { GLUCOSE_RANGES, RANGE_LIMITS_MGDL } from '../glucose';
 import { linesOf } from '../note';
 import { rangeShares, type ValueStatistics } from '../statistics';
-import {
-  type Block,
-  type Cell,
-  columnWidth,
-  heading,
-  heightOf,
-  paragraph,
-  piecesOf,
-  sideBySide,
-  tableOf,
-} from './blocks';
+import { type Block, columnWidth, heading, heightOf, paragraph, piecesOf, sideBySide } from './blocks';
 import { barCell, chartBlocks, pageCanvas } from './figure';
 import { goalGroupOf, keyTiles, rangeTable } from './keyNumbers';
 import type { Report } from './report';
+import { type Cell, tableOf } from './table';
 
 const PLOT_HEIGHT = { min: 110, max: 300 };
 /** More questions than this run on in one paragraph. */

@@ -1,9 +1,10 @@
 import { AMOUNTS } from '../charts/amounts';
-import { CELL, TYPE } from './blocks';
+import { TYPE } from './blocks';
 import { COLOURS } from './figure';
 import type { Html } from './html';
 import type { Paper } from './options';
 import { MARGINS, sheetSize } from './report';
+import { CELL } from './table';
 
 const TYPE_RULES = Object.entries(TYPE).map(
   ([name, { fontSize, lineHeight, isBold, above, below }]) =>
