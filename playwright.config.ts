@@ -5,7 +5,10 @@ import { launchOptions } from './scripts/chromium.mjs';
 const baseURL = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
 // A test's page lives for seconds, which is too short for V8's optimisers to earn back their CPU.
-const SHORT_LIVED = ['--js-flags=--max-lazy --no-opt --no-maglev --single-threaded-gc', '--disable-gpu'];
+const SHORT_LIVED = [
+  '--js-flags=--max-lazy --no-opt --no-maglev --liftoff-only --single-threaded-gc',
+  '--disable-gpu',
+];
 
 export default defineConfig({
   testDir: 'e2e',

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { createTranslator } from '@/locales';
 import { setTextScale } from './support/app';
 import { expect, test } from './support/test';
-import { TOURS } from './support/tours';
+import { TOURS, walk } from './support/tours';
 
 test.describe.configure({ timeout: 600_000 });
 
@@ -60,7 +60,7 @@ for (const { viewport, textScale, locale, glucoseUnit, colorScheme } of PHONES) 
   test.describe(`${locale}, ${colorScheme}, ${viewport.width} pt at ${textScale * 100}%`, () => {
     test.use({ locale, viewport, colorScheme });
 
-    for (const [name, tour] of TOURS)
+    for (const [name, legs] of TOURS)
       test(`${name}: nothing is clipped, faulted by axe, logged or sent out`, async ({
         page,
         context,
@@ -76,10 +76,12 @@ for (const { viewport, textScale, locale, glucoseUnit, colorScheme } of PHONES) 
         );
         await setTextScale(page, textScale);
 
-        await tour(page, createTranslator(locale.slice(0, 2)).t, { glucoseUnit }, async (screen) => {
+        async function check(screen) {
           expect.soft(await page.evaluate(clippedTexts), screen).toEqual([]);
           expect.soft(await accessFaults(page, colorScheme, textScale), screen).toEqual([]);
-        });
+        }
+        const { t } = createTranslator(locale.slice(0, 2));
+        for (const leg of legs) await walk(leg, page, t, { glucoseUnit }, check);
         expect({ outside, logged }).toEqual({ outside: [], logged: [] });
       });
   });

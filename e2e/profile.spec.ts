@@ -86,9 +86,14 @@ test('folding and unfolding keep the page and what was typed', async ({ page }) 
 
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds nothing in onboarding or the Profile, ${colorScheme}`, async ({ page }) => {
+    const axe = () =>
+      new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .withTags(WCAG);
     async function checkAt(control) {
       await control.waitFor();
-      expect((await new AxeBuilder({ page }).withTags(WCAG).analyze()).violations).toEqual([]);
+      expect((await axe().analyze()).violations).toEqual([]);
       await control.click();
     }
     await page.emulateMedia({ colorScheme });

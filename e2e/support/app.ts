@@ -7,6 +7,11 @@ export const radio = (scope, name) => scope.getByRole('radio', { name, exact: tr
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const tab = (scope, name) => scope.getByRole('tab', { name, exact: true });
 
+export async function closeDialog(page, t) {
+  await button(page.getByRole('dialog'), t('common.close')).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 /** The bytes of an onboarded diary, made by the app's own storage code. `fill` gets the open diary. */
 export async function diaryBytes({ now = NOW, zone, settings, medications = [RAPID, BASAL], fill } = {}) {
   const diary = await openTestDiary({ now, zone, medications });

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { button } from './app';
 
 const FOLDER = join(__dirname, '../tours');
 
@@ -9,15 +10,20 @@ async function sheetsAtRest(page) {
   await page.locator('[data-testid=closing-sheet]').first().waitFor({ state: 'detached' });
 }
 
-/**
- * Between them, the tours pass every screen and sheet. Each is [name, tour(page, t, settings, look)], and awaits
- * `look(screen)` at each stop.
- */
+/** Walks one leg, and awaits `atStop(name)` at each stop, once its sign is on screen. */
+export function walk(leg, page, t, settings, atStop) {
+  const named = (key, values) => button(page, t(key, values)).last();
+  async function look(name, sign) {
+    await sign?.filter({ visible: true }).first().waitFor();
+    await sheetsAtRest(page);
+    await atStop(name);
+  }
+  const press = (key, values) => named(key, values).click();
+  return leg({ page, t, settings, look, named, press, dialog: page.getByRole('dialog') });
+}
+
+/** Between them, the tours pass every screen and sheet. Each is [name, legs], and each leg starts the app itself. */
 export const TOURS = readdirSync(FOLDER).map((file) => [
   file.replace('.ts', ''),
-  (page, t, settings, look) =>
-    module.require(join(FOLDER, file)).tour(page, t, settings, async (screen) => {
-      await sheetsAtRest(page);
-      await look(screen);
-    }),
+  module.require(join(FOLDER, file)).legs,
 ]);

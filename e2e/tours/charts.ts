@@ -15,40 +15,41 @@ async function fill(diary) {
   await addEntries(diary, meterDays(60, [['09:30', 'afterMeal', (daysAgo) => 60 + 3 * daysAgo]]));
 }
 
-export async function tour(page, t, settings, look) {
-  const at = async (name, sign) => {
-    await sign.waitFor();
-    await look(name);
-  };
-  const dialog = page.getByRole('dialog');
-
+async function empty({ page, t, settings, look }) {
   await openApp(page, { path: '/charts', settings });
-  await at('empty charts', button(page, t('charts.empty.log')));
+  await look('empty charts', button(page, t('charts.empty.log')));
+}
 
+async function figures({ page, t, settings, look, dialog }) {
   await openApp(page, { path: '/charts', fill, settings: { ...settings, chartPeriod: 30 } });
   await radio(page.getByTestId('trend'), t('common.context.fasting')).click();
-  await at('charts', page.getByTestId('typical-day'));
+  await look('charts', page.getByTestId('typical-day'));
   await radio(page, t('charts.sources.sensor')).click();
   await look('charts for the sensor');
 
   await page.getByRole('button', { name: new RegExp(`^${t('charts.figure.ea1c.label')},`) }).click();
-  await at('explanation', dialog);
+  await look('explanation', dialog);
   await button(dialog, t('common.close')).click();
   await expect(dialog).toHaveCount(0);
+}
 
+async function periods({ page, t, settings, look, dialog }) {
+  await openApp(page, { path: '/charts', fill, settings: { ...settings, chartPeriod: 30 } });
   await page.getByTestId('period-name').click();
-  await at('period picker', dialog);
+  await look('period picker', dialog);
   await button(dialog, t('charts.period.lastYear')).click();
   await expect(dialog).toHaveCount(0);
   const asTable = button(page, t('charts.asTable', { title: t('charts.trend.week.title') }));
-  await at('a year by week', asTable);
+  await look('a year by week', asTable);
   await asTable.click();
   await look('chart table');
 
   await button(page, t('charts.period.earlier')).click();
-  await at('an earlier period', button(page, `${t('common.today')}. ${t('charts.period.current')}`));
+  await look('an earlier period', button(page, `${t('common.today')}. ${t('charts.period.current')}`));
   await button(page, t('charts.period.later')).click();
 
   await radio(page, t('charts.period.hours')).click();
-  await at('24 hours', page.getByTestId('timeline'));
+  await look('24 hours', page.getByTestId('timeline'));
 }
+
+export const legs = [empty, figures, periods];

@@ -26,30 +26,32 @@ async function fillOnceADay(diary) {
   await putReminder(diary.sql, noteAt('08:00', 'Metformin 500'));
 }
 
-export async function tour(page, t, settings, look) {
-  const press = (key) => button(page, t(key)).click();
-  async function at(name, sign) {
-    await sign.filter({ visible: true }).first().waitFor();
-    await look(name);
-  }
-
+async function empty({ page, t, settings, look }) {
   await openApp(page, { settings });
-  await at('empty diary', page.getByText(t('diary.bringDiary')));
+  await look('empty diary', page.getByText(t('diary.bringDiary')));
+}
 
+async function onceADay({ page, settings, look }) {
   await openApp(page, { settings, fill: fillOnceADay });
-  await at('a diary of one reading a day', page.getByTestId('history'));
+  await look('a diary of one reading a day', page.getByTestId('history'));
+}
 
+async function sensor({ page, t, settings, look, press }) {
   await openApp(page, { settings, fill });
-  await at('diary', page.getByTestId('today'));
+  await look('diary', page.getByTestId('today'));
   await press('diary.calendar.title');
-  await at('calendar', page.getByRole('dialog'));
+  await look('calendar', page.getByRole('dialog'));
   await page.getByRole('button', { name: t('diary.calendar.month', { name: '' }) }).click();
   await look('calendar months');
   await button(page.getByRole('dialog'), t('common.close')).click();
-
-  const today = dayOf(valuesAt(NOW));
-  await page.goto(`/entries?day=${today}`);
-  await at('a day', page.getByTestId('entry'));
-  await page.goto(`/entries?day=${today}&part=morning`);
-  await at('a part of a day', page.getByTestId('entry'));
 }
+
+async function oneDay({ page, settings, look }) {
+  const today = dayOf(valuesAt(NOW));
+  await openApp(page, { path: `/entries?day=${today}`, settings, fill });
+  await look('a day', page.getByTestId('entry'));
+  await page.goto(`/entries?day=${today}&part=morning`);
+  await look('a part of a day', page.getByTestId('entry'));
+}
+
+export const legs = [empty, onceADay, sensor, oneDay];

@@ -18,40 +18,38 @@ const SENSOR = libreViewOf([
 const fill = (diary) =>
   addEntries(diary, [valuesAt('2026-12-24T08:12:00+01:00', { insulinUnits: 4, medicationId: RAPID.id })]);
 
-export async function tour(page, t, settings, look) {
-  async function at(name, sign) {
-    await sign.waitFor();
-    await look(name);
-  }
-  async function pick(text) {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      button(page, t('csv.import')).click(),
-    ]);
-    await chooser.setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-  }
+async function pick(page, t, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, t('csv.import')).click(),
+  ]);
+  await chooser.setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
 
+async function ownTable({ page, t, settings, look }) {
   await openApp(page, { path: '/profile', settings, fill });
-  await pick(SHEET);
-  await at('import columns', button(page, t('csv.columns.continue')));
+  await pick(page, t, SHEET);
+  await look('import columns', button(page, t('csv.columns.continue')));
   await page.getByRole('button', { name: /^Insulin/ }).click();
-  await at('import column', page.getByRole('dialog'));
+  await look('import column', page.getByRole('dialog'));
   await page.getByRole('radio', { name: t('csv.checks.bedtime') }).click();
   await button(page, t('csv.columns.continue')).click();
-  await at('import date order', page.getByRole('radiogroup', { name: t('csv.preview.dateOrder') }));
+  await look('import date order', page.getByRole('radiogroup', { name: t('csv.preview.dateOrder') }));
   await page.getByRole('radio').first().click();
-  await at('import table preview', page.getByTestId('import-preview'));
-  await button(page, t('common.back')).click();
-  await button(page, t('csv.columns.continue')).waitFor();
-  await button(page, t('common.back')).click();
-
-  await pick(SENSOR);
-  await at('import preview', page.getByTestId('import-preview'));
-  await button(page, t('csv.preview.confirm')).click();
-  await at('import report', button(page, t('csv.done')));
-  await button(page, t('csv.done')).click();
-  await pick('%PDF');
-  await at('import refusal', page.getByRole('alert'));
-  await button(page, t('csv.undo.action')).click();
-  await at('undo import', page.getByRole('dialog'));
+  await look('import table preview', page.getByTestId('import-preview'));
 }
+
+async function sensorFile({ page, t, settings, look }) {
+  await openApp(page, { path: '/profile', settings, fill });
+  await pick(page, t, SENSOR);
+  await look('import preview', page.getByTestId('import-preview'));
+  await button(page, t('csv.preview.confirm')).click();
+  await look('import report', button(page, t('csv.done')));
+  await button(page, t('csv.done')).click();
+  await pick(page, t, '%PDF');
+  await look('import refusal', page.getByRole('alert'));
+  await button(page, t('csv.undo.action')).click();
+  await look('undo import', page.getByRole('dialog'));
+}
+
+export const legs = [ownTable, sensorFile];

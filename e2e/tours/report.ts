@@ -10,8 +10,7 @@ async function fill(diary) {
   await writeReportOptions(diary.sql, { name: 'Name Surname', questions: 'Why?', isSummaryOnly: false });
 }
 
-export async function tour(page, t, settings, look) {
-  const dialog = page.getByRole('dialog');
+async function report({ page, t, settings, look, dialog }) {
   await openApp(page, { path: '/charts', fill, settings: { ...settings, chartPeriod: 90 } });
 
   await button(page, t('report.options.title')).click();
@@ -28,3 +27,5 @@ export async function tour(page, t, settings, look) {
   await dialog.waitFor();
   await look('a long report');
 }
+
+export const legs = [report];

@@ -24,64 +24,84 @@ async function fill(diary) {
   });
 }
 
-export async function tour(page, t, settings, look) {
-  const stop = async (name, sign) => {
-    await sign.first().waitFor();
-    await look(name);
-  };
-  /** Large text pushes the first row out of view, and so out of the list. */
-  async function rows(name, testId) {
-    await page.getByTestId('rows').last().hover();
-    while (!(await page.getByTestId(testId).count())) await page.mouse.wheel(0, 300);
-    await page.getByTestId(testId).first().scrollIntoViewIfNeeded();
-    await look(name);
-  }
+const start = (page, settings, path) =>
+  openApp(page, { path, fill, settings: { ...settings, chartPeriod: 30 } });
 
+/** Large text pushes the first row out of view, and so out of the list. */
+async function firstRow(page, testId) {
+  await page.getByTestId('rows').last().hover();
+  while (!(await page.getByTestId(testId).count())) await page.mouse.wheel(0, 300);
+  await page.getByTestId(testId).first().scrollIntoViewIfNeeded();
+}
+
+async function empty({ page, t, settings, look }) {
   await openApp(page, { path: '/lows', settings });
-  await stop('no lows', page.getByText(t('review.lows.noReadings')));
+  await look('no lows', page.getByText(t('review.lows.noReadings')));
   await page.goto('/meals');
-  await stop('no meals', page.getByText(t('review.meals.none')));
+  await look('no meals', page.getByText(t('review.meals.none')));
   await page.goto('/day');
-  await stop('an empty day', button(page, t('review.timeline.add')));
+  await look('an empty day', button(page, t('review.timeline.add')));
+}
 
-  await openApp(page, { path: '/lows', fill, settings: { ...settings, chartPeriod: 30 } });
-  await stop('lows by hour', page.getByTestId('low-count'));
-  await rows('lows', 'low');
+async function lows({ page, settings, look }) {
+  await start(page, settings, '/lows');
+  await look('lows by hour', page.getByTestId('low-count'));
+  await firstRow(page, 'low');
+  await look('lows');
   await page.goto('/lows?repeat=time');
-  await stop('the lows that repeat', page.getByTestId('repeats'));
+  await look('the lows that repeat', page.getByTestId('repeats'));
+}
 
-  await page.goto('/meals');
-  await stop('meals on one scale', page.getByTestId('meal-medians'));
-  await rows('meals', 'meal');
+async function meals({ page, settings, look }) {
+  await start(page, settings, '/meals');
+  await look('meals on one scale', page.getByTestId('meal-medians'));
+  await firstRow(page, 'meal');
+  await look('meals');
+}
 
-  await page.goto('/readings?context=fasting');
-  await rows('a target’s readings', 'reading');
+async function readings({ page, settings, look }) {
+  await start(page, settings, '/readings?context=fasting');
+  await firstRow(page, 'reading');
+  await look('a target’s readings');
+}
 
-  await page.goto('/logbook');
-  await stop('logbook', radio(page, t('charts.sources.meter')));
-  await rows('logbook days', 'logbook-note');
+async function logbook({ page, t, settings, look }) {
+  await start(page, settings, '/logbook');
+  await look('logbook', radio(page, t('charts.sources.meter')));
+  await firstRow(page, 'logbook-note');
+  await look('logbook days');
+}
 
-  await page.goto('/days?part=morning');
-  await stop('a part of the day', page.getByTestId('slot-figures'));
-  await rows('its days', 'slot-day');
+async function partsOfDay({ page, settings, look }) {
+  await start(page, settings, '/days?part=morning');
+  await look('a part of the day', page.getByTestId('slot-figures'));
+  await firstRow(page, 'slot-day');
+  await look('its days');
   await page.goto('/days?hour=8');
-  await stop('an hour', page.getByTestId('slot-figures'));
+  await look('an hour', page.getByTestId('slot-figures'));
+}
 
-  await page.goto('/day');
-  await stop('timeline', page.getByTestId('day-figures'));
-  await rows('entries of the day', 'timeline-entry');
+async function oneDay({ page, settings, look }) {
+  await start(page, settings, '/day');
+  await look('timeline', page.getByTestId('day-figures'));
+  await firstRow(page, 'timeline-entry');
+  await look('entries of the day');
+}
 
-  await page.goto('/search');
-  await stop('blank search', page.getByText(t('search.hintTitle')));
+async function search({ page, t, settings, look }) {
+  await start(page, settings, '/search');
+  await look('blank search', page.getByText(t('search.hintTitle')));
   const lows = page.getByRole('checkbox', { name: t('search.filter.lows') });
   await lows.click();
-  await stop('lows found', page.getByTestId('found-low'));
+  await look('lows found', page.getByTestId('found-low'));
   await lows.click();
   await field(page, t('search.field')).fill('#birthday');
-  await stop('meals found', page.getByTestId('meal-trace'));
+  await look('meals found', page.getByTestId('meal-trace'));
   await button(page, t('search.period.title')).click();
-  await stop('search period', page.getByRole('dialog'));
+  await look('search period', page.getByRole('dialog'));
   await button(page, t('search.period.week')).click();
   await page.getByRole('checkbox', { name: t('search.filter.hasInsulin') }).click();
-  await stop('search with filters', page.getByRole('status'));
+  await look('search with filters', page.getByRole('status'));
 }
+
+export const legs = [empty, lows, meals, readings, logbook, partsOfDay, oneDay, search];
