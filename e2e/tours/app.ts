@@ -1,4 +1,4 @@
-import { button, openApp, radio, tab } from '../support/app';
+import { openApp, radio, tab } from '../support/app';
 
 async function firstStart({ page, t, look, named }) {
   await page.goto('/');
