@@ -24,12 +24,10 @@ import { fingerprint, inBatches, namedInsulins, readRows, withNeighbours } from 
 import { takeBack } from '../csv/undoImport';
 import type { OnProgress } from './backupFile';
 
-// Adds a backup, opened as a temporary diary, to the user's diary. Running either step twice does no harm.
-
 type InsulinIds = Record<string, string>;
 
 /** All but the entries and diary notes. Resolves to the diary's id for each insulin that it has under another. */
-export function mergeProfile(db: Database, backup: Database, { isRepair = false } = {}): Promise<InsulinIds> {
+function mergeProfile(db: Database, backup: Database, isRepair: boolean): Promise<InsulinIds> {
   // A screen must know an insulin before it meets a dose of it.
   return db.write(['medications'], async (sql) => {
     const { saved, ids } = planInsulins(await backup.read(storedInsulins), await storedInsulins(sql));
@@ -75,17 +73,21 @@ async function rowsNear(sql: Sql, backup: Database, rows: StoredRow[], days: Day
     .concat(await readRows(sql, { ids: [...missing] }));
 }
 
-/** Entries and diary notes, a few days in each write, so that a Save passes between them. */
-export async function mergeRows(
+/**
+ * Adds a backup, opened as a temporary diary, a few days in each write so that a Save passes between them. Running
+ * it twice does no harm. A restore brings deleted rows back, and a repair does not.
+ */
+export async function mergeBackup(
   db: Database,
   backup: Database,
-  { insulinIds, keepsDeleted }: { insulinIds: InsulinIds; keepsDeleted: boolean },
+  { isRepair }: { isRepair: boolean },
   onProgress: OnProgress,
 ): Promise<RestoreCounts> {
+  const insulinIds = await mergeProfile(db, backup, isRepair);
   // The backup may be older than an Undo import, which removed those rows and forgot which of them were deleted.
   const undoneBefore = await backup.read(undoneImports);
   for (const id of (await db.read(undoneImports)).filter((one) => !undoneBefore.includes(one)))
-    await (keepsDeleted ? takeBack(backup, id) : backup.write([], (sql) => forgetImport(sql, id)));
+    await (isRepair ? takeBack(backup, id) : backup.write([], (sql) => forgetImport(sql, id)));
 
   // A row can only have a duplicate near the diary's days, unless it once had another time. The rest are copied.
   const backupDays = await backup.read(rowsPerDay);
@@ -107,7 +109,7 @@ export async function mergeRows(
     const rows = await rowsOn(backup, days, insulinIds);
     await db.write([], async (sql) => {
       const existing = await rowsNear(sql, backup, rows, days);
-      const plan = planRestore(rows, existing, comparison, keepsDeleted);
+      const plan = planRestore(rows, existing, comparison, isRepair);
       await saveRestorePlan(sql, plan);
       for (const name of Object.keys(counts) as (keyof RestoreCounts)[]) counts[name] += plan.counts[name];
     });

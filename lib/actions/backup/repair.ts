@@ -20,7 +20,7 @@ import {
   writeBackup,
 } from './backupFile';
 import { logName, removeCopy } from './copies';
-import { mergeProfile, mergeRows } from './merge';
+import { mergeBackup } from './merge';
 import { abandonRestore, RESTORING, withBackupDiary } from './restore';
 
 /** A diary whose `db` may refuse every statement. */
@@ -65,10 +65,10 @@ async function withSalvaged<Result>(
     await db.write([], forgetLostRows);
     if (earlierCopy) {
       const copy = await files.read(copyName(earlierCopy));
-      await withBackupDiary(files, copy, await checkBackup(files, copy), async (backup) => {
-        const insulinIds = await mergeProfile(db, backup, { isRepair: true });
-        await mergeRows(db, backup, { insulinIds, keepsDeleted: true }, partOf(onProgress, reading, 1));
-      });
+      const { format } = await checkBackup(files, copy);
+      await withBackupDiary(files, { file: copy, format }, (backup) =>
+        mergeBackup(db, backup, { isRepair: true }, partOf(onProgress, reading, 1)),
+      );
     }
     const unknownInsulins = await db.write([], (sql) => nameLostInsulins(sql, unknownInsulin));
     const lost = listed === null ? null : Math.max(0, listed - (await db.read(entriesStored)));

@@ -274,6 +274,20 @@ test('a restore that is cut short at any write is finished by the next start', a
   }
 });
 
+test('a new diary gets the backup’s settings, wherever the restore is cut short', async () => {
+  const old = await openUsedDiary(10);
+  const backup = await backupOf(old);
+  for (let writes = 0; writes < 6; writes++) {
+    const [phone, files] = [await openNewPhone(), fakeBackupFiles()];
+    await changeSettings(phone, { disclaimerAccepted: true, onboarded: true });
+    let left = writes;
+    const write = (...args) => (left-- > 0 ? phone.db.write(...args) : Promise.reject(new Error('killed')));
+    await restoreBytes({ db: { ...phone.db, write } }, backup, files).catch(() => {});
+    await finishRestore(phone.db, files);
+    expect(await contentsOf(phone)).toEqual(await contentsOf(old));
+  }
+});
+
 test.each([
   ['backup', (diary) => backupOf(diary)],
   ['restore', async (diary, backup) => restoreBytes(diary, backup)],

@@ -4,13 +4,13 @@ import { failureCause } from '../../domain/failure';
 import type { RestoreCounts } from '../../domain/sameEntry';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import { addPage } from '../../storage/backup/pages';
-import { areEmpty, dropScreenIndexes } from '../../storage/backup/merge';
+import { areEmpty, dropOrphanReminders, dropScreenIndexes } from '../../storage/backup/merge';
 import { changeBackupState } from '../../storage/backup/state';
 import type { Database, Sql } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
 import { allReminders } from '../../storage/reminders';
 import { checkBackup, type OnProgress, partOf, UNFINISHED, withScratchDiary } from './backupFile';
-import { mergeProfile, mergeRows } from './merge';
+import { mergeBackup } from './merge';
 
 export interface RestoreReport extends RestoreCounts {
   /** The backup's entries and diary notes that no diary would accept. */
@@ -24,6 +24,9 @@ const COPIED_BYTES = 2 ** 20;
 
 const LISTED_TABLES = ['entries', 'diary_notes'];
 const ROW_TABLES = [...LISTED_TABLES, 'former_values'];
+const SET_UP_TABLES = ['medications', 'reminders', 'target_ranges'];
+
+type Opening = { file: ByteSource; format: number; onProgress?: OnProgress };
 
 /** Resolves to the name of the backup that is being restored, if there is one. */
 export async function restoreUnderWay(files: BackupFiles): Promise<string | undefined> {
@@ -42,19 +45,54 @@ const listedIn = ({ table }: Page, rows: number): number => (LISTED_TABLES.inclu
 /** Runs `work` on the backup as a temporary diary. An older one goes through the diary's own migrations. */
 export function withBackupDiary<Result>(
   files: BackupFiles,
-  file: ByteSource,
-  { format, without = [], onProgress }: { format: number; without?: string[]; onProgress?: OnProgress },
+  { file, format, onProgress }: Opening,
   work: (backup: Database, skipped: number) => Promise<Result>,
 ): Promise<Result> {
   let skipped = 0;
   async function fill(sql: Sql): Promise<void> {
     if (format === MIGRATIONS.length) await dropScreenIndexes(sql);
     await checkBackup(files, file, async (progress, page) => {
-      if (!without.includes(page.table)) skipped += listedIn(page, page.count - (await addPage(sql, page)));
+      skipped += listedIn(page, page.count - (await addPage(sql, page)));
       onProgress?.(progress);
     });
   }
   return withScratchDiary(files, format, fill, (backup) => work(backup, skipped));
+}
+
+const hasRinging = async (db: Database): Promise<boolean> =>
+  (await db.read(allReminders)).some(({ enabled }) => enabled);
+
+/** For a new diary, which has nothing to compare, and a file of today's format. */
+async function copyIn(
+  db: Database,
+  files: BackupFiles,
+  { file, onProgress }: Opening,
+): Promise<RestoreReport> {
+  // The rest goes in before the rows, because a restore that resumes in a diary with rows takes no settings.
+  const rest: Page[] = [];
+  await checkBackup(files, file, (_, page) => void (ROW_TABLES.includes(page.table) || rest.push(page)));
+  await db.write(['medications'], async (sql) => {
+    for (const page of rest) await addPage(sql, page);
+    await dropOrphanReminders(sql);
+  });
+
+  const counts = { added: 0, updated: 0, removed: 0, skipped: 0, notesTooLong: 0 };
+  await checkBackup(files, file, async (progress, page) => {
+    if (!ROW_TABLES.includes(page.table)) return;
+    const added = await db.write([], (sql) => addPage(sql, page));
+    counts.added += listedIn(page, added);
+    counts.skipped += listedIn(page, page.count - added);
+    onProgress?.(progress);
+  });
+  return { ...counts, setsReminders: await hasRinging(db) };
+}
+
+function mergeIn(db: Database, files: BackupFiles, { onProgress, ...rest }: Opening): Promise<RestoreReport> {
+  const opening = { ...rest, onProgress: partOf(onProgress, 0, 0.4) };
+  return withBackupDiary(files, opening, async (backup, skipped) => {
+    const counts = await mergeBackup(db, backup, { isRepair: false }, partOf(onProgress, 0.4, 1));
+    return { ...counts, skipped, setsReminders: (await hasRinging(backup)) && (await hasRinging(db)) };
+  });
 }
 
 /** Restores the backup that is under way, if any, and then deletes it. With no `summary` it is checked first. */
@@ -68,27 +106,9 @@ async function restore(
   if (!name) return null;
   const file = await files.read(name);
   const { format } = summary ?? (await checkBackup(files, file));
-  // An empty diary has nothing to compare, so it takes its rows straight from a file of today's format.
-  const isDirect = format === MIGRATIONS.length && (await db.read((sql) => areEmpty(sql, ...ROW_TABLES)));
-  const opened = isDirect ? 0.05 : 0.4;
-  const opening = { format, without: isDirect ? ROW_TABLES : [], onProgress: partOf(onProgress, 0, opened) };
-  const onAdding = partOf(onProgress, opened, 1);
-
-  const report = await withBackupDiary(files, file, opening, async (backup, skipped) => {
-    const counts = { added: 0, updated: 0, removed: 0, skipped, notesTooLong: 0 };
-    const insulinIds = await mergeProfile(db, backup);
-    async function addWhole(progress: number, page: Page): Promise<void> {
-      if (!ROW_TABLES.includes(page.table)) return;
-      const added = await db.write([], (sql) => addPage(sql, page, insulinIds));
-      counts.added += listedIn(page, added);
-      counts.skipped += listedIn(page, page.count - added);
-      onAdding(progress);
-    }
-    if (isDirect) await checkBackup(files, file, addWhole);
-    else Object.assign(counts, await mergeRows(db, backup, { insulinIds, keepsDeleted: false }, onAdding));
-    const reminders = await Promise.all([backup.read(allReminders), db.read(allReminders)]);
-    return { ...counts, setsReminders: reminders.every((list) => list.some(({ enabled }) => enabled)) };
-  }).finally(() =>
+  const isNew = await db.read((sql) => areEmpty(sql, ...ROW_TABLES, ...SET_UP_TABLES));
+  const add = isNew && format === MIGRATIONS.length ? copyIn : mergeIn;
+  const report = await add(db, files, { file, format, onProgress }).finally(() =>
     // The screens hear of the restore once, even if it stopped halfway.
     db.write(['entries', 'medications', 'settings', 'reminders', 'backup'], async () => {}).catch(() => {}),
   );
