@@ -1,14 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_COUNTED } from '@/lib/domain/backup/state';
-import {
-  backUp,
-  forgetFolder,
-  HAS_DAILY_FOLDER,
-  remindLater,
-  useEntriesAtRisk,
-} from '@/lib/hooks/backup/backUp';
+import { backUp, forgetFolder, remindLater, useEntriesAtRisk } from '@/lib/hooks/backup/backUp';
 import { counted, useBackupStatus } from '@/lib/hooks/backup/status';
+import { backupFiles } from '@/lib/platform/backup/backupFiles';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -96,7 +91,9 @@ export function BackupCard(): ReactElement | null {
   const label = t(`backup.reminder.${size}`, counted(Math.min(atRisk, MOST_COUNTED)));
   return (
     <SheetRow label={label} title={t('backup.title')}>
-      <Text>{t('backup.reminder.help') + (HAS_DAILY_FOLDER ? ` ${t('backup.folder.offer')}` : '')}</Text>
+      <Text>
+        {t('backup.reminder.help') + (backupFiles.keepsFolders ? ` ${t('backup.folder.offer')}` : '')}
+      </Text>
       <JobOutcome job="backUp" />
       <JobButton label={t('backup.backUp')} onPress={backUp} />
       <JobButton look="outline" label={t('backup.later')} onPress={remindLater} />

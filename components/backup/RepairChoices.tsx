@@ -7,10 +7,9 @@ import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status'
 import { Caption, Text } from '../ui/Text';
 import { JobButton, JobOutcome } from './LongJob';
 
-export function Choice({
-  help,
-  ...button
-}: ComponentProps<typeof JobButton> & { help: string }): ReactElement {
+type ChoiceProps = ComponentProps<typeof JobButton> & { help: string };
+
+export function Choice({ help, ...button }: ChoiceProps): ReactElement {
   return (
     <View className="gap-0.5">
       <JobButton look="outline" {...button} />

@@ -2,17 +2,11 @@ import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AMOUNTS, type Meaning, MEANINGS } from '@/lib/domain/csv/columns';
 import { problemOf } from '@/lib/domain/csv/proposal';
-import { type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
+import { markColumns, type MarkedColumn, type Timing, timingOptions } from '@/lib/domain/csv/timings';
 import { joinWords } from '@/lib/domain/diary/words';
 import { useWording } from '@/lib/hooks/core/contexts';
 import { goBack } from '@/lib/hooks/core/navigation';
-import {
-  markedColumns,
-  type OpenedFile,
-  showColumns,
-  startPreview,
-  withAnswers,
-} from '@/lib/hooks/csv/import';
+import { markedColumns, type OpenedFile, showColumns, startPreview } from '@/lib/hooks/csv/import';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
@@ -78,13 +72,12 @@ function ColumnSheet(props: ColumnProps & { opened: OpenedFile; onClose(): void 
 
   function setMeaning(meaning: Meaning): void {
     const meanings = answers.columns!.map((other, place) => (place === column.place ? meaning : other));
-    const changed = withAnswers(opened, { columns: meanings });
-    showColumns(changed);
-    if (!lacksTime(markedColumns(changed)[column.place]!)) onClose();
+    showColumns(opened, { columns: meanings });
+    if (!lacksTime(markColumns(columns, meanings, answers.timings)[column.place]!)) onClose();
   }
 
   function setTiming(timing: Timing): void {
-    showColumns(withAnswers(opened, { timings: { ...answers.timings, [column.place]: timing } }));
+    showColumns(opened, { timings: { ...answers.timings, [column.place]: timing } });
     onClose();
   }
 

@@ -30,14 +30,10 @@ export function UndoImport({ asksFirst }: { asksFirst: boolean }): ReactElement 
   const { t } = useTranslation();
   const last = useLastImport();
   if (useIsBusy() || !last) return null;
+  const words = { when: when(last.atMs), ...counted(last.added) };
   return (
     <>
-      <Caption>
-        {t(`csv.undo.${last.isWhole ? 'last' : 'unfinished'}`, {
-          when: when(last.atMs),
-          ...counted(last.added),
-        })}
-      </Caption>
+      <Caption>{last.isWhole ? t('csv.undo.last', words) : t('csv.undo.unfinished')}</Caption>
       <JobButton look="outline" label={t('csv.undo.action')} onPress={() => undoLastImport(asksFirst)} />
     </>
   );

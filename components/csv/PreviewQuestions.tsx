@@ -7,7 +7,7 @@ import type { InsulinLabel } from '@/lib/domain/csv/layouts/layout';
 import { daysName } from '@/lib/domain/charts/wording';
 import { isolate } from '@/lib/domain/format';
 import { useMedications, useWording } from '@/lib/hooks/core/contexts';
-import { chooseInsulin, type ReadFile, startPreview, withAnswers } from '@/lib/hooks/csv/import';
+import { chooseInsulin, type ReadFile, startPreview } from '@/lib/hooks/csv/import';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
 
@@ -25,7 +25,7 @@ export function DateOrderQuestion({ read }: { read: ReadFile }): ReactElement {
         label={t('csv.preview.dateOrder')}
         options={options}
         value={dateOrderOf(read.contents.dates, read.answers.dateOrder)}
-        onChange={(dateOrder) => startPreview(withAnswers(read, { dateOrder }))}
+        onChange={(dateOrder) => startPreview(read, { dateOrder })}
       />
     </Card>
   );

@@ -132,13 +132,13 @@ export const withNeighbours = (days: Day[]): Day[] => [
 ];
 
 const SHARED_COLUMNS = ['id', 'at_ms', 'offset_min', 'created_at', 'updated_at'];
-/** A sensor's reading has only these, and each cell that SQLite need not pick out of JSON is time saved. */
-const READING_COLUMNS = [...SHARED_COLUMNS, 'source', 'glucose_mgdl', 'external_id'];
 const TEXT_COLUMNS = ['note', 'note_folded', 'note_tags'];
 const OTHER_COLUMNS = ['context', 'carbs_g', 'insulin_units', 'medication_id'];
+const READING_COLUMNS = [...SHARED_COLUMNS, 'source', 'glucose_mgdl', 'external_id'];
 const ENTRY_COLUMNS = [...READING_COLUMNS, ...TEXT_COLUMNS, ...OTHER_COLUMNS];
 const NOTE_COLUMNS = [...SHARED_COLUMNS, ...TEXT_COLUMNS];
 
+/** In the order of `ENTRY_COLUMNS`. A sensor's reading ends early. */
 function cellsOf(row: StoredRow): unknown[] {
   const { id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId } = row;
   const cells = [id, atMs, offsetMin, createdAt, updatedAt, source, glucoseMgdl, externalId];
@@ -151,17 +151,14 @@ function cellOf(column: string): string {
   // A hidden copy may hold the health store's id already.
   if (column === 'external_id')
     return `iif(EXISTS (SELECT 1 FROM entries WHERE external_id = ${cell}), NULL, ${cell})`;
-  if (READING_COLUMNS.includes(column)) return cell;
-  return `iif(isReading, ${TEXT_COLUMNS.includes(column) ? "''" : 'NULL'}, ${cell})`;
+  return TEXT_COLUMNS.includes(column) ? `coalesce(${cell}, '')` : cell;
 }
 
 async function upsert(sql: Sql, table: string, columns: string[], rows: StoredRow[]): Promise<void> {
   if (rows.length === 0) return;
   const updated = columns.filter((column) => column !== 'id' && column !== 'external_id');
   await sql.run(
-    `WITH incoming (cells, isReading) AS MATERIALIZED (
-       SELECT jsonb(value), json_array_length(value) = ${READING_COLUMNS.length} FROM json_each(?)
-     )
+    `WITH incoming (cells) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
      INSERT INTO ${table} (${columns.join()}) SELECT ${columns.map(cellOf).join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET deleted_at = NULL, ${table === 'entries' ? 'is_duplicate = 0,' : ''}
        ${updated.map((column) => `${column} = excluded.${column}`).join()}`,

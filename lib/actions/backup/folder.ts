@@ -30,12 +30,11 @@ export function backUpTo(
     try {
       await writeBackup(db, files, { name, createdAt: now.atMs }, partOf(onProgress, 0, 0.8));
       const address = await files.send(name, folder);
-      const summary = await checkBackup(files, await files.read(name), partOf(onProgress, 0.8, 1)).catch(
-        async (error: unknown) => {
-          await files.removeSent(address).catch(() => {});
-          throw error;
-        },
-      );
+      const readBack = checkBackup(files, await files.read(name), partOf(onProgress, 0.8, 1));
+      const summary = await readBack.catch(async (error: unknown) => {
+        await files.removeSent(address).catch(() => {});
+        throw error;
+      });
 
       const sent = files.keepsFolders ? [...(folder === before.folder ? before.sent : []), address] : [];
       // An old backup that cannot be deleted does no harm.

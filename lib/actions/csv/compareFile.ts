@@ -4,13 +4,7 @@ import { insulinKey } from '../../domain/csv/insulins';
 import type { ImportReport } from '../../domain/csv/report';
 import type { EntryValues } from '../../domain/entry';
 import type { Medication } from '../../domain/medication';
-import {
-  type ImportCounts,
-  type ImportPlan,
-  isEmpty,
-  planImport,
-  startComparison,
-} from '../../domain/sameEntry';
+import { type ImportPlan, isEmpty, planImport, startComparison } from '../../domain/sameEntry';
 import type { Day, DaySpan } from '../../domain/time';
 import type { Database, Sql } from '../../storage/database';
 import { allMedications } from '../../storage/medications';
@@ -20,6 +14,8 @@ import type { Diary } from '../diary';
 import type { ReadFile } from './readFile';
 
 const SAMPLES = 3;
+
+type Counted = keyof ImportPlan<FileEntry>['counts'];
 
 /** The insulins that the answers name and the diary lacks. */
 export function missingInsulins({ answers }: ReadFile, known: Medication[], importId: string): Medication[] {
@@ -80,8 +76,7 @@ export async function compareFile(
       const existing = await readRows(sql, { days: withNeighbours(days), exceptImport: importId });
       const plan = planImport(rows, existing, comparison, !isOwn);
       report.imported += plan.added.length + plan.joined.length;
-      for (const name of Object.keys(plan.counts) as (keyof ImportCounts)[])
-        report[name] += plan.counts[name];
+      for (const name of Object.keys(plan.counts) as Counted[]) report[name] += plan.counts[name];
       return plan;
     }
     await take({ rows, compare, progress: (done + 1) / batches.length });

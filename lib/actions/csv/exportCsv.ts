@@ -34,9 +34,8 @@ export function writeCsv(
       const { rows, last }: CsvPage = await db.read((sql) => csvRowsAfter(sql, after!));
       let text = csvLines(rows);
       if ((bytesLeft -= bytesIn(text)) < 0) {
-        parts.push(
-          await files.create(parts.length > 0 ? `${name}-part-${parts.length + 1}.csv` : `${name}.csv`),
-        );
+        const suffix = parts.length > 0 ? `-part-${parts.length + 1}` : '';
+        parts.push(await files.create(`${name}${suffix}.csv`));
         text = CSV_OPENING + text;
         bytesLeft = maxBytes - bytesIn(text);
       }

@@ -70,11 +70,8 @@ export function chartBlocks(chart: Chart | null): Block[] {
     ({ text, shape }) => markup`<span class="item">${svg(swatchOf(shape), 'mark')}&nbsp;${text}</span> `,
   );
   // MMM is as wide as a swatch and its spacing.
-  const { height } = paragraph(
-    chart.key.map(({ text }) => `MMM\u00a0${text}`).join(' '),
-    chart.width,
-    'aside',
-  );
+  const texts = chart.key.map(({ text }) => `MMM\u00a0${text}`);
+  const { height } = paragraph(texts.join(' '), chart.width, 'aside');
   const key = { html: markup`<p class="aside">${items}</p>`, height, keepsWithNext: true };
   return [heading(chart.title, chart.width), key, picture(chart, chart.summary)];
 }

@@ -42,11 +42,8 @@ function keyNotes(report: Report): Block[] {
   if (sources.length === 0) return [];
   const wasNote = sources.map((own) => keyFigures(own, report)!.wasNote).find(Boolean) ?? null;
   const goals = sources.some(({ source }) => source === 'sensor') && t(`report.goals.${goalGroupOf(report)}`);
-  const notes = paragraph(
-    joinWords([t('report.readingsNotTime'), goals, wasNote && `${wasNote}.`], ' '),
-    width,
-    'aside',
-  );
+  const text = joinWords([t('report.readingsNotTime'), goals, wasNote && `${wasNote}.`], ' ');
+  const notes = paragraph(text, width, 'aside');
   if (!review.other) return [notes];
   const limit = format.glucoseWithUnit(RANGE_LIMITS_MGDL.low);
   const lows = t('report.lowsOfBoth', { limit, lows: format.count(review.lows.length) });

@@ -11,9 +11,6 @@ import { currentDiary } from '../core/startup';
 import { runJob, showProgress } from '../longJobs';
 import { counted, useBackupStatus } from './status';
 
-/** Whether a picked folder gets a backup each day. */
-export const HAS_DAILY_FOLDER = backupFiles.keepsFolders;
-
 export function useBackupState(): BackupState | undefined {
   // Keyed by day, so that a new diary's first entry is noticed without a query after every Save.
   return useLiveQuery({ key: ['backupState', useToday()], topics: ['backup'], read: readBackupState }).data;

@@ -34,6 +34,7 @@ const { t } = translator;
 /** Reading's share of the progress bar, before storing and before a preview. */
 const READING = { import: 0.25, preview: 0.7 };
 
+type Answers = OpenedFile['answers'];
 type Step = { name: 'columns'; opened: OpenedFile } | { name: 'preview'; read: ReadFile; preview: Preview };
 
 /** Whether the import screen is open, and what it asks. With no step it shows the job's progress or outcome. */
@@ -41,10 +42,12 @@ export const useImportScreen = create(() => ({ isOpen: false, step: null as Step
 
 const showStep = (step: Step | null): void => useImportScreen.setState({ step });
 
-export const showColumns = (opened: OpenedFile): void => showStep({ name: 'columns', opened });
-
-export function withAnswers<File extends OpenedFile>(file: File, changes: Partial<File['answers']>): File {
+function withAnswers<File extends OpenedFile>(file: File, changes?: Partial<Answers>): File {
   return { ...file, answers: { ...file.answers, ...changes } };
+}
+
+export function showColumns(opened: OpenedFile, changes?: Partial<Answers>): void {
+  showStep({ name: 'columns', opened: withAnswers(opened, changes) });
 }
 
 function openScreen(): void {
@@ -101,8 +104,8 @@ export async function importFile(
   return asksColumns ? showColumns(opened) : showPreview(diary, opened, read);
 }
 
-export const startPreview = (opened: OpenedFile): void =>
-  void runJob('read', (diary) => showPreview(diary, opened));
+export const startPreview = (opened: OpenedFile, changes?: Partial<Answers>): void =>
+  void runJob('read', (diary) => showPreview(diary, withAnswers(opened, changes)));
 
 export const startImport = (read: ReadFile): void => void runJob('import', (diary) => store(diary, read));
 
