@@ -44,6 +44,16 @@ test('acceptance 11: a diary moves to a fresh install, and a second import adds 
   expect((await exportFile(page)).text).toBe(text);
 });
 
+test('the times of the last import and the last backup move on at midnight', async ({ page }) => {
+  await openApp(page, { path: '/profile' });
+  await importFile(page, 'timestamp;glucose_mgdl\n2027-01-06 12:00;142\n');
+  await page.getByText('Last import: Today').waitFor();
+  await button(page, 'Back up now').click();
+  await page.getByText('Last backup: Today').waitFor();
+  await page.clock.fastForward('12:00:00');
+  await expect(page.getByText(/^Last (import|backup): Yesterday, 12:/)).toHaveCount(2);
+});
+
 test('skipped rows are reported, a refused file says why, and the Diary shows what came in', async ({
   page,
 }) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { backUp, useBackupState } from '@/lib/hooks/backup/backUp';
-import { useBackupStatus, when } from '@/lib/hooks/backup/status';
+import { useBackupStatus, useWhenText } from '@/lib/hooks/backup/status';
 import { Card } from '../ui/Card';
 import { Problem } from '../ui/Problem';
 import { Caption, Text } from '../ui/Text';
@@ -13,6 +13,7 @@ export function BackupSettings(): ReactElement {
   const { t } = useTranslation();
   const { lastBackupAt = null, folder = null } = useBackupState() ?? {};
   const { isDamaged, folderProblem } = useBackupStatus();
+  const when = useWhenText();
   return (
     <>
       {isDamaged && <DamageRow />}

@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
-/** Waits while any long job is at work. */
+/** Disabled while a long job runs. */
 export function JobButton({ disabled, ...props }: ComponentProps<typeof Button>): ReactElement {
   return <Button {...props} disabled={useIsBusy() || disabled} />;
 }

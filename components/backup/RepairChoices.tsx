@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { latestCopy } from '@/lib/domain/backup/copies';
 import { repair } from '@/lib/hooks/backup/repair';
-import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
+import { refreshCopies, useBackupStatus, useWhenText } from '@/lib/hooks/backup/status';
 import { Caption, Text } from '../ui/Text';
 import { JobButton, JobOutcome } from './LongJob';
 
@@ -22,6 +22,7 @@ export function Choice({ help, ...button }: ChoiceProps): ReactElement {
 export function RepairChoices(): ReactElement {
   const { t } = useTranslation();
   const copy = useBackupStatus(({ copies }) => latestCopy(copies));
+  const when = useWhenText();
   useEffect(() => void refreshCopies(), []);
   return (
     <>

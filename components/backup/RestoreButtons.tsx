@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Copy, copyName } from '@/lib/domain/backup/copies';
 import { openCopy } from '@/lib/hooks/backup/restore';
-import { refreshCopies, useBackupStatus, when } from '@/lib/hooks/backup/status';
+import { refreshCopies, useBackupStatus, useWhenText } from '@/lib/hooks/backup/status';
 import { pickBackup } from '@/lib/hooks/csv/pickFile';
 import { LinkRow } from '../ui/Rows';
 import { Sheet } from '../ui/Sheet';
@@ -23,6 +23,7 @@ export function RestoreBackupButton(): ReactElement {
 export function CopiesButton({ onlyIfAny }: { onlyIfAny?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const copies = useBackupStatus((status) => status.copies);
+  const when = useWhenText();
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => void refreshCopies(), [isOpen]);
 

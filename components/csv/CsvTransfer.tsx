@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { counted, when } from '@/lib/hooks/backup/status';
+import { counted, useWhenText } from '@/lib/hooks/backup/status';
 import { exportDiary } from '@/lib/hooks/csv/export';
 import { undoLastImport, useImportScreen, useLastImport } from '@/lib/hooks/csv/import';
 import { pickCsv } from '@/lib/hooks/csv/pickFile';
@@ -29,6 +29,7 @@ export function ImportProgress(): ReactElement | null {
 export function UndoImport({ asksFirst }: { asksFirst: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const last = useLastImport();
+  const when = useWhenText();
   if (useIsBusy() || !last) return null;
   const words = { when: when(last.atMs), ...counted(last.added) };
   return (

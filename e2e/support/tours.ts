@@ -10,7 +10,7 @@ async function sheetsAtRest(page) {
   await page.locator('[data-testid=closing-sheet]').first().waitFor({ state: 'detached' });
 }
 
-/** Walks one leg, and awaits `atStop(name)` at each stop, once its sign is on screen. */
+/** Walks one leg, and awaits `atStop(name)` at each stop, once the element that marks it is visible. */
 export function walk(leg, page, t, settings, atStop) {
   const named = (key, values) => button(page, t(key, values)).last();
   async function look(name, sign) {

@@ -23,7 +23,7 @@ export async function markUnfinished(sql: Sql, id: string, nowMs: number): Promi
   await sql.run('INSERT INTO imports (id, at_ms) VALUES (?, ?)', [id, nowMs]);
 }
 
-/** Finishes an import. The one before it can no longer be undone. */
+/** Finishes an import, and drops the insulins that it did not use. The one before it can no longer be undone. */
 export async function markWhole(sql: Sql, id: string, added: number): Promise<void> {
   await dropUnusedInsulins(sql, id);
   await sql.run('DELETE FROM imports WHERE is_whole = 1');

@@ -39,7 +39,7 @@ const FORMER_VALUES = `
     SELECT value FROM json_each(?1) UNION ALL SELECT entry_id FROM json_each(?2) CROSS JOIN former_values ON local_day = value
   )`;
 
-async function found(sql: Sql, query: string, ...params: unknown[]): Promise<string> {
+async function readJson(sql: Sql, query: string, ...params: unknown[]): Promise<string> {
   const texts = params.map((param) => JSON.stringify(param));
   return (await sql.all<{ found: string }>(query, texts))[0]!.found;
 }
@@ -81,11 +81,11 @@ export async function readRows(
 ): Promise<StoredRow[]> {
   if (days.length + ids.length === 0) return [];
   const liveRowsOf = async (query: string, ...params: unknown[]): Promise<StoredRow[]> =>
-    JSON.parse(await found(sql, query, ...params)).map(rowOf);
+    JSON.parse(await readJson(sql, query, ...params)).map(rowOf);
   const rows = await liveRowsOf(ROWS_ON_DAYS, days, [`${exceptImport}.*`]);
   // A sensor's reading that was never edited has no former values on other days.
   const withHistory = rows.filter((row) => row.updatedAt > row.createdAt || !isBare(row)).map(({ id }) => id);
-  const former: FormerCells[] = JSON.parse(await found(sql, FORMER_VALUES, ids.concat(withHistory), days));
+  const former: FormerCells[] = JSON.parse(await readJson(sql, FORMER_VALUES, ids.concat(withHistory), days));
   if (former.length + ids.length === 0) return rows;
 
   const byId = new Map(rows.map((row) => [row.id, row]));
@@ -101,7 +101,7 @@ export async function readRows(
 
 /** Equal for two diaries only if they have the same rows on these days. It is far quicker than reading them. */
 export const fingerprint = (sql: Sql, days: Day[]): Promise<string> =>
-  found(sql, liveRows('local_day = value', `iif(is_bare, row.id || updated_at, ${ENTRY_CELLS})`), days);
+  readJson(sql, liveRows('local_day = value', `iif(is_bare, row.id || updated_at, ${ENTRY_CELLS})`), days);
 
 /** Few enough that a Save behind them waits a fraction of a second. */
 export const ROWS_PER_WRITE = 3000;

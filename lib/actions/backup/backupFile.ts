@@ -18,7 +18,7 @@ export function partOf(onProgress: OnProgress | undefined, from: number, to: num
 /** A file's name until it is completely written. One that a crash leaves behind is deleted at the next start. */
 export const UNFINISHED = 'unfinished';
 
-/** Runs `work` again until a run meets no write to `topic`. A run may give up once that `hasChanged`. */
+/** Repeats `work` until nothing writes to `topic` during it. `work` may stop early when `hasChanged()`. */
 export async function untilUnchanged<Result>(
   db: Database,
   topic: Topic,
@@ -56,7 +56,7 @@ export function writeBackup(
   return untilUnchanged(db, 'medications', () => files.write(name, fill));
 }
 
-/** Reads the whole file, and rejects with a `BackupRefusal` unless every byte of it is right. */
+/** Passes each page to `take`, and rejects with a `BackupRefusal` unless every byte of the file is right. */
 export function checkBackup(
   files: BackupFiles,
   file: ByteSource,

@@ -10,7 +10,7 @@ import {
 import { type Day, dayOf } from '../../domain/time';
 import {
   areEmpty,
-  dropOrphanReminders,
+  dropStaleReminders,
   rowsPerDay,
   saveInsulin,
   saveRestorePlan,
@@ -43,7 +43,7 @@ function mergeProfile(db: Database, backup: Database, isRepair: boolean): Promis
     if (takesTargets && (await areEmpty(sql, 'target_ranges'))) await copy('target_ranges');
     if (await areEmpty(sql, 'reminders')) {
       await copy('reminders');
-      await dropOrphanReminders(sql);
+      await dropStaleReminders(sql);
     }
     for (const table of ['health_samples', 'import_answers', 'undone_imports']) await copy(table);
     return ids;

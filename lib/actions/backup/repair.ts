@@ -43,7 +43,7 @@ export interface Salvage {
 interface DamagedFile {
   name: string;
   listed: number | null;
-  /** Adds what the damage took. What the user deleted, or undid, since it was made stays gone. */
+  /** Supplies the lost rows. Rows deleted or undone since this copy was made stay gone. */
   earlierCopy?: Copy;
 }
 

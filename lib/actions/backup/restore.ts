@@ -4,7 +4,7 @@ import { failureCause } from '../../domain/failure';
 import type { RestoreCounts } from '../../domain/sameEntry';
 import type { BackupFiles } from '../../platform/backup/backupFiles.types';
 import { addPage } from '../../storage/backup/pages';
-import { areEmpty, dropOrphanReminders, dropScreenIndexes } from '../../storage/backup/merge';
+import { areEmpty, dropStaleReminders, dropScreenIndexes } from '../../storage/backup/merge';
 import { changeBackupState } from '../../storage/backup/state';
 import type { Database, Sql } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
@@ -18,7 +18,7 @@ export interface RestoreReport extends RestoreCounts {
   setsReminders: boolean;
 }
 
-/** A file of this name is restored whatever happens, at the next start if need be. Version 1.1.0 added a number. */
+/** A file whose name starts with this is restored whatever happens, at the next start if need be. */
 export const RESTORING = 'restoring';
 const COPIED_BYTES = 2 ** 20;
 
@@ -68,12 +68,15 @@ async function copyIn(
   files: BackupFiles,
   { file, onProgress }: Opening,
 ): Promise<RestoreReport> {
-  // The rest goes in before the rows, because a restore that resumes in a diary with rows takes no settings.
-  const rest: Page[] = [];
-  await checkBackup(files, file, (_, page) => void (ROW_TABLES.includes(page.table) || rest.push(page)));
+  // Settings and insulins go in first, because a restore that resumes in a diary with rows takes no settings.
+  const profile: Page[] = [];
+  await checkBackup(files, file, (progress, page) => {
+    if (!ROW_TABLES.includes(page.table)) profile.push(page);
+    partOf(onProgress, 0, 0.1)(progress);
+  });
   await db.write(['medications'], async (sql) => {
-    for (const page of rest) await addPage(sql, page);
-    await dropOrphanReminders(sql);
+    for (const page of profile) await addPage(sql, page);
+    await dropStaleReminders(sql);
   });
 
   const counts = { added: 0, updated: 0, removed: 0, skipped: 0, notesTooLong: 0 };
@@ -82,7 +85,7 @@ async function copyIn(
     const added = await db.write([], (sql) => addPage(sql, page));
     counts.added += listedIn(page, added);
     counts.skipped += listedIn(page, page.count - added);
-    onProgress?.(progress);
+    partOf(onProgress, 0.1, 1)(progress);
   });
   return { ...counts, setsReminders: await hasRinging(db) };
 }

@@ -28,8 +28,9 @@ export function missingInsulins({ answers }: ReadFile, known: Medication[], impo
 }
 
 interface Batch {
-  /** A few days of the file. `compare`, which must be called once, takes from them what the diary has. */
+  /** A few days of the file. */
   rows: FileEntry[];
+  /** Takes from `rows` what the diary has. Call it once. */
   compare(sql: Sql): Promise<ImportPlan<FileEntry>>;
   /** From 0 to 1, once this batch is done. */
   progress: number;
@@ -104,6 +105,7 @@ function samplesOf(rows: EntryValues[]): EntryValues[] {
   return sort([...new Set([...firsts, ...rows.slice(0, SAMPLES)])].slice(0, SAMPLES), ({ atMs }) => atMs);
 }
 
+/** `whole` has the totals of the whole file, and `added` those of what is new. */
 export interface Preview extends Record<'whole' | 'added', typeof NO_TOTALS> {
   report: ImportReport;
   /** Of the whole file, or null if nothing in it can be read. */

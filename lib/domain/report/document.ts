@@ -65,8 +65,8 @@ function sources({ t, format, width }: Report): Block[] {
   const method = (['figures', 'lows', 'sources', 'charts', 'notes', 'times'] as const).map((topic) =>
     paragraph(t(`report.method.${topic}`, { low, limits: format.inRangeLimits }), width, 'note'),
   );
-  const [first, second] = [t('common.sources'), t('report.method.title')];
-  return [heading(first, width), ...references, heading(second, width), ...method];
+  const methodHeading = heading(t('report.method.title'), width);
+  return [heading(t('common.sources'), width), ...references, methodHeading, ...method];
 }
 
 /**

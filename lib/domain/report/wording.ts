@@ -49,9 +49,9 @@ export function signedAmount({ format }: Report, amount: Amount, value: number):
 
 export const amountsKey = ({ t }: Report): string => t('report.signs', SIGNS);
 
-/** The values for "mean 128 · 83% in 70–180". */
 type MeanAndShare = Record<'mean' | 'share' | 'limits', string>;
 
+/** The values for "mean 128 · 83% in 70–180". */
 export function meanAndShare({ format }: Report, statistics: ValueStatistics): MeanAndShare {
   const share = format.share(rangeShares(statistics).inRange);
   return { mean: format.glucose(statistics.meanMgdl), share, limits: format.inRangeLimits };

@@ -18,7 +18,7 @@ import { ask, confirm } from '../core/questions';
 import { runJob, showProgress, waitForUser } from '../longJobs';
 import { askToRing } from '../reminders/permission';
 import { asDamaged } from './repair';
-import { counted, refreshCopies, when } from './status';
+import { counted, refreshCopies, whenText } from './status';
 
 const { t } = translator;
 
@@ -44,7 +44,8 @@ export async function restoreFile(
   const isEmpty = await isDiaryEmpty(diary.db);
   if (!isEmpty || asksFirst) {
     waitForUser();
-    const holds = t('backup.question.holds', { ...counted(summary.entries), when: when(summary.createdAt) });
+    const when = whenText(summary.createdAt);
+    const holds = t('backup.question.holds', { ...counted(summary.entries), when });
     const message = `${holds}\n\n${t(isEmpty ? 'backup.question.fills' : 'backup.question.adds')}`;
     const question = { title: t('backup.question.title'), message, action: t('backup.question.confirm') };
     if (!(await confirm(question))) return;

@@ -6,6 +6,7 @@ import { dayOf } from '../../domain/time';
 import { momentIn, momentNow } from '../../domain/zone';
 import { backupFiles } from '../../platform/backup/backupFiles';
 import { deviceClock, translator, useDevice } from '../core/device';
+import { useToday } from '../core/now';
 
 export const useBackupStatus = create(() => ({
   /** Whether damage has been found since the diary was opened. */
@@ -24,13 +25,22 @@ export async function refreshCopies(): Promise<void> {
 }
 
 /** For counts and dates, which need no open diary: its units are never shown. */
-export const plainFormat = (): Formatter =>
-  createFormatter(translator.t, useDevice.getState(), { glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 });
+export const plainFormat = (device = useDevice.getState()): Formatter =>
+  createFormatter(translator.t, device, { glucoseUnit: 'mgdl', carbUnit: 'g', gramsPerBU: 12 });
 
 export function counted(count: number): { count: number; number: string } {
   return { count, number: plainFormat().count(count) };
 }
 
-export function when(atMs: number): string {
-  return dayAndTime(plainFormat(), momentIn(deviceClock.timeZone(), atMs), dayOf(momentNow(deviceClock)));
+/** "Today, 12:29". */
+export const whenText = (
+  atMs: number,
+  device = useDevice.getState(),
+  today = dayOf(momentNow(deviceClock)),
+): string => dayAndTime(plainFormat(device), momentIn(device.timeZone, atMs), today);
+
+/** For text that stays on screen through midnight or a flight. */
+export function useWhenText(): (atMs: number) => string {
+  const [device, today] = [useDevice(), useToday()];
+  return (atMs) => whenText(atMs, device, today);
 }

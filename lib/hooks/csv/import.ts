@@ -21,7 +21,6 @@ import { allImports, type ImportRecord } from '../../storage/imports';
 import { counted, plainFormat } from '../backup/status';
 import { translator } from '../core/device';
 import { useLiveQuery } from '../core/live';
-import { useToday } from '../core/now';
 import { confirm } from '../core/questions';
 import { currentDiary } from '../core/startup';
 import { cancelJob, type Outcome, runJob, showProgress, useLongJob } from '../longJobs';
@@ -67,8 +66,6 @@ export function useWhileImportScreenShows(): void {
 }
 
 export function useLastImport(): ImportRecord | undefined {
-  // At midnight its "Today" becomes "Yesterday".
-  useToday();
   return useLiveQuery({ key: ['imports'], topics: ['imports'], read: allImports }).data?.[0];
 }
 

@@ -27,8 +27,8 @@ export async function saveInsulin(sql: Sql, insulin: StoredInsulin): Promise<voi
   );
 }
 
-/** Those whose insulin is archived, or no longer basal. */
-export async function dropOrphanReminders(sql: Sql): Promise<void> {
+/** Deletes reminders whose insulin is archived or no longer basal. */
+export async function dropStaleReminders(sql: Sql): Promise<void> {
   const former = "SELECT id FROM medications WHERE archived OR kind <> 'basal'";
   await sql.run(`DELETE FROM reminders WHERE medication_id IN (${former})`);
 }

@@ -11,11 +11,11 @@ const valueOf = ({ name }: Column): string =>
 const jsonOf = (column: Column): string =>
   column.type === 'REAL' ? exactJson(column.name) : valueOf(column);
 
-/** `rows` is the FROM and WHERE of one page, and `range` its parameters. */
+/** `range` has the parameters of `fromWhere`, which picks one page's rows. */
 async function readPage(
   sql: Sql,
   columns: Column[],
-  rows: string,
+  fromWhere: string,
   range: SqlValue[],
 ): Promise<Omit<Page<string>, 'table'>> {
   const firstValues = columns.map((column, index) => `${valueOf(column)} AS cell${index}`);
@@ -23,14 +23,14 @@ async function readPage(
     (column, index) => `count(*) FILTER (WHERE ${valueOf(column)} IS NOT (SELECT cell${index} FROM first))`,
   );
   const [survey] = await sql.all<{ count: number; first: string | null; varies: string }>(
-    `WITH first AS MATERIALIZED (SELECT json_array(${columns.map(jsonOf)}) AS cells, ${firstValues} ${rows} LIMIT 1)
-     SELECT count(*) AS count, (SELECT cells FROM first) AS first, json_array(${others}) AS varies ${rows}`,
+    `WITH first AS MATERIALIZED (SELECT json_array(${columns.map(jsonOf)}) AS cells, ${firstValues} ${fromWhere} LIMIT 1)
+     SELECT count(*) AS count, (SELECT cells FROM first) AS first, json_array(${others}) AS varies ${fromWhere}`,
     range,
   );
   const [first, varies] = [JSON.parse(survey!.first ?? '[]'), JSON.parse(survey!.varies)];
   const varying = columns.filter((_, index) => varies[index]);
   const same = Object.fromEntries(columns.flatMap(({ name }, at) => (varies[at] ? [] : [[name, first[at]]])));
-  const query = `SELECT json_group_array(json_array(${varying.map(jsonOf)})) AS rows ${rows}`;
+  const query = `SELECT json_group_array(json_array(${varying.map(jsonOf)})) AS rows ${fromWhere}`;
   const [read] = await sql.all<{ rows: string }>(query, range);
   return { count: survey!.count, same, columns: varying.map(({ name }) => name), rows: read!.rows };
 }
@@ -52,12 +52,12 @@ export async function forEachTablePage(
   const from = `FROM ${table} NOT INDEXED WHERE ${key} > ?1`;
   const ends = `SELECT (SELECT ${key} ${from} ORDER BY ${key} LIMIT 1 OFFSET ${ROWS_PER_WRITE - 1}) AS last,
     (SELECT max(${key}) FROM ${table}) AS highest`;
-  const rows = `${from} AND ${key} <= ?2 AND ${where} AND ${only}`;
+  const fromWhere = `${from} AND ${key} <= ?2 AND ${where} AND ${only}`;
 
   for (let after: SqlValue = key === 'rowid' ? 0 : ''; after !== null && columns.length > 0;) {
     const { last, highest, page } = await db.read(async (sql) => {
       const [end] = await sql.all<Record<'last' | 'highest', SqlValue>>(ends, [after]);
-      return { ...end!, page: await readPage(sql, columns, rows, [after, end!.last ?? end!.highest]) };
+      return { ...end!, page: await readPage(sql, columns, fromWhere, [after, end!.last ?? end!.highest]) };
     });
     if (page.count > 0) await take({ table, ...page }, Number(last ?? highest) / Number(highest));
     after = last;
