@@ -385,6 +385,8 @@ test('reminders ring after the clock was set a year ahead and back', async ({ pa
     await page.clock.runFor(61_000);
     await expect(banner(page)).toHaveCount(time.startsWith('2028') ? 1 : 0);
   }
+  // Shown once the reminders have been planned for the right clock.
+  await expect(page.getByText('Check at 22:00')).toBeVisible();
   await passMinutes(page, 8);
   await expect(banner(page)).toContainText(/Post-meal check, 22:00\W*Tresiba.?, 22:00/);
 });
