@@ -226,7 +226,7 @@ const SHAPES = {
     ],
     ['Date,Item,Fasting,Before lunch // D1,Glucose,6.1,7.5 // D1,Insulin,4,8', '? insulinNeeded'],
     ['Date,Fasting,Bedtime,Unit // D1,6,7,mmol/L', '14 07:00 108 fasting | 14 22:00 126 bedtime'],
-    ['Time,Type,Value,Snack // D1 19:00,Glucose,110,45', '14 19:00 110'],
+    ['Time,Type,Value,Tea // D1 19:00,Glucose,110,45', '14 19:00 110'],
     ['Time,Type,Reading,Humalog // D1 19:00,Glucose,110,4 // D1 20:00,Weight,82,', '14 19:00 110 4rapid'],
     ['Time,Reading,Carbs,Type // D1 07:00,95,40,Rapid', '14 07:00 95 40g'],
     [
